@@ -1,0 +1,44 @@
+import type { LocalDate } from './dates';
+
+/** A moment, as `Date.toISOString` writes it. Compare with `<` and `===`. */
+export type Instant = string & { readonly unit?: 'instant' };
+
+/** `HH:MM` on the wall clock. */
+export type LocalTime = string & { readonly unit?: 'localTime' };
+
+export type Minutes = number & { readonly unit?: 'minutes' };
+
+export const MINUTES_PER_DAY: Minutes = 1440;
+
+export const timeZones = ['WIB', 'WITA', 'WIT'] as const;
+export type TimeZone = (typeof timeZones)[number];
+
+const MINUTE_MS = 60_000;
+
+// Indonesia has no daylight saving.
+const utcOffsets: Record<TimeZone, Minutes> = { WIB: 420, WITA: 480, WIT: 540 };
+
+export function addMinutes(instant: Instant, minutes: Minutes): Instant {
+  return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+}
+
+/** Seconds count as a fraction. */
+export function minutesBetween(from: Instant, to: Instant): Minutes {
+  return (Date.parse(to) - Date.parse(from)) / MINUTE_MS;
+}
+
+export function localDateAt(instant: Instant, zone: TimeZone): LocalDate {
+  return addMinutes(instant, utcOffsets[zone]).slice(0, 10);
+}
+
+export function localTimeAt(instant: Instant, zone: TimeZone): LocalTime {
+  return addMinutes(instant, utcOffsets[zone]).slice(11, 16);
+}
+
+export function instantAt(date: LocalDate, time: LocalTime, zone: TimeZone): Instant {
+  return addMinutes(`${date}T${time}Z`, -utcOffsets[zone]);
+}
+
+export function minuteOfDay(time: LocalTime): Minutes {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
