@@ -1,0 +1,4 @@
+export * from './bpjs';
+export * from './leaving';
+export * from './nik';
+export * from './religion';
