@@ -1,0 +1,3 @@
+export * from './minimum-wages';
+export * from './regions';
+export { minimumWagesConfirmedOn } from './wage-rows';
