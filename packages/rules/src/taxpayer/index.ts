@@ -1,0 +1,3 @@
+export * from './ptkp';
+export * from './slipLines';
+export * from './treatments';
