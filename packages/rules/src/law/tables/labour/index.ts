@@ -1,1 +1,5 @@
 export * from './bpjs';
+export * from './contracts';
+export * from './overtime';
+export * from './severance';
+export * from './wages';

@@ -1,0 +1,3 @@
+export * from './contributions';
+export * from './due-dates';
+export * from './explain';

@@ -1,0 +1,4 @@
+export { overtimeDayKindLabels, overtimeDayKinds, type OvertimeDay, type OvertimeDayKind } from './days';
+export * from './explain';
+export * from './limits';
+export * from './pay';

@@ -1,0 +1,3 @@
+export * from './leave-payout';
+export * from './pension-offset';
+export * from './severance-pay';
