@@ -1,1 +1,6 @@
+export * from './annual';
+export type * from './bands';
 export * from './final';
+export * from './general';
+export * from './reliefs';
+export * from './ter';
