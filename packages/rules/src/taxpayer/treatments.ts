@@ -36,3 +36,8 @@ export const taxMethodLabels: Record<TaxMethod, Phrase> = {
   gross: { id: 'Gross (pajak ditanggung karyawan)', en: 'Gross (the employee bears the tax)' },
   grossUp: { id: 'Gross-up (pajak ditunjang perusahaan)', en: 'Gross-up (the company covers the tax)' },
 };
+
+/** Only these get deductions, PTKP, a recalculated year and an annual slip (PMK 168/2023 Pasal 8, 15). */
+export function hasAnnualSlip(treatment: TaxTreatment): boolean {
+  return treatment === 'permanent' || treatment === 'pensioner';
+}
