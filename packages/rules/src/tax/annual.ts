@@ -1,6 +1,6 @@
 import type { Law } from '../law';
 import { sumBy } from '../lists';
-import { exact, roundDown, type Explained, type Rupiah } from '../money';
+import { exact, type Explained, type Rupiah } from '../money';
 import { incomeLines, type DeductionLine, type IncomeLine } from '../taxpayer';
 import { monthOf, type Period } from '../time';
 import { slicesOf, taxOnSlices } from './bands';
@@ -54,7 +54,7 @@ export function annualSlipLines({ income, ...taxYear }: SlipInput, law: Law): Sl
   return { ...income, ...yearSettlement(taxYear, terms)(gross).working.lines };
 }
 
-/** The last period's tax as a function of the year's gross, so that a gross-up can try several on one set of look-ups. */
+/** The last period's tax as a function of the year's gross, so a gross-up can try several with one look-up. */
 export function yearSettlement(
   { year, recipient, oldAgeContributions, zakat, withheldEarlier }: TaxYear,
   { rule, round, levy, surcharge }: TaxTerms,
@@ -66,18 +66,20 @@ export function yearSettlement(
   const pensioner = recipient.treatment === 'pensioner';
   const source = `PMK 168/2023 Pasal 8, ${pensioner ? 11 : 10}, 15`;
   const cost = rule(pensioner ? 'biayaPensiun' : 'biayaJabatan').value;
+  const costShare = exact(1).atRate(cost.rate);
   const ptkp = rule('ptkp').value[ptkpStatus];
   const bands = rule('pasal17').value;
   const { pkpStep } = rule('taxRounding').value;
 
   return (gross) => {
     // The cap is on the year's total, not on each month (Lampiran C I.3).
-    const biayaJabatan = Math.min(round(exact(gross).atRate(cost.rate)), cost.capPerMonth * months);
+    const biayaJabatan = Math.min(round(costShare.times(gross)), cost.capPerMonth * months);
     const deductions = biayaJabatan + oldAgeContributions + zakat;
     const net = gross - deductions;
     const allNet = net + previousNet;
     const netForTax = annualisedFrom ? round(exact(allNet).times(12).dividedBy(annualisedFrom)) : allNet;
-    const pkp = roundDown(exact(Math.max(0, netForTax - ptkp)), pkpStep);
+    const abovePtkp = Math.max(0, netForTax - ptkp);
+    const pkp = abovePtkp - (abovePtkp % pkpStep);
     const slices = slicesOf(pkp, bands);
     const taxOnPkp = levy(taxOnSlices(slices));
     const taxDue = annualisedFrom ? round(exact(taxOnPkp).times(annualisedFrom).dividedBy(12)) : taxOnPkp;
