@@ -1,6 +1,7 @@
 import { findRule, type Law } from '../law';
 import type { Explained, Rupiah } from '../money';
 import type { Period } from '../time';
+import { taxedDays } from './monthly';
 import { lawDateOf } from './terms';
 import type { Recipient, TaxablePay, TaxInput } from './types';
 import type { DtpWorking } from './working';
@@ -24,7 +25,7 @@ export function qualifiesForDtp({ period, recipient, fixedPay, pay }: DtpCandida
     case 'nonPermanentMonthly':
       return pay.gross <= limits.perMonth;
     case 'nonPermanentDaily':
-      return pay.gross <= limits.perDay * pay.daysWorked;
+      return pay.gross <= limits.perDay * taxedDays(pay.daysWorked);
     default:
       return false;
   }

@@ -16,7 +16,7 @@ export function taxOnMonth(gross: Rupiah, daysWorked: number, recipient: Recipie
     case 'commissionerIrregular':
       return terTax(gross, recipient.ptkpStatus, terms);
     case 'nonPermanentDaily':
-      return dailyTax(gross, Math.max(1, Math.ceil(daysWorked)), terms);
+      return dailyTax(gross, taxedDays(daysWorked), terms);
     case 'nonEmployee':
       return pasal17Tax(gross, terms.rule('nonEmployeeDeemed'), terms);
     case 'activityParticipant':
@@ -38,6 +38,11 @@ function terTax(gross: Rupiah, ptkpStatus: PtkpStatus, { rule, levy, surcharge }
     amount: levy(exact(gross).atRate(rate)),
     working: { kind: 'tax.ter', ptkpStatus, category, gross, rate, surcharge, source },
   };
+}
+
+/** A part day counts as a day, and so does a job with no days recorded. */
+export function taxedDays(daysWorked: number): number {
+  return Math.max(1, Math.ceil(daysWorked));
 }
 
 /** One day is taxed and rounded, then multiplied: each day worked gets a slip of its own (Lampiran B IV.1). */
