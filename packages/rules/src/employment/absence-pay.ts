@@ -3,14 +3,14 @@ import { HUNDRED_PERCENT, type BasisPoints } from '../money';
 import type { LocalDate } from '../time';
 import { startedMonths } from './service';
 
-const payScales = { sickness: 'sicknessPay', maternity: 'maternityPay' } as const;
+const payScales = { unpaid: 'unpaidAbsencePay', sickness: 'sicknessPay', maternity: 'maternityPay' } as const;
 
-/** The absences whose pay steps down as they go on. */
-export type LongAbsence = keyof typeof payScales;
+/** The absences that may pay less than in full. Sickness and maternity step down as they go on. */
+export type AbsenceKind = keyof typeof payScales;
 
 /** The share of the wage owed for `date`, in an absence unbroken since `since`. */
 export function absencePayRate(
-  absence: LongAbsence,
+  absence: AbsenceKind,
   since: LocalDate,
   date: LocalDate,
   law: Law,

@@ -44,11 +44,19 @@ const WORKING_WEEK: Minutes = 40 * 60;
 
 export function measureSpans(spans: readonly MonthlySpan[], basis: MonthToProrate, law: Law): Proration {
   const { method, month } = basis;
+  const whole = unitsIn(month, basis);
+  // A month with an empty roster has no working days to divide by.
+  if (whole === 0) return measureSpans(spans, { ...basis, method: 'calendarDays' }, law);
   const parts = spans.map((span) => ({ ...span, units: unitsIn(span, basis) }));
-  const [paid, whole] = [sumBy(parts, (part) => part.units), unitsIn(month, basis)];
-  if (method !== 'hours' || paid === whole) return { method, parts, unitsInMonth: whole };
-  // Part of a long month can pass 173 hours, and must not pay more than all of it.
-  return { method, parts, unitsInMonth: Math.max(paid, ruleOn(law, 'hoursPerMonth', month.to).value * 60) };
+  return { method, parts, unitsInMonth: method === 'hours' ? minutesToDivideBy(spans, basis, law) : whole };
+}
+
+/** The legal month of 173 hours, except that a whole month never pays less than in full, nor part of one more. */
+function minutesToDivideBy(spans: readonly MonthlySpan[], basis: MonthToProrate, law: Law): Minutes {
+  const { month, scheduledDates } = basis;
+  const paidDates = scheduledDates.filter((date) => spans.some((span) => covers(span, date)));
+  const paid = unitsIn(month, { ...basis, scheduledDates: paidDates });
+  return paid === unitsIn(month, basis) ? paid : Math.max(paid, ruleOn(law, 'hoursPerMonth', month.to).value * 60);
 }
 
 function unitsIn(range: DateRange, { method, scheduledDates, daysPerWeek }: MonthToProrate): number {

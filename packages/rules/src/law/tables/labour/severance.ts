@@ -150,3 +150,9 @@ export const pensionOffsetScope: LegalTable<{ retirementOnly: boolean }> = {
     { from: '2026-10-28', to: null, value: { retirementOnly: true }, source: 'UU 27/2026 Pasal 248' },
   ],
 };
+
+export const severanceDaysPerMonth: LegalTable<number> = {
+  title: { id: 'Pengali upah harian untuk pesangon', en: 'Daily wages in a month, for severance' },
+  confirmedOn: '2027-01-08',
+  rows: [{ from: '2021-02-02', to: null, value: 30, source: 'UU 13/2003 Pasal 157(2); UU 27/2026 Pasal 234(2)' }],
+};

@@ -47,6 +47,15 @@ export const deductionCeilingRate: LegalTable<BasisPoints> = {
   rows: [{ from: '2021-02-02', to: null, value: 5000, source: 'PP 36/2021 Pasal 65' }],
 };
 
+export const unpaidAbsencePay: LegalTable<AbsenceStep[]> = {
+  title: { id: 'Upah saat tidak bekerja', en: 'Pay for days not worked' },
+  confirmedOn: '2027-01-08',
+  rows: [
+    { from: '2021-02-02', to: '2026-10-27', value: [{ fromMonth: 1, rate: 0 }], source: 'UU 13/2003 Pasal 93' },
+    { from: '2026-10-28', to: null, value: [{ fromMonth: 1, rate: 0 }], source: 'UU 27/2026 Pasal 149(1)' },
+  ],
+};
+
 const sicknessSteps: AbsenceStep[] = [
   { fromMonth: 1, rate: 10_000 },
   { fromMonth: 5, rate: 7500 },

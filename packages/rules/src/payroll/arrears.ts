@@ -1,0 +1,56 @@
+import { indexBy, sumBy } from '../lists';
+import type { Period } from '../time';
+import type { PayLine, Payslip } from './payslip';
+import { isStandardComponent, standardComponents } from './standard-components';
+
+export interface LockedSlip {
+  id: string;
+  period: Period;
+  lines: readonly PayLine[];
+  /** The arrears lines of the person's later payslips. Those that correct this one count as paid. */
+  laterArrears: readonly PayLine[];
+}
+
+/**
+ * What a locked payslip still owes or overpaid, one line for each component, to hand to a later run.
+ * `recalculated` is the same run on today's facts, with the same entered amounts and settlements.
+ */
+export function arrearsBetween(locked: LockedSlip, recalculated: Pick<Payslip, 'lines' | 'errors'>): PayLine[] {
+  // A slip that lacks a figure is incomplete, and comparing with it would take back real pay.
+  if (recalculated.errors.some((error) => error.code !== 'negativeNet')) return [];
+
+  const settled = locked.laterArrears.filter(
+    ({ working }) => working.kind === 'arrears' && working.slipId === locked.id,
+  );
+  const paidLines = [...locked.lines.filter(isCorrectable), ...settled];
+  const owedLines = recalculated.lines.filter(isCorrectable);
+  const oneOfEach = indexBy([...paidLines, ...owedLines], (line) => line.componentId);
+  return [...oneOfEach.values()]
+    .map((line) => differenceIn(line, locked, paidLines, owedLines))
+    .filter((line) => line.amount !== 0);
+}
+
+function differenceIn(
+  { componentId, section, taxLine }: PayLine,
+  { id: slipId, period }: LockedSlip,
+  paidLines: readonly PayLine[],
+  owedLines: readonly PayLine[],
+): PayLine {
+  const own = (lines: readonly PayLine[]) => lines.filter((line) => line.componentId === componentId);
+  const paid = sumBy(own(paidLines), (line) => line.amount);
+  const owed = sumBy(own(owedLines), (line) => line.amount);
+  const causes = own(owedLines).map((line) => line.working);
+  return {
+    componentId,
+    section,
+    taxLine,
+    amount: owed - paid,
+    working: { kind: 'arrears', slipId, period, owed, paid, causes },
+  };
+}
+
+// Back pay is taxed in the month it is received (PMK 168/2023 Lampiran C I.1), and a loan's ledger knows what is owed.
+function isCorrectable({ componentId, working }: PayLine): boolean {
+  const source = isStandardComponent(componentId) ? standardComponents[componentId].source : null;
+  return working.kind !== 'arrears' && source !== 'tax' && source !== 'loan';
+}

@@ -1,0 +1,67 @@
+import { wageWarnings } from '../employment';
+import { sumBy } from '../lists';
+import { overtimeBreaches } from '../overtime';
+import { severancePay } from '../severance';
+import { ceilingUse } from './ceiling';
+import { isEmployee, paysSalary, type SlipContext } from './context';
+import { isEntered } from './lines/entered';
+import { terminationOf } from './lines/leaving';
+import { loansFallDue } from './lines/loans';
+import { payableOvertime } from './lines/overtime';
+import { daysWorked } from './lines/tax';
+import type { PayLine, SlipTotals } from './payslip';
+import type { PayslipError, PayslipWarning } from './problems';
+import { totalWhere } from './totals';
+import { basePayOn, wageOn } from './wage';
+
+export function errorsOf(slip: SlipContext, totals: SlipTotals): PayslipError[] {
+  const errors = paysSalary(slip) ? salaryErrors(slip, totals) : [];
+  if (slip.run.kind === 'thr' && isEmployee(slip) && !slip.thr && !isEntered(slip, 'thr')) {
+    errors.push({ code: 'missingThrHoliday' });
+  }
+  if (totals.net < 0) errors.push({ code: 'negativeNet', net: totals.net });
+  return errors;
+}
+
+function salaryErrors(slip: SlipContext, { taxableGross }: SlipTotals): PayslipError[] {
+  const errors: PayslipError[] = [];
+  if (isEmployee(slip) && slip.employee.minimumWage === null) errors.push({ code: 'missingMinimumWage' });
+  if (slip.tax.recipient.treatment === 'nonPermanentDaily' && taxableGross > 0 && daysWorked(slip) === 0) {
+    errors.push({ code: 'missingDaysWorked' });
+  }
+  const termination = terminationOf(slip);
+  if (termination && !severancePay(termination, slip.law) && !isEntered(slip, 'pesangon')) {
+    errors.push({ code: 'missingAgreedSeverance', reason: termination.reason });
+  }
+  return errors;
+}
+
+export function warningsOf(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {
+  if (!isEmployee(slip)) return [];
+  if (!paysSalary(slip)) return ceilingWarnings(slip, lines);
+  return [
+    ...lowWageWarnings(slip),
+    ...overtimeBreaches(payableOvertime(slip), slip.employee.schedule.daysPerWeek, slip.law),
+    ...ceilingWarnings(slip, lines),
+    ...loanWarnings(slip, lines),
+  ];
+}
+
+function lowWageWarnings(slip: SlipContext): PayslipWarning[] {
+  const date = slip.employed.to;
+  const minimumWage = slip.employee.minimumWage ?? 0;
+  return wageWarnings({ baseSalary: basePayOn(slip, date), wage: wageOn(slip, date), minimumWage }, date, slip.law);
+}
+
+// Only a loan has a ledger to carry the excess forward, so other deductions are left for the admin to spread.
+function ceilingWarnings(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {
+  const { ceiling, used } = ceilingUse(slip, lines);
+  return used > ceiling.amount ? [{ code: 'deductionsOverCeiling', deducted: used, ceiling: ceiling.amount }] : [];
+}
+
+function loanWarnings(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {
+  if (!loansFallDue(slip)) return [];
+  const owed = sumBy(slip.loans ?? [], (loan) => loan.remaining);
+  const remaining = owed - totalWhere(lines, (line) => line.componentId === 'loan');
+  return remaining > 0 ? [{ code: 'leavesWithLoan', remaining }] : [];
+}

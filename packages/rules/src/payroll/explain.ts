@@ -1,0 +1,96 @@
+import { explainBpjs } from '../bpjs';
+import { explainInstalment, explainPkwtCompensation, explainProration } from '../employment';
+import { formatDecimal, formatRate, formatRupiah, HUNDRED_PERCENT } from '../money';
+import { explainOvertime } from '../overtime';
+import { explainLeavePayout, explainPensionOffset, explainServiceScale, explainUangPisah } from '../severance';
+import { explainTax } from '../tax';
+import { joinWordings, plural, say, type Phrase } from '../text';
+import { explainThr } from '../thr';
+import { formatDate, formatPeriod } from '../time';
+import type { PayLine, Working } from './payslip';
+import { isStandardComponent, standardComponents } from './standard-components';
+import type { ArrearsWorking, PerDayWorking, UnpaidDays } from './workings';
+
+/** What a line is called on the payslip. `ownName` is the name of a component that the company made itself. */
+export function nameOfLine({ componentId, section, amount, working }: PayLine, ownName = ''): Phrase {
+  const name = isStandardComponent(componentId) ? standardComponents[componentId].name : ownName;
+  const [id, en] = [say(name, 'id'), say(name, 'en')];
+  if (working.kind !== 'arrears') return { id, en };
+  const month = formatPeriod(working.period);
+  return section === 'earning' && amount > 0
+    ? { id: `${id} (rapel ${month.id})`, en: `${en} (back pay for ${month.en})` }
+    : { id: `${id} (koreksi ${month.id})`, en: `${en} (correction for ${month.en})` };
+}
+
+/** The article behind a line, or null where the amount is the company's own choice. */
+export function sourceOf(working: Working): string | null {
+  if (working.kind === 'arrears') return working.causes.map(sourceOf).find(Boolean) ?? null;
+  return 'source' in working ? working.source : null;
+}
+
+/** A line's working in plain words, one step to a phrase. */
+export function explainWorking(working: Working): Phrase[] {
+  switch (working.kind) {
+    case 'wholeMonth':
+      return [{ id: 'Jumlah tetap untuk satu bulan penuh.', en: 'The fixed amount for a whole month.' }];
+    case 'proration':
+      return explainProration(working);
+    case 'perDay':
+      return explainPerDay(working);
+    case 'unpaidDays':
+      return working.parts.flatMap(explainUnpaidDays);
+    case 'overtime':
+      return explainOvertime(working);
+    case 'settlement':
+      return [joinWordings([{ id: 'Sesuai pengajuan yang disetujui', en: 'As approved' }, working.description])];
+    case 'entered':
+      return [joinWordings([{ id: 'Diisi oleh admin penggajian', en: 'Entered by the payroll admin' }, working.note])];
+    case 'arrears':
+      return explainArrears(working);
+    case 'bpjs':
+      return explainBpjs(working);
+    case 'instalment':
+      return explainInstalment(working);
+    case 'thr':
+      return explainThr(working);
+    case 'pkwtCompensation':
+      return explainPkwtCompensation(working);
+    case 'serviceScale':
+      return explainServiceScale(working);
+    case 'uangPisah':
+      return explainUangPisah(working);
+    case 'leavePayout':
+      return explainLeavePayout(working);
+    case 'pensionOffset':
+      return explainPensionOffset(working);
+    default:
+      return explainTax(working);
+  }
+}
+
+function explainPerDay({ parts }: PerDayWorking): Phrase[] {
+  return parts.map(({ days, daily }) => ({
+    id: `${days} hari hadir × ${formatRupiah(daily)}`,
+    en: `${plural(days, 'day')} attended × ${formatRupiah(daily)}`,
+  }));
+}
+
+function explainUnpaidDays({ dates, half, monthly, daysInMonth, unpaidRate }: UnpaidDays): Phrase[] {
+  const count = half ? dates.length / 2 : dates.length;
+  const days = { id: `${formatDecimal(count).id} hari`, en: plural(count, 'day') };
+  const share = unpaidRate < HUNDRED_PERCENT && formatRate(unpaidRate);
+  const dayPay = {
+    id: `${formatRupiah(monthly)} / ${daysInMonth} hari kerja`,
+    en: `${formatRupiah(monthly)} / ${daysInMonth} working days`,
+  };
+  return [joinWordings([days, share, dayPay], ' × '), joinWordings(dates.map(formatDate), ', ')];
+}
+
+function explainArrears({ period, owed, paid, causes }: ArrearsWorking<Working>): Phrase[] {
+  const [month, now, before] = [formatPeriod(period), formatRupiah(owed), formatRupiah(paid)];
+  const difference = {
+    id: `Setelah dihitung ulang, jumlah untuk ${month.id} menjadi ${now}; sebelumnya ${before}.`,
+    en: `Recalculated, the amount for ${month.en} is ${now}; it was ${before}.`,
+  };
+  return [difference, ...causes.flatMap(explainWorking)];
+}

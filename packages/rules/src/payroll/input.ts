@@ -1,0 +1,171 @@
+import type { AbsenceKind, DaysPerWeek, ProrationMethod } from '../employment';
+import type { Rupiah } from '../money';
+import type { OvertimeDay } from '../overtime';
+import type { PensionFund } from '../severance';
+import type { LumpSum, Recipient, TaxInput } from '../tax';
+import type { DateRange, LocalDate, Period } from '../time';
+import type { BpjsProgramme, LeavingReason, RiskClass } from '../worker';
+import type { PayComponent } from './components';
+import type { PayLine, RunKind } from './payslip';
+import type { ComponentId } from './standard-components';
+
+/** Everything that one payslip depends on. Leave out what does not apply. */
+export interface PayslipInput {
+  run: RunFacts;
+  employee: Payee;
+  tax: TaxFacts;
+
+  // Paid in a run of any kind.
+  /** The grid and one-off inputs, at most one for each component. */
+  entered?: readonly EnteredAmount[];
+  /** From `arrearsBetween`. */
+  arrears?: readonly PayLine[];
+  /** Needed in a THR run. Give it in a regular run to add THR to a leaver's last pay. */
+  thr?: ThrFacts | null;
+
+  // Read in a regular run only.
+  /** Left out in manual mode, where nothing is gathered and the salary is paid in full. */
+  attendance?: AttendanceFacts | null;
+  settlements?: readonly Settlement[];
+  /** Those that are not paused, oldest first. */
+  loans?: readonly LoanBalance[];
+  /** A fixed term that ends in this period, on the last day really served. */
+  endedTerm?: EndedTerm | null;
+  /** Given in the period of `employee.lastDay`. */
+  leaving?: Leaving | null;
+}
+
+/** The same for everyone in a run. */
+export interface RunFacts {
+  kind: RunKind;
+  /** The month that is paid and taxed. A correction run names the locked month that it corrects. */
+  period: Period;
+  /** The company's own components, by id. */
+  components: Readonly<Record<string, PayComponent>>;
+  prorationMethod: ProrationMethod;
+  riskClass: RiskClass;
+  /** The company takes part in DTP this month. Who qualifies is worked out here. */
+  dtp: boolean;
+}
+
+export interface Payee {
+  workerType: 'permanent' | 'contract' | 'nonEmployee';
+  joinDate: LocalDate;
+  /** Where service counts from, for THR and severance. Before `joinDate` after a transfer within the group. */
+  serviceDate: LocalDate;
+  lastDay: LocalDate | null;
+  /** Whether `salary` is for a month or for a day attended. */
+  payBasis: 'monthly' | 'daily';
+  /** In date order. Reaches back to the start of the attendance window and, under DTP, to January. */
+  salary: readonly DatedAmount[];
+  /** Allowances and deductions whose source is `fixed` (a month) or `attendance` (a day), over the same dates. */
+  recurring: readonly RecurringAmount[];
+  schedule: PaySchedule;
+  /** The UMK, or else the UMP, at the work location in this period. Null, while unknown, is an error on the slip. */
+  minimumWage: Rupiah | null;
+  /** The first and last contribution month of each programme joined. */
+  bpjs: Partial<Record<BpjsProgramme, { from: Period; to: Period | null }>>;
+  extraHealthMembers?: number;
+  /** A senior post that the contract or company rules name (PP 35/2021 Pasal 27). */
+  overtimeExempt?: boolean;
+  /** Foreign workers get no PKWT compensation (PP 35/2021 Pasal 15). */
+  foreign?: boolean;
+}
+
+export interface DatedAmount {
+  from: LocalDate;
+  to: LocalDate | null;
+  amount: Rupiah;
+}
+
+export interface RecurringAmount extends DatedAmount {
+  /** One of the company's own, or `actingAllowance`. */
+  componentId: ComponentId;
+}
+
+/** Build one for each work schedule and share it among its people. */
+export interface PaySchedule {
+  daysPerWeek: DaysPerWeek;
+  /**
+   * Every scheduled day, holidays included, of each whole month that the period or the attendance window touches,
+   * whether or not the person was employed on it.
+   */
+  scheduledDates: readonly LocalDate[];
+  /** Holidays and observed cuti bersama. They stay paid during unpaid leave. */
+  holidays: readonly LocalDate[];
+}
+
+export interface AttendanceFacts {
+  /** From the day after the last cut-off to this one, or to a leaver's last day. */
+  window: DateRange;
+  /** A count is paid at the window's latest daily amount. Give the dates where such an amount changes inside it. */
+  attended: number | readonly LocalDate[];
+  /** Scheduled days with no attendance, leave or trip. */
+  absentDates: readonly LocalDate[];
+  /** Approved leave that may pay less than in full. Days outside the window are ignored. */
+  leave: readonly LeaveSpan[];
+  /** Approved, and already cut to clocked time if the company does that. */
+  overtime: readonly OvertimeDay[];
+}
+
+export interface LeaveSpan extends DateRange {
+  pay: AbsenceKind;
+  /** The first day of the unbroken absence, when this span continues an earlier one. */
+  since?: LocalDate;
+  halfDays?: readonly LocalDate[];
+}
+
+export interface Settlement {
+  /** The trip or claim. It comes back as the line's `refId`. */
+  id: string;
+  kind: 'tripCosts' | 'perDiem' | 'claim';
+  /** Negative when the employee owes it, as with an unspent advance. */
+  amount: Rupiah;
+  /** The destination or purpose, as the employee wrote it. */
+  description: string;
+}
+
+export interface LoanBalance {
+  /** It comes back as the line's `refId`, for the ledger entry made at lock. */
+  id: string;
+  instalment: Rupiah;
+  remaining: Rupiah;
+}
+
+/** Takes the place of whatever would be calculated for the component, so zero removes its line. */
+export interface EnteredAmount {
+  /** One that `canBeEntered`. */
+  componentId: ComponentId;
+  amount: Rupiah;
+  note?: string;
+}
+
+export interface ThrFacts {
+  /** The first day of the holiday of the employee's religion. */
+  holiday: LocalDate;
+  /** For a daily worker: what each of the last twelve months, or fewer, paid. */
+  monthlyEarnings?: readonly Rupiah[];
+}
+
+export interface EndedTerm extends DateRange {
+  /** No rule settles this. The usual choice is severance when the job ends, and irregular pay on renewal. */
+  taxedAsSeverance: boolean;
+}
+
+export interface Leaving {
+  /** Loans follow a `groupTransfer`. On any other exit they fall due. */
+  reason: LeavingReason | 'contractEnd' | 'groupTransfer';
+  /** Whole or half days of annual leave to pay out. */
+  unusedLeaveDays: number;
+  companyUangPisah?: Rupiah;
+  pensionFund?: PensionFund | null;
+}
+
+/** `earlierRuns` and `earlierMonths` are sums of other payslips' `taxTotals`. */
+export interface TaxFacts extends Pick<TaxInput, 'earlierRuns' | 'earlierMonths' | 'salaryStillDue'> {
+  recipient: Omit<Recipient, 'joinPeriod' | 'exitPeriod'>;
+  /** For someone taxed by the day, when no attendance is gathered. */
+  daysWorked?: number;
+  /** Severance already paid for the same exit. */
+  earlierSeverance?: LumpSum['earlier'];
+}

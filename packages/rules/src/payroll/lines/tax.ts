@@ -1,0 +1,102 @@
+import {
+  qualifiesForDtp,
+  withholdOnLumpSum,
+  withholdTax,
+  type Recipient,
+  type TaxablePay,
+  type TaxTotals,
+  type Withholding,
+} from '../../tax';
+import { later, periodOf, rangeOfYear, yearOf } from '../../time';
+import { lineOf, linesOf, paysSalary, type SlipContext } from '../context';
+import type { PayLine, Payslip, SlipTaxTotals } from '../payslip';
+import { incomeOn, taxableGrossOf, totalWhere } from '../totals';
+import { wageOn } from '../wage';
+
+export type TaxedLines = Pick<Payslip, 'lines' | 'taxTotals' | 'filing' | 'severanceFiling'>;
+
+export function withTax(slip: SlipContext, untaxed: readonly PayLine[]): TaxedLines {
+  const nonResident = slip.tax.recipient.treatment === 'nonResident';
+  const pay = nonResident ? untaxed.map(withoutFinalTax) : untaxed;
+  const income = taxOnIncome(slip, pay);
+  const severance = taxOnSeverance(slip, pay);
+  const lines = [
+    ...pay,
+    ...linesOf(slip, 'taxAllowance', income.grossUpAllowance),
+    ...linesOf(slip, 'dtp', income.dtp),
+    lineOf(slip, nonResident ? 'pph26' : 'pph21', income.tax),
+    ...linesOf(slip, 'finalTax', severance?.tax ?? null),
+  ];
+  return {
+    lines,
+    taxTotals: taxTotalsOf(lines, income.totals),
+    filing: income.filing,
+    severanceFiling: severance?.filing ?? null,
+  };
+}
+
+export function taxTotalsOf(lines: readonly PayLine[], withheld: TaxTotals): SlipTaxTotals {
+  return {
+    salary: incomeOn(lines, 'salary'),
+    taxAllowance: incomeOn(lines, 'taxAllowance'),
+    otherAllowances: incomeOn(lines, 'otherAllowances'),
+    honorarium: incomeOn(lines, 'honorarium'),
+    insurance: incomeOn(lines, 'insurance'),
+    natura: incomeOn(lines, 'natura'),
+    bonus: incomeOn(lines, 'bonus'),
+    finalGross: incomeOn(lines, 'final'),
+    finalTax: totalWhere(lines, (line) => line.componentId === 'finalTax'),
+    ...withheld,
+  };
+}
+
+export function daysWorked(slip: SlipContext): number {
+  const attended = slip.attendance && paysSalary(slip) ? slip.attendance.attended : 0;
+  return slip.tax.daysWorked ?? (typeof attended === 'number' ? attended : attended.length);
+}
+
+// PPh 26 covers all of a non-resident's pay, severance too (PMK 168/2023 Pasal 14).
+function withoutFinalTax(line: PayLine): PayLine {
+  return line.taxLine === 'final' ? { ...line, taxLine: 'bonus' } : line;
+}
+
+function taxOnIncome(slip: SlipContext, lines: readonly PayLine[]): Withholding {
+  const { period, dtp } = slip.run;
+  const { earlierRuns, earlierMonths, salaryStillDue } = slip.tax;
+  const recipient = recipientOf(slip);
+  const pay = taxablePayOf(slip, lines);
+  const borneByGovernment =
+    dtp && qualifiesForDtp({ period, recipient, pay, fixedPay: firstWageOfYear(slip) }, slip.law);
+  return withholdTax(
+    { period, recipient, pay, earlierRuns, earlierMonths, borneByGovernment, salaryStillDue },
+    slip.law,
+  );
+}
+
+function taxOnSeverance({ run, tax, law }: SlipContext, lines: readonly PayLine[]) {
+  const amount = incomeOn(lines, 'final');
+  if (amount === 0) return null;
+  const { recipient, earlierSeverance: earlier = null } = tax;
+  return withholdOnLumpSum(
+    { kind: 'severance', period: run.period, amount, hasTaxId: recipient.hasTaxId, earlier },
+    law,
+  );
+}
+
+function recipientOf({ tax, employee: { joinDate, lastDay } }: SlipContext): Recipient {
+  return { joinPeriod: periodOf(joinDate), exitPeriod: lastDay ? periodOf(lastDay) : null, ...tax.recipient };
+}
+
+function taxablePayOf(slip: SlipContext, lines: readonly PayLine[]): TaxablePay {
+  return {
+    gross: taxableGrossOf(lines),
+    oldAgeContributions: totalWhere(lines, (line) => line.taxLine === 'oldAgeContributions'),
+    zakat: totalWhere(lines, (line) => line.taxLine === 'zakat'),
+    daysWorked: daysWorked(slip),
+  };
+}
+
+function firstWageOfYear(slip: SlipContext) {
+  const newYear = rangeOfYear(yearOf(slip.run.period)).from;
+  return wageOn(slip, later(newYear, slip.employee.salary[0]?.from ?? newYear));
+}

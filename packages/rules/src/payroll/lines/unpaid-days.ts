@@ -1,0 +1,75 @@
+import { absencePayRate, scheduledDaysIn } from '../../employment';
+import { groupBy, unique } from '../../lists';
+import { exact, HUNDRED_PERCENT, roundHalfUp, type Exact, type Explained } from '../../money';
+import { covers, periodOf, rangeOfPeriod, type LocalDate } from '../../time';
+import { linesOf, type SlipContext } from '../context';
+import type { AttendanceFacts, LeaveSpan } from '../input';
+import type { PayLine } from '../payslip';
+import { basePayOn, wageOn } from '../wage';
+import type { UnpaidDays, UnpaidDaysWorking } from '../workings';
+
+interface DayAway {
+  date: LocalDate;
+  pay: LeaveSpan['pay'];
+  since: LocalDate;
+  half: boolean;
+}
+
+/** A daily worker is paid only for days attended, so has nothing to deduct. */
+export function unpaidDayLines(slip: SlipContext): PayLine[] {
+  const { attendance, employee } = slip;
+  if (!attendance || employee.payBasis === 'daily') return [];
+  const absent = attendance.absentDates.map((date): DayAway => ({ date, pay: 'unpaid', since: date, half: false }));
+  const onLeave = attendance.leave.flatMap((span) => daysOf(slip, span, attendance));
+  const unpaid = onLeave.filter((day) => day.pay === 'unpaid');
+  const partPaid = onLeave.filter((day) => day.pay !== 'unpaid');
+  return [
+    ...linesOf(slip, 'absence', deductionFor(slip, absent)),
+    ...linesOf(slip, 'unpaidLeave', deductionFor(slip, unpaid)),
+    ...linesOf(slip, 'partPaidLeave', deductionFor(slip, partPaid)),
+  ];
+}
+
+// Unpaid leave is taken in working days. Sickness and maternity run by the calendar, through any holiday.
+function daysOf({ employee }: SlipContext, span: LeaveSpan, { window }: AttendanceFacts): DayAway[] {
+  const { pay, since = span.from, halfDays = [] } = span;
+  const { scheduledDates, holidays } = employee.schedule;
+  return scheduledDates
+    .filter((date) => covers(span, date) && covers(window, date) && !(pay === 'unpaid' && holidays.includes(date)))
+    .map((date) => ({ date, pay, since, half: halfDays.includes(date) }));
+}
+
+function deductionFor(slip: SlipContext, days: readonly DayAway[]): Explained<UnpaidDaysWorking> | null {
+  const employment = { from: slip.employee.joinDate, to: slip.employee.lastDay };
+  const priced = days
+    .filter(({ date }) => covers(employment, date))
+    .map((day) => priceOf(slip, day))
+    .filter(({ part }) => part.unpaidRate > 0);
+  if (priced.length === 0) return null;
+
+  const parts = mergeAlike(priced.map(({ part }) => part));
+  return {
+    amount: roundHalfUp(parts.reduce((total, part) => total.plus(costOf(part)), exact(0))),
+    working: { kind: 'unpaidDays', parts, source: unique(priced.map(({ source }) => source)).join('; ') },
+  };
+}
+
+// A fixed allowance does not depend on attendance, but the law's part pay is a share of the whole wage.
+function priceOf(slip: SlipContext, { date, pay, since, half }: DayAway): { part: UnpaidDays; source: string } {
+  const { rate, source } = absencePayRate(pay, since, date, slip.law);
+  const monthly = pay === 'unpaid' ? basePayOn(slip, date) : wageOn(slip, date);
+  const daysInMonth = scheduledDaysIn(rangeOfPeriod(periodOf(date)), slip.employee.schedule.scheduledDates);
+  return { part: { dates: [date], half, monthly, daysInMonth, unpaidRate: HUNDRED_PERCENT - rate }, source };
+}
+
+function mergeAlike(parts: readonly UnpaidDays[]): UnpaidDays[] {
+  const groups = groupBy(parts, ({ half, monthly, daysInMonth, unpaidRate }) =>
+    [half, monthly, daysInMonth, unpaidRate].join(),
+  );
+  return [...groups.values()].map((alike) => alike.reduce((a, b) => ({ ...a, dates: [...a.dates, ...b.dates] })));
+}
+
+function costOf({ dates, half, monthly, daysInMonth, unpaidRate }: UnpaidDays): Exact {
+  const days = exact(dates.length).dividedBy(half ? 2 : 1);
+  return days.times(monthly).dividedBy(daysInMonth).atRate(unpaidRate);
+}

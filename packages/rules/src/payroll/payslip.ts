@@ -1,0 +1,102 @@
+import type { BpjsWorking } from '../bpjs';
+import type { InstalmentWorking, PkwtCompensationWorking, ProrationWorking } from '../employment';
+import type { Explained, Rupiah } from '../money';
+import type { OvertimeWorking } from '../overtime';
+import type { LeavePayoutWorking, PensionOffsetWorking, ServiceScaleWorking, UangPisahWorking } from '../severance';
+import type { Filing, TaxTotals, TaxWorking } from '../tax';
+import type { IncomeLine } from '../taxpayer';
+import type { Phrase } from '../text';
+import type { ThrWorking } from '../thr';
+import type { TaxLine } from './components';
+import type { PayslipError, PayslipWarning } from './problems';
+import type { ComponentId } from './standard-components';
+import type {
+  ArrearsWorking,
+  EnteredWorking,
+  PerDayWorking,
+  SettlementWorking,
+  UnpaidDaysWorking,
+  WholeMonthWorking,
+} from './workings';
+
+export const runKinds = ['regular', 'thr', 'bonus', 'correction'] as const;
+export type RunKind = (typeof runKinds)[number];
+
+export const runKindLabels: Record<RunKind, Phrase> = {
+  regular: { id: 'Gaji bulanan', en: 'Monthly pay' },
+  thr: { id: 'THR', en: 'THR' },
+  bonus: { id: 'Bonus', en: 'Bonus' },
+  correction: { id: 'Koreksi', en: 'Correction' },
+};
+
+/** The parts of a payslip, in order. A benefit costs the employer but is not paid out. */
+export const slipSections = ['earning', 'deduction', 'tax', 'benefit'] as const;
+export type SlipSection = (typeof slipSections)[number];
+
+export const slipSectionLabels: Record<SlipSection, Phrase> = {
+  earning: { id: 'Penghasilan', en: 'Earnings' },
+  deduction: { id: 'Potongan', en: 'Deductions' },
+  tax: { id: 'Pajak', en: 'Tax' },
+  benefit: { id: 'Ditanggung perusahaan', en: 'Paid by the company' },
+};
+
+export type Working =
+  | WholeMonthWorking
+  | ProrationWorking
+  | PerDayWorking
+  | UnpaidDaysWorking
+  | OvertimeWorking
+  | SettlementWorking
+  | EnteredWorking
+  | ArrearsWorking<Working>
+  | BpjsWorking
+  | InstalmentWorking
+  | ThrWorking
+  | PkwtCompensationWorking
+  | ServiceScaleWorking
+  | UangPisahWorking
+  | LeavePayoutWorking
+  | PensionOffsetWorking
+  | TaxWorking;
+
+/** Deductions and tax are positive. A negative amount reverses: a refund, pay taken back. */
+export interface PayLine extends Explained<Working> {
+  componentId: ComponentId;
+  section: SlipSection;
+  taxLine: TaxLine | null;
+  /** The loan, trip or claim behind the line. */
+  refId?: string;
+}
+
+/** Flat, and every figure adds up across payslips: to the `TaxTotals` of a later run, and to the annual slip's lines. */
+export interface SlipTaxTotals extends TaxTotals, Record<IncomeLine, Rupiah> {
+  finalGross: Rupiah;
+  finalTax: Rupiah;
+}
+
+export interface SlipTotals {
+  /** All earnings paid in cash. */
+  gross: Rupiah;
+  /** All deductions but tax, `bpjsEmployee` among them. */
+  deductions: Rupiah;
+  bpjsEmployee: Rupiah;
+  bpjsEmployer: Rupiah;
+  /** Without severance, which is taxed apart. */
+  taxableGross: Rupiah;
+  /** All tax on the slip, that on severance included. Negative for a refund. */
+  pph21: Rupiah;
+  /** `gross - deductions - pph21` */
+  net: Rupiah;
+}
+
+export interface Payslip extends SlipTotals {
+  /** In the order of `slipSections`. Empty when an error stopped the calculation. */
+  lines: PayLine[];
+  taxTotals: SlipTaxTotals;
+  /** What to report to the tax office for the month so far, and for severance. */
+  filing: Filing | null;
+  severanceFiling: Filing | null;
+  /** Any of these blocks the lock. */
+  errors: PayslipError[];
+  warnings: PayslipWarning[];
+}
