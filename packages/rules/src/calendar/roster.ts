@@ -1,0 +1,60 @@
+import { groupBy } from '../lists';
+import type { DateRange, LocalDate } from '../time';
+import { scheduleFinder, type PlacedEmployee, type ScheduleAssignment } from './assignments';
+import { dayOnSchedule, scheduleCalendar, type Calendar, type CalendarDay } from './days';
+import { observedHolidays, type Holiday } from './holidays';
+import type { WorkSchedule } from './schedules';
+import type { Shift } from './shifts';
+
+/** One cell of the roster: it replaces the schedule for one person on one date, holiday or not. */
+export interface RosterException {
+  employeeId: string;
+  date: LocalDate;
+  /** Null gives the day off. */
+  shift: Shift | null;
+}
+
+/** Everything that decides who works when in one company. */
+export interface Roster {
+  holidays: readonly Holiday[];
+  observesCutiBersama: boolean;
+  /** Assignments of the same schedule should hold the same object: its days are then worked out once. */
+  assignments: readonly ScheduleAssignment[];
+  exceptions: readonly RosterException[];
+}
+
+export type CalendarFinder = (employee: PlacedEmployee) => Calendar;
+
+/** Prepares a range once, then gives anyone's calendar. Those who keep to one schedule get the very same array. */
+export function calendarFinder(roster: Roster, range: DateRange): CalendarFinder {
+  const scheduleOf = scheduleFinder(roster.assignments);
+  const sharedCalendar = calendarPerSchedule(range, observedHolidays(roster.holidays, roster));
+  const exceptionsByEmployee = groupBy(roster.exceptions, ({ employeeId }) => employeeId);
+
+  return (employee) => {
+    const firstSchedule = scheduleOf(employee, range.from);
+    const shared = sharedCalendar(firstSchedule);
+    const exceptions = exceptionsByEmployee.get(employee.employeeId);
+    if (!exceptions && shared.every(({ date }) => scheduleOf(employee, date) === firstSchedule)) return shared;
+
+    return shared.map((day) => {
+      const schedule = scheduleOf(employee, day.date);
+      const usual = schedule === firstSchedule ? day : dayOnSchedule(schedule, day.date, day.holiday);
+      const exception = exceptions?.find(({ date }) => date === day.date);
+      return exception ? withException(usual, exception) : usual;
+    });
+  };
+}
+
+function calendarPerSchedule(range: DateRange, holidays: readonly Holiday[]): (schedule: WorkSchedule) => Calendar {
+  const calendars = new Map<WorkSchedule, Calendar>();
+  return (schedule) => {
+    const calendar = calendars.get(schedule) ?? scheduleCalendar(schedule, range, holidays);
+    calendars.set(schedule, calendar);
+    return calendar;
+  };
+}
+
+function withException(day: CalendarDay, { shift }: RosterException): CalendarDay {
+  return { ...day, shift, scheduled: shift !== null };
+}
