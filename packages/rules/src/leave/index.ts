@@ -1,0 +1,3 @@
+export * from './days';
+export * from './standard';
+export * from './types';
