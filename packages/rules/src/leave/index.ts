@@ -1,3 +1,7 @@
+export * from './accrual';
+export * from './check';
 export * from './days';
+export * from './ledger';
+export * from './spans';
 export * from './standard';
 export * from './types';
