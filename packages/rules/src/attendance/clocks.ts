@@ -1,0 +1,38 @@
+import { groupBy } from '../lists';
+import type { Phrase } from '../text';
+import type { Instant, LocalDate } from '../time';
+
+export const clockKinds = ['in', 'out'] as const;
+export type ClockKind = (typeof clockKinds)[number];
+
+export const clockKindLabels: Record<ClockKind, Phrase> = {
+  in: { id: 'Absen masuk', en: 'Clock in' },
+  out: { id: 'Absen pulang', en: 'Clock out' },
+};
+
+/** An accepted clock. One that a reviewer rejected is left out of every rule here. */
+export interface ClockRecord {
+  kind: ClockKind;
+  at: Instant;
+  /** The work date: the day its shift starts, in the site's zone. */
+  date: LocalDate;
+}
+
+/** All that a day's status needs of its records. */
+export interface DayClocks {
+  date: LocalDate;
+  firstIn: Instant | null;
+  /** Null too when a later clock-in has reopened the day. */
+  lastOut: Instant | null;
+}
+
+export function inTimeOrder(records: readonly ClockRecord[]): ClockRecord[] {
+  return [...records].sort((a, b) => a.at.localeCompare(b.at));
+}
+
+export function summarizeClocks(records: readonly ClockRecord[]): DayClocks[] {
+  return [...groupBy(inTimeOrder(records), ({ date }) => date)].map(([date, ofDay]) => {
+    const [arrival, last] = [ofDay.find(({ kind }) => kind === 'in'), ofDay.at(-1)];
+    return { date, firstIn: arrival?.at ?? null, lastOut: last?.kind === 'out' ? last.at : null };
+  });
+}

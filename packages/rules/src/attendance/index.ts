@@ -1,0 +1,12 @@
+export * from './clocks';
+export * from './days';
+export * from './delivery';
+export * from './faces';
+export * from './flags';
+export * from './geofence';
+export * from './order';
+export type { AttendanceFacts } from './presence';
+export * from './scans';
+export type { ZonedCalendar } from './shift-edges';
+export * from './tally';
+export * from './work-modes';

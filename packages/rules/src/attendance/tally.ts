@@ -1,0 +1,37 @@
+import type { LocalDate } from '../time';
+import { leavePartOn, presenceRule, type AttendanceFacts } from './presence';
+
+/** What payroll needs of one person's attendance. */
+export interface AttendanceTally {
+  absentDates: LocalDate[];
+  /** Half the day was leave, and the person did not come for the rest. */
+  halfAbsentDates: LocalDate[];
+  /** Days with a record, days on a trip, and scheduled days on which the person need not clock. */
+  daysAttended: number;
+  /** Scheduled days that are not over and have no record yet. */
+  daysToCome: number;
+  /** Absent, with no record on any day. That is more often a missing import than a missing person. */
+  neverClocked: boolean;
+}
+
+/** `clockedDates` are the calendar's work dates that have an accepted record or an approved correction. */
+export function tallyAttendance(facts: AttendanceFacts, clockedDates: readonly LocalDate[]): AttendanceTally {
+  const presenceOn = presenceRule(facts);
+  const clocked = new Set(clockedDates);
+  const missed: LocalDate[] = [];
+  let daysAttended = 0;
+  let daysToCome = 0;
+  for (const day of facts.calendar) {
+    const presence = presenceOn(day, clocked.has(day.date));
+    if (presence === 'attended' || presence === 'trip' || presence === 'notRequired') daysAttended++;
+    else if (presence === 'notYet') daysToCome++;
+    else if (presence === 'absent') missed.push(day.date);
+  }
+  return {
+    absentDates: missed.filter((date) => leavePartOn(facts.leave, date) === null),
+    halfAbsentDates: missed.filter((date) => leavePartOn(facts.leave, date) !== null),
+    daysAttended,
+    daysToCome,
+    neverClocked: clocked.size === 0 && missed.length > 0,
+  };
+}

@@ -1,0 +1,38 @@
+import { shiftLength, workingMinutes, type Shift } from '../calendar';
+import type { DayPart } from '../leave';
+import { minutesBetween, type Instant, type Minutes, type TimeZone } from '../time';
+import type { DayClocks } from './clocks';
+import { minutesIntoShift } from './shift-edges';
+
+export interface Punctuality {
+  /** Zero within the shift's tolerance; past it, counted from the start. */
+  lateMinutes: Minutes;
+  leftEarlyMinutes: Minutes;
+}
+
+export const punctual: Punctuality = { lateMinutes: 0, leftEarlyMinutes: 0 };
+
+// The break follows four hours of work: UU 27/2026 Pasal 118(2).
+const WORK_BEFORE_BREAK: Minutes = 4 * 60;
+
+/** Seconds are dropped, as they are on screen: 08.00.59 is 08.00. */
+export function punctualityOf(clocks: DayClocks, shift: Shift, leave: DayPart | null, zone: TimeZone): Punctuality {
+  const minuteOf = (at: Instant) => Math.floor(minutesIntoShift(at, clocks.date, shift, zone));
+  const { arriveBy, stayUntil } = hoursOwed(shift, leave);
+  const late = clocks.firstIn ? minuteOf(clocks.firstIn) - arriveBy : 0;
+  const early = clocks.lastOut ? stayUntil - minuteOf(clocks.lastOut) : 0;
+  return { lateMinutes: late > shift.lateToleranceMinutes ? late : 0, leftEarlyMinutes: Math.max(early, 0) };
+}
+
+/** From first in to last out, less as much of the break as the stay reached. Null while either is missing. */
+export function minutesWorked({ firstIn, lastOut }: DayClocks, shift: Shift | null): Minutes | null {
+  if (!firstIn || !lastOut) return null;
+  const stay = Math.floor(minutesBetween(firstIn, lastOut));
+  return stay - Math.min(shift?.breakMinutes ?? 0, Math.max(stay - WORK_BEFORE_BREAK, 0));
+}
+
+/** In minutes from the shift's start. Half a day's leave leaves half the working time, with no break. */
+function hoursOwed(shift: Shift, leave: DayPart | null): { arriveBy: Minutes; stayUntil: Minutes } {
+  const [end, half] = [shiftLength(shift), Math.floor(workingMinutes(shift) / 2)];
+  return { arriveBy: leave === 'firstHalf' ? end - half : 0, stayUntil: leave === 'secondHalf' ? half : end };
+}
