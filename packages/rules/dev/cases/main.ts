@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { differences } from './compare';
+import { runLabourCase } from './labour';
 import { checkPph21Case } from './pph21';
 
 const CaseFile = z.object({ cases: z.array(z.looseObject({ id: z.string() })).min(1) });
@@ -24,7 +26,7 @@ function readCases(file: string): Case[] {
 
 function problemsOf(example: Case): string[] {
   try {
-    return checkPph21Case(example);
+    return 'kind' in example ? differences(example.expected, runLabourCase(example)) : checkPph21Case(example);
   } catch (error) {
     if (error instanceof z.ZodError)
       return error.issues.map(({ path, message }) => `${path.join('.') || 'case'}: ${message}`);
