@@ -5,4 +5,5 @@ export * from './explain';
 export type * from './input';
 export * from './payslip';
 export * from './problems';
+export * from './schedule';
 export * from './standard-components';

@@ -83,7 +83,7 @@ export interface RecurringAmount extends DatedAmount {
   componentId: ComponentId;
 }
 
-/** Build one for each work schedule and share it among its people. */
+/** From `payScheduleOf`. Build one for each calendar and share it among its people. */
 export interface PaySchedule {
   daysPerWeek: DaysPerWeek;
   /**
@@ -103,12 +103,12 @@ export interface AttendanceFacts {
   /** Scheduled days with no attendance, leave or trip. */
   absentDates: readonly LocalDate[];
   /** Approved leave that may pay less than in full. Days outside the window are ignored. */
-  leave: readonly LeaveSpan[];
+  leave: readonly ReducedPayLeave[];
   /** Approved, and already cut to clocked time if the company does that. */
   overtime: readonly OvertimeDay[];
 }
 
-export interface LeaveSpan extends DateRange {
+export interface ReducedPayLeave extends DateRange {
   pay: AbsenceKind;
   /** The first day of the unbroken absence, when this span continues an earlier one. */
   since?: LocalDate;

@@ -61,12 +61,11 @@ function withoutFinalTax(line: PayLine): PayLine {
 }
 
 function taxOnIncome(slip: SlipContext, lines: readonly PayLine[]): Withholding {
-  const { period, dtp } = slip.run;
+  const { period } = slip.run;
   const { earlierRuns, earlierMonths, salaryStillDue } = slip.tax;
   const recipient = recipientOf(slip);
   const pay = taxablePayOf(slip, lines);
-  const borneByGovernment =
-    dtp && qualifiesForDtp({ period, recipient, pay, fixedPay: firstWageOfYear(slip) }, slip.law);
+  const borneByGovernment = slip.run.dtp && getsDtp(slip, recipient, pay);
   return withholdTax(
     { period, recipient, pay, earlierRuns, earlierMonths, borneByGovernment, salaryStillDue },
     slip.law,
@@ -96,7 +95,11 @@ function taxablePayOf(slip: SlipContext, lines: readonly PayLine[]): TaxablePay 
   };
 }
 
-function firstWageOfYear(slip: SlipContext) {
-  const newYear = rangeOfYear(yearOf(slip.run.period)).from;
-  return wageOn(slip, later(newYear, slip.employee.salary[0]?.from ?? newYear));
+function getsDtp(slip: SlipContext, recipient: Recipient, runPay: TaxablePay): boolean {
+  const { period } = slip.run;
+  const { earlierRuns } = slip.tax;
+  const newYear = rangeOfYear(yearOf(period)).from;
+  const fixedPay = wageOn(slip, later(newYear, slip.employee.salary[0]?.from ?? newYear));
+  const pay = { gross: earlierRuns.gross + runPay.gross, daysWorked: earlierRuns.daysWorked + runPay.daysWorked };
+  return qualifiesForDtp({ period, recipient, fixedPay, pay }, slip.law);
 }

@@ -3,14 +3,14 @@ import { groupBy, unique } from '../../lists';
 import { exact, HUNDRED_PERCENT, roundHalfUp, type Exact, type Explained } from '../../money';
 import { covers, periodOf, rangeOfPeriod, type LocalDate } from '../../time';
 import { linesOf, type SlipContext } from '../context';
-import type { AttendanceFacts, LeaveSpan } from '../input';
+import type { AttendanceFacts, ReducedPayLeave } from '../input';
 import type { PayLine } from '../payslip';
 import { basePayOn, wageOn } from '../wage';
 import type { UnpaidDays, UnpaidDaysWorking } from '../workings';
 
 interface DayAway {
   date: LocalDate;
-  pay: LeaveSpan['pay'];
+  pay: ReducedPayLeave['pay'];
   since: LocalDate;
   half: boolean;
 }
@@ -31,7 +31,7 @@ export function unpaidDayLines(slip: SlipContext): PayLine[] {
 }
 
 // Unpaid leave is taken in working days. Sickness and maternity run by the calendar, through any holiday.
-function daysOf({ employee }: SlipContext, span: LeaveSpan, { window }: AttendanceFacts): DayAway[] {
+function daysOf({ employee }: SlipContext, span: ReducedPayLeave, { window }: AttendanceFacts): DayAway[] {
   const { pay, since = span.from, halfDays = [] } = span;
   const { scheduledDates, holidays } = employee.schedule;
   return scheduledDates

@@ -1,0 +1,55 @@
+import { expect, test } from 'vitest';
+import { shippedLaw, withRow } from '../../src/law';
+import { arrearsBetween, nameOfLine } from '../../src/payroll';
+import { allBpjs, payMonths, payslip, since } from './slips';
+
+const lock = (period, slip, laterArrears = []) => ({ id: `slip-${period}`, period, lines: slip.lines, laterArrears });
+const amountsOf = (lines) => lines.map(({ componentId, amount }) => [componentId, amount]);
+
+test('a backdated raise is paid and taxed in the next run, once', () => {
+  const employee = { salary: [since('2020-01-01', 8_000_000, '2026-08-31'), since('2026-09-01', 8_600_000)] };
+  const arrearsAfter = (laterLines) =>
+    ['2026-09', '2026-10'].flatMap((period) => {
+      const locked = lock(period, payslip({ period, salary: 8_000_000 }), laterLines);
+      return arrearsBetween(locked, payslip({ period, employee }));
+    });
+
+  const november = payslip({ employee, arrears: arrearsAfter([]) });
+  expect(november.lines.map((line) => [nameOfLine(line).id, line.amount])).toEqual([
+    ['Gaji pokok', 8_600_000],
+    ['Gaji pokok (rapel September 2026)', 600_000],
+    ['Gaji pokok (rapel Oktober 2026)', 600_000],
+    ['PPh 21', 196_000], // 2% of 9,800,000
+  ]);
+  expect(arrearsAfter(november.lines)).toEqual([]);
+  expect(arrearsBetween(lock('2026-11', november), payslip({ employee }))).toEqual([]);
+});
+
+test('leave approved late gives back the absence that was deducted', () => {
+  const locked = lock('2026-11', payslip({ attendance: { absentDates: ['2026-11-03'] } }));
+  expect(amountsOf(arrearsBetween(locked, payslip({})))).toEqual([['absence', -400_000]]);
+});
+
+test('a provisional JP cap is settled when the real one is known, and not before', () => {
+  const march = { period: '2027-03', salary: 20_000_000, employee: { bpjs: allBpjs } };
+  const withCap = (value) => withRow(shippedLaw, 'jpWageCap', { from: '2027-03-01', to: null, value, source: 'Test' });
+  const locked = lock('2027-03', payslip(march, withCap(11_086_300)));
+  expect(arrearsBetween(locked, payslip(march))).toEqual([]);
+  expect(amountsOf(arrearsBetween(locked, payslip(march, withCap(11_586_300))))).toEqual([
+    ['jpEmployee', 5000],
+    ['jpEmployer', 10_000],
+  ]);
+});
+
+test('a correction run on a closed December pays the difference and settles the year again', () => {
+  const year = payMonths('2026-01', '2026-12', { salary: 10_000_000 });
+  const earlierMonths = { ...year[0].taxTotals, gross: 110_000_000, tax: 2_200_000 };
+  const arrears = arrearsBetween(lock('2026-12', year[11]), payslip({ period: '2026-12', salary: 11_000_000 }));
+  const tax = { earlierMonths, earlierRuns: year[11].taxTotals };
+  // Taxable income rises from 60,000,000 to 61,000,000, all of it in the 15% slice.
+  expect(payslip({ period: '2026-12', run: { kind: 'correction' }, arrears, tax })).toMatchObject({
+    gross: 1_000_000,
+    pph21: 150_000,
+    net: 850_000,
+  });
+});
