@@ -8,6 +8,11 @@ export interface DeductionCeiling {
   source: string;
 }
 
+export interface Repayment {
+  instalment: Rupiah;
+  remaining: Rupiah;
+}
+
 export interface InstalmentWorking {
   kind: 'instalment';
   due: Rupiah;
@@ -24,13 +29,18 @@ export function deductionCeiling(pay: Rupiah, date: LocalDate, law: Law): Deduct
   return { amount: roundDown(exact(Math.max(0, pay)).atRate(rate)), source };
 }
 
+export function instalmentDue({ instalment, remaining }: Repayment): Rupiah {
+  return Math.min(instalment, remaining);
+}
+
 /** Whatever does not fit under the ceiling stays owed. */
 export function loanInstalment(
-  { instalment, remaining }: { instalment: Rupiah; remaining: Rupiah },
+  loan: Repayment,
   ceiling: DeductionCeiling,
   alreadyDeducted: Rupiah,
 ): Explained<InstalmentWorking> {
-  const due = Math.min(instalment, remaining);
+  const { remaining } = loan;
+  const due = instalmentDue(loan);
   const room = Math.max(0, ceiling.amount - alreadyDeducted);
   return { amount: Math.min(due, room), working: { kind: 'instalment', due, remaining, room, source: ceiling.source } };
 }

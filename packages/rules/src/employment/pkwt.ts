@@ -36,7 +36,7 @@ export function explainPkwtCompensation({ term, months, monthsPerWage, wage }: P
   return [{ id: `${months} bulan ${share}`, en: `${plural(months, 'month')} ${share}` }, formatDateRange(term)];
 }
 
-/** UU 27/2026 has no rule for running contracts, so a term is tested by the law of its first day, counting those before it. */
+/** UU 27/2026 is silent on running contracts, so we test a term by the law of its first day. */
 export function pkwtBreaches(term: DateRange, earlierTerms: readonly DateRange[], law: Law): PkwtBreach[] {
   const { value: limits, source } = ruleOn(law, 'pkwtLimits', term.from);
   const [firstTerm] = earlierTerms;

@@ -39,12 +39,14 @@ function differenceIn(
   const own = (lines: readonly PayLine[]) => lines.filter((line) => line.componentId === componentId);
   const paid = sumBy(own(paidLines), (line) => line.amount);
   const owed = sumBy(own(owedLines), (line) => line.amount);
+  const taxFreeIn = (lines: readonly PayLine[]) => sumBy(own(lines), (line) => line.taxFree ?? 0);
   const causes = own(owedLines).map((line) => line.working);
   return {
     componentId,
     section,
     taxLine,
     amount: owed - paid,
+    taxFree: taxFreeIn(owedLines) - taxFreeIn(paidLines),
     working: { kind: 'arrears', slipId, period, owed, paid, causes },
   };
 }

@@ -7,6 +7,7 @@ import { bpjsLines } from './lines/bpjs';
 import { withEntered } from './lines/entered';
 import { leavingLines } from './lines/leaving';
 import { loanLines } from './lines/loans';
+import { withNaturaLimits } from './lines/natura';
 import { overtimeLines } from './lines/overtime';
 import { recurringLines, salaryLines } from './lines/recurring';
 import { settlementLines } from './lines/settlements';
@@ -29,7 +30,7 @@ export function calculatePayslip(input: PayslipInput, law: Law): Payslip {
 
 function calculate(slip: SlipContext): Payslip {
   const calculated = [...(paysSalary(slip) ? monthlyLines(slip) : []), ...thrLines(slip)];
-  const untaxed = [...withEntered(slip, calculated), ...(slip.arrears ?? [])];
+  const untaxed = [...withNaturaLimits(slip, withEntered(slip, calculated)), ...(slip.arrears ?? [])];
   const { lines: taxed, taxTotals, filing, severanceFiling } = withTax(slip, untaxed);
   const lines = inSlipOrder([...taxed, ...(paysSalary(slip) ? loanLines(slip, taxed) : [])]);
   const totals = totalsOf(slip, lines);

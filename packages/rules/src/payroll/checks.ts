@@ -1,4 +1,4 @@
-import { wageWarnings } from '../employment';
+import { instalmentDue, wageWarnings } from '../employment';
 import { sumBy } from '../lists';
 import { overtimeBreaches } from '../overtime';
 import { severancePay } from '../severance';
@@ -6,7 +6,7 @@ import { ceilingUse } from './ceiling';
 import { isEmployee, paysSalary, type SlipContext } from './context';
 import { isEntered } from './lines/entered';
 import { terminationOf } from './lines/leaving';
-import { loansFallDue } from './lines/loans';
+import { loansDue, loansFallDue } from './lines/loans';
 import { payableOvertime } from './lines/overtime';
 import { daysWorked } from './lines/tax';
 import type { PayLine, SlipTotals } from './payslip';
@@ -60,8 +60,7 @@ function ceilingWarnings(slip: SlipContext, lines: readonly PayLine[]): PayslipW
 }
 
 function loanWarnings(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {
-  if (!loansFallDue(slip)) return [];
-  const owed = sumBy(slip.loans ?? [], (loan) => loan.remaining);
-  const remaining = owed - totalWhere(lines, (line) => line.componentId === 'loan');
-  return remaining > 0 ? [{ code: 'leavesWithLoan', remaining }] : [];
+  const due = sumBy(loansDue(slip), instalmentDue);
+  const unpaid = due - totalWhere(lines, (line) => line.componentId === 'loan');
+  return unpaid > 0 ? [{ code: loansFallDue(slip) ? 'leavesWithLoan' : 'instalmentCut', unpaid }] : [];
 }

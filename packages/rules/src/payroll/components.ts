@@ -1,3 +1,4 @@
+import type { NaturaLimits } from '../law';
 import {
   deductionLineLabels,
   deductionLines,
@@ -71,6 +72,8 @@ export interface PayComponent {
   taxLine: TaxLine | null;
   /** An earning that is not paid to the employee: a premium, a benefit in kind. */
   nonCash?: boolean;
+  /** For a benefit on the `natura` line that is tax-free up to a legal limit. */
+  naturaLimit?: keyof NaturaLimits | null;
   /** A deduction under the legal ceiling: a fine, damages, rent, an advance. */
   capped?: boolean;
 }

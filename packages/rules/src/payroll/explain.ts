@@ -9,7 +9,7 @@ import { explainThr } from '../thr';
 import { formatDate, formatPeriod } from '../time';
 import type { PayLine, Working } from './payslip';
 import { isStandardComponent, standardComponents } from './standard-components';
-import type { ArrearsWorking, PerDayWorking, UnpaidDays } from './workings';
+import type { ArrearsWorking, NaturaWorking, PerDayWorking, UnpaidDays } from './workings';
 
 /** What a line is called on the payslip. `ownName` is the name of a component that the company made itself. */
 export function nameOfLine({ componentId, section, amount, working }: PayLine, ownName = ''): Phrase {
@@ -45,6 +45,8 @@ export function explainWorking(working: Working): Phrase[] {
       return [joinWordings([{ id: 'Sesuai pengajuan yang disetujui', en: 'As approved' }, working.description])];
     case 'entered':
       return [joinWordings([{ id: 'Diisi oleh admin penggajian', en: 'Entered by the payroll admin' }, working.note])];
+    case 'natura':
+      return explainNatura(working);
     case 'arrears':
       return explainArrears(working);
     case 'bpjs':
@@ -84,6 +86,16 @@ function explainUnpaidDays({ dates, half, monthly, daysInMonth, unpaidRate }: Un
     en: `${formatRupiah(monthly)} / ${daysInMonth} working days`,
   };
   return [joinWordings([days, share, dayPay], ' × '), joinWordings(dates.map(formatDate), ', ')];
+}
+
+function explainNatura(working: NaturaWorking): Phrase[] {
+  const [value, taxable] = [formatRupiah(working.value), formatRupiah(working.taxable)];
+  return [
+    {
+      id: `Dari nilai ${value}, yang melebihi batas bebas pajak dan dikenai pajak adalah ${taxable}.`,
+      en: `Of its value of ${value}, ${taxable} is over the tax-free limit and is taxed.`,
+    },
+  ];
 }
 
 function explainArrears({ period, owed, paid, causes }: ArrearsWorking<Working>): Phrase[] {

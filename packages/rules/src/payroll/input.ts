@@ -1,4 +1,5 @@
-import type { AbsenceKind, DaysPerWeek, ProrationMethod } from '../employment';
+import type { AbsenceKind, DaysPerWeek, ProrationMethod, Repayment } from '../employment';
+import type { NaturaLimits } from '../law';
 import type { Rupiah } from '../money';
 import type { OvertimeDay } from '../overtime';
 import type { PensionFund } from '../severance';
@@ -25,7 +26,7 @@ export interface PayslipInput {
 
   // Read in a regular run only.
   /** Left out in manual mode, where nothing is gathered and the salary is paid in full. */
-  attendance?: AttendanceFacts | null;
+  attendance?: GatheredAttendance | null;
   settlements?: readonly Settlement[];
   /** Those that are not paused, oldest first. */
   loans?: readonly LoanBalance[];
@@ -56,9 +57,9 @@ export interface Payee {
   lastDay: LocalDate | null;
   /** Whether `salary` is for a month or for a day attended. */
   payBasis: 'monthly' | 'daily';
-  /** In date order. Reaches back to the start of the attendance window and, under DTP, to January. */
+  /** In date order. Covers the period, the attendance window, any THR holiday and, under DTP, January. */
   salary: readonly DatedAmount[];
-  /** Allowances and deductions whose source is `fixed` (a month) or `attendance` (a day), over the same dates. */
+  /** Allowances and deductions whose source is `fixed` (a month) or `attendance` (a day), in the same way. */
   recurring: readonly RecurringAmount[];
   schedule: PaySchedule;
   /** The UMK, or else the UMP, at the work location in this period. Null, while unknown, is an error on the slip. */
@@ -95,13 +96,15 @@ export interface PaySchedule {
   holidays: readonly LocalDate[];
 }
 
-export interface AttendanceFacts {
+export interface GatheredAttendance {
   /** From the day after the last cut-off to this one, or to a leaver's last day. */
   window: DateRange;
-  /** A count is paid at the window's latest daily amount. Give the dates where such an amount changes inside it. */
+  /** A count is paid at the window's latest daily amounts. If one starts, changes or ends inside it, give the dates. */
   attended: number | readonly LocalDate[];
   /** Scheduled days with no attendance, leave or trip. */
   absentDates: readonly LocalDate[];
+  /** Half the day was leave, and the person did not come for the rest. Not among `absentDates`. */
+  halfAbsentDates?: readonly LocalDate[];
   /** Approved leave that may pay less than in full. Days outside the window are ignored. */
   leave: readonly ReducedPayLeave[];
   /** Approved, and already cut to clocked time if the company does that. */
@@ -125,11 +128,9 @@ export interface Settlement {
   description: string;
 }
 
-export interface LoanBalance {
+export interface LoanBalance extends Repayment {
   /** It comes back as the line's `refId`, for the ledger entry made at lock. */
   id: string;
-  instalment: Rupiah;
-  remaining: Rupiah;
 }
 
 /** Takes the place of whatever would be calculated for the component, so zero removes its line. */
@@ -166,6 +167,8 @@ export interface TaxFacts extends Pick<TaxInput, 'earlierRuns' | 'earlierMonths'
   recipient: Omit<Recipient, 'joinPeriod' | 'exitPeriod'>;
   /** For someone taxed by the day, when no attendance is gathered. */
   daysWorked?: number;
+  /** Benefits in kind on other payslips of the month or year that each limit spans. */
+  naturaGivenEarlier?: Partial<NaturaLimits>;
   /** Severance already paid for the same exit. */
   earlierSeverance?: LumpSum['earlier'];
 }

@@ -4,7 +4,6 @@ import type { Explained, Rupiah } from '../money';
 import type { OvertimeWorking } from '../overtime';
 import type { LeavePayoutWorking, PensionOffsetWorking, ServiceScaleWorking, UangPisahWorking } from '../severance';
 import type { Filing, TaxTotals, TaxWorking } from '../tax';
-import type { IncomeLine } from '../taxpayer';
 import type { Phrase } from '../text';
 import type { ThrWorking } from '../thr';
 import type { TaxLine } from './components';
@@ -13,6 +12,7 @@ import type { ComponentId } from './standard-components';
 import type {
   ArrearsWorking,
   EnteredWorking,
+  NaturaWorking,
   PerDayWorking,
   SettlementWorking,
   UnpaidDaysWorking,
@@ -48,6 +48,7 @@ export type Working =
   | OvertimeWorking
   | SettlementWorking
   | EnteredWorking
+  | NaturaWorking
   | ArrearsWorking<Working>
   | BpjsWorking
   | InstalmentWorking
@@ -64,13 +65,15 @@ export interface PayLine extends Explained<Working> {
   componentId: ComponentId;
   section: SlipSection;
   taxLine: TaxLine | null;
+  /** The part of the amount that stays off its tax line. */
+  taxFree?: Rupiah;
   /** The loan, trip or claim behind the line. */
   refId?: string;
 }
 
-/** Flat, and every figure adds up across payslips: to the `TaxTotals` of a later run, and to the annual slip's lines. */
-export interface SlipTaxTotals extends TaxTotals, Record<IncomeLine, Rupiah> {
-  finalGross: Rupiah;
+/** Every figure adds up across payslips: to the `TaxTotals` of a later run, and to the annual slip's lines. */
+export interface SlipTaxTotals extends TaxTotals, Record<TaxLine, Rupiah> {
+  /** The tax on `final`. Neither is part of `gross` or `tax`. */
   finalTax: Rupiah;
 }
 

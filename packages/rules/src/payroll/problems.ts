@@ -18,7 +18,7 @@ export type PayslipWarning =
   | WageWarning
   | OvertimeBreach
   | { code: 'deductionsOverCeiling'; deducted: Rupiah; ceiling: Rupiah }
-  | { code: 'leavesWithLoan'; remaining: Rupiah };
+  | { code: 'instalmentCut' | 'leavesWithLoan'; unpaid: Rupiah };
 
 export function describeError(error: PayslipError): Phrase {
   switch (error.code) {
@@ -89,10 +89,15 @@ export function describeWarning(warning: PayslipWarning): Phrase {
         en: `Deductions of ${deducted} are over the legal ceiling of ${ceiling}.`,
       };
     }
+    case 'instalmentCut':
+      return {
+        id: `Cicilan ${formatRupiah(warning.unpaid)} tidak dipotong karena batas potongan upah, dan tetap terutang.`,
+        en: `${formatRupiah(warning.unpaid)} of instalments did not fit under the ceiling on deductions, and stays owed.`,
+      };
     case 'leavesWithLoan':
       return {
-        id: `Pinjaman masih tersisa ${formatRupiah(warning.remaining)} setelah gaji terakhir.`,
-        en: `${formatRupiah(warning.remaining)} of loans is still owed after the last pay.`,
+        id: `Pinjaman masih tersisa ${formatRupiah(warning.unpaid)} setelah gaji terakhir.`,
+        en: `${formatRupiah(warning.unpaid)} of loans is still owed after the last pay.`,
       };
   }
 }

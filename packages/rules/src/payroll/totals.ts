@@ -1,6 +1,7 @@
 import { sumBy } from '../lists';
 import type { Rupiah } from '../money';
-import { incomeLines, type IncomeLine } from '../taxpayer';
+import { deductionLines, incomeLines, type IncomeLine } from '../taxpayer';
+import type { TaxLine } from './components';
 import { componentOf, type SlipContext } from './context';
 import type { PayLine, SlipSection, SlipTotals } from './payslip';
 
@@ -11,7 +12,7 @@ export function totalsOf(slip: SlipContext, lines: readonly PayLine[]): SlipTota
     deductions: sectionTotal(lines, 'deduction'),
     bpjsEmployee: sectionTotal(bpjs, 'deduction'),
     bpjsEmployer: sectionTotal(bpjs, 'benefit'),
-    taxableGross: taxableGrossOf(lines),
+    taxableGross: taxableGrossOf(totalsByTaxLine(lines)),
     pph21: sectionTotal(lines, 'tax'),
     net: sumBy(lines, effectOnNet),
   };
@@ -22,16 +23,29 @@ export function effectOnNet({ section, amount }: PayLine): Rupiah {
   return section === 'earning' ? amount : -amount;
 }
 
-export function taxableGrossOf(lines: readonly PayLine[]): Rupiah {
-  return sumBy(incomeLines, (incomeLine) => incomeOn(lines, incomeLine));
+export function taxableGrossOf(totals: Record<IncomeLine, Rupiah>): Rupiah {
+  return sumBy(incomeLines, (incomeLine) => totals[incomeLine]);
 }
 
-/** A deduction on an income line is pay that was never earned, so it lowers that line. */
-export function incomeOn(lines: readonly PayLine[], wanted: IncomeLine | 'final'): Rupiah {
-  return sumBy(lines, ({ taxLine, section, amount }) => {
-    if (taxLine !== wanted) return 0;
-    return section === 'deduction' ? -amount : amount;
-  });
+export function totalsByTaxLine(lines: readonly PayLine[]): Record<TaxLine, Rupiah> {
+  const totals = {
+    salary: 0,
+    taxAllowance: 0,
+    otherAllowances: 0,
+    honorarium: 0,
+    insurance: 0,
+    natura: 0,
+    bonus: 0,
+    oldAgeContributions: 0,
+    zakat: 0,
+    final: 0,
+  };
+  for (const { taxLine, section, amount, taxFree = 0 } of lines) {
+    if (taxLine === null) continue;
+    const neverEarned = section === 'deduction' && !deductionLines.some((deductible) => deductible === taxLine);
+    totals[taxLine] += neverEarned ? -amount : amount - taxFree;
+  }
+  return totals;
 }
 
 export function totalWhere(lines: readonly PayLine[], matches: (line: PayLine) => boolean): Rupiah {

@@ -36,6 +36,13 @@ export interface EnteredWorking {
   note?: string;
 }
 
+export interface NaturaWorking {
+  kind: 'natura';
+  value: Rupiah;
+  taxable: Rupiah;
+  source: string;
+}
+
 export interface ArrearsWorking<Cause> {
   kind: 'arrears';
   /** The locked payslip that this line corrects, and its month. */

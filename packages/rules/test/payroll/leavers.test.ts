@@ -15,13 +15,13 @@ test('retirement pays severance, long service and leave, taxed apart (UU 27/2026
   const amounts = ['baseSalary', 'pesangon', 'upmk', 'leavePayout'].map((id) => amountOf(slip, id));
   expect(amounts).toEqual([11 * 400_000, 2 * 8 * 8_400_000, 3 * 8_400_000, 5 * 400_000]);
   // 5% of the second 50,000,000 and 15% of the other 61,600,000.
-  expect(slip.taxTotals).toMatchObject({ gross: 4_400_000, tax: 0, finalGross: 161_600_000, finalTax: 11_740_000 });
+  expect(slip.taxTotals).toMatchObject({ gross: 4_400_000, tax: 0, final: 161_600_000, finalTax: 11_740_000 });
   expect(slip.net).toBe(166_000_000 - 11_740_000);
 });
 
 test("the employer's part of a pension fund lowers the severance and its tax", () => {
   const slip = leaver({ reason: 'retirement', pensionFund: { benefit: 100_000_000, employerShare: 6000 } });
-  expect(slip.taxTotals).toMatchObject({ finalGross: 99_600_000, finalTax: 2_480_000 });
+  expect(slip.taxTotals).toMatchObject({ final: 99_600_000, finalTax: 2_480_000 });
 });
 
 test('a reason that the law does not price needs an agreed amount', () => {
@@ -40,5 +40,5 @@ test('a renewed fixed term pays compensation as irregular pay, but not to a fore
 test('a fixed-term worker who resigns gets compensation for the time served, and no uang pisah', () => {
   const employee = { workerType: 'contract', lastDay: '2027-01-15' };
   const endedTerm = { from: '2026-10-01', to: '2027-01-15', taxedAsSeverance: true };
-  expect(leaver({ reason: 'resignation' }, { employee, endedTerm }).taxTotals.finalGross).toBe(2_100_000);
+  expect(leaver({ reason: 'resignation' }, { employee, endedTerm }).taxTotals.final).toBe(2_100_000);
 });

@@ -27,6 +27,11 @@ test('loans share half of pay, oldest first, after any fine (PP 36/2021 Pasal 65
   ]);
 });
 
+test('an instalment cut by the ceiling is flagged', () => {
+  const { warnings } = payslip({ ...modestPay, loans: [loan(3_000_000, 9_000_000)] });
+  expect(warnings).toEqual([{ code: 'instalmentCut', unpaid: 600_000 }]);
+});
+
 test('a repaid expense does not raise the ceiling', () => {
   const settlements = [{ id: 'hotel', kind: 'claim', amount: 2_000_000, description: 'Hotel' }];
   expect(amountOf(payslip({ ...modestPay, settlements, loans: [loan(3_000_000, 9_000_000)] }), 'loan')).toBe(2_400_000);
@@ -42,7 +47,7 @@ test('a loan falls due on leaving, within the ceiling, but follows a transfer in
     });
   expect(leave('contractEnd')).toMatchObject({
     deductions: 2_500_000,
-    warnings: [{ code: 'leavesWithLoan', remaining: 1_500_000 }],
+    warnings: [{ code: 'leavesWithLoan', unpaid: 1_500_000 }],
   });
   expect(leave('groupTransfer')).toMatchObject({ deductions: 500_000, warnings: [] });
 });

@@ -49,6 +49,10 @@ describe('days away', () => {
     expect(workingOf(slip, 'absence')).toEqual(['2 days × Rp8.400.000 / 21 working days', '3 Nov 2026, 4 Nov 2026']);
   });
 
+  test('missing the other half of a half day of leave costs half a day', () => {
+    expect(amountOf(payslip({ attendance: { halfAbsentDates: ['2026-11-03'] } }), 'absence')).toBe(200_000);
+  });
+
   test("an absence after last month's cut-off is priced by last month's 22 days", () => {
     const attendance = { window: { from: '2026-10-21', to: '2026-11-20' }, absentDates: ['2026-10-26'] };
     expect(amountOf(payslip({ salary: 8_800_000, attendance }), 'absence')).toBe(400_000);

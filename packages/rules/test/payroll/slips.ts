@@ -6,12 +6,14 @@ import { addTaxTotals, noTaxTotals } from '../../src/tax';
 import { addPeriods, periodsBetween, rangeOfPeriod } from '../../src/time';
 
 const allowance = { kind: 'earning', taxLine: 'otherAllowances' };
+const inKind = { kind: 'earning', source: 'fixed', wageClass: 'nonWage', taxLine: 'natura', nonCash: true };
 const deduction = { kind: 'deduction', source: 'manual', wageClass: 'nonWage', taxLine: null };
 
 const components = {
   position: { ...allowance, source: 'fixed', wageClass: 'fixedAllowance' },
   meal: { ...allowance, source: 'attendance', wageClass: 'variableAllowance' },
-  housing: { kind: 'earning', source: 'fixed', wageClass: 'nonWage', taxLine: 'natura', nonCash: true },
+  housing: { ...inKind, naturaLimit: 'housingPerMonth' },
+  gym: { ...inKind, naturaLimit: 'sportPerYear' },
   pensionFund: { ...deduction, taxLine: 'oldAgeContributions' },
   fine: { ...deduction, capped: true },
   cooperative: deduction,

@@ -55,9 +55,14 @@ test('DTP is paid in cash to those whose January wage qualified (PMK 105/2025 Pa
   expect(payslip({ run, salary: 12_000_000 }).net).toBe(11_520_000);
 });
 
-test('a benefit in kind is taxed but not paid out', () => {
-  const slip = payslip({ salary: 9_000_000, employee: { recurring: [always('housing', 1_000_000)] } });
+test('housing is taxed above Rp2.000.000 a month, and not paid out (PMK 66/2023 Lampiran A)', () => {
+  const slip = payslip({ salary: 9_000_000, employee: { recurring: [always('housing', 3_000_000)] } });
   expect(slip).toMatchObject({ gross: 9_000_000, taxableGross: 10_000_000, pph21: 200_000, net: 8_800_000 });
+});
+
+test("sport is taxed once the year's Rp1.500.000 is used up", () => {
+  const tax = { naturaGivenEarlier: { sportPerYear: 1_200_000 } };
+  expect(payslip({ employee: { recurring: [always('gym', 400_000)] }, tax }).taxTotals.natura).toBe(100_000);
 });
 
 test('a non-employee pays 5% on half of a fee, and has no minimum wage (PMK 168/2023 Pasal 12(3))', () => {

@@ -1,6 +1,7 @@
 import { loanInstalment } from '../../employment';
 import { ceilingUse } from '../ceiling';
 import { lineOf, type SlipContext } from '../context';
+import type { LoanBalance } from '../input';
 import type { PayLine } from '../payslip';
 
 /** Loans come last, and take what the other deductions leave under the ceiling. */
@@ -9,16 +10,17 @@ export function loanLines(slip: SlipContext, otherLines: readonly PayLine[]): Pa
   const { ceiling, used } = ceilingUse(slip, otherLines);
   const lines: PayLine[] = [];
   let deducted = used;
-  for (const { id, instalment, remaining } of slip.loans) {
-    const taken = loanInstalment(
-      { instalment: loansFallDue(slip) ? remaining : instalment, remaining },
-      ceiling,
-      deducted,
-    );
-    lines.push({ ...lineOf(slip, 'loan', taken), refId: id });
+  for (const loan of loansDue(slip)) {
+    const taken = loanInstalment(loan, ceiling, deducted);
+    lines.push({ ...lineOf(slip, 'loan', taken), refId: loan.id });
     deducted += taken.amount;
   }
   return lines;
+}
+
+export function loansDue(slip: SlipContext): readonly LoanBalance[] {
+  const { loans = [] } = slip;
+  return loansFallDue(slip) ? loans.map((loan) => ({ ...loan, instalment: loan.remaining })) : loans;
 }
 
 export function loansFallDue({ leaving }: SlipContext): boolean {

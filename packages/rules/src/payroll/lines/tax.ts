@@ -1,3 +1,4 @@
+import type { Rupiah } from '../../money';
 import {
   qualifiesForDtp,
   withholdOnLumpSum,
@@ -8,9 +9,10 @@ import {
   type Withholding,
 } from '../../tax';
 import { later, periodOf, rangeOfYear, yearOf } from '../../time';
+import type { TaxLine } from '../components';
 import { lineOf, linesOf, paysSalary, type SlipContext } from '../context';
 import type { PayLine, Payslip, SlipTaxTotals } from '../payslip';
-import { incomeOn, taxableGrossOf, totalWhere } from '../totals';
+import { taxableGrossOf, totalsByTaxLine, totalWhere } from '../totals';
 import { wageOn } from '../wage';
 
 export type TaxedLines = Pick<Payslip, 'lines' | 'taxTotals' | 'filing' | 'severanceFiling'>;
@@ -18,8 +20,9 @@ export type TaxedLines = Pick<Payslip, 'lines' | 'taxTotals' | 'filing' | 'sever
 export function withTax(slip: SlipContext, untaxed: readonly PayLine[]): TaxedLines {
   const nonResident = slip.tax.recipient.treatment === 'nonResident';
   const pay = nonResident ? untaxed.map(withoutFinalTax) : untaxed;
-  const income = taxOnIncome(slip, pay);
-  const severance = taxOnSeverance(slip, pay);
+  const totals = totalsByTaxLine(pay);
+  const income = taxOnIncome(slip, taxablePayOf(slip, totals));
+  const severance = taxOnSeverance(slip, totals.final);
   const lines = [
     ...pay,
     ...linesOf(slip, 'taxAllowance', income.grossUpAllowance),
@@ -36,18 +39,8 @@ export function withTax(slip: SlipContext, untaxed: readonly PayLine[]): TaxedLi
 }
 
 export function taxTotalsOf(lines: readonly PayLine[], withheld: TaxTotals): SlipTaxTotals {
-  return {
-    salary: incomeOn(lines, 'salary'),
-    taxAllowance: incomeOn(lines, 'taxAllowance'),
-    otherAllowances: incomeOn(lines, 'otherAllowances'),
-    honorarium: incomeOn(lines, 'honorarium'),
-    insurance: incomeOn(lines, 'insurance'),
-    natura: incomeOn(lines, 'natura'),
-    bonus: incomeOn(lines, 'bonus'),
-    finalGross: incomeOn(lines, 'final'),
-    finalTax: totalWhere(lines, (line) => line.componentId === 'finalTax'),
-    ...withheld,
-  };
+  const finalTax = totalWhere(lines, (line) => line.componentId === 'finalTax');
+  return Object.assign(totalsByTaxLine(lines), withheld, { finalTax });
 }
 
 export function daysWorked(slip: SlipContext): number {
@@ -60,11 +53,10 @@ function withoutFinalTax(line: PayLine): PayLine {
   return line.taxLine === 'final' ? { ...line, taxLine: 'bonus' } : line;
 }
 
-function taxOnIncome(slip: SlipContext, lines: readonly PayLine[]): Withholding {
+function taxOnIncome(slip: SlipContext, pay: TaxablePay): Withholding {
   const { period } = slip.run;
   const { earlierRuns, earlierMonths, salaryStillDue } = slip.tax;
   const recipient = recipientOf(slip);
-  const pay = taxablePayOf(slip, lines);
   const borneByGovernment = slip.run.dtp && getsDtp(slip, recipient, pay);
   return withholdTax(
     { period, recipient, pay, earlierRuns, earlierMonths, borneByGovernment, salaryStillDue },
@@ -72,8 +64,7 @@ function taxOnIncome(slip: SlipContext, lines: readonly PayLine[]): Withholding 
   );
 }
 
-function taxOnSeverance({ run, tax, law }: SlipContext, lines: readonly PayLine[]) {
-  const amount = incomeOn(lines, 'final');
+function taxOnSeverance({ run, tax, law }: SlipContext, amount: Rupiah) {
   if (amount === 0) return null;
   const { recipient, earlierSeverance: earlier = null } = tax;
   return withholdOnLumpSum(
@@ -86,13 +77,9 @@ function recipientOf({ tax, employee: { joinDate, lastDay } }: SlipContext): Rec
   return { joinPeriod: periodOf(joinDate), exitPeriod: lastDay ? periodOf(lastDay) : null, ...tax.recipient };
 }
 
-function taxablePayOf(slip: SlipContext, lines: readonly PayLine[]): TaxablePay {
-  return {
-    gross: taxableGrossOf(lines),
-    oldAgeContributions: totalWhere(lines, (line) => line.taxLine === 'oldAgeContributions'),
-    zakat: totalWhere(lines, (line) => line.taxLine === 'zakat'),
-    daysWorked: daysWorked(slip),
-  };
+function taxablePayOf(slip: SlipContext, totals: Record<TaxLine, Rupiah>): TaxablePay {
+  const { oldAgeContributions, zakat } = totals;
+  return { gross: taxableGrossOf(totals), oldAgeContributions, zakat, daysWorked: daysWorked(slip) };
 }
 
 function getsDtp(slip: SlipContext, recipient: Recipient, runPay: TaxablePay): boolean {

@@ -3,7 +3,7 @@ import { groupBy, unique } from '../../lists';
 import { exact, HUNDRED_PERCENT, roundHalfUp, type Exact, type Explained } from '../../money';
 import { covers, periodOf, rangeOfPeriod, type LocalDate } from '../../time';
 import { linesOf, type SlipContext } from '../context';
-import type { AttendanceFacts, ReducedPayLeave } from '../input';
+import type { GatheredAttendance, ReducedPayLeave } from '../input';
 import type { PayLine } from '../payslip';
 import { basePayOn, wageOn } from '../wage';
 import type { UnpaidDays, UnpaidDaysWorking } from '../workings';
@@ -19,19 +19,23 @@ interface DayAway {
 export function unpaidDayLines(slip: SlipContext): PayLine[] {
   const { attendance, employee } = slip;
   if (!attendance || employee.payBasis === 'daily') return [];
-  const absent = attendance.absentDates.map((date): DayAway => ({ date, pay: 'unpaid', since: date, half: false }));
   const onLeave = attendance.leave.flatMap((span) => daysOf(slip, span, attendance));
   const unpaid = onLeave.filter((day) => day.pay === 'unpaid');
   const partPaid = onLeave.filter((day) => day.pay !== 'unpaid');
   return [
-    ...linesOf(slip, 'absence', deductionFor(slip, absent)),
+    ...linesOf(slip, 'absence', deductionFor(slip, daysAbsent(attendance))),
     ...linesOf(slip, 'unpaidLeave', deductionFor(slip, unpaid)),
     ...linesOf(slip, 'partPaidLeave', deductionFor(slip, partPaid)),
   ];
 }
 
+function daysAbsent({ absentDates, halfAbsentDates = [] }: GatheredAttendance): DayAway[] {
+  const dates = [...absentDates, ...halfAbsentDates];
+  return dates.map((date) => ({ date, pay: 'unpaid', since: date, half: halfAbsentDates.includes(date) }));
+}
+
 // Unpaid leave is taken in working days. Sickness and maternity run by the calendar, through any holiday.
-function daysOf({ employee }: SlipContext, span: ReducedPayLeave, { window }: AttendanceFacts): DayAway[] {
+function daysOf({ employee }: SlipContext, span: ReducedPayLeave, { window }: GatheredAttendance): DayAway[] {
   const { pay, since = span.from, halfDays = [] } = span;
   const { scheduledDates, holidays } = employee.schedule;
   return scheduledDates
