@@ -1,0 +1,7 @@
+export * from './access';
+export * from './fields';
+export * from './operation';
+export * from './paging';
+export * from './problems';
+export * from './refusal';
+export * from './refusals';

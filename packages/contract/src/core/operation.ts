@@ -1,0 +1,58 @@
+import type { Phrase } from '@cloud-hr/rules/text';
+import { oc } from '@orpc/contract';
+import type { z } from 'zod';
+import type { Access } from './access';
+
+export const API_PREFIX = '/api/v1';
+
+/** Names the company that a signed-in user is working in. */
+export const COMPANY_HEADER = 'x-company-id';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface Definition<Needs extends Access, Input extends z.ZodType, Output extends z.ZodType> {
+  route: `${Method} /${string}`;
+  /** Shown in the API reference and in the audit log. */
+  summary: Phrase;
+  access: Needs;
+  input: Input;
+  output: Output;
+  /** Everything but a GET leaves an audit row, unless it changes nothing of the company's: a preview, a draft. */
+  audited?: false;
+}
+
+export interface Operation<
+  Needs extends Access = Access,
+  Input extends z.ZodType = z.ZodType,
+  Output extends z.ZodType = z.ZodType,
+> extends Definition<Needs, Input, Output> {
+  /** `attendance.clock` */
+  name: string;
+}
+
+export type Operations = Record<string, Operation>;
+export type InputOf<Op extends Operation> = z.input<Op['input']>;
+export type OutputOf<Op extends Operation> = z.output<Op['output']>;
+
+export function operation<Needs extends Access, Input extends z.ZodType, Output extends z.ZodType>(
+  definition: Definition<Needs, Input, Output>,
+): Operation<Needs, Input, Output> {
+  return { ...definition, name: '' };
+}
+
+/** Gathers an area's operations and gives each its full name. */
+export function area<Ops extends Operations>(areaName: string, operations: Ops): Ops {
+  const named = Object.entries(operations).map(([key, op]) => [key, { ...op, name: `${areaName}.${key}` }]);
+  return Object.fromEntries(named) as Ops;
+}
+
+export function routeOf({ route }: Operation): { method: Method; path: `/${string}` } {
+  const [method, path] = route.split(' ') as [Method, `/${string}`];
+  return { method, path };
+}
+
+/** The operation as oRPC routes, calls and documents it. */
+export function toProcedure(op: Operation) {
+  const route = { ...routeOf(op), operationId: op.name, summary: op.summary.en, tags: op.name.split('.', 1) };
+  return oc.route(route).input(op.input).output(op.output);
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+export const MAX_PAGE_SIZE = 1000;
+
+/** Spread into the input of every list that grows with the company. */
+export const paging = {
+  limit: z.int().min(1).max(MAX_PAGE_SIZE).default(50),
+  offset: z.int().min(0).max(10_000_000).default(0),
+};
+
+/** Spread beside `paging`. The first key is the default. */
+export function sorting<const Keys extends readonly [string, ...string[]]>(keys: Keys) {
+  return {
+    sort: z.enum(keys).prefault(keys[0] as never),
+    order: z.enum(['asc', 'desc']).default('asc'),
+  };
+}
+
+export interface Paging {
+  limit: number;
+  offset: number;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  total: number;
+  /** The `offset` of the next page, or null on the last. */
+  nextOffset: number | null;
+}
+
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), total: z.int(), nextOffset: z.int().nullable() });
+}

@@ -1,0 +1,9 @@
+import { area } from '../core';
+import { hiringOperations } from './hiring';
+import { listOperations } from './lists';
+
+export * from './hiring';
+export * from './lists';
+export * from './person';
+
+export const employees = area('employees', { ...listOperations, ...hiringOperations });

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { field, operation, shown } from '../core';
+
+export const sheetFormats = ['xlsx', 'csv'] as const;
+
+const MAX_ROWS = 100_000;
+const MAX_COLUMNS = 200;
+
+export const tableExportOperations = {
+  /** The rows come from the caller's own list calls, so an export never holds more than its reader may see. */
+  exportTable: operation({
+    route: 'POST /table-exports',
+    summary: { id: 'Ekspor tabel', en: 'Export a table' },
+    access: 'company.read',
+    input: z.object({
+      title: field.name,
+      format: z.enum(sheetFormats),
+      columns: z
+        .array(z.object({ title: field.name, kind: z.enum(['text', 'number', 'money', 'date']) }))
+        .min(1)
+        .max(MAX_COLUMNS),
+      rows: z.array(z.array(z.union([z.string().max(10_000), z.number(), z.null()])).max(MAX_COLUMNS)).max(MAX_ROWS),
+    }),
+    output: shown.download,
+  }),
+};

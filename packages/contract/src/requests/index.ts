@@ -1,0 +1,3 @@
+import { area } from '../core';
+
+export const requests = area('requests', {});
