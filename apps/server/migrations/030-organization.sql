@@ -1,0 +1,25 @@
+create table org_units (
+  company_id uuid references companies,
+  id uuid not null default gen_random_uuid(),
+  parent_id uuid,
+  name text not null,
+  head_employee_id uuid,
+  revision int not null default 0,
+  primary key (company_id, id),
+  foreign key (company_id, parent_id) references org_units
+);
+create index on org_units (head_employee_id);
+
+create table positions (
+  company_id uuid,
+  id uuid not null default gen_random_uuid(),
+  org_unit_id uuid not null,
+  title text not null,
+  grade int not null,
+  revision int not null default 0,
+  primary key (company_id, id),
+  foreign key (company_id, org_unit_id) references org_units
+);
+create unique index positions_title_key on positions (org_unit_id, lower(title), company_id);
+
+call own_by_company('org_units', 'positions');

@@ -1,0 +1,114 @@
+create table employees (
+  company_id uuid references companies,
+  id uuid not null default gen_random_uuid(),
+  number text not null,
+  full_name text not null,
+  search_text text collate "C" not null generated always as (lower(full_name || ' ' || number)) stored,
+  nik text,
+  npwp text,
+  email text,
+  phone text,
+  birth_date date,
+  birth_place text,
+  sex text,
+  religion text,
+  address text,
+  nationality text not null default 'IDN',
+  passport_number text,
+  join_date date not null,
+  -- Earlier than join_date after a transfer within the group.
+  service_date date not null,
+  end_date date check (end_date >= join_date),
+  leaving_reason text,
+  must_clock boolean not null default true,
+  machine_pin text,
+  pay_basis text not null,
+  overtime_exempt boolean not null default false,
+  bank_bic text,
+  bank_account text,
+  bank_holder text,
+  tax_treatment text not null,
+  tax_method text not null,
+  treaty_rate int,
+  bpjs_kesehatan_number text,
+  bpjs_kpj text,
+  bpjs_enrolment jsonb not null,
+  extra_health_members int not null default 0,
+  revision int not null default 0,
+  updated_at timestamptz not null,
+  primary key (company_id, id),
+  constraint employees_number_key unique (number, company_id),
+  constraint employees_machine_pin_key unique (machine_pin, company_id)
+);
+create index on employees (company_id, search_text);
+
+create table ptkp_statuses (
+  company_id uuid,
+  employee_id uuid not null,
+  from_year int not null,
+  status text not null,
+  primary key (company_id, employee_id, from_year),
+  foreign key (company_id, employee_id) references employees on delete cascade
+);
+
+create table movements (
+  company_id uuid,
+  id uuid not null default gen_random_uuid(),
+  sequence bigint generated always as identity,
+  employee_id uuid not null,
+  type text not null,
+  effective_date date not null,
+  to_position_id uuid,
+  to_manager_id uuid,
+  to_location_id uuid,
+  to_worker_type text,
+  new_salary bigint,
+  leaving_reason text,
+  recorded_at timestamptz not null,
+  primary key (id, company_id),
+  foreign key (company_id, employee_id) references employees on delete cascade,
+  foreign key (company_id, to_position_id) references positions,
+  foreign key (company_id, to_manager_id) references employees,
+  foreign key (company_id, to_location_id) references work_locations
+);
+create index on movements (company_id, employee_id);
+
+-- Derived from the movements. An employee has exactly one row on every day, before joining and after leaving too.
+create table employee_terms (
+  company_id uuid,
+  employee_id uuid not null,
+  valid_from date not null,
+  valid_to date not null,
+  position_id uuid not null,
+  manager_id uuid,
+  location_id uuid not null,
+  worker_type text not null,
+  base_salary bigint not null,
+  primary key (company_id, employee_id, valid_from),
+  foreign key (company_id, employee_id) references employees on delete cascade
+);
+create index on employee_terms (manager_id, company_id);
+create index on employee_terms (position_id, company_id);
+
+alter table memberships add foreign key (company_id, employee_id) references employees;
+alter table org_units add foreign key (company_id, head_employee_id) references employees;
+
+call own_by_company('employees', 'ptkp_statuses', 'movements', 'employee_terms');
+
+-- Everyone under a manager on a day: their reports, the people in and below the units they head, and so on down.
+create function managed_by(manager uuid, day date) returns setof uuid language sql stable rows 20 as $$
+  with recursive units as (
+    select id from org_units where head_employee_id = manager
+    union
+    select child.id from org_units child join units on child.parent_id = units.id
+  ), people as (
+    (select employee_id from employee_terms where manager_id = manager and day between valid_from and valid_to
+    union
+    select employee_id from employee_terms join positions on positions.id = position_id
+    where org_unit_id in (select id from units) and day between valid_from and valid_to)
+    union
+    select report.employee_id from employee_terms report join people on report.manager_id = people.employee_id
+    where day between valid_from and valid_to
+  )
+  select employee_id from people where employee_id <> manager
+$$;

@@ -1,0 +1,4 @@
+import { appraisal } from '@cloud-hr/contract/appraisal';
+import { defineModule } from '#pipeline';
+
+export const appraisalModule = defineModule(appraisal, {});

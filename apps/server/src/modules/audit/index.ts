@@ -1,0 +1,4 @@
+import { audit } from '@cloud-hr/contract/audit';
+import { defineModule } from '#pipeline';
+
+export const auditModule = defineModule(audit, {});

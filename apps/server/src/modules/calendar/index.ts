@@ -1,0 +1,4 @@
+import { calendar } from '@cloud-hr/contract/calendar';
+import { defineModule } from '#pipeline';
+
+export const calendarModule = defineModule(calendar, {});

@@ -1,0 +1,79 @@
+import { userRefusals } from '@cloud-hr/contract/companies';
+import type { GrantedRole } from '@cloud-hr/contract/core';
+import { groupBy } from '@cloud-hr/rules/lists';
+import type { Texts } from '@cloud-hr/rules/text';
+import { sql } from 'kysely';
+import { sendMessageLater } from '#modules/auth';
+import type { Scope } from '#pipeline';
+import { insertMany, isAnyOf } from '#platform/database';
+import { findCompany } from './company';
+
+const text = {
+  subject: (company: string) => ({ id: `Undangan dari ${company}`, en: `An invitation from ${company}` }),
+  body: (company: string, appUrl: string, address: string) => ({
+    id: `${company} mengundang Anda ke Cloud HR. Buka ${appUrl}, pilih "Masuk dengan kode", lalu isi ${address}.`,
+    en: `${company} invites you to Cloud HR. Open ${appUrl}, choose "Sign in with a code", and enter ${address}.`,
+  }),
+} satisfies Texts;
+
+export interface Invitation {
+  address: string;
+  name: string;
+  employeeId: string | null;
+  roles: GrantedRole[];
+}
+
+/** One sign-in is one person: a shared address would show one employee's payslips to another. */
+async function checkAddressesFree({ db }: Scope, byAddress: Map<string, Invitation[]>): Promise<void> {
+  const held = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['address', 'employeeId'])
+    .where(isAnyOf('address', [...byAddress.keys()]))
+    .where('employeeId', 'is not', null)
+    .execute();
+  const taken =
+    [...byAddress.values()].find((sharing) => sharing.length > 1)?.[0] ??
+    held.find((holder) =>
+      byAddress.get(holder.address)?.some(({ employeeId }) => employeeId && employeeId !== holder.employeeId),
+    );
+  if (taken) throw userRefusals.addressTaken({ address: taken.address });
+}
+
+/** Gives each address an account if it has none, adds to its membership here, and tells it how to sign in. */
+export async function invite(scope: Scope, invitations: readonly Invitation[]): Promise<void> {
+  const { db, now, services } = scope;
+  const byAddress = groupBy(invitations, ({ address }) => address);
+  await checkAddressesFree(scope, byAddress);
+
+  const accounts = invitations.map(({ address, name }) => ({ address, name, createdAt: now }));
+  await insertMany(db, 'users', accounts, sql`on conflict (address) do nothing`);
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'address', 'language'])
+    .where(isAnyOf('address', [...byAddress.keys()]))
+    .execute();
+  await insertMany(
+    db,
+    'memberships',
+    users.flatMap((user) =>
+      (byAddress.get(user.address) ?? []).map(({ name, employeeId, roles }) => ({
+        userId: user.id,
+        name,
+        employeeId,
+        roles,
+      })),
+    ),
+    sql`on conflict (user_id, company_id) do update set
+      employee_id = coalesce(memberships.employee_id, excluded.employee_id),
+      roles = array(select distinct unnest(memberships.roles || excluded.roles))`,
+  );
+
+  const company = await findCompany(scope);
+  const messages = users.map(({ address, language }) => ({
+    to: address,
+    subject: text.subject(company.name)[language],
+    text: text.body(company.name, services.settings.APP_URL, address)[language],
+  }));
+  await sendMessageLater.enqueue(scope, messages);
+}

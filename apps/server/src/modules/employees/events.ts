@@ -1,0 +1,15 @@
+import type { LocalDate } from '@cloud-hr/rules/time';
+import { defineEvent, type Scope } from '#pipeline';
+
+/** They were hired, edited or moved. */
+export const employeesChanged = defineEvent<{ employeeIds: readonly string[] }>();
+
+/** Emitted in the company that is left, once the new employment exists. Each area carries its own records over. */
+export const employeeTransferred = defineEvent<{
+  fromEmployeeId: string;
+  toEmployeeId: string;
+  toCompanyId: string;
+  /** The first day at the new company. */
+  effectiveDate: LocalDate;
+  inNewCompany<Result>(work: (scope: Scope) => Promise<Result>): Promise<Result>;
+}>();

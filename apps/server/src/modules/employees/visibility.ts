@@ -1,0 +1,54 @@
+import { refusals, type Permission } from '@cloud-hr/contract/core';
+import { unique } from '@cloud-hr/rules/lists';
+import { sql, type RawBuilder } from 'kysely';
+import { can, type Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
+
+/** Besides the employee: the permission that sees this of everyone, and whether a manager sees it of their people. */
+const aspects = {
+  /** Position, schedule, attendance, leave and requests. */
+  job: { everyoneWith: 'pay.read', managers: true },
+  /** Development and appraisal. */
+  talent: { everyoneWith: 'talent.manage', managers: true },
+  /** Salary, NIK, bank account, family and documents. */
+  personal: { everyoneWith: 'pay.read', managers: false },
+  /** Payslips, tax slips and loans. */
+  payroll: { everyoneWith: 'payroll.read', managers: false },
+} satisfies Record<string, { everyoneWith: Permission; managers: boolean }>;
+
+export type Aspect = keyof typeof aspects;
+
+function seesEveryone(scope: Scope, aspect: Aspect): boolean {
+  // A key is nobody's colleague, so it stands to the whole company as a manager does to a team.
+  return can(scope, aspects[aspect].everyoneWith) || (scope.actor.kind === 'key' && aspects[aspect].managers);
+}
+
+/** A condition on a column of employee ids: those whom the actor acts for, as an admin or as their manager. */
+export function managedBy(scope: Scope, aspect: Aspect, column: string): RawBuilder<boolean> {
+  if (seesEveryone(scope, aspect)) return sql`true`;
+  if (!aspects[aspect].managers || !scope.actor.roles.includes('manager')) return sql`false`;
+  return sql`${sql.ref(column)} in (select managed_by(${scope.actor.employeeId}, ${scope.today}))`;
+}
+
+/** The one answer to "whose records may this actor see". Every list, detail, count, export and file goes through it. */
+export function visibleTo(scope: Scope, aspect: Aspect, column: string): RawBuilder<boolean> {
+  return sql`(${sql.ref(column)} = ${scope.actor.employeeId} or ${managedBy(scope, aspect, column)})`;
+}
+
+async function checkAll({ db }: Scope, employeeIds: readonly string[], condition: RawBuilder<boolean>): Promise<void> {
+  const found = await db
+    .selectFrom('employees')
+    .select('id')
+    .where(isAnyOf('id', employeeIds))
+    .where(condition)
+    .execute();
+  if (found.length !== unique(employeeIds).length) throw refusals.notFound();
+}
+
+export function checkVisible(scope: Scope, aspect: Aspect, employeeIds: readonly string[]): Promise<void> {
+  return checkAll(scope, employeeIds, visibleTo(scope, aspect, 'id'));
+}
+
+export function checkManages(scope: Scope, aspect: Aspect, employeeIds: readonly string[]): Promise<void> {
+  return checkAll(scope, employeeIds, managedBy(scope, aspect, 'id'));
+}

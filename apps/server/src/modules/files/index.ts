@@ -1,0 +1,9 @@
+import { files } from '@cloud-hr/contract/files';
+import { defineModule } from '#pipeline';
+import { eraseBytes } from './store';
+import { discardUnclaimed, uploadHandlers } from './uploads';
+
+export { discardFiles, readFile, storeFile } from './store';
+export { claimUpload } from './uploads';
+
+export const filesModule = defineModule(files, uploadHandlers, { jobs: [eraseBytes, discardUnclaimed] });

@@ -1,0 +1,41 @@
+import type { StoredFile } from '@cloud-hr/contract/files';
+import { inBatches } from '@cloud-hr/rules/lists';
+import { randomUUID } from 'node:crypto';
+import { defineTask, findOne, type Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
+
+const MAX_NAME_LENGTH = 150;
+
+// The middle part spreads a company's selfies over 256 folders.
+const keyOf = ({ companyId }: Scope, id: string) => `${companyId}/${id.slice(0, 2)}/${id}`;
+
+/** The bytes are written first, so that no row ever names a file that is not there. */
+export async function storeFile(scope: Scope, file: File, heldFor: string | null = null): Promise<StoredFile> {
+  const name = file.name.slice(-MAX_NAME_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, '');
+  const stored = { id: randomUUID(), name, type: file.type, size: file.size };
+  await scope.services.storage.write(keyOf(scope, stored.id), new Uint8Array(await file.arrayBuffer()));
+  await scope.db
+    .insertInto('files')
+    .values({ ...stored, heldFor, createdAt: scope.now })
+    .execute();
+  return stored;
+}
+
+/** Checks no access: take the id from a record that the caller may see. */
+export async function readFile(scope: Scope, id: string): Promise<File> {
+  const { name, type } = await findOne(scope.db.selectFrom('files').select(['name', 'type']).where('id', '=', id));
+  return new File([await scope.services.storage.read(keyOf(scope, id))], name, { type });
+}
+
+export const eraseBytes = defineTask('files.eraseBytes', async ({ storage }, { keys }: { keys: string[] }) => {
+  for (const key of keys) await storage.remove(key);
+});
+
+/** The bytes go only once the transaction has committed. */
+export async function discardFiles(scope: Scope, ids: readonly string[]): Promise<void> {
+  await scope.db.deleteFrom('files').where(isAnyOf('id', ids)).execute();
+  await eraseBytes.enqueue(
+    scope,
+    inBatches(ids, 500).map((batch) => ({ keys: batch.map((id) => keyOf(scope, id)) })),
+  );
+}

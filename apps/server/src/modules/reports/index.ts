@@ -1,0 +1,5 @@
+import { reports } from '@cloud-hr/contract/reports';
+import { defineModule } from '#pipeline';
+import { tableExportHandlers } from './table-export';
+
+export const reportsModule = defineModule(reports, { ...tableExportHandlers });

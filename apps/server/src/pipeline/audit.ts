@@ -1,0 +1,83 @@
+import type { Permission } from '@cloud-hr/contract/core';
+import { keysOf } from '@cloud-hr/rules/lists';
+import type { Phrase, Wording } from '@cloud-hr/rules/text';
+import type { Instant } from '@cloud-hr/rules/time';
+import type { Generated } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
+import { insertMany, type Json, type Owned } from '#platform/database';
+import type { Scope } from './scope';
+
+export interface Change {
+  field: Phrase;
+  from: Wording | null;
+  to: Wording | null;
+  /** A reader without this is not shown the values. */
+  needs?: Permission;
+}
+
+export interface AuditNote {
+  /** What a person calls the record: its name or title. */
+  subject?: Wording;
+  employeeId?: string;
+  changes?: Change[];
+}
+
+declare module '#platform/database' {
+  interface Tables {
+    auditEntries: Owned & {
+      id: Generated<number>;
+      at: Instant;
+      actorId: string;
+      actorName: string;
+      operation: string;
+      subject: Json<Wording | null>;
+      employeeId: string | null;
+      changes: Json<Change[]>;
+    };
+  }
+}
+
+/** Says what this operation's audit row is about. Without a note, the row has only who did what, and when. */
+export function audit(scope: Scope, note: AuditNote): void {
+  scope.auditNotes.push(note);
+}
+
+export async function writeAudit({ db, now, actor, auditNotes }: Scope, operation: string): Promise<void> {
+  const notes: AuditNote[] = auditNotes.length > 0 ? auditNotes.splice(0) : [{}];
+  const entries = notes.map(({ subject = null, employeeId = null, changes = [] }) => ({
+    at: now,
+    actorId: actor.id,
+    actorName: actor.name,
+    operation,
+    subject,
+    employeeId,
+    changes,
+  }));
+  await insertMany(db, 'auditEntries', entries);
+}
+
+/** A label is enough for text, a count or a yes or no. Money, dates and enums also say how they are shown. */
+export type AuditedFields<Values> = {
+  [Key in keyof Values]?:
+    Phrase | { label: Phrase; show?(value: NonNullable<Values[Key]>): Wording; needs?: Permission };
+};
+
+function showPlainly(value: unknown): Wording {
+  if (typeof value === 'boolean') return value ? { id: 'Ya', en: 'Yes' } : { id: 'Tidak', en: 'No' };
+  return String(value);
+}
+
+/** The listed fields that differ, in words. `before` is null for a new record, and `after` for a removed one. */
+export function changesBetween<Values extends object>(
+  before: Values | null,
+  after: Values | null,
+  fields: AuditedFields<NoInfer<Values>>,
+): Change[] {
+  return keysOf<keyof Values & string>(fields).flatMap((key) => {
+    const field = fields[key];
+    const [from, to] = [before?.[key] ?? null, after?.[key] ?? null];
+    if (!field || isDeepStrictEqual(from, to)) return [];
+    const { label, show = showPlainly, needs } = 'label' in field ? field : { label: field };
+    return [{ field: label, from: from === null ? null : show(from), to: to === null ? null : show(to), needs }];
+  });
+}

@@ -1,0 +1,25 @@
+import type { Scope } from './scope';
+
+export interface Listener {
+  event: object;
+  handle(scope: Scope, facts: unknown): Promise<void>;
+}
+
+export interface AreaEvent<Facts> {
+  /** Runs the listeners in the same transaction. One that throws a refusal stops the whole operation. */
+  emit(scope: Scope, facts: Facts): Promise<void>;
+  /** List the result under the module's `listeners`. */
+  listen(handle: (scope: Scope, facts: Facts) => Promise<void>): Listener;
+}
+
+/** Lets an area tell the areas built on it that something happened, without importing them. */
+export function defineEvent<Facts>(): AreaEvent<Facts> {
+  const event: AreaEvent<Facts> = {
+    async emit(scope, facts) {
+      const listeners = scope.services.modules.flatMap((module) => module.listeners ?? []);
+      for (const listener of listeners) if (listener.event === event) await listener.handle(scope, facts);
+    },
+    listen: (handle) => ({ event, handle }),
+  };
+  return event;
+}

@@ -1,0 +1,12 @@
+export * from './admission';
+export * from './api';
+export * from './attempts';
+export * from './audit';
+export * from './companies';
+export * from './credentials';
+export * from './events';
+export * from './jobs';
+export * from './module';
+export * from './records';
+export * from './scope';
+export type * from './services';

@@ -1,0 +1,65 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { migrateJobQueue } from '../jobs';
+import type { Log } from '../log';
+import { StartupError, type Settings } from '../settings';
+import { withConnection } from './connect';
+import { migrate } from './migrate';
+import { prepareRequestRole } from './request-role';
+import type { Db, Tables } from './tables';
+
+export interface Database {
+  /** Outside a transaction no company is open, so this sees no company's rows. */
+  db: Db;
+  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+const [TEXT_ARRAY, DATE_ARRAY] = [1009, 1182];
+
+// By default a date arrives as midnight in the machine's zone, and a bigint as text.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, (text) => text);
+types.setTypeParser(DATE_ARRAY, types.getTypeParser(TEXT_ARRAY) as never);
+types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+
+/** Brings the schema up to date, one process at a time, and says which role requests must take. */
+function prepare(url: string, migrationsFolder: string, log: Log): Promise<string | null> {
+  return withConnection(url, async (client) => {
+    await client.query("select pg_advisory_lock(hashtext('cloud-hr:prepare'))");
+    await migrateJobQueue(url, log);
+    await migrate(url, migrationsFolder);
+    return prepareRequestRole(client);
+  }).catch((error: unknown) => {
+    if (!(error instanceof pg.DatabaseError) || error.code !== '42501') throw error;
+    throw new StartupError(
+      `The user in DATABASE_URL lacks a privilege (${error.message}): make it the database's owner.`,
+    );
+  });
+}
+
+export async function openDatabase(settings: Settings, migrationsFolder: string, log: Log): Promise<Database> {
+  const role = await prepare(settings.DATABASE_URL, migrationsFolder, log);
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
+    max: settings.DATABASE_CONNECTIONS,
+    connectionTimeoutMillis: 30_000,
+    idleTimeoutMillis: 300_000,
+    types,
+    // A statement, since `options` in the address would replace options given here, and the role with them.
+    onConnect: async (client) => {
+      // A connection dropped in mid-request fails that request; without a listener it would end the process.
+      client.on('error', (err) => log.warn({ err }, 'database connection lost'));
+      await client.query(`set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set role ${role ?? 'none'}`);
+    },
+  });
+  pool.on('error', () => undefined);
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, transaction: (work) => db.transaction().execute(work), close: () => db.destroy() };
+}

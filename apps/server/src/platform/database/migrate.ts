@@ -1,0 +1,24 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import pg from 'pg';
+
+async function readMigrations(folder: string): Promise<Record<string, Migration>> {
+  const migration = (name: string): Migration => ({
+    async up(db) {
+      await sql.raw(await readFile(join(folder, name), 'utf8')).execute(db);
+    },
+  });
+  return Object.fromEntries((await readdir(folder)).map((name) => [name, migration(name)]));
+}
+
+/** Applies the folder's new SQL files in name order, all in one transaction. */
+export async function migrate(url: string, folder: string): Promise<void> {
+  const db = new Kysely({ dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString: url, max: 1 }) }) });
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: () => readMigrations(folder) },
+  }).migrateToLatest();
+  await db.destroy();
+  if (error) throw error;
+}

@@ -1,0 +1,55 @@
+import { inBatches, unique } from '@cloud-hr/rules/lists';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
+import type { Db, JsonText, Tables } from './tables';
+
+export function json<Value>(value: Value): JsonText<Value> {
+  return JSON.stringify(value) as JsonText<Value>;
+}
+
+/** Unlike `in`, this takes a list of any length, none included, as one parameter. */
+export function isAnyOf(column: string, values: readonly (string | number)[]): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(${values})`;
+}
+
+/** Whether a lower-case column holds every word of a search. `%` and `_` are ordinary characters. */
+export function containsWords(column: string, search = ''): RawBuilder<boolean> {
+  const words = search.split(/\s+/).filter(Boolean);
+  return sql.join([sql`true`, ...words.map((word) => sql`strpos(${sql.ref(column)}, lower(${word})) > 0`)], sql` and `);
+}
+
+const toSnakeCase = (name: string) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+
+type PlainRow<Row> = {
+  [Column in keyof Row]: NonNullable<Row[Column]> extends JsonText<infer Value> ? Value : Row[Column];
+};
+export type NewRow<Table extends keyof Tables> = PlainRow<Insertable<Tables[Table]>>;
+
+/**
+ * Inserts thousands of rows as one JSON parameter: row security rules out COPY, and `values` is many times slower.
+ * JSON columns take plain values here. A column that any row gives is null in the rows that leave it out.
+ */
+export async function insertMany<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  rows: readonly NewRow<Table>[],
+  onConflict: RawBuilder<unknown> = sql``,
+): Promise<void> {
+  for (const batch of inBatches(rows, 5000)) {
+    const names = unique(batch.flatMap((row) => Object.keys(row))).map((key) => [key, toSnakeCase(key)] as const);
+    const columns = sql.join(names.map(([key]) => sql.ref(key)));
+    const records = batch.map((row: Record<string, unknown>) => {
+      const record: Record<string, unknown> = {};
+      for (const [key, column] of names) record[column] = row[key];
+      return record;
+    });
+    await sql`
+      insert into ${sql.table(table)} (${columns})
+      select ${columns} from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+      ${onConflict}`.execute(db);
+  }
+}
+
+/** Makes transactions that name the same thing take turns. Held until the transaction ends. */
+export async function takeTurn(db: Db, ...name: string[]): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${name.join(':')}, 0))`.execute(db);
+}

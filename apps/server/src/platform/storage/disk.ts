@@ -1,0 +1,15 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Storage } from './storage';
+
+export function diskStorage(root: string): Storage {
+  return {
+    async write(key, bytes) {
+      const path = join(root, key);
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await writeFile(path, bytes, { mode: 0o600, flush: true });
+    },
+    read: (key) => readFile(join(root, key)),
+    remove: (key) => rm(join(root, key), { force: true }),
+  };
+}

@@ -1,0 +1,2 @@
+export * from './disk';
+export type * from './storage';

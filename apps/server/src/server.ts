@@ -1,0 +1,49 @@
+import { serveApi, tasksOf, type Services, type Surroundings } from '#pipeline';
+import { openDatabase } from '#platform/database';
+import { createHttp, type WebApp } from '#platform/http';
+import { openJobQueue, type JobQueue } from '#platform/jobs';
+import { StartupError } from '#platform/settings';
+import { createWorkers, type WorkerEntry } from '#platform/workers';
+import { modules } from './modules';
+
+/** Where things are, which differs between the source and the build. */
+interface Layout {
+  migrationsFolder: string;
+  workerEntry: WorkerEntry;
+  webApp?: WebApp;
+}
+
+export interface Server {
+  url: string;
+  services: Services;
+  /** Not started: the entry point decides whether jobs run in the background or on demand. */
+  jobs: JobQueue;
+  stop(): Promise<void>;
+}
+
+export async function startServer(surroundings: Surroundings, layout: Layout): Promise<Server> {
+  const { settings, log } = surroundings;
+  const database = await openDatabase(settings, layout.migrationsFolder, log);
+  const services = { ...surroundings, database, workers: createWorkers(layout.workerEntry), modules };
+
+  const jobs = openJobQueue(settings.DATABASE_URL, tasksOf(services), log);
+
+  const http = createHttp();
+  await serveApi(http, services);
+  await layout.webApp?.(http);
+  const url = await http.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
+    throw new StartupError(`Cannot listen on port ${settings.PORT} (${error.message}): free it, or set PORT.`);
+  });
+
+  return {
+    url,
+    services,
+    jobs,
+    async stop() {
+      await http.close();
+      await jobs.close();
+      await services.workers.close();
+      await database.close();
+    },
+  };
+}

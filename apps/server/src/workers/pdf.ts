@@ -1,0 +1,1 @@
+export { drawPdf as default } from '../platform/pdf/draw';

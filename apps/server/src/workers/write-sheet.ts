@@ -1,0 +1,1 @@
+export { encodeSheet as default } from '../platform/sheets/encode';
