@@ -1,0 +1,37 @@
+import type { LocalDate } from '@cloud-hr/rules/time';
+import type { Rehearsal } from '../rehearsal';
+import { foundGroup, type Demo } from './group';
+
+export { demoSignIns } from './group';
+
+/** In order: a later area may build on an earlier one's data. Each starts with the clock on today. */
+const areas: ((demo: Demo) => Promise<void>)[] = [
+  // SLOT company
+
+  // SLOT people
+
+  // SLOT paysetup
+
+  // SLOT requests
+
+  // SLOT attendance
+
+  // SLOT talent
+
+  // SLOT payroll
+
+  // SLOT closing
+
+  // SLOT ops
+];
+
+/** A made-up group of two companies, entered through the product's own operations and dated from today. */
+export async function seedDemo(server: Rehearsal, today: LocalDate): Promise<Demo> {
+  const demo = await foundGroup(server, today);
+  for (const seedArea of areas) {
+    await seedArea(demo);
+    server.clock.set(today);
+  }
+  await server.jobs.drain();
+  return demo;
+}

@@ -1,0 +1,4 @@
+import { pdfFile } from '../../support';
+import { members } from '../world';
+
+export default () => ({ upload: { allowed: members, input: { file: pdfFile() } } });
