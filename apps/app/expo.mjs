@@ -1,0 +1,3 @@
+// Expo's command line, kept from calling out to the internet or opening windows.
+Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' });
+await import('expo/bin/cli');

@@ -1,0 +1,20 @@
+import { api, useOperationForm } from '#data';
+import { Button, FormFailure, submitAction, TextField } from '#ui';
+import { CodeFlow } from './CodeFlow';
+import { text } from './text';
+import { useSignInOptions } from './useSignInOptions';
+
+function CodeForm({ address }: { address: string }) {
+  const form = useOperationForm(api.auth.signInWithCode, useSignInOptions(address));
+  return (
+    <>
+      <TextField form={form} name="code" kind="code" label={text.code} autoFocus />
+      <FormFailure form={form} />
+      <Button variant="primary" {...submitAction(form, text.signIn)} />
+    </>
+  );
+}
+
+export function CodeSignInScreen() {
+  return <CodeFlow title={text.signInWithCode} CodeForm={CodeForm} />;
+}

@@ -1,0 +1,22 @@
+import { api, useOperationForm } from '#data';
+import { Button, FormFailure, submitAction, TextField } from '#ui';
+import { CodeFlow } from './CodeFlow';
+import { text } from './text';
+import { useSignInOptions } from './useSignInOptions';
+
+function CodeForm({ address }: { address: string }) {
+  const form = useOperationForm(api.auth.register, useSignInOptions(address));
+  return (
+    <>
+      <TextField form={form} name="code" kind="code" label={text.code} autoFocus />
+      <TextField form={form} name="name" kind="name" label={text.yourName} />
+      <TextField form={form} name="password" kind="newPassword" label={text.password} hint={text.passwordHint} />
+      <FormFailure form={form} />
+      <Button variant="primary" {...submitAction(form, text.register)} />
+    </>
+  );
+}
+
+export function RegisterScreen() {
+  return <CodeFlow title={text.register} toRegister CodeForm={CodeForm} />;
+}

@@ -1,0 +1,2 @@
+export * from './FileField';
+export * from './PrivateImage';

@@ -1,0 +1,42 @@
+import { joinWordings, type Texts } from '@cloud-hr/rules/text';
+import { formatDay } from '@cloud-hr/rules/time';
+import { useCompany, useSession } from '#data';
+import { Columns, Screen, Stack } from '#ui';
+
+const text = { greeting: (name: string) => ({ id: `Halo, ${name}`, en: `Hello, ${name}` }) } satisfies Texts;
+
+/** Each card reads its own data, and draws nothing when it has nothing for this user. */
+export function HomeScreen() {
+  const { companyName, today } = useCompany();
+  return (
+    <Screen
+      title={text.greeting(useSession().account?.name ?? '')}
+      subtitle={joinWordings([formatDay(today), companyName])}
+    >
+      <Columns minWidth={380}>
+        <Stack>
+          {/* SLOT attendance: today's status and the Clock button */}
+          <></>
+          {/* SLOT company: set-up checklist */}
+          <></>
+          {/* SLOT requests: pending approvals */}
+          <></>
+          {/* SLOT paysetup: figures to confirm */}
+          <></>
+          {/* SLOT payroll: THR deadlines */}
+          <></>
+          {/* SLOT talent: open tasks */}
+        </Stack>
+        <Stack>
+          {/* SLOT requests: leave balance */}
+          <></>
+          {/* SLOT payroll: latest payslip */}
+          <></>
+          {/* SLOT company: announcements */}
+          <></>
+          {/* SLOT people: expiring documents, contracts and probation */}
+        </Stack>
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Wording } from '@cloud-hr/rules/text';
+import { api, useRead } from '#data';
+import { fieldOf, SearchSelect, Select, type InputProps } from '#ui';
+import { text } from './text';
+
+interface Blank {
+  blank?: Wording;
+}
+
+function UnitInput(input: InputProps<string> & Blank) {
+  const units = useRead(api.organization.listUnits, {}).data ?? [];
+  return <Select {...input} options={units.map(({ id, name }) => ({ value: id, label: name }))} />;
+}
+
+export function PositionInput(input: InputProps<string> & Blank) {
+  const positions = useRead(api.organization.listPositions, {}).data ?? [];
+  return (
+    <SearchSelect
+      {...input}
+      options={positions.map(({ id, title, orgUnitName }) => ({ value: id, label: title, detail: orgUnitName }))}
+    />
+  );
+}
+
+export function UnitFilter(input: Pick<InputProps<string>, 'value' | 'onChange'>) {
+  return <UnitInput {...input} label={text.unit} blank={text.allUnits} />;
+}
+
+export const UnitField = fieldOf<string, Blank>(UnitInput);
+export const PositionField = fieldOf<string, Blank>(PositionInput);

@@ -1,0 +1,46 @@
+import { Redirect, usePathname } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { CompanyDataProvider, useSession } from '#data';
+import { Icon, Row, Text, useColors } from '#ui';
+import { Screens } from './Screens';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+import { text } from './text';
+
+const SIDEBAR_FROM_WIDTH = 800;
+
+function OfflineBanner() {
+  return (
+    <Row role="status" padding={2} justify="center" style={{ backgroundColor: useColors().wash.warning }}>
+      <Icon icon={CloudOff} color="warning" size={16} />
+      <Text variant="small" strong color="warning">
+        {text.offline}
+      </Text>
+    </Row>
+  );
+}
+
+export function CompanyLayout() {
+  const { account, membership, isServerAway } = useSession();
+  const hasSidebar = useWindowDimensions().width >= SIDEBAR_FROM_WIDTH;
+  const path = usePathname();
+  // Someone who arrives by a link goes on to it after signing in. Someone who signs out starts afresh.
+  const [params] = useState(account || path === '/' ? {} : { next: path });
+  if (!account) return <Redirect href={{ pathname: '/sign-in', params }} />;
+  if (!membership) return <Redirect href="/companies" />;
+
+  return (
+    <CompanyDataProvider membership={membership}>
+      <View style={{ flex: 1, flexDirection: 'row' }}>
+        {hasSidebar && <Sidebar />}
+        <View style={{ flex: 1 }}>
+          {isServerAway && <OfflineBanner />}
+          <Screens />
+          {!hasSidebar && <TabBar />}
+        </View>
+      </View>
+    </CompanyDataProvider>
+  );
+}

@@ -1,0 +1,58 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCompany } from '#data';
+import { Icon, radius, Row, space, Stack, Text, Touchable, useColors, useSay } from '#ui';
+import { mayOpen, type Destination } from './destination';
+import { approvals, clock, employees, home, payroll, payslips, requests } from './navigation';
+import { text } from './text';
+import { useIsCurrent } from './useIsCurrent';
+
+const menu: Destination = { href: '/menu', label: text.menu, icon: LayoutGrid, needs: () => true };
+
+/** The first four that a role may open become its tabs. For an employee, Clock lands in the middle. */
+const candidates = [home, requests, clock, approvals, payslips, employees, payroll];
+
+function Tab({ href, label, icon }: Destination) {
+  const colors = useColors();
+  const isCurrent = useIsCurrent(href);
+  const color = isCurrent ? 'accent' : 'muted';
+  const isClock = href === clock.href;
+  const backgroundColor = isClock ? colors.accent : isCurrent ? colors.wash.accent : undefined;
+  return (
+    <Touchable
+      href={href}
+      backIfOpen
+      aria-current={isCurrent ? 'page' : undefined}
+      style={{ flex: 1, alignItems: 'center', gap: 2, paddingVertical: space(2) }}
+    >
+      <Stack
+        align="center"
+        justify="center"
+        style={{ width: space(14), height: space(8), borderRadius: radius.round, backgroundColor }}
+      >
+        <Icon icon={icon} size={22} color={isClock ? 'inverse' : color} />
+      </Stack>
+      <Text variant="tiny" color={color} lines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar() {
+  const company = useCompany();
+  const { card, line } = useColors();
+  const tabs = [...candidates.filter((destination) => mayOpen(company, destination)).slice(0, 4), menu];
+  return (
+    <Row
+      role="navigation"
+      aria-label={useSay()(text.navigation)}
+      gap={0}
+      style={{ backgroundColor: card, borderTopWidth: 1, borderColor: line, paddingBottom: useSafeAreaInsets().bottom }}
+    >
+      {tabs.map((tab) => (
+        <Tab key={tab.href} {...tab} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,3 @@
+export type { Backend } from './backend/backend';
+export * from './files/files';
+export * from './services';

@@ -1,0 +1,21 @@
+import { joinWordings, type Wording } from '@cloud-hr/rules/text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { Question } from '../overlays/Overlays';
+import { commonText, uiText } from '../text';
+import type { Action } from './Touchable';
+
+export function editAction(onPress: () => void): Action {
+  return { label: commonText.edit, icon: Pencil, onPress };
+}
+
+/** `remove` is given the question to ask first, which names the record and says what will follow. */
+export function deleteAction(name: Wording, effect: Wording, remove: (question: Question) => unknown): Action {
+  const question = {
+    title: uiText.deleteNamed(joinWordings([name])),
+    body: effect,
+    action: commonText.delete,
+    danger: true,
+  };
+  return { label: commonText.delete, icon: Trash2, danger: true, onPress: () => remove(question) };
+}

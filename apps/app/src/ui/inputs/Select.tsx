@@ -1,0 +1,1 @@
+export { SearchSelect as Select } from './Picker';

@@ -1,0 +1,47 @@
+import { joinWordings } from '@cloud-hr/rules/text';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { View } from 'react-native';
+import { Icon } from '../content/Icon';
+import { commonText } from '../text';
+import { useSay } from '../theme/Preferences';
+import { space } from '../theme/tokens';
+import { useInputFrame, type InputProps } from './input';
+import type { SelectOptions } from './Picker';
+import { fontFamily } from './webFont';
+
+export function Select<Value extends string>({ options, blank, ...input }: InputProps<Value> & SelectOptions<Value>) {
+  const say = useSay();
+  const { style, ...frame } = useInputFrame(input);
+  return (
+    <View style={{ justifyContent: 'center' }}>
+      <select
+        {...frame}
+        ref={input.focusRef}
+        value={input.value ?? ''}
+        disabled={input.disabled}
+        onChange={({ target }) => input.onChange((target.value as Value) || null)}
+        onBlur={input.onBlur}
+        style={{
+          ...style,
+          fontFamily,
+          width: '100%',
+          appearance: 'none',
+          paddingRight: space(9),
+          textOverflow: 'ellipsis',
+        }}
+      >
+        <option value="" hidden={blank === undefined}>
+          {say(blank ?? commonText.choose)}
+        </option>
+        {options.map(({ value, label, detail }) => (
+          <option key={value} value={value}>
+            {say(joinWordings([label, detail]))}
+          </option>
+        ))}
+      </select>
+      <View style={{ position: 'absolute', right: space(3), pointerEvents: 'none' }}>
+        <Icon icon={ChevronDown} size={18} />
+      </View>
+    </View>
+  );
+}

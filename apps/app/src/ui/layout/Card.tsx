@@ -1,0 +1,52 @@
+import type { Wording } from '@cloud-hr/rules/text';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Button } from '../actions/Button';
+import type { Action } from '../actions/Touchable';
+import { Text } from '../content/Text';
+import { Row, Stack } from './Stack';
+import { useCardStyle } from './useCardStyle';
+
+interface SectionProps {
+  title?: Wording;
+  subtitle?: Wording;
+  action?: Action | false;
+  gap?: number;
+  children: ReactNode;
+}
+
+/** A titled part of a screen or of a card. */
+export function Section({ title, subtitle, action, gap = 3, children }: SectionProps) {
+  return (
+    <Stack gap={gap}>
+      {title !== undefined && (
+        <Row>
+          <Stack grow gap={0}>
+            <Text variant="heading" headingLevel={2}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="small" color="muted">
+                {subtitle}
+              </Text>
+            )}
+          </Stack>
+          {action && <Button variant="plain" {...action} />}
+        </Row>
+      )}
+      {children}
+    </Stack>
+  );
+}
+
+export function Card({
+  padding = 4,
+  style,
+  ...section
+}: SectionProps & { padding?: number; style?: StyleProp<ViewStyle> }) {
+  return (
+    <Stack padding={padding} style={[useCardStyle(), style]}>
+      <Section {...section} />
+    </Stack>
+  );
+}

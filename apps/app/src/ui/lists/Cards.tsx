@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { Menu } from '../actions/Menu';
+import { Touchable } from '../actions/Touchable';
+import { Text } from '../content/Text';
+import { Row, Stack } from '../layout/Stack';
+import { useCardStyle } from '../layout/useCardStyle';
+import { uiText } from '../text';
+import { useSay } from '../theme/Preferences';
+import { space } from '../theme/tokens';
+import { Cell } from './Cell';
+import { formatCell, type RowBehaviour } from './columns';
+import { Rows } from './Rows';
+
+function ItemCard<Item>({
+  item,
+  columns: [heading, ...columns],
+  onOpen,
+  actions,
+}: RowBehaviour<Item> & { item: Item }) {
+  const say = useSay();
+  const filled = columns.filter(({ value, render }) => render || (value(item) ?? null) !== null);
+  const content = (
+    <Stack gap={1} padding={3}>
+      <Row align="flex-start">
+        <Stack grow gap={0}>
+          {heading && <Cell column={heading} item={item} strong />}
+        </Stack>
+        <Stack gap={1} align="flex-end" style={{ maxWidth: '55%' }}>
+          {filled.map(
+            (column, n) =>
+              column.onPhone === 'aside' && <Cell key={n} column={column} item={item} strong align="right" />,
+          )}
+        </Stack>
+      </Row>
+      {filled.map(
+        (column, n) =>
+          !column.onPhone && (
+            <Row key={n} gap={3}>
+              <Text variant="small" color="muted">
+                {column.title}
+              </Text>
+              <Stack grow gap={0} align="flex-end">
+                <Cell column={column} item={item} align="right" />
+              </Stack>
+            </Row>
+          ),
+      )}
+    </Stack>
+  );
+  return (
+    <Row gap={0} align="flex-start" style={[useCardStyle(), { marginBottom: space(2) }]}>
+      <View style={{ flex: 1 }}>
+        {onOpen ? <Touchable onPress={() => onOpen(item)}>{content}</Touchable> : content}
+      </View>
+      {actions && (
+        <Menu label={uiText.actionsFor(say(formatCell(heading?.value(item), heading?.kind)))} actions={actions(item)} />
+      )}
+    </Row>
+  );
+}
+
+export function Cards<Item>({
+  items,
+  loadMore,
+  ...row
+}: RowBehaviour<Item> & { items: readonly Item[]; loadMore?(): void }) {
+  return (
+    <Rows role="group" items={items} loadMore={loadMore}>
+      {(item) => <ItemCard {...row} item={item} />}
+    </Rows>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Wording } from '@cloud-hr/rules/text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { use, useReducer, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Text } from '../content/Text';
+import { SearchInput } from '../inputs/SearchInput';
+import { Card } from '../layout/Card';
+import { Row, Stack } from '../layout/Stack';
+import { useIsWide } from '../layout/useIsWide';
+import { Empty, type EmptyProps } from '../screen/Empty';
+import { FillContext } from '../screen/FillContext';
+import { Loaded } from '../screen/Loaded';
+import { uiText } from '../text';
+import { useSay } from '../theme/Preferences';
+import { arrange } from './arrange';
+import { Cards } from './Cards';
+import type { Column, RowBehaviour } from './columns';
+import { ExportMenu } from './exporting';
+import { useUrlListView, type ListSource, type ListView } from './source';
+import { Table } from './Table';
+
+interface DataListProps<Item> extends Omit<RowBehaviour<Item>, 'columns'> {
+  /** Names the table for screen readers, and its export. */
+  title: Wording;
+  source: ListSource<Item>;
+  columns: (Column<Item> | false)[];
+  empty: EmptyProps;
+  searchable?: boolean;
+  /** Selects and steppers, beside the search box. */
+  filters?: ReactNode;
+  /** Whether a filter may be why the list is empty. */
+  isFiltered?: boolean;
+}
+
+const noMatch: EmptyProps = { icon: SearchX, tone: 'neutral', title: uiText.noMatch, hint: uiText.noMatchHint };
+
+/** The one list: a table on a wide screen and cards on a phone, with search, order, totals and export. */
+export function DataList<Item>({
+  title,
+  source,
+  columns: given,
+  empty,
+  searchable,
+  filters,
+  isFiltered,
+  ...row
+}: DataListProps<Item>) {
+  const [say, isWide, fill] = [useSay(), useIsWide(), use(FillContext)];
+  const urlView = useUrlListView();
+  const ownView = useReducer((view: ListView, changes: ListView) => ({ ...view, ...changes }), {});
+  const { paged } = source;
+  // A screen that scrolls can hold several lists, which must not share one search.
+  const view = paged?.view ?? (fill ? urlView : ownView);
+  const [{ search }, changeView] = view;
+
+  const all = given
+    .filter((column) => !!column)
+    .map((column, place) => (paged ? column : { ...column, sort: String(place) }));
+  const items = paged ? (source.data ?? []) : arrange(source.data ?? [], all, view[0], say);
+  const list = { ...row, items, columns: all.filter(({ hidden }) => !hidden), loadMore: paged?.loadMore };
+  const isNarrowed = Boolean(search) || isFiltered;
+  const hasExport = items.length > 0 && (isWide || searchable);
+
+  return (
+    <Stack gap={3} grow={fill}>
+      {(searchable || hasExport || (isWide && filters)) && (
+        <Row wrap={isWide}>
+          {searchable && (
+            <View style={isWide ? { width: 280 } : { flex: 1 }}>
+              <SearchInput initial={search} onSearch={(typed) => changeView({ search: typed })} />
+            </View>
+          )}
+          {isWide && filters}
+          {hasExport && (
+            <Row style={{ marginLeft: 'auto' }}>
+              {isWide && (
+                <Text variant="small" color="muted">
+                  {uiText.rowCount(paged?.total ?? items.length)}
+                </Text>
+              )}
+              <ExportMenu title={title} columns={all} loadAll={paged?.loadAll ?? (() => Promise.resolve(items))} />
+            </Row>
+          )}
+        </Row>
+      )}
+      {!isWide && filters ? (
+        <View>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <Row>{filters}</Row>
+          </ScrollView>
+        </View>
+      ) : null}
+      <Loaded query={source}>
+        {() => {
+          if (items.length === 0)
+            return (
+              <Card padding={0}>
+                <Empty {...(isNarrowed ? noMatch : empty)} />
+              </Card>
+            );
+          return isWide ? <Table {...list} title={title} view={view} /> : <Cards {...list} />;
+        }}
+      </Loaded>
+    </Stack>
+  );
+}

@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { Fragment, use, useState, type ReactElement } from 'react';
+import { View, type Role } from 'react-native';
+import { Button } from '../actions/Button';
+import { FillContext } from '../screen/FillContext';
+import { usePullToRefresh } from '../screen/refreshing';
+import { uiText } from '../text';
+
+const ROWS_AT_A_TIME = 50;
+
+interface RowsProps<Item> {
+  role: Extract<Role, 'rowgroup' | 'group'>;
+  items: readonly Item[];
+  loadMore?(): void;
+  children(item: Item): ReactElement;
+}
+
+/** On a filled screen only the rows in view are drawn. On a scrolling one they come fifty at a time. */
+export function Rows<Item>({ role, items, loadMore, children }: RowsProps<Item>) {
+  const pullToRefresh = usePullToRefresh();
+  const [count, setCount] = useState(ROWS_AT_A_TIME);
+
+  if (use(FillContext)) {
+    return (
+      <FlashList
+        {...pullToRefresh}
+        role={role}
+        tabIndex={0}
+        data={items}
+        renderItem={({ item }) => children(item)}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    );
+  }
+
+  function showMore() {
+    setCount(count + ROWS_AT_A_TIME);
+    if (items.length <= count) loadMore?.();
+  }
+
+  const isTable = role === 'rowgroup';
+  return (
+    <View role={role}>
+      {items.slice(0, count).map((item, n) => (
+        <Fragment key={n}>{children(item)}</Fragment>
+      ))}
+      {(items.length > count || loadMore) && (
+        <View role={isTable ? 'row' : undefined}>
+          <View role={isTable ? 'cell' : undefined}>
+            <Button variant="plain" label={uiText.showMore} onPress={showMore} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

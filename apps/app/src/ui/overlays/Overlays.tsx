@@ -1,0 +1,134 @@
+import type { Wording } from '@cloud-hr/rules/text';
+import { createContext, use, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../actions/Button';
+import type { Action } from '../actions/Touchable';
+import { Notice } from '../content/Notice';
+import { Text } from '../content/Text';
+import { commonText } from '../text';
+import { radius, space } from '../theme/tokens';
+import { DialogFrame } from './DialogFrame';
+
+export interface Question {
+  title: Wording;
+  /** What will follow. */
+  body: Wording;
+  action: Wording;
+  danger?: boolean;
+}
+
+interface Toast {
+  message: Wording;
+  tone?: 'success' | 'danger';
+  action?: Action | false;
+}
+
+interface Commands {
+  toast(toast: Toast): void;
+  confirm(question: Question): Promise<boolean>;
+  addHost(id: string): () => void;
+}
+
+interface Showing {
+  toast?: Toast;
+  question?: Question & { answer(yes: boolean): void };
+  topHost?: string;
+}
+
+const TOAST_MS = { success: 3000, danger: 10_000 };
+
+const CommandsContext = createContext<Commands | null>(null);
+const ShowingContext = createContext<Showing>({});
+
+export function OverlaysProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast>();
+  const [question, setQuestion] = useState<Showing['question']>();
+  const [hosts, setHosts] = useState<string[]>([]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(undefined), TOAST_MS[toast.tone ?? 'success']);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const commands = useMemo(
+    (): Commands => ({
+      toast: setToast,
+      confirm: (asked) =>
+        new Promise<boolean>((answer) => setQuestion({ ...asked, answer })).finally(() => setQuestion(undefined)),
+      addHost(id) {
+        setHosts((ids) => [...ids, id]);
+        return () => setHosts((ids) => ids.filter((other) => other !== id));
+      },
+    }),
+    [],
+  );
+
+  return (
+    <CommandsContext value={commands}>
+      <ShowingContext value={{ toast, question, topHost: hosts.at(-1) }}>
+        {children}
+        {hosts.length === 0 && <Overlays />}
+      </ShowingContext>
+    </CommandsContext>
+  );
+}
+
+export function useOverlays(): Commands {
+  const commands = use(CommandsContext);
+  if (!commands) throw new Error('OverlaysProvider is missing');
+  return commands;
+}
+
+/** A dialog covers everything outside it, so the topmost one draws the toasts and questions. */
+export function OverlayHost() {
+  const id = useId();
+  const { addHost } = useOverlays();
+  useEffect(() => addHost(id), [addHost, id]);
+  return use(ShowingContext).topHost === id ? <Overlays /> : null;
+}
+
+function Overlays() {
+  const { toast, question } = use(ShowingContext);
+  const bottom = useSafeAreaInsets().bottom + space(22);
+  return (
+    <>
+      <View
+        role="status"
+        aria-live="polite"
+        pointerEvents={toast?.action ? 'box-none' : 'none'}
+        style={{ position: 'absolute', left: space(4), right: space(4), bottom, alignItems: 'center' }}
+      >
+        {toast && (
+          <View
+            style={{ width: 420, maxWidth: '100%', borderRadius: radius.control, boxShadow: '0 6px 24px #00000040' }}
+          >
+            <Notice tone={toast.tone ?? 'success'} action={toast.action}>
+              {toast.message}
+            </Notice>
+          </View>
+        )}
+      </View>
+      {question && (
+        <DialogFrame
+          title={question.title}
+          onClose={() => question.answer(false)}
+          footer={
+            <>
+              <Button label={commonText.cancel} onPress={() => question.answer(false)} />
+              <Button
+                variant="primary"
+                label={question.action}
+                danger={question.danger}
+                onPress={() => question.answer(true)}
+              />
+            </>
+          }
+        >
+          <Text>{question.body}</Text>
+        </DialogFrame>
+      )}
+    </>
+  );
+}

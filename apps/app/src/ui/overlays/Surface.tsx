@@ -1,0 +1,67 @@
+import type { Wording } from '@cloud-hr/rules/text';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCardStyle } from '../layout/useCardStyle';
+import { useIsWide } from '../layout/useIsWide';
+import { useColors, useSay } from '../theme/Preferences';
+import { space } from '../theme/tokens';
+
+/** The edges of the button that a menu hangs from, in the window. */
+export interface Anchor {
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+interface SurfaceProps {
+  label: Wording;
+  visible?: boolean;
+  width?: number;
+  /** Null while the button is being measured. */
+  anchor?: Anchor | null;
+  onClose(): void;
+  onDismiss?(): void;
+  children: ReactNode;
+}
+
+function usePlacement(width: number, anchor?: Anchor | null): ViewStyle {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  if (!useIsWide()) {
+    return { marginTop: 'auto', paddingBottom: insets.bottom, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 };
+  }
+  if (anchor === undefined) return { margin: 'auto', width, maxWidth: '94%', maxHeight: '94%' };
+  if (anchor === null) return { opacity: 0 };
+  const side = anchor.bottom < height / 2 ? { top: anchor.bottom } : { bottom: height - anchor.top };
+  return { position: 'absolute', width, left: Math.max(space(2), anchor.right - width), ...side };
+}
+
+/** What floats over the screen: a bottom sheet on a phone, and otherwise a centred box or a popover. */
+export function Surface({ label, visible = true, width = 260, anchor, onClose, onDismiss, children }: SurfaceProps) {
+  const { scrim } = useColors();
+  const isPopover = useIsWide() && anchor !== undefined;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      visible={visible}
+      aria-label={useSay()(label)}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: useSafeAreaInsets().top + space(4) }}>
+        <View
+          style={[StyleSheet.absoluteFill, !isPopover && { backgroundColor: scrim }]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[useCardStyle(), { flexShrink: 1, boxShadow: '0 12px 40px #00000033' }, usePlacement(width, anchor)]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Wording } from '@cloud-hr/rules/text';
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { Button } from '../actions/Button';
+import { IconButton } from '../actions/IconButton';
+import { Menu } from '../actions/Menu';
+import type { Action, Actions } from '../actions/Touchable';
+import { Text } from '../content/Text';
+import { Row, Stack } from '../layout/Stack';
+import { useIsWide } from '../layout/useIsWide';
+import { commonText } from '../text';
+import { useColors, useSay } from '../theme/Preferences';
+import { space } from '../theme/tokens';
+import { FillContext } from './FillContext';
+import { usePullToRefresh } from './refreshing';
+import { usePageTitle } from './usePageTitle';
+
+interface ScreenProps {
+  title: Wording;
+  subtitle?: Wording;
+  /** Where Back leads when this screen was opened directly. */
+  back?: string;
+  /** The one primary action: beside the title on a wide screen, under the thumb on a phone. */
+  action?: Action | false;
+  /** Further actions, in a menu. */
+  more?: Actions;
+  /** Sits beside the title: a status chip, a bell. */
+  aside?: ReactNode;
+  /** For forms and reading. */
+  narrow?: boolean;
+  /** For a screen that is one long list: the list scrolls, not the screen. */
+  fill?: boolean;
+  children: ReactNode;
+}
+
+export function goBack(fallback: string): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  action,
+  more = [],
+  aside,
+  narrow,
+  fill = false,
+  children,
+}: ScreenProps) {
+  const isWide = useIsWide();
+  const pullToRefresh = usePullToRefresh();
+  usePageTitle(useSay()(title));
+  const margin = space(isWide ? 6 : 4);
+  const column = {
+    width: '100%',
+    maxWidth: narrow ? 760 : 1320,
+    alignSelf: 'center',
+    paddingHorizontal: margin,
+  } as const;
+  const body = { ...column, gap: space(4), paddingBottom: margin };
+  const primary = action && <Button variant="primary" {...action} />;
+
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1, backgroundColor: useColors().ground }}>
+      <Row style={[column, { minHeight: space(isWide ? 22 : 16), paddingVertical: space(2) }]}>
+        {back !== undefined && (
+          <View style={{ marginLeft: -space(3), marginRight: -space(1) }}>
+            <IconButton label={commonText.back} icon={ArrowLeft} onPress={() => goBack(back)} />
+          </View>
+        )}
+        <Stack grow gap={0}>
+          <Text variant="title" headingLevel={1} lines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {aside}
+        <Menu actions={more} />
+        {isWide && primary}
+      </Row>
+      <FillContext value={fill}>
+        {fill ? (
+          <View style={[body, { flex: 1 }, !isWide && { paddingBottom: 0 }]}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={body}
+            refreshControl={<RefreshControl {...pullToRefresh} />}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </FillContext>
+      {!isWide && primary && <View style={[column, { paddingVertical: space(3) }]}>{primary}</View>}
+    </KeyboardAvoidingView>
+  );
+}
