@@ -1,5 +1,4 @@
 import { ruleOn, type Law } from '../law';
-import { sumBy } from '../lists';
 import { exact, formatDecimal, formatRupiah, roundHalfUp, type Explained, type Rupiah } from '../money';
 import { inEachLanguage, type Phrase } from '../text';
 import { covers, daysBetween, formatDateRange, type DateRange, type LocalDate, type Minutes } from '../time';

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { readDuration, readTime } from '../../src/cells';
 import { expectEach } from './outcome';
 
