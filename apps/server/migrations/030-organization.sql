@@ -10,6 +10,18 @@ create table org_units (
 );
 create index on org_units (head_employee_id);
 
+-- What a unit was, up to and including a day. After its last row here, it is as org_units has it.
+create table past_org_units (
+  company_id uuid,
+  id uuid not null,
+  until date not null,
+  parent_id uuid,
+  name text not null,
+  head_employee_id uuid,
+  primary key (company_id, id, until),
+  foreign key (company_id, id) references org_units on delete cascade
+);
+
 create table positions (
   company_id uuid,
   id uuid not null default gen_random_uuid(),
@@ -22,4 +34,4 @@ create table positions (
 );
 create unique index positions_title_key on positions (org_unit_id, lower(title), company_id);
 
-call own_by_company('org_units', 'positions');
+call own_by_company('org_units', 'past_org_units', 'positions');

@@ -7,6 +7,14 @@ export const userRefusals = {
     id: `${address} sudah dipakai karyawan lain untuk masuk.`,
     en: `Another employee already signs in with ${address}.`,
   })),
+  lastHrAdmin: refusal(
+    'companies.lastHrAdmin',
+    {
+      id: 'Perusahaan harus tetap punya Admin HR. Berikan peran itu kepada orang lain dulu.',
+      en: 'The company must keep an HR Admin. Give that role to someone else first.',
+    },
+    { status: 409 },
+  ),
 };
 
 export const userOperations = {

@@ -1,7 +1,7 @@
 import { groupBy } from '../lists';
 import type { Phrase } from '../text';
 import { covers, type LocalDate } from '../time';
-import { defaultSchedule, type WorkSchedule } from './schedules';
+import { defaultSchedule, scheduleAsOf, type WorkSchedule } from './schedules';
 
 export const assignmentScopes = ['company', 'unit', 'employee'] as const;
 export type AssignmentScope = (typeof assignmentScopes)[number];
@@ -67,5 +67,6 @@ function nearestUnitSchedule(
 }
 
 function scheduleOn(latestFirst: readonly ScheduleAssignment[] | undefined, date: LocalDate): WorkSchedule | null {
-  return latestFirst?.find((assignment) => covers(assignment, date))?.schedule ?? null;
+  const assignment = latestFirst?.find((candidate) => covers(candidate, date));
+  return assignment ? scheduleAsOf(assignment.schedule, date) : null;
 }

@@ -12,6 +12,14 @@ export interface WorkSchedule {
   anchor: LocalDate;
   /** For work that never stops, such as a ward or a furnace: a holiday does not cancel the shift. */
   worksOnHolidays: boolean;
+  /** What it was before each edit, oldest first, so that new hours leave past days alone. */
+  superseded?: readonly SupersededSchedule[];
+}
+
+export type SupersededSchedule = Omit<WorkSchedule, 'superseded'> & { until: LocalDate };
+
+export function scheduleAsOf(schedule: WorkSchedule, date: LocalDate): WorkSchedule {
+  return schedule.superseded?.find(({ until }) => date <= until) ?? schedule;
 }
 
 /** The anchor of a seven-day cycle that is listed from Monday. */

@@ -3,6 +3,8 @@ import { defineModule } from '#pipeline';
 import { positionHandlers } from './positions';
 import { unitHandlers } from './units';
 
+export { findTreeHistory } from './history';
+
 export const organizationModule = defineModule(
   organization,
   { ...unitHandlers, ...positionHandlers },

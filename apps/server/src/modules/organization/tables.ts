@@ -1,8 +1,16 @@
-import type { RevisedRecord } from '#platform/database';
+import type { LocalDate } from '@cloud-hr/rules/time';
+import type { Owned, RevisedRecord } from '#platform/database';
+
+interface UnitState {
+  parentId: string | null;
+  name: string;
+  headEmployeeId: string | null;
+}
 
 declare module '#platform/database' {
   interface Tables {
-    orgUnits: RevisedRecord & { parentId: string | null; name: string; headEmployeeId: string | null };
+    orgUnits: RevisedRecord & UnitState;
+    pastOrgUnits: Owned & UnitState & { id: string; until: LocalDate };
     positions: RevisedRecord & { orgUnitId: string; title: string; grade: number };
   }
 }
