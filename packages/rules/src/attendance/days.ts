@@ -70,7 +70,7 @@ export function attendanceDays(
   return facts.calendar.map((planned) => {
     const { date, shift, scheduled } = planned;
     const ownCorrections = correctionsByDate.get(date) ?? [];
-    const clocks = corrected(date, recordedByDate.get(date), ownCorrections);
+    const clocks = correctedClocks(date, recordedByDate.get(date), ownCorrections);
     const leave = leavePartOn(facts.leave, date);
     const presence = presenceOn(planned, clocks.firstIn !== null || clocks.lastOut !== null);
     const wasDue = presence === 'attended' && scheduled && shift !== null;
@@ -90,7 +90,12 @@ export function attendanceDays(
   });
 }
 
-function corrected(date: LocalDate, recorded: DayClocks | undefined, corrections: readonly Correction[]): DayClocks {
+/** `corrections` are that day's, oldest first. */
+export function correctedClocks(
+  date: LocalDate,
+  recorded: DayClocks | undefined,
+  corrections: readonly Correction[],
+): DayClocks {
   const firstIn = (corrections.findLast((correction) => correction.firstIn) ?? recorded)?.firstIn ?? null;
   const lastOut = (corrections.findLast((correction) => correction.lastOut) ?? recorded)?.lastOut ?? null;
   const closesNothing = firstIn !== null && lastOut !== null && lastOut < firstIn;

@@ -9,4 +9,5 @@ export type { AttendanceFacts } from './presence';
 export * from './scans';
 export type { ZonedCalendar } from './shift-edges';
 export * from './tally';
+export { minutesClockedWithin } from './timekeeping';
 export * from './work-modes';

@@ -7,7 +7,7 @@ export interface AttendanceTally {
   /** Half the day was leave, and the person did not come for the rest. */
   halfAbsentDates: LocalDate[];
   /** Days with a record, days on a trip, and scheduled days on which the person need not clock. */
-  daysAttended: number;
+  attendedDates: LocalDate[];
   /** Scheduled days that are not over and have no record yet. */
   daysToCome: number;
   /** Absent, with no record on any day. That is more often a missing import than a missing person. */
@@ -19,18 +19,18 @@ export function tallyAttendance(facts: AttendanceFacts, clockedDates: readonly L
   const presenceOn = presenceRule(facts);
   const clocked = new Set(clockedDates);
   const missed: LocalDate[] = [];
-  let daysAttended = 0;
+  const attendedDates: LocalDate[] = [];
   let daysToCome = 0;
   for (const day of facts.calendar) {
     const presence = presenceOn(day, clocked.has(day.date));
-    if (presence === 'attended' || presence === 'trip' || presence === 'notRequired') daysAttended++;
+    if (presence === 'attended' || presence === 'trip' || presence === 'notRequired') attendedDates.push(day.date);
     else if (presence === 'notYet') daysToCome++;
     else if (presence === 'absent') missed.push(day.date);
   }
   return {
     absentDates: missed.filter((date) => leavePartOn(facts.leave, date) === null),
     halfAbsentDates: missed.filter((date) => leavePartOn(facts.leave, date) !== null),
-    daysAttended,
+    attendedDates,
     daysToCome,
     neverClocked: clocked.size === 0 && missed.length > 0,
   };

@@ -31,6 +31,14 @@ export function minutesWorked({ firstIn, lastOut }: DayClocks, shift: Shift | nu
   return stay - Math.min(shift?.breakMinutes ?? 0, Math.max(stay - WORK_BEFORE_BREAK, 0));
 }
 
+/** How much of a span, such as approved overtime, lies between the day's first in and last out. */
+export function minutesClockedWithin({ firstIn, lastOut }: DayClocks, span: { from: Instant; to: Instant }): Minutes {
+  if (!firstIn || !lastOut) return 0;
+  const [from, to] = [firstIn > span.from ? firstIn : span.from, lastOut < span.to ? lastOut : span.to];
+  const minuteOf = (at: Instant) => Math.floor(minutesBetween(span.from, at));
+  return Math.max(minuteOf(to) - minuteOf(from), 0);
+}
+
 /** In minutes from the shift's start. Half a day's leave leaves half the working time, with no break. */
 function hoursOwed(shift: Shift, leave: DayPart | null): { arriveBy: Minutes; stayUntil: Minutes } {
   const [end, half] = [shiftLength(shift), Math.floor(workingMinutes(shift) / 2)];

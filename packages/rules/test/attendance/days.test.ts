@@ -94,12 +94,15 @@ describe("payroll's tally of November's 21 working days", () => {
 
   test('a joiner on the 16th who comes every day has 11 days and no absence', () => {
     const joiner = person({ employment: { from: '2026-11-16', to: null } });
-    expect(tallyAttendance(joiner, workdays.slice(10))).toMatchObject({ daysAttended: 11, absentDates: [] });
+    expect(tallyAttendance(joiner, workdays.slice(10))).toMatchObject({
+      attendedDates: { length: 11 },
+      absentDates: [],
+    });
   });
 
   test('a company that has not started attendance pays all 21', () => {
     const tally = tallyAttendance(person({ mustClockFrom: null }), []);
-    expect(tally).toMatchObject({ daysAttended: 21, absentDates: [], neverClocked: false });
+    expect(tally).toMatchObject({ attendedDates: { length: 21 }, absentDates: [], neverClocked: false });
   });
 
   test('someone with no record all month is singled out', () => {
@@ -112,7 +115,7 @@ describe("payroll's tally of November's 21 working days", () => {
     expect(tallyAttendance(who, workdays.slice(5, 18))).toEqual({
       absentDates: ['2026-11-02', '2026-11-04'],
       halfAbsentDates: ['2026-11-03'],
-      daysAttended: 15,
+      attendedDates: expect.toSatisfy((dates) => dates.length === 15),
       daysToCome: 3,
       neverClocked: false,
     });

@@ -1,0 +1,55 @@
+import type { AttendanceFacts } from '@cloud-hr/rules/attendance';
+import type { Calendar } from '@cloud-hr/rules/calendar';
+import type { LeaveDay } from '@cloud-hr/rules/leave';
+import { covers, type DateRange } from '@cloud-hr/rules/time';
+import { findCompany } from '#modules/companies';
+import type { Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
+
+/** By employee id. Each may cover more days than are asked about. */
+export interface Plans {
+  calendarOf(employeeId: string): Calendar;
+  /** Approved leave of every type. */
+  leaveOf(employeeId: string): readonly LeaveDay[];
+  /** Approved business trips. */
+  tripsOf(employeeId: string): readonly DateRange[];
+}
+
+/** People on one schedule share a calendar, and so go on sharing its part. */
+function calendarCutter(range: DateRange): (calendar: Calendar) => Calendar {
+  const parts = new Map<Calendar, Calendar>();
+  return (calendar) => {
+    const part = parts.get(calendar) ?? calendar.filter(({ date }) => covers(range, date));
+    parts.set(calendar, part);
+    return part;
+  };
+}
+
+/** Everything about these people's days except their clocks, by employee id. */
+export async function loadFacts(scope: Scope, employeeIds: readonly string[], range: DateRange, plans: Plans) {
+  const { attendanceFrom } = await findCompany(scope);
+  const people = await scope.db
+    .selectFrom('employees')
+    .innerJoin('employeeTerms as terms', 'terms.employeeId', 'employees.id')
+    .innerJoin('workLocations', 'workLocations.id', 'terms.locationId')
+    .select(['employees.id', 'joinDate', 'endDate', 'mustClock', 'workLocations.timeZone'])
+    .where(isAnyOf('employees.id', employeeIds))
+    .where('terms.validFrom', '<=', range.to)
+    .where('terms.validTo', '>=', range.to)
+    .execute();
+  const cut = calendarCutter(range);
+  return new Map(
+    people.map(({ id, joinDate, endDate, mustClock, timeZone }): [string, AttendanceFacts] => [
+      id,
+      {
+        now: scope.now,
+        zone: timeZone,
+        calendar: cut(plans.calendarOf(id)),
+        employment: { from: joinDate, to: endDate },
+        mustClockFrom: mustClock ? attendanceFrom : null,
+        leave: plans.leaveOf(id),
+        trips: plans.tripsOf(id),
+      },
+    ]),
+  );
+}
