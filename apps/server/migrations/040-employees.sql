@@ -1,6 +1,11 @@
 create table employees (
   company_id uuid references companies,
   id uuid not null default gen_random_uuid(),
+  -- The same for every employment of one person, across rehires and transfers within the group.
+  person_id uuid not null default gen_random_uuid(),
+  -- The employment before this one. No foreign key, since it may be another company's.
+  previous_employee_id uuid constraint employees_previous_key unique,
+  previous_company_id uuid references companies,
   number text not null,
   full_name text not null,
   search_text text collate "C" not null generated always as (lower(full_name || ' ' || number)) stored,
@@ -12,12 +17,18 @@ create table employees (
   birth_place text,
   sex text,
   religion text,
+  marital_status text,
   address text,
+  emergency_name text,
+  emergency_relation text,
+  emergency_phone text,
+  dependants jsonb not null default '[]',
   nationality text not null default 'IDN',
   passport_number text,
   join_date date not null,
   -- Earlier than join_date after a transfer within the group.
   service_date date not null,
+  probation_end date,
   end_date date check (end_date >= join_date),
   leaving_reason text,
   must_clock boolean not null default true,
@@ -40,7 +51,51 @@ create table employees (
   constraint employees_number_key unique (number, company_id),
   constraint employees_machine_pin_key unique (machine_pin, company_id)
 );
-create index on employees (company_id, search_text);
+create index on employees (company_id, search_text, id);
+create index on employees (person_id, company_id);
+
+-- One row for each term of a fixed-term contract (PKWT): the first, and every extension.
+create table contracts (
+  company_id uuid,
+  id uuid not null default gen_random_uuid(),
+  employee_id uuid not null,
+  start_date date not null,
+  end_date date not null check (end_date >= start_date),
+  reference text,
+  revision int not null default 0,
+  primary key (id, company_id),
+  foreign key (company_id, employee_id) references employees on delete cascade,
+  constraint contracts_overlap exclude using gist (employee_id with =, daterange(start_date, end_date, '[]') with &&)
+);
+
+create table documents (
+  company_id uuid,
+  id uuid not null default gen_random_uuid(),
+  employee_id uuid not null,
+  kind text not null,
+  title text,
+  file_id uuid not null,
+  expires_on date,
+  uploaded_at timestamptz not null,
+  uploaded_by uuid not null,
+  revision int not null default 0,
+  primary key (id, company_id),
+  foreign key (company_id, employee_id) references employees on delete cascade,
+  foreign key (company_id, file_id) references files
+);
+create index on documents (employee_id, company_id);
+create index on documents (file_id, company_id);
+
+-- Holds each reminder to once for a deadline and stage. A changed deadline is reminded of again.
+create table sent_reminders (
+  company_id uuid,
+  employee_id uuid not null,
+  record_id uuid not null,
+  due_on date not null,
+  days_ahead int not null,
+  primary key (employee_id, record_id, due_on, days_ahead, company_id),
+  foreign key (company_id, employee_id) references employees on delete cascade
+);
 
 create table ptkp_statuses (
   company_id uuid,
@@ -60,10 +115,17 @@ create table movements (
   effective_date date not null,
   to_position_id uuid,
   to_manager_id uuid,
+  clears_manager boolean not null default false,
   to_location_id uuid,
   to_worker_type text,
   new_salary bigint,
   leaving_reason text,
+  -- The other side of a transfer within the group. Its name is kept here, since its rows cannot be read from this side.
+  other_company_id uuid references companies,
+  other_company_name text,
+  other_employee_id uuid,
+  request_id uuid,
+  note text,
   recorded_at timestamptz not null,
   primary key (id, company_id),
   foreign key (company_id, employee_id) references employees on delete cascade,
@@ -72,6 +134,7 @@ create table movements (
   foreign key (company_id, to_location_id) references work_locations
 );
 create index on movements (company_id, employee_id);
+create unique index on movements (employee_id, company_id) where leaving_reason is not null;
 
 -- Derived from the movements. An employee has exactly one row on every day, before joining and after leaving too.
 create table employee_terms (
@@ -93,7 +156,7 @@ create index on employee_terms (position_id, company_id);
 alter table memberships add foreign key (company_id, employee_id) references employees;
 alter table org_units add foreign key (company_id, head_employee_id) references employees;
 
-call own_by_company('employees', 'ptkp_statuses', 'movements', 'employee_terms');
+call own_by_company('employees', 'contracts', 'documents', 'sent_reminders', 'ptkp_statuses', 'movements', 'employee_terms');
 
 -- Everyone under a manager on a day: their reports, the people in and below the units they head, and so on down.
 create function managed_by(manager uuid, day date) returns setof uuid language sql stable rows 20 as $$

@@ -1,7 +1,6 @@
-import { leavingReasons } from '@cloud-hr/rules/worker';
 import { z } from 'zod';
 import { area, field, operation, shown } from '../core';
-import { workerTypes } from '../employees';
+import { exitReasons, workerTypes } from '../employees';
 
 export const movementTypes = [
   'hire',
@@ -29,7 +28,7 @@ export const movements = area('movements', {
       toLocationId: field.optional(field.id),
       toWorkerType: field.optional(z.enum(workerTypes)),
       newSalary: field.optional(field.rupiah),
-      leavingReason: field.optional(z.enum(leavingReasons)),
+      leavingReason: field.optional(z.enum(exitReasons).exclude(['groupTransfer'])),
     }),
     output: shown.created,
   }),

@@ -4,12 +4,17 @@ import { defineEvent, type Scope } from '#pipeline';
 /** They were hired, edited or moved. */
 export const employeesChanged = defineEvent<{ employeeIds: readonly string[] }>();
 
-/** Emitted in the company that is left, once the new employment exists. Each area carries its own records over. */
-export const employeeTransferred = defineEvent<{
+interface Transfer {
   fromEmployeeId: string;
   toEmployeeId: string;
   toCompanyId: string;
   /** The first day at the new company. */
   effectiveDate: LocalDate;
   inNewCompany<Result>(work: (scope: Scope) => Promise<Result>): Promise<Result>;
-}>();
+}
+
+/** Emitted in the company that is left, once the new employment exists. Each area carries its own records over. */
+export const employeeTransferred = defineEvent<Transfer>();
+
+/** Emitted in the company that was to be left, before the new employment is deleted. Each area takes its records back. */
+export const transferWithdrawn = defineEvent<Transfer>();

@@ -13,15 +13,15 @@ type Hire = NewEmployee & { id: string };
 const everyProgramme = Object.fromEntries(bpjsProgrammes.map((programme) => [programme, { from: null, to: null }]));
 
 function rowsFor({ now }: Scope, hire: Hire, headOfficeId: string) {
-  const { workerType, positionId, managerId, locationId, baseSalary, ptkpStatus, ...person } = hire;
+  const { workerType, positionId, managerId, locationId, baseSalary, ptkpStatus, contractEnd, ...person } = hire;
   const isStaff = workerType !== 'nonEmployee';
   const usualTreatment = person.payBasis === 'daily' ? 'nonPermanentDaily' : 'permanent';
   const employee: NewRow<'employees'> = {
     ...person,
-    serviceDate: person.joinDate,
+    serviceDate: person.serviceDate ?? person.joinDate,
     taxTreatment: person.taxTreatment ?? (isStaff ? usualTreatment : 'nonEmployee'),
-    bpjsEnrolment: isStaff ? everyProgramme : {},
-    mustClock: isStaff,
+    bpjsEnrolment: person.bpjsEnrolment ?? (isStaff ? everyProgramme : {}),
+    mustClock: person.mustClock ?? isStaff,
     updatedAt: now,
   };
   const movement: NewRow<'movements'> = {
@@ -56,6 +56,13 @@ export async function hireEmployees(scope: Scope, hires: readonly Hire[]): Promi
     scope.db,
     'movements',
     rows.map(({ movement }) => movement),
+  );
+  await insertMany(
+    scope.db,
+    'contracts',
+    hires.flatMap(({ id, joinDate, contractEnd }) =>
+      contractEnd ? [{ employeeId: id, startDate: joinDate, endDate: contractEnd }] : [],
+    ),
   );
   await applyMovements(
     scope,

@@ -7,7 +7,7 @@ export * from './events';
 export { hireEmployees } from './hiring';
 export { employedDuring, employeesOn, findPeople, personColumns, ptkpStatusIn, withPeople } from './people';
 export { applyMovements } from './terms';
-export { checkManages, checkVisible, managedBy, visibleTo, type Aspect } from './visibility';
+export { checkManages, checkVisible, managedBy, ownedBy, visibleTo, type Aspect } from './visibility';
 
 export const employeesModule = defineModule(
   employees,

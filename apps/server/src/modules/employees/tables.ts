@@ -1,18 +1,29 @@
-import type { PayBasis, WorkerType } from '@cloud-hr/contract/employees';
+import type {
+  BpjsEnrolment,
+  Dependant,
+  DocumentKind,
+  ExitReason,
+  MaritalStatus,
+  PayBasis,
+  Sex,
+  WorkerType,
+} from '@cloud-hr/contract/employees';
 import type { MovementType } from '@cloud-hr/contract/movements';
 import type { BasisPoints, Rupiah } from '@cloud-hr/rules/money';
 import type { PtkpStatus, TaxMethod, TaxTreatment } from '@cloud-hr/rules/taxpayer';
-import type { Instant, LocalDate, Period } from '@cloud-hr/rules/time';
-import type { BpjsProgramme, LeavingReason, Religion } from '@cloud-hr/rules/worker';
+import type { Instant, LocalDate } from '@cloud-hr/rules/time';
+import type { Religion } from '@cloud-hr/rules/worker';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { Json, Owned, OwnedRecord, RevisedRecord } from '#platform/database';
-
-/** A programme that is left out is not joined. A null month follows the start or end of the employment. */
-type BpjsEnrolment = Partial<Record<BpjsProgramme, { from: Period | null; to: Period | null }>>;
+import type { Json, OptionalJson, Owned, OwnedRecord, RevisedRecord } from '#platform/database';
 
 declare module '#platform/database' {
   interface Tables {
     employees: RevisedRecord & {
+      /** The same for every employment of one person. */
+      personId: Generated<string>;
+      /** The employment before a rehire or a transfer within the group, and the company that it was in. */
+      previousEmployeeId: string | null;
+      previousCompanyId: string | null;
       number: string;
       fullName: string;
       searchText: GeneratedAlways<string>;
@@ -23,17 +34,23 @@ declare module '#platform/database' {
       phone: string | null;
       birthDate: LocalDate | null;
       birthPlace: string | null;
-      sex: 'male' | 'female' | null;
+      sex: Sex | null;
       religion: Religion | null;
+      maritalStatus: MaritalStatus | null;
       address: string | null;
+      emergencyName: string | null;
+      emergencyRelation: string | null;
+      emergencyPhone: string | null;
+      dependants: OptionalJson<Dependant[]>;
       /** Three letters, as in ISO 3166. */
       nationality: Generated<string>;
       passportNumber: string | null;
       joinDate: LocalDate;
       serviceDate: LocalDate;
+      probationEnd: LocalDate | null;
       /** The last day of employment. */
       endDate: LocalDate | null;
-      leavingReason: LeavingReason | 'groupTransfer' | null;
+      leavingReason: ExitReason | null;
       mustClock: Generated<boolean>;
       machinePin: string | null;
       payBasis: PayBasis;
@@ -50,6 +67,23 @@ declare module '#platform/database' {
       extraHealthMembers: Generated<number>;
       updatedAt: Instant;
     };
+    /** A term as it was agreed. Someone who leaves early serves it only to `employees.endDate`. */
+    contracts: RevisedRecord & {
+      employeeId: string;
+      startDate: LocalDate;
+      endDate: LocalDate;
+      reference: string | null;
+    };
+    documents: RevisedRecord & {
+      employeeId: string;
+      kind: DocumentKind;
+      title: string | null;
+      fileId: string;
+      expiresOn: LocalDate | null;
+      uploadedAt: Instant;
+      uploadedBy: string;
+    };
+    sentReminders: Owned & { employeeId: string; recordId: string; dueOn: LocalDate; daysAhead: number };
     ptkpStatuses: Owned & { employeeId: string; fromYear: number; status: PtkpStatus };
     /** A null field is one that the movement leaves as it was. */
     movements: OwnedRecord & {
@@ -59,10 +93,16 @@ declare module '#platform/database' {
       effectiveDate: LocalDate;
       toPositionId: string | null;
       toManagerId: string | null;
+      clearsManager: Generated<boolean>;
       toLocationId: string | null;
       toWorkerType: WorkerType | null;
       newSalary: Rupiah | null;
-      leavingReason: LeavingReason | 'groupTransfer' | null;
+      leavingReason: ExitReason | null;
+      otherCompanyId: string | null;
+      otherCompanyName: string | null;
+      otherEmployeeId: string | null;
+      requestId: string | null;
+      note: string | null;
       recordedAt: Instant;
     };
     employeeTerms: Owned & {

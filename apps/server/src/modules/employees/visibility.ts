@@ -30,9 +30,17 @@ export function managedBy(scope: Scope, aspect: Aspect, column: string): RawBuil
   return sql`${sql.ref(column)} in (select managed_by(${scope.actor.employeeId}, ${scope.today}))`;
 }
 
+/** A condition on a column of employee ids: the actor's own employments here, those before a rehire included. */
+export function ownedBy({ actor }: Scope, column: string): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(array(
+    select own.id from employees own where own.person_id = (select me.person_id from employees me where me.id = ${actor.employeeId})))`;
+}
+
 /** The one answer to "whose records may this actor see". Every list, detail, count, export and file goes through it. */
 export function visibleTo(scope: Scope, aspect: Aspect, column: string): RawBuilder<boolean> {
-  return sql`(${sql.ref(column)} = ${scope.actor.employeeId} or ${managedBy(scope, aspect, column)})`;
+  if (seesEveryone(scope, aspect)) return sql`true`;
+  const own = aspect === 'payroll' ? ownedBy(scope, column) : sql`${sql.ref(column)} = ${scope.actor.employeeId}`;
+  return sql`(${own} or ${managedBy(scope, aspect, column)})`;
 }
 
 async function checkAll({ db }: Scope, employeeIds: readonly string[], condition: RawBuilder<boolean>): Promise<void> {
