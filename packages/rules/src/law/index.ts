@@ -1,3 +1,4 @@
+export * from './company';
 export * from './dated';
 export * from './law';
 export type * from './tables/labour';
