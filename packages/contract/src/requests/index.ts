@@ -1,3 +1,5 @@
 import { area } from '../core';
 
+export * from './request';
+
 export const requests = area('requests', {});

@@ -1,0 +1,71 @@
+import { requestRefusals, type RequestSubject, type Submitted } from '@cloud-hr/contract/requests';
+import type { Wording } from '@cloud-hr/rules/text';
+import { covers, type DateRange } from '@cloud-hr/rules/time';
+import { copySteps, stepsOfOrder, type RequestStep } from '@cloud-hr/rules/workflow';
+import { findOne, type Scope } from '#pipeline';
+import { json } from '#platform/database';
+import { setAttachments } from './attachments';
+import { reportingLineOf } from './directory';
+import { advance, lockRequest } from './progress';
+import type { RequestRow } from './tables';
+import { workflowOf } from './workflows';
+
+export interface NewRequest extends DateRange {
+  subject: RequestSubject;
+  /** Whom it is about. Their manager and unit head decide it; with none, the requester's do. */
+  employeeId: string | null;
+  /** One line that every approver sees, so never a pay figure. */
+  title: Wording;
+  reason?: string | null;
+  /** The form's values, for opening a draft again. Every approver can read them. */
+  payload?: Record<string, unknown>;
+  /** The caller's uploads. They are claimed here, and served beside the request. */
+  fileIds?: readonly string[];
+  /** The caller's own draft, which this replaces. */
+  draftId?: string | null;
+}
+
+/** Saves a request that nobody else sees yet. Write the rows that refer to its id, then call `submitRequest`. */
+export async function draftRequest(scope: Scope, request: NewRequest): Promise<string> {
+  const { db, actor, now } = scope;
+  const { subject, employeeId, title, reason = null, from, to, payload = {}, fileIds = [], draftId } = request;
+  const content = { employeeId, title: json(title), reason, fromDate: from, toDate: to, payload: json(payload), createdAt: now, updatedAt: now };
+  const ownDraft = { subject, status: 'draft', requesterId: actor.id } as const;
+  const { id } = await findOne(
+    draftId
+      ? db.updateTable('requests').set(content).where(({ and }) => and({ ...ownDraft, id: draftId })).returning('id')
+      : db.insertInto('requests').values({ ...content, ...ownDraft, requesterName: actor.name }).returning('id'),
+  );
+  if (draftId || fileIds.length > 0) await setAttachments(scope, id, fileIds);
+  return id;
+}
+
+/** `ordered` first asks the employee's consent. `entered` is recorded by HR as already decided. */
+type Submission = 'submitted' | 'ordered' | 'entered';
+
+async function stepsFor(scope: Scope, { subject, employeeId }: RequestRow, how: Submission): Promise<RequestStep[]> {
+  if (how === 'entered') return [];
+  const workflow = await workflowOf(scope, subject);
+  const steps = copySteps(workflow.steps, await reportingLineOf(scope, employeeId ?? scope.actor.employeeId));
+  return how === 'ordered' && employeeId ? stepsOfOrder(steps, employeeId, scope.actor) : steps;
+}
+
+/** Sends a draft into the company's workflow. With no step to take it is approved at once, and `requestClosed` fires. */
+export async function submitRequest(scope: Scope, id: string, how: Submission = 'submitted'): Promise<Submitted> {
+  const draft = await lockRequest(scope, id);
+  const steps = await stepsFor(scope, draft, how);
+  const status = steps.length > 0 ? 'pending' : 'approved';
+  await advance(scope, draft, { status, steps }, { action: status === 'approved' && how === 'submitted' ? 'passed' : how });
+  return { id, status };
+}
+
+export async function needsApproval(scope: Scope, subject: RequestSubject): Promise<boolean> {
+  return (await workflowOf(scope, subject)).steps.length > 0;
+}
+
+export async function checkEmployed({ db }: Scope, employeeId: string, { from, to }: DateRange): Promise<void> {
+  const { name, ...employment } = await findOne(
+    db.selectFrom('employees').select(['fullName as name', 'joinDate as from', 'endDate as to']).where('id', '=', employeeId),
+  );
+  if (!covers(employment, from) || !covers(employment, to)) throw requestRefusals.notEmployed({ name });
+}

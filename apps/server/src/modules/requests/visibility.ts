@@ -1,0 +1,34 @@
+import { refusals } from '@cloud-hr/contract/core';
+import { sql, type RawBuilder } from 'kysely';
+import { visibleTo } from '#modules/employees';
+import { can, findOne, type Scope } from '#pipeline';
+import { json } from '#platform/database';
+import { currentAssignment, loadDirectory } from './directory';
+import type { RequestRow } from './tables';
+
+export function decidedBy({ actor }: Scope): RawBuilder<boolean> {
+  const took = (action: string) => sql`requests.history @> ${json([{ actorId: actor.id, action }])}`;
+  return sql`(${took('approved')} or ${took('rejected')})`;
+}
+
+/**
+ * The requests that the actor may read, besides those waiting for them: their own, those they decided, and those of
+ * people whose job they see. A proposed movement is kept from the person and their manager unless they must decide it.
+ */
+export function readableBy(scope: Scope): RawBuilder<boolean> {
+  return sql`(requests.requester_id = ${scope.actor.id} or requests.status <> 'draft' and case requests.subject
+    when 'payrollLock' then ${can(scope, 'payroll.read')}
+    when 'movement' then ${can(scope, 'pay.read')}
+    else ${visibleTo(scope, 'job', 'requests.employeeId')} end or ${decidedBy(scope)})`;
+}
+
+/** A request that the actor may read or must decide. Guard each subject's own details with it. */
+export async function findRequest(scope: Scope, id: string): Promise<RequestRow> {
+  const { isReadable, ...request } = await findOne(
+    scope.db.selectFrom('requests').selectAll().select(readableBy(scope).as('isReadable')).where('id', '=', id),
+  );
+  if (isReadable) return request;
+  const { deciders } = currentAssignment(request, await loadDirectory(scope, request.steps));
+  if (!deciders.some(({ userId }) => userId === scope.actor.id)) throw refusals.notFound();
+  return request;
+}

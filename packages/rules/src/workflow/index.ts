@@ -1,0 +1,2 @@
+export * from './deciders';
+export * from './steps';
