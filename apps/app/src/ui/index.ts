@@ -3,6 +3,7 @@ export * from './actions/IconButton';
 export * from './actions/Menu';
 export * from './actions/standardActions';
 export * from './actions/Touchable';
+export * from './charts/BarChart';
 export * from './content/Avatar';
 export * from './content/Chip';
 export * from './content/Facts';

@@ -4,7 +4,7 @@ import type { BasisPoints, Rupiah } from './units';
 // Written out because phones take Intl's locale data from their own system, and it differs between them.
 
 /** `5.173.000` */
-export function groupDigits(whole: number): string {
+export function groupDigits(whole: number | string): string {
   return String(whole).replace(/\B(?=(\d{3})+$)/g, '.');
 }
 

@@ -8,13 +8,19 @@ export interface Typed<Value> {
   value: Value | null;
 }
 
-/** Digits are regrouped key by key. Anything pasted, or with sen, is read as a sheet's cell would be. */
+/** An amount that was shown as `5.250.000` and then gained or lost one character. */
+function isEditOfGrouped(text: string, previous: string): boolean {
+  const isOneKey = Math.abs(text.length - previous.length) === 1 && /^-?[\d.]{1,19}$/.test(text) && !text.endsWith('.');
+  return isOneKey && /^-?\d{1,3}(\.\d{3})+$/.test(previous);
+}
+
+/** Read as a sheet's cell would be. Dots are never added while a number is first typed, or `.00` would multiply it. */
 export function typedMoney(text: string, previous: string): Typed<Rupiah> {
   if (/^-?$/.test(text.trim())) return { text, value: null };
-  const digits = text.replaceAll('.', '');
-  const isKeyByKey =
-    Math.abs(text.length - previous.length) === 1 && /^-?\d{1,15}$/.test(digits) && !/\d{7}\./.test(text);
-  if (isKeyByKey) return { text: /^0\d/.test(digits) ? text : groupDigits(Number(digits)), value: Number(digits) };
+  if (isEditOfGrouped(text, previous)) {
+    const digits = text.replaceAll('.', '');
+    return { text: groupDigits(digits), value: Number(digits) };
+  }
   const reading = readMoney(text);
   return { text, value: reading.ok ? reading.value : NaN };
 }
