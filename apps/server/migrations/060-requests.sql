@@ -29,7 +29,7 @@ create table requests (
   created_at timestamptz not null,
   updated_at timestamptz not null,
   primary key (company_id, id),
-  foreign key (company_id, employee_id) references employees on delete cascade
+  foreign key (company_id, employee_id) references employees
 );
 -- Unlike the primary key, this is chosen for a look-up by id even before the table is analysed.
 create unique index on requests (id);

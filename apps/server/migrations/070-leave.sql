@@ -12,6 +12,8 @@ create table leave_types (
   allows_half_days boolean not null,
   needs_attachment boolean not null,
   only_for text,
+  -- The first year that gets a grant.
+  kept_from_year int not null,
   archived boolean not null default false,
   revision int not null default 0,
   primary key (company_id, id),

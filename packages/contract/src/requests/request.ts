@@ -6,7 +6,15 @@ import { Person } from '../employees';
 import { StoredFile } from '../files';
 
 /** A `claim` is an expense claim, or the settlement of a trip. */
-export const requestSubjects = ['leave', 'trip', 'claim', 'overtime', 'attendanceCorrection', 'movement', 'payrollLock'] as const;
+export const requestSubjects = [
+  'leave',
+  'trip',
+  'claim',
+  'overtime',
+  'attendanceCorrection',
+  'movement',
+  'payrollLock',
+] as const;
 export type RequestSubject = (typeof requestSubjects)[number];
 
 export const requestSubjectLabels: Record<RequestSubject, Phrase> = {
@@ -31,7 +39,16 @@ export const requestStatusLabels: Record<RequestStatus, Phrase> = {
 };
 
 /** `entered` is approved as HR records it, and `passed` for want of any step. */
-export const requestActions = ['submitted', 'ordered', 'entered', 'passed', 'approved', 'rejected', 'cancelled', 'reversed'] as const;
+export const requestActions = [
+  'submitted',
+  'ordered',
+  'entered',
+  'passed',
+  'approved',
+  'rejected',
+  'cancelled',
+  'reversed',
+] as const;
 export type RequestAction = (typeof requestActions)[number];
 
 export const approverTypeLabels: Record<RequestStep['approverType'], Phrase> = {

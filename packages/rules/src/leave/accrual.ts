@@ -10,7 +10,7 @@ import type { LeaveDays } from './types';
  * their last day.
  */
 export function entriesDue(account: LeaveAccount, today: LocalDate, throughYear = yearOf(today)): LeaveEntry[] {
-  const firstYear = Math.min(yearOf(today), ...account.entries.map(({ date }) => yearOf(date)));
+  const firstYear = Math.min(account.keptFromYear ?? yearOf(today), ...account.entries.map(({ date }) => yearOf(date)));
   let current = account;
   for (let year = firstYear; year <= throughYear; year++) {
     current = withEntries(current, missingGrants(current, year));

@@ -1,14 +1,36 @@
 import { unique } from '../lists';
 import { addMonths, later, monthOf, rangeOfYear, yearOf, type LocalDate } from '../time';
-import { entriesOf, type LeaveAccount, type LeaveEntry } from './ledger';
+import { entriesOf, leaveBalance, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
 import type { LeaveDays, LongServiceQuota, YearlyQuota } from './types';
 
 /** The grants that a year's balance lacks. Each is dated on the day it can first be used, which may lie ahead. */
 export function missingGrants(account: LeaveAccount, year: number): LeaveEntry[] {
-  const { quota, serviceFrom } = account;
-  const grants =
-    quota.kind === 'yearly' ? yearlyGrants(quota, serviceFrom, year) : longServiceGrants(quota, serviceFrom, year);
-  return grants.filter(({ date }) => entriesOf(account, 'granted', yearOf(date)).length === 0);
+  return grantsBy(account, year).filter(({ date }) => grantedIn(account, yearOf(date)).length === 0);
+}
+
+/** Brings a year's grant into line with a changed quota or service date. Days already booked are not taken back. */
+export function regrantsDue(account: LeaveAccount, year: number): LeaveEntry[] {
+  const given = grantedIn(account, year);
+  const owed = grantsBy(account, year).filter(({ date }) => yearOf(date) === year);
+  const on = (entries: LeaveEntry[], day: LocalDate) => sumDays(entries.filter(({ date }) => date === day));
+  const changes = unique([...owed, ...given].map(({ date }) => date))
+    .map((date) => ({ date, days: on(owed, date) - on(given, date) }))
+    .sort((a, b) => b.days - a.days);
+  let { available } = leaveBalance(account, year);
+  return changes.flatMap(({ date, days: change }) => {
+    const days = Math.max(change, -available);
+    available += days;
+    return days === 0 ? [] : [{ kind: 'regranted', date, days }];
+  });
+}
+
+function grantedIn(account: LeaveAccount, year: number): LeaveEntry[] {
+  return [...entriesOf(account, 'granted', year), ...entriesOf(account, 'regranted', year)];
+}
+
+function grantsBy({ quota, serviceFrom, keptFromYear = 0 }: LeaveAccount, year: number): LeaveEntry[] {
+  if (quota.kind === 'longService') return longServiceGrants(quota, serviceFrom, year);
+  return year < keptFromYear ? [] : yearlyGrants(quota, serviceFrom, year);
 }
 
 function yearlyGrants({ days, firstYear }: YearlyQuota, serviceFrom: LocalDate, year: number): LeaveEntry[] {

@@ -6,6 +6,7 @@ import type { BalanceQuota, LeaveDays } from './types';
 
 export const leaveEntryKinds = [
   'granted',
+  'regranted',
   'opening',
   'carriedIn',
   'carriedOut',
@@ -21,6 +22,7 @@ export type LeaveEntryKind = (typeof leaveEntryKinds)[number];
 
 export const leaveEntryKindLabels: Record<LeaveEntryKind, Phrase> = {
   granted: { id: 'Hak cuti', en: 'Entitlement' },
+  regranted: { id: 'Perubahan hak cuti', en: 'Change of entitlement' },
   opening: { id: 'Penyesuaian saldo awal', en: 'Opening adjustment' },
   carriedIn: { id: 'Sisa tahun lalu', en: 'Carried over from last year' },
   carriedOut: { id: 'Dibawa ke tahun berikutnya', en: 'Carried over to next year' },
@@ -47,6 +49,8 @@ export interface LeaveAccount {
   quota: BalanceQuota;
   /** The start of unbroken service, which a transfer within the group keeps. */
   serviceFrom: LocalDate;
+  /** The first year that the ledger answers for. An earlier one gets no grant, as nobody knows what was taken in it. */
+  keptFromYear?: number;
   /** The whole ledger, of every year. */
   entries: readonly LeaveEntry[];
   /** The charges of requests that await a decision. */

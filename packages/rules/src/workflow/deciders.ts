@@ -46,9 +46,13 @@ export interface Assignment {
 /** Who may decide a step today. The inbox, the decision, notifications and the preview all ask this. */
 export function assignStep(step: RequestStep, parties: Parties, directory: Directory): Assignment {
   const { members } = directory;
-  const named = step.role ? holders(members, step.role) : members.filter((member) => isEmployee(member, step.approverId));
-  const isOutsider = (member: Member) => member.userId !== parties.requesterId && !isEmployee(member, parties.employeeId);
-  const withDelegates = (approvers: Member[]) => [...approvers.map(inPerson), ...delegatesOf(approvers, directory)].filter(isOutsider);
+  const named = step.role
+    ? holders(members, step.role)
+    : members.filter((member) => isEmployee(member, step.approverId));
+  const isOutsider = (member: Member) =>
+    member.userId !== parties.requesterId && !isEmployee(member, parties.employeeId);
+  const withDelegates = (approvers: Member[]) =>
+    [...approvers.map(inPerson), ...delegatesOf(approvers, directory)].filter(isOutsider);
 
   if (step.approverType === 'consent' && named.length > 0) return { deciders: named.map(inPerson), escalation: null };
   if (named.some(isOutsider)) return { deciders: withDelegates(named.filter(isOutsider)), escalation: null };
@@ -56,12 +60,16 @@ export function assignStep(step: RequestStep, parties: Parties, directory: Direc
   const hrAdmins = holders(members, 'hrAdmin');
   const admins = [hrAdmins, holders(members, 'payrollAdmin')].find((group) => group.some(isOutsider));
   if (!admins) return { deciders: hrAdmins.map(inPerson), escalation: 'soleAdmin' };
-  return { deciders: withDelegates(admins.filter(isOutsider)), escalation: named.length > 0 ? 'ownRequest' : 'noApprover' };
+  return {
+    deciders: withDelegates(admins.filter(isOutsider)),
+    escalation: named.length > 0 ? 'ownRequest' : 'noApprover',
+  };
 }
 
 const holders = (members: readonly Member[], role: ApproverRole) => members.filter(({ roles }) => roles.includes(role));
 
-const isEmployee = (member: Member, employeeId: string | null) => employeeId !== null && member.employeeId === employeeId;
+const isEmployee = (member: Member, employeeId: string | null) =>
+  employeeId !== null && member.employeeId === employeeId;
 
 const inPerson = (member: Member): Decider => ({ ...member, onBehalfOf: null });
 

@@ -44,8 +44,13 @@ export function stepsOfOrder(
   orderer: { employeeId: string | null; roles: readonly string[] },
 ): RequestStep[] {
   const isOrderers = ({ approverId, role }: RequestStep) =>
-    role ? role !== 'manager' && orderer.roles.includes(role) : approverId !== null && approverId === orderer.employeeId;
-  return [{ approverType: 'consent', role: null, approverId: employeeId }, ...steps.filter((step) => !isOrderers(step))];
+    role
+      ? role !== 'manager' && orderer.roles.includes(role)
+      : approverId !== null && approverId === orderer.employeeId;
+  return [
+    { approverType: 'consent', role: null, approverId: employeeId },
+    ...steps.filter((step) => !isOrderers(step)),
+  ];
 }
 
 export type Decision = 'approve' | 'reject';

@@ -1,4 +1,11 @@
-import type { LeaveDay, LeaveEntry, LeavePolicy, LeaveQuota, LeaveSpan, StandardLeaveCode } from '@cloud-hr/rules/leave';
+import type {
+  LeaveDay,
+  LeaveEntry,
+  LeavePolicy,
+  LeaveQuota,
+  LeaveSpan,
+  StandardLeaveCode,
+} from '@cloud-hr/rules/leave';
 import type { Wording } from '@cloud-hr/rules/text';
 import type { Instant } from '@cloud-hr/rules/time';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
@@ -12,6 +19,7 @@ declare module '#platform/database' {
         standardCode: StandardLeaveCode | null;
         name: Json<Wording>;
         quota: Json<LeaveQuota>;
+        keptFromYear: number;
         archived: Generated<boolean>;
       };
     leaveRequests: Owned & {

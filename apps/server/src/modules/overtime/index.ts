@@ -1,4 +1,6 @@
 import { overtime } from '@cloud-hr/contract/overtime';
 import { defineModule } from '#pipeline';
 
+export { approvedOvertime, type ApprovedOvertime } from './readers';
+
 export const overtimeModule = defineModule(overtime, {});

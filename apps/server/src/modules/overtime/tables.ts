@@ -3,6 +3,12 @@ import type { Owned } from '#platform/database';
 
 declare module '#platform/database' {
   interface Tables {
-    overtimeRequests: Owned & { requestId: string; startTime: LocalTime; endTime: LocalTime; breakMinutes: Minutes; minutes: Minutes };
+    overtimeRequests: Owned & {
+      requestId: string;
+      startTime: LocalTime;
+      endTime: LocalTime;
+      breakMinutes: Minutes;
+      minutes: Minutes;
+    };
   }
 }

@@ -18,10 +18,18 @@ export async function setAttachments(scope: Scope, requestId: string, fileIds: r
   const held = (await attachmentsOf(scope, requestId)).map(({ id }) => id);
   const added = unique(fileIds).filter((id) => !held.includes(id));
   for (const id of added) await claimUpload(scope, id);
-  await insertMany(scope.db, 'requestFiles', added.map((fileId) => ({ requestId, fileId })));
+  await insertMany(
+    scope.db,
+    'requestFiles',
+    added.map((fileId) => ({ requestId, fileId })),
+  );
 
   const dropped = held.filter((id) => !fileIds.includes(id));
   if (dropped.length === 0) return;
-  await scope.db.deleteFrom('requestFiles').where('requestId', '=', requestId).where(isAnyOf('fileId', dropped)).execute();
+  await scope.db
+    .deleteFrom('requestFiles')
+    .where('requestId', '=', requestId)
+    .where(isAnyOf('fileId', dropped))
+    .execute();
   await discardFiles(scope, dropped);
 }

@@ -1,5 +1,11 @@
 import { unique } from '@cloud-hr/rules/lists';
-import { assignStep, type Assignment, type Directory, type ReportingLine, type RequestStep } from '@cloud-hr/rules/workflow';
+import {
+  assignStep,
+  type Assignment,
+  type Directory,
+  type ReportingLine,
+  type RequestStep,
+} from '@cloud-hr/rules/workflow';
 import { sql } from 'kysely';
 import { employeesOn } from '#modules/employees';
 import type { Scope } from '#pipeline';
@@ -7,7 +13,10 @@ import { isAnyOf } from '#platform/database';
 import type { RequestRow } from './tables';
 
 /** Everyone who might decide these steps today: the people they name, the holders of roles, and delegates. */
-export async function loadDirectory({ db, today, companyId }: Scope, steps: readonly RequestStep[]): Promise<Directory> {
+export async function loadDirectory(
+  { db, today, companyId }: Scope,
+  steps: readonly RequestStep[],
+): Promise<Directory> {
   const delegations = await db
     .selectFrom('delegations')
     .select(['fromUserId', 'toUserId'])
@@ -20,7 +29,9 @@ export async function loadDirectory({ db, today, companyId }: Scope, steps: read
     .selectFrom('memberships')
     .select(['userId', 'employeeId', 'name', 'roles'])
     .where('companyId', '=', companyId)
-    .where(({ or }) => or([sql<boolean>`roles <> '{}'`, isAnyOf('employeeId', approverIds), isAnyOf('userId', delegateIds)]))
+    .where(({ or }) =>
+      or([sql<boolean>`roles <> '{}'`, isAnyOf('employeeId', approverIds), isAnyOf('userId', delegateIds)]),
+    )
     .where(sql<boolean>`roles_on(memberships, ${today}) <> '{leaver}'`)
     .orderBy('name')
     .execute();
@@ -32,7 +43,10 @@ export type AssignedRequest = RequestRow & Assignment;
 /** Adds who may decide each request now. Nobody may decide one that is not pending. */
 export async function withDeciders(scope: Scope, requests: readonly RequestRow[]): Promise<AssignedRequest[]> {
   if (requests.length === 0) return [];
-  const directory = await loadDirectory(scope, requests.flatMap(({ steps }) => steps));
+  const directory = await loadDirectory(
+    scope,
+    requests.flatMap(({ steps }) => steps),
+  );
   return requests.map((request) => ({ ...request, ...currentAssignment(request, directory) }));
 }
 

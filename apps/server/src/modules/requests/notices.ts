@@ -23,11 +23,19 @@ const titles: Record<News | 'waiting' | 'consent' | 'reminder', Phrase> = {
 
 /** Leaves out the title: a kind of leave can tell of someone's health, and this goes out by mail and push. */
 async function send(scope: Scope, notices: { request: RequestRow; title: Phrase; to: Notification['to'] }[]) {
-  const people = await findPeople(scope, notices.flatMap(({ request }) => request.employeeId ?? []));
+  const people = await findPeople(
+    scope,
+    notices.flatMap(({ request }) => request.employeeId ?? []),
+  );
   const notifications = notices.map(({ request, title, to }) => {
     const name = people.get(request.employeeId ?? '')?.fullName ?? request.requesterName;
     const dates = formatDateRange({ from: request.fromDate, to: request.toDate });
-    return { to, title, body: joinWordings([name, requestSubjectLabels[request.subject], dates]), link: `/requests/${request.id}` };
+    return {
+      to,
+      title,
+      body: joinWordings([name, requestSubjectLabels[request.subject], dates]),
+      link: `/requests/${request.id}`,
+    };
   });
   await notify(scope, notifications);
 }
@@ -52,5 +60,8 @@ export async function tellParties(scope: Scope, request: RequestRow, news: News)
     .where((where) => where('userId', '=', request.requesterId).or('employeeId', '=', employeeId))
     .where('userId', '<>', scope.actor.id)
     .execute();
-  await send(scope, parties.map((to) => ({ request, title: titles[news], to })));
+  await send(
+    scope,
+    parties.map((to) => ({ request, title: titles[news], to })),
+  );
 }

@@ -1,4 +1,10 @@
-import { requestRefusals, requestStatusLabels, requestSubjectLabels, type HistoryEntry, type RequestAction } from '@cloud-hr/contract/requests';
+import {
+  requestRefusals,
+  requestStatusLabels,
+  requestSubjectLabels,
+  type HistoryEntry,
+  type RequestAction,
+} from '@cloud-hr/contract/requests';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDateRange } from '@cloud-hr/rules/time';
 import { audit, changesBetween, findOne, type AuditedFields, type Scope } from '#pipeline';
@@ -60,7 +66,8 @@ export async function advance(
 /** Cancels a pending request, or reverses an approved one, on behalf of the area that owns it. Checks no access. */
 export async function withdrawRequest(scope: Scope, id: string, comment: string | null = null): Promise<void> {
   const request = await lockRequest(scope, id);
-  if (request.status !== 'pending' && request.status !== 'approved') throw requestRefusals.notPending({ status: request.status });
+  if (request.status !== 'pending' && request.status !== 'approved')
+    throw requestRefusals.notPending({ status: request.status });
   const action = request.status === 'pending' ? 'cancelled' : 'reversed';
   await advance(scope, request, { status: 'cancelled' }, { action, comment });
 }

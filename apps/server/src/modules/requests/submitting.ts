@@ -29,12 +29,28 @@ export interface NewRequest extends DateRange {
 export async function draftRequest(scope: Scope, request: NewRequest): Promise<string> {
   const { db, actor, now } = scope;
   const { subject, employeeId, title, reason = null, from, to, payload = {}, fileIds = [], draftId } = request;
-  const content = { employeeId, title: json(title), reason, fromDate: from, toDate: to, payload: json(payload), createdAt: now, updatedAt: now };
+  const content = {
+    employeeId,
+    title: json(title),
+    reason,
+    fromDate: from,
+    toDate: to,
+    payload: json(payload),
+    createdAt: now,
+    updatedAt: now,
+  };
   const ownDraft = { subject, status: 'draft', requesterId: actor.id } as const;
   const { id } = await findOne(
     draftId
-      ? db.updateTable('requests').set(content).where(({ and }) => and({ ...ownDraft, id: draftId })).returning('id')
-      : db.insertInto('requests').values({ ...content, ...ownDraft, requesterName: actor.name }).returning('id'),
+      ? db
+          .updateTable('requests')
+          .set(content)
+          .where(({ and }) => and({ ...ownDraft, id: draftId }))
+          .returning('id')
+      : db
+          .insertInto('requests')
+          .values({ ...content, ...ownDraft, requesterName: actor.name })
+          .returning('id'),
   );
   if (draftId || fileIds.length > 0) await setAttachments(scope, id, fileIds);
   return id;
@@ -55,7 +71,12 @@ export async function submitRequest(scope: Scope, id: string, how: Submission = 
   const draft = await lockRequest(scope, id);
   const steps = await stepsFor(scope, draft, how);
   const status = steps.length > 0 ? 'pending' : 'approved';
-  await advance(scope, draft, { status, steps }, { action: status === 'approved' && how === 'submitted' ? 'passed' : how });
+  await advance(
+    scope,
+    draft,
+    { status, steps },
+    { action: status === 'approved' && how === 'submitted' ? 'passed' : how },
+  );
   return { id, status };
 }
 
@@ -65,7 +86,10 @@ export async function needsApproval(scope: Scope, subject: RequestSubject): Prom
 
 export async function checkEmployed({ db }: Scope, employeeId: string, { from, to }: DateRange): Promise<void> {
   const { name, ...employment } = await findOne(
-    db.selectFrom('employees').select(['fullName as name', 'joinDate as from', 'endDate as to']).where('id', '=', employeeId),
+    db
+      .selectFrom('employees')
+      .select(['fullName as name', 'joinDate as from', 'endDate as to'])
+      .where('id', '=', employeeId),
   );
   if (!covers(employment, from) || !covers(employment, to)) throw requestRefusals.notEmployed({ name });
 }

@@ -8,6 +8,10 @@ function defaultSteps(subject: RequestSubject): WorkflowStep[] {
 }
 
 export async function workflowOf({ db }: Scope, subject: RequestSubject) {
-  const own = await db.selectFrom('workflows').select(['steps', 'revision']).where('subject', '=', subject).executeTakeFirst();
+  const own = await db
+    .selectFrom('workflows')
+    .select(['steps', 'revision'])
+    .where('subject', '=', subject)
+    .executeTakeFirst();
   return { subject, ...(own ?? { steps: defaultSteps(subject), revision: 0 }) };
 }
