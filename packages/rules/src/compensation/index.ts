@@ -1,1 +1,5 @@
+// Forms use these without the calculation and its tables, which `payroll` would bring along.
+export * from '../payroll/components';
+export * from './loans';
 export * from './settings';
+export * from './treatment';

@@ -32,7 +32,7 @@ export function lawWith(own: readonly CompanyRow[]): Law {
 }
 
 /** The first run of days between two rows that neither covers. */
-export function firstGap(rows: readonly Dated<unknown>[]): DateRange | null {
+export function firstGap(rows: readonly Pick<Dated<unknown>, 'from' | 'to'>[]): DateRange | null {
   for (const [index, row] of rows.entries()) {
     const before = rows[index - 1]?.to;
     if (before && addDays(before, 1) < row.from) return { from: addDays(before, 1), to: addDays(row.from, -1) };

@@ -1,7 +1,27 @@
-import { compensation } from '@cloud-hr/contract/compensation';
+import { compensation, componentRefusals } from '@cloud-hr/contract/compensation';
 import { defineModule } from '#pipeline';
+import { amountListHandlers } from './amount-lists';
+import { amountHandlers } from './amounts';
+import { componentHandlers } from './components';
+import { earlierEmployerHandlers } from './earlier-employers';
+import { openingHandlers } from './opening';
+import { settingsHandlers } from './settings';
 
+export { setRecurringAmounts, type NewAmount } from './amounts';
+export { setEarlierEmployer } from './earlier-employers';
 export * from './events';
+export { saveOpeningMonths, type NewOpeningMonth } from './opening';
 export * from './reading';
 
-export const compensationModule = defineModule(compensation, {});
+export const compensationModule = defineModule(
+  compensation,
+  {
+    ...componentHandlers,
+    ...amountHandlers,
+    ...amountListHandlers,
+    ...settingsHandlers,
+    ...openingHandlers,
+    ...earlierEmployerHandlers,
+  },
+  { constraints: { pay_components_name_key: componentRefusals.nameTaken } },
+);

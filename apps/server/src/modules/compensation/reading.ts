@@ -1,8 +1,9 @@
+import { openingFigures } from '@cloud-hr/contract/compensation';
 import { defaultPayrollSettings, type PayrollSettings } from '@cloud-hr/rules/compensation';
 import { groupBy, indexBy, sumBy } from '@cloud-hr/rules/lists';
 import { exact, roundHalfUp } from '@cloud-hr/rules/money';
 import type { RecurringAmount, SlipTaxTotals } from '@cloud-hr/rules/payroll';
-import { deductionLines, incomeLines } from '@cloud-hr/rules/taxpayer';
+import { incomeLines } from '@cloud-hr/rules/taxpayer';
 import { addDays, FOREVER, yearOf, type DateRange, type Period } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Scope } from '#pipeline';
@@ -23,6 +24,14 @@ export type OwnComponent = Selectable<Tables['payComponents']>;
 export async function readComponents({ db }: Scope): Promise<Record<string, OwnComponent>> {
   const rows = await db.selectFrom('payComponents').selectAll().orderBy('kind', 'desc').orderBy('name').execute();
   return Object.fromEntries(rows.map((row) => [row.id, row]));
+}
+
+/** The dated amounts that meet a condition, each with its last day as `valid_to`. */
+export function amountSpans(condition: RawBuilder<unknown> = sql`true`): RawBuilder<unknown> {
+  return sql`(
+    select *, lead(valid_from - 1, 1, ${FOREVER}::date)
+      over (partition by employee_id, component_id order by valid_from) as valid_to
+    from recurring_amounts where ${condition})`;
 }
 
 type Span = DateRange & { employeeId: string; componentId: string; amount: number; rate: number | null };
@@ -49,11 +58,7 @@ export async function readRecurringAmounts(
     select * from (
       select dated.employee_id, component_id, coalesce(amount, base_salary) as amount, rate,
         greatest(dated.valid_from, terms.valid_from) as "from", least(dated.valid_to, terms.valid_to) as "to"
-      from (
-        select *, lead(valid_from - 1, 1, ${FOREVER}::date)
-          over (partition by employee_id, component_id order by valid_from) as valid_to
-        from recurring_amounts where ${among('employeeId', employeeIds)}
-      ) dated
+      from ${amountSpans(among('employeeId', employeeIds))} dated
       left join lateral (
         select valid_from, valid_to, base_salary from employee_terms
         where rate is not null and employee_id = dated.employee_id offset 0
@@ -69,8 +74,6 @@ export interface Opening {
   periods: Period[];
   totals: SlipTaxTotals;
 }
-
-const openingFigures = [...incomeLines, ...deductionLines, 'tax', 'dtp'] as const;
 
 /** Opening figures from January of the period's year up to and including the period. */
 export async function readOpenings(

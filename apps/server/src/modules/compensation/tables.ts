@@ -1,8 +1,8 @@
+import type { Component, EarlierEmployer, OpeningMonth } from '@cloud-hr/contract/compensation';
 import type { PayrollSettings } from '@cloud-hr/rules/compensation';
 import type { BasisPoints, Rupiah } from '@cloud-hr/rules/money';
 import type { PayComponent } from '@cloud-hr/rules/payroll';
-import type { DeductionLine, IncomeLine } from '@cloud-hr/rules/taxpayer';
-import type { LocalDate, Period } from '@cloud-hr/rules/time';
+import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Generated } from 'kysely';
 import type { Json, Owned, RevisedRecord } from '#platform/database';
 
@@ -13,6 +13,7 @@ declare module '#platform/database' {
     payComponents: RevisedRecord &
       Required<PayComponent> & {
         name: string;
+        source: Component['source'];
         amount: Rupiah | null;
         rate: BasisPoints | null;
         archived: Generated<boolean>;
@@ -26,18 +27,7 @@ declare module '#platform/database' {
       rate: BasisPoints | null;
     };
     /** `tax` is before DTP. */
-    openingMonths: Owned &
-      Record<IncomeLine | DeductionLine | 'tax' | 'dtp', Rupiah> & { employeeId: string; period: Period };
-    earlierEmployers: Owned & {
-      employeeId: string;
-      year: number;
-      /** `awaited` until the group company that was left locks the person's last month there, and then `group`. */
-      origin: 'entered' | 'awaited' | 'group';
-      name: string;
-      slipNumber: string | null;
-      months: number;
-      net: Rupiah;
-      tax: Rupiah;
-    };
+    openingMonths: Owned & OpeningMonth & { employeeId: string };
+    earlierEmployers: Owned & EarlierEmployer & { employeeId: string; year: number };
   }
 }

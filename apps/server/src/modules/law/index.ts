@@ -1,6 +1,8 @@
 import { law } from '@cloud-hr/contract/law';
 import { defineModule } from '#pipeline';
+import { changingHandlers } from './changing';
+import { viewingHandlers } from './viewing';
 
 export { isYearConfirmed, lawChanged, readLaw } from './reading';
 
-export const lawModule = defineModule(law, {});
+export const lawModule = defineModule(law, { ...viewingHandlers, ...changingHandlers });

@@ -1,6 +1,14 @@
 import { loans } from '@cloud-hr/contract/loans';
 import { defineModule } from '#pipeline';
+import { lendingHandlers } from './lending';
+import { followTransfers, transferListeners } from './transfers';
+import { viewingHandlers } from './viewing';
 
 export { readLoanBalances, recordInstalments } from './ledger';
+export { grantLoans } from './lending';
 
-export const loansModule = defineModule(loans, {});
+export const loansModule = defineModule(
+  loans,
+  { ...viewingHandlers, ...lendingHandlers },
+  { jobs: [followTransfers], listeners: transferListeners },
+);

@@ -1,3 +1,4 @@
+import type { LoanEntryKind } from '@cloud-hr/contract/loans';
 import type { Rupiah } from '@cloud-hr/rules/money';
 import type { LocalDate, Period } from '@cloud-hr/rules/time';
 import type { GeneratedAlways } from 'kysely';
@@ -20,7 +21,7 @@ declare module '#platform/database' {
     loanEntries: OwnedRecord & {
       sequence: GeneratedAlways<number>;
       loanId: string;
-      kind: string;
+      kind: LoanEntryKind;
       causeId: string;
       date: LocalDate;
       /** The month whose pay an instalment came out of. */

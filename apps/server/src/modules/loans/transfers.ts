@@ -1,0 +1,84 @@
+import { loanRefusals } from '@cloud-hr/contract/loans';
+import { addPeriods } from '@cloud-hr/rules/time';
+import { randomUUID } from 'node:crypto';
+import { findCompany } from '#modules/companies';
+import { employeeTransferred, transferWithdrawn } from '#modules/employees';
+import { defineDailyJob, enterAs, openCompany, type Scope } from '#pipeline';
+import { lockLoan, postEntry } from './lending';
+import { appendEntries, remaining } from './ledger';
+import { loansOf, type StoredLoan } from './viewing';
+
+interface Move {
+  fromEmployeeId: string;
+  toEmployeeId: string;
+  inNewCompany<Result>(work: (scope: Scope) => Promise<Result>): Promise<Result>;
+}
+
+/** The new company starts after the last month that the old one took, so no month's pay bears two instalments. */
+async function receiveLoan(scope: Scope, loan: StoredLoan, employeeId: string, fromCompany: string) {
+  const { purpose, installment, grantedOn, pausedFrom, pausedTo, remaining: principal, lastPeriod } = loan;
+  const firstPeriod = lastPeriod && lastPeriod >= loan.firstPeriod ? addPeriods(lastPeriod, 1) : loan.firstPeriod;
+  const id = randomUUID();
+  await scope.db
+    .insertInto('loans')
+    .values({ id, employeeId, purpose, principal, installment, grantedOn, firstPeriod, pausedFrom, pausedTo })
+    .execute();
+  await appendEntries(scope, [
+    { loanId: id, kind: 'movedIn', causeId: loan.id, date: scope.today, amount: principal, note: fromCompany },
+  ]);
+  return { causeId: id, note: (await findCompany(scope)).name };
+}
+
+async function moveLoans(scope: Scope, { fromEmployeeId, toEmployeeId, inNewCompany }: Move): Promise<void> {
+  for (const { id } of await loansOf(scope).where('employeeId', '=', fromEmployeeId).orderBy('sequence').execute()) {
+    const loan = await lockLoan(scope, id);
+    if (loan.remaining === 0) continue;
+    const { name } = await findCompany(scope);
+    const received = await inNewCompany((there) => receiveLoan(there, loan, toEmployeeId, name));
+    await postEntry(scope, loan, { ...received, kind: 'movedOut', date: scope.today, amount: -loan.remaining });
+  }
+}
+
+/** A transfer that is recorded ahead leaves the loans here until its day, so that instalments go on meanwhile. */
+export const followTransfers = defineDailyJob('loans.followTransfers', async (scope) => {
+  const due = await loansOf(scope)
+    .innerJoin('movements', 'movements.employeeId', 'employees.id')
+    .clearSelect()
+    .select(['employees.id as fromEmployeeId', 'otherEmployeeId', 'otherCompanyId'])
+    .distinct()
+    .where('movements.leavingReason', '=', 'groupTransfer')
+    .where('endDate', '<', scope.today)
+    .where(remaining, '>', 0)
+    .execute();
+  for (const { fromEmployeeId, otherEmployeeId, otherCompanyId } of due) {
+    if (!otherEmployeeId || !otherCompanyId) continue;
+    const inNewCompany: Move['inNewCompany'] = async (work) => {
+      const result = await work(await enterAs(scope, otherCompanyId, scope.actor));
+      await openCompany(scope.db, scope.companyId);
+      return result;
+    };
+    await moveLoans(scope, { fromEmployeeId, toEmployeeId: otherEmployeeId, inNewCompany });
+  }
+});
+
+async function giveLoanBack(scope: Scope, id: string): Promise<void> {
+  const loan = await lockLoan(scope, id);
+  if (loan.remaining !== loan.principal) throw loanRefusals.repaidAfterMove();
+  await scope.db.deleteFrom('loans').where('id', '=', id).execute();
+}
+
+export const transferListeners = [
+  employeeTransferred.listen(async (scope, transfer) => {
+    if (transfer.effectiveDate <= scope.today) await moveLoans(scope, transfer);
+  }),
+
+  transferWithdrawn.listen(async (scope, { fromEmployeeId, inNewCompany }) => {
+    for (const loan of await loansOf(scope).where('employeeId', '=', fromEmployeeId).execute()) {
+      if (!loan.hasMoved) continue;
+      const entries = scope.db.selectFrom('loanEntries').selectAll().where('loanId', '=', loan.id);
+      const move = await entries.orderBy('sequence', 'desc').executeTakeFirstOrThrow();
+      await inNewCompany((there) => giveLoanBack(there, move.causeId));
+      await postEntry(scope, loan, { kind: 'reversal', causeId: move.id, date: scope.today, amount: -move.amount });
+    }
+  }),
+];
