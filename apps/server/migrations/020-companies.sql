@@ -12,6 +12,7 @@ create table companies (
   signer_npwp text,
   time_zone text not null,
   attendance_from date,
+  shows_setup boolean not null default true,
   revision int not null default 0,
   created_at timestamptz not null
 );
@@ -24,6 +25,7 @@ create table memberships (
   name text not null,
   employee_id uuid unique,
   roles text[] not null default '{}',
+  revision int not null default 0,
   primary key (company_id, id),
   unique (user_id, company_id)
 );
@@ -40,17 +42,17 @@ create table work_locations (
   primary key (company_id, id)
 );
 create unique index on work_locations (company_id) where is_head_office;
+create unique index work_locations_name_key on work_locations (lower(name), company_id);
 
+-- A figure holds until the end of its year, or until the next one starts.
 create table minimum_wages (
   company_id uuid,
   location_id uuid not null,
   valid_from date not null,
-  valid_to date not null,
   amount bigint not null,
   provisional boolean not null default false,
   primary key (company_id, location_id, valid_from),
-  foreign key (company_id, location_id) references work_locations on delete cascade,
-  exclude using gist (location_id with =, daterange(valid_from, valid_to, '[]') with &&)
+  foreign key (company_id, location_id) references work_locations on delete cascade
 );
 
 create table files (
@@ -77,7 +79,7 @@ create table audit_entries (
   subject jsonb,
   employee_id uuid,
   changes jsonb not null,
-  primary key (company_id, id)
+  primary key (company_id, at, id)
 );
 
 call own_by_company('memberships', 'work_locations', 'minimum_wages', 'files', 'audit_entries');

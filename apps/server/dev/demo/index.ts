@@ -1,12 +1,13 @@
 import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Rehearsal } from '../rehearsal';
+import { seedCompany } from './company';
 import { foundGroup, type Demo } from './group';
 
 export { demoSignIns } from './group';
 
 /** In order: a later area may build on an earlier one's data. Each starts with the clock on today. */
 const areas: ((demo: Demo) => Promise<void>)[] = [
-  // SLOT company
+  seedCompany,
 
   // SLOT people
 

@@ -1,8 +1,10 @@
 import { area } from '../core';
+import { chartOperations } from './chart';
 import { positionOperations } from './positions';
 import { unitOperations } from './units';
 
+export * from './chart';
 export * from './positions';
 export * from './units';
 
-export const organization = area('organization', { ...unitOperations, ...positionOperations });
+export const organization = area('organization', { ...unitOperations, ...chartOperations, ...positionOperations });

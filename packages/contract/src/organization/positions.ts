@@ -1,4 +1,4 @@
-import type { Texts } from '@cloud-hr/rules/text';
+import { plural, type Texts } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 import { byId, field, noInput, operation, refusal, shown } from '../core';
 
@@ -8,6 +8,8 @@ export const Position = z.object({
   grade: z.int(),
   orgUnitId: shown.id,
   orgUnitName: z.string(),
+  /** How many hold it today. */
+  headcount: z.int(),
   revision: z.int(),
 });
 export type Position = z.infer<typeof Position>;
@@ -26,6 +28,18 @@ export const positionRefusals = {
     { id: 'Unit ini sudah punya jabatan dengan nama itu.', en: 'This unit already has a position with that title.' },
     { status: 409, field: 'title' },
   ),
+  positionHeld: refusal(
+    'organization.positionHeld',
+    ({ employees }: { employees: number }) => ({
+      id: `Jabatan ini sedang atau akan dipegang ${employees} karyawan. Pindahkan mereka dulu.`,
+      en: `This position is or will be held by ${plural(employees, 'employee')}. Move them first.`,
+    }),
+    { status: 409 },
+  ),
+  positionDeleted: refusal('organization.positionDeleted', {
+    id: 'Jabatan itu sudah dihapus. Pilih jabatan lain.',
+    en: 'That position has been deleted. Choose another.',
+  }),
 };
 
 export const positionOperations = {

@@ -1,5 +1,6 @@
 import type { DaysPerWeek } from '../employment';
-import { daysBetween, type LocalDate } from '../time';
+import { sumBy } from '../lists';
+import { addDays, daysBetween, type LocalDate, type Minutes } from '../time';
 import { workingMinutes, type Shift } from './shifts';
 
 /** A fixed week and a rotation are the same thing: a cycle of days that repeats. */
@@ -20,6 +21,22 @@ export type SupersededSchedule = Omit<WorkSchedule, 'superseded'> & { until: Loc
 
 export function scheduleAsOf(schedule: WorkSchedule, date: LocalDate): WorkSchedule {
   return schedule.superseded?.find(({ until }) => date <= until) ?? schedule;
+}
+
+/** The earlier versions to keep when new hours start on a date. Any change from that date on is dropped. */
+export function supersededFrom(schedule: WorkSchedule, from: LocalDate): SupersededSchedule[] {
+  const until = addDays(from, -1);
+  const { daysPerWeek, cycle, anchor, worksOnHolidays } = scheduleAsOf(schedule, until);
+  const older = (schedule.superseded ?? []).filter((version) => version.until < until);
+  return [...older, { daysPerWeek, cycle, anchor, worksOnHolidays, until }];
+}
+
+/** UU 27/2026 Pasal 115. */
+export const LEGAL_WEEK: Minutes = 40 * 60;
+
+/** On average, where the cycle is not a week long. */
+export function weeklyMinutes(cycle: WorkSchedule['cycle']): Minutes {
+  return Math.round((sumBy(cycle, (shift) => (shift ? workingMinutes(shift) : 0)) * 7) / cycle.length);
 }
 
 /** The anchor of a seven-day cycle that is listed from Monday. */

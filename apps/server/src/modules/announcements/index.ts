@@ -1,4 +1,8 @@
 import { announcements } from '@cloud-hr/contract/announcements';
-import { defineModule } from '#pipeline';
+import { defineDailyJob, defineModule } from '#pipeline';
+import { announcementHandlers } from './board';
+import { tellOfDue } from './telling';
 
-export const announcementsModule = defineModule(announcements, {});
+export const announcementsModule = defineModule(announcements, announcementHandlers, {
+  jobs: [defineDailyJob('announcements.tellOfDue', tellOfDue)],
+});

@@ -1,4 +1,5 @@
 import { audit } from '@cloud-hr/contract/audit';
 import { defineModule } from '#pipeline';
+import { logHandlers } from './log';
 
-export const auditModule = defineModule(audit, {});
+export const auditModule = defineModule(audit, logHandlers);

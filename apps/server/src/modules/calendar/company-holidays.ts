@@ -11,7 +11,7 @@ export interface CompanyHoliday extends Holiday {
   revision: number;
 }
 
-type HolidayKey = Pick<Holiday, 'date' | 'kind'>;
+export type HolidayKey = Pick<Holiday, 'date' | 'kind'>;
 
 export const isSameHoliday = (a: HolidayKey, b: HolidayKey) => a.date === b.date && a.kind === b.kind;
 

@@ -1,8 +1,21 @@
-import { calendar } from '@cloud-hr/contract/calendar';
+import { assignmentRefusals, calendar, scheduleRefusals } from '@cloud-hr/contract/calendar';
 import { defineModule } from '#pipeline';
+import { assignmentHandlers } from './assignments';
+import { holidayHandlers } from './holidays';
+import { rosterHandlers } from './roster';
+import { scheduleHandlers } from './schedules';
 
 export { findCalendars, type Calendars } from './calendars';
 export { findHolidays } from './company-holidays';
 export { setRosterDays } from './roster-days';
 
-export const calendarModule = defineModule(calendar, {});
+export const calendarModule = defineModule(
+  calendar,
+  { ...scheduleHandlers, ...assignmentHandlers, ...rosterHandlers, ...holidayHandlers },
+  {
+    constraints: {
+      work_schedules_name_key: scheduleRefusals.nameTaken,
+      schedule_assignments_start_key: assignmentRefusals.startTaken,
+    },
+  },
+);

@@ -3,7 +3,7 @@ import type { Rupiah } from '@cloud-hr/rules/money';
 import type { Instant, LocalDate, TimeZone } from '@cloud-hr/rules/time';
 import type { RiskClass } from '@cloud-hr/rules/worker';
 import type { Generated } from 'kysely';
-import type { OptionalJson, Owned, OwnedRecord, RevisedRecord } from '#platform/database';
+import type { OptionalJson, Owned, RevisedRecord } from '#platform/database';
 
 declare module '#platform/database' {
   interface Tables {
@@ -12,6 +12,7 @@ declare module '#platform/database' {
       groupId: string | null;
       name: string;
       npwp: string | null;
+      /** The head office's. */
       nitku: string | null;
       bpjsNumbers: OptionalJson<{ kesehatan?: string | null; ketenagakerjaan?: string | null }>;
       riskClass: RiskClass;
@@ -23,10 +24,11 @@ declare module '#platform/database' {
       timeZone: TimeZone;
       /** Nobody is absent before this day. Null until the company starts attendance. */
       attendanceFrom: LocalDate | null;
+      showsSetup: Generated<boolean>;
       revision: Generated<number>;
       createdAt: Instant;
     };
-    memberships: OwnedRecord & { userId: string; name: string; employeeId: string | null; roles: GrantedRole[] };
+    memberships: RevisedRecord & { userId: string; name: string; employeeId: string | null; roles: GrantedRole[] };
     workLocations: RevisedRecord & {
       name: string;
       isHeadOffice: Generated<boolean>;
@@ -37,7 +39,6 @@ declare module '#platform/database' {
     minimumWages: Owned & {
       locationId: string;
       validFrom: LocalDate;
-      validTo: LocalDate;
       amount: Rupiah;
       provisional: Generated<boolean>;
     };

@@ -1,12 +1,20 @@
-import { organization, positionRefusals } from '@cloud-hr/contract/organization';
+import { organization, positionRefusals, unitRefusals } from '@cloud-hr/contract/organization';
 import { defineModule } from '#pipeline';
+import { chartHandlers } from './chart';
 import { positionHandlers } from './positions';
 import { unitHandlers } from './units';
 
 export { findTreeHistory } from './history';
+export { findUnit, listUnits } from './tree';
 
 export const organizationModule = defineModule(
   organization,
-  { ...unitHandlers, ...positionHandlers },
-  { constraints: { positions_title_key: positionRefusals.titleTaken } },
+  { ...unitHandlers, ...chartHandlers, ...positionHandlers },
+  {
+    constraints: {
+      org_units_name_key: unitRefusals.unitNameTaken,
+      positions_title_key: positionRefusals.titleTaken,
+      movements_live_position: positionRefusals.positionDeleted,
+    },
+  },
 );

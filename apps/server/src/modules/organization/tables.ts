@@ -9,8 +9,8 @@ interface UnitState {
 
 declare module '#platform/database' {
   interface Tables {
-    orgUnits: RevisedRecord & UnitState;
+    orgUnits: RevisedRecord & UnitState & { createdOn: LocalDate | null; deletedOn: LocalDate | null };
     pastOrgUnits: Owned & UnitState & { id: string; until: LocalDate };
-    positions: RevisedRecord & { orgUnitId: string; title: string; grade: number };
+    positions: RevisedRecord & { orgUnitId: string; title: string; grade: number; deletedOn: LocalDate | null };
   }
 }
