@@ -32,7 +32,7 @@ export async function createThrowawayStore() {
   await createDatabaseIfMissing(url);
   const folder = await mkdtemp(join(tmpdir(), 'cloud-hr-'));
   return {
-    environment: { DATABASE_URL: url, FILES_DIR: folder },
+    environment: { DATABASE_URL: url, FILES_DIR: folder, S3_URL: '' },
     async remove() {
       await withConnection(onSameServer(url, 'postgres'), (client) => client.query(`drop database ${nameOf(url)}`));
       await rm(folder, { recursive: true });

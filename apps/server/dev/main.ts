@@ -3,7 +3,7 @@ import { CRONTAB } from '#pipeline';
 import { systemClock } from '#platform/clock';
 import { createLog } from '#platform/log';
 import { exitWithReason, readSettings } from '#platform/settings';
-import { diskStorage } from '#platform/storage';
+import { openStorage } from '#platform/storage';
 import { startServer } from '../src/server';
 import { PASSWORD } from './accounts';
 import { createDatabaseIfMissing } from './databases';
@@ -40,7 +40,7 @@ async function main(): Promise<void> {
       log: createLog('warn'),
       mailer: printingPostman,
       sms: printingPostman,
-      storage: diskStorage(settings.FILES_DIR),
+      storage: openStorage(settings),
     },
     { ...sourceLayout, webApp },
   );

@@ -3,7 +3,7 @@ import { enqueueDailyJobs, type Surroundings } from '#pipeline';
 import type { WebApp } from '#platform/http';
 import { createLog } from '#platform/log';
 import { readSettings, type Environment } from '#platform/settings';
-import { diskStorage } from '#platform/storage';
+import { openStorage } from '#platform/storage';
 import { startServer } from '../src/server';
 import { accountsAt } from './accounts';
 import { developmentEnvironment } from './environment';
@@ -25,7 +25,7 @@ export async function startRehearsal({ today, environment, surroundings, webApp 
   const settings = readSettings({ ...developmentEnvironment(), ...own, ...environment });
   const clock = createManualClock(today);
   const mailbox = createMailbox();
-  const storage = diskStorage(settings.FILES_DIR);
+  const storage = openStorage(settings);
   const server = await startServer(
     { settings, clock, log: createLog('error'), mailer: mailbox, sms: mailbox, storage, ...surroundings },
     { ...sourceLayout, webApp },

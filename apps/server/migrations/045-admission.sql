@@ -18,17 +18,30 @@ begin
   return '{employee}' || membership.roles;
 end $$;
 
+create table sign_in_policies (
+  company_id uuid primary key references companies,
+  admins_need_two_step boolean not null
+);
+call own_by_company('sign_in_policies');
+
 -- Opens a company for the rest of the transaction, if the user is its member. One call saves a round trip per request.
 create function enter_as_member(member uuid, company uuid, at timestamptz)
-returns table (name text, employee_id uuid, roles text[], company_name text, group_id uuid, time_zone text)
-language plpgsql rows 1 as $$
+returns table (
+  name text, employee_id uuid, roles text[], company_name text, group_id uuid, time_zone text, lacks_two_step boolean
+) language plpgsql rows 1 as $$
 begin
   perform set_config('app.company_id', company::text, true), set_config('app.user_id', '', true);
-  return query
-    select m.name, m.employee_id, roles_on(m, local_date(at, c.time_zone)), c.name, c.group_id, c.time_zone
-    from memberships m join companies c on c.id = m.company_id
-    where m.user_id = member and m.company_id = company;
+  select m.name, m.employee_id, roles_on(m, local_date(at, c.time_zone)), c.name, c.group_id, c.time_zone, false
+  into name, employee_id, roles, company_name, group_id, time_zone, lacks_two_step
+  from memberships m join companies c on c.id = m.company_id
+  where m.user_id = member and m.company_id = company;
   if not found then
     perform set_config('app.company_id', '', true);
+    return;
   end if;
+  if roles && '{hrAdmin,payrollAdmin}' then
+    lacks_two_step := exists (select from sign_in_policies where admins_need_two_step)
+      and not exists (select from authenticators where user_id = member and confirmed_at is not null);
+  end if;
+  return next;
 end $$;

@@ -2,18 +2,17 @@ import { fileURLToPath } from 'node:url';
 import { CRONTAB } from '#pipeline';
 import { systemClock } from '#platform/clock';
 import { builtWebApp } from '#platform/http';
-import { createLog } from '#platform/log';
+import { createLog, type Log } from '#platform/log';
 import { smtpMailer } from '#platform/mail';
-import { exitWithReason, readEnvironment, readSettings } from '#platform/settings';
-import { diskStorage } from '#platform/storage';
+import { inProcesses, stopOnSignal } from '#platform/processes';
+import { exitWithReason, readEnvironment, readSettings, type Settings } from '#platform/settings';
+import { openStorage } from '#platform/storage';
 import { startServer } from './server';
 
 /** Paths are relative to the build, `dist/main.js`. */
 const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-async function main(): Promise<void> {
-  const settings = readSettings(readEnvironment());
-  const log = createLog('info');
+async function serve(settings: Settings, log: Log): Promise<void> {
   const server = await startServer(
     {
       settings,
@@ -21,7 +20,7 @@ async function main(): Promise<void> {
       clock: systemClock,
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
       sms: null,
-      storage: diskStorage(settings.FILES_DIR),
+      storage: openStorage(settings),
     },
     {
       migrationsFolder: beside('../migrations'),
@@ -29,12 +28,16 @@ async function main(): Promise<void> {
       webApp: builtWebApp(beside('../../app/dist/web')),
     },
   );
+  server.metrics.watchProcess();
   await server.jobs.start(CRONTAB);
   log.info({ url: server.url }, 'listening');
+  stopOnSignal(server.stop, log);
+}
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.stop());
-  }
+async function main(): Promise<void> {
+  const settings = readSettings(readEnvironment());
+  const log = createLog('info');
+  await inProcesses(settings.PROCESSES, () => serve(settings, log), log);
 }
 
 main().catch(exitWithReason);

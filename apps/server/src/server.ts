@@ -1,7 +1,8 @@
 import { serveApi, tasksOf, type Services, type Surroundings } from '#pipeline';
 import { openDatabase } from '#platform/database';
-import { createHttp, type WebApp } from '#platform/http';
+import { createHttp, serveProbes, type WebApp } from '#platform/http';
 import { openJobQueue, type JobQueue } from '#platform/jobs';
+import { createMetrics, type Metrics } from '#platform/metrics';
 import { StartupError } from '#platform/settings';
 import { createWorkers, type WorkerEntry } from '#platform/workers';
 import { modules } from './modules';
@@ -18,6 +19,8 @@ export interface Server {
   services: Services;
   /** Not started: the entry point decides whether jobs run in the background or on demand. */
   jobs: JobQueue;
+  metrics: Metrics;
+  /** Answers the requests that have begun, and finishes the running jobs. */
   stop(): Promise<void>;
 }
 
@@ -27,10 +30,12 @@ export async function startServer(surroundings: Surroundings, layout: Layout): P
   const services = { ...surroundings, database, workers: createWorkers(layout.workerEntry), modules };
 
   const jobs = openJobQueue(settings.DATABASE_URL, tasksOf(services), log);
+  const metrics = createMetrics(jobs);
 
-  const http = createHttp();
-  await serveApi(http, services);
-  await layout.webApp?.(http);
+  const http = await createHttp(settings);
+  serveProbes(http, { database, metrics, metricsToken: settings.METRICS_TOKEN });
+  await serveApi(http, services, metrics);
+  await layout.webApp?.(http, settings);
   const url = await http.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
     throw new StartupError(`Cannot listen on port ${settings.PORT} (${error.message}): free it, or set PORT.`);
   });
@@ -39,6 +44,7 @@ export async function startServer(surroundings: Surroundings, layout: Layout): P
     url,
     services,
     jobs,
+    metrics,
     async stop() {
       await http.close();
       await jobs.close();

@@ -1,6 +1,8 @@
+import { authRefusals } from '@cloud-hr/contract/auth';
 import { permissionsOf, refusals, type Permission, type Role } from '@cloud-hr/contract/core';
 import type { TimeZone } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
+import { prepared } from '#platform/database';
 import { hashToken } from '#platform/secrets';
 import { openCompany } from './companies';
 import { companyIdOf, tokenOf } from './credentials';
@@ -14,26 +16,30 @@ export interface Member {
   companyName: string;
   groupId: string | null;
   timeZone: TimeZone;
+  lacksTwoStep: boolean;
 }
 
 function memberScope(base: BaseScope, userId: string, companyId: string, member: Member): Scope {
+  if (member.lacksTwoStep) throw authRefusals.twoStepRequired({ companyName: member.companyName });
   const { name, employeeId, roles, timeZone } = member;
   const permissions = permissionsOf(roles);
   return companyScope(base, companyId, timeZone, { id: userId, kind: 'user', name, employeeId, roles, permissions });
 }
 
-function liveSession(scope: PublicScope) {
+function tokenHashOf(scope: PublicScope): Buffer {
   const token = tokenOf(scope);
   if (!token) throw refusals.unauthorized();
-  return scope.db
-    .selectFrom('sessions')
-    .select(['sessions.id as sessionId', 'userId'])
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', scope.now);
+  return hashToken(token);
 }
 
+const isLiveSession = (scope: PublicScope) => sql`token_hash = ${tokenHashOf(scope)} and expires_at > ${scope.now}`;
+
 export async function admitToAccount(scope: PublicScope): Promise<AccountScope> {
-  const session = await liveSession(scope).executeTakeFirst();
+  const [session] = await prepared(
+    scope.db,
+    sql<{ sessionId: string; userId: string }>`
+      select id as session_id, user_id from sessions where ${isLiveSession(scope)}`,
+  );
   if (!session) throw refusals.unauthorized();
   return { ...scope, ...session };
 }
@@ -41,23 +47,29 @@ export async function admitToAccount(scope: PublicScope): Promise<AccountScope> 
 /** Finds the session and the membership, and opens the company, in one query. `scope.db` is a transaction. */
 export async function admitToCompany(scope: PublicScope): Promise<Scope> {
   const companyId = companyIdOf(scope.caller);
-  const entered = sql<Member>`enter_as_member(user_id, ${companyId}, ${scope.now})`.as('member');
-  const row = await liveSession(scope)
-    .leftJoinLateral(entered, (join) => join.onTrue())
-    .selectAll('member')
-    .executeTakeFirst();
+  const [row] = await prepared(
+    scope.db,
+    sql<{ userId: string } & (Member | { roles: null })>`
+      select user_id, member.* from sessions
+      left join enter_as_member(user_id, ${companyId}, ${scope.now}) member on true
+      where ${isLiveSession(scope)}`,
+  );
   if (!row) throw refusals.unauthorized();
   if (!companyId || !row.roles) throw refusals.forbidden();
-  return memberScope(scope, row.userId, companyId, row as Member);
+  return memberScope(scope, row.userId, companyId, row);
+}
+
+/** Opens the company if the user is its member. `db` is a transaction. */
+export async function openAsMember({ db, now }: BaseScope, userId: string, companyId: string) {
+  const [member] = await prepared(db, sql<Member>`select * from enter_as_member(${userId}, ${companyId}, ${now})`);
+  return member;
 }
 
 /** Opens a company in which the user holds a permission. `base.db` is a transaction. */
 export async function enterAsMember(base: BaseScope, userId: string, companyId: string, needs: Permission) {
-  const { rows } = await sql<Member>`select * from enter_as_member(${userId}, ${companyId}, ${base.now})`.execute(
-    base.db,
-  );
-  if (!rows[0]) throw refusals.notFound();
-  const scope = memberScope(base, userId, companyId, rows[0]);
+  const member = await openAsMember(base, userId, companyId);
+  if (!member) throw refusals.notFound();
+  const scope = memberScope(base, userId, companyId, member);
   demand(scope, needs);
   return scope;
 }

@@ -1,35 +1,49 @@
 import { API_PREFIX, refusals, routeOf, type Refusal } from '@cloud-hr/contract/core';
-import { JsonSchemaCoercer } from '@orpc/json-schema';
-import { OpenAPIHandler } from '@orpc/openapi/node';
+import compress from '@fastify/compress';
+import { JsonSchemaCoercer, type JsonSchema } from '@orpc/json-schema';
+import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, os } from '@orpc/server';
-import { BodyLimitPlugin } from '@orpc/server/node';
 import { ZodToJsonSchemaConverter } from '@orpc/zod/zod4';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { MAX_MULTIPART_BYTES, type Http } from '#platform/http';
+import type { Metrics } from '#platform/metrics';
 import { toRefusal } from './failures';
 import type { Endpoint } from './module';
 import { perform } from './perform';
+import { serveReference } from './reference';
 import type { Caller } from './scope';
 import type { Services } from './services';
 
 interface Call {
   caller: Caller;
   isJson: boolean;
-  operation?: string;
+  operation: string;
 }
+
+/** Anything smaller arrives in a round trip or two as it is. */
+const COMPRESS_FROM_BYTES = 32 * 1024;
+
+const REPLY_HEADERS = { 'cache-control': 'no-store', 'content-security-policy': "default-src 'none'" };
 
 const coercer = new JsonSchemaCoercer();
 
 function routeTo(services: Services, endpoint: Endpoint) {
-  const [, inputSchema] = new ZodToJsonSchemaConverter().convert(endpoint.operation.input, { strategy: 'input' });
+  const { operation } = endpoint;
+  let inputSchema: JsonSchema | undefined;
+
+  function fromText(input: unknown): unknown {
+    inputSchema ??= new ZodToJsonSchemaConverter().convert(operation.input, { strategy: 'input' })[1];
+    return coercer.coerce(inputSchema, input);
+  }
+
   return os
     .$context<{ call: Call }>()
-    .route(routeOf(endpoint.operation))
+    .route(routeOf(operation))
     .handler(({ context: { call }, input }) => {
-      call.operation = endpoint.operation.name;
+      call.operation = operation.name;
       // A query string and a multipart body hold only text, and so does a path.
-      const isTyped = call.isJson && !endpoint.operation.route.includes('{');
-      return perform(services, endpoint, call.caller, isTyped ? input : coercer.coerce(inputSchema, input));
+      const isTyped = call.isJson && !operation.route.includes('{');
+      return perform(services, endpoint, call.caller, isTyped ? input : fromText(input));
     });
 }
 
@@ -39,14 +53,14 @@ function createHandler(services: Services) {
     endpoints.map((endpoint) => [endpoint.operation.name, routeTo(services, endpoint)]),
   );
   return new OpenAPIHandler<{ call: Call }>(router, {
-    plugins: [new BodyLimitPlugin({ maxBodySize: MAX_MULTIPART_BYTES })],
     interceptors: [
       ({ next, request, context }) =>
         next().catch((error: unknown) => {
           const { body } = toRefusal(services, error, request.method);
+          const { caller } = context.call;
           const { retryAfterSeconds } = body.facts;
-          if (typeof retryAfterSeconds === 'number')
-            context.call.caller.setHeader('retry-after', `${retryAfterSeconds}`);
+          if (typeof retryAfterSeconds === 'number') caller.setHeader('retry-after', `${retryAfterSeconds}`);
+          if (body.status === 401) caller.setHeader('www-authenticate', 'Bearer');
           throw new ORPCError(body.code, { status: body.status, data: body });
         }),
     ],
@@ -54,32 +68,49 @@ function createHandler(services: Services) {
   });
 }
 
+function readMultipart({ headers }: FastifyRequest, body: Buffer): Promise<FormData> {
+  return new Response(body as Buffer<ArrayBuffer>, { headers: { 'content-type': headers['content-type'] ?? '' } })
+    .formData()
+    .catch(() => Promise.reject(refusals.malformed()));
+}
+
 const refuse = (reply: FastifyReply, { body }: Refusal) => reply.code(body.status).send(body);
 
-export async function serveApi(http: Http, services: Services): Promise<void> {
+export async function serveApi(http: Http, services: Services, metrics: Metrics): Promise<void> {
   const handler = createHandler(services);
-  await http.register(async (api) => {
-    // Fastify reads JSON. Multipart is left to oRPC, whose limit also stops a body that gives no length.
-    api.removeContentTypeParser('text/plain');
-    api.addContentTypeParser('multipart/form-data', (_request, _payload, done) => done(null));
-    api.setErrorHandler((error, request, reply) => refuse(reply, toRefusal(services, error, request.method)));
 
-    api.all(`${API_PREFIX}/*`, async ({ raw, body, ip, headers }, reply) => {
-      const started = performance.now();
-      const caller = { ip, headers, setHeader: (name: string, value: string) => reply.raw.setHeader(name, value) };
-      const call: Call = { caller, isJson: body !== undefined };
-      caller.setHeader('cache-control', 'no-store');
-      const { matched } = await handler.handle(Object.assign(raw, { body }), reply.raw, {
-        prefix: API_PREFIX,
-        context: { call },
-      });
-      if (!matched) return refuse(reply, refusals.notFound());
-      reply.hijack();
-      // The address is left out, as its query can hold a name.
-      services.log.info(
-        { operation: call.operation, status: reply.raw.statusCode, ms: Math.round(performance.now() - started) },
-        'request',
-      );
+  async function answer(request: FastifyRequest, reply: FastifyReply) {
+    const started = performance.now();
+    const { body, ip, headers } = request;
+    const caller: Caller = { ip, headers, setHeader: (name, value) => void reply.header(name, value) };
+    const call: Call = { caller, isJson: body !== undefined && !(body instanceof FormData), operation: 'unread' };
+    reply.headers(REPLY_HEADERS);
+    const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context: { call } });
+    if (!matched) return refuse(reply, refusals.notFound());
+
+    // The address is left out, as its query can hold a name.
+    const outcome = { operation: call.operation, status: reply.statusCode };
+    const ms = performance.now() - started;
+    metrics.countCall(outcome, ms / 1000);
+    services.log.info({ ...outcome, ms: Math.round(ms) }, 'request');
+    return reply;
+  }
+
+  await http.register(async (api) => {
+    await api.register(compress, {
+      threshold: COMPRESS_FROM_BYTES,
+      encodings: ['br', 'gzip'],
+      globalDecompression: false,
     });
+    api.removeContentTypeParser('text/plain');
+    // Read here and not by oRPC, so that the limit holds for a body that gives no length too.
+    api.addContentTypeParser(
+      'multipart/form-data',
+      { parseAs: 'buffer', bodyLimit: MAX_MULTIPART_BYTES },
+      readMultipart,
+    );
+    api.setErrorHandler((error, request, reply) => refuse(reply, toRefusal(services, error, request.method)));
+    api.all(`${API_PREFIX}/*`, answer);
+    await serveReference(api, services.settings);
   });
 }

@@ -2,9 +2,9 @@ import type { Permission } from '@cloud-hr/contract/core';
 import { keysOf } from '@cloud-hr/rules/lists';
 import type { Phrase, Wording } from '@cloud-hr/rules/text';
 import type { Instant } from '@cloud-hr/rules/time';
-import type { Generated } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
-import { insertMany, type Json, type Owned } from '#platform/database';
+import { insertMany, json, prepared, type Json, type Owned } from '#platform/database';
 import type { Scope } from './scope';
 
 export interface Change {
@@ -53,7 +53,11 @@ export async function writeAudit({ db, now, actor, auditNotes }: Scope, operatio
     employeeId,
     changes,
   }));
-  await insertMany(db, 'auditEntries', entries);
+  const [entry] = entries;
+  if (!entry || entries.length > 1) return insertMany(db, 'auditEntries', entries);
+  // Nearly every write leaves exactly one, so that case has a statement of its own.
+  const subject = entry.subject === null ? sql<never>`null` : json(entry.subject);
+  await prepared(db, db.insertInto('auditEntries').values({ ...entry, subject, changes: json(entry.changes) }));
 }
 
 /** A label is enough for text, a count or a yes or no. Money, dates and enums also say how they are shown. */

@@ -24,8 +24,12 @@ function checkOrigin({ caller, services }: PublicScope): void {
   if (origin !== undefined && origin !== appUrl) throw foreignOrigin({ appUrl });
 }
 
+export function bearerOf(caller: Caller): string | undefined {
+  return headerOf(caller, 'authorization')?.match(/^Bearer (.+)$/i)?.[1];
+}
+
 export function tokenOf(scope: PublicScope): string | undefined {
-  const bearer = headerOf(scope.caller, 'authorization')?.match(/^Bearer (.+)$/i)?.[1];
+  const bearer = bearerOf(scope.caller);
   if (bearer) return bearer;
   const cookie = parseCookie(headerOf(scope.caller, 'cookie') ?? '')[SESSION_COOKIE];
   if (cookie) checkOrigin(scope);

@@ -5,6 +5,7 @@ export * from './audit';
 export * from './companies';
 export * from './credentials';
 export * from './events';
+export { forgetIdempotentCalls } from './idempotency';
 export * from './jobs';
 export * from './module';
 export * from './records';

@@ -1,3 +1,4 @@
+import type { Minutes } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { json, type Db } from '#platform/database';
 import type { Tasks } from '#platform/jobs';
@@ -5,13 +6,19 @@ import { inCompany, listCompanyIds } from './companies';
 import type { BaseScope, Scope } from './scope';
 import type { Services } from './services';
 
+interface Timing {
+  afterMinutes?: Minutes;
+  /** Jobs of one lane run one at a time, so that a slow outside system cannot take every place. */
+  lane?: string;
+}
+
 /** Work done after the commit that asked for it. A failure is retried, so a job must be safe to run twice. */
 export interface Job<Payload, From extends BaseScope = Scope> {
   name: string;
   daily?: 'once' | 'inEachCompany';
   run(services: Services, payload: unknown): Promise<void>;
   /** One job for each payload. They are dropped if the transaction rolls back. */
-  enqueue(scope: From, payloads: readonly Payload[]): Promise<void>;
+  enqueue(scope: From, payloads: readonly Payload[], timing?: Timing): Promise<void>;
 }
 
 /** With the queue's backoff, the last of these comes about two days after the first. */
@@ -21,9 +28,15 @@ const MAX_ATTEMPTS = 16;
 const priorities = { urgent: -1, normal: 0, bulk: 1 };
 type Priority = keyof typeof priorities;
 
-async function enqueue(db: Db, name: string, payloads: readonly unknown[], priority: Priority = 'normal') {
+async function enqueue(
+  db: Db,
+  name: string,
+  payloads: readonly unknown[],
+  { priority = 'normal', lane, afterMinutes = 0 }: Timing & { priority?: Priority } = {},
+) {
   if (payloads.length === 0) return;
-  await sql`select enqueue_jobs(${name}, ${json(payloads)}, ${MAX_ATTEMPTS}, ${priorities[priority]})`.execute(db);
+  await sql`select enqueue_jobs(${name}, ${json(payloads)}, ${MAX_ATTEMPTS}, ${priorities[priority]},
+    ${lane ?? null}, ${afterMinutes})`.execute(db);
 }
 
 /** A job that opens its own transactions, or needs none: for slow work, and for work outside any company. */
@@ -32,7 +45,7 @@ export function defineTask<Payload>(
   run: (services: Services, payload: Payload) => Promise<void>,
   priority?: Priority,
 ): Job<Payload, BaseScope> {
-  return { name, run, enqueue: ({ db }, payloads) => enqueue(db, name, payloads, priority) };
+  return { name, run, enqueue: ({ db }, payloads, timing) => enqueue(db, name, payloads, { ...timing, priority }) };
 }
 
 /** A job that runs as one transaction in the company that asked for it. */
@@ -41,11 +54,12 @@ export function defineJob<Payload>(name: string, run: (scope: Scope, payload: Pa
     name,
     run: (services, { companyId, payload }: { companyId: string; payload: Payload }) =>
       inCompany(services, companyId, (scope) => run(scope, payload)),
-    enqueue: ({ db, companyId }, payloads) =>
+    enqueue: ({ db, companyId }, payloads, timing) =>
       enqueue(
         db,
         name,
         payloads.map((payload) => ({ companyId, payload })),
+        timing,
       ),
   };
 }

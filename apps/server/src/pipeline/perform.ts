@@ -1,30 +1,44 @@
-import { refuseIssues, routeOf } from '@cloud-hr/contract/core';
+import { refuseIssues, type Operation } from '@cloud-hr/contract/core';
 import { admitToAccount, admitToCompany } from './admission';
 import { writeAudit } from './audit';
+import { atMostOnce, idempotencyKeyOf } from './idempotency';
+import { admitKey, presentKey } from './keys';
 import type { Endpoint } from './module';
 import { demand, type Caller, type PublicScope, type Scope } from './scope';
 import type { Services } from './services';
 
-/** The way of every operation: session, membership, permission, input, handler, output, audit row, commit. */
-export async function perform(services: Services, endpoint: Endpoint, caller: Caller, input: unknown) {
+/** The way of every operation: session or key, membership, permission, input, handler, output, audit row, commit. */
+export async function perform(services: Services, endpoint: Endpoint, caller: Caller, given: unknown) {
   const { operation } = endpoint;
   const { access } = operation;
   const arrival = { services, caller, db: services.database.db, now: services.clock.now() };
-  if (access === 'public') return handle(endpoint, arrival, input);
-  if (access === 'account') return handle(endpoint, await admitToAccount(arrival), input);
+  if (access === 'public') return handle(endpoint, arrival, readInput(operation, given));
+  if (access === 'account') return handle(endpoint, await admitToAccount(arrival), readInput(operation, given));
 
+  const apiKey = await presentKey(arrival);
   return services.database.transaction(async (db) => {
-    const scope = await admitToCompany({ ...arrival, db });
+    const scope = await (apiKey ? admitKey({ ...arrival, db }, apiKey) : admitToCompany({ ...arrival, db }));
     demand(scope, access);
-    const output = await handle(endpoint, scope, input);
-    if (operation.audited ?? routeOf(operation).method !== 'GET') await writeAudit(scope, operation.name);
-    return output;
+    const input = readInput(operation, given);
+    if (operation.route.startsWith('GET')) return handle(endpoint, scope, input);
+
+    const write = async () => {
+      const output = await handle(endpoint, scope, input);
+      if (operation.audited ?? true) await writeAudit(scope, operation.name);
+      return output;
+    };
+    const key = idempotencyKeyOf(operation, caller);
+    return key ? atMostOnce(scope, { key, operation, input, caller }, write) : write();
   });
 }
 
-async function handle(endpoint: Endpoint, scope: PublicScope | Scope, input: unknown): Promise<unknown> {
-  const parsed = endpoint.operation.input.safeParse(input ?? {}, { reportInput: true });
+function readInput(operation: Operation, given: unknown): unknown {
+  const parsed = operation.input.safeParse(given ?? {}, { reportInput: true });
   if (!parsed.success) throw refuseIssues(parsed.error.issues);
+  return parsed.data;
+}
+
+async function handle(endpoint: Endpoint, scope: PublicScope | Scope, input: unknown): Promise<unknown> {
   // Parsing drops any field that the contract does not list.
-  return endpoint.operation.output.parse(await endpoint.handle(scope, parsed.data));
+  return endpoint.operation.output.parse(await endpoint.handle(scope, input));
 }

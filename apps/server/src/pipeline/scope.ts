@@ -1,4 +1,4 @@
-import { permissions, refusals, type Permission, type Role } from '@cloud-hr/contract/core';
+import { lacksScope, permissions, refusals, scopeFor, type Permission, type Role } from '@cloud-hr/contract/core';
 import { localDateAt, type Instant, type LocalDate, type TimeZone } from '@cloud-hr/rules/time';
 import type { Db } from '#platform/database';
 import type { AuditNote } from './audit';
@@ -70,7 +70,8 @@ export function can({ actor }: Scope, permission: Permission): boolean {
 }
 
 export function demand(scope: Scope, permission: Permission): void {
-  if (!can(scope, permission)) throw refusals.forbidden();
+  if (can(scope, permission)) return;
+  throw scope.actor.kind === 'key' ? lacksScope({ scope: scopeFor(permission) }) : refusals.forbidden();
 }
 
 /** The caller's own employee record. An admin who is not on the payroll has none. */

@@ -10,6 +10,8 @@ export const Membership = z.object({
   timeZone: field.timeZone,
   employeeId: shown.id.nullable(),
   roles: z.array(z.enum(roles)),
+  /** The company is closed to this admin until they turn on two-step sign-in. */
+  lacksTwoStep: z.boolean().optional(),
 });
 export type Membership = z.infer<typeof Membership>;
 

@@ -17,11 +17,22 @@ export const Address = z
 
 export const Password = z.string().min(1).max(200);
 export const NewPassword = z.string().min(10).max(200);
-const Code = field.digits(6, 6, { id: 'Kode terdiri dari 6 digit.', en: 'The code has 6 digits.' });
+export const Code = field.digits(6, 6, { id: 'Kode terdiri dari 6 digit.', en: 'The code has 6 digits.' });
 
 /** A browser gets an HttpOnly cookie and never sees the token. */
 const sessionIn = z.enum(['token', 'cookie']).default('token');
 export type SessionCarrier = z.infer<typeof sessionIn>;
+
+export const RECOVERY_CODE_DIGITS = 20;
+
+/** From an authenticator app, or one of the recovery codes. */
+export const SecondCode = field.digits(6, RECOVERY_CODE_DIGITS, {
+  id: 'Masukkan 6 digit dari aplikasi autentikator, atau satu kode pemulihan.',
+  en: 'Enter the 6 digits from your authenticator app, or a recovery code.',
+});
+
+/** Someone with two-step sign-in is refused with `auth.secondStepNeeded`, and repeats the call with `secondCode`. */
+const everyWayIn = { secondCode: field.optional(SecondCode), sessionIn };
 
 export const Session = z.object({ token: z.string().nullable(), expiresAt: shown.instant });
 export type Session = z.infer<typeof Session>;
@@ -49,7 +60,7 @@ export const signInOperations = {
       name: field.name,
       password: NewPassword,
       language: z.enum(languages).default('id'),
-      sessionIn,
+      ...everyWayIn,
     }),
     output: Session,
   }),
@@ -57,21 +68,21 @@ export const signInOperations = {
     route: 'POST /auth/sign-in',
     summary: { id: 'Masuk dengan kata sandi', en: 'Sign in with a password' },
     access: 'public',
-    input: z.object({ address: Address, password: Password, sessionIn }),
+    input: z.object({ address: Address, password: Password, ...everyWayIn }),
     output: Session,
   }),
   signInWithCode: operation({
     route: 'POST /auth/sign-in-with-code',
     summary: { id: 'Masuk dengan kode', en: 'Sign in with a one-time code' },
     access: 'public',
-    input: z.object({ address: Address, code: Code, sessionIn }),
+    input: z.object({ address: Address, code: Code, ...everyWayIn }),
     output: Session,
   }),
   resetPassword: operation({
     route: 'POST /auth/reset-password',
     summary: { id: 'Atur ulang kata sandi', en: 'Set a new password with a one-time code' },
     access: 'public',
-    input: z.object({ address: Address, code: Code, password: NewPassword, sessionIn }),
+    input: z.object({ address: Address, code: Code, password: NewPassword, ...everyWayIn }),
     output: Session,
   }),
 };

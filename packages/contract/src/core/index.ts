@@ -5,3 +5,4 @@ export * from './paging';
 export * from './problems';
 export * from './refusal';
 export * from './refusals';
+export * from './scopes';

@@ -3,9 +3,19 @@ import { findOne, implement, limitFailures, setSessionCookie, type AccountScope 
 import { limitsOn } from './limits';
 import { listMemberships } from './memberships';
 import { hashPassword, isPassword } from './passwords';
-import { renewSession } from './sessions';
+import { endOtherSessions, renewSession } from './sessions';
 
-const ownUser = ({ db, userId }: AccountScope) => findOne(db.selectFrom('users').selectAll().where('id', '=', userId));
+export const ownUser = ({ db, userId }: AccountScope) =>
+  findOne(db.selectFrom('users').selectAll().where('id', '=', userId));
+
+/** A device left signed in must not be enough to lock its owner out. */
+export async function checkCurrentPassword(scope: AccountScope, currentPassword: string | null): Promise<void> {
+  const user = await ownUser(scope);
+  await limitFailures(scope, limitsOn('password', user.address, scope.caller), async () => {
+    const isOwner = user.passwordHash === null || (await isPassword(currentPassword ?? '', user.passwordHash));
+    if (!isOwner) throw authRefusals.wrongCurrentPassword();
+  });
+}
 
 export const accountHandlers = implement(auth, {
   async me(scope) {
@@ -23,15 +33,11 @@ export const accountHandlers = implement(auth, {
   },
 
   async changePassword(scope, { currentPassword, password }) {
-    const user = await ownUser(scope);
-    await limitFailures(scope, limitsOn('password', user.address, scope.caller), async () => {
-      const isOwner = user.passwordHash === null || (await isPassword(currentPassword ?? '', user.passwordHash));
-      if (!isOwner) throw authRefusals.wrongCurrentPassword();
-    });
+    await checkCurrentPassword(scope, currentPassword);
     const passwordHash = await hashPassword(password);
     await scope.services.database.transaction(async (db) => {
-      await db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
-      await db.deleteFrom('sessions').where('userId', '=', user.id).where('id', '<>', scope.sessionId).execute();
+      await db.updateTable('users').set({ passwordHash }).where('id', '=', scope.userId).execute();
+      await endOtherSessions({ ...scope, db });
     });
   },
 

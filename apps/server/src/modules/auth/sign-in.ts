@@ -4,6 +4,7 @@ import type { Db } from '#platform/database';
 import { sendCode, spendCode } from './codes';
 import { limitsOn } from './limits';
 import { hashPassword, isPassword } from './passwords';
+import { passSecondStep } from './second-step';
 import { openSession } from './sessions';
 
 const findUser = (db: Db, address: string) =>
@@ -23,21 +24,47 @@ async function replacePassword(db: Db, userId: string, password: string): Promis
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
-/** A code proves the address, whatever it was asked for. It is spent only if the whole sign-in succeeds. */
-function signInByCode(
+interface Arrival {
+  address: string;
+  secondCode: string | null;
+  sessionIn: SessionCarrier;
+}
+
+/** The one way to a session. What the first step changes is undone unless the second succeeds too. */
+async function signIn(
   scope: PublicScope,
-  proof: { address: string; code: string; password?: string; sessionIn: SessionCarrier },
-  userOf: (db: Db, address: string) => Promise<{ id: string } | undefined> = findUser,
+  firstFactor: 'password' | 'code',
+  { address, secondCode, sessionIn }: Arrival,
+  firstStep: (db: Db) => Promise<{ id: string }>,
 ): Promise<Session> {
-  return limitFailures(scope, limitsOn('code', proof.address, scope.caller), () =>
-    scope.services.database.transaction(async (db) => {
-      await spendCode({ ...scope, db }, proof.address, proof.code);
-      const user = await userOf(db, proof.address);
-      if (!user) throw authRefusals.wrongCode();
-      if (proof.password) await replacePassword(db, user.id, proof.password);
-      return openSession({ ...scope, db }, user.id, proof.sessionIn);
+  const bothSteps = async (db: Db) => {
+    const user = await firstStep(db);
+    await passSecondStep({ ...scope, db }, user.id, secondCode);
+    return openSession({ ...scope, db }, user.id, sessionIn);
+  };
+  const session = await limitFailures(scope, limitsOn(firstFactor, address, scope.caller), () =>
+    scope.services.database.transaction(bothSteps).catch((error: unknown) => {
+      // Being asked for the second code is not a wrong guess.
+      if (!authRefusals.secondStepNeeded.matches(error)) throw error;
     }),
   );
+  if (!session) throw authRefusals.secondStepNeeded();
+  return session;
+}
+
+/** A code proves the address, whatever it was asked for. */
+function signInByCode(
+  scope: PublicScope,
+  proof: Arrival & { code: string; password?: string },
+  userOf: (db: Db, address: string) => Promise<{ id: string } | undefined> = findUser,
+): Promise<Session> {
+  return signIn(scope, 'code', proof, async (db) => {
+    await spendCode({ ...scope, db }, proof.address, proof.code);
+    const user = await userOf(db, proof.address);
+    if (!user) throw authRefusals.wrongCode();
+    if (proof.password) await replacePassword(db, user.id, proof.password);
+    return user;
+  });
 }
 
 export const signInHandlers = implement(auth, {
@@ -60,11 +87,11 @@ export const signInHandlers = implement(auth, {
     );
   },
 
-  signIn: (scope, { address, password, sessionIn }) =>
-    limitFailures(scope, limitsOn('password', address, scope.caller), async () => {
-      const user = await findUser(scope.db, address);
-      if (!(await isPassword(password, user?.passwordHash)) || !user) throw authRefusals.wrongCredentials();
-      return openSession(scope, user.id, sessionIn);
+  signIn: (scope, proof) =>
+    signIn(scope, 'password', proof, async (db) => {
+      const user = await findUser(db, proof.address);
+      if (!(await isPassword(proof.password, user?.passwordHash)) || !user) throw authRefusals.wrongCredentials();
+      return user;
     }),
 
   signInWithCode: (scope, proof) => signInByCode(scope, proof),

@@ -1,4 +1,13 @@
 import { integrations } from '@cloud-hr/contract/integrations';
-import { defineModule } from '#pipeline';
+import { defineModule, forgetIdempotentCalls } from '#pipeline';
+import { deliver } from './delivery';
+import { deliveryHandlers, trimDeliveryLog } from './delivery-log';
+import { keyHandlers } from './keys';
+import { listeners } from './listeners';
+import { webhookHandlers } from './webhooks';
 
-export const integrationsModule = defineModule(integrations, {});
+export const integrationsModule = defineModule(
+  integrations,
+  { ...keyHandlers, ...webhookHandlers, ...deliveryHandlers },
+  { listeners, jobs: [deliver, trimDeliveryLog, forgetIdempotentCalls] },
+);

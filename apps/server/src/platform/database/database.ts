@@ -5,6 +5,7 @@ import type { Log } from '../log';
 import { StartupError, type Settings } from '../settings';
 import { withConnection } from './connect';
 import { migrate } from './migrate';
+import { withPreparedStatements } from './prepared';
 import { prepareRequestRole } from './request-role';
 import type { Db, Tables } from './tables';
 
@@ -25,6 +26,10 @@ types.setTypeParser(DATE_ARRAY, types.getTypeParser(TEXT_ARRAY) as never);
 types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
+
+// The keepalives free, within a minute, the locks of a machine that vanished without closing its connections.
+const SESSION_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set app.all_companies = 'off';
+  set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3;`;
 
 /** Brings the schema up to date, one process at a time, and says which role requests must take. */
 function prepare(url: string, migrationsFolder: string, log: Log): Promise<string | null> {
@@ -48,17 +53,18 @@ export async function openDatabase(settings: Settings, migrationsFolder: string,
     max: settings.DATABASE_CONNECTIONS,
     connectionTimeoutMillis: 30_000,
     idleTimeoutMillis: 300_000,
+    keepAlive: true,
     types,
     // A statement, since `options` in the address would replace options given here, and the role with them.
     onConnect: async (client) => {
       // A connection dropped in mid-request fails that request; without a listener it would end the process.
       client.on('error', (err) => log.warn({ err }, 'database connection lost'));
-      await client.query(`set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set role ${role ?? 'none'}`);
+      await client.query(`${SESSION_SETTINGS} set role ${role ?? 'none'}`);
     },
   });
   pool.on('error', () => undefined);
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, transaction: (work) => db.transaction().execute(work), close: () => db.destroy() };

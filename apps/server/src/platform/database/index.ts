@@ -1,4 +1,5 @@
 export * from './connect';
 export * from './database';
+export { prepared } from './prepared';
 export * from './queries';
 export type * from './tables';

@@ -14,7 +14,13 @@ async function readMigrations(folder: string): Promise<Record<string, Migration>
 
 /** Applies the folder's new SQL files in name order, all in one transaction. */
 export async function migrate(url: string, folder: string): Promise<void> {
-  const db = new Kysely({ dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString: url, max: 1 }) }) });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 1,
+    // Row security would otherwise hide every row from a migration that changes data.
+    onConnect: (client) => client.query("set app.all_companies = 'on'"),
+  });
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: () => readMigrations(folder) },

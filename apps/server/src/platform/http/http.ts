@@ -1,12 +1,34 @@
+import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
 
 export type Http = FastifyInstance;
 
 export const MAX_JSON_BYTES = 10 * 1024 * 1024;
 export const MAX_MULTIPART_BYTES = 32 * 1024 * 1024;
 
-export function createHttp(): Http {
-  const http = Fastify({ bodyLimit: MAX_JSON_BYTES });
-  http.get('/healthz', () => ({ status: 'ok' }));
+/** Long enough for the largest upload on a weak signal. */
+const RECEIVE_WITHIN_MS = 300_000;
+
+export async function createHttp({ APP_URL, TRUSTED_PROXIES }: Settings): Promise<Http> {
+  const http = Fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: RECEIVE_WITHIN_MS,
+    trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
+    return503OnClosing: false,
+  });
+  await http.register(helmet, {
+    // Pages and API replies each state their own.
+    contentSecurityPolicy: false,
+    strictTransportSecurity: APP_URL.startsWith('https:') && { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
+    // A map key can be restricted to the site that it is used from.
+    referrerPolicy: { policy: 'strict-origin' },
+  });
+  http.addHook('preClose', async () => {
+    // A connection that is busy now would otherwise be kept alive after its reply, and hold up the stop.
+    const sweep = setInterval(() => http.server.closeIdleConnections(), 100).unref();
+    http.server.once('close', () => clearInterval(sweep));
+  });
   return http;
 }

@@ -1,2 +1,4 @@
 export * from './http';
+export * from './page-policy';
+export * from './probes';
 export * from './web-app';

@@ -12,7 +12,11 @@ export interface Mailer {
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport(url, { from });
+  const address = new URL(url);
+  // By default a silent mail server would hold a job's place for up to ten minutes.
+  for (const timeout of ['connectionTimeout', 'greetingTimeout', 'socketTimeout'])
+    if (!address.searchParams.has(timeout)) address.searchParams.set(timeout, '20000');
+  const transport = createTransport(address.href, { from });
   return {
     async send(mail) {
       await transport.sendMail(mail);

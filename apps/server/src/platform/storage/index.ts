@@ -1,2 +1,3 @@
 export * from './disk';
+export * from './open';
 export type * from './storage';

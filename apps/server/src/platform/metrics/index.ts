@@ -1,0 +1,2 @@
+export { relayMetrics } from './across-processes';
+export * from './metrics';

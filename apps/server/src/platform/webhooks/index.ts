@@ -1,0 +1,2 @@
+export { mayReachAddress, mayReachHost } from './destinations';
+export * from './send';
