@@ -11,3 +11,4 @@ export * from './module';
 export * from './records';
 export * from './scope';
 export type * from './services';
+export { defineSlowWork } from './slow-work';

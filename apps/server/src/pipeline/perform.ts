@@ -1,4 +1,5 @@
 import { refuseIssues, type Operation } from '@cloud-hr/contract/core';
+import type { Db } from '#platform/database';
 import { admitToAccount, admitToCompany } from './admission';
 import { writeAudit } from './audit';
 import { atMostOnce, idempotencyKeyOf } from './idempotency';
@@ -6,6 +7,7 @@ import { admitKey, presentKey } from './keys';
 import type { Endpoint } from './module';
 import { demand, type Caller, type PublicScope, type Scope } from './scope';
 import type { Services } from './services';
+import { allowingSlowWork } from './slow-work';
 
 /** The way of every operation: session or key, membership, permission, input, handler, output, audit row, commit. */
 export async function perform(services: Services, endpoint: Endpoint, caller: Caller, given: unknown) {
@@ -16,20 +18,24 @@ export async function perform(services: Services, endpoint: Endpoint, caller: Ca
   if (access === 'account') return handle(endpoint, await admitToAccount(arrival), readInput(operation, given));
 
   const apiKey = await presentKey(arrival);
-  return services.database.transaction(async (db) => {
+  const attempt = async (db: Db) => {
     const scope = await (apiKey ? admitKey({ ...arrival, db }, apiKey) : admitToCompany({ ...arrival, db }));
     demand(scope, access);
     const input = readInput(operation, given);
-    if (operation.route.startsWith('GET')) return handle(endpoint, scope, input);
+    return operation.route.startsWith('GET') ? handle(endpoint, scope, input) : write(endpoint, scope, caller, input);
+  };
+  return allowingSlowWork(() => services.database.transaction(attempt));
+}
 
-    const write = async () => {
-      const output = await handle(endpoint, scope, input);
-      if (operation.audited ?? true) await writeAudit(scope, operation.name);
-      return output;
-    };
-    const key = idempotencyKeyOf(operation, caller);
-    return key ? atMostOnce(scope, { key, operation, input, caller }, write) : write();
-  });
+function write(endpoint: Endpoint, scope: Scope, caller: Caller, input: unknown): Promise<unknown> {
+  const { operation } = endpoint;
+  const handleAndAudit = async () => {
+    const output = await handle(endpoint, scope, input);
+    if (operation.audited ?? true) await writeAudit(scope, operation.name);
+    return output;
+  };
+  const key = idempotencyKeyOf(operation, caller);
+  return key ? atMostOnce(scope, { key, operation, input, caller }, handleAndAudit) : handleAndAudit();
 }
 
 function readInput(operation: Operation, given: unknown): unknown {
