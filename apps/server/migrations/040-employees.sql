@@ -4,7 +4,7 @@ create table employees (
   -- The same for every employment of one person, across rehires and transfers within the group.
   person_id uuid not null default gen_random_uuid(),
   -- The employment before this one. No foreign key, since it may be another company's.
-  previous_employee_id uuid constraint employees_previous_key unique,
+  previous_employee_id uuid,
   previous_company_id uuid references companies,
   number text not null,
   full_name text not null,
@@ -51,7 +51,9 @@ create table employees (
   constraint employees_number_key unique (number, company_id),
   constraint employees_machine_pin_key unique (machine_pin, company_id)
 );
-create index on employees (company_id, search_text, id);
+-- Holds all that a page, a search and a count of the list read.
+create index on employees (company_id, search_text, id) include (join_date, end_date);
+create index on employees (nik, company_id);
 create index on employees (person_id, company_id);
 
 -- One row for each term of a fixed-term contract (PKWT): the first, and every extension.
@@ -134,6 +136,7 @@ create table movements (
   foreign key (company_id, to_location_id) references work_locations
 );
 create index on movements (company_id, employee_id);
+create index on movements (to_manager_id, company_id);
 create unique index on movements (employee_id, company_id) where leaving_reason is not null;
 
 -- Derived from the movements. An employee has exactly one row on every day, before joining and after leaving too.

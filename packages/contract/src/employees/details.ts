@@ -1,4 +1,6 @@
-import { ptkpStatuses, taxMethods, taxTreatments } from '@cloud-hr/rules/taxpayer';
+import { taxMethods, taxTreatments } from '@cloud-hr/rules/taxpayer';
+import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
+import { formatPeriod } from '@cloud-hr/rules/time';
 import { bpjsProgrammes, religions } from '@cloud-hr/rules/worker';
 import { z } from 'zod';
 import { endsAfterStart, field, saying } from '../core';
@@ -21,6 +23,18 @@ export const BpjsEnrolment = z.partialRecord(
     .refine(({ from, to }) => from === null || endsAfterStart[0]({ from, to }), endsAfterStart[1]),
 );
 export type BpjsEnrolment = z.infer<typeof BpjsEnrolment>;
+
+/** Null for a programme that runs as long as the employment. */
+export function describeMonths({ from, to }: { from: string | null; to: string | null }): Phrase | null {
+  if (!from && !to) return null;
+  return joinWordings(
+    [
+      from ? { id: `sejak ${formatPeriod(from).id}`, en: `from ${formatPeriod(from).en}` } : null,
+      to ? { id: `sampai ${formatPeriod(to).id}`, en: `to ${formatPeriod(to).en}` } : null,
+    ],
+    ' ',
+  );
+}
 
 export const personalFields = {
   fullName: field.name,
@@ -100,8 +114,6 @@ export const taxFields = {
   /** A tax treaty's rate for a non-resident, in hundredths of a percent. */
   treatyRate: field.optional(z.int().min(0).max(2000)),
 };
-
-export const ptkpField = z.enum(ptkpStatuses);
 
 export const bpjsFields = {
   bpjsKesehatanNumber: field.optional(

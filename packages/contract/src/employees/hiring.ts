@@ -1,5 +1,6 @@
+import { ptkpStatuses } from '@cloud-hr/rules/taxpayer';
 import { z } from 'zod';
-import { field, operation, refusal, shown } from '../core';
+import { byId, field, noInput, operation, refusal, shown } from '../core';
 import {
   bankFields,
   bpjsFields,
@@ -8,11 +9,10 @@ import {
   identityChecks,
   payFields,
   personalFields,
-  ptkpField,
   taxFields,
   workFields,
 } from './details';
-import { workerTypes } from './person';
+import { Person, workerTypes } from './person';
 
 export const NewEmployee = z
   .object({
@@ -33,18 +33,64 @@ export const NewEmployee = z
     baseSalary: field.rupiah,
     ...payFields,
     ...bankFields,
-    ptkpStatus: ptkpField,
+    ptkpStatus: z.enum(ptkpStatuses),
     ...taxFields,
     ...bpjsFields,
   })
   .check(...identityChecks);
 export type NewEmployee = z.infer<typeof NewEmployee>;
 
+const beforeJoining = { id: 'Tanggal ini mendahului tanggal masuk.', en: 'This comes before the join date.' };
+
 export const hiringRefusals = {
   numberTaken: refusal(
     'employees.numberTaken',
     { id: 'Nomor karyawan ini sudah dipakai.', en: 'Another employee has this number.' },
     { status: 409, field: 'number' },
+  ),
+  pinTaken: refusal(
+    'employees.pinTaken',
+    { id: 'PIN ini sudah dipakai karyawan lain.', en: 'Another employee has this PIN.' },
+    { status: 409, field: 'machinePin' },
+  ),
+  contractBeforeJoining: refusal('employees.contractBeforeJoining', beforeJoining, { field: 'contractEnd' }),
+  probationBeforeJoining: refusal('employees.probationBeforeJoining', beforeJoining, { field: 'probationEnd' }),
+  serviceAfterJoining: refusal(
+    'employees.serviceAfterJoining',
+    {
+      id: 'Masa kerja dimulai paling lambat pada tanggal masuk.',
+      en: 'Service starts on the join date at the latest.',
+    },
+    { field: 'serviceDate' },
+  ),
+  unknownBank: refusal(
+    'employees.unknownBank',
+    { id: 'Pilih bank dari daftar.', en: 'Choose a bank from the list.' },
+    { field: 'bankBic' },
+  ),
+  reportingLoop: refusal(
+    'employees.reportingLoop',
+    ({ name }: { name: string }) => ({
+      id: `${name} akan menjadi atasan dirinya sendiri, langsung atau lewat orang lain.`,
+      en: `${name} would end up reporting to themselves, directly or through others.`,
+    }),
+    { field: 'toManagerId' },
+  ),
+  hasRecords: refusal(
+    'employees.hasRecords',
+    {
+      id: 'Karyawan ini sudah punya slip gaji, absensi, pengajuan, atau bawahan, jadi datanya harus disimpan. Catat pemberhentiannya.',
+      en: 'This employee already has payslips, clocks, requests or reports, so the record must stay. End the employment instead.',
+    },
+    { status: 409 },
+  ),
+  isLinked: refusal(
+    'employees.isLinked',
+    {
+      id: 'Data ini bersambung dengan masa kerja lain, jadi tidak dapat dihapus. Perpindahan yang belum berlaku dibatalkan dari perusahaan asal.',
+      en: 'This record is linked to another employment, so it cannot be deleted. A coming transfer is withdrawn from the company being left.',
+    },
+    { status: 409 },
   ),
 };
 
@@ -58,5 +104,28 @@ export const hiringOperations = {
       invite: z.boolean().default(true),
     }),
     output: shown.created,
+  }),
+  suggestNumber: operation({
+    route: 'GET /next-employee-number',
+    summary: { id: 'Nomor karyawan berikutnya', en: 'Suggest the next employee number' },
+    access: 'employees.manage',
+    input: noInput,
+    output: z.object({ number: z.string() }),
+  }),
+  /** A POST, so that the NIK stays out of addresses and logs. */
+  findByNik: operation({
+    route: 'POST /nik-searches',
+    summary: { id: 'Cari pemilik NIK', en: 'Find the employees, past or present, who have a NIK' },
+    access: 'pay.read',
+    audited: false,
+    input: z.object({ nik: field.nik }),
+    output: z.array(Person.extend({ endDate: shown.date.nullable() })),
+  }),
+  delete: operation({
+    route: 'DELETE /employees/{id}',
+    summary: { id: 'Hapus karyawan yang salah input', en: 'Delete an employee entered by mistake' },
+    access: 'employees.manage',
+    input: byId,
+    output: shown.nothing,
   }),
 };

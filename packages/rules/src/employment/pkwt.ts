@@ -51,3 +51,19 @@ export function pkwtBreaches(term: DateRange, earlierTerms: readonly DateRange[]
     return allowed !== null && actual > allowed ? [{ limit, allowed, actual, source }] : [];
   });
 }
+
+export function explainPkwtBreach({ limit, allowed, actual, source }: PkwtBreach): Phrase {
+  const facts: Record<keyof PkwtLimits, Phrase> = {
+    firstTermMonths: { id: `Kontrak pertama ini ${actual} bulan`, en: `This first term runs ${actual} months` },
+    extensions: { id: `Ini perpanjangan ke-${actual}`, en: `This is extension number ${actual}` },
+    extensionMonths: { id: `Perpanjangan ini ${actual} bulan`, en: `This extension runs ${actual} months` },
+    totalMonths: {
+      id: `Seluruh masa kontrak menjadi ${actual} bulan`,
+      en: `The terms come to ${actual} months in all`,
+    },
+  };
+  return {
+    id: `${facts[limit].id}, sedangkan batasnya ${allowed} (${source}).`,
+    en: `${facts[limit].en}, and the limit is ${allowed} (${source}).`,
+  };
+}

@@ -1,4 +1,7 @@
 export * from './bpjs';
 export * from './leaving';
 export * from './nik';
+export * from './numbers';
+export * from './probation';
 export * from './religion';
+export * from './reporting';

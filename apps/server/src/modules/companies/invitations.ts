@@ -77,3 +77,22 @@ export async function invite(scope: Scope, invitations: readonly Invitation[]): 
   }));
   await sendMessageLater.enqueue(scope, messages);
 }
+
+export async function dropMember({ db }: Scope, employeeId: string): Promise<void> {
+  await db.deleteFrom('memberships').where('employeeId', '=', employeeId).execute();
+}
+
+/** Points an employee's sign-in at another employment, or at none. With none, it stays only for its granted roles. */
+export async function relinkMember({ db }: Scope, employeeId: string, toEmployeeId: string | null): Promise<void> {
+  if (!toEmployeeId)
+    await db
+      .deleteFrom('memberships')
+      .where('employeeId', '=', employeeId)
+      .where(sql<boolean>`roles = '{}'`)
+      .execute();
+  await db.updateTable('memberships').set({ employeeId: toEmployeeId }).where('employeeId', '=', employeeId).execute();
+}
+
+export async function renameMember({ db }: Scope, employeeId: string, name: string): Promise<void> {
+  await db.updateTable('memberships').set({ name }).where('employeeId', '=', employeeId).execute();
+}

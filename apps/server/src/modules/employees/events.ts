@@ -18,3 +18,9 @@ export const employeeTransferred = defineEvent<Transfer>();
 
 /** Emitted in the company that was to be left, before the new employment is deleted. Each area takes its records back. */
 export const transferWithdrawn = defineEvent<Transfer>();
+
+/** A termination or transfer is being withdrawn. An area that has already acted on the exit for good may refuse. */
+export const exitWithdrawn = defineEvent<{ employeeId: string; lastDay: LocalDate }>();
+
+/** Emitted just before the record goes, with everything that cascades from it. */
+export const employeeDeleting = defineEvent<{ employeeId: string }>();

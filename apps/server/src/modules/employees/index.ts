@@ -1,16 +1,56 @@
-import { employees, hiringRefusals } from '@cloud-hr/contract/employees';
+import { contractRefusals, employees, hiringRefusals } from '@cloud-hr/contract/employees';
 import { defineModule } from '#pipeline';
+import { contractHandlers } from './contracts';
+import { documentHandlers } from './documents';
+import { editingHandlers } from './editing';
 import { hiringHandlers } from './hiring';
 import { listHandlers } from './lists';
+import { profileHandlers } from './profile';
+import { ptkpHandlers } from './ptkp';
+import { reminderHandlers, sendReminders } from './reminders';
+import { removalHandlers } from './removal';
+import { signInHandlers } from './sign-in';
 
+export { confidential } from './audited';
 export * from './events';
-export { hireEmployees } from './hiring';
-export { employedDuring, employeesOn, findPeople, personColumns, ptkpStatusIn, withPeople } from './people';
+export { hireEmployees, suggestNumber } from './hiring';
+export { moveJoinDate } from './join-date';
+export {
+  employedDuring,
+  employeesOn,
+  findPeople,
+  lockEmployee,
+  personColumns,
+  ptkpStatusIn,
+  withPeople,
+} from './people';
+export { removeEmployee } from './removal';
+export { inviteEmployees } from './sign-in';
+export { copyDocuments, hireSuccessor, readPredecessor, type Predecessor } from './succession';
+export type { EmployeeRecord } from './tables';
 export { applyMovements } from './terms';
-export { checkManages, checkVisible, managedBy, ownedBy, visibleTo, type Aspect } from './visibility';
+export { checkManages, checkVisible, managedBy, ownedBy, seesPersonal, visibleTo, type Aspect } from './visibility';
 
 export const employeesModule = defineModule(
   employees,
-  { ...listHandlers, ...hiringHandlers },
-  { constraints: { employees_number_key: hiringRefusals.numberTaken } },
+  {
+    ...listHandlers,
+    ...hiringHandlers,
+    ...removalHandlers,
+    ...profileHandlers,
+    ...editingHandlers,
+    ...ptkpHandlers,
+    ...signInHandlers,
+    ...documentHandlers,
+    ...contractHandlers,
+    ...reminderHandlers,
+  },
+  {
+    jobs: [sendReminders],
+    constraints: {
+      employees_number_key: hiringRefusals.numberTaken,
+      employees_machine_pin_key: hiringRefusals.pinTaken,
+      contracts_overlap: contractRefusals.overlap,
+    },
+  },
 );

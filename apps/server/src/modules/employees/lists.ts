@@ -1,38 +1,111 @@
-import { employees } from '@cloud-hr/contract/employees';
-import { FOREVER } from '@cloud-hr/rules/time';
-import { sql } from 'kysely';
-import { findPage, implement } from '#pipeline';
+import { employees, type EmployeeRow } from '@cloud-hr/contract/employees';
+import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/rules/time';
+import { sql, type RawBuilder } from 'kysely';
+import type { z } from 'zod';
+import { findPage, implement, type Scope } from '#pipeline';
 import { containsWords } from '#platform/database';
-import { employedDuring, employeesOn, findPeople, personColumns } from './people';
-import { visibleTo } from './visibility';
+import { employedDuring, findPeople } from './people';
+import { seesPersonal, visibleTo } from './visibility';
+
+type Filters = z.output<typeof employees.list.input>;
 
 const SUGGESTIONS = 20;
 
 const sortColumns = { fullName: 'searchText', number: 'number', joinDate: 'joinDate' } as const;
 
+/** These employees, in this order, with their job on a day. Each `limit 1` keeps a join a look-up by key. */
+export async function rowsOn({ db }: Scope, ids: readonly string[], day: LocalDate): Promise<Required<EmployeeRow>[]> {
+  const { rows } = await sql<Required<EmployeeRow>>`
+    select wanted.id, employee.*, terms.*, held.*,
+      case when end_date < ${day} then 'inactive' else 'active' end as status,
+      (select name from org_units where id = held.org_unit_id) as org_unit_name,
+      (select name from work_locations where id = terms.location_id) as location_name,
+      (select full_name from employees where id = terms.manager_id) as manager_name
+    from unnest(${ids}::uuid[]) with ordinality wanted (id, place),
+      lateral (select number, full_name, nik, email, phone, join_date, end_date from employees
+        where id = wanted.id limit 1) employee,
+      lateral (select position_id, manager_id, location_id, worker_type, base_salary from employee_terms
+        where employee_id = wanted.id and ${day} between valid_from and valid_to limit 1) terms,
+      lateral (select title as position_title, grade, org_unit_id from positions
+        where id = terms.position_id limit 1) held
+    order by place`.execute(db);
+  return rows;
+}
+
+const inOrUnderUnit = (unitId: string) => sql`position_id = any(array(
+  with recursive units as (
+    select ${unitId}::uuid as id
+    union
+    select child.id from org_units child join units on child.parent_id = units.id
+  )
+  select id from positions where org_unit_id in (select id from units)))`;
+
+function holdsJob(
+  { orgUnitId, positionId, managerId, locationId, workerType }: Filters,
+  day: LocalDate,
+): RawBuilder<boolean> {
+  const conditions = Object.entries({ positionId, managerId, locationId, workerType })
+    .filter(([, value]) => value)
+    .map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
+  if (orgUnitId) conditions.push(inOrUnderUnit(orgUnitId));
+  if (conditions.length === 0) return sql`true`;
+  // `is true` keeps this a hashed set. As a join it is quadratic until the tables are analysed.
+  return sql`(id in (select employee_id from employee_terms
+    where ${day} between valid_from and valid_to and ${sql.join(conditions, sql` and `)})) is true`;
+}
+
+/** A movement changes the employee on its date, with no write to show for it. */
+function changedAfter({ today, timeZone }: Scope, since: Instant): RawBuilder<boolean> {
+  const day = localDateAt(since, timeZone);
+  return sql`(updated_at >= ${since} or (end_date >= ${day} and end_date < ${today})
+    or id in (select employee_id from employee_terms where valid_from > ${day} and valid_from <= ${today}))`;
+}
+
+/** Reads ids alone, so that a page, a search and a count all stay inside one index. */
+function idsMatching(scope: Scope, filters: Filters, day: LocalDate) {
+  const { search, status, asOf, changedSince, sort, order } = filters;
+  let query = scope.db
+    .selectFrom('employees')
+    .select('id')
+    .where(visibleTo(scope, 'job', 'id'))
+    .where(containsWords('searchText', search))
+    .where(holdsJob(filters, day));
+  if (status) query = query.where(sql`coalesce(end_date < ${day}, false)`, '=', status === 'inactive');
+  if (asOf) query = query.where('joinDate', '<=', asOf);
+  if (changedSince) query = query.where(changedAfter(scope, changedSince));
+  return query.orderBy(sortColumns[sort], order).orderBy('id', order);
+}
+
 export const listHandlers = implement(employees, {
-  list(scope, { search, status, orgUnitId, sort, order, ...paging }) {
-    const statusToday = sql<
-      'active' | 'inactive'
-    >`case when end_date < ${scope.today} then 'inactive' else 'active' end`;
-    let query = employeesOn(scope, scope.today)
-      .select([...personColumns, 'workerType', 'joinDate', statusToday.as('status')])
-      .where(visibleTo(scope, 'job', 'employees.id'))
-      .where(containsWords('searchText', search));
-    if (status) query = query.where(statusToday, '=', status);
-    if (orgUnitId) query = query.where('orgUnitId', '=', orgUnitId);
-    return findPage(query.orderBy(sortColumns[sort], order).orderBy('employees.id'), paging);
+  async list(scope, filters) {
+    const day = filters.asOf ?? scope.today;
+    const page = await findPage(idsMatching(scope, filters, day), filters);
+    const rows = await rowsOn(
+      scope,
+      page.items.map(({ id }) => id),
+      day,
+    );
+    const items = rows.map((row) =>
+      seesPersonal(scope, row.id) ? row : { ...row, baseSalary: undefined, nik: undefined },
+    );
+    return { ...page, items };
   },
 
   async search(scope, { search, ids, managed }) {
     if (ids) return [...(await findPeople(scope, ids)).values()];
-    return employeesOn(scope, scope.today)
-      .select(personColumns)
+    const found = await scope.db
+      .selectFrom('employees')
+      .select('id')
       .where(employedDuring({ from: scope.today, to: FOREVER }))
       .where(containsWords('searchText', search))
-      .$if(managed, (query) => query.where(visibleTo(scope, 'job', 'employees.id')))
+      .$if(managed, (query) => query.where(visibleTo(scope, 'job', 'id')))
       .orderBy('searchText')
       .limit(SUGGESTIONS)
       .execute();
+    return rowsOn(
+      scope,
+      found.map(({ id }) => id),
+      scope.today,
+    );
   },
 });

@@ -3,8 +3,9 @@ import { indexBy, unique } from '@cloud-hr/rules/lists';
 import type { PtkpStatus } from '@cloud-hr/rules/taxpayer';
 import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import type { Scope } from '#pipeline';
+import { findOne, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
+import type { EmployeeRecord } from './tables';
 
 /** Every employee, past and future too, joined to their `terms`, position and unit as of a day. */
 export function employeesOn({ db }: Scope, day: LocalDate) {
@@ -58,4 +59,18 @@ export async function withPeople<Row extends { employeeId: string }>(scope: Scop
     const employee = people.get(row.employeeId);
     return employee ? [{ ...row, employee }] : [];
   });
+}
+
+/** The whole record, held until the transaction ends. Checks no access. */
+export function lockEmployee({ db }: Scope, id: string): Promise<EmployeeRecord> {
+  return findOne(db.selectFrom('employees').selectAll().where('id', '=', id).forNoKeyUpdate());
+}
+
+export function holdersOfNik(scope: Scope, nik: string) {
+  return employeesOn(scope, scope.today)
+    .select([...personColumns, 'personId', 'endDate'])
+    .where('nik', '=', nik)
+    .orderBy('joinDate', 'desc')
+    .limit(10)
+    .execute();
 }

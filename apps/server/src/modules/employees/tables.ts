@@ -13,8 +13,8 @@ import type { BasisPoints, Rupiah } from '@cloud-hr/rules/money';
 import type { PtkpStatus, TaxMethod, TaxTreatment } from '@cloud-hr/rules/taxpayer';
 import type { Instant, LocalDate } from '@cloud-hr/rules/time';
 import type { Religion } from '@cloud-hr/rules/worker';
-import type { Generated, GeneratedAlways } from 'kysely';
-import type { Json, OptionalJson, Owned, OwnedRecord, RevisedRecord } from '#platform/database';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Json, OptionalJson, Owned, OwnedRecord, RevisedRecord, Tables } from '#platform/database';
 
 declare module '#platform/database' {
   interface Tables {
@@ -117,3 +117,5 @@ declare module '#platform/database' {
     };
   }
 }
+
+export type EmployeeRecord = Selectable<Tables['employees']>;

@@ -15,7 +15,7 @@ function termsAfter(before: Terms | undefined, movement: Movement): Terms {
     validFrom: before ? movement.effectiveDate : DAWN,
     validTo: FOREVER,
     positionId: movement.toPositionId ?? before?.positionId,
-    managerId: movement.toManagerId ?? before?.managerId ?? null,
+    managerId: movement.clearsManager ? null : (movement.toManagerId ?? before?.managerId ?? null),
     locationId: movement.toLocationId ?? before?.locationId,
     workerType: movement.toWorkerType ?? before?.workerType,
     baseSalary: movement.newSalary ?? before?.baseSalary,

@@ -43,6 +43,11 @@ export function visibleTo(scope: Scope, aspect: Aspect, column: string): RawBuil
   return sql`(${own} or ${managedBy(scope, aspect, column)})`;
 }
 
+/** For leaving the confidential fields out of a record that the actor may otherwise read. */
+export function seesPersonal(scope: Scope, employeeId: string): boolean {
+  return seesEveryone(scope, 'personal') || scope.actor.employeeId === employeeId;
+}
+
 async function checkAll({ db }: Scope, employeeIds: readonly string[], condition: RawBuilder<boolean>): Promise<void> {
   const found = await db
     .selectFrom('employees')

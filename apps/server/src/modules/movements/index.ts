@@ -1,17 +1,15 @@
 import { movements } from '@cloud-hr/contract/movements';
-import { applyMovements } from '#modules/employees';
-import { audit, defineModule, findOne } from '#pipeline';
+import { defineModule } from '#pipeline';
+import { draftHandlers } from './drafts';
+import { rehireHandlers } from './next-employment';
+import { followDecisions, proposingHandlers } from './proposing';
+import { readingHandlers } from './reading';
+import { withdrawingHandlers } from './withdrawing';
 
-export const movementsModule = defineModule(movements, {
-  async record(scope, movement) {
-    const recorded = await findOne(
-      scope.db
-        .insertInto('movements')
-        .values({ ...movement, recordedAt: scope.now })
-        .returning('id'),
-    );
-    await applyMovements(scope, [movement.employeeId]);
-    audit(scope, { employeeId: movement.employeeId });
-    return recorded;
-  },
-});
+export { draftPromotion } from './drafts';
+
+export const movementsModule = defineModule(
+  movements,
+  { ...readingHandlers, ...proposingHandlers, ...withdrawingHandlers, ...rehireHandlers, ...draftHandlers },
+  { listeners: [followDecisions] },
+);

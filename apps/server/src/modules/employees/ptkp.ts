@@ -1,0 +1,49 @@
+import { refusals } from '@cloud-hr/contract/core';
+import { employeeLabels, employees, profileRefusals } from '@cloud-hr/contract/employees';
+import { formatPtkp, type PtkpStatus } from '@cloud-hr/rules/taxpayer';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { audit, changesBetween, implement, type Scope } from '#pipeline';
+import { confidential } from './audited';
+import { employeesChanged } from './events';
+import { lockEmployee } from './people';
+
+export function ptkpYearsOf({ db }: Scope, employeeId: string) {
+  return db
+    .selectFrom('ptkpStatuses')
+    .select(['fromYear', 'status'])
+    .where('employeeId', '=', employeeId)
+    .orderBy('fromYear', 'desc')
+    .execute();
+}
+
+/** A null status removes the year's entry, so that the one before it runs on. */
+async function changePtkp(
+  scope: Scope,
+  employeeId: string,
+  fromYear: number,
+  status: PtkpStatus | null,
+): Promise<void> {
+  const { db, now } = scope;
+  const { fullName } = await lockEmployee(scope, employeeId);
+  const years = await ptkpYearsOf(scope, employeeId);
+  const before = years.find((year) => year.fromYear === fromYear)?.status ?? null;
+  if (!status && !before) throw refusals.notFound();
+  if (!status && years.length === 1) throw profileRefusals.onlyPtkp();
+
+  await db.deleteFrom('ptkpStatuses').where('employeeId', '=', employeeId).where('fromYear', '=', fromYear).execute();
+  if (status) await db.insertInto('ptkpStatuses').values({ employeeId, fromYear, status }).execute();
+  await db.updateTable('employees').set({ updatedAt: now }).where('id', '=', employeeId).execute();
+
+  const field = confidential(joinWordings([employeeLabels.ptkpStatus, String(fromYear)], ' '), formatPtkp);
+  audit(scope, {
+    subject: fullName,
+    employeeId,
+    changes: changesBetween({ status: before }, { status }, { status: field }),
+  });
+  await employeesChanged.emit(scope, { employeeIds: [employeeId] });
+}
+
+export const ptkpHandlers = implement(employees, {
+  setPtkp: (scope, { id, fromYear, status }) => changePtkp(scope, id, fromYear, status),
+  deletePtkp: (scope, { id, fromYear }) => changePtkp(scope, id, fromYear, null),
+});

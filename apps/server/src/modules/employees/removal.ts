@@ -1,0 +1,55 @@
+import { employeeLabels, employees, hiringRefusals } from '@cloud-hr/contract/employees';
+import pg from 'pg';
+import { checkHrAdminRemains, relinkMember } from '#modules/companies';
+import { discardFiles } from '#modules/files';
+import { audit, implement, type Scope } from '#pipeline';
+import { documentsOf } from './documents';
+import { employeeDeleting } from './events';
+import { lockEmployee } from './people';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** Set-up goes with the employee. The foreign keys of evidence, such as payslips and clock records, refuse. */
+export async function removeEmployee(scope: Scope, id: string): Promise<void> {
+  const { db } = scope;
+  const { personId, fullName, number } = await lockEmployee(scope, id);
+  const documents = await documentsOf(scope, id);
+  const earlier = await db
+    .selectFrom('employees')
+    .select('id')
+    .where('personId', '=', personId)
+    .where('id', '<>', id)
+    .orderBy('joinDate', 'desc')
+    .executeTakeFirst();
+
+  await relinkMember(scope, id, earlier?.id ?? null);
+  await employeeDeleting.emit(scope, { employeeId: id });
+  try {
+    await db.deleteFrom('employees').where('id', '=', id).execute();
+  } catch (error) {
+    throw error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION
+      ? hiringRefusals.hasRecords()
+      : error;
+  }
+  await discardFiles(
+    scope,
+    documents.map(({ fileId }) => fileId),
+  );
+  await checkHrAdminRemains(scope);
+  audit(scope, { subject: fullName, changes: [{ field: employeeLabels.number, from: number, to: null }] });
+}
+
+export const removalHandlers = implement(employees, {
+  async delete(scope, { id }) {
+    const { previousCompanyId, leavingReason } = await lockEmployee(scope, id);
+    const wasTransferred =
+      leavingReason === 'groupTransfer' || (previousCompanyId ?? scope.companyId) !== scope.companyId;
+    const rehire = await scope.db
+      .selectFrom('employees')
+      .select('id')
+      .where('previousEmployeeId', '=', id)
+      .executeTakeFirst();
+    if (wasTransferred || rehire) throw hiringRefusals.isLinked();
+    await removeEmployee(scope, id);
+  },
+});

@@ -1,0 +1,124 @@
+import { employeeLabels, employees, signInRefusals, type InvitationObstacle } from '@cloud-hr/contract/employees';
+import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { FOREVER } from '@cloud-hr/rules/time';
+import { isEmail } from '#modules/auth';
+import { invite, relinkMember } from '#modules/companies';
+import { audit, changesBetween, implement, type Scope } from '#pipeline';
+import { rowsOn } from './lists';
+import { employedDuring, lockEmployee } from './people';
+import type { EmployeeRecord } from './tables';
+import { checkVisible } from './visibility';
+
+type Contact = Pick<EmployeeRecord, 'id' | 'fullName' | 'email' | 'phone'>;
+
+const canReach = ({ services }: Scope, address: string) => isEmail(address) || services.sms !== null;
+
+const invitationTo = (address: string, { id, fullName }: Contact) => ({
+  address,
+  name: fullName,
+  employeeId: id,
+  roles: [],
+});
+
+const signIns = ({ db }: Scope) =>
+  db.selectFrom('memberships').innerJoin('users', 'users.id', 'userId').select(['employeeId', 'address']);
+
+export async function signInAddressOf(scope: Scope, employeeId: string): Promise<string | null> {
+  return (await signIns(scope).where('employeeId', '=', employeeId).executeTakeFirst())?.address ?? null;
+}
+
+export async function inviteNewEmployee(scope: Scope, employee: Contact): Promise<void> {
+  const address = employee.email ?? employee.phone;
+  if (address && canReach(scope, address)) await invite(scope, [invitationTo(address, employee)]);
+}
+
+/** Every current employee, with the address that an invitation would go to and whatever stands in its way. */
+async function findInvitees(scope: Scope) {
+  const held = await signIns(scope).where('employeeId', 'is not', null).execute();
+  const [byEmployee, byAddress] = [
+    indexBy(held, ({ employeeId }) => employeeId),
+    indexBy(held, ({ address }) => address),
+  ];
+  const current = await scope.db
+    .selectFrom('employees')
+    .select(['id', 'fullName', 'email', 'phone'])
+    .where(employedDuring({ from: scope.today, to: FOREVER }))
+    .orderBy('searchText')
+    .execute();
+  const wanting = groupBy(
+    current.filter(({ id }) => !byEmployee.has(id)),
+    ({ email, phone }) => email ?? phone,
+  );
+
+  function obstacleTo(address: string | null): InvitationObstacle | null {
+    if (!address) return 'noAddress';
+    if (byAddress.has(address) || wanting.get(address)?.length !== 1) return 'addressTaken';
+    return canReach(scope, address) ? null : 'noSms';
+  }
+
+  return current.map((employee) => {
+    const signIn = byEmployee.get(employee.id);
+    const address = signIn?.address ?? employee.email ?? employee.phone;
+    return { ...employee, address, isInvited: Boolean(signIn), obstacle: signIn ? null : obstacleTo(address) };
+  });
+}
+
+/** Invites those named, or else all who are not yet invited. Whoever cannot be reached is skipped, not refused. */
+export async function inviteEmployees(scope: Scope, employeeIds?: readonly string[]) {
+  const named = employeeIds && new Set(employeeIds);
+  const chosen = (await findInvitees(scope)).filter(({ id, isInvited }) => named?.has(id) ?? !isInvited);
+  const invitations = chosen.flatMap(({ address, obstacle, ...employee }) =>
+    address && !obstacle ? [invitationTo(address, employee)] : [],
+  );
+  await invite(scope, invitations);
+  for (const { name, employeeId, address } of invitations)
+    audit(scope, {
+      subject: name,
+      employeeId,
+      changes: [{ field: employeeLabels.signInAddress, from: null, to: address }],
+    });
+  return { invited: invitations.length, skipped: (named?.size ?? chosen.length) - invitations.length };
+}
+
+/** An address that was mistyped for the sign-in was mistyped among the contact details too. */
+async function correctContact({ db, now }: Scope, employee: EmployeeRecord, wrong: string | null, right: string) {
+  const column = isEmail(right) ? 'email' : 'phone';
+  if (employee[column] !== null && employee[column] !== wrong) return;
+  await db
+    .updateTable('employees')
+    .set({ [column]: right, revision: employee.revision + 1, updatedAt: now })
+    .where('id', '=', employee.id)
+    .execute();
+}
+
+export const signInHandlers = implement(employees, {
+  async listUninvited(scope, { limit, offset }) {
+    const all = (await findInvitees(scope)).filter(({ isInvited }) => !isInvited);
+    const page = indexBy(all.slice(offset, offset + limit), ({ id }) => id);
+    const people = await rowsOn(scope, [...page.keys()], scope.today);
+    return {
+      items: people.map((person) => ({ address: null, obstacle: null, ...page.get(person.id), ...person })),
+      total: all.length,
+      nextOffset: offset + limit < all.length ? offset + limit : null,
+      ready: all.filter(({ obstacle }) => !obstacle).length,
+    };
+  },
+
+  async invite(scope, { employeeIds }) {
+    await checkVisible(scope, 'job', employeeIds ?? []);
+    return inviteEmployees(scope, employeeIds);
+  },
+
+  async setSignInAddress(scope, { id, address }) {
+    if (!canReach(scope, address)) throw signInRefusals.noSms();
+    const employee = await lockEmployee(scope, id);
+    const before = await signInAddressOf(scope, id);
+    if (before !== address) {
+      await relinkMember(scope, id, null);
+      await correctContact(scope, employee, before, address);
+    }
+    await invite(scope, [invitationTo(address, employee)]);
+    const changes = changesBetween({ address: before }, { address }, { address: employeeLabels.signInAddress });
+    audit(scope, { subject: employee.fullName, employeeId: id, changes });
+  },
+});

@@ -1,0 +1,100 @@
+import { movementRefusals, movements, type GroupTransfer } from '@cloud-hr/contract/movements';
+import { addDays, type LocalDate } from '@cloud-hr/rules/time';
+import { findCompany } from '#modules/companies';
+import {
+  copyDocuments,
+  employeeTransferred,
+  readPredecessor,
+  removeEmployee,
+  transferWithdrawn,
+  type EmployeeRecord,
+} from '#modules/employees';
+import { changesBetween, inOtherCompany, writeAudit, type Scope } from '#pipeline';
+import { findEntry, isHire, standingFields } from './history';
+import { openNextEmployment } from './next-employment';
+import type { Identity } from './recording';
+import { settle } from './settling';
+import type { Summary } from './tables';
+
+interface Sides {
+  fromEmployeeId: string;
+  toEmployeeId: string;
+  toCompanyId: string;
+  effectiveDate: LocalDate;
+}
+
+/** Works in the sister company as the actor, who must be its HR Admin, and leaves that work's audit rows there. */
+function doorTo(scope: Scope, companyId: string, operation: string) {
+  return <Result>(work: (there: Scope) => Promise<Result>) =>
+    inOtherCompany(scope, companyId, 'employees.manage', async (there) => {
+      const result = await work(there);
+      if (there.auditNotes.length > 0) await writeAudit(there, operation);
+      return result;
+    });
+}
+
+/** Ends one employment and opens the linked one. It touches only the database, so it can be rehearsed. */
+export async function recordTransfer(
+  scope: Scope,
+  employee: EmployeeRecord,
+  transfer: GroupTransfer,
+  identity: Identity,
+): Promise<{ summary: Summary; sides: Sides }> {
+  const { toCompanyId, effectiveDate, note } = transfer;
+  if (employee.endDate) throw movementRefusals.alreadyLeaving({ date: employee.endDate });
+  if (employee.joinDate > scope.today) throw movementRefusals.notStarted();
+  if (effectiveDate <= employee.joinDate) throw movementRefusals.tooEarly({ date: addDays(employee.joinDate, 1) });
+  const [here, before] = [await findCompany(scope), await readPredecessor(scope, employee.id, effectiveDate)];
+
+  const inNewCompany = doorTo(scope, toCompanyId, movements.transfer.name);
+  const { sister, arrival } = await inNewCompany(async (there) => {
+    const sister = await findCompany(there);
+    if (!here.groupId || sister.groupId !== here.groupId || sister.id === here.id) throw movementRefusals.notASister();
+    const id = await openNextEmployment(there, before, transfer, { machinePin: null });
+    await there.db
+      .updateTable('movements')
+      .set({ otherCompanyId: here.id, otherCompanyName: here.name, otherEmployeeId: employee.id, note })
+      .where('employeeId', '=', id)
+      .execute();
+    return { sister, arrival: await findEntry(there, id, isHire) };
+  });
+
+  await scope.db
+    .insertInto('movements')
+    .values({
+      ...identity,
+      employeeId: employee.id,
+      type: 'transfer',
+      effectiveDate: addDays(effectiveDate, -1),
+      leavingReason: 'groupTransfer',
+      otherCompanyId: sister.id,
+      otherCompanyName: sister.name,
+      otherEmployeeId: arrival.employeeId,
+      note,
+      recordedAt: scope.now,
+    })
+    .execute();
+  await settle(scope, employee);
+  const departure = await findEntry(scope, employee.id, ({ id }) => id === identity.id);
+  return {
+    summary: {
+      title: departure.title,
+      effectiveDate,
+      changes: changesBetween(departure.after, arrival.after, standingFields),
+      note,
+    },
+    sides: { fromEmployeeId: employee.id, toEmployeeId: arrival.employeeId, toCompanyId, effectiveDate },
+  };
+}
+
+export async function carryRecordsOver(scope: Scope, sides: Sides): Promise<void> {
+  const inNewCompany = doorTo(scope, sides.toCompanyId, movements.transfer.name);
+  await copyDocuments(scope, sides.fromEmployeeId, sides.toEmployeeId, inNewCompany);
+  await employeeTransferred.emit(scope, { ...sides, inNewCompany });
+}
+
+export async function undoTransfer(scope: Scope, sides: Sides): Promise<void> {
+  const inNewCompany = doorTo(scope, sides.toCompanyId, movements.withdraw.name);
+  await transferWithdrawn.emit(scope, { ...sides, inNewCompany });
+  await inNewCompany((there) => removeEmployee(there, sides.toEmployeeId));
+}

@@ -1,0 +1,40 @@
+import { movementRefusals, movements } from '@cloud-hr/contract/movements';
+import { exitWithdrawn } from '#modules/employees';
+import { withdrawRequest } from '#modules/requests';
+import { findOne, implement, type Scope } from '#pipeline';
+import { auditMovement, historyOf } from './history';
+import { lockForMovement, settle } from './settling';
+import { undoTransfer } from './transfers';
+
+export async function undoMovement(scope: Scope, employeeId: string, id: string): Promise<void> {
+  const employee = await lockForMovement(scope, employeeId);
+  const entry = (await historyOf(scope, employeeId)).find((entry) => entry.id === id);
+  if (!entry?.isUpcoming) throw movementRefusals.inEffect();
+  const { effectiveDate, leavingReason, otherCompanyId, otherEmployeeId, changes } = entry;
+
+  if (leavingReason && employee.endDate) await exitWithdrawn.emit(scope, { employeeId, lastDay: employee.endDate });
+  await scope.db.deleteFrom('movements').where('id', '=', id).execute();
+  await settle(scope, employee);
+  if (otherCompanyId && otherEmployeeId)
+    await undoTransfer(scope, {
+      fromEmployeeId: employeeId,
+      toEmployeeId: otherEmployeeId,
+      toCompanyId: otherCompanyId,
+      effectiveDate,
+    });
+  auditMovement(scope, employee, {
+    ...entry,
+    changes: changes.map((change) => ({ ...change, from: change.to, to: change.from })),
+  });
+}
+
+export const withdrawingHandlers = implement(movements, {
+  async withdraw(scope, { id }) {
+    const { type, employeeId, requestId } = await findOne(
+      scope.db.selectFrom('movements').select(['type', 'employeeId', 'requestId']).where('id', '=', id),
+    );
+    if (type === 'hire') throw movementRefusals.isHire();
+    // Reversing the request undoes its movement, and shows on the request's timeline.
+    await (requestId ? withdrawRequest(scope, requestId) : undoMovement(scope, employeeId, id));
+  },
+});

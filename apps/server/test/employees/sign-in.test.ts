@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { createCompany, expectRefusal, newAddress, setUpServer } from '../support';
+
+const server = setUpServer();
+
+test('someone with one name and no e-mail signs in with a code by SMS', async () => {
+  const company = await createCompany(server);
+  const id = await company.hire({ fullName: 'Sutrisno', phone: '0813 5555 0001' });
+  const sutrisno = (await server.signIn('+6281355550001')).inCompany(company.id);
+  expect(await sutrisno.employees.get({ id })).toMatchObject({ fullName: 'Sutrisno', email: null });
+});
+
+test('inviting everyone skips those who have no address or share one, and says why', async () => {
+  const { admin, hire } = await createCompany(server);
+  const [own, shared] = [newAddress(), newAddress()];
+  const id = await hire({ fullName: 'A', email: own, invite: false });
+  await hire({ fullName: 'B', email: shared, invite: false });
+  await hire({ fullName: 'C', email: shared, invite: false });
+  await hire({ fullName: 'D' });
+
+  const { items, ready } = await admin.employees.listUninvited();
+  expect([ready, items.map(({ obstacle }) => obstacle)]).toEqual([
+    1,
+    [null, 'addressTaken', 'addressTaken', 'noAddress'],
+  ]);
+  expect(await admin.employees.invite()).toEqual({ invited: 1, skipped: 3 });
+  expect(await admin.employees.invite()).toEqual({ invited: 0, skipped: 3 });
+  expect(await admin.employees.invite({ employeeIds: [id] })).toEqual({ invited: 1, skipped: 0 });
+  expect(await server.messagesTo(own)).toHaveLength(2);
+  expect(await server.messagesTo(shared)).toEqual([]);
+});
+
+test('correcting a mistyped address shuts its owner out at once, and lets the employee in', async () => {
+  const company = await createCompany(server);
+  const [stranger, colleague, address] = [await company.hireUser(), await company.hireUser(), newAddress()];
+  const { id } = stranger;
+
+  await expectRefusal(
+    company.admin.employees.setSignInAddress({ id, address: colleague.address }),
+    'companies.addressTaken',
+  );
+  await company.admin.employees.setSignInAddress({ id, address });
+  await expectRefusal(stranger.employees.get({ id }), 'forbidden');
+  const employee = (await server.signIn(address)).inCompany(company.id);
+  expect(await employee.employees.get({ id })).toMatchObject({ email: address, details: { signInAddress: address } });
+});
+
+test('an admin who typed their own address for an employee keeps their roles, and the employee gets none', async () => {
+  const { admin, hire } = await createCompany(server);
+  const id = await hire({ email: (await admin.auth.me()).address });
+  const address = newAddress();
+  await admin.employees.setSignInAddress({ id, address });
+
+  expect((await admin.auth.me()).memberships).toMatchObject([
+    { employeeId: null, roles: expect.arrayContaining(['hrAdmin']) },
+  ]);
+  expect((await (await server.signIn(address)).auth.me()).memberships).toMatchObject([
+    { employeeId: id, roles: ['employee'] },
+  ]);
+});

@@ -1,0 +1,127 @@
+import { expect, test } from 'vitest';
+import { addDocument } from '../employees/support';
+import { createCompany, expectRefusal, setUpServer } from '../support';
+
+const server = setUpServer();
+
+async function groupWithSiti() {
+  const from = await createCompany(server);
+  const to = await from.createSister();
+  const manager = await from.hireUser();
+  const siti = await from.hireUser({
+    fullName: 'Siti',
+    managerId: manager.id,
+    bankBic: 'CENAIDJA',
+    bankAccount: '0012345678',
+    dependants: [{ name: 'Ani', relation: 'child' }],
+  });
+  const transfer = {
+    employeeId: siti.id,
+    toCompanyId: to.id,
+    toPositionId: to.positionId,
+    effectiveDate: '2026-12-01',
+    newSalary: 12_000_000,
+  };
+  return { from, to, manager, siti, transfer };
+}
+
+const rolesOf = async (user) =>
+  Object.fromEntries((await user.auth.me()).memberships.map(({ companyName, roles }) => [companyName, roles]));
+
+test('one step ends one employment and opens the next, with sign-in, personal data, documents and service date', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  await addDocument(from.admin, siti.id);
+  await from.admin.employees.setPtkp({ id: siti.id, fromYear: 2027, status: 'TK1' });
+  await from.admin.movements.transfer(transfer);
+
+  server.clock.set('2026-12-01');
+  expect(await rolesOf(siti)).toEqual({ 'PT Maju Jaya': ['leaver'], 'PT Adik Usaha': ['employee'] });
+  expect(await from.admin.employees.get({ id: siti.id })).toMatchObject({ status: 'inactive', endDate: '2026-11-30' });
+  const there = siti.inCompany(to.id);
+  const [{ id }] = (await there.employees.list()).items;
+  expect(await there.employees.get({ id })).toMatchObject({
+    fullName: 'Siti',
+    joinDate: '2026-12-01',
+    serviceDate: '2024-01-01',
+    details: {
+      baseSalary: 12_000_000,
+      bankAccount: '0012345678',
+      dependants: [{ name: 'Ani' }],
+      ptkpYears: [
+        { fromYear: 2027, status: 'TK1' },
+        { fromYear: 2026, status: 'TK0' },
+      ],
+    },
+  });
+  const [document] = await there.employees.listDocuments({ employeeId: id });
+  expect(await (await there.employees.downloadDocument({ id: document.id })).text()).toContain('%PDF');
+
+  const sides = { effectiveDate: '2026-12-01', fromCompanyId: from.id, toCompanyId: to.id };
+  expect((await from.admin.movements.list({ employeeId: siti.id })).movements[0]).toMatchObject({
+    ...sides,
+    title: { en: 'Transfer to PT Adik Usaha' },
+  });
+  expect((await there.movements.list({ employeeId: id })).movements).toMatchObject([
+    { ...sides, title: { en: 'Transfer from PT Maju Jaya' } },
+  ]);
+});
+
+test('withdrawing a coming transfer leaves both companies as they were', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  const document = await addDocument(from.admin, siti.id);
+  const { id } = await from.admin.movements.transfer(transfer);
+  const [arriving] = (await to.admin.employees.list()).items;
+  await expectRefusal(to.admin.employees.delete({ id: arriving.id }), 'employees.isLinked');
+  await from.admin.movements.withdraw({ id });
+  await server.jobs.drain();
+
+  server.clock.set('2026-12-01');
+  expect(await rolesOf(siti)).toEqual({ 'PT Maju Jaya': ['employee'] });
+  expect((await to.admin.employees.list()).total).toBe(0);
+  expect(await (await siti.employees.downloadDocument(document)).text()).toContain('%PDF');
+});
+
+test('a transfer needs a sister company and the HR Admin role in both, and happens once or not at all', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  const unrelated = await createCompany(server, {}, from.admin);
+  const localAdmin = await from.inviteUser(['hrAdmin']);
+
+  await expectRefusal(localAdmin.movements.transfer(transfer), 'notFound');
+  await expectRefusal(
+    from.admin.movements.transfer({ ...transfer, toCompanyId: unrelated.id, toPositionId: unrelated.positionId }),
+    'movements.notASister',
+  );
+  await expectRefusal(from.admin.movements.transfer({ ...transfer, toCompanyId: from.id }), 'movements.notASister');
+  await expectRefusal(from.admin.movements.transfer({ ...transfer, toPositionId: from.positionId }), 'notFound');
+  expect(await from.admin.employees.get({ id: siti.id })).toMatchObject({ endDate: null });
+
+  await Promise.allSettled([from.admin.movements.transfer(transfer), from.admin.movements.transfer(transfer)]);
+  expect((await to.admin.employees.list()).total).toBe(1);
+});
+
+test('someone transferred back signs in to the new employment, with their first service date', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  await from.admin.movements.transfer(transfer);
+  const [{ id: employeeId }] = (await to.admin.employees.list()).items;
+  const back = { employeeId, toCompanyId: from.id, toPositionId: from.positionId, effectiveDate: '2027-06-01' };
+  await expectRefusal(to.admin.movements.transfer(back), 'movements.notStarted');
+
+  server.clock.set('2027-06-01');
+  await to.admin.movements.transfer(back);
+  const [{ id }] = (await siti.employees.list()).items;
+  expect(await siti.employees.get({ id })).toMatchObject({ joinDate: '2027-06-01', serviceDate: '2024-01-01' });
+});
+
+test('a manager with no role in the sister company can approve a transfer to it', async () => {
+  const { from, to, manager, transfer } = await groupWithSiti();
+  await from.admin.requests.saveWorkflow({
+    subject: 'movement',
+    steps: [{ approverType: 'directManager' }],
+    revision: 0,
+  });
+  const { requestId } = await from.admin.movements.transfer(transfer);
+  expect((await to.admin.employees.list()).total).toBe(0);
+
+  await manager.requests.act({ ids: [requestId], action: 'approve' });
+  expect((await to.admin.employees.list()).items).toMatchObject([{ fullName: 'Siti', baseSalary: 12_000_000 }]);
+});
