@@ -45,6 +45,7 @@ export async function applyMovements(scope: Scope, employeeIds: readonly string[
     .selectAll()
     .where(isAnyOf('employeeId', employeeIds))
     .where('leavingReason', 'is', null)
+    .orderBy(sql`type <> 'hire'`)
     .orderBy('effectiveDate')
     .orderBy('sequence')
     .execute();
