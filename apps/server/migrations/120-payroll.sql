@@ -56,6 +56,7 @@ create table payroll_choices (
   pension_benefit bigint,
   pension_employer_share int,
   pkwt_tax text,
+  annualised boolean not null,
   waive_arrears boolean not null,
   primary key (run_id, employee_id, company_id),
   foreign key (run_id, company_id) references payroll_runs on delete cascade,
@@ -93,12 +94,15 @@ create table payslips (
   previous_net bigint,
   days_worked int not null,
   thr_year int,
+  has_natura boolean not null,
   -- The days whose facts the payslip rests on.
   reads_from date not null,
   reads_to date not null,
   attendance_to date,
   period text collate "C" not null,
   kind text not null,
+  -- Of all that the lock must find unchanged.
+  digest text not null,
   filing jsonb,
   severance_filing jsonb,
   recipient jsonb not null,
@@ -114,9 +118,10 @@ create table payslips (
   foreign key (company_id, employee_id) references employees on delete cascade
 -- Keeps the lines out of the row, so that summing a year reads only figures.
 ) with (toast_tuple_target = 1400);
-create index on payslips (employee_id, period);
+create index on payslips (employee_id, reads_to);
 create unique index payslips_salary_once on payslips (employee_id, period) where kind = 'regular';
 create unique index payslips_thr_once on payslips (employee_id, thr_year) where thr_year is not null;
+create index on payslips (employee_id) where final <> 0;
 
 do $$ begin
   alter table payslips alter lines set compression lz4;

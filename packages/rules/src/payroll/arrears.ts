@@ -13,11 +13,10 @@ export interface LockedSlip {
 
 /**
  * What a locked payslip still owes or overpaid, one line for each component, to hand to a later run.
- * `recalculated` is the same run on today's facts, with the same entered amounts and settlements.
+ * `recalculated` is the same run on today's facts, with the same entered amounts.
  */
 export function arrearsBetween(locked: LockedSlip, recalculated: Pick<Payslip, 'lines' | 'errors'>): PayLine[] {
-  // A slip that lacks a figure is incomplete, and comparing with it would take back real pay.
-  if (recalculated.errors.some((error) => error.code !== 'negativeNet')) return [];
+  if (!isComparable(recalculated)) return [];
 
   const settled = locked.laterArrears.filter(
     ({ working }) => working.kind === 'arrears' && working.slipId === locked.id,
@@ -28,6 +27,11 @@ export function arrearsBetween(locked: LockedSlip, recalculated: Pick<Payslip, '
   return [...oneOfEach.values()]
     .map((line) => differenceIn(line, locked, paidLines, owedLines))
     .filter((line) => line.amount !== 0);
+}
+
+// A slip that lacks a figure is incomplete, and comparing with it would take back real pay.
+function isComparable({ errors }: Pick<Payslip, 'errors'>): boolean {
+  return errors.every(({ code }) => code === 'negativeNet' || code === 'missingAgreedSeverance');
 }
 
 function differenceIn(
@@ -51,8 +55,8 @@ function differenceIn(
   };
 }
 
-// Back pay is taxed in the month it is received (PMK 168/2023 Lampiran C I.1), and a loan's ledger knows what is owed.
+// Back pay is taxed in the month it is received (PMK 168/2023 Lampiran C I.1). Loans and claims keep their own accounts.
 function isCorrectable({ componentId, working }: PayLine): boolean {
   const source = isStandardComponent(componentId) ? standardComponents[componentId].source : null;
-  return working.kind !== 'arrears' && source !== 'tax' && source !== 'loan';
+  return working.kind !== 'arrears' && source !== 'tax' && source !== 'loan' && source !== 'request';
 }

@@ -1,4 +1,5 @@
 import { MissingRule, type Law } from '../law';
+import { slipSections } from '../payslip';
 import { noTaxTotals } from '../tax';
 import { errorsOf, warningsOf } from './checks';
 import { contextOf, paysSalary, type SlipContext } from './context';
@@ -14,17 +15,17 @@ import { settlementLines } from './lines/settlements';
 import { taxTotalsOf, withTax } from './lines/tax';
 import { thrLines } from './lines/thr';
 import { unpaidDayLines } from './lines/unpaid-days';
-import { slipSections, type PayLine, type Payslip } from './payslip';
+import type { PayLine, Payslip } from './payslip';
+import type { PayslipError } from './problems';
 import { totalsOf } from './totals';
 
 /** One person's pay in one run. A lapsed legal figure comes back as an error on the slip, so the run can go on. */
 export function calculatePayslip(input: PayslipInput, law: Law): Payslip {
-  const slip = contextOf(input, law);
   try {
-    return calculate(slip);
+    return calculate(contextOf(input, law));
   } catch (error) {
-    if (error instanceof MissingRule) return stoppedBy(slip, error);
-    throw error;
+    if (!(error instanceof MissingRule)) throw error;
+    return stoppedPayslip({ code: 'missingRule', table: error.table, date: error.date });
   }
 }
 
@@ -58,14 +59,20 @@ function inSlipOrder(lines: readonly PayLine[]): PayLine[] {
     .sort((a, b) => slipSections.indexOf(a.section) - slipSections.indexOf(b.section));
 }
 
-function stoppedBy(slip: SlipContext, { table, date }: MissingRule): Payslip {
+export function stoppedPayslip(error: PayslipError): Payslip {
   return {
     lines: [],
     taxTotals: taxTotalsOf([], noTaxTotals),
     filing: null,
     severanceFiling: null,
-    errors: [{ code: 'missingRule', table, date }],
+    errors: [error],
     warnings: [],
-    ...totalsOf(slip, []),
+    gross: 0,
+    deductions: 0,
+    bpjsEmployee: 0,
+    bpjsEmployer: 0,
+    taxableGross: 0,
+    pph21: 0,
+    net: 0,
   };
 }

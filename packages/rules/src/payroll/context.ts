@@ -1,9 +1,10 @@
 import type { Law } from '../law';
 import type { Explained } from '../money';
+import type { SlipSection } from '../payslip';
 import { earlier, FOREVER, later, rangeOfPeriod, type DateRange } from '../time';
 import type { PayComponent } from './components';
 import type { PayslipInput } from './input';
-import type { PayLine, SlipSection, Working } from './payslip';
+import type { PayLine, Working } from './payslip';
 import { isStandardComponent, standardComponents, type ComponentId } from './standard-components';
 
 /** What every rule of one payslip reads. */
@@ -30,7 +31,7 @@ export function isEmployee({ employee }: SlipContext): boolean {
   return employee.workerType !== 'nonEmployee';
 }
 
-export function componentOf({ run }: SlipContext, id: ComponentId): PayComponent {
+export function componentOf({ run }: Pick<SlipContext, 'run'>, id: ComponentId): PayComponent {
   const component = isStandardComponent(id) ? standardComponents[id] : run.components[id];
   if (!component) throw new Error(`The run was not given the component ${id}`);
   return component;

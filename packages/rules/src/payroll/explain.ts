@@ -1,25 +1,44 @@
 import { explainBpjs } from '../bpjs';
 import { explainInstalment, explainPkwtCompensation, explainProration } from '../employment';
+import { groupBy } from '../lists';
 import { formatDecimal, formatRate, formatRupiah, HUNDRED_PERCENT } from '../money';
 import { explainOvertime } from '../overtime';
 import { explainLeavePayout, explainPensionOffset, explainServiceScale, explainUangPisah } from '../severance';
 import { explainTax } from '../tax';
-import { joinWordings, plural, say, type Phrase } from '../text';
+import { joinWordings, plural, type Phrase } from '../text';
 import { explainThr } from '../thr';
-import { formatDate, formatPeriod } from '../time';
+import { dayOf, formatDate, formatPeriod, periodOf } from '../time';
 import type { PayLine, Working } from './payslip';
-import { isStandardComponent, standardComponents } from './standard-components';
+import { isStandardComponent, standardComponents, type ComponentId } from './standard-components';
 import type { ArrearsWorking, NaturaWorking, PerDayWorking, UnpaidDays } from './workings';
 
-/** What a line is called on the payslip. `ownName` is the name of a component that the company made itself. */
+/** `ownName` is the name of a component that the company made itself. */
+export function nameOfComponent(id: ComponentId, ownName = ''): Phrase {
+  return isStandardComponent(id) ? standardComponents[id].name : { id: ownName, en: ownName };
+}
+
 export function nameOfLine({ componentId, section, amount, working }: PayLine, ownName = ''): Phrase {
-  const name = isStandardComponent(componentId) ? standardComponents[componentId].name : ownName;
-  const [id, en] = [say(name, 'id'), say(name, 'en')];
+  const { id, en } = nameOfComponent(componentId, ownName);
   if (working.kind !== 'arrears') return { id, en };
   const month = formatPeriod(working.period);
   return section === 'earning' && amount > 0
     ? { id: `${id} (rapel ${month.id})`, en: `${en} (back pay for ${month.en})` }
     : { id: `${id} (koreksi ${month.id})`, en: `${en} (correction for ${month.en})` };
+}
+
+/** A line as a reader meets it. */
+export function explainLine(line: PayLine, ownName?: string) {
+  const { componentId, section, amount, working } = line;
+  return {
+    componentId,
+    section,
+    amount,
+    name: nameOfLine(line, ownName),
+    steps: explainWorking(working),
+    source: sourceOf(working),
+    isEntered: working.kind === 'entered',
+    corrects: working.kind === 'arrears' ? working.period : null,
+  };
 }
 
 /** The article behind a line, or null where the amount is the company's own choice. */
@@ -70,11 +89,15 @@ export function explainWorking(working: Working): Phrase[] {
   }
 }
 
-function explainPerDay({ parts }: PerDayWorking): Phrase[] {
-  return parts.map(({ days, daily }) => ({
+function explainPerDay({ parts, dates = [] }: PerDayWorking): Phrase[] {
+  const sums = parts.map(({ days, daily }) => ({
     id: `${days} hari hadir × ${formatRupiah(daily)}`,
     en: `${plural(days, 'day')} attended × ${formatRupiah(daily)}`,
   }));
+  const months = [...groupBy(dates, periodOf)].map(([period, days]) =>
+    joinWordings([days.map(dayOf).join(', '), formatPeriod(period)], ' '),
+  );
+  return [...sums, ...months];
 }
 
 function explainUnpaidDays({ dates, half, monthly, daysInMonth, unpaidRate }: UnpaidDays): Phrase[] {

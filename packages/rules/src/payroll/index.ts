@@ -1,9 +1,15 @@
+export * from '../payslip';
 export * from './arrears';
 export * from './calculate';
+export * from './changes';
 export * from './components';
+export * from './december';
 export * from './explain';
 export type * from './input';
+export * from './months';
 export * from './payslip';
 export * from './problems';
 export * from './schedule';
 export * from './standard-components';
+export { employerCostOf } from './totals';
+export { wageOn } from './wage';

@@ -2,12 +2,13 @@ import type { AbsenceKind, DaysPerWeek, ProrationMethod, Repayment } from '../em
 import type { NaturaLimits } from '../law';
 import type { Rupiah } from '../money';
 import type { OvertimeDay } from '../overtime';
+import type { RunKind } from '../payslip';
 import type { PensionFund } from '../severance';
 import type { LumpSum, Recipient, TaxInput } from '../tax';
 import type { DateRange, LocalDate, Period } from '../time';
 import type { BpjsProgramme, LeavingReason, RiskClass } from '../worker';
 import type { PayComponent } from './components';
-import type { PayLine, RunKind } from './payslip';
+import type { PayLine } from './payslip';
 import type { ComponentId } from './standard-components';
 
 /** Everything that one payslip depends on. Leave out what does not apply. */

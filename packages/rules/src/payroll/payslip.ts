@@ -2,9 +2,9 @@ import type { BpjsWorking } from '../bpjs';
 import type { InstalmentWorking, PkwtCompensationWorking, ProrationWorking } from '../employment';
 import type { Explained, Rupiah } from '../money';
 import type { OvertimeWorking } from '../overtime';
+import type { SlipSection } from '../payslip';
 import type { LeavePayoutWorking, PensionOffsetWorking, ServiceScaleWorking, UangPisahWorking } from '../severance';
 import type { Filing, TaxTotals, TaxWorking } from '../tax';
-import type { Phrase } from '../text';
 import type { ThrWorking } from '../thr';
 import type { TaxLine } from './components';
 import type { PayslipError, PayslipWarning } from './problems';
@@ -18,27 +18,6 @@ import type {
   UnpaidDaysWorking,
   WholeMonthWorking,
 } from './workings';
-
-export const runKinds = ['regular', 'thr', 'bonus', 'correction'] as const;
-export type RunKind = (typeof runKinds)[number];
-
-export const runKindLabels: Record<RunKind, Phrase> = {
-  regular: { id: 'Gaji bulanan', en: 'Monthly pay' },
-  thr: { id: 'THR', en: 'THR' },
-  bonus: { id: 'Bonus', en: 'Bonus' },
-  correction: { id: 'Koreksi', en: 'Correction' },
-};
-
-/** The parts of a payslip, in order. A benefit costs the employer but is not paid out. */
-export const slipSections = ['earning', 'deduction', 'tax', 'benefit'] as const;
-export type SlipSection = (typeof slipSections)[number];
-
-export const slipSectionLabels: Record<SlipSection, Phrase> = {
-  earning: { id: 'Penghasilan', en: 'Earnings' },
-  deduction: { id: 'Potongan', en: 'Deductions' },
-  tax: { id: 'Pajak', en: 'Tax' },
-  benefit: { id: 'Ditanggung perusahaan', en: 'Paid by the company' },
-};
 
 export type Working =
   | WholeMonthWorking

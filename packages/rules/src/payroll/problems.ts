@@ -2,8 +2,8 @@ import type { WageWarning } from '../employment';
 import { shippedLaw, type TableName } from '../law';
 import { formatRate, formatRupiah, type Rupiah } from '../money';
 import { describeOvertimeBreach, type OvertimeBreach } from '../overtime';
-import type { Phrase } from '../text';
-import { formatDate, type LocalDate } from '../time';
+import { joinWordings, plural, type Phrase } from '../text';
+import { formatDate, formatPeriod, periodsBetween, type LocalDate, type Period } from '../time';
 import { leavingReasonLabels, type LeavingReason } from '../worker';
 
 export type PayslipError =
@@ -12,13 +12,30 @@ export type PayslipError =
   | { code: 'missingMinimumWage' }
   | { code: 'missingThrHoliday' }
   | { code: 'missingDaysWorked' }
-  | { code: 'missingAgreedSeverance'; reason: LeavingReason };
+  | { code: 'missingAgreedSeverance'; reason: LeavingReason }
+  | { code: 'missingMonths'; periods: Period[] }
+  | { code: 'laterMonthLocked' | 'yearAlreadySettled'; period: Period }
+  | { code: 'thrAlreadyPaid'; year: number }
+  | { code: 'earlierEmployerAwaited'; name: string }
+  | { code: 'failed' };
 
 export type PayslipWarning =
   | WageWarning
   | OvertimeBreach
   | { code: 'deductionsOverCeiling'; deducted: Rupiah; ceiling: Rupiah }
-  | { code: 'instalmentCut' | 'leavesWithLoan'; unpaid: Rupiah };
+  | { code: 'instalmentCut' | 'leavesWithLoan'; unpaid: Rupiah }
+  | { code: 'noBankAccount' }
+  | { code: 'pendingRequests' | 'unreviewedClocks' | 'neverClocked' | 'daysToCome'; count: number }
+  | { code: 'unpaidMonths'; periods: Period[] }
+  | { code: 'recheckIncomplete'; period: Period; cause: PayslipError };
+
+function listMonths(periods: readonly Period[]): Phrase {
+  const [first = '', last = first] = [periods[0], periods.at(-1)];
+  const isUnbroken = periods.length > 2 && periodsBetween(first, last).length === periods.length;
+  return isUnbroken
+    ? joinWordings([first, last].map(formatPeriod), ' – ')
+    : joinWordings(periods.map(formatPeriod), ', ');
+}
 
 export function describeError(error: PayslipError): Phrase {
   switch (error.code) {
@@ -56,6 +73,38 @@ export function describeError(error: PayslipError): Phrase {
         en: `The law sets no severance for "${reason.en}". Enter the amount agreed.`,
       };
     }
+    case 'missingMonths': {
+      const months = listMonths(error.periods);
+      return {
+        id: `Belum ada slip terkunci atau saldo awal untuk ${months.id}. Kunci bulan itu atau isi saldo awalnya.`,
+        en: `There is no locked payslip or opening figure for ${months.en}. Lock that pay, or enter opening figures.`,
+      };
+    }
+    case 'laterMonthLocked':
+      return {
+        id: `Gaji ${formatPeriod(error.period).id} sudah dikunci. Bayarkan ini lewat penggajian koreksi.`,
+        en: `Pay for ${formatPeriod(error.period).en} is already locked. Pay this in a correction run.`,
+      };
+    case 'yearAlreadySettled':
+      return {
+        id: `Pajak setahun sudah dihitung pada ${formatPeriod(error.period).id}. Buat koreksinya untuk bulan itu.`,
+        en: `The year's tax was settled in ${formatPeriod(error.period).en}. Make the correction for that month.`,
+      };
+    case 'thrAlreadyPaid':
+      return {
+        id: `THR ${error.year} sudah ada di penggajian lain. Hapus jumlah ini, atau bayarkan sebagai bonus.`,
+        en: `Another run already has THR for ${error.year}. Clear this amount, or pay it as a bonus.`,
+      };
+    case 'earlierEmployerAwaited':
+      return {
+        id: `${error.name} belum mengunci gaji terakhirnya, padahal pajak setahun memerlukan angka itu.`,
+        en: `${error.name} has not locked their last pay, and the year's tax needs those figures.`,
+      };
+    case 'failed':
+      return {
+        id: 'Slip ini tidak dapat dihitung. Periksa data dan jumlah yang diisi.',
+        en: 'This payslip could not be calculated. Check their details and the amounts entered.',
+      };
   }
 }
 
@@ -99,5 +148,44 @@ export function describeWarning(warning: PayslipWarning): Phrase {
         id: `Pinjaman masih tersisa ${formatRupiah(warning.unpaid)} setelah gaji terakhir.`,
         en: `${formatRupiah(warning.unpaid)} of loans is still owed after the last pay.`,
       };
+    case 'noBankAccount':
+      return {
+        id: 'Belum ada rekening bank, jadi gajinya tidak masuk berkas transfer.',
+        en: 'There is no bank account, so this pay stays out of the bank file.',
+      };
+    case 'pendingRequests':
+      return {
+        id: `${warning.count} pengajuan belum diputuskan, jadi belum diperhitungkan.`,
+        en: `Not counted yet: ${plural(warning.count, 'request')} waiting for a decision.`,
+      };
+    case 'unreviewedClocks':
+      return {
+        id: `${warning.count} absensi bertanda belum ditinjau, dan dihitung hadir.`,
+        en: `Counted as attendance: ${plural(warning.count, 'flagged clock')} that nobody has reviewed.`,
+      };
+    case 'neverClocked':
+      return {
+        id: `Tidak ada absensi sama sekali pada ${warning.count} hari kerja, dan gaji tidak dipotong. Impor absensinya, atau isi potongan tidak hadir.`,
+        en: `There is no clock record at all in ${plural(warning.count, 'working day')}, and nothing was deducted. Import the records, or enter an absence deduction.`,
+      };
+    case 'daysToCome':
+      return {
+        id: `${warning.count} hari kerja belum dijalani. Upah hariannya dibayar pada penggajian berikutnya.`,
+        en: `The daily pay for ${plural(warning.count, 'working day')} still to come follows in a later run.`,
+      };
+    case 'unpaidMonths': {
+      const months = listMonths(warning.periods);
+      return {
+        id: `Sudah bekerja pada ${months.id}, tetapi belum digaji. Buat dulu penggajian satu karyawan untuk bulan itu.`,
+        en: `Employed in ${months.en}, but not paid for it. First make a one-employee run for that month.`,
+      };
+    }
+    case 'recheckIncomplete': {
+      const [month, cause] = [formatPeriod(warning.period), describeError(warning.cause)];
+      return {
+        id: `Koreksi untuk ${month.id} belum lengkap. ${cause.id}`,
+        en: `The correction for ${month.en} is not complete. ${cause.en}`,
+      };
+    }
   }
 }

@@ -1,9 +1,10 @@
 import { sumBy } from '../lists';
 import type { Rupiah } from '../money';
+import type { SlipSection } from '../payslip';
 import { deductionLines, incomeLines, type IncomeLine } from '../taxpayer';
 import type { TaxLine } from './components';
 import { componentOf, type SlipContext } from './context';
-import type { PayLine, SlipSection, SlipTotals } from './payslip';
+import type { PayLine, SlipTotals } from './payslip';
 
 export function totalsOf(slip: SlipContext, lines: readonly PayLine[]): SlipTotals {
   const bpjs = lines.filter((line) => componentOf(slip, line.componentId).source === 'bpjs');
@@ -23,6 +24,18 @@ export function effectOnNet({ section, amount }: PayLine): Rupiah {
   return section === 'earning' ? amount : -amount;
 }
 
+/** Pay and benefits, less pay that was never earned and the tax that the government bears. */
+export function employerCostOf(lines: readonly PayLine[]): Rupiah {
+  return sumBy(lines, (line) => {
+    if (line.section === 'deduction') return wasNeverEarned(line) ? -line.amount : 0;
+    return line.section === 'tax' || line.componentId === 'dtp' ? 0 : line.amount;
+  });
+}
+
+function wasNeverEarned({ section, taxLine }: PayLine): boolean {
+  return section === 'deduction' && taxLine !== null && !deductionLines.some((deductible) => deductible === taxLine);
+}
+
 export function taxableGrossOf(totals: Record<IncomeLine, Rupiah>): Rupiah {
   return sumBy(incomeLines, (incomeLine) => totals[incomeLine]);
 }
@@ -40,10 +53,9 @@ export function totalsByTaxLine(lines: readonly PayLine[]): Record<TaxLine, Rupi
     zakat: 0,
     final: 0,
   };
-  for (const { taxLine, section, amount, taxFree = 0 } of lines) {
-    if (taxLine === null) continue;
-    const neverEarned = section === 'deduction' && !deductionLines.some((deductible) => deductible === taxLine);
-    totals[taxLine] += neverEarned ? -amount : amount - taxFree;
+  for (const line of lines) {
+    const { taxLine, amount, taxFree = 0 } = line;
+    if (taxLine !== null) totals[taxLine] += wasNeverEarned(line) ? -amount : amount - taxFree;
   }
   return totals;
 }

@@ -1,3 +1,4 @@
+import { keysOf } from '../lists';
 import type { TaxTotals } from './types';
 
 export const noTaxTotals: Readonly<TaxTotals> = {
@@ -20,4 +21,10 @@ export function addTaxTotals(a: TaxTotals, b: TaxTotals): TaxTotals {
     tax: a.tax + b.tax,
     dtp: a.dtp + b.dtp,
   };
+}
+
+export function subtractTaxTotals(whole: TaxTotals, part: TaxTotals): TaxTotals {
+  const rest = { ...noTaxTotals };
+  for (const figure of keysOf(rest)) rest[figure] = whole[figure] - part[figure];
+  return rest;
 }

@@ -12,7 +12,8 @@ export function rangeOfPeriod(period: Period): DateRange {
 }
 
 export function addPeriods(period: Period, months: number): Period {
-  return periodOf(dateOf(yearOf(period), monthOf(period) + months, 1));
+  const count = yearOf(period) * 12 + monthOf(period) - 1 + months;
+  return `${Math.floor(count / 12)}-${String((count % 12) + 1).padStart(2, '0')}`;
 }
 
 /** Both ends are included; empty when `to` comes first. */

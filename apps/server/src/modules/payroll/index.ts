@@ -1,7 +1,28 @@
-import { payroll } from '@cloud-hr/contract/payroll';
+import { payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
 import { defineModule } from '#pipeline';
+import { calculationHandlers, calculationJob } from './calculating';
+import { inputHandlers } from './inputs';
+import { lockHandlers, lockOnApproval } from './locking';
+import { payslipHandlers } from './payslips';
+import { previewHandlers } from './preview';
+import { runHandlers } from './runs';
+import { thrHandlers } from './thr';
 
+export { trialPayslips } from './calculating';
 export * from './events';
+export { setManualInputs } from './inputs';
 export type { PayeeDetails, StoredSlip } from './tables';
 
-export const payrollModule = defineModule(payroll, {});
+export const payrollModule = defineModule(
+  payroll,
+  {
+    ...runHandlers,
+    ...inputHandlers,
+    ...calculationHandlers,
+    ...previewHandlers,
+    ...lockHandlers,
+    ...payslipHandlers,
+    ...thrHandlers,
+  },
+  { jobs: [calculationJob], listeners: [lockOnApproval], constraints: { payroll_run_locked: payrollRefusals.locked } },
+);

@@ -1,5 +1,9 @@
-import type { BasisPoints, Rupiah } from '@cloud-hr/rules/money';
+import type { PayChoices, RunMode, RunStatus } from '@cloud-hr/contract/payroll';
+import type { PayrollSettings } from '@cloud-hr/rules/compensation';
+import type { NaturaLimits } from '@cloud-hr/rules/law';
+import type { Rupiah } from '@cloud-hr/rules/money';
 import type {
+  PayComponent,
   PayLine,
   PayslipError,
   PayslipWarning,
@@ -36,7 +40,14 @@ export interface SlipBasis {
   foreign: boolean;
   window?: DateRange;
   thr?: ThrFacts;
-  unusedLeaveDays?: number;
+  naturaGivenEarlier?: Partial<NaturaLimits>;
+}
+
+/** Frozen with the run, so that editing a component or a setting never reaches back either. */
+export interface FrozenFacts extends RunFacts {
+  components: Record<string, PayComponent & { name: string }>;
+  capsOvertime: boolean;
+  uangPisah: PayrollSettings['uangPisah'];
 }
 
 export interface RunTotals extends SlipTotals {
@@ -59,7 +70,9 @@ interface PayslipRow extends Owned, SlipTotals, Record<TaxLine | 'tax' | 'dtp' |
   /** Of the regular payslip of the month before. */
   previousNet: Rupiah | null;
   daysWorked: number;
+  digest: string;
   thrYear: number | null;
+  hasNatura: boolean;
   readsFrom: LocalDate;
   readsTo: LocalDate;
   attendanceTo: LocalDate | null;
@@ -83,19 +96,19 @@ declare module '#platform/database' {
       /** The tax month. A correction run names a locked one. */
       period: Period;
       kind: RunKind;
-      mode: 'auto' | 'manual';
+      mode: RunMode;
       /** Null in a run for everyone. */
       employeeId: string | null;
       note: string | null;
       payDate: LocalDate;
       thrHoliday: LocalDate | null;
       thrForEveryone: Generated<boolean>;
-      status: Generated<'draft' | 'calculated' | 'locked'>;
+      status: Generated<RunStatus>;
       calculationId: string | null;
       peopleDone: Generated<number>;
       peopleTotal: Generated<number>;
       calculatedAt: Instant | null;
-      facts: Json<RunFacts> | null;
+      facts: Json<FrozenFacts> | null;
       totals: Json<RunTotals> | null;
       /** The titles of the figures that were carried on for want of new ones. */
       provisional: OptionalJson<Phrase[]>;
@@ -115,17 +128,10 @@ declare module '#platform/database' {
       amount: Rupiah;
       note: string | null;
     };
-    payrollChoices: Owned & {
-      runId: string;
-      employeeId: string;
-      daysWorked: number | null;
-      companyUangPisah: Rupiah | null;
-      pensionBenefit: Rupiah | null;
-      pensionEmployerShare: BasisPoints | null;
-      pkwtTax: 'severance' | 'irregular' | null;
-      waiveArrears: boolean;
-    };
+    payrollChoices: Owned & PayChoices & { runId: string; employeeId: string };
     payslips: PayslipRow;
+    payslipDrift: Owned & { id: GeneratedAlways<number>; runId: string; employeeId: string; drift: number };
+    payrollFigures: Owned & { period: Period; subject: string; digest: string };
     /** A view. Other areas read this, never `payslips`, which also holds previews. */
     lockedPayslips: PayslipRow & { payDate: LocalDate; lockOrder: number };
   }

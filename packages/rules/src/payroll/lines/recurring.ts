@@ -37,7 +37,9 @@ function payByDay({ attendance }: SlipContext, amounts: readonly DatedAmount[]):
     typeof attended === 'number'
       ? spans.slice(-1).map((span) => ({ days: attended, daily: span.amount }))
       : spans.map((span) => ({ days: attended.filter((date) => covers(span, date)).length, daily: span.amount }));
-  return { amount: sumBy(parts, ({ days, daily }) => days * daily), working: { kind: 'perDay', parts } };
+  const dates =
+    typeof attended === 'number' ? undefined : attended.filter((date) => spans.some((span) => covers(span, date)));
+  return { amount: sumBy(parts, ({ days, daily }) => days * daily), working: { kind: 'perDay', parts, dates } };
 }
 
 function within(range: DateRange, amounts: readonly DatedAmount[]): (DatedAmount & DateRange)[] {

@@ -1,0 +1,94 @@
+import type { Calendar } from '@cloud-hr/rules/calendar';
+import { payScheduleOf, type Payee, type PaySchedule, type PayslipInput } from '@cloud-hr/rules/payroll';
+import {
+  earlier,
+  FOREVER,
+  later,
+  periodOf,
+  rangeOfPeriod,
+  rangeOfYear,
+  yearOf,
+  type DateRange,
+} from '@cloud-hr/rules/time';
+import type { Tally } from '#modules/attendance';
+import { findCalendars } from '#modules/calendar';
+import { readRecurringAmounts } from '#modules/compensation';
+import { actingAllowances } from '#modules/development';
+import type { Scope } from '#pipeline';
+import type { FrozenFacts, SlipBasis } from '../tables';
+import { readAttendance } from './attendance';
+import type { Entries } from './entries';
+import { leavesIn, readEndings } from './leaving';
+import type { PaidPerson } from './people';
+import type { RunTerms } from './terms';
+
+export interface Subject extends Entries {
+  person: PaidPerson;
+  basis: SlipBasis;
+}
+
+/** The days whose facts a payslip rests on. */
+export function daysRead(month: DateRange, { window, thr }: SlipBasis): DateRange {
+  const holiday = thr?.holiday ?? month.to;
+  return { from: earlier(earlier(month.from, holiday), window?.from ?? month.from), to: later(month.to, holiday) };
+}
+
+function wholeMonthsRead(month: DateRange, subjects: readonly Subject[]): DateRange {
+  const { from, to } = subjects
+    .map(({ basis }) => daysRead(month, basis))
+    .reduce((a, b) => ({ from: earlier(a.from, b.from), to: later(a.to, b.to) }), month);
+  return { from: rangeOfPeriod(periodOf(from)).from, to };
+}
+
+function scheduleSharer(): (calendar: Calendar) => PaySchedule {
+  const schedules = new Map<Calendar, PaySchedule>();
+  return (calendar) => {
+    const schedule = schedules.get(calendar) ?? payScheduleOf(calendar);
+    schedules.set(calendar, schedule);
+    return schedule;
+  };
+}
+
+/** The dated facts behind these people's pay in one run, as they stand now. A locked run is worked out again with it too. */
+export async function readEarnings(scope: Scope, terms: RunTerms, run: FrozenFacts, subjects: readonly Subject[]) {
+  const month = rangeOfPeriod(run.period);
+  const people = subjects.map(({ person }) => person);
+  const ids = people.map(({ id }) => id);
+  const read = wholeMonthsRead(month, subjects);
+  // DTP looks at January's pay, and a recent leaver's THR at their last.
+  const paid = { from: rangeOfYear(yearOf(read.from) - (run.kind === 'thr' ? 1 : 0)).from, to: read.to };
+  const recurring = await readRecurringAmounts(scope, paid, ids);
+  const acting = await actingAllowances(scope, ids, paid);
+
+  const range = { from: read.from, to: month.to };
+  const calendars = await findCalendars(scope, ids, range);
+  const attenders = subjects.flatMap(({ person, basis: { window, mustClock } }) =>
+    window ? [{ id: person.id, window, mustClock, leaves: leavesIn(month, person) }] : [],
+  );
+  const attended = await readAttendance(scope, attenders, { range, calendars, capsOvertime: run.capsOvertime });
+  const endingsOf = run.kind === 'regular' ? await readEndings(scope, terms, run, people) : null;
+  const scheduleOf = scheduleSharer();
+  const thisMonth = { from: run.period, to: run.period };
+
+  return ({ person, basis, entered, choices }: Subject): { input: Omit<PayslipInput, 'tax'>; tally?: Tally } => {
+    const { id, job, endDate } = person;
+    const employee: Payee = {
+      workerType: job.workerType,
+      joinDate: person.joinDate,
+      serviceDate: person.serviceDate,
+      lastDay: endDate,
+      payBasis: basis.payBasis,
+      salary: person.salary,
+      recurring: [...(recurring.get(id) ?? []), ...(acting.get(id) ?? [])],
+      schedule: scheduleOf(calendars.daysOf(id)),
+      minimumWage: terms.minimumWages.on(job.locationId, earlier(month.to, endDate ?? FOREVER))?.value ?? null,
+      bpjs: Object.fromEntries(basis.programmes.map((programme) => [programme, thisMonth])),
+      extraHealthMembers: basis.extraHealthMembers,
+      overtimeExempt: basis.overtimeExempt,
+      foreign: basis.foreign,
+    };
+    const { attendance, tally } = attended.get(id) ?? {};
+    const { endedTerm, leaving } = endingsOf?.(person, employee, choices) ?? {};
+    return { input: { run, employee, entered, attendance, thr: basis.thr, endedTerm, leaving }, tally };
+  };
+}

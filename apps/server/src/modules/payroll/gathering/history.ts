@@ -1,0 +1,131 @@
+import type { NaturaLimits } from '@cloud-hr/rules/law';
+import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import type { Rupiah } from '@cloud-hr/rules/money';
+import { addTaxTotals, noTaxTotals, subtractTaxTotals, type TaxTotals } from '@cloud-hr/rules/tax';
+import { addPeriods, yearOf, type LocalDate, type Period } from '@cloud-hr/rules/time';
+import { sql, type RawBuilder } from 'kysely';
+import { readOpenings } from '#modules/compensation';
+import type { Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
+import type { RunTerms } from './terms';
+
+type Of<Row> = Row & { employeeId: string };
+
+/** Unlike a join to the runs, this keeps to the index on the employee whatever the planner believes. */
+export function lockedSlipsOf(employeeIds: readonly string[]): RawBuilder<boolean> {
+  return sql`${isAnyOf('payslips.employeeId', employeeIds)}
+    and payslips.run_id not in (select id from payroll_runs where status <> 'locked')`;
+}
+
+/** Selects the `TaxTotals` of some payslips. */
+export const summedTaxTotals = sql`sum(taxable_gross) as gross, sum(old_age_contributions) as old_age_contributions,
+  sum(zakat) as zakat, sum(days_worked) as days_worked, sum(tax_allowance) as gross_up_allowance,
+  sum(tax) as tax, sum(dtp) as dtp`;
+
+/** This tax year's locked pay: one row for the run's own month, and one for the others. */
+async function readLockedYear({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
+  const year = yearOf(run.period);
+  // A correction that settles the year again must count months that were paid after a backdated exit.
+  const through = run.kind === 'correction' ? `${year}-12` : run.isTrial ? addPeriods(run.period, -1) : run.period;
+  const { rows } = await sql<Of<TaxTotals & { isThisMonth: boolean; months: string | null }>>`
+    select employee_id, period = ${run.period} as is_this_month, ${summedTaxTotals},
+      string_agg(period, ' ') filter (where kind in ('regular', 'correction')) as months
+    from payslips
+    where ${lockedSlipsOf(ids)} and reads_to >= ${`${year}-01-01`} and period between ${`${year}-01`} and ${through}
+    group by 1, 2`.execute(db);
+  return groupBy(rows, ({ employeeId }) => employeeId);
+}
+
+async function readLatestSalary({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
+  const { rows } = await sql<Of<{ period: Period; net: Rupiah; attendanceTo: LocalDate | null }>>`
+    select employee as employee_id, latest.* from unnest(${ids}::uuid[]) employee, lateral (
+      select period, net, attendance_to from payslips
+      where employee_id = employee and kind = 'regular' and (period < ${run.period} or ${!run.isTrial})
+        and run_id <> all(array(select id from payroll_runs where status <> 'locked'))
+      order by period desc limit 1
+    ) latest`.execute(db);
+  return indexBy(rows, ({ employeeId }) => employeeId);
+}
+
+async function readEarlierSeverance({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
+  const { rows } = await sql<Of<{ firstYear: number; total: Rupiah; thisYear: Rupiah }>>`
+    select employee_id, left(min(period), 4)::int as first_year, sum(final) as total,
+      coalesce(sum(final) filter (where period >= ${`${yearOf(run.period)}-01`}), 0) as this_year
+    from payslips where ${lockedSlipsOf(ids)} and final <> 0 group by 1`.execute(db);
+  return indexBy(rows, ({ employeeId }) => employeeId);
+}
+
+/** A preview counts too, so that two open runs never both offer the same THR. */
+async function readThrYears({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
+  const rows = await db
+    .selectFrom('payslips')
+    .select(['employeeId', 'thrYear'])
+    .where(isAnyOf('employeeId', ids))
+    .where('thrYear', '>=', yearOf(run.period) - 1)
+    .where('runId', '<>', run.id)
+    .execute();
+  return groupBy(rows, ({ employeeId }) => employeeId);
+}
+
+async function readNaturaGiven({ db }: Scope, { run, facts }: RunTerms, ids: readonly string[]) {
+  const given = new Map<string, Partial<NaturaLimits>>();
+  if (!Object.values(facts.components).some(({ naturaLimit }) => naturaLimit)) return given;
+  const { rows } = await sql<Of<{ period: Period; componentId: string; amount: Rupiah }>>`
+    select employee_id, period, line ->> 'componentId' as component_id, (line -> 'amount')::bigint as amount
+    from payslips, jsonb_path_query(lines, '$[*] ? (@.taxLine == "natura")') line
+    where ${lockedSlipsOf(ids)} and has_natura and period between ${`${yearOf(run.period)}-01`} and ${run.period}`.execute(
+    db,
+  );
+  for (const { employeeId, period, componentId, amount } of rows) {
+    const limit = facts.components[componentId]?.naturaLimit;
+    if (!limit || (limit.endsWith('PerMonth') && period !== run.period)) continue;
+    const own = given.get(employeeId);
+    given.set(employeeId, { ...own, [limit]: (own?.[limit] ?? 0) + amount });
+  }
+  return given;
+}
+
+/** What these people have been paid so far, here or by the system before this one, by employee id. */
+export async function readHistory(scope: Scope, terms: RunTerms, ids: readonly string[]) {
+  const { period, kind } = terms.run;
+  const lastMonth = addPeriods(period, -1);
+  const locked = await readLockedYear(scope, terms, ids);
+  const latest = await readLatestSalary(scope, terms, ids);
+  const severance = await readEarlierSeverance(scope, terms, ids);
+  const thr = await readThrYears(scope, terms, ids);
+  const natura = await readNaturaGiven(scope, terms, ids);
+  const openedBefore = await readOpenings(scope, lastMonth, ids);
+  const openedByNow = kind === 'regular' ? null : await readOpenings(scope, period, ids);
+
+  return (id: string) => {
+    const thisMonth = locked.get(id)?.find((row) => row.isThisMonth);
+    const otherMonths = locked.get(id)?.find((row) => !row.isThisMonth);
+    const [before, byNow] = [openedBefore.get(id), openedByNow?.get(id)];
+    const opening = before && yearOf(lastMonth) === yearOf(period) ? before.totals : noTaxTotals;
+    const openingNow = byNow ? subtractTaxTotals(byNow.totals, opening) : noTaxTotals;
+    return {
+      earlierRuns: addTaxTotals(thisMonth ?? noTaxTotals, openingNow),
+      earlierMonths: addTaxTotals(otherMonths ?? noTaxTotals, opening),
+      paidMonths: [...(otherMonths?.months?.split(' ') ?? []), ...(before?.periods ?? [])],
+      isSalaryPaid: Boolean(thisMonth?.months) || Boolean(byNow?.periods.includes(period)),
+      latest: latest.get(id),
+      earlierSeverance: severance.get(id),
+      thrYears: (thr.get(id) ?? []).map(({ thrYear }) => thrYear),
+      naturaGivenEarlier: natura.get(id),
+    };
+  };
+}
+
+export type History = ReturnType<Awaited<ReturnType<typeof readHistory>>>;
+
+/** The wages of each daily worker's last twelve months, on whose average their THR rests (Permenaker 6/2016 Pasal 3). */
+export async function readDailyEarnings({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
+  if (ids.length === 0) return new Map<string, Rupiah[]>();
+  const lastYear = sql`period between ${addPeriods(run.period, -12)} and ${addPeriods(run.period, -1)}`;
+  const { rows } = await sql<Of<{ wages: Rupiah[] }>>`
+    select employee_id, jsonb_agg(salary order by period collate "C") as wages from (
+      select employee_id, period, salary from payslips where ${lockedSlipsOf(ids)} and kind = 'regular' and ${lastYear}
+      union all select employee_id, period, salary from opening_months where ${isAnyOf('employeeId', ids)} and ${lastYear}
+    ) months group by 1`.execute(db);
+  return new Map(rows.map(({ employeeId, wages }) => [employeeId, wages]));
+}

@@ -1,0 +1,189 @@
+import { nameOfRun, payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
+import type { PayLine } from '@cloud-hr/rules/payroll';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { rangeOfPeriod } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
+import { recordLeavePayouts } from '#modules/leave';
+import { recordInstalments } from '#modules/loans';
+import { notify } from '#modules/notifications';
+import { draftRequest, findRequest, needsApproval, requestClosed, submitRequest } from '#modules/requests';
+import { markSettlementsPaid } from '#modules/trips';
+import { can, findOne, implement, type Scope } from '#pipeline';
+import { insertMany, isAnyOf, json } from '#platform/database';
+import { asCalculated, calculateBatch, forEachBatch } from './batches';
+import { runLocked } from './events';
+import { findProvisional, noteChangedFigures, rememberFigures } from './figures';
+import { gatherOrders } from './gathering/orders';
+import { findPayees } from './gathering/population';
+import { clearDrift, type Drift } from './gathering/rechecks';
+import { readRunTerms } from './gathering/terms';
+import { findEarlierOpenRun } from './notices';
+import { auditRun, changeRun, findShownRun, holdOpenRun, nameSome, takePayrollTurn } from './run-records';
+import { payslipIdOf } from './slip-rows';
+import type { Run } from './tables';
+
+async function checkLockable(scope: Scope, run: Run): Promise<void> {
+  if (run.status !== 'calculated' || !run.totals) throw payrollRefusals.notCalculated();
+  const earlier = await findEarlierOpenRun(scope, run);
+  if (earlier) throw payrollRefusals.earlierRunOpen({ period: earlier.period, runId: earlier.id });
+  if (run.totals.people === 0) throw payrollRefusals.nobodyToPay();
+  if (run.totals.peopleWithErrors === 0) return;
+  const faulty = await scope.db
+    .selectFrom('payslips')
+    .select('employeeId')
+    .where('runId', '=', run.id)
+    .where(sql<boolean>`errors <> '[]'`)
+    .execute();
+  throw payrollRefusals.hasErrors(
+    await nameSome(
+      scope,
+      faulty.map(({ employeeId }) => employeeId),
+    ),
+  );
+}
+
+/** Works the whole run out again and refuses if any payslip differs. So no change is missed, and no other counts. */
+async function verify(scope: Scope, run: Run) {
+  await checkLockable(scope, run);
+  const terms = await readRunTerms(scope, run);
+  await noteChangedFigures(scope, terms);
+  await scope.db.deleteFrom('payslipDrift').where('runId', '=', run.id).execute();
+  const slips = await scope.db
+    .selectFrom('payslips')
+    .select(['employeeId', 'digest', sql<boolean>`warnings @> '[{"code": "recheckIncomplete"}]'`.as('isIncomplete')])
+    .where('runId', '=', run.id)
+    .execute();
+
+  const unmatched = new Map(slips.map(({ employeeId, digest }) => [employeeId, digest]));
+  const incomplete = new Set(slips.filter((slip) => slip.isIncomplete).map(({ employeeId }) => employeeId));
+  const found = { settledDrift: [] as Drift, withDaysToCome: [] as string[], withAccounts: [] as string[] };
+  await forEachBatch(await findPayees(scope, terms), async (batch) => {
+    const { orders, drift } = await gatherOrders(asCalculated(scope, run), terms, batch);
+    const task = { companyId: scope.companyId, runId: run.id, orders, law: terms.law, withRows: false };
+    for (const [employeeId, digest] of (await calculateBatch(scope.services, task)).digests) {
+      if (unmatched.get(employeeId) === digest) unmatched.delete(employeeId);
+      else unmatched.set(employeeId, digest);
+    }
+    found.settledDrift = found.settledDrift.concat(drift.filter(({ employeeId }) => !incomplete.has(employeeId)));
+    for (const { employeeId, hasDaysToCome, input } of orders) {
+      if (hasDaysToCome) found.withDaysToCome.push(employeeId);
+      if (input.loans ?? input.settlements ?? input.leaving) found.withAccounts.push(employeeId);
+    }
+  });
+  if (unmatched.size > 0) throw payrollRefusals.previewOutdated(await nameSome(scope, [...unmatched.keys()]));
+  return { ...found, terms, paid: slips.map(({ employeeId }) => employeeId) };
+}
+
+/** Tells the loan, claim and leave accounts what the run has settled. */
+async function postToAccounts(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {
+  if (employeeIds.length === 0) return;
+  const { rows } = await sql<{ employeeId: string; line: PayLine }>`
+    select employee_id, line
+    from payslips, jsonb_path_query(lines, '$[*] ? (exists (@.refId) || @.working.kind == "leavePayout")') line
+    where run_id = ${run.id} and ${isAnyOf('employeeId', employeeIds)}`.execute(scope.db);
+  const referring = rows.flatMap(({ line: { refId, componentId, amount } }) =>
+    refId ? [{ refId, componentId, amount }] : [],
+  );
+  const instalments = referring.filter(({ componentId }) => componentId === 'loan');
+  const claims = referring.filter(({ componentId }) => componentId !== 'loan');
+  const payouts = rows.flatMap(({ employeeId, line: { working } }) =>
+    working.kind === 'leavePayout' ? [{ employeeId, days: working.days }] : [],
+  );
+  await recordInstalments(
+    scope,
+    run,
+    instalments.map(({ refId, amount }) => ({ loanId: refId, amount })),
+  );
+  await markSettlementsPaid(
+    scope,
+    claims.map(({ refId }) => refId),
+    run.period,
+  );
+  await recordLeavePayouts(scope, payouts);
+}
+
+function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {
+  const title = { id: 'Slip gaji Anda sudah terbit', en: 'Your payslip is ready' };
+  const body = nameOfRun(run);
+  return notify(
+    scope,
+    employeeIds.map((employeeId) => ({
+      to: { employeeId },
+      title,
+      body,
+      link: `/payslips/${payslipIdOf(run.id, employeeId)}`,
+    })),
+  );
+}
+
+async function lockRun(scope: Scope, run: Run): Promise<void> {
+  const { db, actor, now } = scope;
+  const { terms, paid, settledDrift, withDaysToCome, withAccounts } = await verify(scope, run);
+  const { last } = await findOne(
+    db.selectFrom('payrollRuns').select(sql<number>`coalesce(max(lock_order), 0)`.as('last')),
+  );
+  await changeRun(scope, run.id, {
+    status: 'locked',
+    lockOrder: last + 1,
+    lockedAt: now,
+    lockedBy: actor.name,
+    requestId: null,
+    facts: json(terms.facts),
+    provisional: json(await findProvisional(scope, terms)),
+  });
+  await clearDrift(scope, settledDrift);
+  // An absence leaves no row to notice, so days that were still to come are always looked at again.
+  await insertMany(
+    db,
+    'payslipDrift',
+    withDaysToCome.map((employeeId) => ({ runId: run.id, employeeId, drift: 1 })),
+  );
+  await rememberFigures(scope, terms);
+  await postToAccounts(scope, run, withAccounts);
+  await publish(scope, run, paid);
+  await runLocked.emit(scope, { runId: run.id, period: run.period, kind: run.kind });
+}
+
+async function askForApproval(scope: Scope, run: Run): Promise<void> {
+  await verify(scope, run);
+  const requestId = await draftRequest(scope, {
+    ...rangeOfPeriod(run.period),
+    subject: 'payrollLock',
+    employeeId: null,
+    title: joinWordings([nameOfRun(run), run.note]),
+    payload: { runId: run.id },
+  });
+  await changeRun(scope, run.id, { requestId });
+  await submitRequest(scope, requestId);
+}
+
+export const lockOnApproval = requestClosed.listen(async (scope, { id, subject, outcome }) => {
+  if (subject !== 'payrollLock') return;
+  if (outcome === 'reversed') throw payrollRefusals.locked();
+  await takePayrollTurn(scope);
+  const run = await findOne(scope.db.selectFrom('payrollRuns').selectAll().where('requestId', '=', id));
+  if (outcome === 'approved') await lockRun(scope, run);
+  else await changeRun(scope, run.id, { requestId: null });
+});
+
+export const lockHandlers = implement(payroll, {
+  async lock(scope, { id, revision }) {
+    const run = await holdOpenRun(scope, id);
+    if (run.status === 'calculated' && run.revision !== revision)
+      throw payrollRefusals.previewOutdated({ count: 0, names: [] });
+    await ((await needsApproval(scope, 'payrollLock')) ? askForApproval : lockRun)(scope, run);
+    auditRun(scope, run);
+    return findShownRun(scope, id);
+  },
+
+  async getLockRequest(scope, { id }) {
+    const { payload } = await findRequest(scope, id);
+    const run = await findOne(
+      scope.db
+        .selectFrom('payrollRuns')
+        .selectAll()
+        .where(sql<string>`id::text`, '=', String(payload.runId)),
+    );
+    return { ...run, totals: can(scope, 'pay.read') ? run.totals : null };
+  },
+});

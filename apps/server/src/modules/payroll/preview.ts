@@ -1,0 +1,143 @@
+import { payroll } from '@cloud-hr/contract/payroll';
+import { indexBy, keysOf } from '@cloud-hr/rules/lists';
+import {
+  causesOfChange,
+  nameOfComponent,
+  nameOfLine,
+  slipSections,
+  type PayslipError,
+  type PayslipWarning,
+  type SlipSection,
+} from '@cloud-hr/rules/payroll';
+import { addPeriods } from '@cloud-hr/rules/time';
+import { sql, type RawBuilder } from 'kysely';
+import { findPage, implement, type Scope } from '#pipeline';
+import { containsWords, isAnyOf } from '#platform/database';
+import { problemTitles, showError, showWarning, type Problem } from './problems';
+import { findRun } from './run-records';
+import type { Run } from './tables';
+
+/** A draft shows none, since it may hold part of a calculation that was cut off. */
+function slipsOf({ db }: Scope, run: Run) {
+  const slips = db
+    .selectFrom('payslips')
+    .selectAll()
+    .select([
+      sql<string>`lower((payee ->> 'fullName') || ' ' || (payee ->> 'number')) collate "C"`.as('fullName'),
+      sql<number | null>`net - previous_net`.as('change'),
+    ])
+    .where('runId', '=', run.id)
+    .where(sql.lit(run.status !== 'draft'));
+  return db.selectFrom(slips.as('slips'));
+}
+
+/** Why net pay differs from the month before, for those of these people who were paid then. */
+async function readCauses({ db }: Scope, run: Run, employeeIds: readonly string[]) {
+  const slips = await db
+    .selectFrom('payslips')
+    .select(['employeeId', 'period', 'lines'])
+    .where(isAnyOf('employeeId', employeeIds))
+    .where('kind', '=', 'regular')
+    .where('period', 'in', [addPeriods(run.period, -1), run.period])
+    .execute();
+  const linesOf = indexBy(slips, ({ employeeId, period }) => employeeId + period);
+  return (employeeId: string) => {
+    const [before, after] = [addPeriods(run.period, -1), run.period].map(
+      (period) => linesOf.get(employeeId + period)?.lines,
+    );
+    return (before && after ? causesOfChange(before, after) : []).map(({ line, amount }) => ({
+      name: nameOfLine(line, run.facts?.components[line.componentId]?.name),
+      amount,
+    }));
+  };
+}
+
+function problemsOf(scope: Scope, run: Run) {
+  type Found = { isError: boolean; problem: Problem; code: Problem['code']; place: number };
+  const found = sql<Found>`(
+    select place <= jsonb_array_length(errors) as is_error, problem, problem ->> 'code' as code, place
+    from jsonb_array_elements(errors || warnings) with ordinality listed (problem, place))`;
+  return slipsOf(scope, run).innerJoinLateral(found.as('found'), (join) => join.onTrue());
+}
+
+async function sumComponents({ db }: Scope, runs: RawBuilder<boolean>) {
+  const { rows } = await sql<{ componentId: string; section: SlipSection; people: number; amount: number }>`
+    select line ->> 'componentId' as component_id, min(line ->> 'section') as section,
+      count(distinct employee_id) as people, sum((line -> 'amount')::bigint) as amount
+    from payslips, jsonb_array_elements(lines) line
+    where run_id in (select id from payroll_runs where ${runs}) group by 1`.execute(db);
+  return indexBy(rows, ({ componentId }) => componentId);
+}
+
+export const previewHandlers = implement(payroll, {
+  async listRunPayslips(scope, { id, search, sort, order, ...paging }) {
+    const run = await findRun(scope, id);
+    const query = slipsOf(scope, run)
+      .select(['id', 'employeeId', 'payee', 'change'])
+      .select(['gross', 'deductions', 'bpjsEmployee', 'bpjsEmployer', 'taxableGross', 'pph21', 'net'])
+      .select([
+        sql<number>`jsonb_array_length(errors)`.as('errors'),
+        sql<number>`jsonb_array_length(warnings)`.as('warnings'),
+      ])
+      .where(containsWords('fullName', search))
+      .orderBy(sort, (by) => by[order]().nullsLast())
+      .orderBy('id');
+    const page = await findPage(query, paging);
+    const causesOf = await readCauses(
+      scope,
+      run,
+      page.items.filter(({ change }) => change).map(({ employeeId }) => employeeId),
+    );
+    const items = page.items.map((slip) => ({
+      ...slip,
+      employee: { ...slip.payee, id: slip.employeeId },
+      causes: causesOf(slip.employeeId),
+    }));
+    return { ...page, items };
+  },
+
+  async listProblems(scope, { id, code, search, ...paging }) {
+    const all = problemsOf(scope, await findRun(scope, id));
+    const counts = await all
+      .select(['code', sql<number>`count(*)`.as('count')])
+      .groupBy('code')
+      .execute();
+    const query = (code ? all.where(sql<string>`code`, '=', code) : all)
+      .select(['id', 'runId', 'employeeId', 'payee', 'isError', 'problem'])
+      .where(containsWords('fullName', search))
+      .orderBy('isError', 'desc')
+      .orderBy('fullName')
+      .orderBy('place');
+    const page = await findPage(query, paging);
+    const items = page.items.map(({ isError, problem, payee, ...slip }) => ({
+      ...(isError ? showError(problem as PayslipError, slip) : showWarning(problem as PayslipWarning, slip)),
+      payslipId: slip.id,
+      employee: { ...payee, id: slip.employeeId },
+    }));
+    const kinds = keysOf(problemTitles).flatMap((known) =>
+      counts.filter((kind) => kind.code === known).map((kind) => ({ ...kind, title: problemTitles[known] })),
+    );
+    return { ...page, items, kinds };
+  },
+
+  async listComponentTotals(scope, { id }) {
+    const run = await findRun(scope, id);
+    const isMonthly = run.kind === 'regular' && !run.employeeId && run.status !== 'draft';
+    const now = await sumComponents(scope, sql`id = ${id} and status <> 'draft'`);
+    const before = await sumComponents(
+      scope,
+      sql`${isMonthly} and kind = 'regular' and status = 'locked' and period = ${addPeriods(run.period, -1)}`,
+    );
+    const components = run.facts?.components ?? {};
+    return [...new Map([...before, ...now]).values()]
+      .map(({ componentId, section }) => ({
+        componentId,
+        section,
+        name: nameOfComponent(componentId, components[componentId]?.name),
+        people: now.get(componentId)?.people ?? 0,
+        amount: now.get(componentId)?.amount ?? 0,
+        previous: before.size > 0 ? (before.get(componentId)?.amount ?? 0) : null,
+      }))
+      .sort((a, b) => slipSections.indexOf(a.section) - slipSections.indexOf(b.section) || b.amount - a.amount);
+  },
+});

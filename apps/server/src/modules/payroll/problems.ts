@@ -1,0 +1,84 @@
+import type { SlipProblem } from '@cloud-hr/contract/payroll';
+import { describeError, describeWarning, type PayslipError, type PayslipWarning } from '@cloud-hr/rules/payroll';
+import type { Phrase } from '@cloud-hr/rules/text';
+import { yearOf } from '@cloud-hr/rules/time';
+import type { StoredSlip } from './tables';
+
+export type Problem = PayslipError | PayslipWarning;
+type SlipKey = Pick<StoredSlip, 'id' | 'runId' | 'employeeId'>;
+
+export const problemTitles: Record<Problem['code'], Phrase> = {
+  negativeNet: { id: 'Gaji bersih negatif', en: 'Negative net pay' },
+  missingRule: { id: 'Tabel belum diisi', en: 'Missing table' },
+  missingMinimumWage: { id: 'Upah minimum belum diisi', en: 'Missing minimum wage' },
+  missingThrHoliday: { id: 'Hari raya belum diketahui', en: 'Unknown holiday' },
+  missingDaysWorked: { id: 'Hari kerja belum diisi', en: 'Missing days worked' },
+  missingAgreedSeverance: { id: 'Pesangon belum diisi', en: 'Missing severance' },
+  missingMonths: { id: 'Bulan sebelumnya belum lengkap', en: 'Missing earlier months' },
+  laterMonthLocked: { id: 'Bulan berikutnya sudah dikunci', en: 'Later month locked' },
+  yearAlreadySettled: { id: 'Pajak setahun sudah dihitung', en: 'Year already settled' },
+  thrAlreadyPaid: { id: 'THR sudah dibayar', en: 'THR already paid' },
+  earlierEmployerAwaited: { id: 'Menunggu perusahaan asal', en: 'Waiting for the earlier company' },
+  failed: { id: 'Gagal dihitung', en: 'Not calculated' },
+  underMinimumWage: { id: 'Di bawah upah minimum', en: 'Under the minimum wage' },
+  baseSalaryTooSmall: { id: 'Porsi gaji pokok terlalu kecil', en: 'Base salary too small a share' },
+  overtimeOverDailyLimit: { id: 'Lembur melebihi batas harian', en: 'Overtime over the daily limit' },
+  overtimeOverWeeklyLimit: { id: 'Lembur melebihi batas mingguan', en: 'Overtime over the weekly limit' },
+  deductionsOverCeiling: { id: 'Potongan melebihi batas', en: 'Deductions over the ceiling' },
+  instalmentCut: { id: 'Cicilan tidak terpotong penuh', en: 'Instalment cut' },
+  leavesWithLoan: { id: 'Keluar dengan sisa pinjaman', en: 'Leaves with a loan' },
+  noBankAccount: { id: 'Tanpa rekening bank', en: 'No bank account' },
+  pendingRequests: { id: 'Pengajuan belum diputuskan', en: 'Pending requests' },
+  unreviewedClocks: { id: 'Absensi belum ditinjau', en: 'Unreviewed clocks' },
+  neverClocked: { id: 'Tanpa absensi', en: 'No clock records' },
+  daysToCome: { id: 'Hari kerja belum dijalani', en: 'Days still to come' },
+  unpaidMonths: { id: 'Ada bulan yang belum digaji', en: 'Unpaid months' },
+  recheckIncomplete: { id: 'Koreksi belum lengkap', en: 'Incomplete correction' },
+};
+
+function whereToFix(problem: Problem, slip: SlipKey): string {
+  const { id, runId, employeeId } = slip;
+  switch (problem.code) {
+    case 'recheckIncomplete':
+      return whereToFix(problem.cause, slip);
+    case 'missingRule':
+      return `/settings/legal-tables/${problem.table}`;
+    case 'missingMinimumWage':
+      return '/settings/locations';
+    case 'missingMonths':
+      return `/payroll-setup/opening/${employeeId}?year=${yearOf(problem.periods[0] ?? '')}`;
+    case 'laterMonthLocked':
+    case 'yearAlreadySettled':
+      return '/payroll?new=correction';
+    case 'unpaidMonths':
+      return '/payroll?new=regular';
+    case 'missingThrHoliday':
+    case 'underMinimumWage':
+    case 'baseSalaryTooSmall':
+    case 'noBankAccount':
+    case 'earlierEmployerAwaited':
+      return `/employees/${employeeId}`;
+    case 'instalmentCut':
+    case 'leavesWithLoan':
+      return `/loans?employeeId=${employeeId}`;
+    case 'pendingRequests':
+      return `/approvals?tab=all&employeeId=${employeeId}`;
+    case 'unreviewedClocks':
+      return '/team-attendance?tab=review';
+    default:
+      return `/payroll/${runId}/${id}`;
+  }
+}
+
+export function showError(error: PayslipError, slip: SlipKey): SlipProblem {
+  return { code: error.code, severity: 'error', message: describeError(error), link: whereToFix(error, slip) };
+}
+
+export function showWarning(warning: PayslipWarning, slip: SlipKey): SlipProblem {
+  return {
+    code: warning.code,
+    severity: 'warning',
+    message: describeWarning(warning),
+    link: whereToFix(warning, slip),
+  };
+}

@@ -1,0 +1,159 @@
+// Runs on a worker thread too, so it imports nothing of the server but types.
+import type { Law } from '@cloud-hr/rules/law';
+import {
+  arrearsBetween,
+  calculatePayslip,
+  employerCostOf,
+  stoppedPayslip,
+  type LockedSlip,
+  type PayLine,
+  type Payslip,
+  type PayslipInput,
+  type PayslipWarning,
+} from '@cloud-hr/rules/payroll';
+import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
+import type { DateRange } from '@cloud-hr/rules/time';
+import { createHash } from 'node:crypto';
+import type { StoredSlip } from './tables';
+
+/** A locked payslip, and its input as the facts now stand. */
+export interface Recheck {
+  locked: LockedSlip;
+  input: PayslipInput;
+}
+
+type Known =
+  'employeeId' | 'orgUnitId' | 'locationId' | 'payee' | 'recipient' | 'basis' | 'previousNet' | 'errors' | 'warnings';
+
+/** All that is needed to make one person's payslip. */
+export interface SlipOrder extends Pick<StoredSlip, Known> {
+  input: PayslipInput;
+  rechecks: Recheck[];
+  waivesArrears: boolean;
+  hasDaysToCome: boolean;
+  /** The year that any THR on the payslip is for. */
+  thrYear: number;
+  read: DateRange;
+}
+
+export const digestOf = (text: string): string => createHash('sha1').update(text).digest('hex');
+
+/** The same in every calculation of a run, so that a link to a preview lasts. */
+export function payslipIdOf(runId: string, employeeId: string): string {
+  return digestOf(runId + employeeId).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-5$3-8$4-$5');
+}
+
+export function arrearsOf(rechecks: readonly Recheck[], law: Law): { lines: PayLine[]; warnings: PayslipWarning[] } {
+  const redone = rechecks.map(({ locked, input }) => ({ locked, slip: calculatePayslip(input, law) }));
+  return {
+    lines: redone.flatMap(({ locked, slip }) => arrearsBetween(locked, slip)),
+    warnings: redone.flatMap(({ locked: { period }, slip }) =>
+      slip.errors.flatMap((cause) =>
+        cause.code === 'negativeNet' ? [] : [{ code: 'recheckIncomplete' as const, period, cause }],
+      ),
+    ),
+  };
+}
+
+/** Whatever goes wrong with one person becomes an error on their payslip, and the others go on. */
+export function payslipFor(order: SlipOrder, law: Law): { slip: Payslip; arrears: PayLine[]; failure?: unknown } {
+  try {
+    const { lines: arrears, warnings } = arrearsOf(order.rechecks, law);
+    const slip = calculatePayslip(
+      order.waivesArrears || arrears.length === 0 ? order.input : { ...order.input, arrears },
+      law,
+    );
+    slip.errors.push(...order.errors);
+    slip.warnings.push(...order.warnings, ...warnings);
+    if (slip.net > 0 && !order.payee.bankAccount) slip.warnings.push({ code: 'noBankAccount' });
+    return { slip, arrears };
+  } catch (failure) {
+    return { slip: stoppedPayslip({ code: 'failed' }), arrears: [], failure };
+  }
+}
+
+/** Those whose year is settled need a payslip every month. Anyone else gets one only when there is something on it. */
+function isWorthKeeping({ input, recipient }: SlipOrder, slip: Payslip, arrears: readonly PayLine[]): boolean {
+  if (input.run.kind === 'regular' && hasAnnualSlip(recipient.treatment)) return true;
+  const needsAttention = slip.errors.length > 0 || slip.warnings.some(({ code }) => code === 'neverClocked');
+  return needsAttention || arrears.length > 0 || slip.lines.some(({ amount }) => amount !== 0);
+}
+
+/** All that the lock must find unchanged, under the names of the columns. */
+function substanceOf(runId: string, order: SlipOrder, slip: Payslip, arrears: readonly PayLine[]) {
+  const { taxTotals: totals, lines } = slip;
+  const { kind, period } = order.input.run;
+  const paysThr = lines.some(({ componentId, working }) => componentId === 'thr' && working.kind !== 'arrears');
+  const isFirstThr = paysThr && kind !== 'correction' && !slip.errors.some(({ code }) => code === 'thrAlreadyPaid');
+  return {
+    id: payslipIdOf(runId, order.employeeId),
+    run_id: runId,
+    employee_id: order.employeeId,
+    org_unit_id: order.orgUnitId,
+    location_id: order.locationId,
+    period,
+    kind,
+    gross: slip.gross,
+    deductions: slip.deductions,
+    bpjs_employee: slip.bpjsEmployee,
+    bpjs_employer: slip.bpjsEmployer,
+    taxable_gross: slip.taxableGross,
+    pph21: slip.pph21,
+    net: slip.net,
+    employer_cost: employerCostOf(lines),
+    salary: totals.salary,
+    tax_allowance: totals.taxAllowance,
+    other_allowances: totals.otherAllowances,
+    honorarium: totals.honorarium,
+    insurance: totals.insurance,
+    natura: totals.natura,
+    bonus: totals.bonus,
+    old_age_contributions: totals.oldAgeContributions,
+    zakat: totals.zakat,
+    tax: totals.tax,
+    dtp: totals.dtp,
+    final: totals.final,
+    final_tax: totals.finalTax,
+    days_worked: order.recipient.treatment === 'nonPermanentDaily' ? totals.daysWorked : 0,
+    thr_year: isFirstThr ? order.thrYear : null,
+    has_natura: lines.some(({ taxLine }) => taxLine === 'natura'),
+    reads_from: order.read.from,
+    reads_to: order.read.to,
+    attendance_to: order.basis.window?.to ?? null,
+    filing: slip.filing,
+    severance_filing: slip.severanceFiling,
+    recipient: order.recipient,
+    payee: order.payee,
+    basis: order.basis,
+    errors: slip.errors,
+    arrears: arrears.length > 0 ? arrears : null,
+    lines,
+  };
+}
+
+export interface SlipTask {
+  companyId: string;
+  runId: string;
+  orders: SlipOrder[];
+  law: Law;
+  /** The lock needs only the digests. */
+  withRows: boolean;
+}
+
+/** Calculates a batch. `rows` is the JSON that the database takes, so that the caller's thread has nothing to encode. */
+export function makeSlipRows({ companyId, runId, orders, law, withRows }: SlipTask) {
+  const rows: string[] = [];
+  const digests = new Map<string, string>();
+  const failures: unknown[] = [];
+  for (const order of orders) {
+    const { slip, arrears, failure } = payslipFor(order, law);
+    if (failure) failures.push(failure);
+    if (!isWorthKeeping(order, slip, arrears)) continue;
+    const substance = JSON.stringify(substanceOf(runId, order, slip, arrears));
+    const digest = digestOf(substance);
+    digests.set(order.employeeId, digest);
+    const rest = { company_id: companyId, digest, warnings: slip.warnings, previous_net: order.previousNet };
+    if (withRows) rows.push(`${substance.slice(0, -1)},${JSON.stringify(rest).slice(1)}`);
+  }
+  return { rows: `[${rows.join()}]`, digests, failures };
+}

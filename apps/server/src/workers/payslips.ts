@@ -1,0 +1,1 @@
+export { makeSlipRows as default } from '../modules/payroll/slip-rows';
