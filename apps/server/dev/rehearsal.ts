@@ -21,7 +21,7 @@ export interface RehearsalOptions {
 /** The real server on a free port, with time, mail and jobs in the caller's hands. Tests and demo data use it. */
 export async function startRehearsal({ today, environment, surroundings, webApp }: RehearsalOptions) {
   // Sessions outlast any jump of the clock.
-  const own = { HOST: '127.0.0.1', PORT: '0', SESSION_DAYS: '3650', REGISTRATION: 'open' };
+  const own = { HOST: '127.0.0.1', PORT: '0', SESSION_DAYS: '3650', REGISTRATION: 'open', PUSH_URL: undefined };
   const settings = readSettings({ ...developmentEnvironment(), ...own, ...environment });
   const clock = createManualClock(today);
   const mailbox = createMailbox();

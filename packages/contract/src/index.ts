@@ -20,6 +20,7 @@ import { notifications } from './notifications';
 import { organization } from './organization';
 import { overtime } from './overtime';
 import { payroll } from './payroll';
+import { push } from './push';
 import { reports } from './reports';
 import { requests } from './requests';
 import { tax } from './tax';
@@ -50,6 +51,7 @@ export const contract = {
   organization,
   overtime,
   payroll,
+  push,
   reports,
   requests,
   tax,

@@ -20,6 +20,7 @@ import { notificationsModule } from './notifications';
 import { organizationModule } from './organization';
 import { overtimeModule } from './overtime';
 import { payrollModule } from './payroll';
+import { pushModule } from './push';
 import { reportsModule } from './reports';
 import { requestsModule } from './requests';
 import { taxModule } from './tax';
@@ -48,6 +49,7 @@ export const modules = [
   organizationModule,
   overtimeModule,
   payrollModule,
+  pushModule,
   reportsModule,
   requestsModule,
   taxModule,

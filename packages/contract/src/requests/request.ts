@@ -1,7 +1,8 @@
 import type { Phrase } from '@cloud-hr/rules/text';
+import { daysBetween, formatDateRange, type DateRange } from '@cloud-hr/rules/time';
 import { approverRoles, approverTypes, escalations, type Escalation, type RequestStep } from '@cloud-hr/rules/workflow';
 import { z } from 'zod';
-import { field, refusal, roleLabels, shown } from '../core';
+import { field, refusal, roleLabels, saying, shown } from '../core';
 import { Person } from '../employees';
 import { StoredFile } from '../files';
 
@@ -133,12 +134,22 @@ export const RequestDetail = RequestSummary.extend({
 export type RequestDetail = z.infer<typeof RequestDetail>;
 
 /** Spread into the input of an operation that makes a request. */
-export const drafting = {
+export const filing = {
+  /** The caller unless stated. What an HR Admin enters for someone else is approved at once. */
+  employeeId: field.optional(field.id),
   /** The draft that this replaces. */
   draftId: field.optional(field.id),
   /** Keeps it for later, unchecked and seen by nobody else. */
   asDraft: z.boolean().default(false),
 };
+
+const MAX_DAYS = 366;
+
+/** For an input with `from` and `to`, after `endsAfterStart`. */
+export const lastsAYearAtMost = [
+  ({ from, to }: DateRange) => !(daysBetween(from, to) >= MAX_DAYS),
+  saying({ id: `Satu pengajuan maksimal ${MAX_DAYS} hari.`, en: `One request covers at most ${MAX_DAYS} days.` }, 'to'),
+] as const;
 
 export const Submitted = z.object({ id: shown.id, status: z.enum(requestStatuses) });
 export type Submitted = z.infer<typeof Submitted>;
@@ -163,6 +174,14 @@ export const requestRefusals = {
       id: 'Hanya cuti, dinas luar, klaim, dan lembur yang masih berstatus disetujui yang dapat dibatalkan.',
       en: 'Only leave, trips, claims and overtime that still stand approved can be reversed.',
     },
+    { status: 409 },
+  ),
+  overlap: refusal(
+    'requests.overlap',
+    ({ subject, ...dates }: DateRange & { subject: RequestSubject; requestId: string }) => ({
+      id: `Bertabrakan dengan pengajuan lain: ${requestSubjectLabels[subject].id}, ${formatDateRange(dates).id}.`,
+      en: `This overlaps another request: ${requestSubjectLabels[subject].en}, ${formatDateRange(dates).en}.`,
+    }),
     { status: 409 },
   ),
   notEmployed: refusal('requests.notEmployed', ({ name }: { name: string }) => ({

@@ -1,6 +1,6 @@
 import { unique } from '../lists';
 import { addMonths, later, monthOf, rangeOfYear, yearOf, type LocalDate } from '../time';
-import { entriesOf, leaveBalance, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
+import { grantedIn, leaveBalance, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
 import type { LeaveDays, LongServiceQuota, YearlyQuota } from './types';
 
 /** The grants that a year's balance lacks. Each is dated on the day it can first be used, which may lie ahead. */
@@ -22,10 +22,6 @@ export function regrantsDue(account: LeaveAccount, year: number): LeaveEntry[] {
     available += days;
     return days === 0 ? [] : [{ kind: 'regranted', date, days }];
   });
-}
-
-function grantedIn(account: LeaveAccount, year: number): LeaveEntry[] {
-  return [...entriesOf(account, 'granted', year), ...entriesOf(account, 'regranted', year)];
 }
 
 function grantsBy({ quota, serviceFrom, keptFromYear = 0 }: LeaveAccount, year: number): LeaveEntry[] {

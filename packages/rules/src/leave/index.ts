@@ -1,8 +1,10 @@
 export * from './accrual';
 export * from './check';
 export * from './days';
+export * from './describe';
 export { regrantsDue } from './grants';
 export * from './ledger';
 export * from './spans';
 export * from './standard';
+export * from './statement';
 export * from './types';

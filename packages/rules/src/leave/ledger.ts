@@ -89,6 +89,10 @@ export function entriesOf(account: LeaveAccount, kind: LeaveEntryKind, year: num
   return account.entries.filter((entry) => entry.kind === kind && yearOf(entry.date) === year);
 }
 
+export function grantedIn(account: LeaveAccount, year: number): LeaveEntry[] {
+  return [...entriesOf(account, 'granted', year), ...entriesOf(account, 'regranted', year)];
+}
+
 export function withEntries(account: LeaveAccount, added: readonly LeaveEntry[]): LeaveAccount {
   return { ...account, entries: [...account.entries, ...added] };
 }
@@ -109,7 +113,7 @@ export function reversalOf({ kind, date, days }: LeaveEntry): LeaveEntry {
 /** Long rest replaces that year's annual leave (UU 27/2026 Pasal 118(2)-(4)). Days already booked are left alone. */
 export function replacedByLongRest(annual: LeaveAccount, restFrom: LocalDate): LeaveEntry[] {
   const year = yearOf(restFrom);
-  const yearsOwn = sumDays([...entriesOf(annual, 'granted', year), ...entriesOf(annual, 'replacedByLongRest', year)]);
+  const yearsOwn = sumDays([...grantedIn(annual, year), ...entriesOf(annual, 'replacedByLongRest', year)]);
   const days = Math.min(yearsOwn, leaveBalance(annual, year).available);
   return days > 0 ? [{ kind: 'replacedByLongRest', date: restFrom, days: -days }] : [];
 }

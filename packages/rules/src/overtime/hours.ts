@@ -1,8 +1,8 @@
 import {
   addMinutes,
+  formatTime,
   instantAt,
-  minuteOfDay,
-  MINUTES_PER_DAY,
+  minutesUntil,
   type Instant,
   type LocalDate,
   type LocalTime,
@@ -17,17 +17,26 @@ export interface OvertimeHours {
   end: LocalTime;
 }
 
-export function overtimeLength({ start, end }: Omit<OvertimeHours, 'date'>): Minutes {
-  return (minuteOfDay(end) - minuteOfDay(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+export function overtimeMinutes({
+  start,
+  end,
+  breakMinutes,
+}: OvertimeHours & { breakMinutes: Minutes | null }): Minutes {
+  return minutesUntil(start, end) - (breakMinutes ?? 0);
 }
 
-export function overtimeSpan(hours: OvertimeHours, zone: TimeZone): { from: Instant; to: Instant } {
-  const from = instantAt(hours.date, hours.start, zone);
-  return { from, to: addMinutes(from, overtimeLength(hours)) };
+export function overtimeSpan({ date, start, end }: OvertimeHours, zone: TimeZone): { from: Instant; to: Instant } {
+  const from = instantAt(date, start, zone);
+  return { from, to: addMinutes(from, minutesUntil(start, end)) };
 }
 
 /** Both are on one person's wall clock, so any zone compares them alike. One may start as the other ends. */
 export function hoursOverlap(a: OvertimeHours, b: OvertimeHours): boolean {
   const [first, second] = [overtimeSpan(a, 'WIB'), overtimeSpan(b, 'WIB')];
   return first.from < second.to && second.from < first.to;
+}
+
+/** `17.00–20.30` */
+export function formatHours({ start, end }: OvertimeHours): string {
+  return `${formatTime(start)}–${formatTime(end)}`;
 }

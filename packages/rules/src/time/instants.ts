@@ -42,3 +42,8 @@ export function instantAt(date: LocalDate, time: LocalTime, zone: TimeZone): Ins
 export function minuteOfDay(time: LocalTime): Minutes {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
+
+/** Until the wall clock next shows `end`, which may be tomorrow. Zero for the same time. */
+export function minutesUntil(start: LocalTime, end: LocalTime): Minutes {
+  return (minuteOfDay(end) - minuteOfDay(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}

@@ -59,7 +59,11 @@ export function assignStep(step: RequestStep, parties: Parties, directory: Direc
 
   const hrAdmins = holders(members, 'hrAdmin');
   const admins = [hrAdmins, holders(members, 'payrollAdmin')].find((group) => group.some(isOutsider));
-  if (!admins) return { deciders: hrAdmins.map(inPerson), escalation: 'soleAdmin' };
+  if (!admins) {
+    // Of two admins, the one who proposed a raise decides it rather than the one who would get it.
+    const proposers = hrAdmins.filter((admin) => !isEmployee(admin, parties.employeeId));
+    return { deciders: (proposers.length > 0 ? proposers : hrAdmins).map(inPerson), escalation: 'soleAdmin' };
+  }
   return {
     deciders: withDelegates(admins.filter(isOutsider)),
     escalation: named.length > 0 ? 'ownRequest' : 'noApprover',

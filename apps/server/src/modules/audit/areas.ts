@@ -28,6 +28,7 @@ const areas: Record<keyof Contract, { topic: AuditTopic; needs?: Permission }> =
   organization: { topic: 'people' },
   overtime: { topic: 'requests' },
   payroll: { topic: 'pay', needs: 'payroll.read' },
+  push: { topic: 'company' },
   reports: { topic: 'data' },
   requests: { topic: 'requests' },
   tax: { topic: 'pay', needs: 'payroll.read' },

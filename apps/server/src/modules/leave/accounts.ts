@@ -1,17 +1,18 @@
+import { leaveRefusals } from '@cloud-hr/contract/leave';
 import {
   chargesByYear,
   entriesDue,
   keepsBalance,
   regrantsDue,
-  withEntries,
   type LeaveAccount,
   type LeaveCharge,
   type LeaveEntry,
 } from '@cloud-hr/rules/leave';
 import { groupBy } from '@cloud-hr/rules/lists';
 import { earlier, yearOf, type LocalDate } from '@cloud-hr/rules/time';
+import { takeApplicantsTurn } from '#modules/requests';
 import type { Scope } from '#pipeline';
-import { insertMany, isAnyOf, takeTurn } from '#platform/database';
+import { insertMany, isAnyOf } from '#platform/database';
 import { leaveOf } from './booked';
 import type { LeaveTypeRow } from './tables';
 
@@ -37,9 +38,8 @@ export const leaveTypesOf = ({ db }: Scope) =>
 
 /** Every write to one person's leave starts here. A write to everyone's locks the type's row instead. */
 export async function holdLeaveOf(scope: Scope, employeeId: string): Promise<LeaveTypeRow[]> {
-  const types = await leaveTypesOf(scope).forShare().execute();
-  await takeTurn(scope.db, 'requests', employeeId);
-  return types;
+  await takeApplicantsTurn(scope, employeeId);
+  return leaveTypesOf(scope).forShare().execute();
 }
 
 /** The ledgers as they are saved, for those of the types that keep one. Pass each through `asOf` before reading it. */
@@ -84,7 +84,7 @@ export async function loadAccounts(
 }
 
 export function adding(account: Account, lines: readonly LedgerLine[]): Account {
-  return { ...account, entries: withEntries(account, lines).entries };
+  return { ...account, entries: [...account.entries, ...lines] };
 }
 
 /**
@@ -111,4 +111,10 @@ export async function saveAccounts({ db, now }: Scope, accounts: readonly Accoun
     entries.slice(saved).map((line) => ({ ...line, employeeId, leaveTypeId, createdAt: now })),
   );
   await insertMany(db, 'leaveEntries', rows);
+}
+
+/** Booking in a year makes its grant, and those of the years before it. */
+export function checkBookable({ today }: Scope, year: number): void {
+  const lastYear = yearOf(today) + 1;
+  if (year > lastYear) throw leaveRefusals.tooFarAhead({ lastYear });
 }

@@ -1,11 +1,16 @@
 import type { Calendar } from '@cloud-hr/rules/calendar';
-import { leaveDaysIn, unbrokenSince, type LeaveDay } from '@cloud-hr/rules/leave';
+import { countLeaveDays, formatLeaveDays, leaveDaysIn, unbrokenSince, type LeaveDay } from '@cloud-hr/rules/leave';
 import { groupBy } from '@cloud-hr/rules/lists';
 import type { ReducedPayLeave } from '@cloud-hr/rules/payroll';
+import { joinWordings, type Phrase, type Wording } from '@cloud-hr/rules/text';
 import { addMonths, earlier, later, type DateRange } from '@cloud-hr/rules/time';
 import { findCalendars } from '#modules/calendar';
 import { requestsOf, type RequestFilter } from '#modules/requests';
 import type { Scope } from '#pipeline';
+
+export function leaveTitle(type: { name: Wording }, days: readonly LeaveDay[]): Phrase {
+  return joinWordings([type.name, formatLeaveDays(countLeaveDays(days))]);
+}
 
 export function leaveOf(scope: Scope, filter: Omit<RequestFilter, 'subject'>) {
   return requestsOf(scope, { subject: 'leave', ...filter })

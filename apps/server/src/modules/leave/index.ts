@@ -1,7 +1,27 @@
-import { leave } from '@cloud-hr/contract/leave';
+import { leave, leaveTypeRefusals } from '@cloud-hr/contract/leave';
 import { defineModule } from '#pipeline';
+import { balanceHandlers } from './balances';
+import { chargeDecidedLeave } from './charging';
+import { detailHandlers } from './details';
+import { recountNightly } from './recounting';
+import { requestingHandlers } from './requesting';
+import { teamHandlers } from './team';
+import { carryOnTransfer, carryTransfersDue, takeBackOnWithdrawal } from './transfers';
+import { typeHandlers } from './types';
 
+export { setOpeningBalances } from './balances';
 export { approvedLeave, reducedPayLeave } from './booked';
 export { recordLeavePayouts, unusedAnnualLeave } from './leavers';
 
-export const leaveModule = defineModule(leave, {});
+export const leaveModule = defineModule(
+  leave,
+  { ...typeHandlers, ...requestingHandlers, ...detailHandlers, ...balanceHandlers, ...teamHandlers },
+  {
+    listeners: [chargeDecidedLeave, carryOnTransfer, takeBackOnWithdrawal],
+    jobs: [recountNightly, carryTransfersDue],
+    constraints: {
+      leave_types_name_key: leaveTypeRefusals.nameTaken,
+      leave_types_annual_key: leaveTypeRefusals.secondAnnual,
+    },
+  },
+);

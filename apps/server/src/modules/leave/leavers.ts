@@ -3,6 +3,7 @@ import { groupBy, indexBy } from '@cloud-hr/rules/lists';
 import type { Scope } from '#pipeline';
 import { adding, asOf, leaveTypesOf, loadAccounts, saveAccounts, type Account } from './accounts';
 import { leaveOf } from './booked';
+import { recountLeave } from './recounting';
 
 /** The accounts as if leave that was approved for after the last day, and so is never taken, had been given back. */
 export async function withoutLeaveAfterExit(scope: Scope, accounts: readonly Account[]): Promise<Account[]> {
@@ -44,6 +45,7 @@ export async function recordLeavePayouts(
 ): Promise<void> {
   if (payouts.length === 0) return;
   const paid = indexBy(payouts, ({ employeeId }) => employeeId);
+  await recountLeave(scope, [...paid.keys()]);
   const accounts = await loadAccounts(scope, [...paid.keys()], await annualType(scope).forNoKeyUpdate().execute());
   const settled = accounts.map((saved) => {
     const date = saved.lastDay ?? scope.today;

@@ -1,6 +1,7 @@
 import { overtime } from '@cloud-hr/contract/overtime';
 import { defineModule } from '#pipeline';
+import { overtimeHandlers } from './requesting';
 
 export { approvedOvertime, type ApprovedOvertime } from './readers';
 
-export const overtimeModule = defineModule(overtime, {});
+export const overtimeModule = defineModule(overtime, overtimeHandlers);

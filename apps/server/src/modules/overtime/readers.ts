@@ -9,8 +9,7 @@ import type { Scope } from '#pipeline';
 export function overtimeOf(scope: Scope, filter: Omit<RequestFilter, 'subject'>) {
   return requestsOf(scope, { subject: 'overtime', ...filter })
     .innerJoin('overtimeRequests', 'overtimeRequests.requestId', 'requests.id')
-    .select(['fromDate as date', 'startTime as start', 'endTime as end', 'minutes'])
-    .execute();
+    .select(['fromDate as date', 'startTime as start', 'endTime as end', 'minutes']);
 }
 
 /** Adds up each date's requests. The kind follows the calendar as it is now, so a holiday declared late still counts. */
@@ -39,7 +38,7 @@ export async function approvedOvertime(
   range: DateRange,
   calendars: Calendars,
 ): Promise<Map<string, ApprovedOvertime[]>> {
-  const approved = await overtimeOf(scope, { statuses: ['approved'], employeeIds, range });
+  const approved = await overtimeOf(scope, { statuses: ['approved'], employeeIds, range }).execute();
   const entries = [...groupBy(approved, ({ employeeId }) => employeeId)].map(([employeeId, worked]) => {
     const days = overtimeDays(worked, calendars.daysOf(employeeId)).map(({ requests, ...day }) => ({
       ...day,

@@ -3,19 +3,19 @@ import { claimUpload, discardFiles } from '#modules/files';
 import type { Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
 
-export function attachmentsOf({ db }: Scope, requestId: string) {
+export function attachmentsOf({ db }: Scope, requestIds: readonly string[]) {
   return db
     .selectFrom('requestFiles')
     .innerJoin('files', 'files.id', 'fileId')
-    .select(['id', 'name', 'type', 'size'])
-    .where('requestId', '=', requestId)
+    .select(['requestId', 'id', 'name', 'type', 'size'])
+    .where(isAnyOf('requestId', requestIds))
     .orderBy('createdAt')
     .execute();
 }
 
 /** Makes these the request's files: new uploads are claimed, and those a draft no longer names are discarded. */
 export async function setAttachments(scope: Scope, requestId: string, fileIds: readonly string[]): Promise<void> {
-  const held = (await attachmentsOf(scope, requestId)).map(({ id }) => id);
+  const held = (await attachmentsOf(scope, [requestId])).map(({ id }) => id);
   const added = unique(fileIds).filter((id) => !held.includes(id));
   for (const id of added) await claimUpload(scope, id);
   await insertMany(

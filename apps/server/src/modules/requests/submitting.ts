@@ -1,6 +1,6 @@
-import { requestRefusals, type RequestSubject, type Submitted } from '@cloud-hr/contract/requests';
+import type { RequestSubject, Submitted } from '@cloud-hr/contract/requests';
 import type { Wording } from '@cloud-hr/rules/text';
-import { covers, type DateRange } from '@cloud-hr/rules/time';
+import type { DateRange } from '@cloud-hr/rules/time';
 import { copySteps, stepsOfOrder, type RequestStep } from '@cloud-hr/rules/workflow';
 import { findOne, type Scope } from '#pipeline';
 import { json } from '#platform/database';
@@ -84,12 +84,11 @@ export async function needsApproval(scope: Scope, subject: RequestSubject): Prom
   return (await workflowOf(scope, subject)).steps.length > 0;
 }
 
-export async function checkEmployed({ db }: Scope, employeeId: string, { from, to }: DateRange): Promise<void> {
-  const { name, ...employment } = await findOne(
-    db
-      .selectFrom('employees')
-      .select(['fullName as name', 'joinDate as from', 'endDate as to'])
-      .where('id', '=', employeeId),
-  );
-  if (!covers(employment, from) || !covers(employment, to)) throw requestRefusals.notEmployed({ name });
+/** For when what a request costs has changed without anyone deciding anew. */
+export async function retitleRequest({ db, now }: Scope, id: string, title: Wording): Promise<void> {
+  await db
+    .updateTable('requests')
+    .set({ title: json(title), updatedAt: now })
+    .where('id', '=', id)
+    .execute();
 }

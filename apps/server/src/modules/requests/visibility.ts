@@ -1,12 +1,13 @@
 import { refusals } from '@cloud-hr/contract/core';
+import type { Assignment } from '@cloud-hr/rules/workflow';
 import { sql, type RawBuilder } from 'kysely';
 import { visibleTo } from '#modules/employees';
 import { can, findOne, type Scope } from '#pipeline';
 import { json } from '#platform/database';
-import { currentAssignment, loadDirectory } from './directory';
+import { withDeciders } from './directory';
 import type { RequestRow } from './tables';
 
-export function decidedBy({ actor }: Scope): RawBuilder<boolean> {
+function decidedBy({ actor }: Scope): RawBuilder<boolean> {
   const took = (action: string) => sql`requests.history @> ${json([{ actorId: actor.id, action }])}`;
   return sql`(${took('approved')} or ${took('rejected')})`;
 }
@@ -27,8 +28,26 @@ export async function findRequest(scope: Scope, id: string): Promise<RequestRow>
   const { isReadable, ...request } = await findOne(
     scope.db.selectFrom('requests').selectAll().select(readableBy(scope).as('isReadable')).where('id', '=', id),
   );
-  if (isReadable) return request;
-  const { deciders } = currentAssignment(request, await loadDirectory(scope, request.steps));
-  if (!deciders.some(({ userId }) => userId === scope.actor.id)) throw refusals.notFound();
+  if (!isReadable && !(await mayDecide(scope, request))) throw refusals.notFound();
   return request;
+}
+
+export const asDecider = ({ actor }: Scope, { deciders }: Assignment) =>
+  deciders.find(({ userId }) => userId === actor.id);
+
+export async function mayDecide(scope: Scope, request: RequestRow): Promise<boolean> {
+  return (
+    request.status === 'pending' &&
+    (await withDeciders(scope, [request])).some((assigned) => asDecider(scope, assigned))
+  );
+}
+
+/** Besides the requester, HR can clear away what is stuck. */
+export function mayCancel(scope: Scope, { requesterId }: RequestRow): boolean {
+  return requesterId === scope.actor.id || can(scope, 'requests.manage');
+}
+
+/** A movement, a correction and a lock are undone in their own areas. */
+export function isReversible({ status, subject }: RequestRow): boolean {
+  return status === 'approved' && ['leave', 'trip', 'claim', 'overtime'].includes(subject);
 }

@@ -1,5 +1,6 @@
+import type { Receipt } from '@cloud-hr/contract/trips';
 import type { Rupiah } from '@cloud-hr/rules/money';
-import type { LocalDate, Period } from '@cloud-hr/rules/time';
+import type { Period } from '@cloud-hr/rules/time';
 import type { Json, Owned } from '#platform/database';
 
 declare module '#platform/database' {
@@ -9,7 +10,7 @@ declare module '#platform/database' {
       requestId: string;
       tripId: string | null;
       description: string;
-      receipts: Json<{ date: LocalDate; description: string; amount: Rupiah; fileId: string | null }[]>;
+      receipts: Json<Receipt[]>;
       spent: Rupiah;
       perDiem: Rupiah;
       advance: Rupiah;

@@ -33,6 +33,8 @@ const Settings = z.object({
   DATABASE_CONNECTIONS: wholeNumber(2, 500).default(12),
   REGISTRATION: z.enum(['open', 'closed'], 'either open or closed').default('open'),
   SESSION_DAYS: wholeNumber(1, 3650).default(30),
+  PUSH_URL: z.url({ protocol: /^https?$/, error: 'the address of the push service, https://exp.host' }).optional(),
+  PUSH_ACCESS_TOKEN: z.string().optional(),
 });
 export type Settings = z.infer<typeof Settings>;
 

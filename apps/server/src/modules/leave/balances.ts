@@ -1,0 +1,121 @@
+import { refusals } from '@cloud-hr/contract/core';
+import { leave, leaveRefusals } from '@cloud-hr/contract/leave';
+import { entryToReach, formatLeaveDays, leaveBalance, leaveStatement, type LeaveDays } from '@cloud-hr/rules/leave';
+import { indexBy, unique } from '@cloud-hr/rules/lists';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { earlier, later, rangeOfYear, yearOf, type LocalDate } from '@cloud-hr/rules/time';
+import { employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
+import { audit, findOne, findPage, implement, ownEmployeeId, type Scope } from '#pipeline';
+import { containsWords, isAnyOf } from '#platform/database';
+import {
+  adding,
+  asOf,
+  checkBookable,
+  holdLeaveOf,
+  leaveTypesOf,
+  loadAccounts,
+  saveAccounts,
+  type Account,
+  type LedgerLine,
+} from './accounts';
+import { typesOpenTo } from './types';
+
+/** Adds a line that a person decided on, and notes the change for the audit log. */
+function enter(scope: Scope, account: Account, line: LedgerLine): Account {
+  const year = yearOf(line.date);
+  const { remaining } = leaveBalance(account, year);
+  audit(scope, {
+    subject: joinWordings([account.type.name, String(year), line.note]),
+    employeeId: account.employeeId,
+    changes: [
+      {
+        field: { id: 'Sisa', en: 'Remaining' },
+        from: formatLeaveDays(remaining),
+        to: formatLeaveDays(remaining + line.days),
+      },
+    ],
+  });
+  return adding(account, [{ ...line, authorName: scope.actor.name }]);
+}
+
+/** Makes these the days that each person has left on a date. Setting the same figures again adds nothing. */
+export async function setOpeningBalances(
+  scope: Scope,
+  balances: readonly { employeeId: string; leaveTypeId: string; days: LeaveDays }[],
+  date: LocalDate,
+): Promise<void> {
+  checkBookable(scope, yearOf(date));
+  const wanted = indexBy(balances, ({ employeeId, leaveTypeId }) => employeeId + leaveTypeId);
+  const types = await leaveTypesOf(scope)
+    .where(isAnyOf('id', unique(balances.map(({ leaveTypeId }) => leaveTypeId))))
+    .forNoKeyUpdate()
+    .execute();
+  const accounts = await loadAccounts(scope, unique(balances.map(({ employeeId }) => employeeId)), types);
+  const opened = accounts.flatMap((saved) => {
+    const opening = wanted.get(saved.employeeId + saved.leaveTypeId);
+    if (!opening) return [];
+    const account = asOf(saved, scope.today, yearOf(date));
+    const entry = entryToReach(account, opening.days, { kind: 'opening', date });
+    checkBearable(account, entry);
+    return entry.days === 0 ? account : enter(scope, account, entry);
+  });
+  if (opened.length < wanted.size) throw refusals.notFound();
+  await saveAccounts(scope, opened);
+}
+
+function checkBearable(account: Account, { date, days }: LedgerLine): void {
+  const { available } = leaveBalance(account, yearOf(date));
+  if (available + days < 0) throw leaveRefusals.belowZero({ available });
+}
+
+export const balanceHandlers = implement(leave, {
+  async balances(scope, { employeeId = ownEmployeeId(scope), year = yearOf(scope.today) }) {
+    const accounts = await loadAccounts(scope, [employeeId], await typesOpenTo(scope, employeeId));
+    return accounts.map((account) => ({
+      leaveTypeId: account.leaveTypeId,
+      name: account.type.name,
+      ...leaveStatement(asOf(account, scope.today, year), year, scope.today),
+    }));
+  },
+
+  async listBalances(scope, { leaveTypeId, year, orgUnitId, search, ...paging }) {
+    const type = await findOne(leaveTypesOf(scope).where('id', '=', leaveTypeId));
+    let people = employeesOn(scope, scope.today)
+      .select(personColumns)
+      .where(visibleTo(scope, 'job', 'employees.id'))
+      .where(employedDuring(rangeOfYear(year)))
+      .where('workerType', '<>', 'nonEmployee')
+      .where(containsWords('searchText', search));
+    if (orgUnitId) people = people.where('orgUnitId', '=', orgUnitId);
+    const page = await findPage(people.orderBy('searchText').orderBy('employees.id'), paging);
+    const accounts = indexBy(
+      await loadAccounts(
+        scope,
+        page.items.map(({ id }) => id),
+        [type],
+      ),
+      ({ employeeId }) => employeeId,
+    );
+    const items = page.items.flatMap((employee) => {
+      const account = accounts.get(employee.id);
+      return account ? { employee, ...leaveBalance(asOf(account, scope.today, year), year) } : [];
+    });
+    return { ...page, items };
+  },
+
+  async adjust(scope, { employeeId, leaveTypeId, year, days, reason }) {
+    checkBookable(scope, year);
+    const types = await holdLeaveOf(scope, employeeId);
+    const [saved] = await loadAccounts(
+      scope,
+      [employeeId],
+      types.filter(({ id }) => id === leaveTypeId),
+    );
+    if (!saved) throw refusals.notFound();
+    const account = asOf(saved, scope.today, year);
+    const { from, to } = rangeOfYear(year);
+    const line = { kind: 'adjusted', date: earlier(later(scope.today, from), to), days, note: reason } as const;
+    checkBearable(account, line);
+    await saveAccounts(scope, [enter(scope, account, line)]);
+  },
+});

@@ -1,0 +1,70 @@
+import { requests, type RequestSummary } from '@cloud-hr/contract/requests';
+import { assignStep } from '@cloud-hr/rules/workflow';
+import { findPeople } from '#modules/employees';
+import { readFile } from '#modules/files';
+import { can, findOne, findPage, implement, type Scope } from '#pipeline';
+import { containsWords } from '#platform/database';
+import { attachmentsOf } from './attachments';
+import { currentAssignment, loadDirectory } from './directory';
+import { awaitsConsent } from './notices';
+import type { RequestRow } from './tables';
+import { asDecider, findRequest, isReversible, mayCancel, readableBy } from './visibility';
+
+/** Reads the people that these requests are about, and gives the function that sums each one up. */
+export async function summarizer(
+  scope: Scope,
+  rows: readonly RequestRow[],
+): Promise<(request: RequestRow) => RequestSummary> {
+  const people = await findPeople(
+    scope,
+    rows.flatMap(({ employeeId }) => employeeId ?? []),
+  );
+  return (request) => ({
+    ...request,
+    employee: people.get(request.employeeId ?? '') ?? null,
+    from: request.fromDate,
+    to: request.toDate,
+    stepCount: request.steps.length,
+    awaitsConsent: awaitsConsent(request),
+  });
+}
+
+export const readingHandlers = implement(requests, {
+  async list(scope, { search, changedSince, limit, offset, ...equal }) {
+    let query = scope.db
+      .selectFrom('requests')
+      .selectAll()
+      .where(readableBy(scope))
+      .where(({ and }) => and(equal));
+    if (changedSince) query = query.where('updatedAt', '>=', changedSince);
+    if (search) {
+      const named = scope.db.selectFrom('employees').select('id').where(containsWords('searchText', search));
+      query = query.where('employeeId', 'in', named);
+    }
+    const page = await findPage(query.orderBy('createdAt', 'desc').orderBy('sequence', 'desc'), { limit, offset });
+    return { ...page, items: page.items.map(await summarizer(scope, page.items)) };
+  },
+
+  async get(scope, { id }) {
+    const request = await findRequest(scope, id);
+    const directory = await loadDirectory(scope, request.steps);
+    const summarize = await summarizer(scope, [request]);
+    return {
+      ...request,
+      ...summarize(request),
+      steps: request.steps.map((step) => ({ ...step, ...assignStep(step, request, directory) })),
+      attachments: await attachmentsOf(scope, [id]),
+      canDecide: asDecider(scope, currentAssignment(request, directory)) !== undefined,
+      canCancel: request.status === 'pending' && mayCancel(scope, request),
+      canReverse: isReversible(request) && can(scope, 'requests.manage'),
+    };
+  },
+
+  async getAttachment(scope, { id, fileId }) {
+    await findRequest(scope, id);
+    await findOne(
+      scope.db.selectFrom('requestFiles').select('fileId').where('requestId', '=', id).where('fileId', '=', fileId),
+    );
+    return readFile(scope, fileId);
+  },
+});
