@@ -1,3 +1,4 @@
+import { authRefusals } from '@cloud-hr/contract/auth';
 import { refusals, type InputOf, type Operation, type OutputOf } from '@cloud-hr/contract/core';
 import { use, useCallback } from 'react';
 import { useServices } from '#services';
@@ -17,8 +18,8 @@ export function useCall() {
         return output;
       } catch (error) {
         if (!signal?.aborted) noteOutcome(error);
-        // The user's roles may have changed since the account was read.
-        if (refusals.forbidden.matches(error)) void refresh();
+        // The user's roles, or the company's rules, may have changed since the account was read.
+        if (refusals.forbidden.matches(error) || authRefusals.twoStepRequired.matches(error)) void refresh();
         throw error;
       }
     },

@@ -30,6 +30,7 @@ export function CompanyLayout() {
   const [params] = useState(account || path === '/' ? {} : { next: path });
   if (!account) return <Redirect href={{ pathname: '/sign-in', params }} />;
   if (!membership) return <Redirect href="/companies" />;
+  if (membership.lacksTwoStep) return <Redirect href="/companies/two-step" />;
 
   return (
     <CompanyDataProvider membership={membership}>
