@@ -35,6 +35,7 @@ export * from './layout/useIsWide';
 export * from './lists/columns';
 export * from './lists/DataList';
 export * from './lists/exporting';
+export * from './lists/ShowMore';
 export * from './lists/source';
 export * from './overlays/Dialog';
 export * from './overlays/Overlays';

@@ -1,27 +1,29 @@
+import { companyLabels } from '@cloud-hr/contract/companies';
 import { riskClassLabels } from '@cloud-hr/rules/worker';
 import { router } from 'expo-router';
-import { api, useOperationForm, useRead, useSession } from '#data';
+import { api, useOperationForm, useSession } from '#data';
 import {
   Button,
   commonText,
   Doorway,
   FormFailure,
   goBack,
-  Loaded,
   MoneyField,
   optionsFrom,
-  SearchSelectField,
   SelectField,
   submitAction,
   TextField,
+  useUrlParam,
 } from '#ui';
+import { RegionField } from './RegionField';
 import { text } from './text';
 
 export function NewCompanyScreen() {
   const { account, refresh, chooseCompany } = useSession();
-  const regions = useRead(api.companies.listRegions, {});
   const sisters = account?.memberships.filter(({ roles }) => roles.includes('hrAdmin')) ?? [];
+  const [sisterCompanyId] = useUrlParam('sister');
   const form = useOperationForm(api.companies.create, {
+    values: { sisterCompanyId },
     async onDone({ id }) {
       await refresh();
       chooseCompany(id);
@@ -35,31 +37,19 @@ export function NewCompanyScreen() {
       subtitle={text.createIntro}
       footer={<Button variant="plain" label={commonText.cancel} onPress={() => goBack('/companies')} />}
     >
-      <TextField form={form} name="name" kind="name" label={text.name} />
+      <TextField form={form} name="name" kind="name" label={companyLabels.name} />
       <TextField form={form} name="npwp" kind="digits" label="NPWP" optional />
-      <Loaded query={regions}>
-        {(known) => (
-          <SearchSelectField
-            form={form}
-            name="regionCode"
-            label={text.region}
-            hint={text.regionHint}
-            options={known.map(({ code, name, provinceName, timeZone }) => ({
-              value: code,
-              label: name,
-              detail: name === provinceName ? timeZone : `${provinceName} · ${timeZone}`,
-            }))}
-            onChanged={(code) =>
-              form.setValue('minimumWage', known.find((region) => region.code === code)?.minimumWage as number)
-            }
-          />
-        )}
-      </Loaded>
+      <RegionField
+        form={form}
+        name="regionCode"
+        label={text.region}
+        onRegion={(region) => form.setValue('minimumWage', region.minimumWage as number)}
+      />
       <MoneyField form={form} name="minimumWage" label={text.minimumWage} hint={text.minimumWageHint} />
       <SelectField
         form={form}
         name="riskClass"
-        label={text.riskClass}
+        label={companyLabels.riskClass}
         hint={text.riskClassHint}
         options={optionsFrom(riskClassLabels)}
       />

@@ -13,7 +13,6 @@ export const text = {
     id: 'Data ini cukup untuk slip gaji pertama. Sisanya bisa menyusul.',
     en: 'This is enough for a first payslip. The rest can follow.',
   },
-  name: { id: 'Nama perusahaan', en: 'Company name' },
   region: { id: 'Wilayah kantor pusat', en: 'Region of the head office' },
   regionHint: {
     id: 'Jika kota Anda tidak ada, pilih provinsinya.',
@@ -24,7 +23,6 @@ export const text = {
     id: 'UMK per bulan, atau UMP jika tidak ada UMK. Cocokkan dengan keputusan gubernur.',
     en: "The monthly UMK, or the UMP where there is none. Check it against the governor's decree.",
   },
-  riskClass: { id: 'Tingkat risiko JKK', en: 'JKK risk class' },
   riskClassHint: { id: 'Ditetapkan oleh BPJS Ketenagakerjaan.', en: 'BPJS Ketenagakerjaan assigns it.' },
   sister: { id: 'Satu grup dengan', en: 'In one group with' },
   standsAlone: { id: 'Berdiri sendiri', en: 'Stands alone' },

@@ -1,6 +1,10 @@
 import { joinWordings, type Texts } from '@cloud-hr/rules/text';
 import { formatDay } from '@cloud-hr/rules/time';
 import { useCompany, useSession } from '#data';
+import { AnnouncementsCard } from '#features/announcements';
+import { HolidaysNotice } from '#features/calendar';
+import { MinimumWageNotice, SetupChecklist } from '#features/companies';
+import { NotificationBell } from '#features/notifications';
 import { Columns, Screen, Stack } from '#ui';
 
 const text = { greeting: (name: string) => ({ id: `Halo, ${name}`, en: `Hello, ${name}` }) } satisfies Texts;
@@ -12,12 +16,15 @@ export function HomeScreen() {
     <Screen
       title={text.greeting(useSession().account?.name ?? '')}
       subtitle={joinWordings([formatDay(today), companyName])}
+      aside={<NotificationBell />}
     >
       <Columns minWidth={380}>
         <Stack>
           {/* SLOT attendance: today's status and the Clock button */}
           <></>
-          {/* SLOT company: set-up checklist */}
+          <SetupChecklist />
+          <MinimumWageNotice />
+          <HolidaysNotice />
           <></>
           {/* SLOT requests: pending approvals */}
           <></>
@@ -32,7 +39,7 @@ export function HomeScreen() {
           <></>
           {/* SLOT payroll: latest payslip */}
           <></>
-          {/* SLOT company: announcements */}
+          <AnnouncementsCard />
           <></>
           {/* SLOT people: expiring documents, contracts and probation */}
         </Stack>

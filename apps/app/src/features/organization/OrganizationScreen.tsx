@@ -1,48 +1,46 @@
-import { positionLabels, type Position } from '@cloud-hr/contract/organization';
-import Briefcase from 'lucide-react-native/icons/briefcase';
+import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
-import { api, useAction, useCompany, useRead } from '#data';
-import { commonText, DataList, deleteAction, editAction, Screen, useEditor, type Column } from '#ui';
+import { useState } from 'react';
+import { api, useCompany, useRead } from '#data';
+import { Card, Empty, Screen, Tabs, useTabs } from '#ui';
+import { OrgChart } from './OrgChart';
 import { PositionDialog } from './PositionDialog';
+import { PositionList } from './PositionList';
 import { text } from './text';
-
-const columns: Column<Position>[] = [
-  { title: positionLabels.title, value: ({ title }) => title },
-  { title: positionLabels.orgUnitName, value: ({ orgUnitName }) => orgUnitName, width: 2 },
-  { title: positionLabels.grade, value: ({ grade }) => grade, kind: 'number' },
-];
+import { NewUnitDialog } from './UnitDialogs';
+import { UnitTree } from './UnitTree';
 
 export function OrganizationScreen() {
   const canManage = useCompany().can('organization.manage');
-  const positions = useRead(api.organization.listPositions, {});
-  const editor = useEditor(positions.data);
-  const remove = useAction(api.organization.deletePosition, { done: commonText.deleted });
-
-  const actionsFor = (position: Position) => [
-    editAction(() => editor.edit(position)),
-    deleteAction(position.title, text.deletePositionEffect, (question) => remove.run({ id: position.id }, question)),
-  ];
+  const tabs = useTabs({ units: canManage && text.units, chart: text.chart, positions: text.positions });
+  const hasNoUnits = useRead(api.organization.listUnits, {}).data?.length === 0;
+  const [adding, setAdding] = useState<'unit' | 'position'>();
+  const shown = hasNoUnits ? undefined : tabs.current;
+  const add = () => setAdding(shown === 'positions' ? 'position' : 'unit');
+  const close = () => setAdding(undefined);
 
   return (
     <Screen
-      fill
+      fill={shown === 'positions'}
       title={text.organization}
-      action={canManage && { label: text.addPosition, icon: Plus, onPress: editor.add }}
+      action={canManage && { label: shown === 'positions' ? text.addPosition : text.addUnit, icon: Plus, onPress: add }}
     >
-      <DataList
-        searchable
-        title={text.positions}
-        source={positions}
-        columns={columns}
-        {...(canManage && { onOpen: editor.edit, actions: actionsFor })}
-        empty={{
-          icon: Briefcase,
-          title: text.noPositions,
-          hint: text.noPositionsHint,
-          action: canManage && { label: text.createFirstPosition, onPress: editor.add },
-        }}
-      />
-      {editor.isOpen && <PositionDialog position={editor.item} onClose={editor.close} />}
+      <Tabs {...tabs} />
+      {hasNoUnits && (
+        <Card padding={0}>
+          <Empty
+            icon={Network}
+            title={text.noUnits}
+            hint={text.noUnitsHint}
+            action={canManage && { label: text.createFirstUnit, onPress: add }}
+          />
+        </Card>
+      )}
+      {shown === 'units' && <UnitTree />}
+      {shown === 'chart' && <OrgChart />}
+      {shown === 'positions' && <PositionList onAdd={add} />}
+      {adding === 'unit' && <NewUnitDialog onClose={close} />}
+      {adding === 'position' && <PositionDialog onClose={close} />}
     </Screen>
   );
 }

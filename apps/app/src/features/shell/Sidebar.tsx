@@ -4,6 +4,7 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useCompany, useSession } from '#data';
+import { NotificationBell } from '#features/notifications';
 import { Divider, Icon, ListRow, Logo, radius, Row, space, Stack, Text, Touchable, useColors, useSay } from '#ui';
 import { useOpenGroups, type Destination, type DestinationGroup } from './destination';
 import { home, navigation } from './navigation';
@@ -82,7 +83,12 @@ export function Sidebar() {
       </Touchable>
       <Divider />
       <ScrollView contentContainerStyle={{ padding: space(2), gap: space(2) }}>
-        <SidebarLink {...home} />
+        <Row gap={1}>
+          <Stack grow>
+            <SidebarLink {...home} />
+          </Stack>
+          <NotificationBell />
+        </Row>
         {groups.map((group) => (
           <SidebarGroup key={group.title.en} {...group} />
         ))}

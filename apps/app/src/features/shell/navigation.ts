@@ -72,6 +72,12 @@ export const navigation: DestinationGroup[] = [
     destinations: [
       clock,
       { href: '/attendance', label: { id: 'Kehadiran', en: 'Attendance' }, icon: CalendarCheck, needs: 'profile.own' },
+      {
+        href: '/my-schedule',
+        label: { id: 'Jadwal saya', en: 'My schedule' },
+        icon: CalendarClock,
+        needs: 'profile.own',
+      },
       requests,
       { href: '/leave', label: { id: 'Saldo cuti', en: 'Leave balance' }, icon: TreePalm, needs: 'profile.own' },
       payslips,

@@ -1,0 +1,1 @@
+export { ManageAnnouncementsScreen as default } from '#screens/announcements/ManageAnnouncementsScreen';

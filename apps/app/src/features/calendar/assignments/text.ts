@@ -1,0 +1,26 @@
+import type { Texts } from '@cloud-hr/rules/text';
+
+export const text = {
+  title: { id: 'Penugasan jadwal', en: 'Schedule assignments' },
+  add: { id: 'Tetapkan jadwal', en: 'Assign schedule' },
+  assignee: { id: 'Untuk', en: 'For' },
+  precedence: {
+    id: 'Jadwal karyawan mengalahkan jadwal unitnya, dan jadwal unit mengalahkan jadwal perusahaan.',
+    en: "An employee's own schedule beats their unit's, and a unit's beats the company's.",
+  },
+  unitHint: { id: 'Berlaku juga untuk subunitnya.', en: 'It also applies to the units under it.' },
+  toHint: { id: 'Setelah itu jadwal sebelumnya berlaku lagi.', en: 'Afterwards the earlier schedule applies again.' },
+  noSchedules: { id: 'Buat jadwalnya dulu di tab Jadwal.', en: 'First create one on the Schedules tab.' },
+  none: { id: 'Belum ada penugasan', en: 'No assignments yet' },
+  createFirst: { id: 'Buat penugasan pertama', en: 'Create first assignment' },
+  deleteEffect: {
+    id: 'Hari-hari yang sudah lewat juga dihitung ulang tanpa jadwal ini. Untuk menghentikannya mulai sekarang, isi tanggal selesainya.',
+    en: 'Past days are also worked out again without it. To stop it from now on, give it an end date.',
+  },
+  statuses: {
+    current: { id: 'Berlaku', en: 'Current' },
+    upcoming: { id: 'Akan datang', en: 'Upcoming' },
+    replaced: { id: 'Digantikan', en: 'Replaced' },
+    ended: { id: 'Selesai', en: 'Ended' },
+  },
+} satisfies Texts;

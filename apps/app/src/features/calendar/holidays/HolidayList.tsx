@@ -1,0 +1,110 @@
+import { holidayLabels, type Holiday } from '@cloud-hr/contract/calendar';
+import type { WorkLocation } from '@cloud-hr/contract/companies';
+import { holidayKindLabels } from '@cloud-hr/rules/calendar';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { weekdayName, weekdayOf, yearOf } from '@cloud-hr/rules/time';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { api, useAction, useCompany, useRead } from '#data';
+import {
+  Checkbox,
+  commonText,
+  DataList,
+  deleteAction,
+  editAction,
+  Row,
+  Stack,
+  useEditor,
+  useUrlParam,
+  YearStepper,
+  type Column,
+} from '#ui';
+import { HolidayDialog } from './HolidayDialog';
+import { text } from './text';
+
+const tones = { shipped: 'success', edited: 'info', own: 'info', removed: 'danger', open: 'neutral' } as const;
+
+const statusOf = ({ origin, observed }: Holiday) => (observed || origin === 'removed' ? origin : 'open');
+
+const columnsFor = (places: WorkLocation[]): Column<Holiday>[] => [
+  {
+    title: holidayLabels.name,
+    value: ({ name }) => name,
+    detail: ({ kind, thrFor, locationIds }) =>
+      joinWordings([
+        holidayKindLabels[kind],
+        thrFor.length > 0 && text.thrDay,
+        ...places.filter(({ id }) => locationIds.includes(id)).map(({ name }) => name),
+      ]),
+    width: 3,
+  },
+  { title: holidayLabels.kind, value: ({ kind }) => holidayKindLabels[kind], hidden: true },
+  {
+    title: holidayLabels.date,
+    value: ({ date }) => date,
+    detail: ({ date }) => weekdayName(weekdayOf(date)),
+    kind: 'date',
+    onPhone: 'aside',
+  },
+  {
+    title: commonText.status,
+    value: (holiday) => text.statuses[statusOf(holiday)],
+    tone: (holiday) => tones[statusOf(holiday)],
+    onPhone: 'aside',
+  },
+];
+
+export function HolidayList({ onAdd }: { onAdd(): void }) {
+  const { today } = useCompany();
+  const [chosenYear, setYear] = useUrlParam('year');
+  const year = yearOf(chosenYear ?? today);
+  const calendar = useRead(api.calendar.listHolidays, { year });
+  const holidays = { ...calendar, data: calendar.data?.holidays };
+  const editor = useEditor(holidays.data);
+  const choose = useAction(api.calendar.chooseCutiBersama, { done: commonText.saved });
+  const restore = useAction(api.calendar.restoreHoliday, { done: commonText.saved });
+  const remove = useAction(api.calendar.deleteHoliday, { done: commonText.deleted });
+
+  function actionsFor(holiday: Holiday) {
+    const { id, name, origin } = holiday;
+    const restoring = { label: text.restore, icon: Undo2, onPress: () => restore.run({ id }) };
+    if (origin === 'removed') return [restoring];
+    return [
+      editAction(() => editor.edit(holiday)),
+      origin === 'edited' && restoring,
+      deleteAction(name, text.deleteEffect, (question) => remove.run({ id }, question)),
+    ];
+  }
+
+  return (
+    <>
+      <Row wrap gap={3}>
+        <YearStepper value={year} onChange={(next) => setYear(String(next))} />
+        <Stack style={{ flexShrink: 1 }}>
+          <Checkbox
+            label={holidayLabels.observed}
+            detail={text.choiceHint(year)}
+            value={calendar.data?.observesCutiBersama}
+            disabled={!calendar.data || choose.busy}
+            onChange={(observed) => void choose.run({ year, observed })}
+          />
+        </Stack>
+      </Row>
+      <DataList
+        title={text.title(year)}
+        source={holidays}
+        columns={columnsFor(useRead(api.companies.listLocations, {}).data ?? [])}
+        onOpen={(holiday) => holiday.origin !== 'removed' && editor.edit(holiday)}
+        actions={actionsFor}
+        empty={{
+          icon: CalendarHeart,
+          tone: 'warning',
+          title: text.missing(year),
+          hint: text.missingHint,
+          action: { label: text.createFirst, onPress: onAdd },
+        }}
+      />
+      {editor.item && <HolidayDialog holiday={editor.item} onClose={editor.close} />}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { HolidaysNotice } from './holidays/HolidaysNotice';

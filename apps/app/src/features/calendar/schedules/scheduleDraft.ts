@@ -1,0 +1,59 @@
+import { MAX_CYCLE_DAYS, ShiftDetails } from '@cloud-hr/contract/calendar';
+import { saying } from '@cloud-hr/contract/core';
+import { A_MONDAY, distinctShifts, isFixedWeek, shiftKey, type WorkSchedule } from '@cloud-hr/rules/calendar';
+import type { LocalDate } from '@cloud-hr/rules/time';
+import { z } from 'zod';
+import { api } from '#data';
+import { text } from './text';
+
+/** The form lists each shift once with its days, where the API lists each day with its shift. */
+const Pattern = z.object({
+  pattern: z.enum(['week', 'rotation']),
+  cycleDays: z.int().min(1).max(MAX_CYCLE_DAYS),
+  shifts: z.array(ShiftDetails.safeExtend({ days: z.array(z.int()) })),
+});
+type Pattern = z.infer<typeof Pattern>;
+
+export function daysOf({ pattern, cycleDays }: Pattern): number[] {
+  return Array.from({ length: pattern === 'week' ? 7 : Math.min(cycleDays, MAX_CYCLE_DAYS) }, (_, day) => day);
+}
+
+export function cycleOf(draft: Pattern): WorkSchedule['cycle'] {
+  return daysOf(draft).map((day) => draft.shifts.find(({ days }) => days.includes(day)) ?? null);
+}
+
+const Draft = api.calendar.updateSchedule.input
+  .omit({ cycle: true })
+  .partial({ id: true, revision: true })
+  .extend(Pattern.shape)
+  .superRefine((draft, context) => {
+    const cycle = cycleOf(draft);
+    for (const [place, shift] of draft.shifts.entries())
+      if (!cycle.includes(shift))
+        context.addIssue({ code: 'custom', ...saying(text.chooseDays, `shifts.${place}.days`) });
+  })
+  .transform((draft) => {
+    const { pattern, cycleDays, shifts, ...schedule } = draft;
+    const cycle = cycleOf(draft);
+    if (pattern === 'rotation') return { ...schedule, cycle };
+    return { ...schedule, cycle, anchor: A_MONDAY, daysPerWeek: cycle.filter(Boolean).length > 5 ? 6 : 5 };
+  });
+export type ScheduleDraft = z.input<typeof Draft>;
+
+export const createFromDraft = { ...api.calendar.createSchedule, input: Draft };
+export const updateFromDraft = { ...api.calendar.updateSchedule, input: Draft };
+
+export function toDraft({ cycle, ...schedule }: WorkSchedule, today: LocalDate) {
+  const isWeek = isFixedWeek({ cycle, anchor: schedule.anchor });
+  return {
+    ...schedule,
+    from: today,
+    pattern: isWeek ? ('week' as const) : ('rotation' as const),
+    anchor: isWeek ? today : schedule.anchor,
+    cycleDays: cycle.length,
+    shifts: distinctShifts(cycle).map((shift) => ({
+      ...shift,
+      days: cycle.flatMap((other, day) => (shiftKey(other) === shiftKey(shift) ? [day] : [])),
+    })),
+  };
+}

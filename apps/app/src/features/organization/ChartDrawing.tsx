@@ -1,0 +1,117 @@
+import type { ChartUnit } from '@cloud-hr/contract/organization';
+import type { Branch } from '@cloud-hr/rules/organization';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import { Avatar, Divider, radius, Row, space, Stack, Text, Touchable, useColors, useIsWide } from '#ui';
+import { text } from './text';
+
+interface BranchProps {
+  unit: Branch<ChartUnit>;
+  onOpen(unit: ChartUnit): void;
+}
+
+/** The length of a connecting line, and the space beside each box in a row. */
+const [REACH, GUTTER] = [space(5), space(1)];
+
+function Line(place: ViewStyle) {
+  return <View style={{ position: 'absolute', backgroundColor: useColors().fieldLine, ...place }} />;
+}
+
+function Box({ unit, onOpen }: BranchProps) {
+  const { card, line, accent } = useColors();
+  const { head } = unit;
+  return (
+    <Touchable
+      onPress={() => onOpen(unit)}
+      style={{
+        width: useIsWide() ? 186 : 280,
+        backgroundColor: card,
+        borderRadius: radius.card,
+        borderWidth: 1,
+        borderColor: unit.depth === 0 ? accent : line,
+      }}
+    >
+      <Stack gap={2} padding={3}>
+        <Stack gap={0}>
+          <Text strong lines={2}>
+            {unit.name}
+          </Text>
+          <Text variant="small" color="muted">
+            {text.people(unit.totalHeadcount)}
+          </Text>
+        </Stack>
+        <Divider />
+        <Row>
+          {head ? <Avatar name={head.fullName} size={32} /> : <Avatar icon={UserRound} tone="neutral" size={32} />}
+          <Stack grow gap={0}>
+            {head && (
+              <Text variant="small" strong lines={1}>
+                {head.fullName}
+              </Text>
+            )}
+            <Text variant="small" color="muted" lines={1}>
+              {head?.positionTitle ?? text.noHead}
+            </Text>
+          </Stack>
+        </Row>
+      </Stack>
+    </Touchable>
+  );
+}
+
+/** Sub-units hang one below another, which keeps a deep tree narrow. */
+function Hanging({ unit, onOpen }: BranchProps) {
+  const elbow = REACH * 2;
+  return (
+    <View>
+      <Box unit={unit} onOpen={onOpen} />
+      {unit.children.map((child) => (
+        <View key={child.id} style={{ marginLeft: REACH, paddingLeft: REACH, paddingTop: space(3) }}>
+          <Line left={0} top={0} width={1} {...(child === unit.children.at(-1) ? { height: elbow } : { bottom: 0 })} />
+          <Line left={0} top={elbow} width={REACH} height={1} />
+          <Hanging unit={child} onOpen={onOpen} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Sub-units stand side by side under their parent. */
+function Spread({ unit, onOpen }: BranchProps) {
+  const { children } = unit;
+  return (
+    <Stack gap={0} align="center">
+      <Box unit={unit} onOpen={onOpen} />
+      {children.length > 0 && <Line position="relative" width={1} height={REACH} />}
+      <Row gap={0} align="flex-start">
+        {children.map((child) => (
+          <View key={child.id} style={{ paddingHorizontal: GUTTER, paddingTop: REACH }}>
+            <Line
+              top={0}
+              height={1}
+              left={child === children[0] ? '50%' : 0}
+              right={child === children.at(-1) ? '50%' : 0}
+            />
+            <Line top={0} left="50%" width={1} height={REACH} />
+            {children.length === 1 ? <Spread unit={child} onOpen={onOpen} /> : <Hanging unit={child} onOpen={onOpen} />}
+          </View>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+export function ChartDrawing({ tops, onOpen }: { tops: Branch<ChartUnit>[] } & Pick<BranchProps, 'onOpen'>) {
+  const Top = useIsWide() ? Spread : Hanging;
+  return (
+    <Row wrap gap={6} align="flex-start" justify="center">
+      {tops.map((unit) => (
+        <View key={unit.id} style={{ maxWidth: '100%' }}>
+          <ScrollView horizontal contentContainerStyle={{ paddingBottom: space(2) }}>
+            <Top unit={unit} onOpen={onOpen} />
+          </ScrollView>
+        </View>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,44 @@
+import { positionLabels, type Position } from '@cloud-hr/contract/organization';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import { api, useAction, useCompany, useRead } from '#data';
+import { commonText, DataList, deleteAction, editAction, useEditor, type Column } from '#ui';
+import { PositionDialog } from './PositionDialog';
+import { text } from './text';
+
+const columns: Column<Position>[] = [
+  { title: positionLabels.title, value: ({ title }) => title },
+  { title: positionLabels.orgUnitName, value: ({ orgUnitName }) => orgUnitName, width: 2 },
+  { title: positionLabels.grade, value: ({ grade }) => grade, kind: 'number' },
+  { title: text.holders, value: ({ headcount }) => headcount, kind: 'number', onPhone: 'hidden' },
+];
+
+export function PositionList({ onAdd }: { onAdd(): void }) {
+  const canManage = useCompany().can('organization.manage');
+  const positions = useRead(api.organization.listPositions, {});
+  const editor = useEditor(positions.data);
+  const remove = useAction(api.organization.deletePosition, { done: commonText.deleted });
+
+  const actionsFor = (position: Position) => [
+    editAction(() => editor.edit(position)),
+    deleteAction(position.title, text.deletePositionEffect, (question) => remove.run({ id: position.id }, question)),
+  ];
+
+  return (
+    <>
+      <DataList
+        searchable
+        title={text.positions}
+        source={positions}
+        columns={columns}
+        {...(canManage && { onOpen: editor.edit, actions: actionsFor })}
+        empty={{
+          icon: Briefcase,
+          title: text.noPositions,
+          hint: text.noPositionsHint,
+          action: canManage && { label: text.createFirstPosition, onPress: onAdd },
+        }}
+      />
+      {editor.item && <PositionDialog position={editor.item} onClose={editor.close} />}
+    </>
+  );
+}
