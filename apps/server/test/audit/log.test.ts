@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { audit, inCompany, writeAudit } from '#pipeline';
+import { createCompany, setUpServer } from '../support';
+
+const server = setUpServer();
+
+test('the log says who changed what, when, from and to, and is searched by any of those words', async () => {
+  const { admin, positionId, unitId, inviteUser } = await createCompany(server);
+  const yohanes = await inviteUser(['hrAdmin'], 'Yohanes');
+  server.clock.set('2026-11-04', '00:30');
+  await yohanes.organization.updatePosition({
+    id: positionId,
+    revision: 0,
+    title: 'Operator',
+    grade: 3,
+    orgUnitId: unitId,
+  });
+
+  const { items } = await admin.audit.list({ search: 'yohanes JABATAN operator' });
+  expect(items).toMatchObject([
+    {
+      at: '2026-11-03T17:30:00.000Z',
+      actorName: 'Yohanes',
+      action: { en: 'Edit a position' },
+      subject: 'Operator',
+      changes: [{ field: { en: 'Grade' }, from: '2', to: '3', hidden: false }],
+    },
+  ]);
+  expect((await admin.audit.list({ from: '2026-11-04', to: '2026-11-04' })).items).toEqual(items);
+  expect((await admin.audit.list()).items[0]).toEqual(items[0]);
+  expect((await admin.audit.list({ topic: 'calendar' })).total).toBe(0);
+});
+
+test('an HR Admin cannot tell from the log, its search or its count that someone has a loan', async () => {
+  const { admin, hire, inviteUser } = await createCompany(server);
+  const employeeId = await hire({ fullName: 'Siti' });
+  const hr = await inviteUser(['hrAdmin']);
+  const before = await hr.audit.list({ search: 'siti' });
+  await admin.loans.create({
+    employeeId,
+    purpose: 'Berobat',
+    principal: 3_000_000,
+    installment: 500_000,
+    firstPeriod: '2026-11',
+  });
+
+  expect(await hr.audit.list({ search: 'siti' })).toEqual(before);
+  expect((await hr.audit.list({ topic: 'pay' })).total).toBe(0);
+  expect((await admin.audit.list({ topic: 'pay', employeeId })).total).toBe(1);
+});
+
+test('values that need a permission are withheld from a reader without it, and are never searched', async () => {
+  const { id, admin, inviteUser } = await createCompany(server);
+  const field = { id: 'Gaji bersih', en: 'Net pay' };
+  await inCompany(server.services, id, (scope) => {
+    audit(scope, { subject: 'Rahasia', changes: [{ field, from: 'Rp7.777', to: 'Rp8.888', needs: 'payroll.read' }] });
+    return writeAudit(scope, 'companies.update');
+  });
+  const hr = await inviteUser(['hrAdmin']);
+  const changesSeenBy = async (reader) => (await reader.audit.list({ search: 'rahasia' })).items[0].changes;
+  expect(await changesSeenBy(hr)).toEqual([{ field, from: null, to: null, hidden: true }]);
+  expect(await changesSeenBy(admin)).toEqual([{ field, from: 'Rp7.777', to: 'Rp8.888', hidden: false }]);
+  expect((await hr.audit.list({ search: '8.888' })).total).toBe(0);
+});
