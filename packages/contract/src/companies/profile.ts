@@ -16,6 +16,8 @@ export const CompanyProfile = z.object({
   signerName: z.string().nullable(),
   signerNpwp: z.string().nullable(),
   hasLogo: z.boolean(),
+  /** Null until the company starts attendance. */
+  attendanceFrom: shown.date.nullable(),
   showsSetup: z.boolean(),
   revision: z.int(),
 });

@@ -1,4 +1,4 @@
-import type { DaysPerWeek } from '../employment/wage';
+import type { DaysPerWeek } from '../employment';
 import type { OvertimeDayKind } from '../overtime';
 import { datesIn, type DateRange, type LocalDate } from '../time';
 import { isOfficialHoliday, type Holiday } from './holidays';

@@ -1,4 +1,4 @@
-import type { DaysPerWeek } from '../employment/wage';
+import type { DaysPerWeek } from '../employment';
 import { sumBy } from '../lists';
 import { addDays, daysBetween, type LocalDate, type Minutes } from '../time';
 import { workingMinutes, type Shift } from './shifts';

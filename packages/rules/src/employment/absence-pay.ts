@@ -17,5 +17,5 @@ export function absencePayRate(
 ): { rate: BasisPoints; source: string } {
   const { value: steps, source } = ruleOn(law, payScales[absence], date);
   const month = startedMonths({ from: since, to: date });
-  return { rate: steps.findLast((step) => step.fromMonth <= month)?.rate ?? HUNDRED_PERCENT, source };
+  return { rate: steps.filter((step) => step.fromMonth <= month).at(-1)?.rate ?? HUNDRED_PERCENT, source };
 }

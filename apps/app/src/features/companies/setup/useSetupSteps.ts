@@ -22,16 +22,15 @@ export interface SetupStep {
 }
 
 /** The steps that the user's roles can take, read from the records themselves. Undefined until all are known. */
-export function useSetupSteps({ address, npwp, signerName }: CompanyProfile): SetupStep[] | undefined {
+export function useSetupSteps({ address, npwp, signerName, attendanceFrom }: CompanyProfile): SetupStep[] | undefined {
   const runsPayroll = useCompany().can('payroll.manage');
   const units = useRead(api.organization.listUnits, {}).data;
   const positions = useRead(api.organization.listPositions, {}).data;
   const employees = useRead(api.employees.list, { limit: 1 }).data;
   const assignments = useRead(api.calendar.listAssignments, { limit: 1 }).data;
   const leaveTypes = useRead(api.leave.listTypes, {}).data;
-  const attendance = useRead(api.attendance.getSettings, {}).data;
   const components = useRead(api.compensation.listComponents, {}).data;
-  if (!units || !positions || !employees || !assignments || !leaveTypes || !attendance || !components) return undefined;
+  if (!units || !positions || !employees || !assignments || !leaveTypes || !components) return undefined;
 
   const { steps } = text;
   const organizationHref = units.length > 0 ? '/organization?tab=positions' : '/organization';
@@ -45,7 +44,7 @@ export function useSetupSteps({ address, npwp, signerName }: CompanyProfile): Se
       ...steps.attendance,
       icon: MapPin,
       href: '/settings/attendance',
-      isDone: attendance.attendanceFrom !== null,
+      isDone: attendanceFrom !== null,
       isOptional: true,
     },
   ];
