@@ -1,0 +1,4 @@
+export * from './disclosure';
+export * from './distribution';
+export * from './score';
+export * from './weights';

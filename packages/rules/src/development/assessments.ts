@@ -1,0 +1,22 @@
+import { addDays, earlier, later, type DateRange, type LocalDate } from '../time';
+
+/** A regular review is passed by reaching every target. A high level elsewhere makes up for nothing. */
+export function meetsEveryTarget(
+  criteria: readonly { id: string; target: number }[],
+  scores: Readonly<Record<string, number | undefined>>,
+): boolean {
+  return criteria.every(({ id, target }) => (scores[id] ?? 0) >= target);
+}
+
+/** The day after the trial, or today if that has passed. */
+export function usualPromotionDate(lastDay: LocalDate, today: LocalDate): LocalDate {
+  return later(addDays(lastDay, 1), today);
+}
+
+/**
+ * The last day of a trial, and so of its allowance, once it is decided. A fail stops it that day. After a pass it runs
+ * on, but never into the promotion's salary.
+ */
+export function lastActingDay(trial: DateRange, decidedOn: LocalDate, promotionDate: LocalDate | null): LocalDate {
+  return earlier(trial.to, promotionDate === null ? decidedOn : addDays(promotionDate, -1));
+}

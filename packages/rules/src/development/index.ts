@@ -1,0 +1,3 @@
+export * from './assessments';
+export * from './gaps';
+export * from './programs';
