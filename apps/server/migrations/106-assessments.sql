@@ -19,7 +19,6 @@ create table assessments (
   mentorship_id uuid,
   allowance bigint,
   promotion_salary bigint,
-  promotion_id uuid,
   extensions jsonb not null default '[]',
 
   revision int not null default 0,

@@ -1,3 +1,11 @@
 import { area } from '../core';
+import { appraisalOperations } from './appraisals';
+import { cycleOperations } from './cycles';
+import { templateOperations } from './templates';
 
-export const appraisal = area('appraisal', {});
+export * from './appraisals';
+export * from './cycles';
+export * from './refusals';
+export * from './templates';
+
+export const appraisal = area('appraisal', { ...templateOperations, ...cycleOperations, ...appraisalOperations });

@@ -1,0 +1,125 @@
+import { appraisal, type AppraisalRow, type Sheet } from '@cloud-hr/contract/appraisal';
+import { isDisclosed } from '@cloud-hr/rules/appraisal';
+import { sql, type InferResult, type Selectable } from 'kysely';
+import { visibleTo } from '#modules/employees';
+import { findOne, findPage, implement, type Scope } from '#pipeline';
+import { containsWords, type Tables } from '#platform/database';
+
+export const hasLeft = ({ today }: Scope, column: string) =>
+  sql<boolean>`(${sql.ref(column)} in (select id from employees where end_date < ${today}))`;
+
+export const lacksRater = (scope: Scope) =>
+  sql<boolean>`(appraisals.status = 'draft' and (appraisals.rater_id is null or ${hasLeft(scope, 'appraisals.raterId')}))`;
+
+/** Leaves the reader's own score out of orders and averages until it is final, as either would give it away. */
+export const scoreShown = ({ actor }: Scope) => sql<number | null>`
+  case when appraisals.status = 'finalized' or appraisals.employee_id is distinct from ${actor.employeeId}
+  then coalesce(appraisals.adjusted_score, appraisals.auto_score) end`;
+
+const raterConcern = ({ today }: Scope) => sql<AppraisalRow['raterConcern']>`
+  case when appraisals.status <> 'draft' or cycle.status = 'closed' then null
+    when rater.id is null then 'missing'
+    when rater.end_date < ${today} then 'left'
+    when rater.id <> terms.manager_id then 'notManager' end`;
+
+/** Managers' appraisals, each with the person as they are today, or as they were when the cycle closed. */
+const visibleResults = (scope: Scope) =>
+  scope.db
+    .selectFrom('appraisals')
+    .innerJoin('appraisalCycles as cycle', 'cycle.id', 'appraisals.cycleId')
+    .innerJoin('employees', 'employees.id', 'appraisals.employeeId')
+    .innerJoin('employeeTerms as terms', (join) =>
+      join
+        .onRef('terms.employeeId', '=', 'employees.id')
+        .on(sql<boolean>`coalesce(closed_on, ${scope.today}) between valid_from and valid_to`),
+    )
+    .innerJoin('positions', 'positions.id', 'terms.positionId')
+    .innerJoin('orgUnits', 'orgUnits.id', 'positions.orgUnitId')
+    .leftJoin('employees as rater', 'rater.id', 'appraisals.raterId')
+    .leftJoin('appraisals as self', (join) =>
+      join
+        .onRef('self.cycleId', '=', 'appraisals.cycleId')
+        .onRef('self.employeeId', '=', 'appraisals.employeeId')
+        .on('self.kind', '=', 'self'),
+    )
+    .select(['appraisals.id', 'appraisals.cycleId', 'appraisals.employeeId', 'appraisals.raterId', 'appraisals.status'])
+    .select(['appraisals.autoScore', 'appraisals.adjustedScore', 'appraisals.adjustReason', 'appraisals.adjustedBy'])
+    .select([
+      'period',
+      'dueDate',
+      'cycle.status as cycleStatus',
+      'self.status as selfStatus',
+      'self.autoScore as selfScore',
+    ])
+    .select([
+      'employees.number',
+      'employees.fullName',
+      'title as positionTitle',
+      'orgUnits.name as orgUnitName',
+      'positions.orgUnitId',
+    ])
+    .select(['rater.fullName as raterName', raterConcern(scope).as('raterConcern'), scoreShown(scope).as('score')])
+    .where('appraisals.kind', '=', 'manager')
+    .where(
+      sql<boolean>`(appraisals.rater_id = ${scope.actor.employeeId} or ${visibleTo(scope, 'talent', 'appraisals.employeeId')})`,
+    );
+
+const undisclosed = { autoScore: null, adjustedScore: null, adjustReason: null, adjustedBy: null };
+
+function toRow({ actor }: Scope, result: InferResult<ReturnType<typeof visibleResults>>[number]): AppraisalRow {
+  return {
+    ...result,
+    employee: { ...result, id: result.employeeId },
+    ...(!isDisclosed(result, actor.employeeId) && undisclosed),
+  };
+}
+
+const toSheet = ({ actor }: Scope, sheet: Selectable<Tables['appraisals']>): Sheet =>
+  isDisclosed(sheet, actor.employeeId) ? sheet : { id: sheet.id, answers: {}, comments: {} };
+
+export const resultHandlers = implement(appraisal, {
+  async list(scope, { cycleId, employeeId, raterId, orgUnitId, status, search, sort, order, ...paging }) {
+    let query = visibleResults(scope)
+      .where(({ and }) =>
+        and({
+          'appraisals.cycleId': cycleId,
+          'appraisals.employeeId': employeeId,
+          'appraisals.raterId': raterId,
+          'positions.orgUnitId': orgUnitId,
+        }),
+      )
+      .where(containsWords('employees.searchText', search));
+    if (status)
+      query =
+        status === 'withoutRater' ? query.where(lacksRater(scope)) : query.where('appraisals.status', '=', status);
+    const sorted = {
+      latest: query
+        .orderBy('closedOn', 'desc')
+        .orderBy('dueDate', 'desc')
+        .orderBy(sql`appraisals.status <> 'draft'`),
+      fullName: query.orderBy('employees.searchText', order),
+      score: query.orderBy('score', (by) => by[order]().nullsLast()),
+    }[sort];
+    const page = await findPage(sorted.orderBy('employees.searchText').orderBy('appraisals.id'), paging);
+    return { ...page, items: page.items.map((result) => toRow(scope, result)) };
+  },
+
+  async get(scope, { id }) {
+    const appraisals = scope.db.selectFrom('appraisals');
+    const { cycleId, employeeId } = await findOne(appraisals.select(['cycleId', 'employeeId']).where('id', '=', id));
+    const result = await findOne(
+      visibleResults(scope)
+        .select('questions')
+        .where('appraisals.cycleId', '=', cycleId)
+        .where('appraisals.employeeId', '=', employeeId),
+    );
+    const sheets = appraisals.selectAll().where(({ and }) => and({ cycleId, employeeId }));
+    const self = await sheets.where('kind', '=', 'self').executeTakeFirst();
+    return {
+      ...toRow(scope, result),
+      questions: result.questions,
+      self: self ? toSheet(scope, self) : null,
+      manager: toSheet(scope, await findOne(sheets.where('kind', '=', 'manager'))),
+    };
+  },
+});

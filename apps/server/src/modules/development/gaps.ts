@@ -1,0 +1,83 @@
+import { development } from '@cloud-hr/contract/development';
+import { suggestedPrograms } from '@cloud-hr/rules/development';
+import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { FOREVER } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
+import { checkVisible, employedDuring, employeesOn, managedBy, personColumns } from '#modules/employees';
+import { findPage, implement, type Scope } from '#pipeline';
+import { containsWords } from '#platform/database';
+import { levelsOf } from './levels';
+import { findPerson } from './people';
+import { programsOf } from './programs';
+
+function teamOf(scope: Scope, orgUnitId?: string) {
+  const team = employeesOn(scope, scope.today)
+    .where(managedBy(scope, 'talent', 'employees.id'))
+    .where(employedDuring({ from: scope.today, to: FOREVER }));
+  return orgUnitId ? team.where('positions.orgUnitId', '=', orgUnitId) : team;
+}
+
+const idsOf = (people: readonly { id: string }[]) => people.map(({ id }) => id);
+
+/** An employee is shown what they could ask to join or are already in; their manager, all that can be assigned. */
+async function programsOpenTo(scope: Scope, employeeId: string) {
+  const programs = await programsOf(scope).where('archived', '=', false).execute();
+  const open = await scope.db
+    .selectFrom('enrollments')
+    .select(['id', 'programId'])
+    .where('employeeId', '=', employeeId)
+    .where('closedOn', 'is', null)
+    .execute();
+  const enrollments = indexBy(open, ({ programId }) => programId);
+  return programs
+    .map((program) => ({ ...program, enrollmentId: enrollments.get(program.id)?.id ?? null }))
+    .filter(({ onOffer, enrollmentId }) => onOffer || enrollmentId || employeeId !== scope.actor.employeeId);
+}
+
+export const gapHandlers = implement(development, {
+  async getCompetencies(scope, { employeeId }) {
+    await checkVisible(scope, 'talent', [employeeId]);
+    const levels = await levelsOf(scope, [employeeId]).selectAll().orderBy('name').execute();
+    const changes = await scope.db
+      .selectFrom('levelChanges')
+      .selectAll()
+      .where('employeeId', '=', employeeId)
+      .orderBy('id', 'desc')
+      .execute();
+    const histories = groupBy(changes, ({ competencyId }) => competencyId);
+    const programs = await programsOpenTo(scope, employeeId);
+    return {
+      employee: await findPerson(scope, employeeId),
+      competencies: levels.map((held) => ({
+        ...held,
+        history: histories.get(held.competencyId) ?? [],
+        suggestions: suggestedPrograms(held, programs),
+      })),
+    };
+  },
+
+  async listGaps(scope, { orgUnitId, search, ...paging }) {
+    const people = teamOf(scope, orgUnitId).select(personColumns).where(containsWords('searchText', search));
+    const page = await findPage(people.orderBy('searchText').orderBy('employees.id'), paging);
+    const held = await levelsOf(scope, idsOf(page.items)).selectAll('held').execute();
+    const levels = groupBy(held, ({ employeeId }) => employeeId);
+    return { ...page, items: page.items.map((person) => ({ ...person, levels: levels.get(person.id) ?? [] })) };
+  },
+
+  async summarizeGaps(scope, { orgUnitId }) {
+    const team = await teamOf(scope, orgUnitId).select('employees.id').execute();
+    return levelsOf(scope, idsOf(team))
+      .select([
+        'id',
+        'name',
+        sql<number>`count(*) filter (where actual >= target)`.as('met'),
+        sql<number>`count(*) filter (where actual < target)`.as('below'),
+        sql<number>`count(*) filter (where actual is null)`.as('unassessed'),
+      ])
+      .where('target', 'is not', null)
+      .groupBy(['id', 'name'])
+      .orderBy('below', 'desc')
+      .orderBy('name')
+      .execute();
+  },
+});

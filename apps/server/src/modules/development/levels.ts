@@ -1,0 +1,83 @@
+import { development, levelLabels, type LevelSource } from '@cloud-hr/contract/development';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { sql } from 'kysely';
+import { changesBetween, implement, type Scope } from '#pipeline';
+import { insertMany, isAnyOf } from '#platform/database';
+import { checkLevels } from './competencies';
+import { auditFor, checkLeads } from './people';
+
+interface Levels {
+  employeeId: string;
+  competencyId: string;
+  positionTarget: number | null;
+  personalTarget: number | null;
+  target: number | null;
+  actual: number | null;
+}
+
+/** Each competency in which these employees have a target or a level today. */
+export function levelsOf({ db, today }: Scope, employeeIds: readonly string[]) {
+  const levels = sql<Levels>`(
+    select employee_id, competency_id, max(position_target) as position_target, max(personal_target) as personal_target,
+      coalesce(max(personal_target), max(position_target)) as target, max(actual) as actual
+    from (
+      select employee_id, competency_id, target as position_target, null as personal_target, null as actual
+      from employee_terms join position_targets using (position_id)
+      where ${isAnyOf('employeeId', employeeIds)} and ${today} between valid_from and valid_to
+      union all
+      select employee_id, competency_id, null, personal_target, actual from employee_competencies
+      where ${isAnyOf('employeeId', employeeIds)} and coalesce(personal_target, actual) is not null
+    ) known
+    group by employee_id, competency_id)`;
+  return db
+    .selectFrom(levels.as('held'))
+    .innerJoin('competencies', 'competencies.id', 'held.competencyId')
+    .where('archived', '=', false);
+}
+
+/** Makes these the employee's actual levels, and adds each to its history. */
+export async function recordLevels(
+  scope: Scope,
+  { employeeId, ...cause }: { employeeId: string; source: LevelSource; note: string | null },
+  levels: readonly { competencyId: string; level: number }[],
+): Promise<void> {
+  const { db, today, actor } = scope;
+  await checkLevels(scope, levels);
+  const actuals = levels.map(({ competencyId, level }) => ({ employeeId, competencyId, actual: level }));
+  const changes = levels.map((level) => ({ ...level, ...cause, employeeId, date: today, recordedBy: actor.name }));
+  await insertMany(db, 'employeeCompetencies', actuals, replacing('actual'));
+  await insertMany(db, 'levelChanges', changes);
+}
+
+const replacing = (column: keyof typeof levelLabels) =>
+  sql`on conflict (company_id, employee_id, competency_id) do update set ${sql.ref(column)} = excluded.${sql.ref(column)}`;
+
+/** Checks and audits a change that a manager or HR makes by hand. */
+async function admitChange(
+  scope: Scope,
+  key: { employeeId: string; competencyId: string },
+  column: keyof typeof levelLabels,
+  level: number | null,
+) {
+  await checkLeads(scope, key.employeeId);
+  const names = await checkLevels(scope, [{ ...key, level }]);
+  const before = await scope.db
+    .selectFrom('employeeCompetencies')
+    .select(column)
+    .where(({ and }) => and(key))
+    .executeTakeFirst();
+  const changes = changesBetween({ level: before?.[column] }, { level }, { level: levelLabels[column] });
+  await auditFor(scope, key.employeeId, joinWordings(names), changes);
+}
+
+export const levelHandlers = implement(development, {
+  async setPersonalTarget(scope, { personalTarget, ...key }) {
+    await admitChange(scope, key, 'personalTarget', personalTarget);
+    await insertMany(scope.db, 'employeeCompetencies', [{ ...key, personalTarget }], replacing('personalTarget'));
+  },
+
+  async recordLevel(scope, { employeeId, competencyId, level, note }) {
+    await admitChange(scope, { employeeId, competencyId }, 'actual', level);
+    await recordLevels(scope, { employeeId, source: 'manual', note }, [{ competencyId, level }]);
+  },
+});
