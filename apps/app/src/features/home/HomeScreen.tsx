@@ -5,6 +5,7 @@ import { AnnouncementsCard } from '#features/announcements';
 import { HolidaysNotice } from '#features/calendar';
 import { MinimumWageNotice, SetupChecklist } from '#features/companies';
 import { NotificationBell } from '#features/notifications';
+import { OpenTasksCard } from '#features/tasks';
 import { Columns, Screen, Stack } from '#ui';
 
 const text = { greeting: (name: string) => ({ id: `Halo, ${name}`, en: `Hello, ${name}` }) } satisfies Texts;
@@ -32,7 +33,7 @@ export function HomeScreen() {
           <></>
           {/* SLOT payroll: THR deadlines */}
           <></>
-          {/* SLOT talent: open tasks */}
+          <OpenTasksCard />
         </Stack>
         <Stack>
           {/* SLOT requests: leave balance */}

@@ -1,0 +1,1 @@
+export { CyclesScreen as default } from '#screens/appraisal/cycles/CyclesScreen';

@@ -1,0 +1,1 @@
+export { AppraisalScreen as default } from '#screens/appraisal/AppraisalScreen';

@@ -1,0 +1,1 @@
+export { AppraisalsScreen as default } from '#screens/appraisal/AppraisalsScreen';

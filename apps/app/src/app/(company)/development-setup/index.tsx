@@ -1,0 +1,1 @@
+export { DevelopmentSetupScreen as default } from '#screens/development/DevelopmentSetupScreen';

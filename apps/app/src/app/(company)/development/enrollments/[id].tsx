@@ -1,0 +1,1 @@
+export { EnrollmentScreen as default } from '#screens/development/programs/EnrollmentScreen';

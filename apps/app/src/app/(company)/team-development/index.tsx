@@ -1,0 +1,1 @@
+export { TeamDevelopmentScreen as default } from '#screens/development/TeamDevelopmentScreen';

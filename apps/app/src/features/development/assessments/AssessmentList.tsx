@@ -1,0 +1,70 @@
+import {
+  assessmentLabels,
+  assessmentResultLabels,
+  assessmentTypeLabels,
+  type AssessmentResult,
+  type AssessmentRow,
+  type AssessmentType,
+} from '@cloud-hr/contract/development';
+import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { api, usePagedList } from '#data';
+import { personColumns } from '#features/people';
+import { Button, DataList, optionsFrom, Select, useUrlParam, type Action, type Column, type Tone } from '#ui';
+import { text } from './text';
+
+export const resultTones: Record<AssessmentResult, Tone> = { pending: 'info', pass: 'success', fail: 'warning' };
+
+export const describeType = ({ type, positionTitle }: AssessmentRow) =>
+  positionTitle ? text.actingAs(positionTitle) : assessmentTypeLabels[type];
+
+const columns: Column<AssessmentRow>[] = [
+  ...personColumns<AssessmentRow>(({ employee }) => employee),
+  { title: text.type, value: describeType, width: 2 },
+  { title: assessmentLabels.assessor, value: ({ assessor }) => assessor.fullName, width: 1.5 },
+  { title: assessmentLabels.dueDate, value: ({ dueDate }) => dueDate, kind: 'date' },
+  {
+    title: assessmentLabels.result,
+    value: ({ result }) => assessmentResultLabels[result],
+    tone: ({ result }) => resultTones[result],
+    onPhone: 'aside',
+  },
+];
+
+export function AssessmentList({
+  personId,
+  create,
+  createActing,
+}: {
+  personId?: string;
+  create: Action | false;
+  createActing: Action | false;
+}) {
+  const [type, setType] = useUrlParam<AssessmentType>('type');
+  const filters = (
+    <>
+      {createActing && <Button {...createActing} />}
+      {!personId && (
+        <Select<AssessmentType>
+          label={text.type}
+          blank={text.allTypes}
+          options={optionsFrom(assessmentTypeLabels)}
+          value={type}
+          onChange={setType}
+        />
+      )}
+    </>
+  );
+  return (
+    <DataList
+      searchable={!personId}
+      title={text.assessments}
+      source={usePagedList(api.development.listAssessments, { personId, type })}
+      columns={columns}
+      filters={(createActing || !personId) && filters}
+      isFiltered={type !== undefined}
+      onOpen={({ id }) => router.push(`/development/assessments/${id}`)}
+      empty={{ icon: ClipboardCheck, title: text.none, hint: text.noneHint, action: create }}
+    />
+  );
+}

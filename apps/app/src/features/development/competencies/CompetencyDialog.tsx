@@ -1,0 +1,42 @@
+import { competencyLabels, MAX_LEVELS, MIN_LEVELS, type Competency } from '@cloud-hr/contract/development';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { api, useOperationForm } from '#data';
+import { Button, CheckboxField, commonText, FormDialog, Row, TextField, useSay } from '#ui';
+import { text, usualLevels } from './text';
+
+export function CompetencyDialog({ competency, onClose }: { competency?: Competency; onClose(): void }) {
+  const say = useSay();
+  const form = useOperationForm(competency ? api.development.updateCompetency : api.development.createCompetency, {
+    values: competency ?? { levelDescriptions: usualLevels.map(say) },
+    done: commonText.saved,
+    onDone: onClose,
+  });
+  const levels = form.watch('levelDescriptions');
+  const setLevels = (next: string[]) => form.setValue('levelDescriptions', next, { shouldDirty: true });
+  return (
+    <FormDialog form={form} title={competency ? text.edit : text.add} onClose={onClose}>
+      <TextField form={form} name="name" label={competencyLabels.name} autoFocus />
+      <TextField form={form} name="description" label={competencyLabels.description} kind="multiline" optional />
+      {levels.map((_, n) => (
+        <TextField key={n} form={form} name={`levelDescriptions.${n}`} label={text.level(n + 1)} />
+      ))}
+      <Row wrap>
+        {levels.length < MAX_LEVELS && (
+          <Button variant="plain" icon={Plus} label={text.addLevel} onPress={() => setLevels([...levels, ''])} />
+        )}
+        {levels.length > MIN_LEVELS && (
+          <Button
+            variant="plain"
+            icon={Minus}
+            label={text.removeLevel}
+            onPress={() => setLevels(levels.slice(0, -1))}
+          />
+        )}
+      </Row>
+      {competency && (
+        <CheckboxField form={form} name="archived" label={competencyLabels.archived} hint={text.archivedHint} />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,38 @@
+import { mentoringLabels, type MentorshipRow } from '@cloud-hr/contract/development';
+import { router } from 'expo-router';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { api, usePagedList } from '#data';
+import { progressColumn } from '#features/talent';
+import { commonText, DataList, type Action, type Column } from '#ui';
+import { text } from './text';
+
+export const statusOf = ({ endedOn }: MentorshipRow) =>
+  endedOn ? ({ label: text.ended, tone: 'success' } as const) : ({ label: text.ongoing, tone: 'info' } as const);
+
+const columns: Column<MentorshipRow>[] = [
+  { title: mentoringLabels.mentee, value: ({ mentee }) => mentee.fullName, detail: ({ goal }) => goal, width: 2.5 },
+  { title: mentoringLabels.goal, value: ({ goal }) => goal, hidden: true },
+  { title: mentoringLabels.mentor, value: ({ mentor }) => mentor.fullName, width: 1.5 },
+  { title: text.sessions, value: ({ sessionCount }) => sessionCount, width: 0.8, onPhone: 'hidden' },
+  { title: text.lastSession, value: ({ lastSessionOn }) => lastSessionOn, kind: 'date', width: 1.2 },
+  progressColumn(text.actionItems, ({ doneCount, itemCount }) => [doneCount, itemCount]),
+  {
+    title: commonText.status,
+    value: (pair) => statusOf(pair).label,
+    tone: (pair) => statusOf(pair).tone,
+    onPhone: 'aside',
+  },
+];
+
+export function MentorshipList({ personId, create }: { personId?: string; create: Action | false }) {
+  return (
+    <DataList
+      searchable={!personId}
+      title={text.mentoring}
+      source={usePagedList(api.development.listMentorships, { personId })}
+      columns={columns}
+      onOpen={({ id }) => router.push(`/development/mentoring/${id}`)}
+      empty={{ icon: MessagesSquare, title: text.none, hint: text.noneHint, action: create }}
+    />
+  );
+}

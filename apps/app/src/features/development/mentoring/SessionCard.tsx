@@ -1,0 +1,38 @@
+import type { MentoringSession } from '@cloud-hr/contract/development';
+import { formatDate, formatDay } from '@cloud-hr/rules/time';
+import { api, useAction, useCompany } from '#data';
+import { describeDue } from '#features/tasks';
+import { Card, Checkbox, commonText, deleteAction, editAction, ListRow, Text } from '#ui';
+import { text } from './text';
+
+/** `onEdit` is given only to the two who may write in it. */
+export function SessionCard({
+  session: { id, date, notes, actionItems },
+  onEdit,
+}: {
+  session: MentoringSession;
+  onEdit?: () => void;
+}) {
+  const { today } = useCompany();
+  const tick = useAction(api.development.tickActionItem);
+  const remove = useAction(api.development.deleteSession, { done: commonText.deleted });
+  const removal = deleteAction(text.sessionOf(formatDate(date)), text.deleteSessionEffect, (question) =>
+    remove.run({ id }, question),
+  );
+  return (
+    <Card gap={2}>
+      <ListRow title={formatDay(date)} actions={onEdit && [editAction(onEdit), removal]} />
+      <Text selectable>{notes}</Text>
+      {actionItems.map((item) => (
+        <Checkbox
+          key={item.id}
+          label={item.text}
+          detail={describeDue(item.done ? null : item.dueDate, today)}
+          value={item.done}
+          disabled={!onEdit}
+          onChange={(done) => void tick.run({ id, itemId: item.id, done })}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { api, useOperationForm, useRead } from '#data';
+import { PeopleField } from '#features/people';
+import { FormDialog, Notice, SelectField } from '#ui';
+import { text } from './text';
+
+export function AssignDialog({
+  programId,
+  employeeId,
+  onClose,
+}: {
+  programId?: string;
+  employeeId?: string;
+  onClose(): void;
+}) {
+  const programs = useRead(api.development.listPrograms, {}).data?.filter(({ archived }) => !archived);
+  const form = useOperationForm(api.development.assignProgram, {
+    values: { programId, employeeIds: employeeId ? [employeeId] : [] },
+    done: text.assigned,
+    onDone: onClose,
+  });
+  return (
+    <FormDialog form={form} title={text.assign} submitLabel={text.assignAction} onClose={onClose}>
+      {programs?.length === 0 && <Notice>{text.nothingToAssign}</Notice>}
+      <SelectField
+        form={form}
+        name="programId"
+        label={text.program}
+        options={programs?.map(({ id, name }) => ({ value: id, label: name })) ?? []}
+      />
+      <PeopleField form={form} name="employeeIds" label={text.participants} managed />
+    </FormDialog>
+  );
+}

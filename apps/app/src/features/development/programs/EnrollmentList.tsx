@@ -1,0 +1,74 @@
+import {
+  enrollmentStatusLabels,
+  evaluationLabels,
+  programLabels,
+  type EnrollmentRow,
+  type EnrollmentStatus,
+} from '@cloud-hr/contract/development';
+import { router } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { api, usePagedList } from '#data';
+import { personColumns } from '#features/people';
+import { progressColumn } from '#features/talent';
+import { commonText, DataList, optionsFrom, Select, useUrlParam, type Action, type Column, type Tone } from '#ui';
+import { text } from './text';
+
+export const enrollmentTones: Record<EnrollmentStatus, Tone> = {
+  requested: 'warning',
+  active: 'info',
+  completed: 'success',
+  declined: 'neutral',
+};
+
+const progressColumns: Column<EnrollmentRow>[] = [
+  progressColumn(programLabels.activities, ({ doneCount, activityCount }) => [doneCount, activityCount]),
+  { title: text.startedOn, value: ({ startedOn }) => startedOn, kind: 'date', hidden: true },
+  { title: text.nextDue, value: ({ nextDueDate }) => nextDueDate, kind: 'date', width: 1.3 },
+  { title: evaluationLabels.score, value: ({ score }) => score, kind: 'number' },
+  { title: evaluationLabels.note, value: ({ note }) => note, hidden: true },
+  {
+    title: commonText.status,
+    value: ({ status }) => enrollmentStatusLabels[status],
+    tone: ({ status }) => enrollmentTones[status],
+    width: 1.2,
+    onPhone: 'aside',
+  },
+];
+
+export function EnrollmentList({
+  employeeId,
+  programId,
+  create,
+}: {
+  employeeId?: string;
+  programId?: string;
+  create: Action | false;
+}) {
+  const [status, setStatus] = useUrlParam<EnrollmentStatus>('status');
+  return (
+    <DataList
+      searchable={!employeeId}
+      title={employeeId ? text.programs : text.participants}
+      source={usePagedList(api.development.listEnrollments, { employeeId, programId, status })}
+      columns={[
+        ...(employeeId ? [] : personColumns<EnrollmentRow>(({ employee }) => employee)),
+        !programId && { title: text.program, value: ({ programName }) => programName, width: 2 },
+        ...progressColumns,
+      ]}
+      filters={
+        !employeeId && (
+          <Select<EnrollmentStatus>
+            label={commonText.status}
+            blank={text.allStatuses}
+            options={optionsFrom(enrollmentStatusLabels)}
+            value={status}
+            onChange={setStatus}
+          />
+        )
+      }
+      isFiltered={status !== undefined}
+      onOpen={({ id }) => router.push(`/development/enrollments/${id}`)}
+      empty={{ icon: GraduationCap, title: text.noEnrollments, hint: text.noEnrollmentsHint, action: create }}
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import { enrollmentStatusLabels, programLabels, type Enrollment } from '@cloud-hr/contract/development';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { formatDate } from '@cloud-hr/rules/time';
+import { useState } from 'react';
+import { api, useAction, useCompany } from '#data';
+import { Progress, RecordScreen } from '#features/talent';
+import { Card, Chip, commonText, deleteAction, Facts, goBack, Notice, Row, Screen, Text } from '#ui';
+import { text as competencyText } from '../competencies/text';
+import { ActivityRow } from './ActivityRow';
+import { DeclineDialog, EvaluationDialog } from './ClosingDialogs';
+import { enrollmentTones } from './EnrollmentList';
+import { text } from './text';
+
+const OWN_LIST = '/development?tab=programs';
+
+const signature = ({ closedBy, closedOn }: Enrollment) => joinWordings([closedBy, closedOn && formatDate(closedOn)]);
+const levelOrNone = (level: number | null) => (level ? competencyText.level(level) : competencyText.unassessed);
+
+function Evaluation({ enrollment }: { enrollment: Enrollment }) {
+  const { score, note, competencies } = enrollment;
+  if (score === null) return null;
+  return (
+    <Card title={text.evaluation} subtitle={signature(enrollment)}>
+      <Text variant="title">{text.scoreOf100(score)}</Text>
+      <Text>{note ?? ''}</Text>
+      <Facts
+        facts={competencies.map(({ name, before, after }) => [
+          name,
+          joinWordings([before !== after && levelOrNone(before), levelOrNone(after)], ' → '),
+        ])}
+      />
+    </Card>
+  );
+}
+
+function Contents({ enrollment }: { enrollment: Enrollment }) {
+  const { description, competencies, activities, doneCount, activityCount } = enrollment;
+  return (
+    <>
+      {activityCount > 0 && (
+        <Card title={programLabels.activities}>
+          <Progress label={text.activitiesDone} done={doneCount} all={activityCount} />
+          {activities.map((activity) => (
+            <ActivityRow key={activity.id} enrollment={enrollment} activity={activity} />
+          ))}
+        </Card>
+      )}
+      {(description !== null || competencies.length > 0) && (
+        <Card title={text.about}>
+          {description ? <Text>{description}</Text> : null}
+          <Row wrap gap={1}>
+            {competencies.map(({ id, name }) => (
+              <Chip key={id} label={name} />
+            ))}
+          </Row>
+        </Card>
+      )}
+    </>
+  );
+}
+
+function EnrollmentView({ enrollment }: { enrollment: Enrollment }) {
+  const { id, employee, status } = enrollment;
+  const { employeeId, can } = useCompany();
+  const leads = employee.id !== employeeId;
+  const back = leads ? '/team-development?tab=programs' : OWN_LIST;
+  const [isClosing, setClosing] = useState(false);
+  const answer = useAction(api.development.answerJoinRequest, { done: text.assigned });
+  const remove = useAction(api.development.deleteEnrollment, { done: commonText.deleted, onDone: () => goBack(back) });
+
+  const isRequest = status === 'requested';
+  const ClosingDialog = isRequest ? DeclineDialog : EvaluationDialog;
+  const accept = isRequest && {
+    label: text.accept,
+    busy: answer.busy,
+    onPress: () => answer.run({ id, accept: true }),
+  };
+  const evaluate = status === 'active' && { label: text.evaluate, onPress: () => setClosing(true) };
+  const mayRemove = leads && (status !== 'completed' || can('talent.manage'));
+  return (
+    <Screen
+      narrow
+      title={enrollment.programName}
+      subtitle={leads ? employee.fullName : undefined}
+      back={back}
+      aside={<Chip label={enrollmentStatusLabels[status]} tone={enrollmentTones[status]} />}
+      action={leads && (accept || evaluate)}
+      more={[
+        mayRemove &&
+          deleteAction(text.enrollmentOf(employee.fullName), text.removeEffect, (question) =>
+            remove.run({ id }, question),
+          ),
+      ]}
+    >
+      {isRequest && leads && (
+        <Notice action={{ label: text.decline, onPress: () => setClosing(true) }}>
+          {text.asksToJoin(employee.fullName)}
+        </Notice>
+      )}
+      {isRequest && !leads && (
+        <Notice action={{ label: text.withdraw, onPress: () => remove.run({ id }) }}>{text.waiting}</Notice>
+      )}
+      {status === 'declined' && (
+        <Notice tone="warning" title={signature(enrollment)}>
+          {enrollment.note ?? enrollmentStatusLabels.declined}
+        </Notice>
+      )}
+      {evaluate && enrollment.doneCount === enrollment.activityCount && (
+        <Notice tone="success">{text.readyForEvaluation}</Notice>
+      )}
+      <Evaluation enrollment={enrollment} />
+      <Contents enrollment={enrollment} />
+      {isClosing && <ClosingDialog enrollment={enrollment} onClose={() => setClosing(false)} />}
+    </Screen>
+  );
+}
+
+export function EnrollmentScreen() {
+  return (
+    <RecordScreen read={api.development.getEnrollment} title={text.program} back={OWN_LIST}>
+      {(enrollment) => <EnrollmentView enrollment={enrollment} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './ItemTools';
+export * from './Progress';
+export * from './Questionnaire';
+export * from './RecordScreen';
+export * from './useDraft';

@@ -1,0 +1,81 @@
+import type { AppraisalTask } from '@cloud-hr/contract/appraisal';
+import type { DevelopmentTask } from '@cloud-hr/contract/development';
+import { joinWordings, type Wording } from '@cloud-hr/rules/text';
+import { FOREVER, type LocalDate } from '@cloud-hr/rules/time';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
+import { api, useCompany, useRead } from '#data';
+import { Card, ListRow, type Glyph } from '#ui';
+import { describeDue } from './due';
+import { text } from './text';
+
+const SHOWN_AT_FIRST = 5;
+
+interface Task {
+  icon: Glyph;
+  title: Wording;
+  context: Wording | null;
+  dueDate: LocalDate | null;
+  href: string;
+}
+
+function fromDevelopment({ kind, recordId, ...task }: DevelopmentTask): Task {
+  if (kind === 'assessment')
+    return {
+      ...task,
+      icon: ClipboardCheck,
+      title: text.assessment(task.title),
+      href: `/development/assessments/${recordId}`,
+    };
+  if (kind === 'actionItem')
+    return {
+      ...task,
+      icon: MessagesSquare,
+      context: joinWordings([text.mentoring, task.context]),
+      href: `/development/mentoring/${recordId}`,
+    };
+  const title = kind === 'activity' ? task.title : text[kind](task.title);
+  return { ...task, icon: GraduationCap, title, href: `/development/enrollments/${recordId}` };
+}
+
+function fromAppraisal({ kind, count, appraisalId, fullName, period, dueDate }: AppraisalTask): Task {
+  const task = { icon: Star, context: period, dueDate };
+  if (count > 1) return { ...task, title: text.appraiseMany(count), href: '/appraisals?tab=toRate' };
+  return {
+    ...task,
+    title: kind === 'self' ? text.appraiseSelf : text.appraise(fullName),
+    href: `/appraisals/${appraisalId}`,
+  };
+}
+
+export function OpenTasksCard() {
+  const { can, today } = useCompany();
+  const [isExpanded, setExpanded] = useState(false);
+  const input = can('talent.use') ? {} : null;
+  const tasks = [
+    ...(useRead(api.appraisal.listTasks, input).data ?? []).map(fromAppraisal),
+    ...(useRead(api.development.listTasks, input).data ?? []).map(fromDevelopment),
+  ].sort((a, b) => (a.dueDate ?? FOREVER).localeCompare(b.dueDate ?? FOREVER));
+  if (tasks.length === 0) return null;
+
+  const shown = isExpanded ? tasks : tasks.slice(0, SHOWN_AT_FIRST);
+  return (
+    <Card
+      gap={1}
+      title={text.openTasks}
+      action={shown.length < tasks.length && { label: text.showAll(tasks.length), onPress: () => setExpanded(true) }}
+    >
+      {shown.map(({ context, dueDate, ...task }, n) => (
+        <ListRow
+          key={n}
+          {...task}
+          tone={dueDate && dueDate < today ? 'warning' : 'accent'}
+          detail={joinWordings([context, describeDue(dueDate, today)])}
+        />
+      ))}
+    </Card>
+  );
+}
