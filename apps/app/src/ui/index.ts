@@ -13,6 +13,7 @@ export * from './content/Logo';
 export * from './content/MonthGrid';
 export * from './content/Notice';
 export * from './content/ProgressBar';
+export * from './content/Secret';
 export * from './content/Stat';
 export * from './content/Text';
 export * from './content/Timeline';

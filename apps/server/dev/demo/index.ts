@@ -2,6 +2,7 @@ import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Rehearsal } from '../rehearsal';
 import { seedCompany } from './company';
 import { foundGroup, type Demo } from './group';
+import { seedIntegrations } from './integrations';
 
 export { demoSignIns } from './group';
 
@@ -23,7 +24,7 @@ const areas: ((demo: Demo) => Promise<void>)[] = [
 
   // SLOT closing
 
-  // SLOT ops
+  seedIntegrations,
 ];
 
 /** A made-up group of two companies, entered through the product's own operations and dated from today. */

@@ -1,12 +1,19 @@
 import { contract } from '@cloud-hr/contract';
+import { keyScopes, permissionsOf, scopeFor } from '@cloud-hr/contract/core';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createCompany, setUpServer, TODAY } from '../support';
+import { setUpServer, TODAY } from '../support';
+import { createForeignCompany, recordsAmong } from './foreign';
+import { keyMaker } from './keys';
 import { casesByArea, inputFor, rehearse } from './rehearse';
-import { createWorld } from './world';
+import { admins, createWorld } from './world';
 
 const server = setUpServer();
 
-const ANY_ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/;
+const ANY_NIK = /31719901019\d{5}/;
+
+const isRefusal = ({ status }) => status >= 400 && status < 500;
+
+const isFilteredList = ({ route }) => route.startsWith('GET') && !route.includes('{');
 
 function verdictOf({ status, reply }) {
   if (status === 200) return 'allowed';
@@ -14,12 +21,14 @@ function verdictOf({ status, reply }) {
 }
 
 describe.each(Object.entries(contract))('%s', (area, operations) => {
-  let world, outsider, cases;
+  let world, cases, foreign, keyWith;
 
   beforeAll(async () => {
     server.clock.set(TODAY);
+    foreign = await createForeignCompany(server, area);
+    server.clock.set(TODAY);
     world = await createWorld(server);
-    outsider = (await createCompany(server, { name: 'PT Lain' })).admin;
+    keyWith = keyMaker(world.company);
     cases = (await casesByArea[area]?.(world)) ?? {};
   });
 
@@ -42,16 +51,50 @@ describe.each(Object.entries(contract))('%s', (area, operations) => {
 
   const ofCompanies = Object.entries(operations).filter(([, { access }]) => !['public', 'account'].includes(access));
 
-  test.each(ofCompanies)("%s gives another company's admin nothing", async (name, operation) => {
-    const input = await inputFor(cases[name], world.callers[cases[name].allowed[0]]);
-    const inOurs = await rehearse(server, operation, input, outsider.inCompany(world.company.id).connection);
-    expect(inOurs.status).toBe(403);
+  const usualInput = (name) => inputFor(cases[name], world.callers[cases[name].allowed[0]]);
 
-    const inTheirs = await rehearse(server, operation, input, outsider.connection);
-    const namesOurRecords = ANY_ID.test(JSON.stringify(input) ?? '');
-    const isFilteredList = operation.route.startsWith('GET') && !operation.route.includes('{');
-    if (namesOurRecords && !isFilteredList) expect(verdictOf(inTheirs)).toBe('turned away');
-    for (const id of [world.company.id, world.company.unitId, world.employee.id])
-      expect(inTheirs.reply).not.toContain(id);
+  test.each(ofCompanies)('%s admits a key by its scope', async (name, operation) => {
+    const { allowed, key } = cases[name];
+    const scope = scopeFor(operation.access);
+    const input = await usualInput(name);
+    const callWith = async (scopes) => rehearse(server, operation, input, (await keyWith(scopes)).connection);
+    expect(await callWith(keyScopes.filter((other) => other !== scope))).toMatchObject({
+      status: 403,
+      facts: { scope },
+    });
+    if (!scope) return;
+
+    const alone = await callWith([scope]);
+    expect(alone.status, alone.reply).toBeLessThan(500);
+    expect(alone.facts?.scope).not.toBe(scope);
+    if (permissionsOf(['manager']).includes(scope)) expect(alone.reply).not.toMatch(ANY_NIK);
+
+    const ample = await keyWith(Array.isArray(key) ? [scope, ...key.map(scopeFor)] : keyScopes);
+    const outcome = await rehearse(server, operation, await inputFor(cases[name], ample), ample.connection);
+    const isForKeys = key ?? admins.some((admin) => allowed.includes(admin));
+    expect(isForKeys ? outcome.status === 200 : isRefusal(outcome), outcome.reply).toBe(true);
+  });
+
+  test.each(ofCompanies)("%s gives another company's admin and key nothing", async (name, operation) => {
+    const input = await usualInput(name);
+    for (const stranger of [foreign.admin, foreign.key]) {
+      const inOurs = await rehearse(server, operation, input, stranger.inCompany(world.company.id).connection);
+      expect(inOurs.status).toBe(403);
+
+      const inTheirs = await rehearse(server, operation, input, stranger.connection);
+      const namesOurRecords = (await recordsAmong(server, world.company.id, input)).length > 0;
+      if (namesOurRecords && !isFilteredList(operation)) expect(verdictOf(inTheirs)).toBe('turned away');
+      for (const id of [world.company.id, world.company.unitId, world.employee.id])
+        expect(inTheirs.reply).not.toContain(id);
+    }
+  });
+
+  test.each(ofCompanies)("%s refuses another company's id in a valid input", async (name, operation) => {
+    const [role] = cases[name].allowed;
+    for (const { path, id, input } of await foreign.mixInto(await usualInput(name), operation, role)) {
+      const outcome = await rehearse(server, operation, input, world.callers[role].connection);
+      if (isFilteredList(operation) && outcome.status === 200) expect(outcome.reply, path).not.toContain(id);
+      else expect(isRefusal(outcome), `${path}: ${outcome.status} ${outcome.reply}`).toBe(true);
+    }
   });
 });

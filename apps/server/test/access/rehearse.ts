@@ -8,6 +8,8 @@ import { vi } from 'vitest';
  * - `input`: valid, or a function from the caller to one
  * - `allowed`: the callers for whom it succeeds; all others must be turned away
  * - `sees` (for lists): those of them whose reply mentions the employee
+ * - `key`: a key with every scope succeeds where an admin does, unless this is `false`. A list names the further
+ *   scopes with which the operation's own is enough.
  */
 export const casesByArea = Object.fromEntries(
   Object.entries(import.meta.glob('./cases/*.ts', { eager: true, import: 'default' })).map(([path, cases]) => [
@@ -31,7 +33,7 @@ export async function rehearse({ services: { database } }, operation, input, con
     return { status: 200, reply: JSON.stringify(await callServer(operation, input, connection)) ?? '' };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { status: error.body.status, reply: error.message };
+    return { status: error.body.status, reply: error.message, facts: error.body.facts };
   } finally {
     undo.mockRestore();
   }

@@ -13,6 +13,8 @@ import {
   TextField,
   usePreferences,
 } from '#ui';
+import { DevicesCard } from './security/DevicesCard';
+import { TwoStepRows } from './security/TwoStepRows';
 import { SignOutButton } from './SignOutButton';
 import { text } from './text';
 
@@ -90,7 +92,9 @@ export function AccountScreen() {
           detail={text.passwordDetail}
           onPress={() => setDialog('password')}
         />
+        <TwoStepRows />
       </Card>
+      <DevicesCard />
       <SignOutButton />
       {dialog === 'name' && <NameDialog onClose={close} />}
       {dialog === 'password' && <PasswordDialog onClose={close} />}

@@ -1,6 +1,7 @@
 import { api, useOperationForm } from '#data';
-import { Button, FormFailure, submitAction, TextField } from '#ui';
+import { TextField } from '#ui';
 import { CodeFlow } from './CodeFlow';
+import { SignInFinish } from './SignInFinish';
 import { text } from './text';
 import { useSignInOptions } from './useSignInOptions';
 
@@ -9,8 +10,7 @@ function CodeForm({ address }: { address: string }) {
   return (
     <>
       <TextField form={form} name="code" kind="code" label={text.code} autoFocus />
-      <FormFailure form={form} />
-      <Button variant="primary" {...submitAction(form, text.signIn)} />
+      <SignInFinish form={form} label={text.signIn} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { api, useOperationForm } from '#data';
-import { Button, FormFailure, submitAction, TextField } from '#ui';
+import { TextField } from '#ui';
 import { CodeFlow } from './CodeFlow';
+import { SignInFinish } from './SignInFinish';
 import { text } from './text';
 import { useSignInOptions } from './useSignInOptions';
 
@@ -11,8 +12,7 @@ function CodeForm({ address }: { address: string }) {
       <TextField form={form} name="code" kind="code" label={text.code} autoFocus />
       <TextField form={form} name="name" kind="name" label={text.yourName} />
       <TextField form={form} name="password" kind="newPassword" label={text.password} hint={text.passwordHint} />
-      <FormFailure form={form} />
-      <Button variant="primary" {...submitAction(form, text.register)} />
+      <SignInFinish form={form} label={text.register} />
     </>
   );
 }

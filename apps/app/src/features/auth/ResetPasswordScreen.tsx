@@ -1,6 +1,7 @@
 import { api, useOperationForm } from '#data';
-import { Button, FormFailure, submitAction, TextField } from '#ui';
+import { TextField } from '#ui';
 import { CodeFlow } from './CodeFlow';
+import { SignInFinish } from './SignInFinish';
 import { text } from './text';
 import { useSignInOptions } from './useSignInOptions';
 
@@ -10,8 +11,7 @@ function CodeForm({ address }: { address: string }) {
     <>
       <TextField form={form} name="code" kind="code" label={text.code} autoFocus />
       <TextField form={form} name="password" kind="newPassword" label={text.newPassword} hint={text.passwordHint} />
-      <FormFailure form={form} />
-      <Button variant="primary" {...submitAction(form, text.resetPassword)} />
+      <SignInFinish form={form} label={text.resetPassword} />
     </>
   );
 }

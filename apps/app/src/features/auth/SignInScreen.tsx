@@ -1,5 +1,6 @@
 import { api, useOperationForm } from '#data';
-import { Button, Doorway, FormFailure, submitAction, TextField } from '#ui';
+import { Button, Doorway, TextField } from '#ui';
+import { SignInFinish } from './SignInFinish';
 import { text } from './text';
 import { useSignInOptions } from './useSignInOptions';
 
@@ -9,8 +10,7 @@ export function SignInScreen() {
     <Doorway title={text.signIn} footer={<Button variant="plain" label={text.registerInvite} href="/register" />}>
       <TextField form={form} name="address" kind="username" label={text.address} />
       <TextField form={form} name="password" kind="password" label={text.password} />
-      <FormFailure form={form} />
-      <Button variant="primary" {...submitAction(form, text.signIn)} />
+      <SignInFinish form={form} label={text.signIn} />
       <Button label={text.signInWithCode} href="/sign-in-with-code" />
       <Button variant="plain" label={text.forgotPassword} href="/reset-password" />
     </Doorway>

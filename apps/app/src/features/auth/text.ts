@@ -18,6 +18,11 @@ export const text = {
   passwordHint: { id: 'Minimal 10 karakter.', en: 'At least 10 characters.' },
   yourName: { id: 'Nama Anda', en: 'Your name' },
   code: { id: 'Kode 6 digit', en: '6-digit code' },
+  secondCode: { id: 'Kode autentikator', en: 'Authenticator code' },
+  secondCodeHint: {
+    id: 'Masukkan 6 digit dari aplikasi autentikator Anda, atau satu kode pemulihan.',
+    en: 'Enter the 6 digits from your authenticator app, or a recovery code.',
+  },
   sendCode: { id: 'Kirim kode', en: 'Send code' },
   sendAgain: { id: 'Kirim ulang kode', en: 'Send a new code' },
   sentAgain: { id: 'Kode baru dikirim', en: 'A new code is on its way' },

@@ -6,6 +6,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Scale from 'lucide-react-native/icons/scale';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Workflow from 'lucide-react-native/icons/workflow';
@@ -37,6 +38,13 @@ const settings: DestinationGroup[] = [
         label: { id: 'Pengguna dan peran', en: 'Users and roles' },
         detail: { id: 'Siapa yang dapat masuk, dan aksesnya', en: 'Who can sign in, and to what' },
         icon: UserCog,
+        needs: 'users.manage',
+      },
+      {
+        href: '/settings/security',
+        label: { id: 'Keamanan masuk', en: 'Sign-in security' },
+        detail: { id: 'Verifikasi dua langkah bagi admin', en: 'Two-step sign-in for admins' },
+        icon: ShieldCheck,
         needs: 'users.manage',
       },
       {

@@ -1,5 +1,5 @@
 import ipaddr from 'ipaddr.js';
-import { lookup } from 'node:dns';
+import dns from 'node:dns';
 import { isIP, type LookupFunction } from 'node:net';
 
 export class PrivateDestination extends Error {}
@@ -14,7 +14,7 @@ function isIn(address: Address, network: string): boolean {
 }
 
 /** Whether an IP address is on the public internet, or in one of the private networks that the operator has opened. */
-export function mayReachAddress(text: string, openNetworks: readonly string[]): boolean {
+function mayReachAddress(text: string, openNetworks: readonly string[]): boolean {
   const address = ipaddr.process(text);
   const isPublic = address.range() === 'unicast' && (address.kind() === 'ipv4' || isIn(address, GLOBAL_IPV6));
   return isPublic || openNetworks.some((network) => isIn(address, network));
@@ -28,7 +28,7 @@ export function mayReachHost(url: string, openNetworks: readonly string[]): bool
 }
 
 /** The socket connects to the very addresses that were checked, so a name cannot change its answer in between. */
-export function guardedLookup(openNetworks: readonly string[]): LookupFunction {
+export function guardedLookup(openNetworks: readonly string[], lookup = dns.lookup): LookupFunction {
   return (hostname, options, done) =>
     lookup(hostname, { ...options, all: true }, (error, found) => {
       if (error) return done(error, []);

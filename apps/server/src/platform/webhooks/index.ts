@@ -1,2 +1,2 @@
-export { mayReachAddress, mayReachHost } from './destinations';
+export { mayReachHost } from './destinations';
 export * from './send';

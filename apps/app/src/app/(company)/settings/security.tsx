@@ -1,0 +1,1 @@
+export { SignInPolicyScreen as default } from '#screens/auth/security/SignInPolicyScreen';

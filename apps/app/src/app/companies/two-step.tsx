@@ -1,0 +1,1 @@
+export { TwoStepRequiredScreen as default } from '#screens/auth/security/TwoStepRequiredScreen';

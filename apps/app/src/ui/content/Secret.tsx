@@ -1,0 +1,41 @@
+import type { Texts, Wording } from '@cloud-hr/rules/text';
+import { setStringAsync } from 'expo-clipboard';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { Platform, Text as NativeText } from 'react-native';
+import { Button } from '../actions/Button';
+import { Row } from '../layout/Stack';
+import { useColors, useSay } from '../theme/Preferences';
+import { radius, typeScale } from '../theme/tokens';
+
+const text = { copy: { id: 'Salin', en: 'Copy' }, copied: { id: 'Tersalin', en: 'Copied' } } satisfies Texts;
+
+const fontFamily = Platform.select({ ios: 'Menlo', default: 'monospace' });
+
+/** A key or code to take elsewhere, character for character. */
+export function Secret({ label, value }: { label: Wording; value: string }) {
+  const { ink, wash } = useColors();
+  const [isCopied, setCopied] = useState(false);
+  return (
+    <Row
+      role="group"
+      aria-label={useSay()(label)}
+      padding={3}
+      gap={3}
+      style={{ backgroundColor: wash.neutral, borderRadius: radius.control }}
+    >
+      <NativeText
+        selectable
+        style={[typeScale.body, { flex: 1, color: ink, fontFamily, fontSize: typeScale.small.fontSize }]}
+      >
+        {value}
+      </NativeText>
+      <Button
+        icon={isCopied ? Check : Copy}
+        label={isCopied ? text.copied : text.copy}
+        onPress={() => setStringAsync(value).then(setCopied)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,109 @@
+import { minutesBetween } from '@cloud-hr/rules/time';
+import { Webhook } from 'standardwebhooks';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { createCompany, expectRefusal, problemsOf, setUpServer } from '../support';
+import { runLaterJobsNow } from '../support/jobs';
+import { startReceiver } from './receiver';
+
+const server = setUpServer();
+
+beforeEach(() => void (server.services.settings.WEBHOOK_PRIVATE_NETWORKS = ['127.0.0.1/32']));
+
+async function companyWithWebhook(events = ['employee.changed']) {
+  const [company, receiver] = [await createCompany(server), await startReceiver()];
+  const { integrations } = company.admin;
+  const details = { label: 'ERP', url: receiver.url, events };
+  const { id, secret } = await integrations.createWebhook(details);
+  const log = async () => (await integrations.listDeliveries()).items;
+  // A retry left waiting would go to a port that is no longer the test's.
+  onTestFinished(() => integrations.deleteWebhook({ id }));
+  return { company, receiver, integrations, details, id, secret, log };
+}
+
+test('a hire is delivered with a signature that the Standard Webhooks library also makes', async () => {
+  const { company, receiver, secret, log } = await companyWithWebhook();
+  const employeeId = await company.hire({ fullName: 'Wulandari' });
+  await server.jobs.drain();
+  expect(receiver.received).toMatchObject([
+    { type: 'employee.changed', companyId: company.id, data: { employeeIds: [employeeId] } },
+  ]);
+  const [{ headers, body, id }] = receiver.received;
+  expect(headers).toMatchObject({
+    'webhook-id': id,
+    'webhook-signature': new Webhook(secret).sign(id, new Date(headers['webhook-timestamp'] * 1000), body),
+  });
+  expect(body).not.toContain('Wulandari');
+  expect(await log()).toMatchObject([{ id, status: 'delivered', attempts: 1, responseStatus: 204 }]);
+});
+
+test('nothing is sent for a refused change, another event, another company, or while paused', async () => {
+  const { company, receiver, integrations, details, id } = await companyWithWebhook(['payroll.locked']);
+  await company.hire({ number: '7' });
+  await integrations.updateWebhook({ ...details, id, revision: 0, events: ['employee.changed'] });
+  await expectRefusal(company.hire({ number: '7' }), 'employees.numberTaken');
+  await (await createCompany(server)).hire();
+  await integrations.updateWebhook({ ...details, id, revision: 1, events: ['employee.changed'], active: false });
+  await company.hire();
+  await expectRefusal(integrations.testWebhook({ id }), 'integrations.webhookPaused');
+  await server.jobs.drain();
+  expect(receiver.connections).toBe(0);
+});
+
+test('a refused delivery is retried after ever longer waits, given up, and can be sent again', async () => {
+  const { receiver, integrations, id, log } = await companyWithWebhook();
+  receiver.status = 500;
+  await integrations.testWebhook({ id });
+  await server.jobs.drain();
+  expect(receiver.received).toHaveLength(1);
+  const waits = [];
+  for (let [delivery] = await log(); delivery.nextAttemptAt; [delivery] = await log()) {
+    waits.push(minutesBetween(server.clock.now(), delivery.nextAttemptAt));
+    await runLaterJobsNow(server);
+  }
+  expect(waits).toEqual([1, 5, 30, 120, 360, 720, 1440]);
+  expect(await log()).toMatchObject([{ status: 'failed', attempts: 8, problem: 'refused', responseStatus: 500 }]);
+  expect(await integrations.listWebhooks()).toMatchObject([{ lastProblem: 'refused' }]);
+
+  receiver.status = 200;
+  const delivery = { id: receiver.received[0].id };
+  await Promise.all([integrations.redeliver(delivery), integrations.redeliver(delivery)]);
+  await server.jobs.drain();
+  expect(receiver.received.map(({ id }) => id)).toEqual(Array(9).fill(delivery.id));
+  expect(await log()).toMatchObject([{ status: 'delivered' }]);
+});
+
+test('a redirect is not followed', async () => {
+  const { receiver, integrations, id, log } = await companyWithWebhook();
+  receiver.status = 307;
+  await integrations.testWebhook({ id });
+  await server.jobs.drain();
+  expect(receiver.connections).toBe(1);
+  expect(await log()).toMatchObject([{ status: 'pending', problem: 'refused', responseStatus: 307 }]);
+});
+
+test('a replaced secret signs the next delivery, and the log is kept for thirty days', async () => {
+  const { receiver, integrations, id, log } = await companyWithWebhook();
+  const { secret } = await integrations.replaceWebhookSecret({ id });
+  await integrations.testWebhook({ id });
+  await server.jobs.drain();
+  const [ping] = receiver.received;
+  expect(ping.headers['webhook-signature']).toBe(
+    new Webhook(secret).sign(ping.id, new Date(server.clock.now()), ping.body),
+  );
+  server.clock.set('2026-12-03');
+  await server.runDailyJobs();
+  expect(await log()).toEqual([]);
+});
+
+test('by default a private address is refused when it is saved, and again when it is used', async () => {
+  const { receiver, integrations, details, id, log } = await companyWithWebhook();
+  server.services.settings.WEBHOOK_PRIVATE_NETWORKS = [];
+  await expectRefusal(integrations.createWebhook(details), 'integrations.privateAddress');
+  expect(await problemsOf(integrations.createWebhook({ ...details, url: 'erp/hooks' }))).toEqual({
+    url: 'Enter a valid web address.',
+  });
+  await integrations.testWebhook({ id });
+  await server.jobs.drain();
+  expect(await log()).toMatchObject([{ problem: 'privateAddress' }]);
+  expect(receiver.connections).toBe(0);
+});

@@ -1,0 +1,91 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { CRONTAB } from '#pipeline';
+import { withConnection } from '#platform/database';
+import { createLog } from '#platform/log';
+import { createThrowawayStore } from '../../dev/databases';
+import { startRehearsal } from '../../dev/rehearsal';
+import { createCompany, newAddress, startTestServer, TODAY } from '../support';
+import { asOwner } from '../support/jobs';
+
+const eventually = (read) => expect.poll(read, { timeout: 90_000 });
+
+async function serverMailingTo(send) {
+  const server = await startTestServer({
+    surroundings: { mailer: { send }, log: createLog('error', { write: () => true }) },
+  });
+  onTestFinished(server.stop);
+  return {
+    ...server,
+    requestMail: () => server.signedOut.auth.requestCode({ address: newAddress(), toRegister: true }),
+  };
+}
+
+/** Ends every connection to the test's own database, and says whether new ones may come. */
+function dropConnections({ services }, { mayReconnect }) {
+  const url = new URL(services.settings.DATABASE_URL);
+  const name = url.pathname.slice(1);
+  return withConnection(Object.assign(url, { pathname: 'postgres' }).href, async (client) => {
+    await client.query(`alter database ${name} allow_connections ${mayReconnect}`);
+    await client.query('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user', [
+      name,
+    ]);
+  });
+}
+
+test('three servers that start at once on an empty database all come up', async () => {
+  const { environment, remove } = await createThrowawayStore();
+  const servers = await Promise.all([1, 2, 3].map(() => startRehearsal({ today: TODAY, environment })));
+  for (const { url } of servers) expect((await fetch(`${url}/readyz`)).status).toBe(200);
+  await Promise.all(servers.map(({ stop }) => stop()));
+  await remove();
+});
+
+test('the job of a runner that fell silent is run by another, but not that of one still at work', async () => {
+  const sent = [];
+  const server = await serverMailingTo(async (mail) => sent.push(mail));
+  await server.requestMail();
+  await server.requestMail();
+  // What two other processes leave in the queue, a minute after one of them was killed.
+  await asOwner(
+    server,
+    `update graphile_worker._private_jobs set locked_by = 'runner ' || id, locked_at = now() - interval '1 minute';
+    insert into job_runners values ('runner 2', now())`,
+  );
+  await server.jobs.start(CRONTAB);
+  await eventually(() => asOwner(server, 'select locked_by from graphile_worker.jobs')).toEqual([
+    { locked_by: 'runner 2' },
+  ]);
+  expect(sent).toHaveLength(1);
+});
+
+test('when the database goes away in the middle of a job, the server says so and carries on once it is back', async () => {
+  const sent = [];
+  const server = await serverMailingTo(async (mail) => {
+    if (sent.length === 0) await dropConnections(server, { mayReconnect: false });
+    sent.push(mail);
+  });
+  const statusOf = async (path) => (await fetch(server.url + path)).status;
+  await server.jobs.start(CRONTAB);
+  await server.requestMail();
+  await eventually(() => sent).toHaveLength(1);
+  expect([await statusOf('/readyz'), await statusOf('/healthz')]).toEqual([503, 200]);
+
+  await dropConnections(server, { mayReconnect: true });
+  await eventually(() => statusOf('/readyz')).toBe(200);
+  await server.requestMail();
+  await eventually(() => sent.length).toBeGreaterThan(1);
+});
+
+test("a backup's or a migration's connection sees every company, in every table", async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  await createCompany(server);
+  await createCompany(server);
+  const [, { rows }] = await withConnection(server.services.settings.DATABASE_URL, (client) =>
+    client.query("set app.all_companies = 'on'; select from companies join org_units on company_id = companies.id"),
+  );
+  expect(rows).toHaveLength(2);
+  const leftOut = `select relname from pg_class where relrowsecurity
+    and not exists (select from pg_policy where polrelid = pg_class.oid and polname = 'all_companies')`;
+  expect(await asOwner(server, leftOut)).toEqual([]);
+});
