@@ -1,6 +1,7 @@
 import { minutesBetween } from '@cloud-hr/rules/time';
+import dns from 'node:dns';
 import { Webhook } from 'standardwebhooks';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createCompany, expectRefusal, problemsOf, setUpServer } from '../support';
 import { runLaterJobsNow } from '../support/jobs';
 import { startReceiver } from './receiver';
@@ -106,4 +107,25 @@ test('by default a private address is refused when it is saved, and again when i
   await server.jobs.drain();
   expect(await log()).toMatchObject([{ problem: 'privateAddress' }]);
   expect(receiver.connections).toBe(0);
+});
+
+test('a name is judged by the address that it has when it is connected to', async () => {
+  const { receiver, integrations, details, id, log } = await companyWithWebhook();
+  const { lookup } = dns;
+  const toReceiver = vi
+    .spyOn(dns, 'lookup')
+    .mockImplementation((name, ...rest) => lookup(name === 'erp.test' ? '127.0.0.1' : name, ...rest));
+  onTestFinished(() => toReceiver.mockRestore());
+  const { settings } = server.services;
+
+  settings.WEBHOOK_PRIVATE_NETWORKS = [];
+  await integrations.updateWebhook({ ...details, id, revision: 0, url: receiver.url.replace('localhost', 'erp.test') });
+  await integrations.testWebhook({ id });
+  await server.jobs.drain();
+  expect(await log()).toMatchObject([{ problem: 'privateAddress' }]);
+  expect(receiver.connections).toBe(0);
+
+  settings.WEBHOOK_PRIVATE_NETWORKS = ['127.0.0.1/32'];
+  await runLaterJobsNow(server);
+  expect(await log()).toMatchObject([{ status: 'delivered' }]);
 });

@@ -85,7 +85,7 @@ test("a backup's or a migration's connection sees every company, in every table"
     client.query("set app.all_companies = 'on'; select from companies join org_units on company_id = companies.id"),
   );
   expect(rows).toHaveLength(2);
-  const leftOut = `select relname from pg_class where relrowsecurity
+  const leftOut = `select relname from pg_class where relforcerowsecurity
     and not exists (select from pg_policy where polrelid = pg_class.oid and polname = 'all_companies')`;
   expect(await asOwner(server, leftOut)).toEqual([]);
 });

@@ -28,9 +28,9 @@ export function mayReachHost(url: string, openNetworks: readonly string[]): bool
 }
 
 /** The socket connects to the very addresses that were checked, so a name cannot change its answer in between. */
-export function guardedLookup(openNetworks: readonly string[], lookup = dns.lookup): LookupFunction {
+export function guardedLookup(openNetworks: readonly string[]): LookupFunction {
   return (hostname, options, done) =>
-    lookup(hostname, { ...options, all: true }, (error, found) => {
+    dns.lookup(hostname, { ...options, all: true }, (error, found) => {
       if (error) return done(error, []);
       const allowed = found.filter(({ address }) => mayReachAddress(address, openNetworks));
       const [first] = allowed;
