@@ -3,7 +3,7 @@ import { keyScopes, permissionsOf, scopeFor } from '@cloud-hr/contract/core';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { setUpServer, TODAY } from '../support';
 import { createForeignCompany, recordsAmong } from './foreign';
-import { keyMaker } from './keys';
+import { keyMaker, withUploadsLent } from './keys';
 import { casesByArea, inputFor, rehearse } from './rehearse';
 import { admins, createWorld } from './world';
 
@@ -70,9 +70,11 @@ describe.each(Object.entries(contract))('%s', (area, operations) => {
     if (permissionsOf(['manager']).includes(scope)) expect(alone.reply).not.toMatch(ANY_NIK);
 
     const ample = await keyWith(Array.isArray(key) ? [scope, ...key.map(scopeFor)] : keyScopes);
-    const outcome = await rehearse(server, operation, await inputFor(cases[name], ample), ample.connection);
+    const ownInput = await inputFor(cases[name], ample);
+    const call = () => rehearse(server, operation, ownInput, ample.connection);
     const isForKeys = key ?? admins.some((admin) => allowed.includes(admin));
-    expect(isForKeys ? outcome.status === 200 : isRefusal(outcome), outcome.reply).toBe(true);
+    if (isForKeys) expect(verdictOf(await withUploadsLent(server, world.company.id, ample, call))).toBe('allowed');
+    else expect(await call()).toSatisfy(isRefusal);
   });
 
   test.each(ofCompanies)("%s gives another company's admin and key nothing", async (name, operation) => {
