@@ -51,7 +51,7 @@ export const ScopesField = fieldOf<KeyScope[], object>((input) => (
     <Text variant="small" color="muted">
       {text.scopesHint}
     </Text>
-    <Columns minWidth={250}>
+    <Columns minWidth={320}>
       {keysOf(text.scopeGroups).map((group) => (
         <ScopeGroup key={group} {...input} group={group} />
       ))}

@@ -27,7 +27,7 @@ export function Secret({ label, value }: { label: Wording; value: string }) {
     >
       <NativeText
         selectable
-        style={[typeScale.body, { flex: 1, color: ink, fontFamily, fontSize: typeScale.small.fontSize }]}
+        style={[typeScale.body, { flex: 1, minWidth: 0, color: ink, fontFamily, fontSize: typeScale.small.fontSize }]}
       >
         {value}
       </NativeText>

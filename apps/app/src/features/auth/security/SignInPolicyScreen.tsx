@@ -20,7 +20,7 @@ export function SignInPolicyScreen() {
                 label={signInPolicyLabels.adminsNeedTwoStep}
                 detail={text.policyDetail}
                 value={adminsNeedTwoStep}
-                disabled={lacksOwn || save.busy}
+                disabled={save.busy}
                 onChange={(isOn) => save.run({ adminsNeedTwoStep: isOn })}
               />
               {lacksOwn && (

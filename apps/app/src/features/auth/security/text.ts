@@ -7,7 +7,7 @@ export const text = {
     en: 'Signing in also takes a code from an authenticator app.',
   },
   on: { id: 'Aktif', en: 'On' },
-  off: { id: 'Mati', en: 'Off' },
+  off: { id: 'Nonaktif', en: 'Off' },
   setUp: { id: 'Siapkan verifikasi dua langkah', en: 'Set up two-step sign-in' },
   scan: {
     id: '1. Pindai dengan aplikasi autentikator, misalnya Google Authenticator.',
