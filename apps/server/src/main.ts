@@ -6,6 +6,7 @@ import { createLog, type Log } from '#platform/log';
 import { smtpMailer } from '#platform/mail';
 import { inProcesses, stopOnSignal } from '#platform/processes';
 import { exitWithReason, readEnvironment, readSettings, type Settings } from '#platform/settings';
+import { twilioSms } from '#platform/sms';
 import { openStorage } from '#platform/storage';
 import { startServer } from './server';
 
@@ -19,7 +20,7 @@ async function serve(settings: Settings, log: Log): Promise<void> {
       log,
       clock: systemClock,
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-      sms: null,
+      sms: twilioSms(settings, log),
       storage: openStorage(settings),
     },
     {
