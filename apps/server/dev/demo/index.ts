@@ -1,6 +1,7 @@
 import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Rehearsal } from '../rehearsal';
 import { seedCompany } from './company';
+import { seedEmployees } from './employees';
 import { foundGroup, type Demo } from './group';
 import { seedIntegrations } from './integrations';
 
@@ -10,7 +11,7 @@ export { demoSignIns } from './group';
 const areas: ((demo: Demo) => Promise<void>)[] = [
   seedCompany,
 
-  // SLOT people
+  seedEmployees,
 
   // SLOT paysetup
 

@@ -3,7 +3,7 @@ import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/ru
 import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import { findPage, implement, type Scope } from '#pipeline';
-import { containsWords } from '#platform/database';
+import { containsWords, prepared } from '#platform/database';
 import { employedDuring, findPeople } from './people';
 import { seesPersonal, visibleTo } from './visibility';
 
@@ -14,8 +14,8 @@ const SUGGESTIONS = 20;
 const sortColumns = { fullName: 'searchText', number: 'number', joinDate: 'joinDate' } as const;
 
 /** These employees, in this order, with their job on a day. Each `limit 1` keeps a join a look-up by key. */
-export async function rowsOn({ db }: Scope, ids: readonly string[], day: LocalDate): Promise<Required<EmployeeRow>[]> {
-  const { rows } = await sql<Required<EmployeeRow>>`
+export function rowsOn({ db }: Scope, ids: readonly string[], day: LocalDate): Promise<Required<EmployeeRow>[]> {
+  const query = sql<Required<EmployeeRow>>`
     select wanted.id, employee.*, terms.*, held.*,
       case when end_date < ${day} then 'inactive' else 'active' end as status,
       (select name from org_units where id = held.org_unit_id) as org_unit_name,
@@ -28,8 +28,8 @@ export async function rowsOn({ db }: Scope, ids: readonly string[], day: LocalDa
         where employee_id = wanted.id and ${day} between valid_from and valid_to limit 1) terms,
       lateral (select title as position_title, grade, org_unit_id from positions
         where id = terms.position_id limit 1) held
-    order by place`.execute(db);
-  return rows;
+    order by place`;
+  return prepared(db, query);
 }
 
 const inOrUnderUnit = (unitId: string) => sql`position_id = any(array(
