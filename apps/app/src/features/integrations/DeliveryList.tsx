@@ -84,7 +84,7 @@ export function DeliveryList() {
               value={webhookId}
               onChange={setWebhookId}
             />
-            <Select
+            <Select<DeliveryStatus>
               label={commonText.status}
               blank={text.allStatuses}
               options={statusOptions}
