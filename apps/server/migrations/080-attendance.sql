@@ -1,10 +1,7 @@
 -- A company with no row has the defaults.
 create table attendance_settings (
   company_id uuid primary key references companies,
-  face_check_required boolean not null,
-  offline_clock_enabled boolean not null,
-  face_threshold double precision not null,
-  retention_days int not null,
+  rules jsonb not null,
   revision int not null
 );
 
@@ -25,7 +22,7 @@ create table allowed_sites (
   company_id uuid,
   employee_id uuid not null,
   site_id uuid not null,
-  primary key (company_id, employee_id, site_id),
+  primary key (employee_id, site_id, company_id),
   foreign key (company_id, employee_id) references employees on delete cascade,
   foreign key (company_id, site_id) references sites
 );
@@ -35,7 +32,7 @@ create table work_plans (
   employee_id uuid not null,
   home_weekdays int[] not null default '{}',
   home jsonb,
-  primary key (company_id, employee_id),
+  primary key (employee_id, company_id),
   foreign key (company_id, employee_id) references employees on delete cascade
 );
 
@@ -44,7 +41,7 @@ create table work_mode_exceptions (
   employee_id uuid not null,
   date date not null,
   mode text not null,
-  primary key (company_id, employee_id, date),
+  primary key (employee_id, date, company_id),
   foreign key (company_id, employee_id) references employees on delete cascade
 );
 
@@ -57,7 +54,7 @@ create table clock_consents (
   notice jsonb not null,
   retention_days int not null,
   at timestamptz not null,
-  primary key (company_id, employee_id, sequence),
+  primary key (employee_id, sequence, company_id),
   foreign key (company_id, employee_id) references employees on delete cascade
 );
 
@@ -69,7 +66,7 @@ create table face_references (
   model text not null,
   set_by text not null,
   set_at timestamptz not null,
-  primary key (company_id, employee_id),
+  primary key (employee_id, company_id),
   foreign key (company_id, employee_id) references employees
 );
 
@@ -109,6 +106,15 @@ create index on clock_records (company_id, review, at) where review is not null;
 create index on clock_records (company_id, at) where selfie_file_id is not null;
 create index on clock_records (updated_at, company_id);
 
+create table correction_requests (
+  company_id uuid,
+  request_id uuid not null,
+  first_in timestamptz,
+  last_out timestamptz,
+  primary key (request_id, company_id),
+  foreign key (company_id, request_id) references requests on delete cascade
+);
+
 create table attendance_corrections (
   company_id uuid,
   id uuid not null default gen_random_uuid(),
@@ -124,9 +130,10 @@ create table attendance_corrections (
   recorded_at timestamptz not null,
   primary key (id, company_id),
   foreign key (company_id, employee_id) references employees,
+  foreign key (company_id, request_id) references requests,
   check (first_in is not null or last_out is not null)
 );
 create index on attendance_corrections (employee_id, date, company_id);
 
 call own_by_company('attendance_settings', 'sites', 'allowed_sites', 'work_plans', 'work_mode_exceptions',
-  'clock_consents', 'face_references', 'clock_records', 'attendance_corrections');
+  'clock_consents', 'face_references', 'clock_records', 'correction_requests', 'attendance_corrections');

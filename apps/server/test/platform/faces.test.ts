@@ -1,26 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_FACE_THRESHOLD, faceDistance } from '../../src/platform/faces';
 import { tf } from '../../src/platform/faces/models';
 import readFaces from '../../src/workers/faces';
-
-const shipped = (name, path) => readFileSync(join(createRequire(import.meta.url).resolve(name), '../..', path));
-
-// Two computer renders of one character, which Human keeps as base64 in its source.
-const samples = shipped('@vladmandic/human', 'src/sample.ts').toString();
-const [closeUp, fullLength] = [...samples.matchAll(/= `([^`]+)`/g)].map(([, text]) => Buffer.from(text, 'base64'));
-const stranger = shipped('@vladmandic/human', 'assets/screenshot-faceid.jpg');
-const group = (n) => shipped('@vladmandic/face-api', `demo/sample${n}.jpg`);
-
-const wall = (width, height) => sharp({ create: { width, height, channels: 3, background: 'grey' } });
-const wallWithFacesAt = (...lefts) =>
-  wall(640, 480)
-    .composite(lefts.map((left) => ({ input: closeUp, left, top: 100 })))
-    .jpeg()
-    .toBuffer();
+import { closeUp, fullLength, group, stranger, wall, wallWithFacesAt } from '../support/faces';
 
 const selfie = await wallWithFacesAt(190);
 const twoFaces = await wallWithFacesAt(30, 350);

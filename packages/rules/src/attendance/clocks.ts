@@ -30,6 +30,26 @@ export function inTimeOrder(records: readonly ClockRecord[]): ClockRecord[] {
   return [...records].sort((a, b) => a.at.localeCompare(b.at));
 }
 
+/**
+ * The records with corrected times in place of those that they replace, so that someone whose clock-in was entered
+ * for them is next offered a clock-out. `corrections` come oldest first.
+ */
+export function withCorrections<Clock extends ClockRecord>(
+  records: readonly Clock[],
+  corrections: readonly Clock[],
+): Clock[] {
+  return corrections.reduce(
+    (clocks, correction) => {
+      const alike = inTimeOrder(clocks).filter(
+        ({ date, kind }) => date === correction.date && kind === correction.kind,
+      );
+      const replaced = alike.at(correction.kind === 'in' ? 0 : -1);
+      return [...clocks.filter((clock) => clock !== replaced), correction];
+    },
+    [...records],
+  );
+}
+
 export function summarizeClocks(records: readonly ClockRecord[]): DayClocks[] {
   return [...groupBy(inTimeOrder(records), ({ date }) => date)].map(([date, ofDay]) => {
     const [arrival, last] = [ofDay.find(({ kind }) => kind === 'in'), ofDay.at(-1)];

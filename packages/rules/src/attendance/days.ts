@@ -94,7 +94,7 @@ export function attendanceDays(
 export function correctedClocks(
   date: LocalDate,
   recorded: DayClocks | undefined,
-  corrections: readonly Correction[],
+  corrections: readonly DayClocks[],
 ): DayClocks {
   const firstIn = (corrections.findLast((correction) => correction.firstIn) ?? recorded)?.firstIn ?? null;
   const lastOut = (corrections.findLast((correction) => correction.lastOut) ?? recorded)?.lastOut ?? null;

@@ -1,11 +1,14 @@
 export * from './clocks';
+export * from './corrections';
 export * from './days';
 export * from './delivery';
 export * from './faces';
 export * from './flags';
 export * from './geofence';
 export * from './order';
+export * from './placing';
 export type { AttendanceFacts } from './presence';
+export * from './recap';
 export * from './scans';
 export type { ZonedCalendar } from './shift-edges';
 export * from './tally';

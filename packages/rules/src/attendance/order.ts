@@ -1,5 +1,5 @@
 import { shiftLength, type Shift } from '../calendar';
-import { localDateAt, minutesBetween, type Instant, type LocalDate, type Minutes } from '../time';
+import { addMinutes, localDateAt, minutesBetween, type Instant, type LocalDate, type Minutes } from '../time';
 import { inTimeOrder, type ClockKind, type ClockRecord } from './clocks';
 import { dateOfLeaving, edgesNear, type ZonedCalendar } from './shift-edges';
 
@@ -19,6 +19,8 @@ export interface ClockTap {
 }
 
 const DOUBLE_TAP: Minutes = 5 / 60;
+// Of two clocks that arrive together, the later can be stored first.
+const OVERTAKING: Minutes = 1;
 const LONGEST_OVERSTAY: Minutes = 12 * 60;
 const DAY_WITHOUT_SHIFT: Minutes = 8 * 60;
 
@@ -46,7 +48,7 @@ export function nextClockKind(now: Instant, context: ClockContext): ClockKind {
 
 /** A second clock-in on one work date waits for a clock-out. A clock-out always passes, so that no evidence is lost. */
 export function checkClockOrder(clock: ClockRecord, records: readonly ClockRecord[]): ClockOrderProblem | null {
-  const previous = recordBefore(clock.at, records);
+  const previous = recordBefore(addMinutes(clock.at, OVERTAKING), records);
   const isSecondIn = clock.kind === 'in' && previous?.kind === 'in' && previous.date === clock.date;
   return isSecondIn ? { code: 'alreadyClockedIn', since: previous.at } : null;
 }

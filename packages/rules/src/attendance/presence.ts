@@ -1,10 +1,11 @@
-import { crossesMidnight, shiftLength, type CalendarDay } from '../calendar';
+import { crossesMidnight, shiftLength, type Calendar, type CalendarDay } from '../calendar';
 import type { DayPart, LeaveDay } from '../leave';
 import { covers, localDateAt, type DateRange, type Instant, type LocalDate } from '../time';
 import { minutesIntoShift, type ZonedCalendar } from './shift-edges';
 
 /** Everything about one person's days except their clocks. */
 export interface AttendanceFacts extends ZonedCalendar {
+  calendar: Calendar;
   now: Instant;
   employment: { from: LocalDate; to: LocalDate | null };
   /** The day the company started attendance. Null if it has not, or if this person need not clock. */

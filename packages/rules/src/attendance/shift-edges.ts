@@ -1,4 +1,4 @@
-import { shiftLength, type Calendar, type CalendarDay, type Shift } from '../calendar';
+import { shiftLength, type CalendarDay, type Shift } from '../calendar';
 import {
   addMinutes,
   daysBetween,
@@ -12,9 +12,11 @@ import {
 } from '../time';
 import type { ClockKind } from './clocks';
 
+type ShiftDay = Pick<CalendarDay, 'date' | 'shift'>;
+
 /** A person's calendar, from the day before their clocks to the day after, and the zone of their site. */
 export interface ZonedCalendar {
-  calendar: Calendar;
+  calendar: readonly ShiftDay[];
   zone: TimeZone;
 }
 
@@ -47,12 +49,12 @@ export function dateOfLeaving(at: Instant, zone: TimeZone): LocalDate {
   return localDateAt(addMinutes(at, -SMALL_HOURS), zone);
 }
 
-function daysAround(date: LocalDate, calendar: Calendar): Calendar {
+function daysAround(date: LocalDate, calendar: readonly ShiftDay[]): ShiftDay[] {
   const index = daysBetween(calendar[0]?.date ?? date, date);
   return calendar.slice(Math.max(index - 1, 0), Math.max(index + 2, 0));
 }
 
-function edgesOf({ date, shift }: CalendarDay, at: Instant, zone: TimeZone): ShiftEdge[] {
+function edgesOf({ date, shift }: ShiftDay, at: Instant, zone: TimeZone): ShiftEdge[] {
   if (!shift) return [];
   const sinceStart = minutesIntoShift(at, date, shift, zone);
   const sinceEnd = sinceStart - shiftLength(shift);

@@ -2,7 +2,10 @@ import type { AttendanceFacts } from '@cloud-hr/rules/attendance';
 import type { Calendar } from '@cloud-hr/rules/calendar';
 import type { LeaveDay } from '@cloud-hr/rules/leave';
 import { covers, type DateRange } from '@cloud-hr/rules/time';
+import { findCalendars } from '#modules/calendar';
 import { findCompany } from '#modules/companies';
+import { approvedLeave } from '#modules/leave';
+import { approvedTrips } from '#modules/trips';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 
@@ -13,6 +16,15 @@ export interface Plans {
   leaveOf(employeeId: string): readonly LeaveDay[];
   /** Approved business trips. */
   tripsOf(employeeId: string): readonly DateRange[];
+  /** In place of the employee's present setting, for working out a locked month again. */
+  mustClockOf?(employeeId: string): boolean | undefined;
+}
+
+export async function loadPlans(scope: Scope, employeeIds: readonly string[], range: DateRange): Promise<Plans> {
+  const calendars = await findCalendars(scope, employeeIds, range);
+  const leave = await approvedLeave(scope, employeeIds, range, calendars);
+  const trips = await approvedTrips(scope, employeeIds, range);
+  return { calendarOf: calendars.daysOf, leaveOf: (id) => leave.get(id) ?? [], tripsOf: (id) => trips.get(id) ?? [] };
 }
 
 /** People on one schedule share a calendar, and so go on sharing its part. */
@@ -46,7 +58,7 @@ export async function loadFacts(scope: Scope, employeeIds: readonly string[], ra
         zone: timeZone,
         calendar: cut(plans.calendarOf(id)),
         employment: { from: joinDate, to: endDate },
-        mustClockFrom: mustClock ? attendanceFrom : null,
+        mustClockFrom: (plans.mustClockOf?.(id) ?? mustClock) ? attendanceFrom : null,
         leave: plans.leaveOf(id),
         trips: plans.tripsOf(id),
       },

@@ -1,8 +1,49 @@
-import { attendance } from '@cloud-hr/contract/attendance';
+import { attendance, siteRefusals } from '@cloud-hr/contract/attendance';
 import { defineModule } from '#pipeline';
+import { clockHandlers } from './clock';
+import { consentHandlers } from './consent';
+import { applyApprovedCorrection, correctionRequestHandlers } from './correction-requests';
+import { correctionHandlers } from './corrections';
+import { historyHandlers } from './history';
+import { homePointHandlers } from './home-points';
+import { recordHandlers } from './records';
+import { referenceHandlers } from './references';
+import { eraseExpiredEvidence } from './retention';
+import { reviewHandlers } from './review';
+import { scanHandlers } from './scans';
+import { settingHandlers } from './settings';
+import { siteHandlers } from './sites';
+import { teamHandlers } from './team';
+import { workPlanHandlers } from './work-plans';
 
+export { attendanceDaysOf } from './days';
+export { clocksRecorded, type RecordedClock } from './events';
 export type { Plans } from './facts';
+export { recordScans, type Scan } from './scans';
 export { tallyAttendanceOf, type Tally } from './tally';
 export { clockedTimesOn } from './times';
 
-export const attendanceModule = defineModule(attendance, {});
+export const attendanceModule = defineModule(
+  attendance,
+  {
+    ...settingHandlers,
+    ...siteHandlers,
+    ...workPlanHandlers,
+    ...homePointHandlers,
+    ...consentHandlers,
+    ...referenceHandlers,
+    ...clockHandlers,
+    ...scanHandlers,
+    ...recordHandlers,
+    ...reviewHandlers,
+    ...historyHandlers,
+    ...teamHandlers,
+    ...correctionHandlers,
+    ...correctionRequestHandlers,
+  },
+  {
+    jobs: [eraseExpiredEvidence],
+    listeners: [applyApprovedCorrection],
+    constraints: { sites_name_key: siteRefusals.nameTaken },
+  },
+);

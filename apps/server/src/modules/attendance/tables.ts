@@ -1,3 +1,4 @@
+import type { ClockRules, ReviewState } from '@cloud-hr/contract/attendance';
 import type { ClockFlag, ClockKind, Geofence, GeoPoint, Metres, WorkMode } from '@cloud-hr/rules/attendance';
 import type { Phrase } from '@cloud-hr/rules/text';
 import type { Instant, LocalDate, TimeZone } from '@cloud-hr/rules/time';
@@ -7,13 +8,7 @@ import type { FaceEmbedding } from '#platform/faces';
 
 declare module '#platform/database' {
   interface Tables {
-    attendanceSettings: Owned & {
-      faceCheckRequired: boolean;
-      offlineClockEnabled: boolean;
-      faceThreshold: number;
-      retentionDays: number;
-      revision: number;
-    };
+    attendanceSettings: Owned & { rules: Json<ClockRules>; revision: number };
     sites: RevisedRecord & Geofence & { name: string };
     allowedSites: Owned & { employeeId: string; siteId: string };
     workPlans: Owned & { employeeId: string; homeWeekdays: Generated<number[]>; home: OptionalJson<GeoPoint | null> };
@@ -48,7 +43,7 @@ declare module '#platform/database' {
       source: 'app' | 'machine';
       flags: Generated<ClockFlag[]>;
       /** Null when nothing was flagged. A clock counts unless it is rejected. */
-      review: 'pending' | 'accepted' | 'rejected' | null;
+      review: ReviewState | null;
       reviewedBy: string | null;
       reviewNote: string | null;
       mode: WorkMode | null;
@@ -63,6 +58,7 @@ declare module '#platform/database' {
       faceDistance: number | null;
       faceModel: string | null;
     };
+    correctionRequests: Owned & { requestId: string; firstIn: Instant | null; lastOut: Instant | null };
     attendanceCorrections: OwnedRecord & {
       sequence: GeneratedAlways<number>;
       employeeId: string;

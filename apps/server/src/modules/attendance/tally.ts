@@ -3,8 +3,8 @@ import { indexBy } from '@cloud-hr/rules/lists';
 import { datesIn, type DateRange } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
 import { loadFacts, type Plans } from './facts';
+import { ofPeopleDuring } from './times';
 
 export interface Tally extends AttendanceTally {
   /** Flagged clocks that nobody has accepted or rejected yet. They count as attendance meanwhile. */
@@ -12,16 +12,19 @@ export interface Tally extends AttendanceTally {
 }
 
 /** One row a person, with a bit for each day of the window, so that no record leaves the database. */
-async function findClockedDays({ db }: Scope, employeeIds: readonly string[], { from, to }: DateRange) {
-  const inWindow = sql`${isAnyOf('employeeId', employeeIds)} and date between ${from} and ${to}`;
+async function findClockedDays({ db, now, today }: Scope, employeeIds: readonly string[], { from, to }: DateRange) {
+  const inWindow = ofPeopleDuring(employeeIds, { from, to });
+  // A run is checked again as of when it was calculated, and that day's later clocks must not unsettle it.
+  const wasKnown = (column: string) => sql`(date < ${today} or ${sql.ref(column)} <= ${now})`;
   const noDays = '0'.repeat(datesIn({ from, to }).length);
   const { rows } = await sql<{ employeeId: string; days: string; unreviewed: number }>`
     select employee_id, bit_or(set_bit(${noDays}::varbit, date - ${from}::date, 1)) as days,
       count(*) filter (where review = 'pending') as unreviewed
     from (
-      select employee_id, date, review from clock_records where ${inWindow} and review is distinct from 'rejected'
+      select employee_id, date, review from clock_records
+      where ${inWindow} and ${wasKnown('receivedAt')} and review is distinct from 'rejected'
       union all
-      select employee_id, date, null from attendance_corrections where ${inWindow}
+      select employee_id, date, null from attendance_corrections where ${inWindow} and ${wasKnown('recordedAt')}
     ) clocked
     group by employee_id`.execute(db);
   return indexBy(rows, ({ employeeId }) => employeeId);

@@ -37,6 +37,13 @@ const Settings = z.object({
   API_CALLS_PER_MINUTE: wholeNumber(1, 1_000_000).default(600),
   WEBHOOK_PRIVATE_NETWORKS: networks,
   DATABASE_CONNECTIONS: wholeNumber(2, 500).default(12),
+  MAP_REGION: z
+    .string()
+    .regex(/^[a-z]{2}(-[a-z]+)+-\d$/, 'an AWS region like ap-southeast-1')
+    .optional(),
+  MAP_API_KEY: z.string().optional(),
+  FACE_THREADS: wholeNumber(1, 64).optional(),
+  FACE_QUEUE: wholeNumber(1, 1000).default(16),
   REGISTRATION: z.enum(['open', 'closed'], 'either open or closed').default('open'),
   SESSION_DAYS: wholeNumber(1, 3650).default(30),
   PUSH_URL: z.url({ protocol: /^https?$/, error: 'the address of the push service, https://exp.host' }).optional(),

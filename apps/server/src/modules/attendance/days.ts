@@ -1,0 +1,28 @@
+import { refusals } from '@cloud-hr/contract/core';
+import { attendanceDays, type AttendanceDay, type AttendanceFacts } from '@cloud-hr/rules/attendance';
+import { groupBy } from '@cloud-hr/rules/lists';
+import type { DateRange } from '@cloud-hr/rules/time';
+import type { Scope } from '#pipeline';
+import { loadFacts, loadPlans } from './facts';
+import { findCorrections, findDayClocks, ofPeopleDuring } from './times';
+
+export interface Attendance extends AttendanceFacts {
+  days: AttendanceDay[];
+}
+
+/** Loads a range in a fixed number of queries, then gives each of these people's days. Checks no access. */
+export async function attendanceDaysOf(
+  scope: Scope,
+  employeeIds: readonly string[],
+  range: DateRange,
+): Promise<(employeeId: string) => Attendance> {
+  const facts = await loadFacts(scope, employeeIds, range, await loadPlans(scope, employeeIds, range));
+  const matching = ofPeopleDuring(employeeIds, range);
+  const recorded = groupBy(await findDayClocks(scope, matching), ({ employeeId }) => employeeId);
+  const corrections = groupBy(await findCorrections(scope, matching), ({ employeeId }) => employeeId);
+  return (id) => {
+    const own = facts.get(id);
+    if (!own) throw refusals.notFound();
+    return { ...own, days: attendanceDays(own, recorded.get(id) ?? [], corrections.get(id) ?? []) };
+  };
+}

@@ -1,0 +1,71 @@
+import { attendance, faceRefusals } from '@cloud-hr/contract/attendance';
+import { sql } from 'kysely';
+import { readFile, storeFile } from '#modules/files';
+import { findOne, findPage, implement, type Scope } from '#pipeline';
+import { json } from '#platform/database';
+import { FACE_MODEL, readFacesInPool } from '#platform/faces';
+import { consentStateOf, latestAnswer, takePersonsTurn } from './consent';
+import { auditPerson, currentPeople, faceVisibleTo } from './people';
+import { inspectPhoto, oneFaceOf } from './photos';
+import { findSelfie } from './records';
+import { eraseReferences } from './retention';
+import { findRules } from './settings';
+
+const latestClockId = sql<string | null>`(
+  select id from clock_records where employee_id = employees.id and selfie_file_id is not null
+    and review is distinct from 'rejected'
+  order by date desc, at desc limit 1)`.as('latestClockId');
+
+async function setReference(scope: Scope, employeeId: string, upload: File): Promise<void> {
+  const { db, actor, now, services } = scope;
+  await takePersonsTurn(scope, employeeId);
+  const { answer } = await findOne(db.selectFrom('employees').select(latestAnswer).where('id', '=', employeeId));
+  if (!answer?.given) throw faceRefusals.noConsent();
+
+  const { file, bytes } = await inspectPhoto(upload);
+  const embedding = oneFaceOf(await readFacesInPool(services, { image: bytes, embed: true }));
+  if (!embedding) throw faceRefusals.faceNotDetected();
+  await eraseReferences(scope, sql`employee_id = ${employeeId}`);
+  const { id: fileId } = await storeFile(scope, file);
+  await db
+    .insertInto('faceReferences')
+    .values({ employeeId, fileId, embedding: json(embedding), model: FACE_MODEL, setBy: actor.name, setAt: now })
+    .execute();
+  await auditPerson(scope, employeeId, []);
+}
+
+export const referenceHandlers = implement(attendance, {
+  async listFaceReferences(scope, { search, orgUnitId, ...paging }) {
+    const rules = await findRules(scope);
+    const page = await findPage(
+      currentPeople(scope, { search, orgUnitId })
+        .leftJoin('faceReferences', 'faceReferences.employeeId', 'employees.id')
+        .select(['setAt', 'setBy', latestAnswer, latestClockId]),
+      paging,
+    );
+    const items = page.items.map(({ answer, ...row }) => ({
+      ...row,
+      employee: row,
+      consent: consentStateOf(answer, rules),
+      answeredAt: answer && new Date(answer.at).toISOString(),
+    }));
+    return { ...page, items };
+  },
+
+  async getReferencePhoto(scope, { employeeId }) {
+    const reference = scope.db.selectFrom('faceReferences').select('fileId').where('employeeId', '=', employeeId);
+    return readFile(scope, (await findOne(reference.where(faceVisibleTo(scope)))).fileId);
+  },
+
+  setReferencePhoto: (scope, { employeeId, photo }) => setReference(scope, employeeId, photo),
+
+  async approveReferencePhoto(scope, { clockId }) {
+    const { employeeId, selfie } = await findSelfie(scope, clockId);
+    await setReference(scope, employeeId, selfie);
+  },
+
+  async removeReferencePhoto(scope, { employeeId }) {
+    await auditPerson(scope, employeeId, []);
+    await eraseReferences(scope, sql`employee_id = ${employeeId}`);
+  },
+});
