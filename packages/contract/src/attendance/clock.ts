@@ -1,7 +1,7 @@
 import { clockKinds } from '@cloud-hr/rules/attendance';
 import { formatClockTime, type Instant, type TimeZone } from '@cloud-hr/rules/time';
 import { z } from 'zod';
-import { field, noInput, operation, refusal, shown } from '../core';
+import { field, noInput, operation, refusal } from '../core';
 import { consentStates } from './consent';
 import { Day } from './days';
 import { AttendanceRecord } from './records';
@@ -16,8 +16,6 @@ export const ClockState = z.object({
   workplaces: Workplaces,
   consent: z.enum(consentStates),
   retentionDays: z.int(),
-  /** Null if the company has not started attendance, or this person need not clock. */
-  mustClockFrom: shown.date.nullable(),
 });
 export type ClockState = z.infer<typeof ClockState>;
 
@@ -25,6 +23,8 @@ export const NewClock = z
   .object({
     /** Made on the device, so that a resend is recognised. */
     id: field.id,
+    /** Who made it. A browser's other tab may since have signed in as someone else. */
+    employeeId: field.id.optional(),
     kind: z.enum(clockKinds),
     deviceTime: field.instant,
     ...coordinates,

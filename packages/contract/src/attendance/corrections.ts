@@ -3,6 +3,8 @@ import type { Texts } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 import { byId, field, operation, refusal, saying, shown } from '../core';
 import { Submitted } from '../requests';
+import { Day } from './days';
+import { AttendanceRecord } from './records';
 
 export const MAX_DAYS_COMPLETED = 1000;
 
@@ -58,6 +60,13 @@ export const correctionOperations = {
     input: z.object(correction).refine(...givesATime),
     output: Submitted,
   }),
+  getRequestedDay: operation({
+    route: 'GET /attendance/correction-requests/{id}/day',
+    summary: { id: 'Lihat hari yang diminta dikoreksi', en: 'Read the day that a correction request is about' },
+    access: 'requests.read',
+    input: byId,
+    output: Day.extend({ records: z.array(AttendanceRecord.pick({ kind: true, at: true, zone: true })) }),
+  }),
   correctDay: operation({
     route: 'POST /attendance/corrections',
     summary: { id: 'Isi atau koreksi kehadiran', en: "Enter or correct an employee's day" },
@@ -68,7 +77,7 @@ export const correctionOperations = {
   /** A day that is already complete, or has no shift to take the time from, is left alone. */
   completeDays: operation({
     route: 'POST /attendance/completions',
-    summary: { id: 'Lengkapi absen dengan jam shift', en: "Fill each day's missing clock with its shift's time" },
+    summary: { id: 'Lengkapi absen dengan jam jadwal', en: "Fill each day's missing clock with its shift's time" },
     access: 'attendance.manage',
     input: z.object({
       days: z

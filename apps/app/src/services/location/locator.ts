@@ -14,3 +14,6 @@ export interface Locator {
   /** A browser lets no page open its settings. */
   openSettings?(): Promise<void>;
 }
+
+/** Indoors a position may never come, and the user is told so after this long. */
+export const LOCATING_PATIENCE_MS = 15_000;

@@ -1,5 +1,5 @@
 import type { ClockRecord } from '@cloud-hr/rules/attendance';
-import type { Phrase } from '@cloud-hr/rules/text';
+import type { Wording } from '@cloud-hr/rules/text';
 import type { TimeZone } from '@cloud-hr/rules/time';
 import type { Fix } from '../location/locator';
 
@@ -13,7 +13,7 @@ export interface KeptClock extends ClockRecord {
   fix: Fix;
   resendTicket?: string;
   /** It is not sent again, and stays until its owner has seen why. */
-  refusal?: { code: string; message: Phrase };
+  refusal?: { code: string; message: Wording };
 }
 
 /** Outlasts closing the app and signing out. */

@@ -1,4 +1,5 @@
 import { attendance, clockRefusals, correctionRefusals, type NewClock } from '@cloud-hr/contract/attendance';
+import { refusals } from '@cloud-hr/contract/core';
 import {
   checkClockOrder,
   checkDelivery,
@@ -36,6 +37,7 @@ interface Attempt {
 
 async function openAttempt(scope: Scope, clock: NewClock): Promise<Attempt> {
   const employeeId = ownEmployeeId(scope);
+  if ((clock.employeeId ?? employeeId) !== employeeId) throw refusals.forbidden();
   const delivery = deliveryOf(scope, clock);
   const at = clockTime(delivery);
   const date = localDateAt(at, scope.timeZone);

@@ -1,11 +1,14 @@
-import { attendance, correctionLabels, correctionRefusals } from '@cloud-hr/contract/attendance';
+import { attendance, correctionLabels, correctionRefusals, toDay } from '@cloud-hr/contract/attendance';
+import { refusals } from '@cloud-hr/contract/core';
 import type { DayClocks } from '@cloud-hr/rules/attendance';
 import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
 import { formatClockTime, formatInstant, localDateAt, type DateRange, type TimeZone } from '@cloud-hr/rules/time';
-import { draftRequest, requestClosed, requestsOf, submitRequest } from '#modules/requests';
+import { draftRequest, findRequest, requestClosed, requestsOf, submitRequest } from '#modules/requests';
 import { findOne, implement, ownEmployeeId, type Scope } from '#pipeline';
 import { takePersonsTurn } from './consent';
 import { prepareCorrection } from './corrections';
+import { attendanceDaysOf } from './days';
+import { findRecordsOf } from './records';
 
 export function pendingCorrections(scope: Scope, employeeId: string, range: DateRange) {
   return requestsOf(scope, { subject: 'attendanceCorrection', statuses: ['pending'], employeeIds: [employeeId], range })
@@ -47,6 +50,16 @@ export const correctionRequestHandlers = implement(attendance, {
     });
     await scope.db.insertInto('correctionRequests').values({ requestId, firstIn, lastOut }).execute();
     return submitRequest(scope, requestId);
+  },
+
+  async getRequestedDay(scope, { id }) {
+    const { subject, employeeId, fromDate: date } = await findRequest(scope, id);
+    if (subject !== 'attendanceCorrection' || !employeeId) throw refusals.notFound();
+    const range = { from: date, to: date };
+    const [day] = (await attendanceDaysOf(scope, [employeeId], range))(employeeId).days;
+    if (!day) throw refusals.notFound();
+    const records = await findRecordsOf(scope, employeeId, range);
+    return { ...toDay(day), records: records.filter(({ review }) => review !== 'rejected') };
   },
 });
 

@@ -8,7 +8,7 @@ import { findClocker } from './clocker';
 import { consentStateOf } from './consent';
 import { pendingCorrections } from './correction-requests';
 import { attendanceDaysOf } from './days';
-import { toRecord } from './records';
+import { findRecordsOf, toRecord } from './records';
 import { ofPeopleDuring } from './times';
 
 /** As long as the app keeps a saved copy. */
@@ -16,18 +16,11 @@ const DAYS_AHEAD = 8;
 
 /** Gives what lies behind each day's status: its records, its corrections and any request to change it. */
 async function findEvidence(scope: Scope, employeeId: string, range: DateRange) {
-  const matching = ofPeopleDuring([employeeId], range);
-  const records = await scope.db
-    .selectFrom('clockRecords')
-    .selectAll()
-    .where(matching)
-    .orderBy('at')
-    .orderBy('deviceTime')
-    .execute();
+  const records = await findRecordsOf(scope, employeeId, range);
   const corrections = await scope.db
     .selectFrom('attendanceCorrections')
     .selectAll()
-    .where(matching)
+    .where(ofPeopleDuring([employeeId], range))
     .orderBy('sequence')
     .execute();
   const pending = await pendingCorrections(scope, employeeId, range);
@@ -47,7 +40,7 @@ export const historyHandlers = implement(attendance, {
     const employeeId = ownEmployeeId(scope);
     const range = { from: addDays(scope.today, -2), to: addDays(scope.today, DAYS_AHEAD) };
     const { rules, answer, workplaces, counted } = await findClocker(scope, employeeId, range);
-    const { zone, days, mustClockFrom } = (await attendanceDaysOf(scope, [employeeId], range))(employeeId);
+    const { zone, days } = (await attendanceDaysOf(scope, [employeeId], range))(employeeId);
     const { retentionDays } = rules;
     return {
       zone,
@@ -56,7 +49,6 @@ export const historyHandlers = implement(attendance, {
       workplaces,
       consent: consentStateOf(answer, rules),
       retentionDays,
-      mustClockFrom,
     };
   },
 

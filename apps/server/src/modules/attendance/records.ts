@@ -1,11 +1,13 @@
 import { attendance, type AttendanceRecord } from '@cloud-hr/contract/attendance';
 import { API_PREFIX, refusals } from '@cloud-hr/contract/core';
+import type { DateRange } from '@cloud-hr/rules/time';
 import { sql, type Selectable } from 'kysely';
 import { visibleTo } from '#modules/employees';
 import { readFile } from '#modules/files';
 import { findOne, findPage, implement, type Scope } from '#pipeline';
 import type { Tables } from '#platform/database';
 import { faceVisibleTo } from './people';
+import { ofPeopleDuring } from './times';
 
 export type RecordRow = Omit<Selectable<Tables['clockRecords']>, 'companyId'>;
 
@@ -21,6 +23,10 @@ export function toRecord({ position, selfieFileId, ...row }: RecordRow): Attenda
     selfieUrl: selfieFileId && `${API_PREFIX}/clock-records/${row.id}/selfie`,
     offlineQueued: row.flags.includes('offline'),
   };
+}
+
+export function findRecordsOf({ db }: Scope, employeeId: string, range: DateRange): Promise<RecordRow[]> {
+  return db.selectFrom('clockRecords').selectAll().where(ofPeopleDuring([employeeId], range)).orderBy('at').orderBy('deviceTime').execute();
 }
 
 export async function findSelfie(scope: Scope, id: string): Promise<{ employeeId: string; selfie: File }> {

@@ -11,6 +11,7 @@ export default async ({ server, company: { admin, unitId }, employee, callers }:
   const { id } = await employee.attendance.clock(await newClock(server, { ...metresAway(500), selfie: photo }));
   const times = { date: '2026-10-26', clockIn: '08:00', reason: 'Lupa absen' };
   const correction = await admin.attendance.correctDay({ ...times, employeeId });
+  const request = await employee.attendance.requestCorrection({ ...times, date: '2026-10-23' });
 
   const hr = ['hrAdmin'];
   const readers = ['employee', 'manager', ...admins];
@@ -50,6 +51,7 @@ export default async ({ server, company: { admin, unitId }, employee, callers }:
     listRecap: ofTeam({ period: '2026-11' }),
     listIncompleteDays: ofTeam({ period: '2026-10' }),
     requestCorrection: { allowed: staff, input: times },
+    getRequestedDay: { allowed: readers, input: { id: request.id } },
     correctDay: { allowed: hr, input: { ...times, employeeId } },
     completeDays: { allowed: hr, input: { days: [{ employeeId, date: times.date }], reason: 'Mesin mati' } },
     removeCorrection: { allowed: hr, input: correction },

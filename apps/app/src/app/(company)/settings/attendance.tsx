@@ -1,0 +1,1 @@
+export { AttendanceSettingsScreen as default } from '#screens/attendance/settings/AttendanceSettingsScreen';

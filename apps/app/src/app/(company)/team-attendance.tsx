@@ -1,0 +1,1 @@
+export { TeamAttendanceScreen as default } from '#screens/attendance/team/TeamAttendanceScreen';

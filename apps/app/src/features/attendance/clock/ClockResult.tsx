@@ -1,0 +1,117 @@
+import { faceRefusals, type AttendanceRecord } from '@cloud-hr/contract/attendance';
+import type { Wording } from '@cloud-hr/rules/text';
+import { formatClockTime, formatDay } from '@cloud-hr/rules/time';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import type { KeptClock } from '#services';
+import { Avatar, Card, commonText, Loading, Screen, Stack, Text, type Glyph, type Tone } from '#ui';
+import { describeDistance } from '../describe';
+import { FlagChips } from '../FlagChips';
+import { useKeptClocks, useOutbox } from '../outbox/useOutbox';
+import { useFeatureFlags } from '../useFeatureFlags';
+import { text } from './text';
+
+const words = text.result;
+
+const SHOWN_FOR_MS = 5 * 60_000;
+
+const ABOUT_THE_FACE = [faceRefusals.faceNotDetected().code, faceRefusals.multipleFaces().code];
+
+function Verdict({ icon, tone, title, children }: { icon: Glyph; tone: Tone; title: Wording; children: ReactNode }) {
+  return (
+    <>
+      <Avatar icon={icon} tone={tone} size={112} />
+      <Text variant="title" align="center" headingLevel={2}>{title}</Text>
+      {children}
+    </>
+  );
+}
+
+const Remark = ({ children }: { children: Wording }) => <Text color="muted" align="center">{children}</Text>;
+
+function Accepted({ kind, at, zone, date, distanceM, siteName, flags }: AttendanceRecord) {
+  return (
+    <Verdict icon={Check} tone="success" title={words.accepted[kind]}>
+      <Text variant="display">{formatClockTime(at, zone)}</Text>
+      <Stack gap={0}>
+        <Remark>{formatDay(date)}</Remark>
+        {distanceM !== null && <Remark>{describeDistance(distanceM, siteName)}</Remark>}
+      </Stack>
+      <FlagChips flags={flags} justify="center" />
+      {flags.length > 0 && <Remark>{words.flagged}</Remark>}
+    </Verdict>
+  );
+}
+
+function Kept({ at, zone, resendTicket }: KeptClock) {
+  const whenOffline = useFeatureFlags().isEnabled('offline_clock_enabled') ? words.keptOffline : words.keptUnsure;
+  return (
+    <Verdict icon={CloudUpload} tone="info" title={words.kept}>
+      <Text variant="display">{formatClockTime(at, zone)}</Text>
+      <Remark>{resendTicket ? words.keptBusy : whenOffline}</Remark>
+    </Verdict>
+  );
+}
+
+function Refused({ clock, onLeave }: { clock: KeptClock; onLeave(): void }) {
+  const { code = '', message = '' } = clock.refusal ?? {};
+  const [title, remark] = ABOUT_THE_FACE.includes(code) ? [message, words.faceAdvice] : [text.nothingRecorded, message];
+  return (
+    <Verdict icon={X} tone="danger" title={title}>
+      <Remark>{remark}</Remark>
+      <AsCorrectionButton clock={clock} onDone={onLeave} />
+    </Verdict>
+  );
+}
+
+/** Whoever pockets the phone on this screen must not find the morning's success when they come to clock out. */
+function useExpiry({ at }: KeptClock, onLeave: () => void): void {
+  useEffect(() => {
+    const timer = setInterval(() => Date.now() - Date.parse(at) > SHOWN_FOR_MS && onLeave(), 1000);
+    return () => clearInterval(timer);
+  }, [at, onLeave]);
+}
+
+/** Follows one clock through the outbox. Success is only ever the server's word. */
+export function ClockResult({ clock, onLeave }: { clock: KeptClock; onLeave(): void }) {
+  const [{ liveId, accepted, waiting, refused }, outbox] = [useKeptClocks(), useOutbox()];
+  const isThis = ({ id }: KeptClock) => id === clock.id;
+  const [record, turnedDown] = [accepted[clock.id], refused.find(isThis)];
+  const isSending = liveId === clock.id && !record;
+
+  useExpiry(clock, onLeave);
+
+  function finish() {
+    onLeave();
+    router.navigate('/');
+  }
+
+  function outcome() {
+    if (record) return <Accepted {...record} />;
+    if (turnedDown) return <Refused clock={turnedDown} onLeave={finish} />;
+    if (!isSending) return <Kept {...(waiting.find(isThis) ?? clock)} />;
+    return (
+      <>
+        <Loading />
+        <Text variant="heading">{words.sending}</Text>
+      </>
+    );
+  }
+
+  function retry() {
+    onLeave();
+    void outbox.dismiss(clock);
+  }
+
+  const action = { large: true, ...(turnedDown ? { label: commonText.retry, onPress: retry } : { label: words.done, onPress: finish }) };
+  return (
+    <Screen narrow title={text.title} action={!isSending && action}>
+      <Card padding={8}>
+        <Stack role="status" aria-live="polite" align="center">{outcome()}</Stack>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import { Suspense } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useServices } from '#services';
+import { Avatar, palettes, radius, Stack, Text, useColors } from '#ui';
+import { text } from './text';
+
+export function SelfieFrame({ isReady, checksFace }: { isReady: boolean; checksFace: boolean }) {
+  const { Viewfinder } = useServices().camera;
+  const { wash } = useColors();
+  const height = Math.min(320, useWindowDimensions().height * 0.27);
+  const guide = { width: height * 0.6, height: height * 0.8, borderRadius: radius.round, borderWidth: 2, borderColor: palettes.light.card };
+  return (
+    <Stack gap={2} align="center">
+      {Viewfinder ? (
+        <View aria-hidden style={{ width: '100%', maxWidth: 420, height, borderRadius: radius.control, overflow: 'hidden', backgroundColor: wash.neutral }}>
+          <Suspense>{isReady && <Viewfinder />}</Suspense>
+          {checksFace && (
+            <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
+              <View style={guide} />
+            </Stack>
+          )}
+        </View>
+      ) : (
+        <>
+          <Avatar icon={ScanFace} size={72} />
+          <Text align="center">{text.camera.opensHint}</Text>
+        </>
+      )}
+      {checksFace && <Text variant="small" color="muted" align="center">{text.camera.faceHint}</Text>}
+    </Stack>
+  );
+}

@@ -1,0 +1,3 @@
+export { CorrectionPanel } from './CorrectionPanel';
+export { ClockSender } from './outbox/ClockSender';
+export { TodayCard } from './TodayCard';

@@ -1,0 +1,72 @@
+import type { ClockState } from '@cloud-hr/contract/attendance';
+import NetInfo from '@react-native-community/netinfo';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { api, useCompany, useRead, useSession } from '#data';
+import { useFeatureFlags } from '../useFeatureFlags';
+import { interruption } from './interruption';
+import { useOutbox, useUserId } from './useOutbox';
+
+/** Spread out, so that phones turned away by a busy server do not all come back together. */
+const retryDelayMs = () => 4000 + Math.random() * 4000;
+
+function useSending(): void {
+  const [outbox, client, { companyId }, { noteOutcome }] = [useOutbox(), useQueryClient(), useCompany(), useSession()];
+  useEffect(() => {
+    outbox.setOwner({
+      onFailed: noteOutcome,
+      onAccepted(clock, { id, date, kind, at }) {
+        noteOutcome();
+        if (clock.companyId !== companyId) return;
+        // The signal may be gone again before the read below, and the saved copy must know of this clock.
+        client.setQueryData<ClockState>(
+          [api.attendance.getClockState.name, {}],
+          (state) => state && { ...state, records: [...state.records, { id, date, kind, at }] },
+        );
+        void client.invalidateQueries();
+      },
+    });
+    void outbox.flush();
+    return () => outbox.setOwner(null);
+  }, [outbox, client, companyId, noteOutcome]);
+}
+
+function useRetries(): void {
+  const { subscribe, getState, flush } = useOutbox();
+  const isWaiting = useSyncExternalStore(subscribe, () => getState().kept.some(({ id, refusal }) => !refusal && id !== getState().liveId));
+  useEffect(() => {
+    if (!isWaiting) return;
+    let wasConnected = true;
+    const stopWatching = NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected && !wasConnected) void flush();
+      wasConnected = isConnected === true;
+    });
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && void flush());
+    const timer = setInterval(flush, retryDelayMs());
+    return () => {
+      stopWatching();
+      foreground.remove();
+      clearInterval(timer);
+    };
+  }, [isWaiting, flush]);
+}
+
+/** Reads ahead what the Clock screen needs, so that it works with no network whichever screen was opened first. */
+function ClockPreparation() {
+  const userId = useUserId();
+  useRead(api.attendance.getClockState, {});
+  useFeatureFlags();
+  useEffect(() => {
+    void interruption.happened(userId).then((happened) => happened && router.navigate('/clock'));
+  }, [userId]);
+  return null;
+}
+
+/** Sends the signed-in user's waiting clocks from whichever screen is open. It draws nothing. */
+export function ClockSender() {
+  useSending();
+  useRetries();
+  return useCompany().can('attendance.clock') ? <ClockPreparation /> : null;
+}

@@ -1,0 +1,58 @@
+import { reviewLabels, type ListedRecord, type ReviewState } from '@cloud-hr/contract/attendance';
+import { clockFlagLabels, clockKindLabels, type ClockFlag } from '@cloud-hr/rules/attendance';
+import { formatInstant } from '@cloud-hr/rules/time';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { api, usePagedList } from '#data';
+import { personColumns } from '#features/people';
+import { commonText, DataList, optionsFrom, Select, useIsWide, useUrlParam, type Column } from '#ui';
+import { describeDistance } from '../describe';
+import { describeFlags, FlagChips } from '../FlagChips';
+import { text as historyText } from '../history/text';
+import { ReviewDialog } from './ReviewDialog';
+import { text } from './text';
+
+const words = text.flagged;
+
+function Flags({ flags }: ListedRecord) {
+  return <FlagChips flags={flags} justify={useIsWide() ? 'flex-start' : 'flex-end'} />;
+}
+
+const columns: Column<ListedRecord>[] = [
+  ...personColumns(({ employee }: ListedRecord) => employee),
+  { title: words.clock, value: ({ at, zone }) => formatInstant(at, zone), detail: ({ kind }) => clockKindLabels[kind], width: 2 },
+  { title: historyText.evidence.place, value: ({ distanceM, siteName }) => (distanceM === null ? null : describeDistance(distanceM, siteName)), width: 2 },
+  { title: words.flags, value: ({ flags }) => describeFlags(flags), render: (record) => <Flags {...record} />, width: 2, onPhone: 'aside' },
+];
+
+export function FlaggedTab() {
+  const [[review = 'pending', setReview], [flag, setFlag]] = [useUrlParam<ReviewState>('review'), useUrlParam<ClockFlag>('flag')];
+  const [opened, open] = useState<ListedRecord>();
+  const clocks = usePagedList(api.attendance.listFlagged, { review, flag });
+
+  /** Working through the queue takes one tap a clock. */
+  function openNext() {
+    const queue = review === 'pending' ? (clocks.data ?? []) : [];
+    open(queue[queue.findIndex(({ id }) => id === opened?.id) + 1]);
+  }
+
+  return (
+    <>
+      <DataList
+        title={words.title}
+        source={clocks}
+        columns={columns}
+        onOpen={open}
+        isFiltered={review !== 'pending' || flag !== undefined}
+        empty={{ icon: CircleCheck, tone: 'success', title: words.none, hint: words.noneHint }}
+        filters={
+          <>
+            <Select label={commonText.status} options={optionsFrom(reviewLabels)} value={review} onChange={setReview} />
+            <Select label={words.flags} blank={words.allFlags} options={optionsFrom(clockFlagLabels)} value={flag} onChange={setFlag} />
+          </>
+        }
+      />
+      {opened && <ReviewDialog key={opened.id} record={opened} onDecided={openNext} onClose={() => open(undefined)} />}
+    </>
+  );
+}

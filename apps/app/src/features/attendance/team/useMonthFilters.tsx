@@ -1,0 +1,14 @@
+import { UnitFilter } from '#features/people';
+import { MonthStepper, useUrlParam } from '#ui';
+import { useUrlPeriod } from '../useUrlDates';
+
+export function useMonthFilters() {
+  const [[period, setPeriod], [orgUnitId, setUnit]] = [useUrlPeriod(), useUrlParam('unit')];
+  const filters = (
+    <>
+      <MonthStepper value={period} onChange={setPeriod} />
+      <UnitFilter value={orgUnitId} onChange={setUnit} />
+    </>
+  );
+  return { period, orgUnitId, filters, isFiltered: orgUnitId !== undefined };
+}

@@ -1,0 +1,23 @@
+import { plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
+
+export const text = {
+  today: { id: 'Kehadiran hari ini', en: "Today's attendance" },
+  history: { id: 'Riwayat', en: 'History' },
+  in: { id: 'Masuk', en: 'In' },
+  out: { id: 'Pulang', en: 'Out' },
+  shift: { id: 'Jadwal', en: 'Shift' },
+  noShift: { id: 'Tidak ada jadwal kerja', en: 'No shift' },
+  atWork: { id: 'Sudah absen masuk', en: 'Clocked in' },
+  done: { id: 'Sudah absen pulang', en: 'Clocked out' },
+  waiting: (count: number) => ({
+    id: `${count} absen tersimpan di perangkat ini dan akan dikirim otomatis.`,
+    en: `${plural(count, 'clock')} saved on this device will be sent automatically.`,
+  }),
+  refused: (count: number) => ({
+    id: `${count} absen tidak tercatat. Buka layar Absen untuk melihat sebabnya.`,
+    en: `${plural(count, 'clock')} could not be recorded. Open Clock to see why.`,
+  }),
+  fromSite: (distance: Phrase, site: string) => ({ id: `${distance.id} dari ${site}`, en: `${distance.en} from ${site}` }),
+  fromHome: (distance: Phrase) => ({ id: `${distance.id} dari rumah`, en: `${distance.en} from home` }),
+  recorded: { id: 'Yang tercatat', en: 'As clocked' },
+} satisfies Texts;
