@@ -36,7 +36,7 @@ const zones = [
 ];
 
 export default defineConfig(
-  { ignores: ['**/dist', '**/.expo', '.data', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', '**/public', '.data', 'test-results'] },
   js.configs.recommended,
   typescript.configs.strict,
   {

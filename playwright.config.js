@@ -14,6 +14,7 @@ export default defineConfig({
     viewport: { width: 1440, height: 900 },
     locale: 'en-GB',
     timezoneId: 'Asia/Jakarta',
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

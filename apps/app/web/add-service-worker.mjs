@@ -7,7 +7,10 @@ import { join, sep } from 'node:path';
 const outdir = 'dist/web';
 
 const index = join(outdir, 'index.html');
-writeFileSync(index, readFileSync(index, 'utf8').replace('</body>', '<script src="/register-sw.js" defer></script></body>'));
+writeFileSync(
+  index,
+  readFileSync(index, 'utf8').replace('</body>', '<script src="/register-sw.js" defer></script></body>'),
+);
 
 // The map is large, and of no use without its tiles.
 const files = readdirSync(outdir, { recursive: true })
@@ -15,7 +18,11 @@ const files = readdirSync(outdir, { recursive: true })
   .sort()
   .map((path) => ({
     url: path.replaceAll(sep, '/'),
-    revision: /-[\da-f]{32}\./.test(path) ? null : createHash('sha256').update(readFileSync(join(outdir, path))).digest('hex'),
+    revision: /-[\da-f]{32}\./.test(path)
+      ? null
+      : createHash('sha256')
+          .update(readFileSync(join(outdir, path)))
+          .digest('hex'),
   }));
 
 await build({

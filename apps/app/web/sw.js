@@ -15,7 +15,8 @@ const page = new NetworkOnly({
   plugins: [
     {
       // A proxy answers for a server that is down.
-      fetchDidSucceed: async ({ response }) => (response.status >= 500 && (await matchPrecache('index.html'))) || response,
+      fetchDidSucceed: async ({ response }) =>
+        (response.status >= 500 && (await matchPrecache('index.html'))) || response,
       handlerDidError: () => matchPrecache('index.html'),
     },
   ],

@@ -1,7 +1,25 @@
 import { contract as api } from '@cloud-hr/contract';
-import { clockRefusals, toDay, type AttendanceRecord, type ConsentState, type NewClock } from '@cloud-hr/contract/attendance';
+import {
+  clockRefusals,
+  toDay,
+  type AttendanceRecord,
+  type ConsentState,
+  type NewClock,
+} from '@cloud-hr/contract/attendance';
 import { refusals } from '@cloud-hr/contract/core';
-import { attendanceDays, checkClockOrder, checkDelivery, clockTime, findRepeated, flagsFor, isIncomplete, matchGeofence, placeClock, recapOf, summarizeClocks } from '@cloud-hr/rules/attendance';
+import {
+  attendanceDays,
+  checkClockOrder,
+  checkDelivery,
+  clockTime,
+  findRepeated,
+  flagsFor,
+  isIncomplete,
+  matchGeofence,
+  placeClock,
+  recapOf,
+  summarizeClocks,
+} from '@cloud-hr/rules/attendance';
 import { defaultSchedule, observedHolidays, scheduleCalendar, shippedHolidays } from '@cloud-hr/rules/calendar';
 import { groupBy, unique } from '@cloud-hr/rules/lists';
 import { addDays, rangeOfPeriod, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
@@ -21,15 +39,30 @@ const teamOf = ({ me }: Visit) => colleagues.filter(({ id, managerId }) => id ==
 
 /** Faces are counted only by the real server, so any selfie passes here. */
 function judge(clock: NewClock, records: AttendanceRecord[], { me, now, today }: Visit): AttendanceRecord {
-  const delivery = { sent: clock.offlineQueued ? 'offline' : 'online', deviceTime: clock.deviceTime, receivedAt: now } as const;
+  const delivery = {
+    sent: clock.offlineQueued ? 'offline' : 'online',
+    deviceTime: clock.deviceTime,
+    receivedAt: now,
+  } as const;
   const undeliverable = checkDelivery(delivery, { offlineClockEnabled: localFlags.isEnabled('offline_clock_enabled') });
   if (undeliverable) throw clockRefusals[undeliverable.code]();
   const at = clockTime(delivery);
-  const { date, mode, places } = placeClock(clock.kind, at, { zone, calendar: calendarOf(around(today)), records }, workplaces);
+  const { date, mode, places } = placeClock(
+    clock.kind,
+    at,
+    { zone, calendar: calendarOf(around(today)), records },
+    workplaces,
+  );
   const disorder = checkClockOrder({ kind: clock.kind, at, date }, records);
   if (disorder) throw clockRefusals.alreadyClockedIn({ since: disorder.since, zone });
   const { distanceM = null, withinArea = null } = matchGeofence(clock, places) ?? {};
-  const flags = flagsFor({ ...delivery, withinArea, accuracyM: clock.accuracyM, mockLocation: clock.mocked === true, faceMatches: null });
+  const flags = flagsFor({
+    ...delivery,
+    withinArea,
+    accuracyM: clock.accuracyM,
+    mockLocation: clock.mocked === true,
+    faceMatches: null,
+  });
   return {
     ...clock,
     ...{ employeeId: me.id, source: 'app', date, at, zone, receivedAt: now, updatedAt: now },
@@ -52,7 +85,9 @@ export function attendanceHandlers(): Handler[] {
   }
 
   const teamDays = (range: DateRange, visit: Visit) =>
-    teamOf(visit).flatMap((employee) => daysOf(employee, range, visit).map((day) => ({ ...toDay(day), employee, zone })));
+    teamOf(visit).flatMap((employee) =>
+      daysOf(employee, range, visit).map((day) => ({ ...toDay(day), employee, zone })),
+    );
 
   return [
     on(api.attendance.getMap, () => ({ styleUrl: null })),
@@ -83,22 +118,39 @@ export function attendanceHandlers(): Handler[] {
       const days = daysOf(employee, rangeOfPeriod(period), visit);
       const details = days.map((day) => {
         const own = recordsOf(employee).filter(({ date }) => date === day.date);
-        return { ...toDay(day), records: own, flags: unique(own.flatMap(({ flags }) => flags)), corrections: [], pendingRequestId: null };
+        return {
+          ...toDay(day),
+          records: own,
+          flags: unique(own.flatMap(({ flags }) => flags)),
+          corrections: [],
+          pendingRequestId: null,
+        };
       });
       return { employee, zone, recap: recapOf(days), days: details };
     }),
     on(api.attendance.listTeamDay, ({ date, status }, visit) => {
       const days = teamDays({ from: date, to: date }, visit);
-      const counts = [...groupBy(days, (day) => day.status)].map(([status, { length }]) => ({ status, people: length }));
+      const counts = [...groupBy(days, (day) => day.status)].map(([status, { length }]) => ({
+        status,
+        people: length,
+      }));
       return { ...wholePage(days.filter((day) => day.status === (status ?? day.status))), counts };
     }),
-    on(api.attendance.listIncompleteDays, ({ period }, visit) => wholePage(teamDays(rangeOfPeriod(period), visit).filter(({ status }) => isIncomplete(status)))),
-    on(api.attendance.listRecap, ({ period }, visit) => wholePage(teamOf(visit).map((employee) => ({ ...recapOf(daysOf(employee, rangeOfPeriod(period), visit)), employee })))),
+    on(api.attendance.listIncompleteDays, ({ period }, visit) =>
+      wholePage(teamDays(rangeOfPeriod(period), visit).filter(({ status }) => isIncomplete(status))),
+    ),
+    on(api.attendance.listRecap, ({ period }, visit) =>
+      wholePage(
+        teamOf(visit).map((employee) => ({ ...recapOf(daysOf(employee, rangeOfPeriod(period), visit)), employee })),
+      ),
+    ),
     on(api.attendance.listFlagged, ({ review }, visit) =>
       wholePage(
         teamOf(visit)
           .filter((employee) => employee !== visit.me)
-          .flatMap((employee) => recordsOf(employee).map((record) => ({ ...record, employee, hasReferencePhoto: false })))
+          .flatMap((employee) =>
+            recordsOf(employee).map((record) => ({ ...record, employee, hasReferencePhoto: false })),
+          )
           .filter((record) => record.review === review),
       ),
     ),

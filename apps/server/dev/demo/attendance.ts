@@ -1,7 +1,17 @@
 import type { Day } from '@cloud-hr/contract/attendance';
 import type { GeoPoint } from '@cloud-hr/rules/attendance';
 import { shiftLength } from '@cloud-hr/rules/calendar';
-import { addMinutes, addPeriods, instantAt, localDateAt, localTimeAt, periodOf, rangeOfPeriod, type Instant, type LocalDate } from '@cloud-hr/rules/time';
+import {
+  addMinutes,
+  addPeriods,
+  instantAt,
+  localDateAt,
+  localTimeAt,
+  periodOf,
+  rangeOfPeriod,
+  type Instant,
+  type LocalDate,
+} from '@cloud-hr/rules/time';
 import { createHash, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import type { Demo, DemoCompany } from './group';
@@ -32,7 +42,9 @@ interface Stay {
 
 /** Most days are on time; a few are late, cut short, left open or missed. The same on every run. */
 function stayOn(name: string, { date, shift }: Day, start: Instant): Stay[] {
-  const [luck = 0, arrival = 0, departure = 0] = createHash('sha256').update(name + date).digest();
+  const [luck = 0, arrival = 0, departure = 0] = createHash('sha256')
+    .update(name + date)
+    .digest();
   if (!shift || (luck < 2 && !signIns.includes(name))) return [];
   const from = addMinutes(start, luck > 238 ? 12 + (arrival % 30) : -3 - (arrival % 25));
   const to = addMinutes(start, shiftLength(shift) + (luck % 80 === 9 ? -45 : 1 + (departure % 28)));
@@ -45,15 +57,20 @@ async function planStays({ admin, names, idOf }: DemoCompany, today: LocalDate):
   const months = names.flatMap((name) =>
     [lastMonth, periodOf(today)].map(async (period) => {
       const { zone, days } = await admin.attendance.listMonth({ period, employeeId: idOf(name) });
-      const isDue = ({ status, date }: Day) => status === 'absent' || (status === 'notYet' && date === today && !signIns.includes(name));
-      return days.flatMap((day) => (day.shift && isDue(day) ? stayOn(name, day, instantAt(day.date, day.shift.start, zone)) : []));
+      const isDue = ({ status, date }: Day) =>
+        status === 'absent' || (status === 'notYet' && date === today && !signIns.includes(name));
+      return days.flatMap((day) =>
+        day.shift && isDue(day) ? stayOn(name, day, instantAt(day.date, day.shift.start, zone)) : [],
+      );
     }),
   );
   return (await Promise.all(months)).flat();
 }
 
 async function sendScans({ admin, idOf }: DemoCompany, stays: Stay[]) {
-  const scans = stays.flatMap(({ name, from, to }) => [from, to].flatMap((at) => (at ? { employeeId: idOf(name), at } : [])));
+  const scans = stays.flatMap(({ name, from, to }) =>
+    [from, to].flatMap((at) => (at ? { employeeId: idOf(name), at } : [])),
+  );
   await admin.attendance.sendScans({ scans });
 }
 
@@ -62,18 +79,23 @@ async function drawnSelfie(): Promise<File> {
     <path d="M30 480c0-190 300-190 300 0z" fill="#2f6f8f"/><ellipse cx="180" cy="225" rx="85" ry="105" fill="#c68e63"/>
     <path d="M80 195c0-140 200-140 200 0z" fill="#f2c230"/><circle cx="148" cy="228" r="8"/><circle cx="212" cy="228" r="8"/>
     <path d="M150 275q30 24 60 0" fill="none" stroke="#5b3420" stroke-width="6" stroke-linecap="round"/></svg>`;
-  return new File([new Uint8Array(await sharp(Buffer.from(drawing)).jpeg().toBuffer())], 'selfie.jpg', { type: 'image/jpeg' });
+  return new File([new Uint8Array(await sharp(Buffer.from(drawing)).jpeg().toBuffer())], 'selfie.jpg', {
+    type: 'image/jpeg',
+  });
 }
 
 /** A drawing is no face, so the face check is off meanwhile. */
 async function clockByPhone({ server, factory, today }: Demo, stays: Stay[]) {
   const { attendance } = factory.admin;
-  const [rules, selfie] = [await attendance.getSettings(), await drawnSelfie()];
+  const [rules, selfie] = [await attendance.getSettings({}), await drawnSelfie()];
   await attendance.updateSettings({ ...rules, faceCheckRequired: false });
   for (const { name, from, to } of stays) {
     const phone = (await factory.as(name)).attendance;
     const atGate = { lat: plant.lat + 0.0003, lng: plant.lng - 0.0002, accuracyM: 14, selfie };
-    for (const [kind, at] of [['in', from], ['out', to]] as const) {
+    for (const [kind, at] of [
+      ['in', from],
+      ['out', to],
+    ] as const) {
       if (!at) continue;
       server.clock.set(localDateAt(at, 'WIB'), localTimeAt(at, 'WIB'));
       if (kind === 'in') await phone.answerNotice({ given: true });
@@ -108,8 +130,13 @@ export async function seedAttendance(demo: Demo): Promise<void> {
   const forgotten = pastStaysOf('Siti Rahayu').at(-2);
   if (forgotten) forgotten.to = null;
   await clockByPhone(demo, byPhone);
-  await sendScans(factory, stays.filter((stay) => !byPhone.includes(stay)));
+  await sendScans(
+    factory,
+    stays.filter((stay) => !byPhone.includes(stay)),
+  );
   if (!forgotten) return;
   const reason = 'Lupa absen pulang karena mengejar bus jemputan.';
-  await (await factory.as('Siti Rahayu')).attendance.requestCorrection({ date: forgotten.date, clockOut: '17:05', reason });
+  await (
+    await factory.as('Siti Rahayu')
+  ).attendance.requestCorrection({ date: forgotten.date, clockOut: '17:05', reason });
 }

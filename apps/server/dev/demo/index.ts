@@ -1,5 +1,6 @@
 import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Rehearsal } from '../rehearsal';
+import { seedAttendance } from './attendance';
 import { seedCompany } from './company';
 import { seedEmployees } from './employees';
 import { foundGroup, type Demo } from './group';
@@ -17,7 +18,7 @@ const areas: ((demo: Demo) => Promise<void>)[] = [
 
   // SLOT requests
 
-  // SLOT attendance
+  seedAttendance,
 
   // SLOT talent
 

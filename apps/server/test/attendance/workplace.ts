@@ -20,7 +20,14 @@ export async function changeRules(admin, changes) {
 /** A valid clock, made now and 40 m from the factory. Its selfie has no face. */
 export async function newClock(server: TestServer, particulars = {}) {
   const position = { ...metresAway(40), accuracyM: 12 };
-  return { id: randomUUID(), kind: 'in', deviceTime: server.clock.now(), ...position, selfie: await jpegFile(), ...particulars };
+  return {
+    id: randomUUID(),
+    kind: 'in',
+    deviceTime: server.clock.now(),
+    ...position,
+    selfie: await jpegFile(),
+    ...particulars,
+  };
 }
 
 /** A company that has clocked since 2 November 2026, with an operator who has consented and their manager. */

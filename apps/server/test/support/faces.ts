@@ -7,7 +7,9 @@ const shipped = (name, path) => readFileSync(join(createRequire(import.meta.url)
 
 // Two computer renders of one character, which Human keeps as base64 in its source.
 const samples = shipped('@vladmandic/human', 'src/sample.ts').toString();
-export const [closeUp, fullLength] = [...samples.matchAll(/= `([^`]+)`/g)].map(([, text]) => Buffer.from(text, 'base64'));
+export const [closeUp, fullLength] = [...samples.matchAll(/= `([^`]+)`/g)].map(([, text]) =>
+  Buffer.from(text, 'base64'),
+);
 export const stranger = shipped('@vladmandic/human', 'assets/screenshot-faceid.jpg');
 export const group = (n) => shipped('@vladmandic/face-api', `demo/sample${n}.jpg`);
 
@@ -17,4 +19,3 @@ export const wallWithFacesAt = (...lefts) =>
     .composite(lefts.map((left) => ({ input: closeUp, left, top: 100 })))
     .jpeg()
     .toBuffer();
-

@@ -11,13 +11,18 @@ export function CorrectionPanel({ requestId }: { requestId: string }) {
   return (
     <Loaded query={useRead(api.attendance.getRequestedDay, { id: requestId })}>
       {(day) => {
-        const clocks = day.records.map(({ kind, at, zone }) => joinWordings([clockKindLabels[kind], formatClockTime(at, zone)], ' '));
+        const clocks = day.records.map(({ kind, at, zone }) =>
+          joinWordings([clockKindLabels[kind], formatClockTime(at, zone)], ' '),
+        );
         return (
           <Facts
             facts={[
               [text.shift, describeShift(day)],
               [text.recorded, clocks.length > 0 ? joinWordings(clocks, '\n') : commonText.none],
-              [commonText.status, <Chip key="status" label={dayStatusLabels[day.status]} tone={statusTones[day.status]} />],
+              [
+                commonText.status,
+                <Chip key="status" label={dayStatusLabels[day.status]} tone={statusTones[day.status]} />,
+              ],
             ]}
           />
         );

@@ -18,8 +18,12 @@ function statusOf({ day, clocks }: Workday): { label: Wording; tone: Tone } {
 function Time({ label, time }: { label: Wording; time?: string | null }) {
   return (
     <Stack gap={0}>
-      <Text variant="small" color="muted">{label}</Text>
-      <Text variant="title" color={time ? 'ink' : 'muted'}>{time ?? '––.––'}</Text>
+      <Text variant="small" color="muted">
+        {label}
+      </Text>
+      <Text variant="title" color={time ? 'ink' : 'muted'}>
+        {time ?? '––.––'}
+      </Text>
     </Stack>
   );
 }
@@ -40,7 +44,13 @@ function Today({ state }: { state: ClockState }) {
       </Row>
       {waiting.length > 0 && <Notice>{text.waiting(waiting.length)}</Notice>}
       {refused.length > 0 && <Notice tone="warning">{text.refused(refused.length)}</Notice>}
-      <Button large variant={clocks?.lastOut ? 'outline' : 'primary'} icon={ScanFace} label={clockKindLabels[kind]} href="/clock" />
+      <Button
+        large
+        variant={clocks?.lastOut ? 'outline' : 'primary'}
+        icon={ScanFace}
+        label={clockKindLabels[kind]}
+        href="/clock"
+      />
     </>
   );
 }

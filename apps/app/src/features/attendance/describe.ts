@@ -31,7 +31,10 @@ export function describeShift({ shift, scheduled, holiday }: Day): Wording {
 export const wallTime = (at: Instant, zone: TimeZone): string => formatTime(localTimeAt(at, zone));
 
 export function formatDistance(distance: Metres): Phrase {
-  return joinWordings(distance < 1000 ? [`${Math.round(distance)}`, 'm'] : [formatDecimal(distance / 1000, 1), 'km'], ' ');
+  return joinWordings(
+    distance < 1000 ? [`${Math.round(distance)}`, 'm'] : [formatDecimal(distance / 1000, 1), 'km'],
+    ' ',
+  );
 }
 
 export const formatPoint = ({ lat, lng }: GeoPoint): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -17,7 +17,10 @@ export const text = {
     id: `${count} absen tidak tercatat. Buka layar Absen untuk melihat sebabnya.`,
     en: `${plural(count, 'clock')} could not be recorded. Open Clock to see why.`,
   }),
-  fromSite: (distance: Phrase, site: string) => ({ id: `${distance.id} dari ${site}`, en: `${distance.en} from ${site}` }),
+  fromSite: (distance: Phrase, site: string) => ({
+    id: `${distance.id} dari ${site}`,
+    en: `${distance.en} from ${site}`,
+  }),
   fromHome: (distance: Phrase) => ({ id: `${distance.id} dari rumah`, en: `${distance.en} from home` }),
   recorded: { id: 'Yang tercatat', en: 'As clocked' },
 } satisfies Texts;

@@ -1,5 +1,11 @@
 import type { ClockState } from '@cloud-hr/contract/attendance';
-import { nextClockKind, placeClock, summarizeClocks, type ClockKind, type ClockRecord } from '@cloud-hr/rules/attendance';
+import {
+  nextClockKind,
+  placeClock,
+  summarizeClocks,
+  type ClockKind,
+  type ClockRecord,
+} from '@cloud-hr/rules/attendance';
 import type { Instant } from '@cloud-hr/rules/time';
 import { useEffect, useReducer } from 'react';
 import { useKeptClocks } from './outbox/useOutbox';
@@ -16,7 +22,13 @@ export function workdayAt(now: Instant, state: ClockState, waiting: readonly Clo
   const kind = chosenKind ?? nextClockKind(at, context);
   const placed = placeClock(kind, at, context, state.workplaces);
   const isThatDay = ({ date }: { date: string }) => date === placed.date;
-  return { ...placed, now, kind, day: state.days.find(isThatDay), clocks: summarizeClocks(context.records).find(isThatDay) };
+  return {
+    ...placed,
+    now,
+    kind,
+    day: state.days.find(isThatDay),
+    clocks: summarizeClocks(context.records).find(isThatDay),
+  };
 }
 
 export type Workday = ReturnType<typeof workdayAt>;

@@ -2,6 +2,7 @@ import { joinWordings, type Texts } from '@cloud-hr/rules/text';
 import { formatDay } from '@cloud-hr/rules/time';
 import { useCompany, useSession } from '#data';
 import { AnnouncementsCard } from '#features/announcements';
+import { TodayCard } from '#features/attendance';
 import { HolidaysNotice } from '#features/calendar';
 import { MinimumWageNotice, SetupChecklist } from '#features/companies';
 import { NotificationBell } from '#features/notifications';
@@ -21,7 +22,7 @@ export function HomeScreen() {
     >
       <Columns minWidth={380}>
         <Stack>
-          {/* SLOT attendance: today's status and the Clock button */}
+          <TodayCard />
           <></>
           <SetupChecklist />
           <MinimumWageNotice />

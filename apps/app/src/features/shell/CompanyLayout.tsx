@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CompanyDataProvider, useSession } from '#data';
+import { ClockSender } from '#features/attendance';
 import { Icon, Row, Text, useColors } from '#ui';
 import { Screens } from './Screens';
 import { Sidebar } from './Sidebar';
@@ -39,6 +40,7 @@ export function CompanyLayout() {
         <View style={{ flex: 1 }}>
           {isServerAway && <OfflineBanner />}
           <Screens />
+          <ClockSender />
           {!hasSidebar && <TabBar />}
         </View>
       </View>

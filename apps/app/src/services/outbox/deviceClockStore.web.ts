@@ -10,7 +10,8 @@ interface Entry {
 const store = createStore('cloud-hr', 'clocks');
 
 export const deviceClockStore: ClockStore = {
-  list: async (userId) => (await values<Entry>(store)).map(({ clock }) => clock).filter((clock) => clock.userId === userId),
+  list: async (userId) =>
+    (await values<Entry>(store)).map(({ clock }) => clock).filter((clock) => clock.userId === userId),
   async add(clock, selfieUri) {
     await set(clock.id, { clock, selfie: await (await fetch(selfieUri)).arrayBuffer() }, store);
   },

@@ -18,7 +18,7 @@ import { workPlanHandlers } from './work-plans';
 
 export { attendanceDaysOf } from './days';
 export { clocksRecorded, type RecordedClock } from './events';
-export type { Plans } from './facts';
+export { loadPlans, type Plans } from './facts';
 export { recordScans, type Scan } from './scans';
 export { tallyAttendanceOf, type Tally } from './tally';
 export { clockedTimesOn } from './times';

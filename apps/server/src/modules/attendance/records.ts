@@ -26,7 +26,13 @@ export function toRecord({ position, selfieFileId, ...row }: RecordRow): Attenda
 }
 
 export function findRecordsOf({ db }: Scope, employeeId: string, range: DateRange): Promise<RecordRow[]> {
-  return db.selectFrom('clockRecords').selectAll().where(ofPeopleDuring([employeeId], range)).orderBy('at').orderBy('deviceTime').execute();
+  return db
+    .selectFrom('clockRecords')
+    .selectAll()
+    .where(ofPeopleDuring([employeeId], range))
+    .orderBy('at')
+    .orderBy('deviceTime')
+    .execute();
 }
 
 export async function findSelfie(scope: Scope, id: string): Promise<{ employeeId: string; selfie: File }> {

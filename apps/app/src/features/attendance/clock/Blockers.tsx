@@ -31,11 +31,20 @@ function Blocker({ title, why, retry, openSettings }: BlockerProps) {
     openSettings?.();
   }
 
-  const action = openSettings ? { label: text.openSettings, onPress: leaveForSettings } : { label: commonText.retry, onPress: retry };
-  return <Notice tone="danger" title={title} action={action}>{why}</Notice>;
+  const action = openSettings
+    ? { label: text.openSettings, onPress: leaveForSettings }
+    : { label: commonText.retry, onPress: retry };
+  return (
+    <Notice tone="danger" title={title} action={action}>
+      {why}
+    </Notice>
+  );
 }
 
-function denial(words: Record<'denied' | 'deniedWhy' | 'deniedInBrowser', Phrase>, { openSettings }: { openSettings?(): unknown }) {
+function denial(
+  words: Record<'denied' | 'deniedWhy' | 'deniedInBrowser', Phrase>,
+  { openSettings }: { openSettings?(): unknown },
+) {
   return { title: words.denied, why: openSettings ? words.deniedWhy : words.deniedInBrowser, openSettings };
 }
 
@@ -43,12 +52,22 @@ export function LocationBlocker({ problem, retry }: Position) {
   const { locator } = useServices();
   if (!problem) return null;
   const words = text.location;
-  return <Blocker {...(problem === 'denied' ? denial(words, locator) : { title: words.unavailable, why: words.unavailableWhy })} retry={retry} />;
+  return (
+    <Blocker
+      {...(problem === 'denied' ? denial(words, locator) : { title: words.unavailable, why: words.unavailableWhy })}
+      retry={retry}
+    />
+  );
 }
 
 export function CameraBlocker({ access, retry }: { access?: CameraAccess; retry(): unknown }) {
   const { camera } = useServices();
   if (!access || access === 'ready') return null;
   const words = text.camera;
-  return <Blocker {...(access === 'denied' ? denial(words, camera) : { title: words.missing, why: words.missingWhy })} retry={retry} />;
+  return (
+    <Blocker
+      {...(access === 'denied' ? denial(words, camera) : { title: words.missing, why: words.missingWhy })}
+      retry={retry}
+    />
+  );
 }

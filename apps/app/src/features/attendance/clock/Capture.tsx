@@ -34,7 +34,11 @@ function TimeAndShift({ workday: { now, day, mode, clocks }, zone }: { workday: 
         </Row>
         <Stack gap={0} align="flex-end" style={{ flexShrink: 1 }}>
           <Text strong>{workModeLabels[mode]}</Text>
-          {day && <Text variant="small" color="muted">{describeShift(day)}</Text>}
+          {day && (
+            <Text variant="small" color="muted">
+              {describeShift(day)}
+            </Text>
+          )}
         </Stack>
       </Row>
       {clocks && (
@@ -76,7 +80,11 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
 
   return (
     <Screen narrow title={text.title} subtitle={formatDay(today)} action={action} more={more}>
-      {mishap && <Notice tone="danger" title={text.nothingRecorded}>{text.mishaps[mishap]}</Notice>}
+      {mishap && (
+        <Notice tone="danger" title={text.nothingRecorded}>
+          {text.mishaps[mishap]}
+        </Notice>
+      )}
       {isCutOff && <Notice tone="danger">{text.offlineOff}</Notice>}
       <LocationBlocker {...position} />
       <CameraBlocker {...camera} />
@@ -84,11 +92,15 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
       <Columns minWidth={300} gap={3}>
         <Card>
           <TimeAndShift workday={workday} zone={state.zone} />
-          {(camera.access ?? 'ready') === 'ready' && <SelfieFrame isReady={camera.access === 'ready'} checksFace={flags.isEnabled('face_check_required')} />}
+          {(camera.access ?? 'ready') === 'ready' && (
+            <SelfieFrame isReady={camera.access === 'ready'} checksFace={flags.isEnabled('face_check_required')} />
+          )}
         </Card>
         {!position.problem && <Whereabouts fix={position.fix} workday={workday} />}
       </Columns>
-      {(!isAtWork || chosenKind) && <Button variant="plain" label={text.instead[otherKind]} onPress={() => chooseKind(otherKind)} />}
+      {(!isAtWork || chosenKind) && (
+        <Button variant="plain" label={text.instead[otherKind]} onPress={() => chooseKind(otherKind)} />
+      )}
       {dialog === 'correction' && <CorrectionDialog date={today} onClose={close} />}
       {dialog === 'privacy' && <PrivacyDialog state={state} onClose={close} />}
     </Screen>

@@ -12,6 +12,7 @@ import { describeDistance } from '../describe';
 import { FlagChips } from '../FlagChips';
 import { useKeptClocks, useOutbox } from '../outbox/useOutbox';
 import { useFeatureFlags } from '../useFeatureFlags';
+import { AsCorrectionButton } from './KeptClocks';
 import { text } from './text';
 
 const words = text.result;
@@ -24,13 +25,19 @@ function Verdict({ icon, tone, title, children }: { icon: Glyph; tone: Tone; tit
   return (
     <>
       <Avatar icon={icon} tone={tone} size={112} />
-      <Text variant="title" align="center" headingLevel={2}>{title}</Text>
+      <Text variant="title" align="center" headingLevel={2}>
+        {title}
+      </Text>
       {children}
     </>
   );
 }
 
-const Remark = ({ children }: { children: Wording }) => <Text color="muted" align="center">{children}</Text>;
+const Remark = ({ children }: { children: Wording }) => (
+  <Text color="muted" align="center">
+    {children}
+  </Text>
+);
 
 function Accepted({ kind, at, zone, date, distanceM, siteName, flags }: AttendanceRecord) {
   return (
@@ -106,11 +113,16 @@ export function ClockResult({ clock, onLeave }: { clock: KeptClock; onLeave(): v
     void outbox.dismiss(clock);
   }
 
-  const action = { large: true, ...(turnedDown ? { label: commonText.retry, onPress: retry } : { label: words.done, onPress: finish }) };
+  const action = {
+    large: true,
+    ...(turnedDown ? { label: commonText.retry, onPress: retry } : { label: words.done, onPress: finish }),
+  };
   return (
     <Screen narrow title={text.title} action={!isSending && action}>
       <Card padding={8}>
-        <Stack role="status" aria-live="polite" align="center">{outcome()}</Stack>
+        <Stack role="status" aria-live="polite" align="center">
+          {outcome()}
+        </Stack>
       </Card>
     </Screen>
   );

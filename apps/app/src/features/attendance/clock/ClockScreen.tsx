@@ -12,7 +12,8 @@ export function ClockScreen() {
   const [made, setMade] = useState<KeptClock>();
   const state = query.data;
   if (made) return <ClockResult clock={made} onLeave={() => setMade(undefined)} />;
-  if (state) return state.consent === 'given' ? <Capture state={state} onKept={setMade} /> : <ConsentStep state={state} />;
+  if (state)
+    return state.consent === 'given' ? <Capture state={state} onKept={setMade} /> : <ConsentStep state={state} />;
   return (
     <Screen narrow title={text.title}>
       <Loaded query={query}>{() => null}</Loaded>

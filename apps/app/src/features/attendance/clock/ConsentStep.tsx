@@ -20,7 +20,9 @@ function PrivacyNotice({ retentionDays }: ClockState) {
       <Icon icon={icons[part]} color="accent" />
       <Stack grow gap={0}>
         <Text strong>{text.consent.headings[part]}</Text>
-        <Text variant="small" color="muted">{notice[part]}</Text>
+        <Text variant="small" color="muted">
+          {notice[part]}
+        </Text>
       </Stack>
     </Row>
   ));
@@ -29,7 +31,14 @@ function PrivacyNotice({ retentionDays }: ClockState) {
 export function PrivacyDialog({ state, onClose }: { state: ClockState; onClose(): void }) {
   const { run, busy } = useAction(api.attendance.answerNotice, { onDone: onClose });
   const { withdraw, title } = text.consent;
-  const footer = <Button danger label={withdraw.action} busy={busy} onPress={() => run({ given: false }, { ...withdraw, danger: true })} />;
+  const footer = (
+    <Button
+      danger
+      label={withdraw.action}
+      busy={busy}
+      onPress={() => run({ given: false }, { ...withdraw, danger: true })}
+    />
+  );
   return (
     <Dialog title={title} footer={footer} onClose={onClose}>
       <PrivacyNotice {...state} />
@@ -43,7 +52,12 @@ function Declined({ onReconsider }: { onReconsider(): void }) {
   return (
     <Screen narrow title={text.title} action={{ label: text.askCorrection, onPress: () => setCorrecting(true) }}>
       <Card padding={0}>
-        <Empty icon={ShieldCheck} title={text.consent.declined} hint={text.consent.declinedHint} action={{ label: text.consent.readAgain, onPress: onReconsider }} />
+        <Empty
+          icon={ShieldCheck}
+          title={text.consent.declined}
+          hint={text.consent.declinedHint}
+          action={{ label: text.consent.readAgain, onPress: onReconsider }}
+        />
       </Card>
       <KeptClocks />
       {isCorrecting && <CorrectionDialog date={today} onClose={() => setCorrecting(false)} />}
@@ -58,7 +72,11 @@ export function ConsentStep({ state }: { state: ClockState }) {
   const decline = useAction(api.attendance.answerNotice, { onDone: () => setReconsidering(false) });
   if (state.consent === 'declined' && !isReconsidering) return <Declined onReconsider={() => setReconsidering(true)} />;
   return (
-    <Screen narrow title={text.consent.title} action={{ label: text.consent.agree, busy: agree.busy, onPress: () => agree.run({ given: true }) }}>
+    <Screen
+      narrow
+      title={text.consent.title}
+      action={{ label: text.consent.agree, busy: agree.busy, onPress: () => agree.run({ given: true }) }}
+    >
       <Card gap={4}>
         <PrivacyNotice {...state} />
       </Card>

@@ -49,7 +49,9 @@ export function KeptClocks() {
           </Row>
         </Stack>
       ))}
-      {waiting.map((clock) => <KeptRow key={clock.id} clock={clock} label={words.waiting} tone="info" />)}
+      {waiting.map((clock) => (
+        <KeptRow key={clock.id} clock={clock} label={words.waiting} tone="info" />
+      ))}
     </Card>
   );
 }

@@ -9,11 +9,27 @@ export function SelfieFrame({ isReady, checksFace }: { isReady: boolean; checksF
   const { Viewfinder } = useServices().camera;
   const { wash } = useColors();
   const height = Math.min(320, useWindowDimensions().height * 0.27);
-  const guide = { width: height * 0.6, height: height * 0.8, borderRadius: radius.round, borderWidth: 2, borderColor: palettes.light.card };
+  const guide = {
+    width: height * 0.6,
+    height: height * 0.8,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: palettes.light.card,
+  };
   return (
     <Stack gap={2} align="center">
       {Viewfinder ? (
-        <View aria-hidden style={{ width: '100%', maxWidth: 420, height, borderRadius: radius.control, overflow: 'hidden', backgroundColor: wash.neutral }}>
+        <View
+          aria-hidden
+          style={{
+            width: '100%',
+            maxWidth: 420,
+            height,
+            borderRadius: radius.control,
+            overflow: 'hidden',
+            backgroundColor: wash.neutral,
+          }}
+        >
           <Suspense>{isReady && <Viewfinder />}</Suspense>
           {checksFace && (
             <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
@@ -27,7 +43,11 @@ export function SelfieFrame({ isReady, checksFace }: { isReady: boolean; checksF
           <Text align="center">{text.camera.opensHint}</Text>
         </>
       )}
-      {checksFace && <Text variant="small" color="muted" align="center">{text.camera.faceHint}</Text>}
+      {checksFace && (
+        <Text variant="small" color="muted" align="center">
+          {text.camera.faceHint}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -22,23 +22,37 @@ const standings = {
 
 function SetHomeButton({ lat, lng }: Fix) {
   const { run, busy } = useAction(api.attendance.setOwnHomePoint, { done: commonText.saved });
-  return <Button icon={House} label={words.setHome} busy={busy} onPress={() => run({ lat, lng }, words.setHomeQuestion)} />;
+  return (
+    <Button icon={House} label={words.setHome} busy={busy} onPress={() => run({ lat, lng }, words.setHomeQuestion)} />
+  );
 }
 
 /** The live distance is only a preview: the server measures it again. */
 export function Whereabouts({ fix, workday: { mode, places } }: { fix?: Fix; workday: Workday }) {
-  if (!fix) return <Card><ListRow icon={LocateFixed} tone="neutral" title={words.searching} /></Card>;
+  if (!fix)
+    return (
+      <Card>
+        <ListRow icon={LocateFixed} tone="neutral" title={words.searching} />
+      </Card>
+    );
   const match = matchGeofence(fix, places);
   const isRough = isLowAccuracy(fix.accuracyM);
   const roughness = isRough && fix.accuracyM !== null && words.rough(formatDistance(fix.accuracyM));
   return (
     <Card gap={2}>
       {match ? (
-        <ListRow {...standings[match.withinArea ? 'inside' : 'outside']} detail={describeDistance(match.distanceM, match.fence.name)} />
+        <ListRow
+          {...standings[match.withinArea ? 'inside' : 'outside']}
+          detail={describeDistance(match.distanceM, match.fence.name)}
+        />
       ) : (
         <ListRow icon={MapPin} title={words.found} detail={formatPoint(fix)} />
       )}
-      {(isRough || match?.withinArea === false) && <Text variant="small" color="warning">{joinWordings([roughness, words.willBeReviewed], ' ')}</Text>}
+      {(isRough || match?.withinArea === false) && (
+        <Text variant="small" color="warning">
+          {joinWordings([roughness, words.willBeReviewed], ' ')}
+        </Text>
+      )}
       {match && <SiteMap fence={match.fence} position={fix} />}
       {!match && mode === 'WFH' && !isRough && <SetHomeButton {...fix} />}
     </Card>

@@ -17,42 +17,72 @@ export const text = {
   },
   nothingRecorded: { id: 'Absen belum tercatat', en: 'Nothing was recorded' },
   mishaps: {
-    interrupted: { id: 'Aplikasi tertutup saat kamera terbuka. Silakan absen lagi.', en: 'The app was closed while the camera was open. Please clock again.' },
+    interrupted: {
+      id: 'Aplikasi tertutup saat kamera terbuka. Silakan absen lagi.',
+      en: 'The app was closed while the camera was open. Please clock again.',
+    },
     noPosition: { id: 'Posisi terbaru Anda belum didapat.', en: 'Your current position could not be found.' },
-    noPicture: { id: 'Kamera tidak menghasilkan foto. Silakan coba lagi.', en: 'The camera gave no picture. Please try again.' },
-    notSaved: { id: 'Absen tidak dapat disimpan. Kosongkan sedikit ruang di perangkat, lalu coba lagi.', en: 'The clock could not be saved. Free some space on this device, then try again.' },
+    noPicture: {
+      id: 'Kamera tidak menghasilkan foto. Silakan coba lagi.',
+      en: 'The camera gave no picture. Please try again.',
+    },
+    notSaved: {
+      id: 'Absen tidak dapat disimpan. Kosongkan sedikit ruang di perangkat, lalu coba lagi.',
+      en: 'The clock could not be saved. Free some space on this device, then try again.',
+    },
   },
   camera: {
     faceHint: { id: 'Hadapkan wajah ke kamera, sendirian.', en: 'Face the camera, with nobody else in view.' },
     opensHint: { id: 'Tekan tombol di bawah, lalu ambil selfie.', en: 'Press the button below, then take a selfie.' },
     denied: { id: 'Izin kamera ditolak', en: 'Camera access is denied' },
-    deniedWhy: { id: 'Absen memerlukan selfie. Izinkan kamera di pengaturan ponsel.', en: "Clocking needs a selfie. Allow the camera in the phone's settings." },
+    deniedWhy: {
+      id: 'Absen memerlukan selfie. Izinkan kamera di pengaturan ponsel.',
+      en: "Clocking needs a selfie. Allow the camera in the phone's settings.",
+    },
     deniedInBrowser: {
       id: 'Absen memerlukan selfie. Ketuk ikon di kiri alamat situs, buka pengaturan situs, lalu izinkan Kamera.',
       en: "Clocking needs a selfie. Tap the icon left of the address, open the site's settings, and allow Camera.",
     },
     missing: { id: 'Kamera tidak dapat dibuka', en: 'The camera cannot be opened' },
-    missingWhy: { id: 'Tutup aplikasi lain yang memakai kamera, atau absen dari ponsel Anda.', en: 'Close any other app that is using it, or clock from your phone.' },
+    missingWhy: {
+      id: 'Tutup aplikasi lain yang memakai kamera, atau absen dari ponsel Anda.',
+      en: 'Close any other app that is using it, or clock from your phone.',
+    },
   },
   location: {
     searching: { id: 'Mencari lokasi Anda…', en: 'Finding your location…' },
     denied: { id: 'Izin lokasi ditolak', en: 'Location access is denied' },
-    deniedWhy: { id: 'Absen memerlukan posisi Anda. Izinkan lokasi di pengaturan ponsel.', en: "Clocking needs your position. Allow location in the phone's settings." },
+    deniedWhy: {
+      id: 'Absen memerlukan posisi Anda. Izinkan lokasi di pengaturan ponsel.',
+      en: "Clocking needs your position. Allow location in the phone's settings.",
+    },
     deniedInBrowser: {
       id: 'Absen memerlukan posisi Anda. Ketuk ikon di kiri alamat situs, buka pengaturan situs, lalu izinkan Lokasi.',
       en: "Clocking needs your position. Tap the icon left of the address, open the site's settings, and allow Location.",
     },
     unavailable: { id: 'Lokasi tidak ditemukan', en: 'Your location was not found' },
-    unavailableWhy: { id: 'Pastikan GPS menyala, lalu mendekatlah ke pintu atau jendela.', en: 'Check that location is switched on, then move near a door or a window.' },
+    unavailableWhy: {
+      id: 'Pastikan GPS menyala, lalu mendekatlah ke pintu atau jendela.',
+      en: 'Check that location is switched on, then move near a door or a window.',
+    },
     inside: { id: 'Di dalam area', en: 'Inside the area' },
     outside: { id: 'Di luar area', en: 'Outside the area' },
     found: { id: 'Lokasi ditemukan', en: 'Location found' },
-    willBeReviewed: { id: 'Anda tetap bisa absen; atasan akan meninjaunya.', en: 'You can still clock; your manager will review it.' },
-    rough: (accuracy: Phrase) => ({ id: `Sinyal GPS lemah (±${accuracy.id}).`, en: `The GPS signal is weak (±${accuracy.en}).` }),
+    willBeReviewed: {
+      id: 'Anda tetap bisa absen; atasan akan meninjaunya.',
+      en: 'You can still clock; your manager will review it.',
+    },
+    rough: (accuracy: Phrase) => ({
+      id: `Sinyal GPS lemah (±${accuracy.id}).`,
+      en: `The GPS signal is weak (±${accuracy.en}).`,
+    }),
     setHome: { id: 'Jadikan ini titik rumah saya', en: 'Make this my home point' },
     setHomeQuestion: {
       title: { id: 'Anda sedang di rumah?', en: 'Are you at home now?' },
-      body: { id: 'Absen dari rumah akan diukur dari titik ini. Setelah disimpan, hanya HR yang dapat mengubahnya.', en: 'Clocks on home days will be measured from here. Once it is saved, only HR can change it.' },
+      body: {
+        id: 'Absen dari rumah akan diukur dari titik ini. Setelah disimpan, hanya HR yang dapat mengubahnya.',
+        en: 'Clocks on home days will be measured from here. Once it is saved, only HR can change it.',
+      },
       action: { id: 'Ya, simpan', en: 'Yes, save it' },
     },
   },
@@ -62,18 +92,27 @@ export const text = {
       in: { id: 'Absen masuk berhasil', en: 'You are clocked in' },
       out: { id: 'Absen pulang berhasil', en: 'You are clocked out' },
     },
-    flagged: { id: 'Absen sudah tercatat dan akan ditinjau atasan Anda.', en: 'It is recorded, and your manager will review it.' },
+    flagged: {
+      id: 'Absen sudah tercatat dan akan ditinjau atasan Anda.',
+      en: 'It is recorded, and your manager will review it.',
+    },
     kept: { id: 'Absen tersimpan di perangkat', en: 'Saved on this device' },
     keptOffline: {
       id: 'Tidak perlu absen lagi. Absen ini dikirim otomatis saat ada sinyal. Buka aplikasi dalam 24 jam.',
       en: 'There is no need to clock again. It is sent when you have a signal, so open the app within 24 hours.',
     },
-    keptBusy: { id: 'Tidak perlu absen lagi. Server sedang sibuk; absen ini segera dikirim ulang dengan jam yang sama.', en: 'There is no need to clock again. The server is busy, so it is being sent again with the same time.' },
+    keptBusy: {
+      id: 'Tidak perlu absen lagi. Server sedang sibuk; absen ini segera dikirim ulang dengan jam yang sama.',
+      en: 'There is no need to clock again. The server is busy, so it is being sent again with the same time.',
+    },
     keptUnsure: {
       id: 'Server belum menjawab, dan perusahaan Anda tidak menerima absen tanpa sinyal. Jika ditolak, Anda bisa mengajukannya sebagai koreksi.',
       en: 'The server has not answered, and your company does not accept clocks made with no signal. If it is refused, you can send it as a correction.',
     },
-    faceAdvice: { id: 'Absen belum tercatat. Cari tempat terang, lepas masker, dan pastikan hanya Anda yang terlihat.', en: 'Nothing was recorded. Find good light, take off any mask, and keep everyone else out of view.' },
+    faceAdvice: {
+      id: 'Absen belum tercatat. Cari tempat terang, lepas masker, dan pastikan hanya Anda yang terlihat.',
+      en: 'Nothing was recorded. Find good light, take off any mask, and keep everyone else out of view.',
+    },
     done: { id: 'Selesai', en: 'Done' },
   },
   kept: {
@@ -82,7 +121,10 @@ export const text = {
     refused: { id: 'Ditolak', en: 'Refused' },
     asCorrection: { id: 'Ajukan sebagai koreksi', en: 'Send as a correction' },
     requested: { id: 'Pengajuan koreksi terkirim', en: 'Your correction request was sent' },
-    reason: (why: string) => ({ id: `Absen dari aplikasi tidak diterima: ${why}`, en: `The clock from the app was not accepted: ${why}` }),
+    reason: (why: string) => ({
+      id: `Absen dari aplikasi tidak diterima: ${why}`,
+      en: `The clock from the app was not accepted: ${why}`,
+    }),
     discard: {
       title: { id: 'Buang absen ini?', en: 'Discard this clock?' },
       body: { id: 'Absen ini tidak akan dihitung sebagai kehadiran.', en: 'It will not count as attendance.' },
@@ -100,11 +142,17 @@ export const text = {
     agree: { id: 'Saya setuju', en: 'I agree' },
     decline: { id: 'Saya tidak setuju', en: 'I do not agree' },
     declined: { id: 'Anda memilih tanpa selfie dan lokasi', en: 'You chose no selfie or location' },
-    declinedHint: { id: 'Catat jam masuk dan pulang Anda lewat pengajuan koreksi.', en: 'Record your times in and out with a correction request.' },
+    declinedHint: {
+      id: 'Catat jam masuk dan pulang Anda lewat pengajuan koreksi.',
+      en: 'Record your times in and out with a correction request.',
+    },
     readAgain: { id: 'Baca lagi pemberitahuannya', en: 'Read the notice again' },
     withdraw: {
       title: { id: 'Tarik persetujuan?', en: 'Withdraw your consent?' },
-      body: { id: 'Foto dan koordinat absen Anda dihapus. Setelah itu kehadiran dicatat lewat pengajuan koreksi.', en: 'Your photos and clock coordinates are deleted. You then record attendance by correction requests.' },
+      body: {
+        id: 'Foto dan koordinat absen Anda dihapus. Setelah itu kehadiran dicatat lewat pengajuan koreksi.',
+        en: 'Your photos and clock coordinates are deleted. You then record attendance by correction requests.',
+      },
       action: { id: 'Tarik persetujuan', en: 'Withdraw consent' },
     },
   },

@@ -14,7 +14,13 @@ type Mishap = keyof typeof text.mishaps;
 
 /** Takes a fresh position and a selfie, and hands the clock to the outbox. */
 export function useClocking(state: ClockState, position: Position, onKept: (clock: KeptClock) => void) {
-  const [{ camera }, outbox, userId, { companyId, employeeId }, { waiting }] = [useServices(), useOutbox(), useUserId(), useCompany(), useKeptClocks()];
+  const [{ camera }, outbox, userId, { companyId, employeeId }, { waiting }] = [
+    useServices(),
+    useOutbox(),
+    useUserId(),
+    useCompany(),
+    useKeptClocks(),
+  ];
   const [mishap, setMishap] = useState<Mishap>();
   const [isBusy, setBusy] = useState(false);
   const isUnderWay = useRef(false);
@@ -41,7 +47,10 @@ export function useClocking(state: ClockState, position: Position, onKept: (cloc
     const at = deviceNow();
     const { date } = workdayAt(at, state, waiting, kind);
     const clock = { id: randomUUID(), userId, companyId, employeeId, kind, at, date, zone: state.zone, fix };
-    return outbox.submit(clock, selfie).then(() => void onKept(clock), () => 'notSaved');
+    return outbox.submit(clock, selfie).then(
+      () => void onKept(clock),
+      () => 'notSaved',
+    );
   }
 
   async function clock(kind: ClockKind): Promise<void> {

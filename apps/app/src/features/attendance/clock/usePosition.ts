@@ -47,7 +47,9 @@ export function usePosition() {
 
   /** A device that stands still reports nothing new, so it is asked again. */
   async function fresh(): Promise<Fix | null> {
-    return latest.current && Math.abs(Date.now() - latest.current.receivedAt) < FRESH_MS ? latest.current.fix : restart();
+    return latest.current && Math.abs(Date.now() - latest.current.receivedAt) < FRESH_MS
+      ? latest.current.fix
+      : restart();
   }
 
   return { fix, problem, fresh, retry: restart };

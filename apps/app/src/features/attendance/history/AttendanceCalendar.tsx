@@ -29,23 +29,37 @@ function DayCell({ day: { date, status, scheduled, holiday }, onPress }: { day: 
         (mark !== undefined || !scheduled) && { backgroundColor: mark ? colors.wash[tone] : colors.ground },
       ]}
     >
-      <Text strong={scheduled} color={holiday ? 'danger' : scheduled ? 'ink' : 'muted'}>{dayOf(date)}</Text>
+      <Text strong={scheduled} color={holiday ? 'danger' : scheduled ? 'ink' : 'muted'}>
+        {dayOf(date)}
+      </Text>
       {mark && <Icon icon={mark} color={tone} size={14} />}
     </Touchable>
   );
 }
 
-export function AttendanceCalendar({ period, days, onOpen }: { period: Period; days: readonly Day[]; onOpen(date: LocalDate): void }) {
+export function AttendanceCalendar({
+  period,
+  days,
+  onOpen,
+}: {
+  period: Period;
+  days: readonly Day[];
+  onOpen(date: LocalDate): void;
+}) {
   return (
     <>
       <MonthGrid period={period}>
-        {(date) => days.map((day) => day.date === date && <DayCell key={date} day={day} onPress={() => onOpen(date)} />)}
+        {(date) =>
+          days.map((day) => day.date === date && <DayCell key={date} day={day} onPress={() => onOpen(date)} />)
+        }
       </MonthGrid>
       <Row wrap style={{ columnGap: space(3) }}>
         {keysOf(marks).map((tone) => (
           <Row key={tone} gap={1}>
             <Icon icon={marks[tone]} color={tone} size={14} />
-            <Text variant="small" color="muted">{text.legend[tone]}</Text>
+            <Text variant="small" color="muted">
+              {text.legend[tone]}
+            </Text>
           </Row>
         ))}
       </Row>

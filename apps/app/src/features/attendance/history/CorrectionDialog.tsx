@@ -20,12 +20,22 @@ export function CorrectionDialog({ date, employeeId, onClose }: CorrectionDialog
     onDone: onClose,
   });
   return (
-    <FormDialog form={form} title={employeeId ? words.enter : words.ask} submitLabel={employeeId ? commonText.save : words.send} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={employeeId ? words.enter : words.ask}
+      submitLabel={employeeId ? commonText.save : words.send}
+      onClose={onClose}
+    >
       <Text color="muted">{words.hint}</Text>
       <DateField form={form} name="date" label={commonText.date} hint={words.dateHint} />
       <Columns minWidth={120}>
         <TimeField form={form} name="clockIn" label={correctionLabels.clockIn} />
-        <TimeField form={form} name="clockOut" label={correctionLabels.clockOut} onChanged={() => form.clearErrors('clockIn')} />
+        <TimeField
+          form={form}
+          name="clockOut"
+          label={correctionLabels.clockOut}
+          onChanged={() => form.clearErrors('clockIn')}
+        />
       </Columns>
       <TextField form={form} name="reason" label={correctionLabels.reason} kind="multiline" />
     </FormDialog>

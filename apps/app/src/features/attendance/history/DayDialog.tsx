@@ -1,7 +1,15 @@
 import { correctionLabels, reviewLabels, type AttendanceRecord, type DayDetail } from '@cloud-hr/contract/attendance';
 import { clockKindLabels, dayStatusLabels } from '@cloud-hr/rules/attendance';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
-import { formatClockTime, formatDay, formatDuration, periodOf, type Instant, type LocalDate, type TimeZone } from '@cloud-hr/rules/time';
+import {
+  formatClockTime,
+  formatDay,
+  formatDuration,
+  periodOf,
+  type Instant,
+  type LocalDate,
+  type TimeZone,
+} from '@cloud-hr/rules/time';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,7 +29,8 @@ function RecordRow({ record }: { record: AttendanceRecord }) {
   const { employeeId, can } = useCompany();
   const { kind, at, zone, source, distanceM, siteName, flags, review } = record;
   const title = joinWordings([clockKindLabels[kind], formatClockTime(at, zone)], ' ');
-  const origin = source === 'machine' ? text.evidence.machine : distanceM !== null && describeDistance(distanceM, siteName);
+  const origin =
+    source === 'machine' ? text.evidence.machine : distanceM !== null && describeDistance(distanceM, siteName);
   const hasEvidence = source === 'app' && (record.employeeId === employeeId || can('attendance.review'));
   return (
     <>
@@ -55,7 +64,11 @@ function Corrections({ day, zone }: { day: DayDetail; zone: TimeZone }) {
           tone="info"
           title={joinWordings([end(sharedText.in, firstIn), end(sharedText.out, lastOut)])}
           detail={joinWordings([by, reason])}
-          actions={canRemove ? [deleteAction(text.thisCorrection, text.removeEffect, (question) => remove.run({ id }, question))] : undefined}
+          actions={
+            canRemove
+              ? [deleteAction(text.thisCorrection, text.removeEffect, (question) => remove.run({ id }, question))]
+              : undefined
+          }
         />
       ))}
     </Section>
@@ -67,7 +80,11 @@ function DayDetails({ day, zone }: { day: DayDetail; zone: TimeZone }) {
   const notes = notesOf({ ...day, flags: [], pendingRequestId: null });
   return (
     <>
-      {pendingRequestId ? <Notice action={{ label: text.seeRequest, href: `/requests/${pendingRequestId}` }}>{text.correctionPending}</Notice> : null}
+      {pendingRequestId ? (
+        <Notice action={{ label: text.seeRequest, href: `/requests/${pendingRequestId}` }}>
+          {text.correctionPending}
+        </Notice>
+      ) : null}
       <Facts
         facts={[
           [commonText.status, <Chip key="status" label={dayStatusLabels[status]} tone={statusTones[status]} />],
@@ -80,7 +97,9 @@ function DayDetails({ day, zone }: { day: DayDetail; zone: TimeZone }) {
       />
       {records.length > 0 && (
         <Section title={text.clocks} gap={1}>
-          {records.map((record) => <RecordRow key={record.id} record={record} />)}
+          {records.map((record) => (
+            <RecordRow key={record.id} record={record} />
+          ))}
         </Section>
       )}
       {day.corrections.length > 0 && <Corrections day={day} zone={zone} />}
@@ -99,12 +118,16 @@ export function DayDialog({ employeeId, date, onClose }: { employeeId?: string; 
   const month = useRead(api.attendance.listMonth, { period: periodOf(date), employeeId });
   const [correcting, { today }] = [useCorrecting(employeeId), useCompany()];
   const [isCorrecting, setCorrecting] = useState(false);
-  if (isCorrecting) return <CorrectionDialog date={date} employeeId={correcting?.employeeId} onClose={() => setCorrecting(false)} />;
+  if (isCorrecting)
+    return <CorrectionDialog date={date} employeeId={correcting?.employeeId} onClose={() => setCorrecting(false)} />;
   return (
     <Dialog
       title={joinWordings([employeeId && month.data?.employee.fullName, formatDay(date)])}
       onClose={onClose}
-      footer={correcting && date <= today && <Button icon={Pencil} label={correcting.label} onPress={() => setCorrecting(true)} />}
+      footer={
+        correcting &&
+        date <= today && <Button icon={Pencil} label={correcting.label} onPress={() => setCorrecting(true)} />
+      }
     >
       <Loaded query={month}>
         {({ days, zone }) => days.map((day) => day.date === date && <DayDetails key={date} day={day} zone={zone} />)}

@@ -17,7 +17,9 @@ function Captioned({ caption, children }: { caption: Wording; children: ReactNod
   return (
     <Stack grow gap={1}>
       {children}
-      <Text variant="small" color="muted" align="center">{caption}</Text>
+      <Text variant="small" color="muted" align="center">
+        {caption}
+      </Text>
     </Stack>
   );
 }
@@ -35,10 +37,17 @@ export function ReferencePhoto({ employeeId, exists }: { employeeId: string; exi
   return (
     <Captioned caption={words.reference}>
       {exists ? (
-        <PrivateImage operation={api.attendance.getReferencePhoto} input={{ employeeId }} label={words.reference} height={PHOTO_HEIGHT} />
+        <PrivateImage
+          operation={api.attendance.getReferencePhoto}
+          input={{ employeeId }}
+          label={words.reference}
+          height={PHOTO_HEIGHT}
+        />
       ) : (
         <Stack justify="center" padding={3} style={blank}>
-          <Text variant="small" color="muted" align="center">{words.noReference}</Text>
+          <Text variant="small" color="muted" align="center">
+            {words.noReference}
+          </Text>
         </Stack>
       )}
     </Captioned>

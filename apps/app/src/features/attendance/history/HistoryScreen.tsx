@@ -8,7 +8,21 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment, useState } from 'react';
 import { api, useCompany, useRead } from '#data';
 import { describePerson } from '#features/people';
-import { Card, Chip, Columns, Divider, Empty, ListRow, Loaded, MonthStepper, Row, Screen, Stack, Text, useUrlParam } from '#ui';
+import {
+  Card,
+  Chip,
+  Columns,
+  Divider,
+  Empty,
+  ListRow,
+  Loaded,
+  MonthStepper,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useUrlParam,
+} from '#ui';
 import { describeStay, statusTones } from '../describe';
 import { useUrlDate, useUrlPeriod } from '../useUrlDates';
 import { AttendanceCalendar } from './AttendanceCalendar';
@@ -18,13 +32,22 @@ import { notesOf } from './notesOf';
 import { text } from './text';
 
 function Totals({ recap }: Month) {
-  const totals = [['present', recap.attended], ['late', recap.late], ['absent', recap.absent], ['leave', recap.leave]] as const;
+  const totals = [
+    ['present', recap.attended],
+    ['late', recap.late],
+    ['absent', recap.absent],
+    ['leave', recap.leave],
+  ] as const;
   return (
     <Row align="flex-start">
       {totals.map(([status, days]) => (
         <Stack key={status} grow gap={0} align="center">
-          <Text variant="title" color={days > 0 ? statusTones[status] : 'muted'}>{formatDecimal(days)}</Text>
-          <Text variant="small" color="muted" align="center">{dayStatusLabels[status]}</Text>
+          <Text variant="title" color={days > 0 ? statusTones[status] : 'muted'}>
+            {formatDecimal(days)}
+          </Text>
+          <Text variant="small" color="muted" align="center">
+            {dayStatusLabels[status]}
+          </Text>
         </Stack>
       ))}
     </Row>
@@ -33,7 +56,9 @@ function Totals({ recap }: Month) {
 
 function DayList({ month: { days, zone }, onOpen }: { month: Month; onOpen(date: LocalDate): void }) {
   const { today } = useCompany();
-  const past = days.filter(({ date, status, firstIn }) => (date <= today || firstIn) && status !== 'notEmployed').reverse();
+  const past = days
+    .filter(({ date, status, firstIn }) => (date <= today || firstIn) && status !== 'notEmployed')
+    .reverse();
   return (
     <Card title={text.days} subtitle={text.timesIn(zone)} gap={1}>
       {past.length === 0 && <Empty icon={CalendarCheck} title={text.noDays} />}
@@ -57,7 +82,11 @@ function DayList({ month: { days, zone }, onOpen }: { month: Month; onOpen(date:
 
 /** One's own month, or with `?employeeId=` that of someone whom one manages. */
 export function HistoryScreen() {
-  const [[period, setPeriod], [date, setDate], [employeeId]] = [useUrlPeriod(), useUrlDate(), useUrlParam('employeeId')];
+  const [[period, setPeriod], [date, setDate], [employeeId]] = [
+    useUrlPeriod(),
+    useUrlDate(),
+    useUrlParam('employeeId'),
+  ];
   const [correcting, { today }] = [useCorrecting(employeeId), useCompany()];
   const [isCorrecting, setCorrecting] = useState(false);
   const month = useRead(api.attendance.listMonth, { period, employeeId });
@@ -85,7 +114,9 @@ export function HistoryScreen() {
         <Stack>{month.data && <DayList month={month.data} onOpen={setDate} />}</Stack>
       </Columns>
       {date ? <DayDialog employeeId={employeeId} date={date} onClose={() => setDate(null)} /> : null}
-      {isCorrecting && <CorrectionDialog date={today} employeeId={correcting?.employeeId} onClose={() => setCorrecting(false)} />}
+      {isCorrecting && (
+        <CorrectionDialog date={today} employeeId={correcting?.employeeId} onClose={() => setCorrecting(false)} />
+      )}
     </Screen>
   );
 }

@@ -16,7 +16,10 @@ export const text = {
   clocks: { id: 'Catatan absen', en: 'Clock records' },
   corrections: { id: 'Koreksi', en: 'Corrections' },
   thisCorrection: { id: 'koreksi ini', en: 'this correction' },
-  removeEffect: { id: 'Hari itu kembali memakai jam yang tercatat sebelumnya.', en: 'The day goes back to the times it had before.' },
+  removeEffect: {
+    id: 'Hari itu kembali memakai jam yang tercatat sebelumnya.',
+    en: 'The day goes back to the times it had before.',
+  },
   legend: {
     success: { id: 'Hadir', en: 'Present' },
     warning: { id: 'Terlambat atau tidak lengkap', en: 'Late or incomplete' },
@@ -28,8 +31,14 @@ export const text = {
     enter: { id: 'Koreksi kehadiran', en: 'Correct attendance' },
     send: { id: 'Kirim pengajuan', en: 'Send request' },
     sent: { id: 'Pengajuan koreksi terkirim', en: 'Your correction request was sent' },
-    hint: { id: 'Isi hanya jam yang perlu diubah. Catatan aslinya tetap tersimpan.', en: 'Fill in only the time that needs changing. The original record is kept.' },
-    dateHint: { id: 'Untuk sif malam, pilih tanggal sif itu dimulai.', en: 'For a night shift, choose the date on which it starts.' },
+    hint: {
+      id: 'Isi hanya jam yang perlu diubah. Catatan aslinya tetap tersimpan.',
+      en: 'Fill in only the time that needs changing. The original record is kept.',
+    },
+    dateHint: {
+      id: 'Untuk sif malam, pilih tanggal sif itu dimulai.',
+      en: 'For a night shift, choose the date on which it starts.',
+    },
   },
   evidence: {
     selfie: { id: 'Selfie', en: 'Selfie' },

@@ -14,7 +14,10 @@ function NotLoaded({ onFail }: LiveMapProps) {
 
 // MapLibre is large, so it is fetched only when there is a map to show.
 const LiveMap = lazy<ComponentType<LiveMapProps>>(() =>
-  import('./LiveMap').then(({ LiveMap }) => ({ default: LiveMap }), () => ({ default: NotLoaded })),
+  import('./LiveMap').then(
+    ({ LiveMap }) => ({ default: LiveMap }),
+    () => ({ default: NotLoaded }),
+  ),
 );
 
 /** A site's area on the map, or a sketch of it where the map is not set up or cannot be reached. */
@@ -27,10 +30,25 @@ export function SiteMap(scene: Scene) {
   return (
     <Suspense fallback={sketch}>
       <Stack gap={1}>
-        <View style={{ height: scene.onPick ? 280 : 160, borderRadius: radius.control, overflow: 'hidden', backgroundColor: wash.neutral }}>
-          <LiveMap {...scene} styleUrl={`${styleUrl}&color-scheme=${scheme === 'dark' ? 'Dark' : 'Light'}`} onFail={() => setFailed(true)} />
+        <View
+          style={{
+            height: scene.onPick ? 280 : 160,
+            borderRadius: radius.control,
+            overflow: 'hidden',
+            backgroundColor: wash.neutral,
+          }}
+        >
+          <LiveMap
+            {...scene}
+            styleUrl={`${styleUrl}&color-scheme=${scheme === 'dark' ? 'Dark' : 'Light'}`}
+            onFail={() => setFailed(true)}
+          />
         </View>
-        {scene.onPick && <Text variant="small" color="muted">{pinHint}</Text>}
+        {scene.onPick && (
+          <Text variant="small" color="muted">
+            {pinHint}
+          </Text>
+        )}
       </Stack>
     </Suspense>
   );

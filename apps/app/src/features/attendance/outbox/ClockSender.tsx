@@ -35,7 +35,9 @@ function useSending(): void {
 
 function useRetries(): void {
   const { subscribe, getState, flush } = useOutbox();
-  const isWaiting = useSyncExternalStore(subscribe, () => getState().kept.some(({ id, refusal }) => !refusal && id !== getState().liveId));
+  const isWaiting = useSyncExternalStore(subscribe, () =>
+    getState().kept.some(({ id, refusal }) => !refusal && id !== getState().liveId),
+  );
   useEffect(() => {
     if (!isWaiting) return;
     let wasConnected = true;

@@ -49,7 +49,9 @@ export function createOutbox({ backend, clockStore }: Pick<Services, 'backend' |
     const input = { id, employeeId, kind, deviceTime, ...fix, selfie, resendTicket, offlineQueued: !isLive };
     const patience = new AbortController();
     const timer = setTimeout(() => patience.abort(), PATIENCE_MS[isLive ? 'live' : 'queued']);
-    return backend.call(attendance.clock, input, { companyId, signal: patience.signal }).finally(() => clearTimeout(timer));
+    return backend
+      .call(attendance.clock, input, { companyId, signal: patience.signal })
+      .finally(() => clearTimeout(timer));
   }
 
   /** False if it has to wait, and so must those after it. */
@@ -65,7 +67,8 @@ export function createOutbox({ backend, clockStore }: Pick<Services, 'backend' |
       owner?.onFailed(error);
       const resendTicket = faceRefusals.busy.matches(error) && error.body.facts.resendTicket;
       if (typeof resendTicket === 'string') await clockStore.update({ ...clock, resendTicket });
-      if (isFinal(error)) await clockStore.update({ ...clock, refusal: { code: error.code, message: failureOf(error).message } });
+      if (isFinal(error))
+        await clockStore.update({ ...clock, refusal: { code: error.code, message: failureOf(error).message } });
       return isFinal(error);
     } finally {
       await reload(isLive ? { liveId: null } : {});

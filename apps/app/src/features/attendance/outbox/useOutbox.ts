@@ -20,5 +20,10 @@ export function useKeptClocks() {
   const [{ subscribe, getState }, { companyId }] = [useOutbox(), useCompany()];
   const { kept, liveId, accepted } = useSyncExternalStore(subscribe, getState);
   const own = kept.filter((clock) => clock.companyId === companyId && !accepted[clock.id]);
-  return { liveId, accepted, waiting: own.filter(({ refusal }) => !refusal), refused: own.filter(({ refusal }) => refusal) };
+  return {
+    liveId,
+    accepted,
+    waiting: own.filter(({ refusal }) => !refusal),
+    refused: own.filter(({ refusal }) => refusal),
+  };
 }

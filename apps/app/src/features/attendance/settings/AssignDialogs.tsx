@@ -6,7 +6,21 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { api, useCompany, useOperationForm, useRead } from '#data';
 import { PeopleField, peopleText, UnitField } from '#features/people';
-import { Checkbox, CheckboxGroupField, Choice, Columns, commonText, DateField, Divider, FormDialog, optionsFrom, SelectField, Text, useOverlays, type Form } from '#ui';
+import {
+  Checkbox,
+  CheckboxGroupField,
+  Choice,
+  Columns,
+  commonText,
+  DateField,
+  Divider,
+  FormDialog,
+  optionsFrom,
+  SelectField,
+  Text,
+  useOverlays,
+  type Form,
+} from '#ui';
 import { PointFields } from './PointFields';
 import { text } from './text';
 
@@ -53,7 +67,9 @@ function useAssigned(onClose: () => void) {
 export function WeeklyPlanDialog({ plan, onClose }: AssignDialogProps) {
   const sites = (useRead(api.attendance.listSites, {}).data ?? []).map(({ id, name }) => ({ value: id, label: name }));
   const form = useOperationForm(api.attendance.assignWorkPlan, {
-    values: plan ? { employeeIds: [plan.employee.id], homeWeekdays: plan.homeWeekdays, siteIds: plan.sites.map(({ id }) => id) } : { homeWeekdays: [] },
+    values: plan
+      ? { employeeIds: [plan.employee.id], homeWeekdays: plan.homeWeekdays, siteIds: plan.sites.map(({ id }) => id) }
+      : { homeWeekdays: [] },
     onDone: useAssigned(onClose),
   });
   const [homeWeekdays, siteIds] = useWatch({ control: form.control, name: ['homeWeekdays', 'siteIds'] });
@@ -63,13 +79,31 @@ export function WeeklyPlanDialog({ plan, onClose }: AssignDialogProps) {
       <AudienceFields form={form} plan={plan} />
       <Columns minWidth={200}>
         <>
-          {!plan && <Checkbox label={words.changePattern} value={Boolean(homeWeekdays)} onChange={switchOf('homeWeekdays')} />}
-          {homeWeekdays && <CheckboxGroupField form={form} name="homeWeekdays" label={workPlanLabels.homeWeekdays} hint={words.patternHint} options={weekdays} />}
+          {!plan && (
+            <Checkbox label={words.changePattern} value={Boolean(homeWeekdays)} onChange={switchOf('homeWeekdays')} />
+          )}
+          {homeWeekdays && (
+            <CheckboxGroupField
+              form={form}
+              name="homeWeekdays"
+              label={workPlanLabels.homeWeekdays}
+              hint={words.patternHint}
+              options={weekdays}
+            />
+          )}
         </>
         {sites.length > 0 && (
           <>
             {!plan && <Checkbox label={words.changeSites} value={Boolean(siteIds)} onChange={switchOf('siteIds')} />}
-            {siteIds && <CheckboxGroupField form={form} name="siteIds" label={workPlanLabels.sites} hint={words.sitesHint} options={sites} />}
+            {siteIds && (
+              <CheckboxGroupField
+                form={form}
+                name="siteIds"
+                label={workPlanLabels.sites}
+                hint={words.sitesHint}
+                options={sites}
+              />
+            )}
           </>
         )}
       </Columns>
@@ -90,13 +124,23 @@ export function DatedModeDialog({ plan, onClose }: AssignDialogProps) {
         <DateField form={form} name="from" label={words.from} />
         <DateField form={form} name="to" label={words.to} />
       </Columns>
-      <SelectField form={form} name="mode" label={workPlanLabels.mode} blank={workPlanLabels.usualMode} options={optionsFrom(workModeLabels)} />
+      <SelectField
+        form={form}
+        name="mode"
+        label={workPlanLabels.mode}
+        blank={workPlanLabels.usualMode}
+        options={optionsFrom(workModeLabels)}
+      />
     </FormDialog>
   );
 }
 
 export function HomePointDialog({ plan: { employee, home }, onClose }: Required<AssignDialogProps>) {
-  const form = useOperationForm(api.attendance.setHomePoint, { values: { employeeId: employee.id, ...home }, done: commonText.saved, onDone: onClose });
+  const form = useOperationForm(api.attendance.setHomePoint, {
+    values: { employeeId: employee.id, ...home },
+    done: commonText.saved,
+    onDone: onClose,
+  });
   return (
     <FormDialog form={form} title={joinWordings([workPlanLabels.home, employee.fullName])} onClose={onClose}>
       <Text color="muted">{words.homeHint}</Text>

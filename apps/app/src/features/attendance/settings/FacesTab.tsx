@@ -12,7 +12,12 @@ import { usePeopleList } from './usePeopleList';
 
 const words = text.faces;
 
-const consentTones: Record<ConsentState, Tone> = { unasked: 'neutral', given: 'success', outdated: 'warning', declined: 'danger' };
+const consentTones: Record<ConsentState, Tone> = {
+  unasked: 'neutral',
+  given: 'success',
+  outdated: 'warning',
+  declined: 'danger',
+};
 const photoTones = { set: 'success', candidate: 'info', none: 'neutral' } as const;
 
 function photoStateOf({ setAt, latestClockId, consent }: FaceReference) {
@@ -22,8 +27,19 @@ function photoStateOf({ setAt, latestClockId, consent }: FaceReference) {
 
 const columnsIn = (zone: TimeZone): Column<FaceReference>[] => [
   ...personColumns(({ employee }: FaceReference) => employee),
-  { title: words.consent, value: ({ consent }) => consentLabels[consent], tone: ({ consent }) => consentTones[consent], detail: ({ answeredAt }) => answeredAt && formatInstant(answeredAt, zone) },
-  { title: words.photo, value: (row) => words.states[photoStateOf(row)], tone: (row) => photoTones[photoStateOf(row)], detail: ({ setBy }) => setBy, onPhone: 'aside' },
+  {
+    title: words.consent,
+    value: ({ consent }) => consentLabels[consent],
+    tone: ({ consent }) => consentTones[consent],
+    detail: ({ answeredAt }) => answeredAt && formatInstant(answeredAt, zone),
+  },
+  {
+    title: words.photo,
+    value: (row) => words.states[photoStateOf(row)],
+    tone: (row) => photoTones[photoStateOf(row)],
+    detail: ({ setBy }) => setBy,
+    onPhone: 'aside',
+  },
 ];
 
 function ReferenceButtons({ reference: { employee, setAt, latestClockId } }: { reference: FaceReference }) {
@@ -40,9 +56,20 @@ function ReferenceButtons({ reference: { employee, setAt, latestClockId } }: { r
 
   return (
     <>
-      {setAt ? <Button {...deleteAction(words.photo, words.removeEffect, (question) => remove.run({ employeeId }, question))} /> : null}
+      {setAt ? (
+        <Button
+          {...deleteAction(words.photo, words.removeEffect, (question) => remove.run({ employeeId }, question))}
+        />
+      ) : null}
       <Button label={words.upload} busy={upload.busy} onPress={pick} />
-      {latestClockId ? <Button variant="primary" label={words.approve} busy={approve.busy} onPress={() => approve.run({ clockId: latestClockId })} /> : null}
+      {latestClockId ? (
+        <Button
+          variant="primary"
+          label={words.approve}
+          busy={approve.busy}
+          onPress={() => approve.run({ clockId: latestClockId })}
+        />
+      ) : null}
     </>
   );
 }
@@ -72,7 +99,13 @@ export function FacesTab() {
   const opened = references.data?.find(({ employee }) => employee.id === openedId);
   return (
     <>
-      <DataList {...list} title={words.tab} source={references} columns={columnsIn(useCompany().timeZone)} onOpen={({ employee }) => open(employee.id)} />
+      <DataList
+        {...list}
+        title={words.tab}
+        source={references}
+        columns={columnsIn(useCompany().timeZone)}
+        onOpen={({ employee }) => open(employee.id)}
+      />
       {opened && <ReferenceDialog reference={opened} onClose={() => open(undefined)} />}
     </>
   );

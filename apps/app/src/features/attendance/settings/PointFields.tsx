@@ -20,7 +20,10 @@ function MyLocationButton({ onFound }: { onFound(point: GeoPoint): void }) {
   useEffect(() => {
     if (search !== 'looking') return;
     const timer = setTimeout(() => setSearch('failed'), LOCATING_PATIENCE_MS);
-    const stop = locator.watch((fix) => finish(fix), () => setSearch('failed'));
+    const stop = locator.watch(
+      (fix) => finish(fix),
+      () => setSearch('failed'),
+    );
     return () => {
       clearTimeout(timer);
       stop();
@@ -28,7 +31,12 @@ function MyLocationButton({ onFound }: { onFound(point: GeoPoint): void }) {
   }, [search, locator]);
   return (
     <>
-      <Button icon={LocateFixed} label={words.useMine} busy={search === 'looking'} onPress={() => setSearch('looking')} />
+      <Button
+        icon={LocateFixed}
+        label={words.useMine}
+        busy={search === 'looking'}
+        onPress={() => setSearch('looking')}
+      />
       {search === 'failed' && <Notice tone="warning">{words.notFound}</Notice>}
     </>
   );
@@ -41,14 +49,19 @@ interface PointFieldsProps<Values extends GeoPoint> {
 }
 
 /** Typed coordinates and a pin on the map, each following the other. */
-export function PointFields<Values extends GeoPoint>({ radiusM, offersMyLocation, ...props }: PointFieldsProps<Values>) {
+export function PointFields<Values extends GeoPoint>({
+  radiusM,
+  offersMyLocation,
+  ...props
+}: PointFieldsProps<Values>) {
   // The form's types cannot find field names in a type parameter.
   const form = props.form as unknown as Form<GeoPoint>;
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
   const isPlaced = coordinates.lat.safeParse(lat).success && coordinates.lng.safeParse(lng).success;
 
   function place(point: GeoPoint) {
-    for (const axis of ['lat', 'lng'] as const) form.setValue(axis, Number(point[axis].toFixed(6)), { shouldDirty: true, shouldValidate: true });
+    for (const axis of ['lat', 'lng'] as const)
+      form.setValue(axis, Number(point[axis].toFixed(6)), { shouldDirty: true, shouldValidate: true });
   }
 
   return (

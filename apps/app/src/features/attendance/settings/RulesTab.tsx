@@ -1,6 +1,18 @@
 import { settingLabels, type AttendanceSettings } from '@cloud-hr/contract/attendance';
 import { api, useOperationForm, useRead } from '#data';
-import { Button, Card, CheckboxField, Columns, commonText, FormFailure, Loaded, NumberField, Row, Stack, submitAction } from '#ui';
+import {
+  Button,
+  Card,
+  CheckboxField,
+  Columns,
+  commonText,
+  FormFailure,
+  Loaded,
+  NumberField,
+  Row,
+  Stack,
+  submitAction,
+} from '#ui';
 import { StartedCard } from './Start';
 import { text } from './text';
 
@@ -10,8 +22,18 @@ function RulesForm({ settings }: { settings: AttendanceSettings }) {
   const form = useOperationForm(api.attendance.updateSettings, { values: settings, done: commonText.saved });
   return (
     <Card title={words.title} gap={4}>
-      <CheckboxField form={form} name="faceCheckRequired" label={settingLabels.faceCheckRequired} hint={words.faceHint} />
-      <CheckboxField form={form} name="offlineClockEnabled" label={settingLabels.offlineClockEnabled} hint={words.offlineHint} />
+      <CheckboxField
+        form={form}
+        name="faceCheckRequired"
+        label={settingLabels.faceCheckRequired}
+        hint={words.faceHint}
+      />
+      <CheckboxField
+        form={form}
+        name="offlineClockEnabled"
+        label={settingLabels.offlineClockEnabled}
+        hint={words.offlineHint}
+      />
       <NumberField form={form} name="faceThreshold" label={settingLabels.faceThreshold} hint={words.thresholdHint} />
       <NumberField form={form} name="retentionDays" label={settingLabels.retentionDays} hint={words.retentionHint} />
       <FormFailure form={form} />

@@ -3,7 +3,17 @@ import { siteRadiusM } from '@cloud-hr/rules/attendance';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useWatch } from 'react-hook-form';
 import { api, useAction, useOperationForm, useRead } from '#data';
-import { commonText, DataList, deleteAction, editAction, FormDialog, NumberField, TextField, useEditor, type Column } from '#ui';
+import {
+  commonText,
+  DataList,
+  deleteAction,
+  editAction,
+  FormDialog,
+  NumberField,
+  TextField,
+  useEditor,
+  type Column,
+} from '#ui';
 import { formatPoint } from '../describe';
 import { PointFields } from './PointFields';
 import { text } from './text';
@@ -49,7 +59,12 @@ export function SitesTab() {
         columns={columns}
         onOpen={editor.edit}
         actions={actionsFor}
-        empty={{ icon: MapPin, title: words.none, hint: words.noneHint, action: { label: words.createFirst, onPress: editor.add } }}
+        empty={{
+          icon: MapPin,
+          title: words.none,
+          hint: words.noneHint,
+          action: { label: words.createFirst, onPress: editor.add },
+        }}
       />
       {editor.isOpen && <SiteDialog site={editor.item} onClose={editor.close} />}
     </>

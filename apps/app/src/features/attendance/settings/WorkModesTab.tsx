@@ -34,8 +34,16 @@ function describeHome({ home, homeWeekdays, exceptions }: WorkPlan) {
 
 const columns: Column<WorkPlan>[] = [
   ...personColumns(({ employee }: WorkPlan) => employee),
-  { title: text.sites.tab, value: ({ sites }) => sites.map(({ name }) => name).join(', ') || workPlanLabels.anySite, width: 1.5 },
-  { title: workPlanLabels.homeWeekdays, value: ({ homeWeekdays }) => (homeWeekdays.length > 0 ? describeWeekdays(homeWeekdays) : null), width: 1.5 },
+  {
+    title: text.sites.tab,
+    value: ({ sites }) => sites.map(({ name }) => name).join(', ') || workPlanLabels.anySite,
+    width: 1.5,
+  },
+  {
+    title: workPlanLabels.homeWeekdays,
+    value: ({ homeWeekdays }) => (homeWeekdays.length > 0 ? describeWeekdays(homeWeekdays) : null),
+    width: 1.5,
+  },
   { title: workPlanLabels.home, value: describeHome, tone: ({ home }) => (home ? 'success' : 'warning') },
   { title: words.exceptions, value: describeExceptions, width: 2 },
 ];
@@ -48,7 +56,12 @@ export function WorkModesTab() {
     { label: words.weekly, icon: Pencil, onPress: () => edit({ plan, Dialog: WeeklyPlanDialog }) },
     { label: words.dated, icon: CalendarDays, onPress: () => edit({ plan, Dialog: DatedModeDialog }) },
     { label: workPlanLabels.home, icon: House, onPress: () => edit({ plan, Dialog: HomePointDialog }) },
-    plan.home && { label: words.removeHome.action, icon: Trash2, danger: true, onPress: () => removeHome.run({ employeeId: plan.employee.id }, { ...words.removeHome, danger: true }) },
+    plan.home && {
+      label: words.removeHome.action,
+      icon: Trash2,
+      danger: true,
+      onPress: () => removeHome.run({ employeeId: plan.employee.id }, { ...words.removeHome, danger: true }),
+    },
   ];
   return (
     <>

@@ -8,7 +8,19 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { api, useCompany, usePagedList } from '#data';
 import { UnitFilter } from '#features/people';
-import { DataList, radius, Row, space, Stepper, Text, TOUCH_SIZE, Touchable, useColors, useIsWide, useUrlParam } from '#ui';
+import {
+  DataList,
+  radius,
+  Row,
+  space,
+  Stepper,
+  Text,
+  TOUCH_SIZE,
+  Touchable,
+  useColors,
+  useIsWide,
+  useUrlParam,
+} from '#ui';
 import { statusTones } from '../describe';
 import { DayDialog } from '../history/DayDialog';
 import { useUrlDate } from '../useUrlDates';
@@ -27,7 +39,9 @@ function StatusCount({ status, people }: { status: DayStatus; people: number }) 
       style={{ backgroundColor: isChosen ? colors[tone] : colors.wash[tone], borderRadius: radius.control }}
     >
       <Row style={{ minHeight: TOUCH_SIZE, paddingHorizontal: space(3) }}>
-        <Text variant="heading" color={isChosen ? 'inverse' : tone}>{groupDigits(people)}</Text>
+        <Text variant="heading" color={isChosen ? 'inverse' : tone}>
+          {groupDigits(people)}
+        </Text>
         <Text color={isChosen ? 'inverse' : tone}>{dayStatusLabels[status]}</Text>
       </Row>
     </Touchable>
@@ -36,7 +50,11 @@ function StatusCount({ status, people }: { status: DayStatus; people: number }) 
 
 export function DailyTab() {
   const { today } = useCompany();
-  const [[date = today, setDate], [status], [orgUnitId, setUnit]] = [useUrlDate(), useUrlParam<DayStatus>('status'), useUrlParam('unit')];
+  const [[date = today, setDate], [status], [orgUnitId, setUnit]] = [
+    useUrlDate(),
+    useUrlParam<DayStatus>('status'),
+    useUrlParam('unit'),
+  ];
   const [opened, open] = useState<PersonDay>();
   const days = usePagedList(api.attendance.listTeamDay, { date, status, orgUnitId });
   const found = days.firstPage?.counts ?? [];
@@ -45,7 +63,11 @@ export function DailyTab() {
     <>
       <View>
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <Row style={{ minHeight: TOUCH_SIZE }}>{counts.map((count) => <StatusCount key={count.status} {...count} />)}</Row>
+          <Row style={{ minHeight: TOUCH_SIZE }}>
+            {counts.map((count) => (
+              <StatusCount key={count.status} {...count} />
+            ))}
+          </Row>
         </ScrollView>
       </View>
       <DataList
@@ -58,7 +80,12 @@ export function DailyTab() {
         empty={{ icon: Users, title: text.nobody }}
         filters={
           <>
-            <Stepper shown={formatDay(date)} previous={text.day.previous} next={text.day.next} onStep={(by) => setDate(addDays(date, by))} />
+            <Stepper
+              shown={formatDay(date)}
+              previous={text.day.previous}
+              next={text.day.next}
+              onStep={(by) => setDate(addDays(date, by))}
+            />
             <UnitFilter value={orgUnitId} onChange={setUnit} />
           </>
         }

@@ -20,13 +20,31 @@ function Flags({ flags }: ListedRecord) {
 
 const columns: Column<ListedRecord>[] = [
   ...personColumns(({ employee }: ListedRecord) => employee),
-  { title: words.clock, value: ({ at, zone }) => formatInstant(at, zone), detail: ({ kind }) => clockKindLabels[kind], width: 2 },
-  { title: historyText.evidence.place, value: ({ distanceM, siteName }) => (distanceM === null ? null : describeDistance(distanceM, siteName)), width: 2 },
-  { title: words.flags, value: ({ flags }) => describeFlags(flags), render: (record) => <Flags {...record} />, width: 2, onPhone: 'aside' },
+  {
+    title: words.clock,
+    value: ({ at, zone }) => formatInstant(at, zone),
+    detail: ({ kind }) => clockKindLabels[kind],
+    width: 2,
+  },
+  {
+    title: historyText.evidence.place,
+    value: ({ distanceM, siteName }) => (distanceM === null ? null : describeDistance(distanceM, siteName)),
+    width: 2,
+  },
+  {
+    title: words.flags,
+    value: ({ flags }) => describeFlags(flags),
+    render: (record) => <Flags {...record} />,
+    width: 2,
+    onPhone: 'aside',
+  },
 ];
 
 export function FlaggedTab() {
-  const [[review = 'pending', setReview], [flag, setFlag]] = [useUrlParam<ReviewState>('review'), useUrlParam<ClockFlag>('flag')];
+  const [[review = 'pending', setReview], [flag, setFlag]] = [
+    useUrlParam<ReviewState>('review'),
+    useUrlParam<ClockFlag>('flag'),
+  ];
   const [opened, open] = useState<ListedRecord>();
   const clocks = usePagedList(api.attendance.listFlagged, { review, flag });
 
@@ -47,8 +65,14 @@ export function FlaggedTab() {
         empty={{ icon: CircleCheck, tone: 'success', title: words.none, hint: words.noneHint }}
         filters={
           <>
-            <Select label={commonText.status} options={optionsFrom(reviewLabels)} value={review} onChange={setReview} />
-            <Select label={words.flags} blank={words.allFlags} options={optionsFrom(clockFlagLabels)} value={flag} onChange={setFlag} />
+            <Select label={commonText.status} options={optionsFrom<ReviewState>(reviewLabels)} value={review} onChange={setReview} />
+            <Select
+              label={words.flags}
+              blank={words.allFlags}
+              options={optionsFrom<ClockFlag>(clockFlagLabels)}
+              value={flag}
+              onChange={setFlag}
+            />
           </>
         }
       />

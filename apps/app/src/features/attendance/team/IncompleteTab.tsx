@@ -30,11 +30,17 @@ function CompleteDialog({ days, onClose }: { days: PersonDay[]; onClose(): void 
 function CompleteButton({ loadAll }: { loadAll(): Promise<PersonDay[]> }) {
   const [days, setDays] = useState<PersonDay[]>();
   const { toast } = useOverlays();
-  const open = () => loadAll().then(setDays, (error: unknown) => toast({ tone: 'danger', message: failureOf(error).message }));
+  const open = () =>
+    loadAll().then(setDays, (error: unknown) => toast({ tone: 'danger', message: failureOf(error).message }));
   return (
     <>
       <Button label={words.complete} onPress={open} />
-      {days && <CompleteDialog days={days.filter(({ scheduled }) => scheduled).slice(0, MAX_DAYS_COMPLETED)} onClose={() => setDays(undefined)} />}
+      {days && (
+        <CompleteDialog
+          days={days.filter(({ scheduled }) => scheduled).slice(0, MAX_DAYS_COMPLETED)}
+          onClose={() => setDays(undefined)}
+        />
+      )}
     </>
   );
 }

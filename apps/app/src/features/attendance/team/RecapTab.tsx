@@ -21,7 +21,13 @@ const dayCounts: [keyof AttendanceRecap, Wording][] = [
   ['late', dayStatusLabels.late],
 ];
 
-const figure = (title: Wording, value: Column<PersonRecap>['value']): Column<PersonRecap> => ({ title, value, kind: 'number', width: 0.9, onPhone: 'hidden' });
+const figure = (title: Wording, value: Column<PersonRecap>['value']): Column<PersonRecap> => ({
+  title,
+  value,
+  kind: 'number',
+  width: 0.9,
+  onPhone: 'hidden',
+});
 
 const figures = [
   figure(text.recap.scheduled, ({ scheduled }) => scheduled),
@@ -31,7 +37,10 @@ const figures = [
 ];
 
 /** A phone has room for one line of the counts that are not zero. */
-const summaryOf = (recap: PersonRecap) => joinWordings(dayCounts.map(([key, title]) => recap[key] > 0 && joinWordings([title, formatDecimal(recap[key])], ' ')));
+const summaryOf = (recap: PersonRecap) =>
+  joinWordings(
+    dayCounts.map(([key, title]) => recap[key] > 0 && joinWordings([title, formatDecimal(recap[key])], ' ')),
+  );
 
 export function RecapTab() {
   const { period, orgUnitId, ...filtering } = useMonthFilters();

@@ -38,13 +38,23 @@ export function ReviewDialog({ record, onDecided, onClose }: ReviewDialogProps) 
   const footer = (
     <>
       {review !== 'rejected' && <Button danger label={words.reject} onPress={() => setRejecting(true)} />}
-      {review !== 'accepted' && <Button variant="primary" label={words.accept} busy={accept.busy} onPress={() => accept.run({ id, decision: 'accepted', was: review ?? undefined })} />}
+      {review !== 'accepted' && (
+        <Button
+          variant="primary"
+          label={words.accept}
+          busy={accept.busy}
+          onPress={() => accept.run({ id, decision: 'accepted', was: review ?? undefined })}
+        />
+      )}
     </>
   );
   return (
     <Dialog title={employee.fullName} footer={footer} onClose={onClose}>
       <Text strong>{joinWordings([clockKindLabels[kind], formatInstant(at, zone)])}</Text>
-      <Evidence record={record} beside={<ReferencePhoto employeeId={employee.id} exists={record.hasReferencePhoto} />} />
+      <Evidence
+        record={record}
+        beside={<ReferencePhoto employeeId={employee.id} exists={record.hasReferencePhoto} />}
+      />
     </Dialog>
   );
 }

@@ -25,7 +25,13 @@ export function dayColumns({ isWide, showsDate }: { isWide: boolean; showsDate: 
     { title: commonText.date, value: ({ date }) => date, kind: 'date', hidden: !showsDate },
     { title: sharedText.shift, value: describeShift, width: 1.6, onPhone: 'hidden' },
     ...(isWide ? timeColumns : [{ title: text.times, value: stayOf }]),
-    { title: commonText.status, value: ({ status }) => dayStatusLabels[status], tone: ({ status }) => statusTones[status], width: 1.5, onPhone: 'aside' },
+    {
+      title: commonText.status,
+      value: ({ status }) => dayStatusLabels[status],
+      tone: ({ status }) => statusTones[status],
+      width: 1.5,
+      onPhone: 'aside',
+    },
     { title: historyText.notes, value: notesOf, width: 1.6, onPhone: 'hidden' },
   ];
 }
