@@ -25,7 +25,9 @@ export function correctionOf(day: DayClocks, { clockIn, clockOut }: TypedTimes, 
   const firstIn = clockIn && (byShift('in', clockIn) ?? on(0, clockIn));
   if (!clockOut) return { date, firstIn, lastOut: null };
   const since = firstIn ?? day.firstIn ?? (shift && crossesMidnight(shift) ? on(0, shift.start) : null);
-  const lastOut = since ? on(on(0, clockOut) > since ? 0 : 1, clockOut) : byShift('out', clockOut);
+  const lastOut = since
+    ? [0, 1, 2].map((offset) => on(offset, clockOut)).find((at) => at > since)
+    : byShift('out', clockOut);
   return { date, firstIn, lastOut: lastOut ?? on(0, clockOut) };
 }
 

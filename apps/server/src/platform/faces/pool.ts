@@ -13,7 +13,7 @@ export async function readFacesInPool(
   { workers, settings }: { workers: Workers; settings: Settings },
   task: FaceTask,
 ): Promise<FaceReading | null> {
-  const maxThreads = settings.FACE_THREADS ?? USUAL_THREADS;
+  const maxThreads = Math.ceil((settings.FACE_THREADS ?? USUAL_THREADS) / settings.PROCESSES);
   const pool = workers.pool<(task: FaceTask) => FaceReading>('faces', { maxThreads, idleTimeout: IDLE_MS });
   return pool.queueSize >= maxThreads * settings.FACE_QUEUE ? null : pool.run(task);
 }
