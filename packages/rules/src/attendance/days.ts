@@ -96,8 +96,8 @@ export function correctedClocks(
   recorded: DayClocks | undefined,
   corrections: readonly DayClocks[],
 ): DayClocks {
-  const firstIn = (corrections.findLast((correction) => correction.firstIn) ?? recorded)?.firstIn ?? null;
-  const lastOut = (corrections.findLast((correction) => correction.lastOut) ?? recorded)?.lastOut ?? null;
+  const firstIn = (corrections.filter((correction) => correction.firstIn).at(-1) ?? recorded)?.firstIn ?? null;
+  const lastOut = (corrections.filter((correction) => correction.lastOut).at(-1) ?? recorded)?.lastOut ?? null;
   const closesNothing = firstIn !== null && lastOut !== null && lastOut < firstIn;
   return { date, firstIn, lastOut: closesNothing ? null : lastOut };
 }

@@ -26,9 +26,9 @@ const DAY_WITHOUT_SHIFT: Minutes = 8 * 60;
 
 /** Which of the stored clocks, oldest first, a resend or a double tap repeats. Answer with it before any check. */
 export function findRepeated<Stored extends ClockTap>(tap: ClockTap, stored: readonly Stored[]): Stored | null {
-  const justBefore = stored.findLast(
-    ({ deviceTime }) => Math.abs(minutesBetween(deviceTime, tap.deviceTime)) <= DOUBLE_TAP,
-  );
+  const justBefore = stored
+    .filter(({ deviceTime }) => Math.abs(minutesBetween(deviceTime, tap.deviceTime)) <= DOUBLE_TAP)
+    .at(-1);
   return stored.find(({ id }) => id === tap.id) ?? (justBefore?.kind === tap.kind ? justBefore : null);
 }
 
@@ -67,5 +67,7 @@ function openClockIn(at: Instant, { records, calendar }: ClockContext): ClockRec
 
 // A queued clock can arrive after later ones, so the latest record is not always the one before it.
 function recordBefore(at: Instant, records: readonly ClockRecord[]): ClockRecord | undefined {
-  return inTimeOrder(records).findLast((record) => record.at <= at);
+  return inTimeOrder(records)
+    .filter((record) => record.at <= at)
+    .at(-1);
 }
