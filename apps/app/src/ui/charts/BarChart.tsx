@@ -26,7 +26,7 @@ interface BarChartProps {
 }
 
 const COLUMN_HEIGHT = 140;
-const MIN_COLUMN_WIDTH = 44;
+const MIN_COLUMN_WIDTH = 34;
 
 export function Legend({ series }: { series: Series[] }) {
   const colors = useColors();

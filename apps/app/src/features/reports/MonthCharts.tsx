@@ -1,0 +1,73 @@
+import type { MonthFigures } from '@cloud-hr/contract/reports';
+import { formatDecimal, type Rupiah } from '@cloud-hr/rules/money';
+import type { Wording } from '@cloud-hr/rules/text';
+import { abbreviated, monthName, monthOf } from '@cloud-hr/rules/time';
+import { BarChart, Card, Columns, useIsWide, type Series } from '#ui';
+import { text } from './text';
+
+const inShort = (amount: Rupiah) =>
+  amount < 1e9 ? text.millions(formatDecimal(amount / 1e6, 0)) : text.billions(formatDecimal(amount / 1e9, 1));
+
+interface MonthChartProps {
+  title: Wording;
+  subtitle?: Wording;
+  months: MonthFigures[];
+  series: (Series & { of(month: MonthFigures): number })[];
+  format?(value: number): Wording;
+}
+
+function MonthChart({ title, subtitle, months, series, format = (value) => formatDecimal(value, 1) }: MonthChartProps) {
+  const bars = months
+    .slice(useIsWide() ? 0 : -6)
+    .map((month) => ({
+      label: abbreviated(monthName(monthOf(month.period))),
+      values: series.map(({ of }) => of(month)),
+    }));
+  return (
+    <Card title={title} subtitle={subtitle} style={{ flexGrow: 1 }}>
+      <BarChart series={series} bars={bars} format={format} layout={series.length > 1 ? 'pairs' : 'columns'} />
+    </Card>
+  );
+}
+
+export function CostChart({ months }: { months: MonthFigures[] }) {
+  return (
+    <MonthChart
+      title={text.cost}
+      subtitle={text.costDetail}
+      months={months}
+      format={inShort}
+      series={[{ label: text.cost, tone: 'accent', of: ({ payrollCost }) => payrollCost ?? 0 }]}
+    />
+  );
+}
+
+export function PeopleCharts({ months }: { months: MonthFigures[] }) {
+  return (
+    <Columns minWidth={480}>
+      <MonthChart
+        title={text.headcount}
+        months={months}
+        series={[{ label: text.headcount, tone: 'accent', of: ({ headcount }) => headcount }]}
+      />
+      <MonthChart
+        title={text.turnover}
+        months={months}
+        series={[
+          { label: text.joiners, tone: 'accent', of: ({ joiners }) => joiners },
+          { label: text.leavers, tone: 'danger', of: ({ leavers }) => leavers },
+        ]}
+      />
+      <MonthChart
+        title={text.overtime}
+        months={months}
+        series={[{ label: text.overtime, tone: 'accent', of: ({ overtimeMinutes }) => overtimeMinutes / 60 }]}
+      />
+      <MonthChart
+        title={text.leave}
+        months={months}
+        series={[{ label: text.leave, tone: 'info', of: ({ leaveDays }) => leaveDays }]}
+      />
+    </Columns>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Phrase, Texts } from '@cloud-hr/rules/text';
+
+export const text = {
+  overview: { id: 'Ringkasan', en: 'Overview' },
+  reach: { company: { id: 'Perusahaan ini', en: 'This company' }, group: { id: 'Seluruh grup', en: 'Whole group' } },
+  month: { id: 'Bulan', en: 'Month' },
+  company: { id: 'Perusahaan', en: 'Company' },
+  headcount: { id: 'Jumlah karyawan', en: 'Headcount' },
+  joiners: { id: 'Masuk', en: 'Joiners' },
+  leavers: { id: 'Keluar', en: 'Leavers' },
+  turnover: { id: 'Karyawan masuk dan keluar', en: 'Joiners and leavers' },
+  turnoverOf: (joiners: number, leavers: number) => ({
+    id: `${joiners} masuk, ${leavers} keluar`,
+    en: `${joiners} joined, ${leavers} left`,
+  }),
+  overtime: { id: 'Lembur (jam)', en: 'Overtime (hours)' },
+  leave: { id: 'Cuti (hari)', en: 'Leave (days)' },
+  approved: { id: 'Yang disetujui', en: 'As approved' },
+  cost: { id: 'Biaya gaji', en: 'Payroll cost' },
+  costDetail: { id: 'Penggajian terkunci, termasuk BPJS perusahaan', en: "Locked runs, with the employer's BPJS" },
+  notLocked: { id: 'Belum dikunci', en: 'Not locked yet' },
+  headcountByUnit: { id: 'Karyawan per unit', en: 'Headcount by unit' },
+  costByUnit: { id: 'Biaya gaji per unit', en: 'Payroll cost by unit' },
+  otherUnits: (count: number) => ({ id: `${count} unit lainnya`, en: `${count} other units` }),
+  attendance: { id: 'Kehadiran', en: 'Attendance' },
+  attendanceRate: (rate: Phrase) => ({
+    id: `Hadir pada ${rate.id} hari wajib masuk`,
+    en: `Present on ${rate.en} of the days due`,
+  }),
+  attended: { id: 'Hadir', en: 'Present' },
+  onLeave: { id: 'Cuti', en: 'On leave' },
+  absent: { id: 'Tidak hadir', en: 'Absent' },
+  noAttendance: { id: 'Belum ada pencatatan kehadiran pada bulan ini', en: 'No attendance is kept for this month' },
+  byMonth: { id: 'Angka per bulan', en: 'Figures by month' },
+  byUnit: { id: 'Angka per unit', en: 'Figures by unit' },
+  millions: (figure: Phrase) => ({ id: `${figure.id} jt`, en: `${figure.en} m` }),
+  billions: (figure: Phrase) => ({ id: `${figure.id} M`, en: `${figure.en} bn` }),
+} satisfies Texts;
