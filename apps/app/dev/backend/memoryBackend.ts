@@ -3,14 +3,23 @@ import { localDateAt } from '@cloud-hr/rules/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Backend } from '../../src/services';
 import { accountHandlers } from './accounts';
+import { appraisalHandlers } from './appraisal';
 import { attendanceHandlers } from './attendance';
 import { deviceHandlers } from './devices';
 import { companyHandlers } from './company';
+import { developmentHandlers } from './development';
 import { colleagues, company, employee } from './people';
 
 const TOKEN_KEY = 'dev-token';
 
-const areas = [accountHandlers, attendanceHandlers, deviceHandlers, companyHandlers];
+const areas = [
+  accountHandlers,
+  appraisalHandlers,
+  developmentHandlers,
+  attendanceHandlers,
+  deviceHandlers,
+  companyHandlers,
+];
 
 const needsServer = refusal('dev.needsServer', {
   id: 'Bagian ini perlu server sungguhan: jalankan npm run dev.',

@@ -1,7 +1,9 @@
 import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Rehearsal } from '../rehearsal';
 import { seedAttendance } from './attendance';
+import { seedAppraisal } from './appraisal';
 import { seedCompany } from './company';
+import { seedDevelopment } from './development';
 import { seedEmployees } from './employees';
 import { foundGroup, type Demo } from './group';
 import { seedIntegrations } from './integrations';
@@ -20,7 +22,8 @@ const areas: ((demo: Demo) => Promise<void>)[] = [
 
   seedAttendance,
 
-  // SLOT talent
+  seedDevelopment,
+  seedAppraisal,
 
   // SLOT payroll
 

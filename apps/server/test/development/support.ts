@@ -1,4 +1,5 @@
-import { createCompany, type TestServer } from '../support';
+import { createCompany } from '../support/company';
+import type { TestServer } from '../support/server';
 
 export const levelDescriptions = ['Dasar', 'Dibantu', 'Mandiri', 'Mahir', 'Ahli'];
 
