@@ -16,7 +16,7 @@ import { covers, formatInstant, localDateAt, type DateRange, type Instant } from
 import { findCalendars } from '#modules/calendar';
 import { storeFile } from '#modules/files';
 import { audit, defineSlowWork, implement, ownEmployeeId, type Scope } from '#pipeline';
-import { insertMany } from '#platform/database';
+import { json, prepared } from '#platform/database';
 import { FACE_MODEL, faceDistance, readFacesInPool, type FaceReading } from '#platform/faces';
 import { findClocker, type Clocker } from './clocker';
 import { takePersonsTurn } from './consent';
@@ -139,7 +139,8 @@ export const clockHandlers = implement(attendance, {
     if (repeated) return toRecord(repeated);
 
     const row = await accept(scope, attempt);
-    await insertMany(scope.db, 'clockRecords', [row]);
+    const values = { ...row, position: json(row.position), fence: json(row.fence) };
+    await prepared(scope.db, scope.db.insertInto('clockRecords').values(values));
     const { id, employeeId, date, kind, at, source, flags, zone } = row;
     await clocksRecorded.emit(scope, { records: [{ id, employeeId, date, kind, at, source, flags }] });
     const subject = joinWordings([attempt.clocker.fullName, clockKindLabels[kind], formatInstant(at, zone)]);

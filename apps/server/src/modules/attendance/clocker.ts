@@ -1,8 +1,10 @@
 import type { ClockRules } from '@cloud-hr/contract/attendance';
+import { refusals } from '@cloud-hr/contract/core';
 import { withCorrections, type ClockRecord, type ClockTap } from '@cloud-hr/rules/attendance';
 import type { DateRange } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { findOne, type Scope } from '#pipeline';
+import type { Scope } from '#pipeline';
+import { prepared } from '#platform/database';
 import { latestAnswer } from './consent';
 import { defaultRules } from './settings';
 import { workplacesDuring } from './workplaces';
@@ -15,7 +17,8 @@ const [at, deviceTime] = [asInstant('at'), asInstant('device_time')];
 /** All that decides one person's clock, but for their calendar. It is one query, as everyone clocks at once. */
 export async function findClocker({ db }: Scope, employeeId: string, range: DateRange) {
   const own = sql`employee_id = employees.id and date between ${range.from} and ${range.to}`;
-  const { rules, stored, corrected, ...clocker } = await findOne(
+  const [row] = await prepared(
+    db,
     db
       .selectFrom('employees')
       .select([
@@ -36,6 +39,8 @@ export async function findClocker({ db }: Scope, employeeId: string, range: Date
       ])
       .where('id', '=', employeeId),
   );
+  if (!row) throw refusals.notFound();
+  const { rules, stored, corrected, ...clocker } = row;
   const counted = withCorrections<Clock>(
     stored.filter(({ counts }) => counts),
     corrected,

@@ -65,11 +65,16 @@ export function FlaggedTab() {
         empty={{ icon: CircleCheck, tone: 'success', title: words.none, hint: words.noneHint }}
         filters={
           <>
-            <Select label={commonText.status} options={optionsFrom<ReviewState>(reviewLabels)} value={review} onChange={setReview} />
-            <Select
+            <Select<ReviewState>
+              label={commonText.status}
+              options={optionsFrom(reviewLabels)}
+              value={review}
+              onChange={setReview}
+            />
+            <Select<ClockFlag>
               label={words.flags}
               blank={words.allFlags}
-              options={optionsFrom<ClockFlag>(clockFlagLabels)}
+              options={optionsFrom(clockFlagLabels)}
               value={flag}
               onChange={setFlag}
             />
