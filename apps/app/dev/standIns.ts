@@ -4,5 +4,5 @@ import { localFlags } from './localFlags';
 
 /** The device stays real; only what needs a server is replaced. */
 export function createStandIns(): Services {
-  return { ...realServices, backend: createMemoryBackend(), flags: localFlags };
+  return { ...realServices, backend: createMemoryBackend(), flags: localFlags, push: null };
 }

@@ -9,6 +9,8 @@ import { deviceLocator } from './location/deviceLocator';
 import type { Locator } from './location/locator';
 import type { ClockStore } from './outbox/clockStore';
 import { deviceClockStore } from './outbox/deviceClockStore';
+import { devicePush } from './push/devicePush';
+import type { Push } from './push/push';
 
 /** The world outside the app. An entry point hands these in, so no screen asks where it runs. */
 export interface Services {
@@ -18,6 +20,7 @@ export interface Services {
   locator: Locator;
   clockStore: ClockStore;
   files: Files;
+  push: Push | null;
 }
 
 export const realServices: Services = {
@@ -27,6 +30,7 @@ export const realServices: Services = {
   locator: deviceLocator,
   clockStore: deviceClockStore,
   files: deviceFiles,
+  push: devicePush,
 };
 
 export const ServicesContext = createContext<Services | null>(null);

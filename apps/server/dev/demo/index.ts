@@ -7,6 +7,7 @@ import { seedDevelopment } from './development';
 import { seedEmployees } from './employees';
 import { foundGroup, type Demo } from './group';
 import { seedIntegrations } from './integrations';
+import { seedRequests } from './requests';
 
 export { demoSignIns } from './group';
 
@@ -18,7 +19,7 @@ const areas: ((demo: Demo) => Promise<void>)[] = [
 
   // SLOT paysetup
 
-  // SLOT requests
+  seedRequests,
 
   seedAttendance,
 

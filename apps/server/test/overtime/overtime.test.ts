@@ -74,10 +74,10 @@ test('an order for a crew waits for each member, and then only for the steps tha
   const order = (employeeIds) => manager.overtime.order(hours('2026-11-07', '08:00', '12:00', { employeeIds }));
   await expectRefusal(order([employee.id, await company.hire()]), 'notFound');
 
-  const ordered = await order([employee.id, colleague.id]);
-  const [hers, his] = ['Siti Rahayu', 'Agus Salim'].map((name) =>
-    ordered.find(({ employeeName }) => employeeName === name),
-  );
+  const tooLong = hours('2026-11-06', '17:00', '22:00', { employeeIds: [colleague.id] });
+  expect(await manager.overtime.previewOrder(tooLong)).toMatchObject([{ employeeName: 'Agus Salim', warnings: [{}] }]);
+
+  const [hers, his] = await order([employee.id, colleague.id]);
   await expectRefusal(approve(manager, hers), 'forbidden');
   expect((await employee.requests.inbox()).items).toMatchObject([{ id: hers.id, awaitsConsent: true }]);
   await approve(employee, hers);

@@ -16,7 +16,7 @@ const LeaveDates = z.object({
 });
 export type LeaveDates = z.infer<typeof LeaveDates>;
 
-export const LeaveRequest = z.object({
+export const LeaveRequest = Submitted.extend({
   days: z.number(),
   halfDays: z.array(HalfDay),
   /** Each year that it draws on, as that balance stands now. Empty for a type that keeps no balance. */

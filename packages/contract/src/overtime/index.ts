@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { area, byId, field, operation, refusal, saying, shown } from '../core';
 import { filing, Submitted } from '../requests';
 
-const MAX_CREW = 100;
+const crew = z.array(field.id).min(1).max(100);
 
 const hours = {
   /** The date on which it starts. */
@@ -70,14 +70,23 @@ export const overtime = area('overtime', {
     input: z.object({ ...filing, ...hours, reason: field.note }).refine(...takesTime),
     output: Submitted,
   }),
+  previewOrder: operation({
+    route: 'POST /overtime-order-previews',
+    summary: {
+      id: 'Periksa perintah lembur',
+      en: 'List the members of a crew for whom overtime would raise a warning',
+    },
+    access: 'attendance.review',
+    audited: false,
+    input: z.object({ employeeIds: crew, ...hours }).refine(...takesTime),
+    output: z.array(z.object({ employeeName: z.string(), warnings: z.array(shown.phrase) })),
+  }),
   order: operation({
     route: 'POST /overtime-orders',
     summary: { id: 'Perintahkan lembur', en: 'Order overtime for a crew, each of whom is asked to consent' },
     access: 'attendance.review',
-    input: z
-      .object({ employeeIds: z.array(field.id).min(1).max(MAX_CREW), ...hours, reason: field.note })
-      .refine(...takesTime),
-    output: z.array(Submitted.extend({ employeeName: z.string(), warnings: z.array(shown.phrase) })),
+    input: z.object({ employeeIds: crew, ...hours, reason: field.note }).refine(...takesTime),
+    output: z.array(Submitted),
   }),
   get: operation({
     route: 'GET /overtime-requests/{id}',

@@ -7,6 +7,8 @@ import { HolidaysNotice } from '#features/calendar';
 import { MinimumWageNotice, SetupChecklist } from '#features/companies';
 import { NotificationBell } from '#features/notifications';
 import { OpenTasksCard } from '#features/tasks';
+import { LeaveCard } from '#features/leave';
+import { ApprovalsCard } from '#features/requests';
 import { Columns, Screen, Stack } from '#ui';
 
 const text = { greeting: (name: string) => ({ id: `Halo, ${name}`, en: `Hello, ${name}` }) } satisfies Texts;
@@ -28,7 +30,7 @@ export function HomeScreen() {
           <MinimumWageNotice />
           <HolidaysNotice />
           <></>
-          {/* SLOT requests: pending approvals */}
+          <ApprovalsCard />
           <></>
           {/* SLOT paysetup: figures to confirm */}
           <></>
@@ -37,7 +39,7 @@ export function HomeScreen() {
           <OpenTasksCard />
         </Stack>
         <Stack>
-          {/* SLOT requests: leave balance */}
+          <LeaveCard />
           <></>
           {/* SLOT payroll: latest payslip */}
           <></>

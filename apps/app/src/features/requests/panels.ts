@@ -1,9 +1,17 @@
 import type { RequestSubject } from '@cloud-hr/contract/requests';
 import type { ComponentType } from 'react';
 import { CorrectionPanel } from '#features/attendance';
+import { LeavePanel } from '#features/leave';
+import { OvertimePanel } from '#features/overtime';
+import { ClaimPanel, TripPanel } from '#features/trips';
 
 /** What each subject shows beside its request's timeline. The panel reads its own details. */
 export const panels: Partial<Record<RequestSubject, ComponentType<{ requestId: string }>>> = {
+  leave: LeavePanel,
+  trip: TripPanel,
+  claim: ClaimPanel,
+  overtime: OvertimePanel,
+
   attendanceCorrection: CorrectionPanel,
 
   // SLOT movement

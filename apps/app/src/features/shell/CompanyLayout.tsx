@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CompanyDataProvider, useSession } from '#data';
 import { ClockSender } from '#features/attendance';
+import { PushListener } from '#features/push';
 import { Icon, Row, Text, useColors } from '#ui';
 import { Screens } from './Screens';
 import { Sidebar } from './Sidebar';
@@ -41,6 +42,7 @@ export function CompanyLayout() {
           {isServerAway && <OfflineBanner />}
           <Screens />
           <ClockSender />
+          <PushListener />
           {!hasSidebar && <TabBar />}
         </View>
       </View>

@@ -45,6 +45,8 @@ export const detailHandlers = implement(leave, {
         })),
       );
     return {
+      id,
+      status: request.status,
       days: countLeaveDays(days),
       halfDays: [...halfDays],
       balances,

@@ -1,5 +1,6 @@
 import { overtime, overtimeRefusals, type OvertimeInput } from '@cloud-hr/contract/overtime';
 import { requestStatuses } from '@cloud-hr/contract/requests';
+import { unique } from '@cloud-hr/rules/lists';
 import { formatHours, hoursOverlap, overtimeMinutes } from '@cloud-hr/rules/overtime';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { addDays, formatDuration } from '@cloud-hr/rules/time';
@@ -45,6 +46,13 @@ async function recordHours(scope: Scope, requestId: string, employeeId: string, 
     .execute();
 }
 
+async function findCrew(scope: Scope, employeeIds: readonly string[]) {
+  if (employeeIds.some((id) => id === scope.actor.employeeId)) throw overtimeRefusals.ownOrder();
+  await checkManages(scope, 'job', employeeIds);
+  const people = await findPeople(scope, employeeIds);
+  return unique(employeeIds).flatMap((id) => people.get(id) ?? []);
+}
+
 export const overtimeHandlers = implement(overtime, {
   preview: async (scope, hours) =>
     assessOvertime(scope, await applicantOf(scope, hours.employeeId), { ...hours, minutes: overtimeMinutes(hours) }),
@@ -54,24 +62,24 @@ export const overtimeHandlers = implement(overtime, {
     return fileRequest(scope, input, requestFor(employeeId, input), (id) => recordHours(scope, id, employeeId, input));
   },
 
+  async previewOrder(scope, { employeeIds, ...hours }) {
+    const crew = await findCrew(scope, employeeIds);
+    const assess = await assessCrew(scope, employeeIds, { ...hours, minutes: overtimeMinutes(hours) });
+    return crew
+      .map(({ id, fullName }) => ({ employeeName: fullName, warnings: assess(id).warnings }))
+      .filter(({ warnings }) => warnings.length > 0);
+  },
+
   /** The law asks for the employer's order and each worker's consent: UU 27/2026 Pasal 116(1). */
   async order(scope, { employeeIds, ...hours }) {
-    await checkManages(scope, 'job', employeeIds);
-    if (employeeIds.some((id) => id === scope.actor.employeeId)) throw overtimeRefusals.ownOrder();
-    const crew = [...(await findPeople(scope, employeeIds)).values()].sort((a, b) => a.number.localeCompare(b.number));
-    const assess = await assessCrew(scope, employeeIds, { ...hours, minutes: overtimeMinutes(hours) });
     const ordered = [];
-    for (const { id: employeeId, fullName } of crew) {
+    for (const { id: employeeId } of await findCrew(scope, employeeIds)) {
       const request = requestFor(employeeId, hours);
       await takeApplicantsTurn(scope, employeeId);
       await checkEmployed(scope, employeeId, request);
       const id = await draftRequest(scope, { ...request, payload: hours });
       await recordHours(scope, id, employeeId, hours);
-      ordered.push({
-        ...(await submitRequest(scope, id, 'ordered')),
-        employeeName: fullName,
-        warnings: assess(employeeId).warnings,
-      });
+      ordered.push(await submitRequest(scope, id, 'ordered'));
     }
     return ordered;
   },

@@ -8,10 +8,12 @@ export default async ({ employee }: World) => {
     key: ['requests.manage'],
     input: { ...hours, employeeId: employee.id },
   };
+  const ordering = { allowed: ['manager', 'hrAdmin'], input: { ...hours, employeeIds: [employee.id] } };
   return {
     preview: asking,
     request: asking,
-    order: { allowed: ['manager', 'hrAdmin'], input: { ...hours, employeeIds: [employee.id] } },
+    previewOrder: ordering,
+    order: ordering,
     get: { allowed: ['employee', 'manager', ...admins], input: { id } },
   };
 };

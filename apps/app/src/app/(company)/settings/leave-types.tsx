@@ -1,0 +1,1 @@
+export { LeaveTypesScreen as default } from '#screens/leave/types/LeaveTypesScreen';

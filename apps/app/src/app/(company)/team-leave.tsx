@@ -1,0 +1,1 @@
+export { TeamLeaveScreen as default } from '#screens/leave/team/TeamLeaveScreen';

@@ -1,0 +1,102 @@
+import type { LeaveBalance, LedgerEntry } from '@cloud-hr/contract/leave';
+import { leaveEntryKindLabels } from '@cloud-hr/rules/leave';
+import { keysOf } from '@cloud-hr/rules/lists';
+import { formatDecimal } from '@cloud-hr/rules/money';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { formatDate } from '@cloud-hr/rules/time';
+import { useState } from 'react';
+import { api, useCompany, useOperationForm } from '#data';
+import { pathOfRequest } from '#features/requests';
+import {
+  Card,
+  commonText,
+  Divider,
+  FormDialog,
+  ListRow,
+  Notice,
+  NumberField,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+  TextField,
+} from '#ui';
+import { text } from './text';
+
+interface BalanceProps {
+  employeeId: string;
+  balance: LeaveBalance;
+}
+
+function AdjustmentDialog({ employeeId, balance, onClose }: BalanceProps & { onClose(): void }) {
+  const { leaveTypeId, year, name, remaining } = balance;
+  const form = useOperationForm(api.leave.adjust, {
+    values: { employeeId, leaveTypeId, year },
+    done: commonText.saved,
+    onDone: onClose,
+  });
+  return (
+    <FormDialog form={form} title={text.adjustBalance} onClose={onClose}>
+      <Text color="muted">{joinWordings([name, String(year), text.daysLeft(remaining)])}</Text>
+      <NumberField form={form} name="days" label={text.days} hint={text.daysHint} signed />
+      <TextField form={form} name="reason" label={commonText.reason} hint={text.reasonHint} />
+    </FormDialog>
+  );
+}
+
+function LedgerRow({ kind, date, days, note, authorName, requestId }: LedgerEntry) {
+  const amount = (
+    <Text strong color={days > 0 ? 'success' : 'ink'}>
+      {joinWordings([days < 0 ? '−' : '+', formatDecimal(Math.abs(days))], '')}
+    </Text>
+  );
+  return (
+    <ListRow
+      title={leaveEntryKindLabels[kind]}
+      detail={joinWordings([formatDate(date), note, authorName])}
+      aside={amount}
+      href={requestId ? pathOfRequest(requestId) : undefined}
+    />
+  );
+}
+
+export function BalanceCard({ employeeId, balance }: BalanceProps) {
+  const [isAdjusting, setAdjusting] = useState(false);
+  const { name, quota, remaining, usableFrom, expiring, entries } = balance;
+  return (
+    <Card
+      title={name}
+      action={useCompany().can('requests.manage') && { label: text.adjust, onPress: () => setAdjusting(true) }}
+    >
+      {entries.length === 0 ? (
+        <Text color="muted">{text.noEntries}</Text>
+      ) : (
+        <>
+          <Text variant="display">{text.daysLeft(remaining)}</Text>
+          <ProgressBar label={text.remaining} value={remaining} max={quota} />
+          <Row>
+            {keysOf(text.figures).map((figure) => (
+              <Stack key={figure} grow gap={0}>
+                <Text variant="small" color="muted">
+                  {text.figures[figure]}
+                </Text>
+                <Text variant="heading">{formatDecimal(balance[figure])}</Text>
+              </Stack>
+            ))}
+          </Row>
+          {usableFrom !== null && <Notice>{text.usableFrom(usableFrom)}</Notice>}
+          {expiring && <Notice tone="warning">{text.expiring(expiring)}</Notice>}
+          <Divider />
+          <Stack gap={0}>
+            {entries.map((entry, n) => (
+              <LedgerRow key={n} {...entry} />
+            ))}
+          </Stack>
+        </>
+      )}
+      {isAdjusting && (
+        <AdjustmentDialog employeeId={employeeId} balance={balance} onClose={() => setAdjusting(false)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { joinWordings } from '@cloud-hr/rules/text';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { useState } from 'react';
+import { api, useCompany, useRead } from '#data';
+import { Card, ListRow, Text } from '#ui';
+import { LeaveDialog } from './LeaveDialog';
+import { text } from './text';
+
+export function LeaveCard() {
+  const [balance] = useRead(api.leave.balances, useCompany().can('profile.own') ? {} : null).data ?? [];
+  const [isAsking, setAsking] = useState(false);
+  if (!balance) return null;
+  const { name, remaining, pending, expiring, usableFrom } = balance;
+  const note = expiring ? text.expiring(expiring) : usableFrom && text.usableFrom(usableFrom);
+  return (
+    <Card gap={1} title={text.balance} action={{ label: text.request, onPress: () => setAsking(true) }}>
+      <ListRow
+        icon={TreePalm}
+        title={text.daysLeft(remaining)}
+        detail={joinWordings([name, pending > 0 && text.daysPending(pending)])}
+        href="/leave"
+      />
+      {note ? (
+        <Text variant="small" color="warning">
+          {note}
+        </Text>
+      ) : null}
+      {isAsking && <LeaveDialog onClose={() => setAsking(false)} />}
+    </Card>
+  );
+}

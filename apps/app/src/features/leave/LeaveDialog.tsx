@@ -1,0 +1,115 @@
+import type { LeaveDates, LeaveType } from '@cloud-hr/contract/leave';
+import { describeQuota, type DayHalf, type DayPart } from '@cloud-hr/rules/leave';
+import { joinWordings, type Wording } from '@cloud-hr/rules/text';
+import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
+import { useEffect } from 'react';
+import { api, useCompany, useRead } from '#data';
+import { FileField } from '#features/files';
+import { DateRangeFields, RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
+import { Checkbox, Choice, commonText, Loaded, Notice, optionsFrom, SelectField, Stack, TextField, useSay } from '#ui';
+import { NoLeaveTypes } from './NoLeaveTypes';
+import { text } from './text';
+
+type HalfDays = LeaveDates['halfDays'];
+
+function HalfDaysInput({
+  from,
+  to,
+  value,
+  onChange,
+}: DateRange & { value: HalfDays; onChange(value: HalfDays): void }) {
+  const mark = (date: LocalDate, part: DayPart) =>
+    onChange([...value.filter((half) => half.date !== date), ...(part === 'whole' ? [] : [{ date, part }])]);
+  const tick = (date: LocalDate, part: DayHalf) => ({
+    value: value.some((half) => half.date === date),
+    onChange: (isOn: boolean) => mark(date, isOn ? part : 'whole'),
+  });
+  if (from === to)
+    return (
+      <Choice
+        label={text.duration}
+        options={optionsFrom(text.parts)}
+        value={value[0]?.part ?? 'whole'}
+        onChange={(part) => mark(from, part)}
+      />
+    );
+  return (
+    <Stack gap={0}>
+      <Checkbox label={text.startsHalfway} {...tick(from, 'secondHalf')} />
+      <Checkbox label={text.endsHalfway} {...tick(to, 'firstHalf')} />
+    </Stack>
+  );
+}
+
+/** `refusal` is what the form already shows above its button, and is not said twice. */
+function Cost({ dates, refusal = '' }: { dates: LeaveDates; refusal?: Wording }) {
+  const say = useSay();
+  const cost = useRead(api.leave.preview, dates, { live: true }).data;
+  if (!cost) return null;
+  if (cost.problem) return say(cost.problem) === say(refusal) ? null : <Notice tone="warning">{cost.problem}</Notice>;
+  const left =
+    cost.left.length > 0 ? cost.left.map(({ year, days }) => text.leftAfter(year, days)) : [text.notFromBalance];
+  return (
+    <Notice title={text.costs(cost.days)}>
+      {joinWordings([...left, ...cost.holidays.map(text.holidaySkipped)], ' ')}
+    </Notice>
+  );
+}
+
+export function LeaveDialog(dialog: RequestDialogProps) {
+  const { employeeId } = useCompany();
+  const form = useRequestForm(api.leave.request, dialog);
+  const values = form.watch();
+  const types = useRead(
+    api.leave.listTypes,
+    { employeeId: (dialog.forSomeone ? values.employeeId : employeeId) || undefined },
+    { live: dialog.forSomeone },
+  );
+  const open = types.data?.filter(({ archived }) => !archived) ?? [];
+  const type = open.find(({ id }) => id === values.leaveTypeId);
+  const dates = api.leave.preview.input.safeParse(values).data;
+  const setHalfDays = (halfDays: HalfDays) => form.setValue('halfDays', halfDays);
+
+  const { setValue } = form;
+  const usualId = values.leaveTypeId ? undefined : open[0]?.id;
+  useEffect(() => {
+    if (usualId) setValue('leaveTypeId', usualId);
+  }, [usualId, setValue]);
+
+  return (
+    <RequestDialog form={form} subject="leave">
+      <Loaded query={types}>
+        {() =>
+          open.length === 0 ? (
+            <NoLeaveTypes title={text.noTypes} onLeave={dialog.onClose} />
+          ) : (
+            <>
+              <SelectField
+                form={form}
+                name="leaveTypeId"
+                label={text.type}
+                options={open.map(asOption)}
+                hint={type && describeQuota(type.quota)}
+                onChanged={() => setHalfDays([])}
+              />
+              <DateRangeFields form={form} onChanged={() => setHalfDays([])} />
+              {dates && <Cost dates={dates} refusal={form.failure?.message} />}
+              {dates && type?.allowsHalfDays && (
+                <HalfDaysInput {...dates} value={dates.halfDays} onChange={setHalfDays} />
+              )}
+              <TextField form={form} name="reason" label={commonText.reason} optional />
+              <FileField
+                form={form}
+                name="attachmentId"
+                label={text.attachment}
+                optional={dialog.forSomeone || !type?.needsAttachment}
+              />
+            </>
+          )
+        }
+      </Loaded>
+    </RequestDialog>
+  );
+}
+
+const asOption = ({ id, name }: LeaveType) => ({ value: id, label: name });

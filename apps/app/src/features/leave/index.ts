@@ -1,0 +1,3 @@
+export * from './LeaveCard';
+export * from './LeaveDialog';
+export * from './LeavePanel';

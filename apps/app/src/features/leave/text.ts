@@ -1,0 +1,72 @@
+import { formatLeaveDays as inDays } from '@cloud-hr/rules/leave';
+import type { Texts } from '@cloud-hr/rules/text';
+import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
+
+export const text = {
+  balance: { id: 'Saldo cuti', en: 'Leave balance' },
+  request: { id: 'Ajukan cuti', en: 'Request leave' },
+  enter: { id: 'Catat cuti', en: 'Enter leave' },
+  type: { id: 'Jenis cuti', en: 'Leave type' },
+  attachment: { id: 'Lampiran', en: 'Attachment' },
+  duration: { id: 'Lama', en: 'Duration' },
+  parts: {
+    whole: { id: 'Sehari', en: 'Whole day' },
+    firstHalf: { id: 'Paruh awal', en: 'First half' },
+    secondHalf: { id: 'Paruh akhir', en: 'Second half' },
+  },
+  startsHalfway: { id: 'Hari pertama hanya setengah hari', en: 'The first day is a half day' },
+  endsHalfway: { id: 'Hari terakhir hanya setengah hari', en: 'The last day is a half day' },
+  costs: (days: number) => ({ id: `Dihitung ${inDays(days).id}`, en: `Counts as ${inDays(days).en}` }),
+  leftAfter: (year: number, days: number) => ({
+    id: `Sisa saldo ${year} menjadi ${inDays(days).id}.`,
+    en: `That leaves ${inDays(days).en} for ${year}.`,
+  }),
+  notFromBalance: { id: 'Tidak mengurangi cuti tahunan.', en: 'It does not draw on annual leave.' },
+  holidaySkipped: ({ date, name }: { date: LocalDate; name: { id: string; en: string } }) => ({
+    id: `${formatDate(date).id} (${name.id}) tidak dihitung.`,
+    en: `${formatDate(date).en} (${name.en}) is not counted.`,
+  }),
+  noTypes: { id: 'Belum ada jenis cuti', en: 'No leave types yet' },
+  noBalances: { id: 'Belum ada cuti yang bersaldo', en: 'No leave with a balance yet' },
+  noTypesHint: {
+    id: 'Admin HR mengaturnya di Pengaturan, bagian Jenis cuti.',
+    en: 'An HR Admin sets these up in Settings, under Leave types.',
+  },
+  setUpTypes: { id: 'Atur jenis cuti', en: 'Set up leave types' },
+
+  balanceOf: (year: number) => ({ id: `Saldo ${year}`, en: `${year} balance` }),
+  ifApproved: (now: number, after: number) => ({
+    id: `${inDays(now).id}, menjadi ${inDays(after).id}`,
+    en: `${inDays(now).en}, going to ${inDays(after).en}`,
+  }),
+  alsoAway: { id: 'Rekan tidak masuk', en: 'Also away' },
+  nobody: { id: 'Tidak ada', en: 'Nobody' },
+  andMore: (count: number) => ({ id: `+${count} lainnya`, en: `+${count} more` }),
+
+  figures: {
+    quota: { id: 'Hak', en: 'Quota' },
+    used: { id: 'Terpakai', en: 'Used' },
+    pending: { id: 'Menunggu', en: 'Pending' },
+    available: { id: 'Tersedia', en: 'Available' },
+  },
+  remaining: { id: 'Sisa', en: 'Remaining' },
+  daysLeft: (days: number) => ({ id: `Sisa ${inDays(days).id}`, en: `${inDays(days).en} left` }),
+  daysPending: (days: number) => ({ id: `${inDays(days).id} menunggu`, en: `${inDays(days).en} pending` }),
+  usableFrom: (date: LocalDate) => ({
+    id: `Dapat diambil mulai ${formatDate(date).id}.`,
+    en: `It can be taken from ${formatDate(date).en}.`,
+  }),
+  expiring: ({ days, lastDay }: { days: number; lastDay: LocalDate }) => ({
+    id: `Sisa tahun lalu ${inDays(days).id} hangus setelah ${formatDate(lastDay).id}.`,
+    en: `${inDays(days).en} carried from last year will lapse after ${formatDate(lastDay).en}.`,
+  }),
+  noEntries: {
+    id: 'Belum ada hak cuti ini pada tahun ini.',
+    en: 'There is no entitlement to this leave in this year.',
+  },
+  adjust: { id: 'Sesuaikan', en: 'Adjust' },
+  adjustBalance: { id: 'Sesuaikan saldo', en: 'Adjust the balance' },
+  days: { id: 'Jumlah hari', en: 'Days' },
+  daysHint: { id: 'Awali dengan tanda minus untuk mengurangi.', en: 'Start with a minus sign to take days off.' },
+  reasonHint: { id: 'Karyawan dapat membacanya di riwayat saldo.', en: 'The employee can read this in their ledger.' },
+} satisfies Texts;

@@ -1,0 +1,3 @@
+export * from './OrderDialog';
+export * from './OvertimeDialog';
+export * from './OvertimePanel';

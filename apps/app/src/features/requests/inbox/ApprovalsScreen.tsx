@@ -1,0 +1,83 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useState } from 'react';
+import { api, useCompany, usePagedList } from '#data';
+import { peopleText, PersonInput } from '#features/people';
+import { UnsettledList } from '#features/trips';
+import { Screen, Stack, Tabs, useTabs, useUrlParam } from '#ui';
+import { subjectIcons } from '../looks';
+import { RequestList } from '../RequestList';
+import { text } from '../text';
+import { useDeciding } from '../useDeciding';
+import { formSubjects, useRequestForms } from '../useRequestForms';
+import { DelegationDialog, Delegations } from './Delegations';
+import { Inbox } from './Inbox';
+import { inboxText } from './text';
+
+/** Each card reads its own details, so they come a few at a time. */
+const CARDS_AT_A_TIME = 12;
+
+function AllRequests() {
+  const [employeeId, setEmployeeId] = useUrlParam('employeeId');
+  const person = (
+    <Stack style={{ width: 200 }}>
+      <PersonInput
+        managed
+        label={peopleText.employee}
+        blank={text.everyone}
+        value={employeeId}
+        onChange={setEmployeeId}
+      />
+    </Stack>
+  );
+  return <RequestList employeeId={employeeId} filter={person} />;
+}
+
+export function ApprovalsScreen() {
+  const { can } = useCompany();
+  const inbox = usePagedList(api.requests.inbox, { limit: CARDS_AT_A_TIME });
+  const tabs = useTabs({
+    ...inboxText.tabs,
+    inbox: inbox.paged?.total ? inboxText.waitingCount(inbox.paged.total) : inboxText.tabs.inbox,
+    advances: can('reports.read') && inboxText.tabs.advances,
+  });
+  const [deciding, forms] = [useDeciding(), useRequestForms()];
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [isDelegating, setDelegating] = useState(false);
+
+  const selected = inbox.data?.filter(({ id }) => selectedIds.includes(id)) ?? [];
+  const delegate = () => setDelegating(true);
+  const actions = {
+    inbox: selected.length > 0 && deciding.button('approve', selected),
+    all: forms.order,
+    delegations: { label: inboxText.delegate, icon: UserRoundPlus, onPress: delegate },
+    advances: undefined,
+  };
+  const entering = formSubjects.map(
+    (form) =>
+      can('requests.manage') && {
+        label: text.enter[form],
+        icon: subjectIcons[form],
+        onPress: () => forms.open({ form, forSomeone: true }),
+      },
+  );
+
+  return (
+    <Screen
+      title={inboxText.approvals}
+      fill={tabs.current === 'all'}
+      action={actions[tabs.current]}
+      more={[tabs.current !== 'all' && forms.order, ...entering]}
+    >
+      <Tabs {...tabs} />
+      {tabs.current === 'inbox' && (
+        <Inbox source={inbox} selected={selected} onSelect={setSelectedIds} button={deciding.button} />
+      )}
+      {tabs.current === 'all' && <AllRequests />}
+      {tabs.current === 'delegations' && <Delegations onAdd={delegate} />}
+      {tabs.current === 'advances' && <UnsettledList />}
+      {deciding.dialog}
+      {forms.dialog}
+      {isDelegating && <DelegationDialog onClose={() => setDelegating(false)} />}
+    </Screen>
+  );
+}

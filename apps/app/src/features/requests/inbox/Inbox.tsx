@@ -1,0 +1,101 @@
+import { MAX_DECISIONS, type InboxItem } from '@cloud-hr/contract/requests';
+import { inBatches } from '@cloud-hr/rules/lists';
+import InboxIcon from 'lucide-react-native/icons/inbox';
+import { describePerson } from '#features/people';
+import {
+  Button,
+  Card,
+  Checkbox,
+  Chip,
+  Columns,
+  Empty,
+  ListRow,
+  Loaded,
+  Row,
+  ShowMore,
+  Stack,
+  useIsWide,
+  type ListSource,
+} from '#ui';
+import { nameOn, pathOfRequest } from '../looks';
+import { RequestBody } from '../RequestBody';
+import { text } from '../text';
+import type { useDeciding } from '../useDeciding';
+import { inboxText } from './text';
+
+interface Selection {
+  selected: InboxItem[];
+  onSelect(ids: string[]): void;
+  button: ReturnType<typeof useDeciding>['button'];
+}
+
+const idsOf = (requests: readonly InboxItem[]) => requests.slice(0, MAX_DECISIONS).map(({ id }) => id);
+
+function InboxCard({ request, selected, onSelect, button }: Selection & { request: InboxItem }) {
+  const { id, employee, onBehalfOf } = request;
+  const name = nameOn(request);
+  const toggle = (isOn: boolean) =>
+    onSelect(idsOf(isOn ? [...selected, request] : selected.filter((other) => other !== request)));
+  return (
+    <Card>
+      <Row gap={3}>
+        <Stack grow>
+          <ListRow avatar={name} title={name} detail={employee && describePerson(employee)} href={pathOfRequest(id)} />
+        </Stack>
+        <Checkbox bare label={inboxText.select(name)} value={selected.includes(request)} onChange={toggle} />
+      </Row>
+      {onBehalfOf !== null && <Chip tone="info" label={text.standingInFor(onBehalfOf)} />}
+      {request.awaitsConsent && <Chip tone="info" label={text.overtimeFrom(request.requesterName)} />}
+      <RequestBody request={request} />
+      {selected.length === 0 && (
+        <Columns minWidth={120} gap={2}>
+          <Button {...button('reject', [request])} />
+          <Button variant="primary" {...button('approve', [request])} />
+        </Columns>
+      )}
+    </Card>
+  );
+}
+
+function SelectionBar({ requests, selected, onSelect, button }: Selection & { requests: readonly InboxItem[] }) {
+  const all = idsOf(requests);
+  return (
+    <Row justify="space-between">
+      <Checkbox
+        label={inboxText.selectAll(all.length)}
+        value={selected.length === all.length}
+        onChange={(isOn) => onSelect(isOn ? all : [])}
+      />
+      {selected.length > 0 && <Button {...button('reject', selected)} />}
+    </Row>
+  );
+}
+
+export function Inbox({ source, ...selection }: Selection & { source: ListSource<InboxItem> }) {
+  const isWide = useIsWide();
+
+  return (
+    <Loaded query={source}>
+      {(requests) =>
+        requests.length === 0 ? (
+          <Card padding={0}>
+            <Empty icon={InboxIcon} title={text.nothingWaiting} hint={inboxText.emptyHint} />
+          </Card>
+        ) : (
+          <Stack gap={3}>
+            <SelectionBar {...selection} requests={requests} />
+            {inBatches(requests, 2).map((pair, n) => (
+              <Columns key={n} minWidth={380} gap={3}>
+                {pair.map((request) => (
+                  <InboxCard key={request.id} {...selection} request={request} />
+                ))}
+                {pair.length === 1 && isWide && <Stack />}
+              </Columns>
+            ))}
+            <ShowMore source={source} />
+          </Stack>
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './ApprovalsCard';
+export * from './DateRangeFields';
+export * from './looks';
+export * from './RequestDialog';

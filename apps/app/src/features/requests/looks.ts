@@ -1,0 +1,31 @@
+import type { RequestStatus, RequestSubject, RequestSummary } from '@cloud-hr/contract/requests';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Lock from 'lucide-react-native/icons/lock';
+import Plane from 'lucide-react-native/icons/plane';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Timer from 'lucide-react-native/icons/timer';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import type { Glyph, Tone } from '#ui';
+
+export const subjectIcons: Record<RequestSubject, Glyph> = {
+  leave: TreePalm,
+  trip: Plane,
+  claim: ReceiptText,
+  overtime: Timer,
+  attendanceCorrection: CalendarCheck,
+  movement: ArrowRightLeft,
+  payrollLock: Lock,
+};
+
+export const statusTones: Record<RequestStatus, Tone> = {
+  draft: 'info',
+  pending: 'warning',
+  approved: 'success',
+  rejected: 'danger',
+  cancelled: 'neutral',
+};
+
+export const pathOfRequest = (id: string) => `/requests/${id}`;
+
+export const nameOn = ({ employee, requesterName }: RequestSummary) => employee?.fullName ?? requesterName;

@@ -1,0 +1,5 @@
+export * from './ClaimDialog';
+export * from './ClaimPanel';
+export * from './TripDialog';
+export * from './TripPanel';
+export * from './Unsettled';

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const OpenedPush = z.object({ companyId: z.string(), link: z.string().regex(/^\/(?!\/)/) });
+export type OpenedPush = z.infer<typeof OpenedPush>;
+
+export interface Push {
+  /** Asks for permission the first time. Null if it is refused. */
+  obtainToken(): Promise<string | null>;
+  /** Also reports the tap that started the app. Returns the way to stop listening. */
+  onOpened(listener: (opened: OpenedPush) => void): () => void;
+}
