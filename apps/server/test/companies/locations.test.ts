@@ -45,6 +45,14 @@ test("next year's figure is asked for in December, can be carried on, and then g
   await expectRefusal(admin.companies.carryMinimumWage({ locationId, from: '2010-01-01' }), 'companies.nothingToCarry');
 });
 
+test("a province's lower figure does not stand in for the UMK that a company entered the year before", async () => {
+  const { branch } = await withBranch({ ...aceh, minimumWage: 4_500_000 });
+  const onProvinceFigure = await withBranch({ ...aceh, minimumWage: 3_932_552 });
+  server.clock.set('2027-01-04');
+  expect((await branch()).missingOn).toBe('2027-01-04');
+  expect((await onProvinceFigure.branch()).missingOn).toBeNull();
+});
+
 test("the company's date follows the head office's zone", async () => {
   const { admin } = await createCompany(server);
   const [headOffice] = await admin.companies.listLocations();

@@ -54,7 +54,7 @@ export const userOperations = {
     route: 'GET /users',
     summary: { id: 'Daftar pengguna', en: 'List users' },
     access: 'users.manage',
-    input: z.object({ search: field.search, role: z.enum(roles).optional(), ...paging }),
+    input: z.object({ search: field.search, role: z.enum(grantedRoles).optional(), ...paging }),
     output: pageOf(CompanyUser),
   }),
   inviteUser: operation({

@@ -1,5 +1,5 @@
-import { groupBy } from '../lists';
-import type { DateRange, LocalDate } from '../time';
+import { groupBy, unique } from '../lists';
+import { addDays, covers, datesIn, type DateRange, type LocalDate } from '../time';
 import { scheduleFinder, type PlacedEmployee, type ScheduleAssignment } from './assignments';
 import { dayOnSchedule, scheduleCalendar, type Calendar, type CalendarDay } from './days';
 import { observedHolidays, type Holiday } from './holidays';
@@ -30,12 +30,17 @@ export function calendarFinder(roster: Roster, range: DateRange): CalendarFinder
   const scheduleOf = scheduleFinder(roster.assignments);
   const sharedCalendar = calendarPerSchedule(range, observedHolidays(roster.holidays, roster));
   const exceptionsByEmployee = groupBy(roster.exceptions, ({ employeeId }) => employeeId);
+  const turningDates = turningDatesOf(roster.assignments, range);
 
   return (employee) => {
     const firstSchedule = scheduleOf(employee, range.from);
     const shared = sharedCalendar(firstSchedule);
     const exceptions = exceptionsByEmployee.get(employee.employeeId);
-    if (!exceptions && shared.every(({ date }) => scheduleOf(employee, date) === firstSchedule)) return shared;
+    const isUnchangedOn = (date: LocalDate) => scheduleOf(employee, date) === firstSchedule;
+    const staysPut = employee.placements.every(
+      (placement) => covers(placement, range.from) && covers(placement, range.to),
+    );
+    if (!exceptions && (staysPut ? turningDates : datesIn(range)).every(isUnchangedOn)) return shared;
 
     return shared.map((day) => {
       const schedule = scheduleOf(employee, day.date);
@@ -44,6 +49,16 @@ export function calendarFinder(roster: Roster, range: DateRange): CalendarFinder
       return exception ? withException(usual, exception) : usual;
     });
   };
+}
+
+/** The only dates on which the schedule of someone who stays in one place can change. */
+function turningDatesOf(assignments: readonly ScheduleAssignment[], range: DateRange): LocalDate[] {
+  const lastDays = assignments.flatMap(({ to, schedule }) => [
+    to,
+    ...(schedule.superseded ?? []).map(({ until }) => until),
+  ]);
+  const daysAfter = unique(lastDays).flatMap((date) => (date && date < range.to ? [addDays(date, 1)] : []));
+  return unique([...assignments.map(({ from }) => from), ...daysAfter]).filter((date) => covers(range, date));
 }
 
 function calendarPerSchedule(range: DateRange, holidays: readonly Holiday[]): (schedule: WorkSchedule) => Calendar {
@@ -56,5 +71,7 @@ function calendarPerSchedule(range: DateRange, holidays: readonly Holiday[]): (s
 }
 
 function withException(day: CalendarDay, { shift }: RosterException): CalendarDay {
+  // A holiday that is already off keeps its shift, which proration counts.
+  if (!shift && !day.scheduled) return day;
   return { ...day, shift, scheduled: shift !== null };
 }

@@ -1,4 +1,4 @@
-import type { Dated } from '../law';
+import { overlay, type Dated } from '../law';
 import { groupBy } from '../lists';
 import type { Rupiah } from '../money';
 import { rangeOfYear, yearOf } from '../time';
@@ -17,4 +17,18 @@ export function shippedMinimumWages(regionCode: string): Dated<Rupiah>[] {
     value,
     source: wageSources[source],
   }));
+}
+
+/**
+ * A workplace's figures. The company's `own`, in date order, beat the shipped ones, and both beat a provisional one.
+ * Minimum wages do not fall, so a shipped figure under the company's last is not the one that binds it: its city has
+ * an unlisted UMK, or its sector a minimum of its own.
+ */
+export function minimumWagesAt(regionCode: string, own: readonly Dated<Rupiah>[]): Dated<Rupiah>[] {
+  const provisional = own.filter(({ origin }) => origin === 'provisional');
+  const entered = own.filter(({ origin }) => origin === 'company');
+  const shipped = shippedMinimumWages(regionCode).filter(
+    ({ from, value }) => value >= (entered.filter((row) => row.from < from).at(-1)?.value ?? 0),
+  );
+  return [...provisional, ...shipped, ...entered].reduce<Dated<Rupiah>[]>(overlay, []);
 }

@@ -39,7 +39,7 @@ export function EntryDialog({ entry, onClose }: { entry: AuditEntry; onClose(): 
             <Chip label={text.hidden} />
           ) : (
             <Row align="stretch">
-              <Side label={text.before} value={from} tone="neutral" />
+              {from !== null && <Side label={text.before} value={from} tone="neutral" />}
               <Side label={text.after} value={to} tone="accent" />
             </Row>
           )}

@@ -35,8 +35,8 @@ function Hours({ shift, holiday, isEmployed }: RosterDay) {
   const variant = isWide ? 'small' : 'tiny';
   if (!shift || !isEmployed) {
     return (
-      <Text variant={variant} color={holiday ? 'danger' : 'muted'} align="center">
-        {isEmployed ? dayOffLabel : NO_VALUE}
+      <Text variant={holiday ? 'tiny' : variant} color={holiday ? 'danger' : 'muted'} align="center" lines={2}>
+        {isEmployed ? (isWide && holiday) || dayOffLabel : NO_VALUE}
       </Text>
     );
   }

@@ -1,32 +1,64 @@
 import type { Notification } from '@cloud-hr/contract/notifications';
 import { groupBy } from '@cloud-hr/rules/lists';
+import type { Wording } from '@cloud-hr/rules/text';
 import { formatClockTime, formatDay, localDateAt } from '@cloud-hr/rules/time';
 import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import { Fragment } from 'react';
 import { api, useAction, useCompany, usePagedList, useRead } from '#data';
-import { Card, Chip, commonText, ListRow, Loaded, Screen, ShowMore, Stack, Tabs, Text, useTabs } from '#ui';
+import {
+  Card,
+  Chip,
+  commonText,
+  Divider,
+  Loaded,
+  Row,
+  Screen,
+  Section,
+  ShowMore,
+  Stack,
+  Tabs,
+  Text,
+  Touchable,
+  useTabs,
+} from '#ui';
 import { text } from './text';
 
 function NotificationRow({ id, title, body, link, createdAt, readAt }: Notification) {
   const markRead = useAction(api.notifications.markRead);
+  const { timeZone } = useCompany();
   return (
-    <ListRow
-      href={link}
-      onPress={() => readAt ?? markRead.run({ id })}
-      icon={readAt ? Bell : BellRing}
-      tone={readAt ? 'neutral' : 'accent'}
-      title={title}
-      detail={body}
-      aside={
-        <Stack gap={1} align="flex-end">
-          <Text variant="tiny" color="muted">
-            {formatClockTime(createdAt, useCompany().timeZone)}
-          </Text>
+    <Touchable href={link} onPress={() => readAt ?? markRead.run({ id })}>
+      <Stack gap={1} padding={3}>
+        <Row align="flex-start">
+          <Stack grow>
+            <Text strong={!readAt}>{title}</Text>
+          </Stack>
           {!readAt && <Chip label={text.isNew} tone="accent" />}
-        </Stack>
-      }
-    />
+        </Row>
+        <Text variant="small" color="muted" lines={4}>
+          {body}
+        </Text>
+        <Text variant="tiny" color="muted">
+          {formatClockTime(createdAt, timeZone)}
+        </Text>
+      </Stack>
+    </Touchable>
+  );
+}
+
+function Day({ title, notifications }: { title: Wording; notifications: Notification[] }) {
+  return (
+    <Section title={title} gap={2}>
+      <Card padding={0} gap={0}>
+        {notifications.map((notification, place) => (
+          <Fragment key={notification.id}>
+            {place > 0 && <Divider />}
+            <NotificationRow {...notification} />
+          </Fragment>
+        ))}
+      </Card>
+    </Section>
   );
 }
 
@@ -54,11 +86,7 @@ export function NotificationsScreen() {
       >
         {(items) =>
           [...groupBy(items, ({ createdAt }) => localDateAt(createdAt, timeZone))].map(([day, ofDay]) => (
-            <Card key={day} title={day === today ? text.today : formatDay(day)} gap={2}>
-              {ofDay.map((notification) => (
-                <NotificationRow key={notification.id} {...notification} />
-              ))}
-            </Card>
+            <Day key={day} title={day === today ? text.today : formatDay(day)} notifications={ofDay} />
           ))
         }
       </Loaded>

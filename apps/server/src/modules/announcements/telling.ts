@@ -10,7 +10,7 @@ export const isShownOn = (date: LocalDate) =>
   sql<boolean>`${date} between shown_from and coalesce(shown_to, 'infinity')`;
 
 function excerptOf(body: string): string {
-  const characters = [...body];
+  const characters = [...body.replace(/\s+/g, ' ')];
   return characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join('')}…` : body;
 }
 

@@ -1,8 +1,8 @@
 import { companies, wageRefusals } from '@cloud-hr/contract/companies';
-import { overlay, type Dated } from '@cloud-hr/rules/law';
+import type { Dated } from '@cloud-hr/rules/law';
 import { groupBy } from '@cloud-hr/rules/lists';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
-import { shippedMinimumWages } from '@cloud-hr/rules/regions';
+import { minimumWagesAt } from '@cloud-hr/rules/regions';
 import { addDays, covers, formatDate, later, rangeOfYear, yearOf, type LocalDate } from '@cloud-hr/rules/time';
 import { audit, findOne, implement, type Scope } from '#pipeline';
 import { findLocation, listLocations } from './locations';
@@ -17,7 +17,6 @@ interface MinimumWages {
   on(locationId: string, date: LocalDate): Dated<Rupiah> | null;
 }
 
-/** The company's own figures beat the shipped ones, and both beat one that was only carried on. */
 export async function findMinimumWages({ db }: Scope): Promise<MinimumWages> {
   const locations = await db.selectFrom('workLocations').select(['id', 'name', 'regionCode']).execute();
   const entered = groupBy(
@@ -34,12 +33,7 @@ export async function findMinimumWages({ db }: Scope): Promise<MinimumWages> {
         source: name,
         origin: row.provisional ? 'provisional' : 'company',
       }));
-      const weakestFirst = [
-        ...own.filter(({ origin }) => origin === 'provisional'),
-        ...shippedMinimumWages(regionCode),
-        ...own.filter(({ origin }) => origin === 'company'),
-      ];
-      return [id, weakestFirst.reduce<Dated<Rupiah>[]>(overlay, [])];
+      return [id, minimumWagesAt(regionCode, own)];
     }),
   );
   const rowsOf = (locationId: string) => byLocation.get(locationId) ?? [];

@@ -24,6 +24,12 @@ function describeRoles(held: readonly GrantedRole[]): Phrase | null {
 const roleChanges = (before: readonly GrantedRole[], after: readonly GrantedRole[]) =>
   changesBetween({ roles: describeRoles(before) }, { roles: describeRoles(after) }, userLabels);
 
+/** A cheap first sieve, since working out ten thousand people's roles takes seconds. */
+function mayHold(role: GrantedRole) {
+  const leads = sql`employee_id in (select manager_id from employee_terms union select head_employee_id from org_units)`;
+  return sql<boolean>`(${role} = any(roles) or ${role === 'manager' ? leads : sql`false`})`;
+}
+
 export const userHandlers = implement(companies, {
   listUsers({ db, today, actor }, { search, role, ...paging }) {
     const members = db
@@ -37,9 +43,7 @@ export const userHandlers = implement(companies, {
         sql<string>`lower(memberships.name || ' ' || address)`.as('searchText'),
       ]);
     let query = db.selectFrom(members.as('members')).selectAll().where(containsWords('searchText', search));
-    // Working out everyone's roles is the costly part, and an admin's must have been granted.
-    if (role === 'hrAdmin' || role === 'payrollAdmin') query = query.where(sql<boolean>`${role} = any(roles)`);
-    if (role) query = query.where(sql<boolean>`${role} = any(current_roles)`);
+    if (role) query = query.where(mayHold(role)).where(sql<boolean>`${role} = any(current_roles)`);
     return findPage(
       query
         .orderBy(sql`roles = '{}'`)

@@ -16,9 +16,15 @@ import { text } from './text';
 
 export function HolidayDialog({ holiday, onClose }: { holiday?: Holiday; onClose(): void }) {
   const say = useSay();
-  const places = useRead(api.companies.listLocations, {}).data ?? [];
+  const places = useRead(api.companies.listLocations, {}).data;
+  const stillExists = (locationId: string) => places?.some(({ id }) => id === locationId) ?? true;
   const form = useOperationForm(holiday ? api.calendar.updateHoliday : api.calendar.createHoliday, {
-    values: holiday && { ...holiday, name: say(holiday.name), thrFor: [...holiday.thrFor] },
+    values: holiday && {
+      ...holiday,
+      name: say(holiday.name),
+      thrFor: [...holiday.thrFor],
+      locationIds: holiday.locationIds.filter(stillExists),
+    },
     done: commonText.saved,
     onDone: onClose,
   });
@@ -33,7 +39,7 @@ export function HolidayDialog({ holiday, onClose }: { holiday?: Holiday; onClose
         hint={text.kindHint}
         options={optionsFrom(holidayKindLabels)}
       />
-      {places.length > 1 && (
+      {places && places.length > 1 && (
         <CheckboxGroupField
           form={form}
           name="locationIds"

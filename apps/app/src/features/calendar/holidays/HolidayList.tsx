@@ -15,6 +15,7 @@ import {
   Row,
   Stack,
   useEditor,
+  useIsWide,
   useUrlParam,
   YearStepper,
   type Column,
@@ -56,6 +57,7 @@ const columnsFor = (places: WorkLocation[]): Column<Holiday>[] => [
 
 export function HolidayList({ onAdd }: { onAdd(): void }) {
   const { today } = useCompany();
+  const isWide = useIsWide();
   const [chosenYear, setYear] = useUrlParam('year');
   const year = yearOf(chosenYear ?? today);
   const calendar = useRead(api.calendar.listHolidays, { year });
@@ -76,23 +78,28 @@ export function HolidayList({ onAdd }: { onAdd(): void }) {
     ];
   }
 
+  const controls = (
+    <Row wrap gap={3}>
+      <YearStepper value={year} onChange={(next) => setYear(String(next))} />
+      <Stack style={{ flexShrink: 1 }}>
+        <Checkbox
+          label={holidayLabels.observed}
+          detail={text.choiceHint(year)}
+          value={calendar.data?.observesCutiBersama}
+          disabled={!calendar.data || choose.busy}
+          onChange={(observed) => void choose.run({ year, observed })}
+        />
+      </Stack>
+    </Row>
+  );
+
   return (
     <>
-      <Row wrap gap={3}>
-        <YearStepper value={year} onChange={(next) => setYear(String(next))} />
-        <Stack style={{ flexShrink: 1 }}>
-          <Checkbox
-            label={holidayLabels.observed}
-            detail={text.choiceHint(year)}
-            value={calendar.data?.observesCutiBersama}
-            disabled={!calendar.data || choose.busy}
-            onChange={(observed) => void choose.run({ year, observed })}
-          />
-        </Stack>
-      </Row>
+      {!isWide && controls}
       <DataList
         title={text.title(year)}
         source={holidays}
+        filters={isWide && controls}
         columns={columnsFor(useRead(api.companies.listLocations, {}).data ?? [])}
         onOpen={(holiday) => holiday.origin !== 'removed' && editor.edit(holiday)}
         actions={actionsFor}

@@ -2,34 +2,29 @@ import { companyLabels, type CompanyProfile } from '@cloud-hr/contract/companies
 import { riskClassLabels } from '@cloud-hr/rules/worker';
 import { useEffect, useEffectEvent } from 'react';
 import { api, useOperationForm, useSession } from '#data';
-import {
-  Button,
-  Card,
-  Columns,
-  commonText,
-  FormFailure,
-  optionsFrom,
-  SelectField,
-  Stack,
-  submitAction,
-  TextField,
-  useIsWide,
-} from '#ui';
+import { Card, Columns, commonText, FormFailure, optionsFrom, SelectField, TextField } from '#ui';
 import { LogoPicker } from './LogoPicker';
 import { text } from './text';
 
-export function ProfileForm({ profile }: { profile: CompanyProfile }) {
+/** Follows the saved profile as it loads or changes, until the user starts typing. */
+export function useProfileForm(profile: CompanyProfile | undefined) {
   const { refresh } = useSession();
   const form = useOperationForm(api.companies.update, { values: profile, done: commonText.saved, onDone: refresh });
+  const takeIn = useEffectEvent((saved: CompanyProfile) => {
+    if (!form.isChanged) form.reset(saved, { keepDirtyValues: false });
+  });
+  useEffect(() => {
+    if (profile) takeIn(profile);
+  }, [profile]);
+  return form;
+}
 
-  // The form may have opened on a saved copy that is out of date.
-  const takeIn = useEffectEvent((fresh: CompanyProfile) => form.isChanged || form.reset(fresh));
-  useEffect(() => void takeIn(profile), [profile]);
-
+export function ProfileForm({ form, hasLogo }: { form: ReturnType<typeof useProfileForm>; hasLogo: boolean }) {
   return (
     <>
+      <FormFailure form={form} />
       <Card title={text.identity} subtitle={text.identityHint} gap={4}>
-        <LogoPicker hasLogo={profile.hasLogo} />
+        <LogoPicker hasLogo={hasLogo} />
         <Columns minWidth={320}>
           <TextField form={form} name="name" kind="name" label={companyLabels.name} />
           <TextField form={form} name="address" kind="multiline" label={companyLabels.address} optional />
@@ -61,10 +56,6 @@ export function ProfileForm({ profile }: { profile: CompanyProfile }) {
           />
         </Card>
       </Columns>
-      <FormFailure form={form} />
-      <Stack align={useIsWide() ? 'flex-end' : 'stretch'}>
-        <Button variant="primary" {...submitAction(form)} />
-      </Stack>
     </>
   );
 }

@@ -2,12 +2,13 @@ import type { CompanyProfile } from '@cloud-hr/contract/companies';
 import { joinWordings } from '@cloud-hr/rules/text';
 import Check from 'lucide-react-native/icons/check';
 import { api, useAction, useCompany, useRead } from '#data';
-import { Card, Chip, ListRow, ProgressBar } from '#ui';
+import { Card, Chip, ListRow, ProgressBar, useIsWide } from '#ui';
 import { text } from './text';
 import { useSetupSteps, type SetupStep } from './useSetupSteps';
 
 function StepRow({ step, isNext }: { step: SetupStep; isNext: boolean }) {
   const { title, detail, icon, href, isDone, isOptional } = step;
+  const isWide = useIsWide();
   if (isDone) return <ListRow href={href} title={title} detail={text.done} icon={Check} tone="success" />;
   return (
     <ListRow
@@ -16,7 +17,7 @@ function StepRow({ step, isNext }: { step: SetupStep; isNext: boolean }) {
       detail={joinWordings([isOptional && text.optional, detail])}
       icon={icon}
       tone={isNext ? 'accent' : 'neutral'}
-      aside={isNext && <Chip label={text.next} tone="accent" />}
+      aside={isNext && isWide && <Chip label={text.next} tone="accent" />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { userLabels, type CompanyUser } from '@cloud-hr/contract/companies';
-import { roleLabels, roles, type Role } from '@cloud-hr/contract/core';
+import { grantedRoles, roleLabels, roles, type GrantedRole, type Role } from '@cloud-hr/contract/core';
 import { joinWordings } from '@cloud-hr/rules/text';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -9,7 +9,6 @@ import {
   Chip,
   commonText,
   DataList,
-  optionsFrom,
   Row,
   Screen,
   Select,
@@ -58,7 +57,7 @@ const columns: Column<CompanyUser>[] = [
 ];
 
 export function UsersScreen() {
-  const [role, setRole] = useUrlParam<Role>('role');
+  const [role, setRole] = useUrlParam<GrantedRole>('role');
   const users = usePagedList(api.companies.listUsers, { role });
   const editor = useEditor(users.data);
   const remove = useAction(api.companies.removeUser, { done: text.removed, onDone: useSession().refresh });
@@ -88,10 +87,10 @@ export function UsersScreen() {
         source={users}
         columns={columns}
         filters={
-          <Select<Role>
+          <Select<GrantedRole>
             label={userLabels.roles}
             blank={text.allRoles}
-            options={optionsFrom(roleLabels)}
+            options={grantedRoles.map((value) => ({ value, label: roleLabels[value] }))}
             value={role}
             onChange={setRole}
           />
