@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { A_MONDAY, calendarFinder, shippedHolidays } from '../../src/calendar';
+import { A_MONDAY, calendarFinder, scheduleFinder, shiftOn, shippedHolidays } from '../../src/calendar';
+import { addDays, datesIn } from '../../src/time';
 import { afternoon, morning, night, rotation } from './shifts';
 
 const [mornings, afternoons, nights] = [morning, afternoon, night].map((shift) => rotation(A_MONDAY, [shift]));
@@ -68,4 +70,37 @@ test('cuti bersama is a working day where the company stays open', () => {
 test('people on one schedule share one calendar, however it was assigned', () => {
   const calendarOf = calendars({ assignments: [ofUnit('plant', nights), ofSari(nights)] });
   expect(calendarOf(packer('sari'))).toBe(calendarOf(packer('budi')));
+});
+
+test('a day off on a holiday changes nothing, so proration still counts that day', () => {
+  const christmas = { from: '2026-12-25', to: '2026-12-25' };
+  const exceptions = [{ employeeId: 'sari', date: christmas.from, shift: null }];
+  expect(calendars({ exceptions }, christmas)(packer('sari'))).toEqual(calendars({}, christmas)(packer('sari')));
+});
+
+test('a shared calendar agrees with looking up each day alone, whatever starts, ends or moves', () => {
+  const week = { from: '2026-11-09', to: '2026-11-15' };
+  const anyDate = fc.constantFrom(...datesIn({ from: '2026-11-01', to: '2026-11-20' }));
+  const anyPlain = fc.constantFrom(mornings, afternoons, nights);
+  const anyEdited = anyDate.map((until) => ({ ...mornings, superseded: [{ ...nights, until }] }));
+  const anyAssignment = fc.record({
+    scope: fc.constantFrom('company', 'unit', 'employee'),
+    employeeId: fc.constant('sari'),
+    orgUnitId: fc.constantFrom('packing', 'plant'),
+    schedule: fc.oneof(anyPlain, anyEdited),
+    from: anyDate,
+    to: fc.option(anyDate),
+  });
+  fc.assert(
+    fc.property(fc.array(anyAssignment, { maxLength: 4 }), anyDate, (assignments, moved) => {
+      const placements = [
+        { from: always.from, to: addDays(moved, -1), orgUnitIds: ['packing'] },
+        { from: moved, to: null, orgUnitIds: ['plant'] },
+      ];
+      const sari = { employeeId: 'sari', placements };
+      const dayByDay = datesIn(week).map((date) => shiftOn(scheduleFinder(assignments)(sari, date), date));
+      expect(calendars({ assignments }, week)(sari).map(({ shift }) => shift)).toEqual(dayByDay);
+    }),
+    { numRuns: 500 },
+  );
 });
