@@ -19,6 +19,7 @@ const lastTime: Rating[] = [
 ];
 
 const soFar: Rating[] = [
+  [BUDI, BUDI, [4, 4, 5, 4]],
   [BUDI, 'Agus Salim', [5, 5, 4, 5], 'Siap memimpin regu.'],
   [BUDI, 'Dewi Lestari', [4, 5, 4, 4]],
   [BUDI, 'Sutrisno', [3, 3, 2, 4]],

@@ -112,7 +112,7 @@ test('the allowance runs on through an extension and stops on the day of a fail'
 test('a pass, pressed twice, drafts one promotion and ends the allowance the day before it', async () => {
   const { supervisorId, decide, drafts, allowances } = await onTrial();
   server.clock.set('2026-11-27');
-  await expectRefusal(decide({ result: 'pass', promotionDate: '2026-11-16' }), 'development.promotionTooEarly');
+  await expectRefusal(decide({ result: 'pass', promotionDate: '2026-11-26' }), 'development.promotionTooEarly');
   const pass = () => decide({ result: 'pass', promotionDate: '2026-12-01' });
   await Promise.allSettled([pass(), pass()]);
   expect(await drafts()).toMatchObject([

@@ -13,6 +13,11 @@ export function usualPromotionDate(lastDay: LocalDate, today: LocalDate): LocalD
   return later(addDays(lastDay, 1), today);
 }
 
+/** A pass cannot reach back and take the allowance from days that were already served. */
+export function earliestPromotionDate(trial: DateRange, today: LocalDate): LocalDate {
+  return later(addDays(trial.from, 1), earlier(today, addDays(trial.to, 1)));
+}
+
 /**
  * The last day of a trial, and so of its allowance, once it is decided. A fail stops it that day. After a pass it runs
  * on, but never into the promotion's salary.

@@ -1,4 +1,5 @@
 import { appraisal, type AppraisalRow, type Sheet } from '@cloud-hr/contract/appraisal';
+import type { Person } from '@cloud-hr/contract/employees';
 import { isDisclosed } from '@cloud-hr/rules/appraisal';
 import { sql, type InferResult, type Selectable } from 'kysely';
 import { visibleTo } from '#modules/employees';
@@ -20,28 +21,35 @@ const raterConcern = ({ today }: Scope) => sql<AppraisalRow['raterConcern']>`
   case when appraisals.status <> 'draft' or cycle.status = 'closed' then null
     when rater.id is null then 'missing'
     when rater.end_date < ${today} then 'left'
-    when rater.id <> terms.manager_id then 'notManager' end`;
+    when rater.id <> person.manager_id then 'notManager' end`;
+
+type Appraised = Omit<Person, 'id'> & { searchText: string; managerId: string | null; orgUnitId: string };
+
+// Each `limit 1` holds its look-up to an index. As plain joins they turn quadratic on a cycle that has just opened.
+const personAppraised = ({ today }: Scope) => sql<Appraised>`(
+  select number, full_name, search_text, manager_id, title as position_title, org_unit_id, org_units.name as org_unit_name
+  from employees
+  join employee_terms on employee_id = employees.id
+  join positions on positions.id = position_id
+  join org_units on org_units.id = org_unit_id
+  where employees.id = appraisals.employee_id and coalesce(cycle.closed_on, ${today}) between valid_from and valid_to
+  limit 1)`;
+
+const rater = sql<{ fullName: string }>`(
+  select id, full_name, end_date from employees where id = appraisals.rater_id limit 1)`;
+
+const selfAppraisal = sql<Pick<AppraisalRow, 'status' | 'autoScore'>>`(
+  select status, auto_score from appraisals own
+  where (cycle_id, employee_id, kind) = (appraisals.cycle_id, appraisals.employee_id, 'self') limit 1)`;
 
 /** Managers' appraisals, each with the person as they are today, or as they were when the cycle closed. */
 const visibleResults = (scope: Scope) =>
   scope.db
     .selectFrom('appraisals')
     .innerJoin('appraisalCycles as cycle', 'cycle.id', 'appraisals.cycleId')
-    .innerJoin('employees', 'employees.id', 'appraisals.employeeId')
-    .innerJoin('employeeTerms as terms', (join) =>
-      join
-        .onRef('terms.employeeId', '=', 'employees.id')
-        .on(sql<boolean>`coalesce(closed_on, ${scope.today}) between valid_from and valid_to`),
-    )
-    .innerJoin('positions', 'positions.id', 'terms.positionId')
-    .innerJoin('orgUnits', 'orgUnits.id', 'positions.orgUnitId')
-    .leftJoin('employees as rater', 'rater.id', 'appraisals.raterId')
-    .leftJoin('appraisals as self', (join) =>
-      join
-        .onRef('self.cycleId', '=', 'appraisals.cycleId')
-        .onRef('self.employeeId', '=', 'appraisals.employeeId')
-        .on('self.kind', '=', 'self'),
-    )
+    .crossJoinLateral(personAppraised(scope).as('person'))
+    .leftJoinLateral(rater.as('rater'), (join) => join.onTrue())
+    .leftJoinLateral(selfAppraisal.as('self'), (join) => join.onTrue())
     .select(['appraisals.id', 'appraisals.cycleId', 'appraisals.employeeId', 'appraisals.raterId', 'appraisals.status'])
     .select(['appraisals.autoScore', 'appraisals.adjustedScore', 'appraisals.adjustReason', 'appraisals.adjustedBy'])
     .select([
@@ -51,13 +59,7 @@ const visibleResults = (scope: Scope) =>
       'self.status as selfStatus',
       'self.autoScore as selfScore',
     ])
-    .select([
-      'employees.number',
-      'employees.fullName',
-      'title as positionTitle',
-      'orgUnits.name as orgUnitName',
-      'positions.orgUnitId',
-    ])
+    .select(['number', 'person.fullName', 'positionTitle', 'orgUnitName', 'orgUnitId'])
     .select(['rater.fullName as raterName', raterConcern(scope).as('raterConcern'), scoreShown(scope).as('score')])
     .where('appraisals.kind', '=', 'manager')
     .where(
@@ -85,10 +87,10 @@ export const resultHandlers = implement(appraisal, {
           'appraisals.cycleId': cycleId,
           'appraisals.employeeId': employeeId,
           'appraisals.raterId': raterId,
-          'positions.orgUnitId': orgUnitId,
+          orgUnitId,
         }),
       )
-      .where(containsWords('employees.searchText', search));
+      .where(containsWords('searchText', search));
     if (status)
       query =
         status === 'withoutRater' ? query.where(lacksRater(scope)) : query.where('appraisals.status', '=', status);
@@ -97,10 +99,10 @@ export const resultHandlers = implement(appraisal, {
         .orderBy('closedOn', 'desc')
         .orderBy('dueDate', 'desc')
         .orderBy(sql`appraisals.status <> 'draft'`),
-      fullName: query.orderBy('employees.searchText', order),
+      fullName: query.orderBy('searchText', order),
       score: query.orderBy('score', (by) => by[order]().nullsLast()),
     }[sort];
-    const page = await findPage(sorted.orderBy('employees.searchText').orderBy('appraisals.id'), paging);
+    const page = await findPage(sorted.orderBy('searchText').orderBy('appraisals.id'), paging);
     return { ...page, items: page.items.map((result) => toRow(scope, result)) };
   },
 

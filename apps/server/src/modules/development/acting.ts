@@ -1,6 +1,6 @@
 import { refusals } from '@cloud-hr/contract/core';
 import { development, developmentRefusals } from '@cloud-hr/contract/development';
-import { lastActingDay, usualPromotionDate } from '@cloud-hr/rules/development';
+import { earliestPromotionDate, lastActingDay, usualPromotionDate } from '@cloud-hr/rules/development';
 import { addDays, addMonths, FOREVER, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { employeesOn } from '#modules/employees';
 import { draftPromotion } from '#modules/movements';
@@ -49,7 +49,8 @@ export async function concludeActing(
   if (result === 'fail') return { result, dueDate: lastActingDay(trial, scope.today, null) };
 
   const effectiveDate = promotionDate ?? usualPromotionDate(dueDate, scope.today);
-  if (effectiveDate <= startsOn) throw developmentRefusals.promotionTooEarly({ earliest: addDays(startsOn, 1) });
+  const earliest = earliestPromotionDate(trial, scope.today);
+  if (effectiveDate < earliest) throw developmentRefusals.promotionTooEarly({ earliest });
   await checkEmployed(scope, [employeeId]);
   await draftPromotion(scope, { employeeId, effectiveDate, toPositionId: positionId, newSalary: promotionSalary });
   return { result, dueDate: lastActingDay(trial, scope.today, effectiveDate) };
