@@ -16,6 +16,7 @@ import {
   editAction,
   goBack,
   ListRow,
+  Notice,
   Screen,
   Tabs,
   useTabs,
@@ -60,18 +61,23 @@ function useCycleActions(
   };
 }
 
-function Units({ cycle }: { cycle: AppraisalCycle }) {
+function Units({ cycle: { units } }: { cycle: AppraisalCycle }) {
+  const scored = units.filter(({ average }) => average !== null);
+  const waiting = units.filter(({ average }) => average === null).map(({ name }) => name);
   return (
-    <Columns minWidth={300}>
-      {cycle.units.map(({ id, name, people, average, bands }) => (
-        <DistributionCard
-          key={id}
-          title={name}
-          subtitle={joinWordings([describeAverage(average), text.scored(sum(bands), people)])}
-          bands={bands}
-        />
-      ))}
-    </Columns>
+    <>
+      <Columns minWidth={300}>
+        {scored.map(({ id, name, people, average, bands }) => (
+          <DistributionCard
+            key={id}
+            title={name}
+            subtitle={joinWordings([describeAverage(average), text.scored(sum(bands), people)])}
+            bands={bands}
+          />
+        ))}
+      </Columns>
+      {waiting.length > 0 && <Notice title={describeAverage(null)}>{waiting.join(', ')}</Notice>}
+    </>
   );
 }
 

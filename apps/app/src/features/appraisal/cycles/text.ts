@@ -12,7 +12,7 @@ export const text = {
     en: 'Choose a template and the people. Each is appraised by their manager.',
   },
   createFirst: { id: 'Buat siklus pertama', en: 'Create first cycle' },
-  periodHint: { id: 'Misalnya Semester 1 2027.', en: 'Such as First half of 2027.' },
+  periodHint: { id: 'Misalnya Semester 1 2027.', en: 'For example, Semester 1 2027.' },
   withSelfHint: {
     id: 'Tampil di samping penilaian atasan, tetapi tidak dihitung dalam skor.',
     en: "It is shown beside the manager's appraisal, but is not part of the score.",

@@ -13,7 +13,13 @@ import { personColumns } from '#features/people';
 import { Button, DataList, optionsFrom, Select, useUrlParam, type Action, type Column, type Tone } from '#ui';
 import { text } from './text';
 
-export const resultTones: Record<AssessmentResult, Tone> = { pending: 'info', pass: 'success', fail: 'warning' };
+const resultTones: Record<AssessmentResult, Tone> = { pending: 'info', pass: 'success', fail: 'warning' };
+
+/** A regular assessment finds what to work on, so it is not put to the employee as a pass or a fail. */
+export const describeResult = ({ type, result }: AssessmentRow) => ({
+  label: type === 'regular' && result !== 'pending' ? text.reviewResult[result] : assessmentResultLabels[result],
+  tone: resultTones[result],
+});
 
 export const describeType = ({ type, positionTitle }: AssessmentRow) =>
   positionTitle ? text.actingAs(positionTitle) : assessmentTypeLabels[type];
@@ -25,8 +31,9 @@ const columns: Column<AssessmentRow>[] = [
   { title: assessmentLabels.dueDate, value: ({ dueDate }) => dueDate, kind: 'date' },
   {
     title: assessmentLabels.result,
-    value: ({ result }) => assessmentResultLabels[result],
-    tone: ({ result }) => resultTones[result],
+    value: (row) => describeResult(row).label,
+    tone: (row) => describeResult(row).tone,
+    width: 1.4,
     onPhone: 'aside',
   },
 ];

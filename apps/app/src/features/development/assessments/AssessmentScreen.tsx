@@ -1,4 +1,4 @@
-import { assessmentResultLabels, type Assessment } from '@cloud-hr/contract/development';
+import type { Assessment } from '@cloud-hr/contract/development';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -12,7 +12,7 @@ import { text as competencyText } from '../competencies/text';
 import { ActingDialog } from './ActingDialog';
 import { AssessmentFacts } from './AssessmentFacts';
 import { AssessmentForm } from './AssessmentForm';
-import { describeType, resultTones } from './AssessmentList';
+import { describeResult, describeType } from './AssessmentList';
 import { ExtendDialog } from './ExtendDialog';
 import { ReviewDialog } from './ReviewDialog';
 import { text } from './text';
@@ -28,7 +28,7 @@ function AssessmentResult({ assessment, heading }: { assessment: Assessment; hea
     href: `/employees/${employee.id}?tab=history`,
   };
   return (
-    <Screen narrow {...heading} aside={<Chip label={assessmentResultLabels[result]} tone={resultTones[result]} />}>
+    <Screen narrow {...heading} aside={<Chip {...describeResult(assessment)} />}>
       {type === 'acting' && result === 'pass' && (
         <Notice tone="success" action={promotion}>
           {text.promotionDrafted}

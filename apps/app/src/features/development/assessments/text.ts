@@ -51,12 +51,16 @@ export const text = {
   complete: { id: 'Selesaikan asesmen', en: 'Complete the assessment' },
   completeReview: { id: 'Selesaikan asesmen?', en: 'Complete the assessment?' },
   allMet: {
-    id: 'Semua target tercapai, jadi hasilnya lulus. Level karyawan diperbarui dan asesmen tidak dapat diubah lagi.',
-    en: 'Every target is met, so this is a pass. The actual levels are updated, and the assessment can no longer be changed.',
+    id: 'Semua target tercapai. Level karyawan diperbarui dan asesmen tidak dapat diubah lagi.',
+    en: 'Every target is met. The actual levels are updated, and the assessment can no longer be changed.',
   },
   notAllMet: {
-    id: 'Ada target yang belum tercapai, jadi hasilnya tidak lulus. Level karyawan diperbarui dan asesmen tidak dapat diubah lagi.',
-    en: 'A target is not met, so this is not a pass. The actual levels are updated, and the assessment can no longer be changed.',
+    id: 'Ada target yang belum tercapai. Level karyawan diperbarui dan asesmen tidak dapat diubah lagi.',
+    en: 'A target is not met. The actual levels are updated, and the assessment can no longer be changed.',
+  },
+  reviewResult: {
+    pass: { id: 'Sesuai target', en: 'Targets met' },
+    fail: { id: 'Perlu ditingkatkan', en: 'Has gaps' },
   },
   decision: { id: 'Keputusan', en: 'Decision' },
   decide: { id: 'Beri keputusan', en: 'Give the decision' },

@@ -1,6 +1,5 @@
 import type { GapRow } from '@cloud-hr/contract/development';
 import type { Levels } from '@cloud-hr/rules/development';
-import { joinWordings } from '@cloud-hr/rules/text';
 import { router } from 'expo-router';
 import { api, usePagedList, useRead } from '#data';
 import { personColumns, UnitFilter } from '#features/people';
@@ -27,14 +26,12 @@ import { useNoTargets } from './useNoTargets';
 
 const CHARTED = 5;
 
-const met: Series = { label: text.met, tone: 'success' };
-const unassessed: Series = { label: text.unassessed, tone: 'neutral' };
-const chartSeries: Series[] = [{ label: text.belowTarget, tone: 'warning' }, met, unassessed];
+const chartSeries: Series[] = [{ label: text.peopleBelow, tone: 'accent' }];
 const mapKey: Series[] = [
-  met,
+  { label: text.met, tone: 'success' },
   { label: text.toGo(1), tone: 'warning' },
   { label: text.farBelow, tone: 'danger' },
-  unassessed,
+  { label: text.unassessed, tone: 'neutral' },
 ];
 
 const inWords = ({ actual, target }: Levels) =>
@@ -57,7 +54,7 @@ function competencyColumn({ id, name }: { id: string; name: string }, isWide: bo
   const levelsOf = ({ levels }: GapRow) => levels.find(({ competencyId }) => competencyId === id);
   return {
     title: name,
-    width: 1.1,
+    width: 1.2,
     value(person) {
       const levels = levelsOf(person);
       return levels && inWords(levels);
@@ -78,14 +75,11 @@ export function GapMap() {
   return (
     <>
       {widest.length > 0 && (
-        <Card title={text.widestGaps}>
+        <Card title={text.widestGaps} subtitle={text.peopleBelow}>
           <BarChart
             layout="rows"
             series={chartSeries}
-            bars={widest.map((gap) => ({
-              label: joinWordings([gap.name, text.peopleBelow(gap.below)]),
-              values: [gap.below, gap.met, gap.unassessed],
-            }))}
+            bars={widest.map(({ name, below }) => ({ label: name, values: [below] }))}
           />
         </Card>
       )}

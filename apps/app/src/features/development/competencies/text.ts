@@ -37,14 +37,13 @@ export const text = {
   target: { id: 'Target', en: 'Target' },
   targetsMet: { id: 'Target tercapai', en: 'Targets met' },
   met: { id: 'Tercapai', en: 'Met' },
-  belowTarget: { id: 'Di bawah target', en: 'Below target' },
   unassessed: { id: 'Belum dinilai', en: 'Not assessed' },
   noTarget: { id: 'Tanpa target', en: 'No target' },
   toGo: (gap: number) => ({ id: `Kurang ${gap} level`, en: `${plural(gap, 'level')} to go` }),
   farBelow: { id: 'Kurang 2 level atau lebih', en: '2 or more levels to go' },
   actualOfTarget: (actual: number | string, target: number) => ({
-    id: `${actual} dari ${target}`,
-    en: `${actual} of ${target}`,
+    id: `${actual} (target ${target})`,
+    en: `${actual} (target ${target})`,
   }),
   now: (level: number) => ({ id: `Saat ini: level ${level}`, en: `Now: level ${level}` }),
   targetIs: (level: number) => ({ id: `Target: level ${level}`, en: `Target: level ${level}` }),
@@ -64,7 +63,7 @@ export const text = {
   gapMap: { id: 'Peta kesenjangan', en: 'Gap map' },
   gapMapHint: { id: 'Level saat ini dibandingkan targetnya.', en: 'Each actual level against its target.' },
   widestGaps: { id: 'Kesenjangan terbesar', en: 'Widest gaps' },
-  peopleBelow: (count: number) => ({ id: `${count} di bawah target`, en: `${count} below target` }),
+  peopleBelow: { id: 'Jumlah orang di bawah target', en: 'People below target' },
 } satisfies Texts;
 
 /** Where a new competency's descriptions start. */

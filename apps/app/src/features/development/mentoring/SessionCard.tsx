@@ -1,8 +1,9 @@
 import type { MentoringSession } from '@cloud-hr/contract/development';
 import { formatDate, formatDay } from '@cloud-hr/rules/time';
 import { api, useAction, useCompany } from '#data';
+import { Tick } from '#features/talent';
 import { describeDue } from '#features/tasks';
-import { Card, Checkbox, commonText, deleteAction, editAction, ListRow, Text } from '#ui';
+import { Card, commonText, deleteAction, editAction, ListRow, Text } from '#ui';
 import { text } from './text';
 
 /** `onEdit` is given only to the two who may write in it. */
@@ -24,13 +25,12 @@ export function SessionCard({
       <ListRow title={formatDay(date)} actions={onEdit && [editAction(onEdit), removal]} />
       <Text selectable>{notes}</Text>
       {actionItems.map((item) => (
-        <Checkbox
+        <Tick
           key={item.id}
           label={item.text}
           detail={describeDue(item.done ? null : item.dueDate, today)}
           value={item.done}
-          disabled={!onEdit}
-          onChange={(done) => void tick.run({ id, itemId: item.id, done })}
+          onChange={!!onEdit && ((done) => void tick.run({ id, itemId: item.id, done }))}
         />
       ))}
     </Card>

@@ -6,20 +6,9 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 import { api, useAction, useCompany, useDownload, useOperationForm } from '#data';
 import { FileField } from '#features/files';
+import { Tick } from '#features/talent';
 import { describeDue } from '#features/tasks';
-import {
-  Checkbox,
-  commonText,
-  deleteAction,
-  FormDialog,
-  IconButton,
-  ListRow,
-  Row,
-  space,
-  Stack,
-  Text,
-  TextField,
-} from '#ui';
+import { commonText, deleteAction, FormDialog, IconButton, ListRow, Row, space, Stack, Text, TextField } from '#ui';
 import { text } from './text';
 
 interface ActivityProps {
@@ -55,12 +44,11 @@ export function ActivityRow({ enrollment, activity }: ActivityProps) {
     <Stack gap={0}>
       <Row>
         <Stack grow>
-          <Checkbox
+          <Tick
             label={title}
             detail={doneOn ? text.doneOn(formatDate(doneOn)) : describeDue(isActive ? dueDate : null, today)}
             value={doneOn !== null}
-            disabled={!isActive}
-            onChange={(done) => void mark.run({ id, activityId: activity.id, done })}
+            onChange={isActive && ((done) => void mark.run({ id, activityId: activity.id, done }))}
           />
         </Stack>
         {isActive && <IconButton icon={Paperclip} label={text.addEvidenceTo(title)} onPress={() => setAdding(true)} />}
