@@ -5,6 +5,7 @@ import { seedAppraisal } from './appraisal';
 import { seedCompany } from './company';
 import { seedDevelopment } from './development';
 import { seedEmployees } from './employees';
+import { seedCompensation } from './compensation';
 import { foundGroup, type Demo } from './group';
 import { seedIntegrations } from './integrations';
 import { seedRequests } from './requests';
@@ -17,7 +18,7 @@ const areas: ((demo: Demo) => Promise<void>)[] = [
 
   seedEmployees,
 
-  // SLOT paysetup
+  seedCompensation,
 
   seedRequests,
 

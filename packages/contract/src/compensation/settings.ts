@@ -1,4 +1,4 @@
-import type { ProrationMethod } from '@cloud-hr/rules/employment';
+import { prorationMethods } from '@cloud-hr/rules/compensation';
 import type { Texts } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 import { field, noInput, operation, saying, shown } from '../core';
@@ -19,7 +19,7 @@ const dayOfMonth = z.int().min(1).max(30).nullable();
 const Settings = z.object({
   cutOffDay: dayOfMonth,
   payDay: dayOfMonth,
-  prorationMethod: z.enum(['workingDays', 'calendarDays', 'hours'] satisfies ProrationMethod[]),
+  prorationMethod: z.enum(prorationMethods),
   dtpFrom: field.period.nullable(),
   dtpTo: field.period.nullable(),
   capsOvertime: z.boolean(),

@@ -79,6 +79,8 @@ export const LoanEntry = z.object({
 export type LoanEntry = z.infer<typeof LoanEntry>;
 
 export const LoanDetail = Loan.extend({
+  /** Until it has been taken from pay or has moved. */
+  deletable: z.boolean(),
   ledger: z.array(LoanEntry),
   schedule: z.array(z.object({ period: shown.period, amount: shown.rupiah, remaining: shown.rupiah })),
 });

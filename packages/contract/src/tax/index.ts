@@ -1,3 +1,8 @@
 import { area } from '../core';
+import { coretaxOperations } from './coretax';
+import { slipOperations } from './slips';
 
-export const tax = area('tax', {});
+export * from './coretax';
+export * from './slips';
+
+export const tax = area('tax', { ...slipOperations, ...coretaxOperations });

@@ -1,6 +1,6 @@
-import type { ProrationMethod } from '../employment';
 import type { ServiceStep } from '../law';
 import { exact, roundHalfUp, type Rupiah } from '../money';
+import type { Phrase } from '../text';
 import {
   addDays,
   addPeriods,
@@ -13,6 +13,16 @@ import {
   type LocalDate,
   type Period,
 } from '../time';
+
+/** The law gives no formula for a part month, so each company picks one of those in common use. */
+export const prorationMethods = ['workingDays', 'calendarDays', 'hours'] as const;
+export type ProrationMethod = (typeof prorationMethods)[number];
+
+export const prorationMethodLabels: Record<ProrationMethod, Phrase> = {
+  workingDays: { id: 'Hari kerja', en: 'Working days' },
+  calendarDays: { id: 'Hari kalender', en: 'Calendar days' },
+  hours: { id: 'Jam kerja', en: 'Working hours' },
+};
 
 export interface PayrollSettings {
   /** The last day of attendance that a month's pay takes in. Null is the month's last day. */

@@ -1,18 +1,11 @@
+import { prorationMethodLabels, type ProrationMethod } from '../compensation/settings';
 import { ruleOn, type Law } from '../law';
 import { exact, formatDecimal, formatRupiah, roundHalfUp, type Explained, type Rupiah } from '../money';
 import { inEachLanguage, type Phrase } from '../text';
 import { covers, daysBetween, formatDateRange, type DateRange, type LocalDate, type Minutes } from '../time';
 import type { DaysPerWeek } from './wage';
 
-/** The law gives no formula for a part month, so each company picks one of those in common use. */
-export const prorationMethods = ['workingDays', 'calendarDays', 'hours'] as const;
-export type ProrationMethod = (typeof prorationMethods)[number];
-
-export const prorationMethodLabels: Record<ProrationMethod, Phrase> = {
-  workingDays: { id: 'Hari kerja', en: 'Working days' },
-  calendarDays: { id: 'Hari kalender', en: 'Calendar days' },
-  hours: { id: 'Jam kerja', en: 'Working hours' },
-};
+export { prorationMethods, type ProrationMethod } from '../compensation/settings';
 
 /** A monthly amount, and the days of one month on which it holds. */
 export interface MonthlySpan extends DateRange {

@@ -1,4 +1,5 @@
 export { annualSlipLines, slipCoverage, type SlipCoverage, type SlipInput, type SlipLines } from './annual';
+export * from './coretax';
 export { qualifiesForDtp, type DtpCandidate } from './dtp';
 export * from './explain';
 export { taxObjectLabels, type Filing, type TaxObjectCode } from './filing';

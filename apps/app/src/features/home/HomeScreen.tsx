@@ -9,6 +9,7 @@ import { NotificationBell } from '#features/notifications';
 import { OpenTasksCard } from '#features/tasks';
 import { LeaveCard } from '#features/leave';
 import { ApprovalsCard } from '#features/requests';
+import { FiguresToConfirmCard } from '#features/law';
 import { Columns, Screen, Stack } from '#ui';
 
 const text = { greeting: (name: string) => ({ id: `Halo, ${name}`, en: `Hello, ${name}` }) } satisfies Texts;
@@ -32,7 +33,7 @@ export function HomeScreen() {
           <></>
           <ApprovalsCard />
           <></>
-          {/* SLOT paysetup: figures to confirm */}
+          <FiguresToConfirmCard />
           <></>
           {/* SLOT payroll: THR deadlines */}
           <></>

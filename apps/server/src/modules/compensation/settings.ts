@@ -1,7 +1,6 @@
 import { compensation, settingsLabels as labels } from '@cloud-hr/contract/compensation';
 import { refusals } from '@cloud-hr/contract/core';
-import type { PayrollSettings } from '@cloud-hr/rules/compensation';
-import { prorationMethodLabels } from '@cloud-hr/rules/employment';
+import { prorationMethodLabels, type PayrollSettings } from '@cloud-hr/rules/compensation';
 import type { ServiceStep } from '@cloud-hr/rules/law';
 import { formatDecimal } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';

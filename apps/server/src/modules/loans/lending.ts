@@ -7,7 +7,7 @@ import { notify } from '#modules/notifications';
 import { audit, changesBetween, findOne, implement, updateRecord, type AuditedFields, type Scope } from '#pipeline';
 import { insertMany, type NewRow } from '#platform/database';
 import { appendEntries } from './ledger';
-import { loansOf, readLedger, type StoredLoan } from './viewing';
+import { isDeletable, loansOf, readLedger, type StoredLoan } from './viewing';
 
 type Audited = Partial<StoredLoan> & { employeeId: string };
 
@@ -112,9 +112,7 @@ export const lendingHandlers = implement(loans, {
 
   async delete(scope, { id }) {
     const loan = await lockLoan(scope, id);
-    const ledger = await readLedger(scope, loan);
-    if (ledger.some(({ kind }) => ['instalment', 'movedIn', 'movedOut'].includes(kind)))
-      throw loanRefusals.hasHistory();
+    if (!isDeletable(await readLedger(scope, loan))) throw loanRefusals.hasHistory();
     await scope.db.deleteFrom('loans').where('id', '=', id).execute();
     auditLoan(scope, loan, null);
   },

@@ -3,7 +3,7 @@ import { addPeriods } from '@cloud-hr/rules/time';
 import { randomUUID } from 'node:crypto';
 import { findCompany } from '#modules/companies';
 import { employeeTransferred, transferWithdrawn } from '#modules/employees';
-import { defineDailyJob, enterAs, openCompany, type Scope } from '#pipeline';
+import { defineDailyJob, inSisterCompany, type Scope } from '#pipeline';
 import { lockLoan, postEntry } from './lending';
 import { appendEntries, remaining } from './ledger';
 import { loansOf, type StoredLoan } from './viewing';
@@ -52,11 +52,7 @@ export const followTransfers = defineDailyJob('loans.followTransfers', async (sc
     .execute();
   for (const { fromEmployeeId, otherEmployeeId, otherCompanyId } of due) {
     if (!otherEmployeeId || !otherCompanyId) continue;
-    const inNewCompany: Move['inNewCompany'] = async (work) => {
-      const result = await work(await enterAs(scope, otherCompanyId, scope.actor));
-      await openCompany(scope.db, scope.companyId);
-      return result;
-    };
+    const inNewCompany: Move['inNewCompany'] = (work) => inSisterCompany(scope, otherCompanyId, work);
     await moveLoans(scope, { fromEmployeeId, toEmployeeId: otherEmployeeId, inNewCompany });
   }
 });

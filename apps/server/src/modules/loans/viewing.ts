@@ -52,6 +52,9 @@ export async function readLedger({ db }: Scope, loan: StoredLoan): Promise<LoanE
   }));
 }
 
+export const isDeletable = (ledger: LoanEntry[]) =>
+  !ledger.some(({ kind }) => ['instalment', 'movedIn', 'movedOut'].includes(kind));
+
 export const viewingHandlers = implement(loans, {
   async list(scope, { employeeId, open, search, sort, order, ...paging }) {
     let query = loansOf(scope)
@@ -72,6 +75,7 @@ export const viewingHandlers = implement(loans, {
     const [loan] = await described(scope, await visible.where('loans.id', '=', id).execute());
     if (!loan) throw refusals.notFound();
     const schedule = loan.status === 'owedByLeaver' ? [] : loanSchedule(loan, periodOf(scope.today));
-    return { ...loan, ledger: await readLedger(scope, loan), schedule };
+    const ledger = await readLedger(scope, loan);
+    return { ...loan, ledger, schedule, deletable: isDeletable(ledger) };
   },
 });

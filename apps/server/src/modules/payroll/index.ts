@@ -11,6 +11,7 @@ import { thrHandlers } from './thr';
 export { trialPayslips } from './calculating';
 export * from './events';
 export { setManualInputs } from './inputs';
+export { takePayrollTurn } from './run-records';
 export type { PayeeDetails, StoredSlip } from './tables';
 
 export const payrollModule = defineModule(

@@ -1,0 +1,1 @@
+export { PaymentFileScreen as default } from '#screens/closing/payments/PaymentFileScreen';

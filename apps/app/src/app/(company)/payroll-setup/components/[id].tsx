@@ -1,0 +1,1 @@
+export { RecipientsScreen as default } from '#screens/compensation/amounts/RecipientsScreen';

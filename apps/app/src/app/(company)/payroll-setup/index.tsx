@@ -1,0 +1,1 @@
+export { PayrollSetupScreen as default } from '#screens/compensation/PayrollSetupScreen';

@@ -1,0 +1,1 @@
+export { OpeningScreen as default } from '#screens/compensation/opening/OpeningScreen';

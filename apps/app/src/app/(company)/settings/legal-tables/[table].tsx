@@ -1,0 +1,1 @@
+export { LegalTableScreen as default } from '#screens/law/LegalTableScreen';

@@ -1,0 +1,1 @@
+export { LegalTablesScreen as default } from '#screens/law/LegalTablesScreen';

@@ -1,0 +1,1 @@
+export { TaxSlipsScreen as default } from '#screens/tax/TaxSlipsScreen';

@@ -1,0 +1,89 @@
+import type { Payment } from '@cloud-hr/contract/closing';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { formatDate } from '@cloud-hr/rules/time';
+import { useLocalSearchParams } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { api, useOperationForm, usePagedList } from '#data';
+import { commonText, DataList, FormDialog, Notice, Screen, TextField, type Column } from '#ui';
+import { Footnote } from '../Reconciliation';
+import { text } from './text';
+import { useFileDownload } from './useFileDownload';
+
+const columnsWith = (total?: number): Column<Payment>[] => [
+  {
+    title: commonText.name,
+    value: ({ name }) => name,
+    detail: ({ employeeNumber, withdrawn }) =>
+      withdrawn ? joinWordings([text.withdrawn, withdrawn], ': ') : employeeNumber,
+  },
+  { title: text.bank, value: ({ bank }) => bank },
+  {
+    title: text.account,
+    value: ({ account }) => account,
+    detail: ({ accountChanged }) => (accountChanged ? text.accountChanged : null),
+    width: 1.4,
+  },
+  { title: text.reference, value: ({ reference }) => reference, width: 1.4, onPhone: 'hidden' },
+  {
+    title: text.amount,
+    value: ({ amount, withdrawn }) => (withdrawn ? null : amount),
+    kind: 'money',
+    total,
+    onPhone: 'aside',
+  },
+];
+
+function WithdrawDialog({ id, payment, onClose }: { id: string; payment?: Payment; onClose(): void }) {
+  const form = useOperationForm(api.closing.withdrawPayments, {
+    values: { id, paymentId: payment?.id },
+    done: commonText.saved,
+    onDone: onClose,
+  });
+  const label = payment ? text.withdrawOne : text.withdrawFile;
+  return (
+    <FormDialog danger form={form} title={payment?.name ?? label} submitLabel={label} onClose={onClose}>
+      <Notice tone="warning">{text.withdrawWarning}</Notice>
+      <TextField form={form} name="reason" label={commonText.reason} autoFocus />
+    </FormDialog>
+  );
+}
+
+export function PaymentFileScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const payments = usePagedList(api.closing.listPayments, { id });
+  const downloadOf = useFileDownload();
+  const [withdrawing, setWithdrawing] = useState<{ payment?: Payment }>();
+  const file = payments.firstPage?.file;
+  const standing = file?.payments ? file : undefined;
+  const withdraw = (payment?: Payment) => ({
+    label: payment ? text.withdrawOne : text.withdrawFile,
+    icon: Undo2,
+    danger: true,
+    onPress: () => setWithdrawing({ payment }),
+  });
+  return (
+    <Screen
+      fill
+      title={file ? text.fileName(file) : text.file}
+      subtitle={
+        file && joinWordings([text.controlTotals(file), formatDate(file.transferDate), text.madeBy(file.madeBy)])
+      }
+      back="/closing"
+      action={standing && { ...downloadOf(standing), label: commonText.download }}
+      more={[standing && withdraw()]}
+    >
+      <Footnote>{text.untried}</Footnote>
+      <DataList
+        searchable
+        title={text.file}
+        source={payments}
+        columns={columnsWith(payments.paged?.view[0].search ? undefined : file?.total)}
+        actions={(payment) => [!payment.withdrawn && withdraw(payment)]}
+        empty={{ icon: Landmark, title: commonText.none }}
+      />
+      {withdrawing && <WithdrawDialog id={id} {...withdrawing} onClose={() => setWithdrawing(undefined)} />}
+    </Screen>
+  );
+}

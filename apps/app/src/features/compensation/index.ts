@@ -1,0 +1,1 @@
+export { EmployeePay } from './amounts/EmployeePay';

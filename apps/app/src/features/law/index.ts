@@ -1,0 +1,1 @@
+export { ConfirmYearNotice, FiguresToConfirmCard } from './notices/FiguresToConfirm';

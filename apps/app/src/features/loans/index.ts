@@ -1,0 +1,1 @@
+export { EmployeeLoans } from './EmployeeLoans';

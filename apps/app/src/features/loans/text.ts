@@ -1,0 +1,69 @@
+import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
+import { plural, type Texts } from '@cloud-hr/rules/text';
+import { formatPeriod, type Period } from '@cloud-hr/rules/time';
+
+export const text = {
+  loans: { id: 'Pinjaman', en: 'Loans' },
+  loan: { id: 'Pinjaman', en: 'Loan' },
+  tabs: { open: { id: 'Belum lunas', en: 'Outstanding' }, closed: { id: 'Selesai', en: 'Closed' } },
+  add: { id: 'Tambah pinjaman', en: 'Add loan' },
+  createFirst: { id: 'Buat pinjaman pertama', en: 'Create first loan' },
+  none: { id: 'Tidak ada pinjaman di sini', en: 'No loans here' },
+  noneHint: {
+    id: 'Cicilan dipotong otomatis dari gaji, dan sisanya berkurang saat penggajian dikunci.',
+    en: 'Instalments come out of pay by themselves, and the balance falls when a run is locked.',
+  },
+  repaidBeforeHint: {
+    id: 'Untuk pinjaman yang sudah berjalan di sistem lama.',
+    en: 'For a loan that began in another system.',
+  },
+  plan: (count: number, last: { period: Period; amount: Rupiah }) => ({
+    id: `${count} kali cicilan. Yang terakhir ${formatRupiah(last.amount)}, dari gaji ${formatPeriod(last.period).id}.`,
+    en: `${plural(count, 'instalment')}. The last is ${formatRupiah(last.amount)}, from the pay for ${formatPeriod(last.period).en}.`,
+  }),
+  repaidOf: (repaid: Rupiah, principal: Rupiah) => ({
+    id: `Terbayar ${formatRupiah(repaid)} dari ${formatRupiah(principal)}`,
+    en: `${formatRupiah(repaid)} of ${formatRupiah(principal)} repaid`,
+  }),
+  reschedule: { id: 'Ubah jadwal', en: 'Change the schedule' },
+  pause: { id: 'Tunda cicilan', en: 'Pause instalments' },
+  resume: { id: 'Lanjutkan cicilan', en: 'Resume instalments' },
+  untilResumed: { id: 'Sampai dilanjutkan', en: 'Until resumed' },
+  paused: (from: Period, to: Period | null) => ({
+    id: `Cicilan ditunda mulai gaji ${formatPeriod(from).id} sampai ${to ? formatPeriod(to).id : 'dilanjutkan'}.`,
+    en: `Instalments are paused from the pay for ${formatPeriod(from).en} ${to ? `through ${formatPeriod(to).en}` : 'until resumed'}.`,
+  }),
+  owedByLeaver: {
+    id: 'Sisa pinjaman dipotong dari gaji terakhir sejauh batas potongan mengizinkan. Selebihnya perlu dilunasi langsung.',
+    en: 'The last pay repays as much as the ceiling on deductions allows. The rest has to be repaid directly.',
+  },
+  repay: { id: 'Catat pembayaran', en: 'Record a repayment' },
+  kind: { id: 'Cara', en: 'How' },
+  amount: { id: 'Jumlah', en: 'Amount' },
+  note: { id: 'Catatan', en: 'Note' },
+  noteHint: { id: 'Karyawan dapat melihatnya.', en: 'The employee can see it.' },
+  writeOffHint: {
+    id: 'Penghapusan tidak otomatis ditambahkan ke penghasilan kena pajak karyawan.',
+    en: "A write-off is not added to the employee's taxable income by itself.",
+  },
+  ledger: { id: 'Riwayat', en: 'Ledger' },
+  leaves: (remaining: Rupiah) => ({ id: `Sisa ${formatRupiah(remaining)}`, en: `${formatRupiah(remaining)} left` }),
+  schedule: { id: 'Cicilan berikutnya', en: 'Instalments to come' },
+  scheduleHint: {
+    id: 'Cicilan dapat lebih kecil jika seluruh potongan mencapai batas menurut peraturan.',
+    en: 'An instalment can be smaller when deductions reach their legal ceiling.',
+  },
+  payFor: { id: 'Gaji bulan', en: 'Pay for' },
+  reverse: {
+    title: { id: 'Batalkan catatan ini?', en: 'Reverse this entry?' },
+    body: {
+      id: 'Jumlahnya kembali menjadi sisa pinjaman. Kedua catatan tetap ada di riwayat.',
+      en: 'The amount is owed again. Both entries stay in the ledger.',
+    },
+    action: { id: 'Batalkan catatan', en: 'Reverse' },
+  },
+  deleteEffect: {
+    id: 'Hanya untuk pinjaman yang salah catat. Pinjaman dan riwayatnya akan hilang.',
+    en: 'Only for a loan entered by mistake. The loan and its ledger will be gone.',
+  },
+} satisfies Texts;

@@ -1,0 +1,142 @@
+import { dueStatuses, dueStatusLabels, type DueSlip, type DueStatus, type SlipSet } from '@cloud-hr/contract/tax';
+import { groupDigits } from '@cloud-hr/rules/money';
+import { addMonths, monthOf, periodOf, yearOf } from '@cloud-hr/rules/time';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import Stamp from 'lucide-react-native/icons/stamp';
+import { useState } from 'react';
+import { api, useAction, useCompany, useDownload, usePagedList, useRead } from '#data';
+import { personColumns } from '#features/people';
+import {
+  Button,
+  Card,
+  commonText,
+  DataList,
+  IconButton,
+  MonthStepper,
+  ProgressBar,
+  Screen,
+  Select,
+  Tabs,
+  Text,
+  useIsWide,
+  useTabs,
+  useUrlParam,
+  YearStepper,
+  type Column,
+  type Tone,
+} from '#ui';
+import { DueSlipDialog } from './DueSlipDialog';
+import { text } from './text';
+import { useClosingMonth } from './useClosingMonth';
+
+/** Last year's slips are the work at hand until returns are due, at the end of March. */
+const MONTHS_OF_FILING = 3;
+
+const tones: Record<DueStatus, Tone> = { ready: 'info', issued: 'success', outdated: 'warning', waiting: 'neutral' };
+
+const keyOf = ({ employee, kind }: DueSlip) => employee.id + kind.en;
+
+const columnsWith = (totals?: { gross: number; tax: number }): Column<DueSlip>[] => [
+  ...personColumns((due: DueSlip) => due.employee),
+  { title: text.kind, value: ({ kind }) => kind, detail: ({ waitsFor }) => waitsFor, width: 3, onPhone: 'hidden' },
+  {
+    title: commonText.status,
+    value: ({ status }) => dueStatusLabels[status],
+    tone: ({ status }) => tones[status],
+    width: 1.3,
+    onPhone: 'aside',
+  },
+  { title: text.number, value: ({ latest }) => latest?.number, hidden: true },
+  { title: text.gross, value: ({ gross }) => gross, kind: 'money', width: 1.4, total: totals?.gross },
+  { title: text.tax, value: ({ tax }) => tax, kind: 'money', width: 1.2, total: totals?.tax },
+];
+
+function Progress({ issued, printed }: { issued: number; printed: number }) {
+  if (printed === issued) return null;
+  return (
+    <Card gap={2} padding={3}>
+      <Text>{text.printing(printed, issued)}</Text>
+      <ProgressBar label={text.printing(printed, issued)} value={printed} max={issued} />
+    </Card>
+  );
+}
+
+function DownloadAll({ set }: { set: SlipSet }) {
+  const { run, busy } = useDownload(api.tax.downloadAll);
+  const Control = useIsWide() ? Button : IconButton;
+  return <Control label={text.downloadAll} icon={Download} busy={busy} onPress={() => run(set)} />;
+}
+
+function useSlipSet(isAnnual: boolean) {
+  const { today } = useCompany();
+  const [chosenYear, chooseYear] = useUrlParam('year');
+  const [{ data: period = periodOf(today) }, choosePeriod] = useClosingMonth();
+  const year = Number(chosenYear) || yearOf(addMonths(today, -MONTHS_OF_FILING));
+  return isAnnual
+    ? { set: { year }, stepper: <YearStepper value={year} onChange={(next) => chooseYear(String(next))} /> }
+    : {
+        set: { year: yearOf(period), month: monthOf(period) },
+        stepper: <MonthStepper value={period} onChange={choosePeriod} />,
+      };
+}
+
+export function TaxSlipsScreen() {
+  const tabs = useTabs(text.tabs);
+  const { set, stepper } = useSlipSet(tabs.current === 'annual');
+  const [status, setStatus] = useUrlParam<DueStatus>('status');
+  const due = usePagedList(api.tax.listDue, { ...set, status });
+  const progress = useRead(api.tax.getProgress, set, { pollWhile: ({ issued, printed }) => printed < issued }).data;
+  const issue = useAction(api.tax.issue, { done: text.issued });
+  const [openKey, setOpenKey] = useState<string>();
+  const opened = due.data?.find((one) => keyOf(one) === openKey);
+  const counts = due.firstPage?.counts;
+  const issuable = counts ? counts.ready + counts.outdated : 0;
+  const question = { title: text.issueAll(issuable), body: text.issueEffect, action: text.issue };
+
+  return (
+    <Screen
+      fill
+      title={text.taxSlips}
+      subtitle={text.subtitle}
+      aside={progress && progress.issued > 0 && progress.printed === progress.issued && <DownloadAll set={set} />}
+      action={
+        issuable > 0 && {
+          label: question.title,
+          icon: Stamp,
+          busy: issue.busy,
+          onPress: () => issue.run(set, question),
+        }
+      }
+    >
+      <Tabs {...tabs} />
+      {progress && <Progress {...progress} />}
+      <DataList
+        searchable
+        title={text.taxSlips}
+        source={due}
+        columns={columnsWith(due.firstPage)}
+        filters={
+          <>
+            {stepper}
+            <Select<DueStatus>
+              label={commonText.status}
+              blank={text.anyStatus}
+              value={status}
+              onChange={setStatus}
+              options={dueStatuses.map((value) => ({
+                value,
+                label: dueStatusLabels[value],
+                detail: groupDigits(counts?.[value] ?? 0),
+              }))}
+            />
+          </>
+        }
+        isFiltered={status !== undefined}
+        onOpen={(one) => setOpenKey(keyOf(one))}
+        empty={{ icon: FileText, title: text.none, hint: text.noneHint[tabs.current] }}
+      />
+      {opened && <DueSlipDialog due={opened} set={set} onClose={() => setOpenKey(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { groupDigits } from '@cloud-hr/rules/money';
+import { plural, type Texts } from '@cloud-hr/rules/text';
+
+export const text = {
+  taxSlips: { id: 'Bukti potong', en: 'Tax slips' },
+  subtitle: {
+    id: 'Salinan untuk penerima. XML untuk Coretax ada di Tutup bulan.',
+    en: "The recipients' copies. The XML for Coretax is under Close the month.",
+  },
+  tabs: {
+    annual: { id: 'Tahunan (1721-A1)', en: 'Annual (1721-A1)' },
+    monthly: { id: 'Bulanan (BP21, BP26)', en: 'Monthly (BP21, BP26)' },
+  },
+  anyStatus: { id: 'Semua status', en: 'Any status' },
+  kind: { id: 'Jenis', en: 'Kind' },
+  gross: { id: 'Penghasilan bruto', en: 'Gross income' },
+  tax: { id: 'Pajak', en: 'Tax' },
+  none: { id: 'Tidak ada bukti potong untuk masa ini', en: 'No slips are due for this period' },
+  noneHint: {
+    annual: {
+      id: '1721-A1 dibuat untuk pegawai tetap setelah gaji Desember, atau gaji terakhirnya, dikunci.',
+      en: "A permanent employee gets a 1721-A1 once December's pay, or their last pay, is locked.",
+    },
+    monthly: {
+      id: 'BP21 dibuat untuk bukan pegawai, pegawai tidak tetap, dan pesangon setelah penggajiannya dikunci.',
+      en: 'Non-employees, casual workers and severance get a BP21 once their run is locked.',
+    },
+  },
+  issue: { id: 'Terbitkan', en: 'Issue' },
+  issueCorrection: { id: 'Terbitkan pembetulan', en: 'Issue a correction' },
+  issueAll: (count: number) => ({
+    id: `Terbitkan ${groupDigits(count)} bukti potong`,
+    en: `Issue ${plural(count, 'slip')}`,
+  }),
+  issueEffect: {
+    id: 'Penerima diberi tahu dan dapat langsung mengunduhnya. Bukti potong yang terbit tidak dapat diubah; pembetulan menjadi versi baru.',
+    en: 'Recipients are told, and can download theirs at once. An issued slip never changes: a correction is a new version.',
+  },
+  issued: { id: 'Bukti potong diterbitkan', en: 'Issued' },
+  printing: (printed: number, issued: number) => ({
+    id: `Menyiapkan PDF: ${groupDigits(printed)} dari ${groupDigits(issued)}. Anda boleh meninggalkan halaman ini.`,
+    en: `Preparing PDFs: ${groupDigits(printed)} of ${groupDigits(issued)}. You can leave this screen.`,
+  }),
+  downloadAll: { id: 'Unduh semua (ZIP)', en: 'Download all (ZIP)' },
+  number: { id: 'Nomor dari Coretax', en: 'Number from Coretax' },
+  numberHint: {
+    id: 'Pemberi kerja berikutnya memerlukannya. Karyawan melihatnya di samping bukti potongnya.',
+    en: 'The next employer needs it. The employee sees it beside their slip.',
+  },
+  saveNumber: { id: 'Simpan nomor', en: 'Save the number' },
+  openPayroll: { id: 'Buka penggajian', en: 'Open payroll' },
+  openOpening: { id: 'Buka saldo awal', en: 'Open opening figures' },
+  outdated: {
+    id: 'Angka atau identitasnya berubah sejak bukti potong terakhir terbit.',
+    en: 'The figures or the identity have changed since the last slip was issued.',
+  },
+} satisfies Texts;

@@ -1,0 +1,35 @@
+import type { BpjsAgency } from '@cloud-hr/contract/closing';
+import { FOREVER, periodOf, rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
+import { employedDuring, employeesOn } from '#modules/employees';
+import type { Scope } from '#pipeline';
+import { programmesOf } from './contributions';
+
+/** Those enrolled with an agency in a month, by name, and whether it is their first or last month there. */
+export async function readMembers(scope: Scope, period: Period) {
+  const month = rangeOfPeriod(period);
+  const people = await employeesOn(scope, month.to)
+    .select(['employees.id', 'number', 'fullName', 'nik', 'npwp', 'passportNumber', 'nationality', 'phone', 'email'])
+    .select(['birthDate', 'birthPlace', 'sex', 'maritalStatus', 'address', 'workerType', 'joinDate', 'endDate'])
+    .select(['leavingReason', 'bpjsEnrolment', 'bpjsKpj', 'bpjsKesehatanNumber'])
+    .select(
+      sql<string | null>`(select max(end_date) from contracts where employee_id = employees.id)`.as('contractEnd'),
+    )
+    .where(employedDuring(month))
+    .orderBy('searchText')
+    .execute();
+
+  return (agency: BpjsAgency) =>
+    people.flatMap((person) => {
+      const [joined, left] = [periodOf(person.joinDate), periodOf(person.endDate ?? FOREVER)];
+      const spans = programmesOf[agency]
+        .flatMap((programme) => person.bpjsEnrolment[programme] ?? [])
+        .map(({ from, to }) => ({ from: from && from > joined ? from : joined, to: to && to < left ? to : left }));
+      if (!spans.some(({ from, to }) => from <= period && period <= to)) return [];
+      return [
+        { ...person, joins: spans.every(({ from }) => from >= period), leaves: spans.every(({ to }) => to <= period) },
+      ];
+    });
+}
+
+export type Member = ReturnType<Awaited<ReturnType<typeof readMembers>>>[number];

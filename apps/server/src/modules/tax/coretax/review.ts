@@ -1,0 +1,95 @@
+import type { Law } from '@cloud-hr/rules/law';
+import { indexBy } from '@cloud-hr/rules/lists';
+import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
+import { asImported } from '@cloud-hr/rules/tax';
+import { deductionLines, incomeLines } from '@cloud-hr/rules/taxpayer';
+import type { Phrase, Texts } from '@cloud-hr/rules/text';
+import { yearOf, type Period } from '@cloud-hr/rules/time';
+import { readLaw } from '#modules/law';
+import type { Scope } from '#pipeline';
+import { readWithholdings, type Withholding } from '../months';
+import { readTaxYears, type TaxYear } from '../years';
+import { annualRecord, isForeign, monthlyRecords } from './records';
+import type { XmlRecord } from './xml';
+
+const text = {
+  noTin: { id: 'NIK atau NPWP belum diisi.', en: 'There is no NIK or NPWP.' },
+  noPassport: { id: 'Nomor paspor belum diisi.', en: 'There is no passport number.' },
+  noCountry: {
+    id: 'Negara wajib pajak luar negeri tidak boleh Indonesia.',
+    en: "A non-resident's country cannot be Indonesia.",
+  },
+  noEarlierNumber: {
+    id: 'Nomor bukti potong dari pemberi kerja sebelumnya belum diisi.',
+    en: "The number of the earlier employer's slip is missing.",
+  },
+  negativeLine: { id: 'Ada baris penghasilan setahun yang negatif.', en: "A line of the year's income is negative." },
+  noLongerLast: {
+    id: 'Bulan ini bukan lagi masa pajak terakhirnya. Buat penggajian koreksi.',
+    en: 'This is no longer their last tax period. Make a correction run.',
+  },
+  differs: (imported: Rupiah, withheld: Rupiah) => ({
+    id: `Dari berkas ini Coretax menghitung ${formatRupiah(imported)}, sedangkan yang dipotong ${formatRupiah(withheld)}. Sesuaikan di Coretax, misalnya untuk pesangon yang dicicil.`,
+    en: `From this file Coretax will work out ${formatRupiah(imported)}, but ${formatRupiah(withheld)} was withheld. Adjust it in Coretax, as for severance paid in instalments.`,
+  }),
+} satisfies Texts;
+
+interface Finding {
+  reason: Phrase;
+  /** The screen where it is put right. */
+  fixAt: string;
+}
+
+export interface Reviewed {
+  paid: Withholding;
+  /** Null while data is missing. */
+  records: XmlRecord[] | null;
+  /** What Coretax should work out from the records. */
+  tax: Rupiah;
+  finding?: Finding;
+}
+
+const atProfile = ({ person }: Withholding, reason: Phrase): Finding => ({ reason, fixAt: `/employees/${person.id}` });
+
+function missingIdentity({ form, taxpayer }: Withholding): Phrase | null {
+  if (form === 'BP26' && !isForeign(taxpayer)) return text.noCountry;
+  if (form !== 'BP26' && !taxpayer.tin) return text.noTin;
+  return isForeign(taxpayer) && !taxpayer.passportNumber ? text.noPassport : null;
+}
+
+function lastPeriodOf(paid: Withholding, year?: TaxYear): Finding | { records: XmlRecord[]; tax: Rupiah } {
+  const { slip, earlier, obstacle } = year ?? {};
+  if (slip?.to !== paid.period) return { reason: obstacle?.().body.message ?? text.noLongerLast, fixAt: '/payroll' };
+  if ([...incomeLines, ...deductionLines].some((line) => slip.totals[line] < 0))
+    return { reason: text.negativeLine, fixAt: '/payroll' };
+  if (earlier && !earlier.slipNumber)
+    return {
+      reason: text.noEarlierNumber,
+      fixAt: `/payroll-setup/opening/${paid.person.id}?year=${yearOf(paid.period)}`,
+    };
+  return { records: [annualRecord(paid, slip, earlier?.slipNumber ?? null)], tax: slip.totals.lastPeriodTax };
+}
+
+function monthOfPay(paid: Withholding, form: keyof typeof monthlyRecords, law: Law) {
+  const { records, grossEach, tax } = asImported(paid, law);
+  return { records: Array.from({ length: records }, (_, n) => monthlyRecords[form](paid, grossEach, n + 1)), tax };
+}
+
+function review(paid: Withholding, year: TaxYear | undefined, law: Law): Reviewed {
+  const missing = missingIdentity(paid);
+  if (missing) return { paid, records: null, tax: 0, finding: atProfile(paid, missing) };
+  const imported = paid.form === 'BPA1' ? lastPeriodOf(paid, year) : monthOfPay(paid, paid.form, law);
+  if ('reason' in imported) return { paid, records: null, tax: 0, finding: imported };
+  if (imported.tax === paid.tax) return { paid, ...imported };
+  return { paid, ...imported, finding: atProfile(paid, text.differs(imported.tax, paid.tax)) };
+}
+
+/** Everything that the month must report, each with its records and whatever is wrong with it. */
+export async function reviewMonth(scope: Scope, period: Period): Promise<Reviewed[]> {
+  const all = await readWithholdings(scope, period);
+  const withholdings = all.filter(({ form, gross, tax }) => form === 'BPA1' || gross > 0 || tax !== 0);
+  const endingYear = withholdings.filter(({ form }) => form === 'BPA1').map(({ person }) => person.id);
+  const years = indexBy(await readTaxYears(scope, yearOf(period), endingYear), ({ person }) => person.id);
+  const law = await readLaw(scope);
+  return withholdings.map((paid) => review(paid, years.get(paid.person.id), law));
+}

@@ -1,0 +1,58 @@
+import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
+import { periodsBetween, yearOf } from '@cloud-hr/rules/time';
+import { openingMonthsEntered, readEarlierEmployers, setEarlierEmployer } from '#modules/compensation';
+import { employeeTransferred } from '#modules/employees';
+import { runLocked } from '#modules/payroll';
+import { inSisterCompany, type Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
+import { latestSlips } from './due';
+import { readTaxYears, type TaxYear } from './years';
+
+/** All of the year so far, so that an employer before this one is merged too. */
+function figuresOf({ withholder, heading, slip, earlier }: TaxYear, slipNumber: string | null): EarlierEmployer {
+  return {
+    origin: slip ? 'group' : 'awaited',
+    name: withholder.name,
+    slipNumber,
+    months: Math.min(12, periodsBetween(heading.from, heading.to).length + (earlier?.months ?? 0)),
+    net: slip ? slip.totals.net + slip.totals.previousNet : 0,
+    tax: slip?.totals.taxDue ?? 0,
+  };
+}
+
+/** Gives the group company that each of these people moved to their net income and tax here, as they now stand. */
+export async function handOver(scope: Scope, employeeIds: readonly string[]): Promise<void> {
+  const moves = await scope.db
+    .selectFrom('movements')
+    .select(['employeeId', 'effectiveDate', 'otherCompanyId', 'otherEmployeeId'])
+    .where('leavingReason', '=', 'groupTransfer')
+    .where(isAnyOf('employeeId', employeeIds))
+    .execute();
+  for (const { employeeId, effectiveDate, otherCompanyId, otherEmployeeId } of moves) {
+    const year = yearOf(effectiveDate);
+    const [taxYear] = await readTaxYears(scope, year, [employeeId]);
+    if (taxYear?.heading.variant !== 'notFinal' || !otherCompanyId || !otherEmployeeId) continue;
+    const issued = await latestSlips(scope, { year })
+      .select('number')
+      .where('employeeId', '=', employeeId)
+      .executeTakeFirst();
+    await inSisterCompany(scope, otherCompanyId, async (there) => {
+      const held = (await readEarlierEmployers(there, year, [otherEmployeeId])).get(otherEmployeeId);
+      if (held?.origin !== 'entered')
+        await setEarlierEmployer(there, otherEmployeeId, year, figuresOf(taxYear, issued?.number ?? null));
+    });
+  }
+}
+
+const idsOf = (rows: readonly { employeeId: string }[]) => rows.map(({ employeeId }) => employeeId);
+
+export const transferListeners = [
+  employeeTransferred.listen((scope, { fromEmployeeId }) => handOver(scope, [fromEmployeeId])),
+  openingMonthsEntered.listen((scope, { months }) => handOver(scope, idsOf(months))),
+  runLocked.listen(async (scope, { runId }) =>
+    handOver(
+      scope,
+      idsOf(await scope.db.selectFrom('lockedPayslips').select('employeeId').where('runId', '=', runId).execute()),
+    ),
+  ),
+];

@@ -1,0 +1,142 @@
+import type { Refusal } from '@cloud-hr/contract/core';
+import { slipRefusals } from '@cloud-hr/contract/tax';
+import type { Law } from '@cloud-hr/rules/law';
+import { indexBy } from '@cloud-hr/rules/lists';
+import type { Rupiah } from '@cloud-hr/rules/money';
+import { annualSlipLines, slipCoverage, type Recipient } from '@cloud-hr/rules/tax';
+import { deductionLines, hasAnnualSlip, incomeLines } from '@cloud-hr/rules/taxpayer';
+import { periodOf, periodsBetween, rangeOfYear, yearOf, type Period } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
+import { readEarlierEmployers } from '#modules/compensation';
+import { employedDuring } from '#modules/employees';
+import { readLaw } from '#modules/law';
+import type { Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
+import { readParties, type Parties } from './parties';
+import type { AnnualSlip } from './tables';
+
+const figures = [...incomeLines, ...deductionLines, 'tax'] as const;
+
+interface YearSums extends Record<(typeof figures)[number], Rupiah> {
+  employeeId: string;
+  paidMonths: string | null;
+  lastPeriodTax: Rupiah;
+  lastPeriodDtp: Rupiah;
+  /** As the last payslip taxed them. */
+  recipient: Recipient | null;
+}
+
+/** Locked payslips and opening figures alike. What is paid after the month of leaving belongs on a BP21. */
+async function readYearSums({ db }: Scope, year: number, employeeIds: readonly string[]) {
+  const columns = sql.join(figures.map((figure) => sql.ref(figure)));
+  const theirs = sql`employee_id = people.id and period between ${`${year}-01`} and last_period`;
+  const { rows } = await sql<YearSums>`
+    select people.id as employee_id, sums.*,
+      (select recipient from locked_payslips where ${theirs} order by period desc, lock_order desc limit 1)
+    from (
+      select id, least(to_char(end_date, 'YYYY-MM'), ${`${year}-12`}) as last_period
+      from employees where ${isAnyOf('id', employeeIds)}
+    ) people, lateral (
+      select ${sql.join(figures.map((figure) => sql`coalesce(sum(${sql.ref(figure)}), 0) as ${sql.ref(figure)}`))},
+        string_agg(period, ' ') filter (where kind = 'regular') as paid_months,
+        coalesce(sum(tax) filter (where period = last_period), 0) as last_period_tax,
+        coalesce(sum(dtp) filter (where period = last_period), 0) as last_period_dtp
+      from (
+        select period, kind, dtp, ${columns} from locked_payslips where ${theirs}
+        union all select period, 'regular', dtp, ${columns} from opening_months where ${theirs}
+      ) months
+    ) sums`.execute(db);
+  return indexBy(rows, (row) => row.employeeId);
+}
+
+type EarlierEmployer = { net: Rupiah; tax: Rupiah; months: number; slipNumber: string | null };
+
+export interface TaxYear extends Parties {
+  recipient: Recipient;
+  earlier?: EarlierEmployer;
+  /** Without its totals until every month is in. */
+  heading: Omit<AnnualSlip, 'totals'>;
+  /** The slip, or else why it cannot be made yet. */
+  slip?: AnnualSlip;
+  obstacle?: () => Refusal;
+}
+
+function recipientOf(
+  { person, taxpayer }: Parties,
+  { recipient: taxed }: YearSums,
+  earlier?: EarlierEmployer,
+): Recipient {
+  return {
+    treatment: taxed?.treatment ?? person.taxTreatment,
+    method: taxed?.method ?? person.taxMethod,
+    annualised: taxed?.annualised,
+    ptkpStatus: person.ptkpStatus,
+    hasTaxId: taxpayer.tin !== null,
+    joinPeriod: periodOf(person.joinDate),
+    exitPeriod: person.endDate && periodOf(person.endDate),
+    previousEmployer: earlier,
+  };
+}
+
+function taxYearOf(
+  year: number,
+  parties: Parties,
+  sums: YearSums,
+  earlier: EarlierEmployer | undefined,
+  law: Law,
+): TaxYear {
+  const { person, withholder, taxpayer } = parties;
+  const recipient = recipientOf(parties, sums, earlier);
+  const { from, to, status } = slipCoverage(year, recipient);
+  const movesOn =
+    person.leavingReason === 'groupTransfer' &&
+    yearOf(person.endDate ?? '') === year &&
+    person.endDate !== rangeOfYear(year).to;
+  const heading: TaxYear['heading'] = {
+    form: 'BPA1',
+    variant: movesOn ? 'notFinal' : 'final',
+    objectCode: recipient.treatment === 'pensioner' ? '21-100-02' : '21-100-01',
+    ptkpStatus: recipient.ptkpStatus,
+    coverage: status,
+    hasDtp: sums.lastPeriodDtp > 0,
+    ...{ withholder, taxpayer, from, to },
+  };
+  const known = { ...parties, recipient, earlier, heading };
+
+  const unpaid = periodsBetween(from, to).find((period) => !sums.paidMonths?.includes(period));
+  if (unpaid) return { ...known, obstacle: () => slipRefusals.monthNotLocked({ period: unpaid }) };
+
+  const { salary, taxAllowance, otherAllowances, honorarium, insurance, natura, bonus, oldAgeContributions, zakat } =
+    sums;
+  const income = { salary, taxAllowance, otherAllowances, honorarium, insurance, natura, bonus };
+  const withheldEarlier = sums.tax - sums.lastPeriodTax;
+  const lines = annualSlipLines({ year, recipient, income, oldAgeContributions, zakat, withheldEarlier }, law);
+  // A slip is a receipt: it must not give credit for more, or less, than was withheld.
+  if (lines.taxDueHere !== sums.tax)
+    return {
+      ...known,
+      obstacle: () => slipRefusals.notSettled({ period: to, due: lines.taxDueHere, withheld: sums.tax }),
+    };
+  return { ...known, slip: { ...heading, totals: { ...lines, tax: lines.taxDueHere } } };
+}
+
+/** The year of everyone who gets an annual slip, by name. */
+export async function readTaxYears(scope: Scope, year: number, employeeIds?: readonly string[]): Promise<TaxYear[]> {
+  const range = rangeOfYear(year);
+  const chosen = employeeIds ? isAnyOf('employees.id', employeeIds) : sql`true`;
+  const people = await readParties(scope, range.to, sql`${employedDuring(range)} and ${chosen}`);
+  const allSums = await readYearSums(
+    scope,
+    year,
+    people.map(({ person }) => person.id),
+  );
+  const earlier = await readEarlierEmployers(scope, year, employeeIds);
+  const law = await readLaw(scope);
+  return people.flatMap((parties) => {
+    const { id, taxTreatment } = parties.person;
+    const sums = allSums.get(id);
+    return sums && hasAnnualSlip(sums.recipient?.treatment ?? taxTreatment)
+      ? [taxYearOf(year, parties, sums, earlier.get(id), law)]
+      : [];
+  });
+}
