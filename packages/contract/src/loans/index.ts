@@ -62,14 +62,6 @@ export const loanRefusals = {
     },
     { status: 409 },
   ),
-  repaidAfterMove: refusal(
-    'loans.repaidAfterMove',
-    {
-      id: 'Pinjaman yang ikut dialihkan sudah dicicil di perusahaan baru, jadi perpindahan ini tidak dapat ditarik.',
-      en: 'A loan that moved with this person has been repaid in part at the new company, so the transfer cannot be withdrawn.',
-    },
-    { status: 409 },
-  ),
 };
 
 export const loans = area('loans', {

@@ -1,7 +1,7 @@
 import { loans } from '@cloud-hr/contract/loans';
 import { defineModule } from '#pipeline';
 import { lendingHandlers } from './lending';
-import { followTransfers, transferListeners } from './transfers';
+import { followPastTransfer, followTransfers } from './transfers';
 import { viewingHandlers } from './viewing';
 
 export { readLoanBalances, recordInstalments } from './ledger';
@@ -10,5 +10,5 @@ export { grantLoans } from './lending';
 export const loansModule = defineModule(
   loans,
   { ...viewingHandlers, ...lendingHandlers },
-  { jobs: [followTransfers], listeners: transferListeners },
+  { jobs: [followTransfers], listeners: [followPastTransfer] },
 );

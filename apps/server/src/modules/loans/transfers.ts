@@ -1,8 +1,7 @@
-import { loanRefusals } from '@cloud-hr/contract/loans';
 import { addPeriods } from '@cloud-hr/rules/time';
 import { randomUUID } from 'node:crypto';
 import { findCompany } from '#modules/companies';
-import { employeeTransferred, transferWithdrawn } from '#modules/employees';
+import { employeeTransferred } from '#modules/employees';
 import { defineDailyJob, inSisterCompany, type Scope } from '#pipeline';
 import { lockLoan, postEntry } from './lending';
 import { appendEntries, remaining } from './ledger';
@@ -57,24 +56,7 @@ export const followTransfers = defineDailyJob('loans.followTransfers', async (sc
   }
 });
 
-async function giveLoanBack(scope: Scope, id: string): Promise<void> {
-  const loan = await lockLoan(scope, id);
-  if (loan.remaining !== loan.principal) throw loanRefusals.repaidAfterMove();
-  await scope.db.deleteFrom('loans').where('id', '=', id).execute();
-}
-
-export const transferListeners = [
-  employeeTransferred.listen(async (scope, transfer) => {
-    if (transfer.effectiveDate <= scope.today) await moveLoans(scope, transfer);
-  }),
-
-  transferWithdrawn.listen(async (scope, { fromEmployeeId, inNewCompany }) => {
-    for (const loan of await loansOf(scope).where('employeeId', '=', fromEmployeeId).execute()) {
-      if (!loan.hasMoved) continue;
-      const entries = scope.db.selectFrom('loanEntries').selectAll().where('loanId', '=', loan.id);
-      const move = await entries.orderBy('sequence', 'desc').executeTakeFirstOrThrow();
-      await inNewCompany((there) => giveLoanBack(there, move.causeId));
-      await postEntry(scope, loan, { kind: 'reversal', causeId: move.id, date: scope.today, amount: -move.amount });
-    }
-  }),
-];
+/** A transfer can be withdrawn only before its day, so a loan never has to move back. */
+export const followPastTransfer = employeeTransferred.listen(async (scope, transfer) => {
+  if (transfer.effectiveDate <= scope.today) await moveLoans(scope, transfer);
+});
