@@ -2,8 +2,10 @@ import { minutesBetween } from '@cloud-hr/rules/time';
 import dns from 'node:dns';
 import { Webhook } from 'standardwebhooks';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { lockRun } from '../payroll/support';
 import { createCompany, expectRefusal, problemsOf, setUpServer } from '../support';
 import { runLaterJobsNow } from '../support/jobs';
+import { createKeyHolder } from '../support/keys';
 import { startReceiver } from './receiver';
 
 const server = setUpServer();
@@ -128,4 +130,38 @@ test('a name is judged by the address that it has when it is connected to', asyn
   settings.WEBHOOK_PRIVATE_NETWORKS = ['127.0.0.1/32'];
   await runLaterJobsNow(server);
   expect(await log()).toMatchObject([{ status: 'delivered' }]);
+});
+
+test("a decision, a machine's clock sent with a key, and a payroll lock are each told", async () => {
+  const { company, receiver } = await companyWithWebhook(['request.decided', 'clock.recorded', 'payroll.locked']);
+  const employee = await company.hireUser({ machinePin: '17' });
+  const request = await employee.overtime.request({ date: '2026-11-03', start: '18:00', end: '19:00', reason: 'Stok' });
+  await company.admin.requests.act({ ids: [request.id], action: 'approve' });
+  const machine = await createKeyHolder(company.admin, ['attendance.manage']);
+  await machine.attendance.sendScans({ scans: [{ pin: '17', at: '2026-11-02T07:58:00' }] });
+  const run = await lockRun(company.admin, '2026-11');
+  await server.jobs.drain();
+  expect(Object.fromEntries(receiver.received.map(({ type, data }) => [type, data]))).toEqual({
+    'request.decided': { requestId: request.id, employeeId: employee.id, subject: 'overtime', outcome: 'approved' },
+    'clock.recorded': {
+      records: [{ id: expect.any(String), employeeId: employee.id, kind: 'in', at: '2026-11-02T00:58:00.000Z' }],
+    },
+    'payroll.locked': { runId: run.id, period: '2026-11' },
+  });
+});
+
+test('a raise recorded ahead is told again on the day that it takes effect', async () => {
+  const { company, receiver } = await companyWithWebhook();
+  const employeeId = await company.hire();
+  await company.admin.movements.record({
+    employeeId,
+    type: 'salaryChange',
+    effectiveDate: '2026-11-16',
+    newSalary: 11_000_000,
+  });
+  await server.runDailyJobs();
+  expect(receiver.received).toHaveLength(2);
+  server.clock.set('2026-11-16');
+  await server.runDailyJobs();
+  expect(receiver.received).toHaveLength(3);
 });

@@ -1,6 +1,7 @@
 import type { Phrase } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 import { shown } from '../core';
+import { requestSubjects } from '../requests';
 
 /** What a webhook can ask for. */
 export const webhookEvents = ['employee.changed', 'request.decided', 'clock.recorded', 'payroll.locked'] as const;
@@ -23,8 +24,8 @@ const eventData = {
   'request.decided': z.object({
     requestId: shown.id,
     employeeId: shown.id.nullable(),
-    subject: z.string().meta({ examples: ['leave'] }),
-    status: z.string().meta({ examples: ['approved'] }),
+    subject: z.enum(requestSubjects),
+    outcome: z.enum(['approved', 'rejected', 'cancelled', 'reversed']),
   }),
   'clock.recorded': z.object({
     records: z.array(z.object({ id: shown.id, employeeId: shown.id, kind: z.enum(['in', 'out']), at: shown.instant })),
