@@ -1,9 +1,7 @@
 import { API_PREFIX, refusals, routeOf, type Refusal } from '@cloud-hr/contract/core';
 import compress from '@fastify/compress';
-import { JsonSchemaCoercer, type JsonSchema } from '@orpc/json-schema';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, os } from '@orpc/server';
-import { ZodToJsonSchemaConverter } from '@orpc/zod/zod4';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { MAX_MULTIPART_BYTES, type Http } from '#platform/http';
 import type { Metrics } from '#platform/metrics';
@@ -25,17 +23,9 @@ const COMPRESS_FROM_BYTES = 32 * 1024;
 
 const REPLY_HEADERS = { 'cache-control': 'no-store', 'content-security-policy': "default-src 'none'" };
 
-const coercer = new JsonSchemaCoercer();
-
 function routeTo(services: Services, endpoint: Endpoint) {
   const { operation } = endpoint;
-  let inputSchema: JsonSchema | undefined;
-
-  function fromText(input: unknown): unknown {
-    inputSchema ??= new ZodToJsonSchemaConverter().convert(operation.input, { strategy: 'input' })[1];
-    return coercer.coerce(inputSchema, input);
-  }
-
+  const fromText = textReader(operation.input);
   return os
     .$context<{ call: Call }>()
     .route(routeOf(operation))

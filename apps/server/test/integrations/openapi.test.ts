@@ -33,9 +33,10 @@ test('a client from a public generator creates an employee and pages through 10,
   const output = join(server.services.settings.FILES_DIR, 'client');
   await generateApi({ spec: await readDocument(), output, fileName: 'api.ts', silent: true });
   const { Api } = await import(join(output, 'api.ts'));
-  const { employees } = new Api({ securityWorker: () => ({ headers: { authorization: `Bearer ${key}` } }) });
+  const { employees, people } = new Api({ securityWorker: () => ({ headers: { authorization: `Bearer ${key}` } }) });
 
   const created = await employees.employeesCreate(company.newEmployee());
+  expect((await people.employeesSearch({ ids: [created.data.id] })).data).toMatchObject([created.data]);
   const listed = [];
   for (let offset = 0; offset !== null;) {
     const { data, headers } = await employees.employeesList({ limit: 1000, offset });
