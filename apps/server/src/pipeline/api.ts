@@ -11,6 +11,7 @@ import { perform } from './perform';
 import { serveReference } from './reference';
 import type { Caller } from './scope';
 import type { Services } from './services';
+import { textReader } from './text-input';
 
 interface Call {
   caller: Caller;

@@ -27,7 +27,7 @@ test('a client from a public generator creates an employee and pages through 10,
   const ids = await inCompany(server.services, company.id, (scope) => hireWorkforce(scope, 9999));
   const { key } = await company.admin.integrations.createKey({
     label: 'ERP',
-    scopes: ['employees.read', 'employees.manage'],
+    scopes: ['company.read', 'employees.read', 'employees.manage'],
   });
 
   const output = join(server.services.settings.FILES_DIR, 'client');

@@ -18,7 +18,7 @@ async function newFolder() {
 async function startBucket() {
   const [folder, address] = [await newFolder(), `127.0.0.1:${await findFreePort()}`];
   await mkdir(join(folder, 'bucket'));
-  const rclone = spawn('rclone', ['serve', 's3', folder, '--addr', address, '--auth-key', 'id,secret'], {
+  const rclone = spawn('rclone', ['serve', 's3', folder, '--addr', address, '--auth-key', 'test-key,test-secret'], {
     stdio: 'ignore',
   });
   onTestFinished(() => void rclone.kill());
@@ -26,8 +26,8 @@ async function startBucket() {
   return {
     S3_URL: `http://${address}/bucket`,
     S3_REGION: 'us-east-1',
-    S3_ACCESS_KEY_ID: 'id',
-    S3_SECRET_ACCESS_KEY: 'secret',
+    S3_ACCESS_KEY_ID: 'test-key',
+    S3_SECRET_ACCESS_KEY: 'test-secret',
   };
 }
 

@@ -11,8 +11,8 @@ const NEVER_CHANGES = /^\/(_expo\/static|assets)\//;
 
 /** The exported app. It routes in the browser, so every unknown page is its `index.html`. */
 export function builtWebApp(root: string): WebApp {
-  return async (http) => {
-    const headers = pageHeaders(['https://*.amazonaws.com']);
+  return async (http, { MAP_REGION }) => {
+    const headers = pageHeaders(MAP_REGION ? [`https://maps.geo.${MAP_REGION}.amazonaws.com`] : []);
     await http.register(async (app) => {
       app.addHook('onSend', async ({ url }, reply) => {
         const isLasting = NEVER_CHANGES.test(url) && reply.statusCode < 400;

@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 import type { Log } from '../log';
+import { keepLanesMoving } from './lanes';
 import { watchOverJobs } from './rescue';
 
 export type Tasks = Record<string, (payload: unknown) => Promise<void>>;
@@ -63,18 +64,23 @@ export function openJobQueue(connectionString: string, taskList: Tasks, log: Log
   });
   pgPool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
   const events = new EventEmitter() as WorkerEvents;
-  const options = { pgPool, taskList, events, logger: loggerFor(log), noHandleSignals: true };
+  // Unbatched, a connection lost while a job's end is recorded is an unhandled rejection, which ends the process.
+  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+  const options = { pgPool, taskList, events, preset, logger: loggerFor(log), noHandleSignals: true };
   const stopWatching = watchOverJobs(pgPool, events, log);
+  const lanes = keepLanesMoving(events);
   const closing = new AbortController();
   let running: Promise<void> | undefined;
   return {
     async start(crontab) {
-      // Unbatched, a connection lost while a job's end is recorded is an unhandled rejection, which ends the process.
-      const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
-      running = keepRunning({ ...options, crontab, preset, concurrency: CONCURRENCY }, closing.signal, log);
+      running = keepRunning({ ...options, crontab, concurrency: CONCURRENCY }, closing.signal, log);
       await once(events, 'pool:listen:success');
     },
-    drain: () => runOnce(options),
+    async drain() {
+      const before = lanes.jobsRun;
+      await runOnce(options);
+      if (lanes.jobsRun > before) await this.drain();
+    },
     count: async () => (await pgPool.query<{ state: string; count: number }>(COUNT_BY_STATE)).rows,
     async close() {
       closing.abort();
