@@ -9,11 +9,13 @@ import { deviceHandlers } from './devices';
 import { companyHandlers } from './company';
 import { developmentHandlers } from './development';
 import { colleagues, company, employee } from './people';
+import { requestHandlers } from './requests';
 
 const TOKEN_KEY = 'dev-token';
 
 const areas = [
   accountHandlers,
+  requestHandlers,
   appraisalHandlers,
   developmentHandlers,
   attendanceHandlers,

@@ -153,6 +153,13 @@ test('the statutory kinds keep their own limits and leave the annual balance alo
   expect((await man.leave.listTypes({ employeeId: man.id })).map(({ id }) => id)).not.toContain(maternity);
 });
 
+test('a non-employee has no annual leave', async () => {
+  const { company, askLeave } = await createTeam(server);
+  const freelancer = await company.hireUser({ workerType: 'nonEmployee' });
+  expect(await freelancer.leave.balances()).toEqual([]);
+  await expectRefusal(askLeave('2026-11-09', '2026-11-09', {}, freelancer), 'leave.notEligible');
+});
+
 test('what HR enters for someone is approved at once, within the same quota', async () => {
   const { company, admin, askLeave, balance } = await createTeam(server);
   const employeeId = await company.hire();

@@ -51,7 +51,7 @@ function Cost({ dates, refusal = '' }: { dates: LeaveDates; refusal?: Wording })
     cost.left.length > 0 ? cost.left.map(({ year, days }) => text.leftAfter(year, days)) : [text.notFromBalance];
   return (
     <Notice title={text.costs(cost.days)}>
-      {joinWordings([...left, ...cost.holidays.map(text.holidaySkipped)], ' ')}
+      {joinWordings([...left, ...cost.holidays.map(text.holidaySkipped)], '\n')}
     </Notice>
   );
 }

@@ -1,5 +1,5 @@
 import { formatLeaveDays as inDays } from '@cloud-hr/rules/leave';
-import type { Texts } from '@cloud-hr/rules/text';
+import type { Phrase, Texts } from '@cloud-hr/rules/text';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 
 export const text = {
@@ -22,7 +22,7 @@ export const text = {
     en: `That leaves ${inDays(days).en} for ${year}.`,
   }),
   notFromBalance: { id: 'Tidak mengurangi cuti tahunan.', en: 'It does not draw on annual leave.' },
-  holidaySkipped: ({ date, name }: { date: LocalDate; name: { id: string; en: string } }) => ({
+  holidaySkipped: ({ date, name }: { date: LocalDate; name: Phrase }) => ({
     id: `${formatDate(date).id} (${name.id}) tidak dihitung.`,
     en: `${formatDate(date).en} (${name.en}) is not counted.`,
   }),

@@ -93,6 +93,6 @@ export const text = {
   }),
   anyOf: (names: string[]) => ({ id: names.join(' atau '), en: names.join(' or ') }),
 
-  waiting: (count: number) => ({ id: `${count} menunggu keputusan Anda`, en: `${count} awaiting your decision` }),
+  waiting: (count: number) => ({ id: `Perlu keputusan (${count})`, en: `Pending approvals (${count})` }),
   nothingWaiting: { id: 'Tidak ada yang menunggu keputusan Anda', en: 'Nothing awaits your decision' },
 } satisfies Texts;

@@ -9,6 +9,7 @@ import { json } from '#platform/database';
 import { asOf, checkBookable, holdLeaveOf, leaveTypesOf, loadAccounts, saveAccounts } from './accounts';
 import { leaveOf, leaveTitle } from './booked';
 import type { LeaveTypeRow } from './tables';
+import { typesOpenTo } from './types';
 
 /** What these dates would cost this person, and the account that would bear it. */
 async function priceLeave(scope: Scope, employeeId: string, span: LeaveDates, types: readonly LeaveTypeRow[]) {
@@ -26,7 +27,7 @@ async function checkPriced(
   scope: Scope,
   { employeeId, span, type, calendar, account }: Awaited<ReturnType<typeof priceLeave>>,
 ): Promise<void> {
-  if (type.archived) throw leaveRefusals.notEligible();
+  if (!(await typesOpenTo(scope, employeeId)).some(({ id }) => id === type.id)) throw leaveRefusals.notEligible();
   checkBookable(scope, yearOf(span.to));
   const { sex, serviceDate } = await findOne(
     scope.db.selectFrom('employees').select(['sex', 'serviceDate']).where('id', '=', employeeId),
@@ -53,7 +54,7 @@ export const requestingHandlers = implement(leave, {
     const isFree = (date: string) => !days.some((day) => day.date === date);
     return {
       days: countLeaveDays(days),
-      holidays: calendar.flatMap(({ date, holiday }) => (holiday && isFree(date) ? holiday : [])),
+      holidays: calendar.flatMap(({ date, holiday, shift }) => (holiday && shift && isFree(date) ? holiday : [])),
       left: charges.flatMap((charge) => {
         const year = yearOf(charge.date);
         return account ? { year, days: leaveBalance(account, year).available - charge.days } : [];

@@ -3,6 +3,7 @@ import {
   dayCountingLabels,
   describeQuota,
   describeQuotaTerms,
+  keepsBalance,
   leavePayLabels,
   standardLeaveTypes,
   type LeaveEntryKind,
@@ -11,7 +12,7 @@ import { keysOf } from '@cloud-hr/rules/lists';
 import { joinWordings, languages, say, type Wording } from '@cloud-hr/rules/text';
 import { yearOf } from '@cloud-hr/rules/time';
 import { isDeepStrictEqual } from 'node:util';
-import { visibleTo } from '#modules/employees';
+import { employeesOn, visibleTo } from '#modules/employees';
 import { audit, changesBetween, findOne, implement, updateRecord, type AuditedFields, type Scope } from '#pipeline';
 import { insertMany, isAnyOf, json, takeTurn } from '#platform/database';
 import { asOf, leaveTypesOf, loadAccounts, saveAccounts } from './accounts';
@@ -78,16 +79,18 @@ async function closeBooks(scope: Scope, type: LeaveTypeRow): Promise<void> {
   );
 }
 
+/** A freelancer or a commissioner is no employee, and earns no balance. */
 export async function typesOpenTo(scope: Scope, employeeId: string): Promise<LeaveTypeRow[]> {
-  const { sex } = await findOne(
-    scope.db
-      .selectFrom('employees')
-      .select('sex')
-      .where('id', '=', employeeId)
-      .where(visibleTo(scope, 'job', 'id')),
+  const { sex, workerType } = await findOne(
+    employeesOn(scope, scope.today)
+      .select(['sex', 'workerType'])
+      .where('employees.id', '=', employeeId)
+      .where(visibleTo(scope, 'job', 'employees.id')),
   );
   const types = await leaveTypesOf(scope).where('archived', '=', false).execute();
-  return types.filter(({ onlyFor }) => !onlyFor || !sex || onlyFor === sex);
+  return types
+    .filter(({ onlyFor }) => !onlyFor || !sex || onlyFor === sex)
+    .filter(({ quota }) => workerType !== 'nonEmployee' || !keepsBalance(quota));
 }
 
 export const typeHandlers = implement(leave, {

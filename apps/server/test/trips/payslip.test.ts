@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { lockRun, slipOf } from '../payroll/support';
+import { approve } from '../requests/support';
+import { createCompany, setUpServer } from '../support';
+
+const server = setUpServer();
+
+test("a trip's days are present, and what is owed either way is on one payslip only", async () => {
+  const company = await createCompany(server);
+  const { admin } = company;
+  const employee = await company.hireUser({ joinDate: '2026-11-02' });
+  const trip = await employee.trips.request({
+    destination: 'Medan',
+    from: '2026-11-02',
+    to: '2026-11-03',
+    purpose: 'Audit',
+    advance: 2_000_000,
+  });
+  await approve(admin, trip);
+  const costs = (amount) => ({
+    description: 'Medan',
+    receipts: [{ date: '2026-11-02', description: 'Hotel', amount }],
+  });
+  await approve(admin, await employee.trips.claim({ ...costs(1_400_000), tripId: trip.id }));
+  const claim = await employee.trips.claim(costs(125_000));
+  await approve(admin, claim);
+
+  server.clock.set('2026-12-28');
+  const { days } = await employee.attendance.listMonth({ period: '2026-11' });
+  expect(days.filter(({ status }) => status === 'trip').map(({ date }) => date)).toEqual(['2026-11-02', '2026-11-03']);
+  const november = await slipOf(admin, await lockRun(admin, '2026-11'), employee.id);
+  expect(november.amounts).toMatchObject({ 'Advance returned': 600_000, 'Expense claim': 125_000 });
+  expect(await employee.trips.getClaim(claim)).toMatchObject({ paidPeriod: '2026-11' });
+
+  const december = await slipOf(admin, await lockRun(admin, '2026-12'), employee.id);
+  for (const line of ['Advance returned', 'Expense claim']) expect(december.amounts).not.toHaveProperty(line);
+});
