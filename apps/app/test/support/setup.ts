@@ -10,3 +10,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
