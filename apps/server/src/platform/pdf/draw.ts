@@ -3,13 +3,22 @@ import pdfmake from 'pdfmake';
 import type { PdfDocument } from '.';
 import { pdfColors, styles, tableLayouts } from './look';
 
-// Helvetica would be faster, but it garbles letters such as ễ.
-const fonts = createRequire(import.meta.url)('pdfmake/fonts/Roboto.js') as { Roboto: Record<string, string> };
+type Fonts = Record<string, Record<string, string>>;
+
+const load = createRequire(import.meta.url);
+const fonts = {
+  ...(load('pdfmake/fonts/Roboto.js') as Fonts),
+  ...(load('pdfmake/standard-fonts/Helvetica.js') as Fonts),
+};
+const fontFiles = Object.values(fonts).flatMap((family) => Object.values(family));
+
+/** Helvetica is not embedded, so it is several times faster and smaller, but it garbles letters such as ễ. */
+const fontFor = (text: string) => (/[^ -~\u00a0-\u00ff–—‘’“”•…]/.test(text) ? 'Roboto' : 'Helvetica');
 
 pdfmake.setFonts(fonts);
 pdfmake.setTableLayouts(tableLayouts);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(fonts.Roboto).includes(path));
+pdfmake.setLocalAccessPolicy((path) => fontFiles.includes(path));
 
 export function drawPdf({ title, content, footer }: PdfDocument): Promise<Uint8Array> {
   return pdfmake
@@ -17,7 +26,7 @@ export function drawPdf({ title, content, footer }: PdfDocument): Promise<Uint8A
       info: { title, creator: 'Cloud HR' },
       pageSize: 'A4',
       pageMargins: [40, 40, 40, 50],
-      defaultStyle: { fontSize: 9, color: pdfColors.ink },
+      defaultStyle: { font: fontFor(JSON.stringify([content, footer])), fontSize: 9, color: pdfColors.ink },
       styles,
       content,
       footer: (page, pages) => ({
