@@ -8,6 +8,7 @@ import { attendanceHandlers } from './attendance';
 import { deviceHandlers } from './devices';
 import { companyHandlers } from './company';
 import { developmentHandlers } from './development';
+import { paySetupHandlers } from './paySetup';
 import { colleagues, company, employee } from './people';
 import { requestHandlers } from './requests';
 
@@ -18,6 +19,7 @@ const areas = [
   requestHandlers,
   appraisalHandlers,
   developmentHandlers,
+  paySetupHandlers,
   attendanceHandlers,
   deviceHandlers,
   companyHandlers,
