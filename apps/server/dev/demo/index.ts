@@ -2,6 +2,7 @@ import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Rehearsal } from '../rehearsal';
 import { seedAttendance } from './attendance';
 import { seedAppraisal } from './appraisal';
+import { seedClosing } from './closing';
 import { seedCompany } from './company';
 import { seedDevelopment } from './development';
 import { seedEmployees } from './employees';
@@ -29,7 +30,7 @@ const areas: ((demo: Demo) => Promise<void>)[] = [
 
   // SLOT payroll
 
-  // SLOT closing
+  seedClosing,
 
   seedIntegrations,
 ];

@@ -3,21 +3,12 @@ import { refusals } from '@cloud-hr/contract/core';
 import { indexBy, unique } from '@cloud-hr/rules/lists';
 import { formatRate, formatRupiah } from '@cloud-hr/rules/money';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
-import {
-  addDays,
-  earlier,
-  FOREVER,
-  formatDate,
-  formatDateRange,
-  type DateRange,
-  type LocalDate,
-} from '@cloud-hr/rules/time';
+import { addDays, FOREVER, formatDate, formatDateRange, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { checkManages, employedDuring, employeesOn } from '#modules/employees';
 import { audit, findOne, implement, type Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
-import { amountsChanged } from './events';
 import { amountSpans } from './reading';
 
 type Setting = z.output<typeof compensation.setAmounts.input>;
@@ -59,8 +50,6 @@ export async function setRecurringAmounts(scope: Scope, amounts: readonly NewAmo
     })),
     sql`on conflict on constraint recurring_amounts_pkey do update set amount = excluded.amount, rate = excluded.rate`,
   );
-  const from = amounts.map((row) => row.from).reduce(earlier);
-  await amountsChanged.emit(scope, { employeeIds: unique(amounts.map((row) => row.employeeId)), from });
 }
 
 async function findAudience(scope: Scope, setting: Setting): Promise<string[]> {
@@ -153,6 +142,5 @@ export const amountHandlers = implement(compensation, {
     const dated = scope.db.deleteFrom('recurringAmounts').where(amountsOf(componentId, [employeeId]));
     const before = await findOne(dated.where('validFrom', '=', from).returning(['amount', 'rate']));
     auditPay(scope, employeeId, component?.name ?? '', formatDate(from), [before]);
-    await amountsChanged.emit(scope, { employeeIds: [employeeId], from });
   },
 });

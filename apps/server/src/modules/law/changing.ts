@@ -1,10 +1,10 @@
 import { law, lawRefusals } from '@cloud-hr/contract/law';
 import { firstGap, isIncentive, shippedLaw, type Dated, type TableName } from '@cloud-hr/rules/law';
-import { addDays, addMonths, covers, earlier, FOREVER, formatDate } from '@cloud-hr/rules/time';
+import { addDays, addMonths, covers, formatDate } from '@cloud-hr/rules/time';
 import { audit, changesBetween, findOne, implement, updateRecord, type Scope } from '#pipeline';
 import { json, takeTurn } from '#platform/database';
 import { layouts } from './layouts';
-import { lawChanged, readOwnRows } from './reading';
+import { readOwnRows } from './reading';
 import { checkedValue, describeValue } from './values';
 import { firstDayWithout, rowsOf, tableNamed } from './viewing';
 
@@ -40,7 +40,6 @@ async function concludeChange(scope: Scope, table: TableName, before: Row | null
     source: { id: 'Dasar hukum', en: 'Source' },
   });
   audit(scope, { subject: shippedLaw[table].title, changes });
-  await lawChanged.emit(scope, { table, from: earlier(before?.from ?? FOREVER, after?.from ?? FOREVER) });
 }
 
 async function insertRow(scope: Scope, table: TableName, row: Row, provisional: boolean) {

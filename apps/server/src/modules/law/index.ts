@@ -3,6 +3,6 @@ import { defineModule } from '#pipeline';
 import { changingHandlers } from './changing';
 import { viewingHandlers } from './viewing';
 
-export { isYearConfirmed, lawChanged, readLaw } from './reading';
+export { isYearConfirmed, readLaw } from './reading';
 
 export const lawModule = defineModule(law, { ...viewingHandlers, ...changingHandlers });

@@ -1,9 +1,5 @@
-import { lawWith, type CompanyRow, type Law, type TableName } from '@cloud-hr/rules/law';
-import type { LocalDate } from '@cloud-hr/rules/time';
-import { defineEvent, type Scope } from '#pipeline';
-
-/** A figure was added, changed or removed with effect from this day. */
-export const lawChanged = defineEvent<{ table: TableName; from: LocalDate }>();
+import { lawWith, type CompanyRow, type Law } from '@cloud-hr/rules/law';
+import type { Scope } from '#pipeline';
 
 export type OwnRow = CompanyRow & { id: string; revision: number };
 
