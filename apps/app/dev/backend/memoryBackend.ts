@@ -9,6 +9,7 @@ import { deviceHandlers } from './devices';
 import { companyHandlers } from './company';
 import { developmentHandlers } from './development';
 import { paySetupHandlers } from './paySetup';
+import { payrollHandlers } from './payroll';
 import { colleagues, company, employee } from './people';
 import { requestHandlers } from './requests';
 
@@ -17,6 +18,7 @@ const TOKEN_KEY = 'dev-token';
 const areas = [
   accountHandlers,
   requestHandlers,
+  payrollHandlers,
   appraisalHandlers,
   developmentHandlers,
   paySetupHandlers,

@@ -33,6 +33,7 @@ export * from './inputs/SearchInput';
 export * from './inputs/Select';
 export * from './inputs/Steppers';
 export * from './inputs/TextInput';
+export * from './inputs/webFont';
 export * from './layout/Card';
 export * from './layout/Stack';
 export * from './layout/useIsWide';

@@ -10,6 +10,7 @@ import { seedCompensation } from './compensation';
 import { foundGroup, type Demo } from './group';
 import { seedIntegrations } from './integrations';
 import { seedRequests } from './requests';
+import { seedPayroll } from './payroll';
 
 export { demoSignIns } from './group';
 
@@ -28,7 +29,7 @@ const areas: ((demo: Demo) => Promise<void>)[] = [
   seedDevelopment,
   seedAppraisal,
 
-  // SLOT payroll
+  seedPayroll,
 
   seedClosing,
 

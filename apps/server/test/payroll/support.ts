@@ -1,3 +1,4 @@
+import { datesIn, weekdayOf } from '@cloud-hr/rules/time';
 import type { Client } from '../../dev/client';
 
 /** Starts a run and calculates it. */
@@ -29,3 +30,29 @@ export async function slipOf(admin: Client, run: { id: string }, employeeId: str
   const paid = slip.lines.filter(({ section }) => section !== 'benefit');
   return { ...slip, amounts: Object.fromEntries(paid.map(({ name, amount }) => [name.en, amount])) };
 }
+
+export const raise = (admin: Client, employeeId: string, effectiveDate: string, newSalary: number) =>
+  admin.movements.record({ employeeId, type: 'salaryChange', effectiveDate, newSalary });
+
+export const terminate = (admin: Client, employeeId: string, effectiveDate: string, leavingReason = 'resignation') =>
+  admin.movements.record({ employeeId, type: 'termination', effectiveDate, leavingReason });
+
+export const enter = (admin: Client, { id }, employeeId: string, componentId: string, amount: number | null) =>
+  admin.payroll.setInputs({ id, inputs: [{ employeeId, componentId, amount }] });
+
+export async function changeSettings(admin: Client, changes: object) {
+  await admin.compensation.saveSettings({ ...(await admin.compensation.getSettings()), ...changes });
+}
+
+/** A full day on the fingerprint machine, 08.00 to 17.00 WIB. */
+export function attend(admin: Client, employeeId: string, dates: string[]) {
+  const scans = dates.flatMap((date) => ['01', '10'].map((hour) => ({ employeeId, at: `${date}T${hour}:00:00Z` })));
+  return admin.attendance.sendScans({ scans });
+}
+
+export const weekdays = (from: string, to: string) => datesIn({ from, to }).filter((date) => weekdayOf(date) <= 5);
+
+export const findingsOf = (slip) =>
+  slip.preview.problems.map(({ code }) => code).filter((code) => code !== 'noBankAccount');
+
+export const correctionsOf = (slip) => slip.lines.filter(({ corrects }) => corrects !== null);

@@ -24,6 +24,14 @@ export const payrollRefusals = {
     },
     conflict,
   ),
+  lastPayLocked: refusal(
+    'payroll.lastPayLocked',
+    {
+      id: 'Gaji terakhir dan pajak setahunnya sudah dikunci. Rekrut kembali karyawan ini jika ia bekerja lagi.',
+      en: "Their last pay and the year's tax are already locked. Rehire them if they work here again.",
+    },
+    conflict,
+  ),
   awaitingApproval: refusal(
     'payroll.awaitingApproval',
     {

@@ -57,7 +57,10 @@ export function severancePay(termination: Termination, law: Law): SeverancePay |
   const years = completedYears(service);
   const source = `${act.source} Pasal ${terms.pasal}`;
   const onScale = (scale: 'pesangonScale' | 'upmkScale', rate: BasisPoints): Explained<ServiceScaleWorking> => {
-    const months = ruleOn(law, scale, service.to).value.findLast((step) => step.fromYears <= years)?.months ?? 0;
+    const months =
+      ruleOn(law, scale, service.to)
+        .value.filter((step) => step.fromYears <= years)
+        .at(-1)?.months ?? 0;
     return {
       amount: roundHalfUp(exact(wage).times(months).atRate(rate)),
       working: { kind: 'serviceScale', reason, years, months, rate, wage, source },

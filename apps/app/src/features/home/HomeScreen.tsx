@@ -10,6 +10,7 @@ import { OpenTasksCard } from '#features/tasks';
 import { LeaveCard } from '#features/leave';
 import { ApprovalsCard } from '#features/requests';
 import { FiguresToConfirmCard } from '#features/law';
+import { LatestPayslipCard, ThrDeadlinesCard } from '#features/payroll';
 import { Columns, Screen, Stack } from '#ui';
 
 const text = { greeting: (name: string) => ({ id: `Halo, ${name}`, en: `Hello, ${name}` }) } satisfies Texts;
@@ -35,14 +36,14 @@ export function HomeScreen() {
           <></>
           <FiguresToConfirmCard />
           <></>
-          {/* SLOT payroll: THR deadlines */}
+          <ThrDeadlinesCard />
           <></>
           <OpenTasksCard />
         </Stack>
         <Stack>
           <LeaveCard />
           <></>
-          {/* SLOT payroll: latest payslip */}
+          <LatestPayslipCard />
           <></>
           <AnnouncementsCard />
           <></>

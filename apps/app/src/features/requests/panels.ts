@@ -4,6 +4,7 @@ import { CorrectionPanel } from '#features/attendance';
 import { LeavePanel } from '#features/leave';
 import { OvertimePanel } from '#features/overtime';
 import { ClaimPanel, TripPanel } from '#features/trips';
+import { LockRequestPanel } from '#features/payroll';
 
 /** What each subject shows beside its request's timeline. The panel reads its own details. */
 export const panels: Partial<Record<RequestSubject, ComponentType<{ requestId: string }>>> = {
@@ -16,5 +17,5 @@ export const panels: Partial<Record<RequestSubject, ComponentType<{ requestId: s
 
   // SLOT movement
 
-  // SLOT payrollLock
+  payrollLock: LockRequestPanel,
 };

@@ -12,7 +12,7 @@ import { gatherOrders } from './gathering/orders';
 import { findPayees, findPopulation } from './gathering/population';
 import { clearDrift, readRechecks } from './gathering/rechecks';
 import { readRunTerms, type RunTerms } from './gathering/terms';
-import { auditRun, changeRun, findShownRun, holdOpenRun, takePayrollTurn } from './run-records';
+import { auditRun, changeRun, findShownRun, holdOpenRun, sharePayrollTurn, takePayrollTurn } from './run-records';
 import { arrearsOf, payslipFor } from './slip-rows';
 import type { Run, RunTotals } from './tables';
 
@@ -118,9 +118,9 @@ interface Calculation {
 
 /** Each batch commits on its own, with the progress. The run stays a draft, its payslips unseen, until the last. */
 async function calculateInBatches(services: Services, { companyId, runId, calculationId }: Calculation): Promise<void> {
-  const whileCurrent = <Result>(work: (scope: Scope, run: Run) => Promise<Result>) =>
+  const whileCurrent = <Result>(work: (scope: Scope, run: Run) => Promise<Result>, waitForTurn = takePayrollTurn) =>
     inCompany(services, companyId, async (scope) => {
-      await takePayrollTurn(scope);
+      await waitForTurn(scope);
       const current = scope.db.selectFrom('payrollRuns').selectAll();
       const run = await current.where(({ and }) => and({ id: runId, calculationId })).executeTakeFirst();
       return run && work(scope, run);
@@ -138,10 +138,10 @@ async function calculateInBatches(services: Services, { companyId, runId, calcul
       gatherOrders(asCalculated(scope, run), terms, batch),
     );
     const { rows } = await calculateBatch(services, { companyId, runId, orders, law: terms.law, withRows: true });
-    await whileCurrent(async (scope, { peopleDone }) => {
+    await whileCurrent(async (scope) => {
       await storeRows(scope, rows);
-      await changeRun(scope, runId, { peopleDone: peopleDone + batch.length });
-    });
+      await changeRun(scope, runId, { peopleDone: sql`people_done + ${batch.length}` });
+    }, sharePayrollTurn);
   });
   await whileCurrent((scope) => finish(scope, terms));
 }

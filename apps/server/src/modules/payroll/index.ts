@@ -2,7 +2,7 @@ import { payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
 import { defineModule } from '#pipeline';
 import { calculationHandlers, calculationJob } from './calculating';
 import { inputHandlers } from './inputs';
-import { lockHandlers, lockOnApproval } from './locking';
+import { keepPaidExit, lockHandlers, lockOnApproval } from './locking';
 import { payslipHandlers } from './payslips';
 import { previewHandlers } from './preview';
 import { runHandlers } from './runs';
@@ -25,5 +25,9 @@ export const payrollModule = defineModule(
     ...payslipHandlers,
     ...thrHandlers,
   },
-  { jobs: [calculationJob], listeners: [lockOnApproval], constraints: { payroll_run_locked: payrollRefusals.locked } },
+  {
+    jobs: [calculationJob],
+    listeners: [lockOnApproval, keepPaidExit],
+    constraints: { payroll_run_locked: payrollRefusals.locked },
+  },
 );

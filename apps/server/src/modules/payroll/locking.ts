@@ -1,8 +1,9 @@
 import { nameOfRun, payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
 import type { PayLine } from '@cloud-hr/rules/payroll';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { rangeOfPeriod } from '@cloud-hr/rules/time';
+import { periodOf, rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
+import { exitWithdrawn } from '#modules/employees';
 import { recordLeavePayouts } from '#modules/leave';
 import { recordInstalments } from '#modules/loans';
 import { notify } from '#modules/notifications';
@@ -164,6 +165,17 @@ export const lockOnApproval = requestClosed.listen(async (scope, { id, subject, 
   const run = await findOne(scope.db.selectFrom('payrollRuns').selectAll().where('requestId', '=', id));
   if (outcome === 'approved') await lockRun(scope, run);
   else await changeRun(scope, run.id, { requestId: null });
+});
+
+export const keepPaidExit = exitWithdrawn.listen(async ({ db }, { employeeId, lastDay }) => {
+  const period = periodOf(lastDay);
+  const lastPay = db
+    .selectFrom('lockedPayslips')
+    .select('id')
+    .where(({ and }) => and({ employeeId, period }))
+    .where('kind', 'in', ['regular', 'correction'])
+    .where(sql<string>`recipient ->> 'exitPeriod'`, '=', period);
+  if (await lastPay.executeTakeFirst()) throw payrollRefusals.lastPayLocked();
 });
 
 export const lockHandlers = implement(payroll, {

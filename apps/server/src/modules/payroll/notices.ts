@@ -39,8 +39,8 @@ const text = {
     en: `The national holidays of ${year} have not been entered, so they count as working days.`,
   }),
   beforeCutOff: (date: Phrase) => ({
-    id: `Dihitung sebelum kehadiran ditutup pada ${date.id}. Perubahan pada sisa harinya masuk penggajian berikutnya.`,
-    en: `Calculated before attendance closes on ${date.en}. What changes in the days left goes into the next run.`,
+    id: `Dihitung sebelum kehadiran ditutup pada ${date.id}. Tunjangan harian dan ketidakhadiran pada sisa harinya masuk penggajian berikutnya.`,
+    en: `Calculated before attendance closes on ${date.en}. Daily allowances and absences of the days left go into the next run.`,
   }),
   noReligion: (names: Phrase) => ({
     id: `Tidak diikutkan karena hari rayanya belum diketahui: ${names.id}. Isi agamanya, atau bayarkan per orang.`,

@@ -44,7 +44,7 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
     case 'missingRule':
       return `/settings/legal-tables/${problem.table}`;
     case 'missingMinimumWage':
-      return '/settings/locations';
+      return '/settings/locations?tab=wages';
     case 'missingMonths':
       return `/payroll-setup/opening/${employeeId}?year=${yearOf(problem.periods[0] ?? '')}`;
     case 'laterMonthLocked':
@@ -60,11 +60,11 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
       return `/employees/${employeeId}`;
     case 'instalmentCut':
     case 'leavesWithLoan':
-      return `/loans?employeeId=${employeeId}`;
+      return `/payslips?employeeId=${employeeId}`;
     case 'pendingRequests':
-      return `/approvals?tab=all&employeeId=${employeeId}`;
+      return `/approvals?tab=all&status=pending&employeeId=${employeeId}`;
     case 'unreviewedClocks':
-      return '/team-attendance?tab=review';
+      return '/team-attendance?tab=flagged';
     default:
       return `/payroll/${runId}/${id}`;
   }

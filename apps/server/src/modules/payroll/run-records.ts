@@ -1,9 +1,9 @@
 import { nameOfRun, payrollRefusals, type PayrollRun } from '@cloud-hr/contract/payroll';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { minutesBetween } from '@cloud-hr/rules/time';
-import { sql, type Updateable } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
 import { audit, findOne, type Change, type Scope } from '#pipeline';
-import { isAnyOf, takeTurn, type Tables } from '#platform/database';
+import { isAnyOf, type Tables } from '#platform/database';
 import type { Run } from './tables';
 
 /** A calculation whose batches have stopped coming for this long was cut off. */
@@ -13,8 +13,17 @@ const NAMES_SHOWN = 3;
 export const findRun = ({ db }: Scope, id: string): Promise<Run> =>
   findOne(db.selectFrom('payrollRuns').selectAll().where('id', '=', id));
 
+const turnOf = ({ companyId }: Scope) => sql`hashtextextended(${`payroll:${companyId}`}, 0)`;
+
 /** A company's runs rest on one another, so whatever changes one waits for the others. */
-export const takePayrollTurn = ({ db, companyId }: Scope) => takeTurn(db, 'payroll', companyId);
+export async function takePayrollTurn(scope: Scope): Promise<void> {
+  await sql`select pg_advisory_xact_lock(${turnOf(scope)})`.execute(scope.db);
+}
+
+/** The batches of a calculation share the turn, so that they are stored side by side. */
+export async function sharePayrollTurn(scope: Scope): Promise<void> {
+  await sql`select pg_advisory_xact_lock_shared(${turnOf(scope)})`.execute(scope.db);
+}
 
 /** A run that may still change, held until the transaction ends. */
 export async function holdOpenRun(scope: Scope, id: string): Promise<Run> {
@@ -25,7 +34,7 @@ export async function holdOpenRun(scope: Scope, id: string): Promise<Run> {
   return run;
 }
 
-export function changeRun({ db, now }: Scope, id: string, changes: Updateable<Tables['payrollRuns']>): Promise<Run> {
+export function changeRun({ db, now }: Scope, id: string, changes: UpdateObject<Tables, 'payrollRuns'>): Promise<Run> {
   return findOne(
     db
       .updateTable('payrollRuns')

@@ -1,5 +1,5 @@
-import { calculateRun, lockRun, slipOf } from '../../payroll/support';
-import { staff, type World } from '../world';
+import { calculateRun, enter, lock, lockRun, slipOf } from '../../payroll/support';
+import { admins, staff, type World } from '../world';
 
 const allowed = ['payrollAdmin'];
 
@@ -8,6 +8,14 @@ export default async ({ company: { admin }, employee }: World) => {
   const payslip = { id: (await slipOf(admin, locked, employee.id)).id };
   const { id, revision } = await calculateRun(admin, '2026-11');
   const employeeId = employee.id;
+  const bonus = await calculateRun(admin, '2026-11', { kind: 'bonus' });
+  await enter(admin, bonus, employeeId, 'bonus', 1_000_000);
+  await admin.requests.saveWorkflow({
+    subject: 'payrollLock',
+    revision: 0,
+    steps: [{ approverType: 'role', role: 'hrAdmin' }],
+  });
+  const { requestId } = await lock(admin, bonus);
   return {
     listRuns: { allowed },
     getRun: { allowed, input: { id } },
@@ -16,6 +24,7 @@ export default async ({ company: { admin }, employee }: World) => {
     deleteRun: { allowed, input: { id } },
     calculate: { allowed, input: { id, employeeId } },
     lock: { allowed, input: { id, revision } },
+    getLockRequest: { allowed: admins, input: { id: requestId } },
     listThrDeadlines: { allowed },
     listInputColumns: { allowed, input: { id } },
     listInputs: { allowed, input: { id }, sees: allowed },

@@ -27,9 +27,12 @@ async function readLockedYear({ db }: Scope, { run }: RunTerms, ids: readonly st
   const year = yearOf(run.period);
   // A correction that settles the year again must count months that were paid after a backdated exit.
   const through = run.kind === 'correction' ? `${year}-12` : run.isTrial ? addPeriods(run.period, -1) : run.period;
-  const { rows } = await sql<Of<TaxTotals & { isThisMonth: boolean; months: string | null }>>`
+  const { rows } = await sql<
+    Of<TaxTotals & { isThisMonth: boolean; months: string | null; annualised: boolean | null }>
+  >`
     select employee_id, period = ${run.period} as is_this_month, ${summedTaxTotals},
-      string_agg(period, ' ') filter (where kind in ('regular', 'correction')) as months
+      string_agg(period, ' ') filter (where kind in ('regular', 'correction')) as months,
+      bool_or((recipient -> 'annualised')::boolean) filter (where period = ${run.period}) as annualised
     from payslips
     where ${lockedSlipsOf(ids)} and reads_to >= ${`${year}-01-01`} and period between ${`${year}-01`} and ${through}
     group by 1, 2`.execute(db);
@@ -108,6 +111,7 @@ export async function readHistory(scope: Scope, terms: RunTerms, ids: readonly s
       earlierMonths: addTaxTotals(otherMonths ?? noTaxTotals, opening),
       paidMonths: [...(otherMonths?.months?.split(' ') ?? []), ...(before?.periods ?? [])],
       isSalaryPaid: Boolean(thisMonth?.months) || Boolean(byNow?.periods.includes(period)),
+      wasAnnualised: Boolean(thisMonth?.annualised),
       latest: latest.get(id),
       earlierSeverance: severance.get(id),
       thrYears: (thr.get(id) ?? []).map(({ thrYear }) => thrYear),

@@ -1,12 +1,6 @@
 import { attendanceWindowOf } from '@cloud-hr/rules/compensation';
 import { groupBy } from '@cloud-hr/rules/lists';
-import {
-  checkMonths,
-  type PayslipError,
-  type PayslipInput,
-  type PayslipWarning,
-  type TaxFacts,
-} from '@cloud-hr/rules/payroll';
+import { checkMonths, type PayslipError, type PayslipWarning, type TaxFacts } from '@cloud-hr/rules/payroll';
 import { isLastPeriod, type Recipient } from '@cloud-hr/rules/tax';
 import { addDays, addPeriods, periodOf, yearOf, type DateRange } from '@cloud-hr/rules/time';
 import type { Tally } from '#modules/attendance';
@@ -71,7 +65,7 @@ async function readPayables(scope: Scope, terms: RunTerms, ids: readonly string[
   });
 }
 
-function recipientOf(person: PaidPerson, earlier: EarlierEmployer | undefined): Recipient {
+function recipientOf({ person, history, choices }: Payable, earlier: EarlierEmployer | undefined): Recipient {
   return {
     treatment: person.taxTreatment,
     ptkpStatus: person.ptkpStatus,
@@ -80,7 +74,7 @@ function recipientOf(person: PaidPerson, earlier: EarlierEmployer | undefined): 
     treatyRate: person.treatyRate,
     joinPeriod: periodOf(person.joinDate),
     exitPeriod: person.endDate && periodOf(person.endDate),
-    annualised: person.leavingReason === 'death',
+    annualised: person.leavingReason === 'death' || history.wasAnnualised || Boolean(choices?.annualised),
     previousEmployer: earlier ? { net: earlier.net, tax: earlier.tax, months: earlier.months } : null,
   };
 }
@@ -113,19 +107,12 @@ function errorsBeyondSlip(
   return errors;
 }
 
-function attendanceWarnings(
-  { run, employee }: Omit<PayslipInput, 'tax'>,
-  tally: Tally,
-  pending: number,
-): PayslipWarning[] {
-  const isPaidByDay =
-    employee.payBasis === 'daily' ||
-    employee.recurring.some(({ componentId }) => run.components[componentId]?.source === 'attendance');
+function attendanceWarnings({ payBasis }: SlipBasis, tally: Tally, pending: number): PayslipWarning[] {
   const counts = [
     { code: 'neverClocked', count: tally.neverClocked ? tally.absentDates.length + tally.halfAbsentDates.length : 0 },
     { code: 'pendingRequests', count: pending },
     { code: 'unreviewedClocks', count: tally.unreviewedClocks },
-    { code: 'daysToCome', count: isPaidByDay ? tally.daysToCome : 0 },
+    { code: 'daysToCome', count: payBasis === 'daily' ? tally.daysToCome : 0 },
   ] as const;
   return counts.filter(({ count }) => count > 0);
 }
@@ -165,8 +152,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
     const { person, basis, history, choices } = payable;
     const { id, number, fullName, bankBic, bankAccount, position } = person;
     const { input, tally } = earningsOf(payable);
-    const recipient = recipientOf(person, earlierEmployers.get(id));
-    if (choices?.annualised) recipient.annualised = true;
+    const recipient = recipientOf(payable, earlierEmployers.get(id));
     const { latest, paidMonths } = history;
     const months = checkMonths(run, recipient, {
       paid: paidMonths,
@@ -184,7 +170,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
       rechecks: rechecks.get(id) ?? [],
       waivesArrears: choices?.waiveArrears ?? false,
       errors: [...months.errors, ...errorsBeyondSlip(terms, payable, recipient, thrYear, earlierEmployers.get(id))],
-      warnings: [...months.warnings, ...(tally ? attendanceWarnings(input, tally, pending?.get(id)?.length ?? 0) : [])],
+      warnings: [...months.warnings, ...(tally ? attendanceWarnings(basis, tally, pending?.get(id)?.length ?? 0) : [])],
       hasDaysToCome: (tally?.daysToCome ?? 0) > 0,
       thrYear,
       recipient,

@@ -1,4 +1,4 @@
-import { addDays, addMonths, addPeriods, rangeOfPeriod, yearOf, type LocalDate } from '@cloud-hr/rules/time';
+import { addMonths, addPeriods, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
 import type { Religion } from '@cloud-hr/rules/worker';
 import { sql } from 'kysely';
 import { employedDuring } from '#modules/employees';
@@ -31,8 +31,7 @@ function holidayOfRun({ run, month, thrHolidays }: RunTerms, { religion, endDate
 export function thrHolidayOf(terms: RunTerms, person: Believer): LocalDate | null {
   const holiday = holidayOfRun(terms, person);
   if (!holiday || holiday < person.joinDate) return null;
-  const movedOn =
-    person.leavingReason === 'groupTransfer' && person.endDate !== null && addDays(person.endDate, 1) <= holiday;
+  const movedOn = person.leavingReason === 'groupTransfer' && person.endDate !== null && person.endDate < holiday;
   return movedOn ? null : holiday;
 }
 
@@ -60,14 +59,21 @@ export async function findPopulation(scope: Scope, terms: RunTerms, among?: read
   return kind === 'thr' && !employeeId ? people.filter((person) => thrHolidayOf(terms, person)) : people;
 }
 
-/** The ids to calculate. A bonus or a correction concerns only those with something entered or changed. */
+/**
+ * The ids to calculate. A bonus concerns only those with something entered. A correction adds those whose facts have
+ * changed, and those whose year the month settled, since their PTKP or opening figures may have been put right.
+ */
 export async function findPayees(scope: Scope, terms: RunTerms): Promise<string[]> {
   const ids = (await findPopulation(scope, terms)).map(({ id }) => id).sort();
-  const { id: runId, kind } = terms.run;
-  if (kind === 'regular' || kind === 'thr') return ids;
+  const { id: runId, kind, period, employeeId: onlyOne } = terms.run;
+  if (kind === 'regular' || kind === 'thr' || onlyOne) return ids;
   const { rows } = await sql<{ employeeId: string }>`
     select employee_id from payroll_inputs where run_id = ${runId}
-    union select employee_id from payslip_drift where ${kind === 'correction'}`.execute(scope.db);
+    union select employee_id from payslip_drift where ${kind === 'correction'}
+    union select employee_id from locked_payslips
+    where ${kind === 'correction'} and period = ${period} and filing ->> 'form' = 'BPA1'
+      and (recipient ->> 'treatment', recipient ->> 'method') = (
+        select tax_treatment, tax_method from employees where employees.id = employee_id)`.execute(scope.db);
   const concerned = new Set(rows.map(({ employeeId }) => employeeId));
   return ids.filter((id) => concerned.has(id));
 }

@@ -1,0 +1,3 @@
+export * from './LatestPayslipCard';
+export * from './LockRequestPanel';
+export * from './ThrDeadlinesCard';

@@ -1,0 +1,135 @@
+import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
+import { slipSectionLabels } from '@cloud-hr/rules/payslip';
+import { memo, useState, type CSSProperties } from 'react';
+import { space, Text, TOUCH_SIZE, typeScale, useColors, useSay, type Colors } from '#ui';
+import { cellOf, editOf, type SheetProps } from './cells';
+import { text } from './text';
+
+export const grid = { rowHeight: TOUCH_SIZE, headHeight: space(16), nameWidth: space(56), cellWidth: space(34) };
+
+const boxOf = ({ line }: Colors, width: number): CSSProperties => ({
+  boxSizing: 'border-box',
+  flex: 'none',
+  display: 'flex',
+  flexDirection: 'column',
+  justifyContent: 'center',
+  width,
+  borderRight: `1px solid ${line}`,
+  borderBottom: `1px solid ${line}`,
+});
+
+const nameBoxOf = (colors: Colors, background: string): CSSProperties => ({
+  ...boxOf(colors, grid.nameWidth),
+  position: 'sticky',
+  left: 0,
+  zIndex: 1,
+  padding: `0 ${space(3)}px`,
+  background,
+});
+
+export function GridHead({ columns }: { columns: readonly InputColumn[] }) {
+  const colors = useColors();
+  const background = colors.wash.neutral;
+  return (
+    <div
+      role="row"
+      aria-rowindex={1}
+      style={{ display: 'flex', position: 'sticky', top: 0, zIndex: 2, height: grid.headHeight, background }}
+    >
+      <div role="columnheader" style={nameBoxOf(colors, background)}>
+        <Text variant="small" strong color="muted">
+          {text.employee}
+        </Text>
+      </div>
+      {columns.map(({ id, name, kind }) => (
+        <div key={id} role="columnheader" style={{ ...boxOf(colors, grid.cellWidth), padding: `0 ${space(2)}px` }}>
+          <Text variant="small" strong align="right" lines={2}>
+            {name}
+          </Text>
+          <Text variant="tiny" align="right" color={kind === 'deduction' ? 'warning' : 'muted'}>
+            {slipSectionLabels[kind]}
+          </Text>
+        </div>
+      ))}
+    </div>
+  );
+}
+
+interface GridRowProps extends Pick<SheetProps, 'columns' | 'unsaved' | 'readOnly' | 'onEdit'> {
+  row: InputRow;
+  index: number;
+  /** The column of the grid's one tab stop, if it is in this row. */
+  tabStop: number | undefined;
+}
+
+export const GridRow = memo(function GridRow({
+  row,
+  index,
+  tabStop,
+  columns,
+  unsaved,
+  readOnly,
+  onEdit,
+}: GridRowProps) {
+  const [colors, say] = [useColors(), useSay()];
+  const [draft, setDraft] = useState<{ column: InputColumn; text: string }>();
+  const top = grid.headHeight + index * grid.rowHeight;
+  return (
+    <div
+      role="row"
+      aria-rowindex={index + 2}
+      style={{ display: 'flex', position: 'absolute', top, height: grid.rowHeight }}
+    >
+      <div role="rowheader" style={nameBoxOf(colors, colors.card)}>
+        <Text variant="small" strong lines={1}>
+          {row.fullName}
+        </Text>
+        <Text variant="tiny" color="muted">
+          {row.number}
+        </Text>
+      </div>
+      {columns.map((column, place) => {
+        const { value, placeholder, isInvalid } = cellOf(row, column, unsaved);
+        const background = isInvalid ? colors.wash.danger : value ? colors.wash.accent : 'transparent';
+        return (
+          <div key={column.id} role="gridcell" style={boxOf(colors, grid.cellWidth)}>
+            <input
+              aria-label={`${say(column.name)}, ${row.fullName}`}
+              aria-invalid={isInvalid}
+              data-row={index}
+              data-column={place}
+              tabIndex={place === tabStop ? 0 : -1}
+              inputMode="numeric"
+              autoComplete="off"
+              readOnly={readOnly}
+              value={draft?.column === column ? draft.text : value}
+              placeholder={placeholder}
+              onChange={({ target }) => setDraft({ column, text: target.value })}
+              onKeyDown={({ key }) => key === 'Escape' && setDraft(undefined)}
+              onPaste={() => setDraft(undefined)}
+              onBlur={() => {
+                if (draft && draft.text !== value) onEdit([editOf(row, column, draft.text)]);
+                setDraft(undefined);
+              }}
+              style={{
+                flex: 1,
+                minWidth: 0,
+                border: 0,
+                padding: `0 ${space(2)}px`,
+                outlineOffset: -2,
+                outlineColor: colors.accent,
+                textAlign: 'right',
+                fontSize: typeScale.body.fontSize,
+                fontFamily: 'inherit',
+                fontVariantNumeric: 'tabular-nums',
+                fontWeight: value ? 600 : 400,
+                color: isInvalid ? colors.danger : colors.ink,
+                background,
+              }}
+            />
+          </div>
+        );
+      })}
+    </div>
+  );
+});

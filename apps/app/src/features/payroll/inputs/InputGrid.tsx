@@ -1,0 +1,1 @@
+export { InputList as InputGrid } from './InputList';

@@ -1,0 +1,67 @@
+import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Row, Select, space, Stack, Text, TextInput, useUrlParam } from '#ui';
+import { cellOf, editOf, type SheetProps } from './cells';
+import { text } from './text';
+
+function AmountCell({ row, column, unsaved, readOnly, onEdit }: SheetProps & { row: InputRow; column: InputColumn }) {
+  const [draft, setDraft] = useState<string>();
+  const { value, placeholder, isInvalid } = cellOf(row, column, unsaved);
+
+  function commit() {
+    if (draft !== undefined && draft !== value) onEdit([editOf(row, column, draft)]);
+    setDraft(undefined);
+  }
+
+  // A row that scrolls out of view is reused without ever losing the focus.
+  const commitOnLeaving = useEffectEvent(commit);
+  useEffect(() => () => commitOnLeaving(), []);
+
+  return (
+    <TextInput
+      kind="signed"
+      label={joinWordings([column.name, row.fullName], ', ')}
+      value={draft ?? value}
+      placeholder={placeholder}
+      prefix={<Text color={isInvalid ? 'danger' : 'muted'}>{isInvalid ? '!' : 'Rp'}</Text>}
+      disabled={readOnly}
+      onChange={(typed) => setDraft(typed ?? '')}
+      onBlur={commit}
+    />
+  );
+}
+
+/** The grid for a small screen: one component at a time. */
+export function InputList(sheet: SheetProps) {
+  const [chosen, choose] = useUrlParam('component');
+  const column = sheet.columns.find(({ id }) => id === chosen) ?? sheet.columns[0];
+  if (!column) return null;
+  const options = sheet.columns.map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <Stack grow gap={2}>
+      <Select label={text.component} options={options} value={column.id} onChange={choose} />
+      <FlashList
+        data={sheet.rows}
+        extraData={[sheet.unsaved, column]}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item: row }) => (
+          <Row gap={3} style={{ paddingVertical: space(1) }}>
+            <Stack grow gap={0}>
+              <Text strong lines={2}>
+                {row.fullName}
+              </Text>
+              <Text variant="small" color="muted">
+                {row.number}
+              </Text>
+            </Stack>
+            <Stack style={{ width: space(42) }}>
+              <AmountCell key={row.employeeId + column.id} {...sheet} row={row} column={column} />
+            </Stack>
+          </Row>
+        )}
+      />
+    </Stack>
+  );
+}

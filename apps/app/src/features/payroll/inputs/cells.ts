@@ -1,0 +1,93 @@
+import { field } from '@cloud-hr/contract/core';
+import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
+import { readMoney } from '@cloud-hr/rules/cells';
+import { groupBy } from '@cloud-hr/rules/lists';
+import { groupDigits, type Rupiah } from '@cloud-hr/rules/money';
+
+export interface Edit {
+  employeeId: string;
+  componentId: string;
+  text: string;
+  /** Null empties the cell. Undefined where the text is no amount: it stays on screen and is not sent. */
+  amount: Rupiah | null | undefined;
+}
+
+export type Edits = ReadonlyMap<string, Edit>;
+
+export interface SheetProps {
+  /** Those that the search leaves. */
+  rows: readonly InputRow[];
+  everyone: readonly InputRow[];
+  columns: readonly InputColumn[];
+  unsaved: Edits;
+  readOnly: boolean;
+  onEdit(edits: readonly Edit[]): void;
+}
+
+export const keyOf = (cell: Pick<Edit, 'employeeId' | 'componentId'>): string => cell.employeeId + cell.componentId;
+
+export function editOf({ employeeId }: InputRow, { id: componentId }: InputColumn, text: string): Edit {
+  if (text.trim() === '') return { employeeId, componentId, text, amount: null };
+  const reading = readMoney(text);
+  return {
+    employeeId,
+    componentId,
+    text,
+    amount: reading.ok ? field.signedRupiah.safeParse(reading.value).data : undefined,
+  };
+}
+
+const show = (amount: Rupiah | null | undefined) => (typeof amount === 'number' ? groupDigits(amount) : '');
+
+export function cellOf({ employeeId, entered, calculated }: InputRow, { id }: InputColumn, unsaved: Edits) {
+  const edit = unsaved.get(keyOf({ employeeId, componentId: id }));
+  const isInvalid = edit !== undefined && edit.amount === undefined;
+  return {
+    value: isInvalid ? edit.text : show(edit ? edit.amount : entered[id]),
+    placeholder: show(calculated[id]),
+    isInvalid,
+  };
+}
+
+/** Excel drops leading zeros, so a number also matches without them, as long as it names one person. */
+function finderByNumber(rows: readonly InputRow[]): (number: string) => InputRow | undefined {
+  const bare = (number: string) => number.trim().toLowerCase().replace(/^0+/, '');
+  const alike = groupBy(rows, ({ number }) => bare(number));
+  return (number) => {
+    const found = alike.get(bare(number)) ?? [];
+    return found.length === 1 ? found[0] : found.find((row) => row.number === number.trim());
+  };
+}
+
+/** Cells copied from a spreadsheet, laid from the focused cell. Rows that open with employee numbers find their own person. */
+export function readPaste(
+  clipboard: string,
+  { rows, everyone, columns }: Pick<SheetProps, 'rows' | 'everyone' | 'columns'>,
+  at: { row: number; column: number },
+): { edits: Edit[]; unknown: string[] } | 'tooBig' {
+  const lines = clipboard
+    .replace(/\r?\n$/, '')
+    .split(/\r?\n/)
+    .map((line) => line.split('\t'));
+  const personWith = finderByNumber(everyone);
+  const keyed = lines.filter(([number = '', ...rest]) => rest.length > 0 && personWith(number));
+  const hasNames = keyed.every(
+    ([, second = '', ...rest]) => rest.length > 0 && /\p{L}/u.test(second) && !readMoney(second).ok,
+  );
+  const firstAmount = keyed.length === 0 ? 0 : hasNames ? 2 : 1;
+
+  const pasted = { edits: [] as Edit[], unknown: [] as string[] };
+  for (const [n, [number = '', ...rest]] of lines.entries()) {
+    const row = firstAmount === 0 ? rows[at.row + n] : personWith(number);
+    if (!row && firstAmount > 0) {
+      if (number.trim()) pasted.unknown.push(number);
+      continue;
+    }
+    for (const [offset, cell] of [number, ...rest].slice(firstAmount).entries()) {
+      const column = columns[at.column + offset];
+      if (!row || !column) return 'tooBig';
+      pasted.edits.push(editOf(row, column, cell));
+    }
+  }
+  return pasted;
+}

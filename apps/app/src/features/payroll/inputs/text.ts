@@ -1,0 +1,29 @@
+import { plural, type Texts } from '@cloud-hr/rules/text';
+
+export const text = {
+  inputs: { id: 'Input manual', en: 'Manual inputs' },
+  employee: { id: 'Karyawan', en: 'Employee' },
+  component: { id: 'Komponen', en: 'Component' },
+  hint: {
+    id: 'Angka yang diisi menggantikan hasil hitungan (abu-abu). Kosongkan sel untuk mengembalikannya. Tempel dari Excel: jika kolom pertamanya nomor karyawan, urutan baris bebas.',
+    en: 'An amount replaces the calculated one (grey). Empty the cell to get that back. Paste from Excel: with employee numbers in the first column, rows can be in any order.',
+  },
+  saving: { id: 'Menyimpan…', en: 'Saving…' },
+  saved: { id: 'Semua tersimpan', en: 'All saved' },
+  unsaved: (count: number) => ({ id: `${count} sel belum tersimpan`, en: `${plural(count, 'cell')} not saved` }),
+  unreadable: (count: number) => ({
+    id: `${count} sel bukan jumlah rupiah`,
+    en: `Not an amount: ${plural(count, 'cell')}`,
+  }),
+  discard: { id: 'Buang', en: 'Discard' },
+  pasted: (count: number) => ({ id: `${count} sel ditempel`, en: `${plural(count, 'cell')} pasted` }),
+  unknownNumbers: (numbers: string) => ({
+    id: `Baris ini dilewati karena nomor karyawannya tidak ada di sini: ${numbers}.`,
+    en: `These rows were skipped, as nobody here has the number: ${numbers}.`,
+  }),
+  tooBig: {
+    id: 'Tidak ada yang ditempel: datanya melewati tepi tabel. Mulai dari sel lain, atau sertakan nomor karyawan.',
+    en: 'Nothing was pasted: it would run past the edge of the grid. Start at another cell, or include employee numbers.',
+  },
+  nobody: { id: 'Tidak ada karyawan yang cocok', en: 'No employee matches' },
+} satisfies Texts;

@@ -1,0 +1,48 @@
+import { nameOfRun, payslipLabels, totalLabels, type PayslipSummary } from '@cloud-hr/contract/payroll';
+import { formatDate } from '@cloud-hr/rules/time';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { api, useDownload, usePagedList, useRead } from '#data';
+import { EmployeeLoans } from '#features/loans';
+import { MyTaxSlips } from '#features/tax';
+import { DataList, Screen, usePreferences, useUrlParam, type Column } from '#ui';
+import { text as shared } from '../text';
+import { text } from './text';
+
+const columns: Column<PayslipSummary>[] = [
+  {
+    title: payslipLabels.payslip,
+    value: nameOfRun,
+    detail: ({ payDate }) => shared.paidOn(formatDate(payDate)),
+    width: 3,
+  },
+  { title: totalLabels.gross, value: ({ gross }) => gross, kind: 'money', onPhone: 'hidden' },
+  { title: totalLabels.deductions, value: ({ deductions }) => deductions, kind: 'money', onPhone: 'hidden' },
+  { title: totalLabels.pph21, value: ({ pph21 }) => pph21, kind: 'money', onPhone: 'hidden' },
+  { title: totalLabels.net, value: ({ net }) => net, kind: 'money', onPhone: 'aside' },
+];
+
+export function PayslipsScreen() {
+  const [employeeId] = useUrlParam('employeeId');
+  const { language } = usePreferences();
+  const slips = usePagedList(api.payroll.listPayslips, { employeeId });
+  const person = useRead(api.employees.search, employeeId ? { ids: [employeeId] } : null).data?.[0];
+  const download = useDownload(api.payroll.downloadPayslip);
+  return (
+    <Screen title={text.payslips} subtitle={person?.fullName} back={employeeId && `/employees/${employeeId}`}>
+      <DataList
+        title={text.payslips}
+        source={slips}
+        columns={columns}
+        onOpen={({ id }) => router.push(`/payslips/${id}`)}
+        actions={({ id }) => [
+          { label: text.downloadPdf, icon: Download, onPress: () => download.run({ id, language }) },
+        ]}
+        empty={{ icon: ReceiptText, title: text.noPayslips, hint: text.noPayslipsHint }}
+      />
+      {!employeeId && <MyTaxSlips />}
+      <EmployeeLoans employeeId={employeeId} />
+    </Screen>
+  );
+}

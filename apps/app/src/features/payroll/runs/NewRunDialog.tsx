@@ -1,0 +1,110 @@
+import { field } from '@cloud-hr/contract/core';
+import { runLabels, runModeLabels, type PayrollRun } from '@cloud-hr/contract/payroll';
+import { runKindLabels, type RunKind } from '@cloud-hr/rules/payslip';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { addPeriods, formatDate, periodOf, type LocalDate, type Period } from '@cloud-hr/rules/time';
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { api, useAction, useCompany, useOperationForm, useRead } from '#data';
+import {
+  CheckboxField,
+  ChoiceField,
+  DateField,
+  FormDialog,
+  MonthField,
+  optionsFrom,
+  SelectField,
+  TextField,
+  useUrlParam,
+} from '#ui';
+import { PayeeField } from './PayeeField';
+import { text } from './text';
+
+function likelyPeriod(kind: unknown, runs: readonly PayrollRun[], today: LocalDate): Period {
+  const monthly = runs.filter((run) => run.kind === 'regular' && run.scope === 'all');
+  if (kind === 'regular' && monthly[0]) return addPeriods(monthly[0].period, 1);
+  return (kind === 'correction' && monthly.find(({ status }) => status === 'locked')?.period) || periodOf(today);
+}
+
+function useHolidayOptions(period: Period | null) {
+  const input = period && { from: `${addPeriods(period, -1)}-01` };
+  const holidays = useRead(api.payroll.listThrDeadlines, input || null, { live: true }).data ?? [];
+  return holidays
+    .filter(({ holiday }) => period && periodOf(holiday) <= addPeriods(period, 3))
+    .map(({ holiday, name, unpaid }) => ({
+      value: holiday,
+      label: joinWordings([name, formatDate(holiday), text.people(unpaid)]),
+    }));
+}
+
+export function NewRunDialog({
+  runs,
+  onClose,
+  ...start
+}: {
+  kind: RunKind;
+  runs: readonly PayrollRun[];
+  onClose(): void;
+}) {
+  const { today } = useCompany();
+  const [[holiday], [month]] = [useUrlParam('holiday'), useUrlParam('period')];
+  const calculate = useAction(api.payroll.calculate);
+  const form = useOperationForm(api.payroll.createRun, {
+    values: {
+      kind: start.kind,
+      mode: 'auto',
+      period: field.period.safeParse(month).data ?? likelyPeriod(start.kind, runs, today),
+      thrHoliday: holiday,
+    },
+    async onDone({ id }, run) {
+      await calculate.run({ id });
+      onClose();
+      const isEnteredByHand = run.kind === 'bonus' || (run.kind === 'regular' && run.mode === 'manual');
+      router.push(`/payroll/${id}${isEnteredByHand ? '?tab=inputs' : ''}`);
+    },
+  });
+  const [kind = start.kind, mode = 'auto', period, thrHoliday] = useWatch({
+    control: form.control,
+    name: ['kind', 'mode', 'period', 'thrHoliday'],
+  });
+  const holidays = useHolidayOptions(kind === 'thr' ? period : null);
+
+  return (
+    <FormDialog form={form} title={text.newRun} submitLabel={text.start} onClose={onClose}>
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={runLabels.kind}
+        hint={text.kindHints[kind]}
+        options={optionsFrom(runKindLabels)}
+        onChanged={(chosen) => form.setValue('period', likelyPeriod(chosen, runs, today))}
+      />
+      <MonthField form={form} name="period" label={runLabels.period} />
+      <PayeeField form={form} name="employeeId" label={text.who} />
+      {kind === 'regular' && (
+        <ChoiceField
+          form={form}
+          name="mode"
+          label={runLabels.mode}
+          hint={text.modeHints[mode]}
+          options={optionsFrom(runModeLabels)}
+        />
+      )}
+      {kind === 'thr' && (
+        <SelectField
+          form={form}
+          name="thrHoliday"
+          label={text.holiday}
+          options={holidays}
+          blank={text.ownHolidays}
+          onChanged={() => form.setValue('thrForEveryone', false)}
+        />
+      )}
+      {kind === 'thr' && thrHoliday ? (
+        <CheckboxField form={form} name="thrForEveryone" label={text.thrForEveryone} hint={text.thrForEveryoneHint} />
+      ) : null}
+      <DateField form={form} name="payDate" label={runLabels.payDate} hint={text.payDateHint} optional />
+      {kind !== 'regular' && <TextField form={form} name="note" label={runLabels.note} optional />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,122 @@
+import { nameOfRun, runModeLabels, type PayrollRun, type RunNotice } from '@cloud-hr/contract/payroll';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { formatDate, formatInstant, yearOf, type TimeZone } from '@cloud-hr/rules/time';
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect, useState } from 'react';
+import { api, useCompany, useRead } from '#data';
+import { ConfirmYearNotice } from '#features/law';
+import { Button, Card, Chip, Loaded, Notice, ProgressBar, Screen, Tabs, useIsWide, useTabs } from '#ui';
+import { InputsTab } from '../inputs/InputsTab';
+import { useInputEdits } from '../inputs/useInputEdits';
+import { ChecksTab } from './ChecksTab';
+import { ComponentsTab } from './ComponentsTab';
+import { EditRunDialog } from './EditRunDialog';
+import { PayslipsTab } from './PayslipsTab';
+import { statusOf } from './statusOf';
+import { text } from './text';
+import { useRunActions } from './useRunActions';
+
+function describeRun(run: PayrollRun, zone: TimeZone) {
+  return joinWordings([
+    run.note,
+    run.employeeName ?? text.everyone,
+    run.kind === 'regular' && runModeLabels[run.mode],
+    text.payOn(formatDate(run.payDate)),
+    run.lockedAt && run.lockedBy && text.lockedBy(run.lockedBy, formatInstant(run.lockedAt, zone)),
+  ]);
+}
+
+function Progress({ done, total, stalled }: NonNullable<PayrollRun['progress']>) {
+  if (stalled) return <Notice tone="warning">{text.stalled}</Notice>;
+  return (
+    <Card title={text.calculating} subtitle={text.progress(done, total)}>
+      <ProgressBar label={text.calculating} value={done} max={total} />
+    </Card>
+  );
+}
+
+function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
+  const { id, totals, progress, notices } = run;
+  const [isWide, { timeZone }] = [useIsWide(), useCompany()];
+  const [isEditing, setEditing] = useState(false);
+  const edits = useInputEdits(id);
+  const { primary, calculate, remove, refusal } = useRunActions(run, edits.unsaved.size === 0);
+  const findings = notices.length + (useRead(api.payroll.listProblems, { id, limit: 1 }).data?.total ?? 0);
+  const tabs = useTabs({
+    payslips: text.payslips,
+    checks: joinWordings([text.checks, findings > 0 && `(${findings})`], ' '),
+    inputs: text.inputs,
+    components: text.components,
+  });
+  const isOpen = run.status !== 'locked' && !run.requestId;
+  const canRecalculate = isOpen && totals !== null;
+  const blocked = totals?.peopleWithErrors ?? 0;
+  const status = <Chip {...statusOf(run)} />;
+
+  return (
+    <Screen
+      fill={tabs.current === 'inputs' || (isWide && tabs.current === 'payslips')}
+      back="/payroll"
+      title={nameOfRun(run)}
+      subtitle={describeRun(run, timeZone)}
+      aside={
+        isWide && (
+          <>
+            {status}
+            {canRecalculate && <Button {...calculate} />}
+          </>
+        )
+      }
+      action={primary}
+      more={[
+        canRecalculate && !isWide && calculate,
+        isOpen && { label: text.editRun, icon: Pencil, onPress: () => setEditing(true) },
+        isOpen && remove,
+      ]}
+    >
+      {!isWide && tabs.current !== 'inputs' && status}
+      {progress && <Progress {...progress} />}
+      {run.requestId && <Notice tone="warning">{text.awaitingApprovalHint}</Notice>}
+      {isOpen && refusal && (
+        <Notice tone="danger" action={refusal.isOutdated && calculate}>
+          {refusal.message}
+        </Notice>
+      )}
+      <Tabs {...tabs} />
+      {isOpen && tabs.current === 'payslips' && <ConfirmYearNotice year={yearOf(run.period)} />}
+      {blocked > 0 && tabs.current === 'payslips' && (
+        <Notice
+          tone="danger"
+          action={{ label: text.seeChecks, onPress: () => router.setParams({ tab: 'checks', search: undefined }) }}
+        >
+          {text.blocked(blocked)}
+        </Notice>
+      )}
+      {tabs.current === 'payslips' && <PayslipsTab run={run} isOpen={isOpen} />}
+      {tabs.current === 'checks' && <ChecksTab run={run} notices={notices} />}
+      {tabs.current === 'inputs' && <InputsTab run={run} edits={edits} />}
+      {tabs.current === 'components' && <ComponentsTab run={run} />}
+      {isEditing && <EditRunDialog run={run} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
+
+/** A calculation in the background ends without a save, which is what refreshes a screen otherwise. */
+function useRefreshAfter(isCalculating: boolean): void {
+  const client = useQueryClient();
+  useEffect(() => (isCalculating ? () => void client.invalidateQueries() : undefined), [client, isCalculating]);
+}
+
+export function RunScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const run = useRead(api.payroll.getRun, { id }, { pollWhile: ({ progress }) => progress?.stalled === false });
+  useRefreshAfter(Boolean(run.data?.progress));
+  if (run.data) return <Run key={id} run={run.data} />;
+  return (
+    <Screen back="/payroll" title={text.payroll}>
+      <Loaded query={run}>{() => null}</Loaded>
+    </Screen>
+  );
+}

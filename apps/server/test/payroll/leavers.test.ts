@@ -1,0 +1,102 @@
+import { expect, test } from 'vitest';
+import { addAnnualLeave } from '../requests/support';
+import { createCompany, expectRefusal, setUpServer } from '../support';
+import { calculateRun, enter, findingsOf, lock, lockRun, slipOf, terminate } from './support';
+
+const server = setUpServer({ today: '2026-11-25' });
+
+test('a leaver in June gets back what TER withheld too much, once the earlier months are known', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ baseSalary: 12_000_000, bpjsEnrolment: {} });
+  const pension = await admin.compensation.createComponent({
+    name: 'DPLK',
+    kind: 'deduction',
+    source: 'fixed',
+    taxLine: 'oldAgeContributions',
+  });
+  await admin.compensation.setAmounts({
+    componentId: pension.id,
+    employeeIds: [employeeId],
+    from: '2026-01-01',
+    amount: 300_000,
+  });
+  await terminate(admin, employeeId, '2026-06-30');
+  const june = await calculateRun(admin, '2026-06');
+  expect((await admin.payroll.listProblems({ id: june.id })).items[0]).toMatchObject({
+    message: { en: expect.stringContaining('January 2026 – May 2026') },
+    link: `/payroll-setup/opening/${employeeId}?year=2026`,
+  });
+  await expectRefusal(lock(admin, june), 'payroll.hasErrors');
+
+  await admin.compensation.saveOpening({
+    employeeId,
+    from: '2026-01',
+    to: '2026-05',
+    salary: 12_000_000,
+    oldAgeContributions: 300_000,
+    tax: 480_000,
+  });
+  await admin.payroll.calculate({ id: june.id });
+  // 5% of (72.000.000 - 3.000.000 - 1.800.000 - 54.000.000), less 2.400.000.
+  expect((await lock(admin, june)).totals).toMatchObject({ pph21: -1_740_000, net: 13_440_000 });
+  expect((await calculateRun(admin, '2026-07')).totals.people).toBe(0);
+});
+
+test('a retiree is paid severance less the pension fund, and leave, and repays the loan', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ baseSalary: 10_500_000, joinDate: '2016-01-01' });
+  await addAnnualLeave(admin);
+  await admin.compensation.saveOpening({
+    employeeId,
+    from: '2026-01',
+    to: '2026-10',
+    salary: 10_500_000,
+    tax: 250_000,
+  });
+  const loan = await admin.loans.create({
+    employeeId,
+    purpose: 'Rumah',
+    principal: 9_000_000,
+    installment: 500_000,
+    firstPeriod: '2026-11',
+  });
+  const exit = await terminate(admin, employeeId, '2026-11-30', 'retirement');
+  const run = await calculateRun(admin, '2026-11', { employeeId });
+  await admin.payroll.setChoices({ id: run.id, employeeId, pensionBenefit: 100_000_000, pensionEmployerShare: 6000 });
+  await lock(admin, run);
+
+  // Ten years: 2 x 9 wages and 4 wages (UU 27/2026 Pasal 247). 177.000.000 bears 5% of 50 million and 15% of 77.
+  expect((await slipOf(admin, run, employeeId)).amounts).toMatchObject({
+    'Severance pay': 189_000_000,
+    'Long-service pay': 42_000_000,
+    'Unused leave': 12 * 500_000,
+    'Covered by the pension fund': 60_000_000,
+    'PPh 21 on severance': 14_050_000,
+    'Loan instalment': 9_000_000,
+  });
+  expect((await admin.loans.get(loan)).remaining).toBe(0);
+  await expectRefusal(admin.movements.withdraw({ id: exit.id }), 'payroll.lastPayLocked');
+
+  const inputs = [{ employeeId, componentId: 'uangPisah', amount: 10_000_000 }];
+  expect((await lockRun(admin, '2026-12', { kind: 'bonus', inputs })).totals.pph21).toBe(1_500_000);
+});
+
+test('where the law sets no severance, the agreed amount must be entered', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ joinDate: '2026-11-01' });
+  await terminate(admin, employeeId, '2026-11-30', 'efficiencyAfterLoss');
+  const run = await calculateRun(admin, '2026-11');
+  expect(findingsOf(await slipOf(admin, run, employeeId))).toEqual(['missingAgreedSeverance']);
+  await enter(admin, run, employeeId, 'pesangon', 10_000_000);
+  expect((await lock(admin, run)).totals.gross).toBe(20_000_000);
+});
+
+test('a fixed term earns its compensation in the month it ends, whether or not the job does', async () => {
+  const { admin, hire } = await createCompany(server);
+  const term = { workerType: 'contract', baseSalary: 6_000_000, joinDate: '2026-06-01', contractEnd: '2026-11-30' };
+  const [stays, leaves] = [await hire(term), await hire(term)];
+  await terminate(admin, leaves, '2026-11-30', 'contractEnd');
+  const run = await calculateRun(admin, '2026-11');
+  expect((await slipOf(admin, run, stays)).amounts['PKWT compensation (renewed)']).toBe(3_000_000);
+  expect((await slipOf(admin, run, leaves)).amounts['PKWT compensation']).toBe(3_000_000);
+});

@@ -1,0 +1,87 @@
+import { lock } from '../apps/server/test/payroll/support';
+import { createCompany, download, expect, expectAccessible, fill, openAs, press, test, textOfPdf } from './support';
+
+test('a first run is calculated and locked, and the employee downloads the payslip', async ({ page, server }) => {
+  const { admin, hireUser } = await createCompany(server);
+  const employee = await hireUser({ fullName: 'Siti Rahayu' });
+  await openAs(page, admin, '/payroll');
+  await press(page, 'Create first run');
+  await press(page, 'Start and calculate');
+  await expect(page.getByRole('row', { name: /Siti Rahayu.*Rp261\.350.*Rp9\.338\.650/ })).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Lock');
+  await page.getByRole('dialog').getByRole('button', { name: 'Lock' }).click();
+  await expect(page.getByText('Locked by Ratna Kusuma')).toBeVisible();
+
+  await openAs(page, employee);
+  await press(page, /Monthly pay · November 2026/);
+  await press(page, /Income tax \(PPh 21\)/);
+  await expect(page.getByText(/Legal basis: /)).toBeVisible();
+  await expectAccessible(page);
+  const pdf = await textOfPdf(await download(page, 'Download PDF'));
+  for (const part of ['Siti Rahayu', 'Rp261.350', 'Rp9.338.650']) expect(pdf).toContain(part);
+});
+
+test('acceptance 8: an approved hour of overtime is paid at base / 173', async ({ page, server }) => {
+  const { admin, hireUser } = await createCompany(server);
+  const manager = await hireUser();
+  const employee = await hireUser({ fullName: 'Siti Rahayu', baseSalary: 5_173_000, managerId: manager.id });
+  const { id } = await employee.overtime.request({
+    date: '2026-11-02',
+    start: '17:00',
+    end: '18:00',
+    reason: 'Pesanan',
+  });
+  await manager.requests.act({ ids: [id], action: 'approve' });
+
+  await openAs(page, admin, '/payroll');
+  await press(page, 'New run');
+  await press(page, 'Start and calculate');
+  await page.getByRole('row', { name: /Siti Rahayu/ }).click();
+  await press(page, /Overtime.*Rp44\.853/);
+  await expect(page.getByText(/1\.5 × Rp5\.173\.000 \/ 173/)).toBeVisible();
+
+  await press(page, 'Enter an amount');
+  await fill(page, { Component: 'bonus', Amount: '400000', 'Note on the payslip': 'Target tercapai' });
+  await press(page, 'Save');
+  await press(page, /Bonus.*Rp400\.000/);
+  await expect(page.getByText(/Target tercapai/)).toBeVisible();
+});
+
+test('acceptance 9: the grid saves what is typed and pasted, until the run is locked', async ({ page, server }) => {
+  const { admin, hire } = await createCompany(server);
+  for (const [number, fullName] of [
+    ['01', 'Ani'],
+    ['02', 'Budi'],
+    ['03', 'Citra'],
+  ])
+    await hire({ number, fullName });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openAs(page, admin, '/payroll');
+  await press(page, 'New run');
+  await press(page, 'Manual');
+  await press(page, 'Start and calculate');
+
+  const cell = (name: string) => page.getByRole('textbox', { name });
+  await cell('Overtime, Ani').click();
+  await page.keyboard.type('150000\n250.000\nbanyak\t');
+  await expect(page.getByText('Not an amount: 1 cell')).toBeVisible();
+  await page.evaluate(() => navigator.clipboard.writeText('3\tCitra\tRp900.000\r\n1\tAni\t700,000\r\n'));
+  await page.keyboard.press('ControlOrMeta+V');
+  for (const key of ['ArrowLeft', 'Delete', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByText('All saved')).toBeVisible();
+  await expectAccessible(page);
+  const [run] = (await admin.payroll.listRuns()).items;
+  const entered = async () => (await admin.payroll.listInputs({ id: run.id })).items.map((row) => row.entered);
+  const typed = [{ overtime: 150_000, bonus: 700_000 }, { overtime: 250_000 }, { bonus: 900_000 }];
+  expect(await entered()).toEqual(typed);
+
+  await lock(admin, run);
+  await cell('Bonus, Ani').click();
+  await page.keyboard.type('5000000\n');
+  await expect(page.getByRole('alert').filter({ hasText: 'This run is locked and cannot change.' })).toBeVisible();
+  await page.reload();
+  await expect(cell('Bonus, Ani')).toHaveValue('700.000');
+  await expect(cell('Bonus, Ani')).not.toBeEditable();
+  expect(await entered()).toEqual(typed);
+});
