@@ -52,7 +52,7 @@ create table employees (
   constraint employees_machine_pin_key unique (machine_pin, company_id)
 );
 -- Holds all that a page, a search and a count of the list read.
-create index on employees (company_id, search_text, id) include (join_date, end_date);
+create index on employees (company_id, search_text) include (id, join_date, end_date);
 create index on employees (nik, company_id);
 create index on employees (person_id, company_id);
 

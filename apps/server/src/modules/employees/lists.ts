@@ -1,8 +1,9 @@
+import type { Paging } from '@cloud-hr/contract/core';
 import { employees, type EmployeeRow } from '@cloud-hr/contract/employees';
 import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/rules/time';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
-import { findPage, implement, type Scope } from '#pipeline';
+import { implement, type Scope } from '#pipeline';
 import { containsWords, prepared } from '#platform/database';
 import { employedDuring, findPeople } from './people';
 import { seesPersonal, visibleTo } from './visibility';
@@ -73,18 +74,24 @@ function idsMatching(scope: Scope, filters: Filters, day: LocalDate) {
   if (status) query = query.where(sql`coalesce(end_date < ${day}, false)`, '=', status === 'inactive');
   if (asOf) query = query.where('joinDate', '<=', asOf);
   if (changedSince) query = query.where(changedAfter(scope, changedSince));
-  return query.orderBy(sortColumns[sort], order).orderBy('id', order);
+  return query.orderBy(sortColumns[sort], order).orderBy('searchText', order);
+}
+
+/** The page and the total come from one pass, where `findPage` would make two. */
+async function pageOfIds({ db }: Scope, matching: Expression<{ id: string }>, { limit, offset }: Paging) {
+  const end = offset + limit;
+  const { ids, total } = await db
+    .selectFrom(sql`(select array${matching} as ids offset 0)`.as('matching'))
+    .select([sql<string[]>`ids[${offset + 1}:${end}]`.as('ids'), sql<number>`cardinality(ids)`.as('total')])
+    .executeTakeFirstOrThrow();
+  return { ids, total, nextOffset: end < total ? end : null };
 }
 
 export const listHandlers = implement(employees, {
   async list(scope, filters) {
     const day = filters.asOf ?? scope.today;
-    const page = await findPage(idsMatching(scope, filters, day), filters);
-    const rows = await rowsOn(
-      scope,
-      page.items.map(({ id }) => id),
-      day,
-    );
+    const { ids, ...page } = await pageOfIds(scope, idsMatching(scope, filters, day), filters);
+    const rows = await rowsOn(scope, ids, day);
     const items = rows.map((row) =>
       seesPersonal(scope, row.id) ? row : { ...row, baseSalary: undefined, nik: undefined },
     );

@@ -4,12 +4,12 @@ import { checkHrAdminRemains, relinkMember } from '#modules/companies';
 import { discardFiles } from '#modules/files';
 import { audit, implement, type Scope } from '#pipeline';
 import { documentsOf } from './documents';
-import { employeeDeleting } from './events';
+import { employeeDeleting, employeesChanged } from './events';
 import { lockEmployee } from './people';
 
-const FOREIGN_KEY_VIOLATION = '23503';
+const INTEGRITY_VIOLATION = '23';
 
-/** Set-up goes with the employee. The foreign keys of evidence, such as payslips and clock records, refuse. */
+/** Set-up goes with the employee. The database refuses to lose evidence, such as locked payslips and clock records. */
 export async function removeEmployee(scope: Scope, id: string): Promise<void> {
   const { db } = scope;
   const { personId, fullName, number } = await lockEmployee(scope, id);
@@ -27,7 +27,7 @@ export async function removeEmployee(scope: Scope, id: string): Promise<void> {
   try {
     await db.deleteFrom('employees').where('id', '=', id).execute();
   } catch (error) {
-    throw error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION
+    throw error instanceof pg.DatabaseError && error.code?.startsWith(INTEGRITY_VIOLATION)
       ? hiringRefusals.hasRecords()
       : error;
   }
@@ -36,6 +36,7 @@ export async function removeEmployee(scope: Scope, id: string): Promise<void> {
     documents.map(({ fileId }) => fileId),
   );
   await checkHrAdminRemains(scope);
+  await employeesChanged.emit(scope, { employeeIds: [id] });
   audit(scope, { subject: fullName, changes: [{ field: employeeLabels.number, from: number, to: null }] });
 }
 
