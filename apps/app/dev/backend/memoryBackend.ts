@@ -10,6 +10,7 @@ import { companyHandlers } from './company';
 import { developmentHandlers } from './development';
 import { paySetupHandlers } from './paySetup';
 import { payrollHandlers } from './payroll';
+import { employeeHandlers } from './employees';
 import { colleagues, company, employee } from './people';
 import { requestHandlers } from './requests';
 
@@ -25,6 +26,7 @@ const areas = [
   attendanceHandlers,
   deviceHandlers,
   companyHandlers,
+  employeeHandlers,
 ];
 
 const needsServer = refusal('dev.needsServer', {

@@ -1,4 +1,4 @@
-export { LocationField } from './locations/LocationField';
+export { LocationField, LocationInput } from './locations/LocationField';
 export { MinimumWageNotice } from './locations/MinimumWageNotice';
 export { MinimumWages } from './locations/MinimumWages';
 export { SetupChecklist } from './setup/SetupChecklist';

@@ -11,6 +11,7 @@ import { LeaveCard } from '#features/leave';
 import { ApprovalsCard } from '#features/requests';
 import { FiguresToConfirmCard } from '#features/law';
 import { LatestPayslipCard, ThrDeadlinesCard } from '#features/payroll';
+import { RemindersCard } from '#features/employees';
 import { Columns, Screen, Stack } from '#ui';
 
 const text = { greeting: (name: string) => ({ id: `Halo, ${name}`, en: `Hello, ${name}` }) } satisfies Texts;
@@ -47,7 +48,7 @@ export function HomeScreen() {
           <></>
           <AnnouncementsCard />
           <></>
-          {/* SLOT people: expiring documents, contracts and probation */}
+          <RemindersCard />
         </Stack>
       </Columns>
     </Screen>

@@ -2,6 +2,7 @@ import type { RequestSubject } from '@cloud-hr/contract/requests';
 import type { ComponentType } from 'react';
 import { CorrectionPanel } from '#features/attendance';
 import { LeavePanel } from '#features/leave';
+import { MovementPanel } from '#features/movements';
 import { OvertimePanel } from '#features/overtime';
 import { ClaimPanel, TripPanel } from '#features/trips';
 import { LockRequestPanel } from '#features/payroll';
@@ -15,7 +16,7 @@ export const panels: Partial<Record<RequestSubject, ComponentType<{ requestId: s
 
   attendanceCorrection: CorrectionPanel,
 
-  // SLOT movement
+  movement: MovementPanel,
 
   payrollLock: LockRequestPanel,
 };

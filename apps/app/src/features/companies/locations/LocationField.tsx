@@ -2,7 +2,7 @@ import type { Wording } from '@cloud-hr/rules/text';
 import { api, useRead } from '#data';
 import { fieldOf, Select, type InputProps } from '#ui';
 
-function LocationInput(input: InputProps<string> & { blank?: Wording }) {
+export function LocationInput(input: InputProps<string> & { blank?: Wording }) {
   const places = useRead(api.companies.listLocations, {}).data ?? [];
   return (
     <Select

@@ -1,0 +1,1 @@
+export { EmployeeScreen as default } from '#screens/employees/profile/ProfileScreens';

@@ -1,0 +1,14 @@
+import type { LocalDate } from '@cloud-hr/rules/time';
+import { api, useRead } from '#data';
+import { Warnings } from '../Warnings';
+
+/** Tests a PKWT term against the law while its dates are being typed. */
+export function ContractWarnings(term: {
+  employeeId?: string;
+  startDate?: LocalDate | null;
+  endDate?: LocalDate | null;
+}) {
+  const { checkContract } = api.employees;
+  const warnings = useRead(checkContract, checkContract.input.safeParse(term).data ?? null, { live: true });
+  return <Warnings warnings={warnings.data} />;
+}

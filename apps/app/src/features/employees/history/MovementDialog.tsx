@@ -1,0 +1,48 @@
+import type { Employee } from '@cloud-hr/contract/employees';
+import type { MovementDraft, MovementType } from '@cloud-hr/contract/movements';
+import { addDays, later, periodOf, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
+import { api, useAction, useCompany, useOperationForm } from '#data';
+import { Button, commonText, FormDialog, TextField } from '#ui';
+import { HireFields, JobMovementFields, TerminationFields } from './MovementFields';
+import { text } from './text';
+import { useRecording } from './useRecording';
+
+interface MovementDialogProps {
+  employee: Employee;
+  type: MovementType;
+  draft?: MovementDraft;
+  onClose(): void;
+}
+
+export const firstOfNextMonth = (today: LocalDate): LocalDate => addDays(rangeOfPeriod(periodOf(today)).to, 1);
+
+function variantFor(type: MovementType, { joinDate }: Employee, today: LocalDate) {
+  const nextMonth = firstOfNextMonth(later(today, joinDate));
+  if (type === 'hire') return { title: text.correctHire, Fields: HireFields, effectiveDate: joinDate };
+  if (type === 'termination')
+    return { title: text.end, Fields: TerminationFields, effectiveDate: addDays(nextMonth, -1) };
+  return { title: text.recordMovement, Fields: JobMovementFields, effectiveDate: nextMonth };
+}
+
+export function MovementDialog({ employee, type, draft, onClose }: MovementDialogProps) {
+  const { title, Fields, effectiveDate } = variantFor(type, employee, useCompany().today);
+  const { submitLabel, onDone, showHistory } = useRecording(employee.id, onClose);
+  const form = useOperationForm(api.movements.record, {
+    values: draft ? { ...draft.movement, draft } : { employeeId: employee.id, type, effectiveDate },
+    onDone,
+  });
+  const saveDraft = useAction(api.movements.saveDraft, { done: commonText.saved, onDone: showHistory });
+  return (
+    <FormDialog form={form} title={title} submitLabel={submitLabel} danger={type === 'termination'} onClose={onClose}>
+      <Fields form={form} employee={employee} />
+      <TextField form={form} name="note" label={text.note} hint={text.noteHint} optional />
+      {type !== 'hire' && (
+        <Button
+          label={text.saveDraft}
+          busy={saveDraft.busy}
+          onPress={form.handleSubmit((values) => saveDraft.run(values))}
+        />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,128 @@
+import { employeeLabels, exitReasonLabels, workerTypeLabels, type Employee } from '@cloud-hr/contract/employees';
+import { effectiveDateLabel, movementTypeLabels } from '@cloud-hr/contract/movements';
+import { formatRupiah } from '@cloud-hr/rules/money';
+import type { Wording } from '@cloud-hr/rules/text';
+import { useWatch } from 'react-hook-form';
+import { useCompany, type api, type FormValues } from '#data';
+import { LocationField } from '#features/companies';
+import { PersonField, PositionField } from '#features/people';
+import { CheckboxField, Columns, DateField, MoneyField, Notice, optionsFrom, SelectField, Text, type Form } from '#ui';
+import { text } from './text';
+
+interface MovementFieldsProps {
+  form: Form<FormValues<typeof api.movements.record>>;
+  employee: Employee;
+}
+
+const kinds = (['promotion', 'salaryChange', 'mutation', 'transfer', 'demotion'] as const).map((value) => ({
+  value,
+  label: movementTypeLabels[value],
+}));
+const reasons = optionsFrom(exitReasonLabels).filter(({ value }) => value !== 'groupTransfer');
+
+function ChangeFields({ form, employee }: MovementFieldsProps) {
+  const [type, clearsManager] = useWatch({ control: form.control, name: ['type', 'clearsManager'] });
+  const changing = (current: Wording) => ({ form, hint: type === 'hire' ? undefined : text.now(current) });
+  return (
+    <>
+      {type !== 'salaryChange' && (
+        <>
+          <PositionField
+            {...changing(employee.positionTitle)}
+            name="toPositionId"
+            label={text.newPosition}
+            blank={text.unchanged}
+          />
+          {!clearsManager && (
+            <PersonField
+              {...changing(employee.managerName ?? text.noManager)}
+              name="toManagerId"
+              label={text.newManager}
+              blank={text.unchanged}
+            />
+          )}
+          <CheckboxField
+            form={form}
+            name="clearsManager"
+            label={text.noManager}
+            onChanged={() => form.setValue('toManagerId', null)}
+          />
+          <Columns minWidth={180}>
+            <LocationField
+              {...changing(employee.locationName)}
+              name="toLocationId"
+              label={employeeLabels.location}
+              blank={text.unchanged}
+            />
+            <SelectField
+              {...changing(workerTypeLabels[employee.workerType])}
+              name="toWorkerType"
+              label={employeeLabels.workerType}
+              blank={text.unchanged}
+              options={optionsFrom(workerTypeLabels)}
+            />
+          </Columns>
+        </>
+      )}
+      {employee.details && (
+        <MoneyField
+          {...changing(formatRupiah(employee.details.baseSalary))}
+          name="newSalary"
+          label={text.newSalary}
+          optional={type !== 'salaryChange'}
+        />
+      )}
+    </>
+  );
+}
+
+export function JobMovementFields({ form, employee }: MovementFieldsProps) {
+  const { today } = useCompany();
+  const effectiveDate = useWatch({ control: form.control, name: 'effectiveDate' });
+
+  function clearHidden(type: unknown) {
+    if (type !== 'salaryChange') return;
+    for (const name of ['toPositionId', 'toManagerId', 'toLocationId', 'toWorkerType'] as const)
+      form.setValue(name, null);
+    form.setValue('clearsManager', false);
+  }
+
+  return (
+    <>
+      <Columns minWidth={180}>
+        <SelectField form={form} name="type" label={text.kind} options={kinds} onChanged={clearHidden} />
+        <DateField form={form} name="effectiveDate" label={effectiveDateLabel} />
+      </Columns>
+      {effectiveDate <= today && <Notice tone="warning">{text.backdated}</Notice>}
+      <ChangeFields form={form} employee={employee} />
+    </>
+  );
+}
+
+export function HireFields({ form, employee }: MovementFieldsProps) {
+  return (
+    <>
+      <Text color="muted">{text.hireHint}</Text>
+      <DateField form={form} name="effectiveDate" label={employeeLabels.joinDate} />
+      <ChangeFields form={form} employee={employee} />
+    </>
+  );
+}
+
+export function TerminationFields({ form }: MovementFieldsProps) {
+  const { today } = useCompany();
+  const hasLeft = useWatch({ control: form.control, name: 'effectiveDate' }) < today;
+  return (
+    <>
+      <DateField form={form} name="effectiveDate" label={employeeLabels.endDate} />
+      <SelectField
+        form={form}
+        name="leavingReason"
+        label={employeeLabels.leavingReason}
+        hint={text.reasonHint}
+        options={reasons}
+      />
+      <Notice tone={hasLeft ? 'warning' : 'info'}>{hasLeft ? text.leftEffect : text.leavingEffect}</Notice>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { joinWordings, type Phrase, type Texts, type Wording } from '@cloud-hr/rules/text';
+import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
+
+export const text = {
+  recordMovement: { id: 'Catat pergerakan', en: 'Record movement' },
+  transfer: { id: 'Pindah ke perusahaan grup', en: 'Transfer to sister company' },
+  end: { id: 'Akhiri masa kerja', en: 'End employment' },
+  rehire: { id: 'Pekerjakan kembali', en: 'Rehire' },
+  correctHire: { id: 'Koreksi data awal', en: 'Correct the hire' },
+  record: { id: 'Catat', en: 'Record' },
+  sendForApproval: { id: 'Ajukan persetujuan', en: 'Send for approval' },
+  recorded: { id: 'Pergerakan dicatat', en: 'Movement recorded' },
+  sent: { id: 'Diajukan untuk persetujuan', en: 'Sent for approval' },
+  saveDraft: { id: 'Simpan sebagai draf', en: 'Save as draft' },
+  reviewDraft: { id: 'Tinjau draf', en: 'Review draft' },
+  deleteDraftEffect: { id: 'Draf ini tidak akan pernah berlaku.', en: 'This draft will never take effect.' },
+  draftBy: (name: string) => ({ id: `Draf oleh ${name}`, en: `Drafted by ${name}` }),
+  pending: { id: 'Menunggu persetujuan', en: 'Awaiting approval' },
+  upcoming: { id: 'Belum berlaku', en: 'Upcoming' },
+  seeRequest: { id: 'Lihat pengajuan', en: 'See request' },
+  lastDay: (day: LocalDate) => ({ id: `Hari terakhir ${formatDate(day).id}`, en: `Last day ${formatDate(day).en}` }),
+  withdraw: { id: 'Batalkan', en: 'Withdraw' },
+  withdrawn: { id: 'Pergerakan dibatalkan', en: 'Movement withdrawn' },
+  withdrawNamed: (title: Phrase) => ({ id: `Batalkan "${title.id}"?`, en: `Withdraw "${title.en}"?` }),
+  withdrawEffect: {
+    id: 'Pergerakan ini tidak jadi berlaku dan hilang dari riwayat.',
+    en: 'It will not take effect, and leaves the history.',
+  },
+  withdrawTransferEffect: {
+    id: 'Karyawan tetap bekerja di sini, dan datanya di perusahaan tujuan dihapus.',
+    en: 'The employee stays here, and their record at the sister company is deleted.',
+  },
+
+  kind: { id: 'Jenis pergerakan', en: 'Kind of movement' },
+  newPosition: { id: 'Jabatan baru', en: 'New position' },
+  newManager: { id: 'Atasan baru', en: 'New manager' },
+  noManager: { id: 'Tanpa atasan', en: 'No manager' },
+  newSalary: { id: 'Gaji pokok baru', en: 'New base salary' },
+  unchanged: { id: 'Tidak berubah', en: 'No change' },
+  now: (value: Wording) => joinWordings([{ id: 'Saat ini:', en: 'Now:' }, value], ' '),
+  note: { id: 'Catatan', en: 'Note' },
+  noteHint: {
+    id: 'Misalnya nomor SK. Hanya terlihat oleh admin.',
+    en: 'Such as the number of the decision letter. Only admins see it.',
+  },
+  backdated: {
+    id: 'Ini langsung berlaku dan tidak dapat dibatalkan. Selisih untuk bulan yang sudah dikunci masuk ke penggajian berikutnya.',
+    en: 'This takes effect at once and cannot be withdrawn. Any difference for a locked month goes into the next payroll.',
+  },
+  hireHint: {
+    id: 'Untuk salah input saat karyawan ditambahkan. Isi hanya yang keliru; koreksi berlaku sejak hari pertama.',
+    en: 'For a slip made when the employee was added. Fill in only what was wrong; it applies from the first day.',
+  },
+  leavingEffect: {
+    id: 'Setelah hari terakhir, ia hanya dapat membuka slip gaji dan bukti potongnya. Sampai hari itu, ini masih dapat dibatalkan.',
+    en: 'After the last day they can open only their payslips and tax slips. Until then, this can be withdrawn.',
+  },
+  leftEffect: {
+    id: 'Hari terakhir sudah lewat: aksesnya langsung berakhir, kecuali slip gaji dan bukti potong, dan ini tidak dapat dibatalkan.',
+    en: 'The last day has passed: their access ends at once, but for payslips and tax slips, and this cannot be withdrawn.',
+  },
+  reasonHint: { id: 'Menentukan pesangon dalam gaji terakhirnya.', en: 'Sets the severance in their last pay.' },
+
+  company: { id: 'Perusahaan tujuan', en: 'New company' },
+  firstDay: { id: 'Hari pertama', en: 'First day' },
+  headOffice: { id: 'Ikuti kantor pusat', en: 'The head office' },
+  numberHint: { id: 'Kosongkan untuk memakai nomor berikutnya.', en: 'Leave it empty to take the next number.' },
+  transferEffect: {
+    id: 'Masa kerja di sini berakhir sehari sebelumnya. Akses masuk, data pribadi, dokumen, masa kerja, saldo cuti, dan pinjaman ikut pindah.',
+    en: 'The employment here ends the day before. Sign-in, personal data, documents, service date, leave and loans go along.',
+  },
+  rehireEffect: {
+    id: 'Ini membuka masa kerja baru dengan akses masuk, data pribadi, dan dokumen yang sama.',
+    en: 'This opens a new employment with the same sign-in, personal data and documents.',
+  },
+  keepsService: (day: LocalDate) => ({
+    id: `Hitung masa kerja sejak ${formatDate(day).id}`,
+    en: `Count service from ${formatDate(day).en}`,
+  }),
+} satisfies Texts;

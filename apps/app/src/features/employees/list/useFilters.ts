@@ -1,0 +1,34 @@
+import type { WorkerType } from '@cloud-hr/contract/employees';
+import { router, useLocalSearchParams } from 'expo-router';
+
+type Filters = {
+  status?: 'active' | 'inactive' | 'all';
+  asOf?: string;
+  orgUnitId?: string;
+  positionId?: string;
+  managerId?: string;
+  locationId?: string;
+  workerType?: WorkerType;
+};
+
+/** The list's filters, which live in the address. */
+export function useFilters() {
+  const {
+    status = 'active',
+    asOf,
+    orgUnitId,
+    positionId,
+    managerId,
+    locationId,
+    workerType,
+  } = useLocalSearchParams<Filters>();
+  const filters = { status, asOf, orgUnitId, positionId, managerId, locationId, workerType };
+  return {
+    filters,
+    isFiltered: Object.values(filters).some((value) => value && value !== 'active'),
+    bind: <Name extends keyof Filters>(name: Name) => ({
+      value: filters[name],
+      onChange: (value: string | null) => router.setParams({ [name]: value ?? undefined }),
+    }),
+  };
+}

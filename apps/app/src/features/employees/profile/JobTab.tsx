@@ -1,0 +1,81 @@
+import {
+  employeeLabels as labels,
+  exitReasonLabels,
+  workerTypeLabels,
+  type Employee,
+} from '@cloud-hr/contract/employees';
+import { positionLabels } from '@cloud-hr/contract/organization';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { formatDate } from '@cloud-hr/rules/time';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import { api } from '#data';
+import { Card, Columns, Facts, ListRow, Stack } from '#ui';
+import { EmploymentFields } from '../form/JobFields';
+import { ContractsCard } from './ContractsCard';
+import { EditableCard, yesOrNo } from './EditableCard';
+import { LinksCard } from './LinksCard';
+import { text } from './text';
+
+function OtherEmployments({ employee }: { employee: Employee }) {
+  return (
+    <Card title={text.otherEmployments}>
+      {employee.otherEmployments.map(({ id, number, joinDate, endDate }) => (
+        <ListRow
+          key={id}
+          icon={Briefcase}
+          title={joinWordings([formatDate(joinDate), endDate && formatDate(endDate)], ' – ')}
+          detail={number}
+          href={`/employees/${id}?tab=job`}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function JobTab({ employee }: { employee: Employee }) {
+  const { details, probationEnd, endDate } = employee;
+  return (
+    <Columns minWidth={380}>
+      <Stack>
+        <Card title={employee.status === 'active' ? text.job : text.lastJob}>
+          <Facts
+            facts={[
+              [labels.position, employee.positionTitle],
+              [positionLabels.grade, employee.grade],
+              [positionLabels.orgUnitName, employee.orgUnitName],
+              [labels.manager, employee.managerName],
+              [labels.location, employee.locationName],
+              [labels.workerType, workerTypeLabels[employee.workerType]],
+              !details && [labels.email, employee.email],
+              !details && [labels.phone, employee.phone],
+            ]}
+          />
+        </Card>
+        <ContractsCard employee={employee} />
+        <LinksCard employee={employee} />
+      </Stack>
+      <Stack>
+        <EditableCard
+          title={text.employment}
+          employee={employee}
+          operation={api.employees.updateEmployment}
+          Fields={EmploymentFields}
+        >
+          <Facts
+            facts={[
+              [labels.number, employee.number],
+              [labels.joinDate, formatDate(employee.joinDate)],
+              [labels.serviceDate, formatDate(employee.serviceDate)],
+              probationEnd !== null && [labels.probationEnd, formatDate(probationEnd)],
+              endDate !== null && [labels.endDate, formatDate(endDate)],
+              details?.leavingReason && [labels.leavingReason, exitReasonLabels[details.leavingReason]],
+              [labels.mustClock, yesOrNo(employee.mustClock)],
+              details && [labels.machinePin, details.machinePin],
+            ]}
+          />
+        </EditableCard>
+        {employee.otherEmployments.length > 0 && <OtherEmployments employee={employee} />}
+      </Stack>
+    </Columns>
+  );
+}

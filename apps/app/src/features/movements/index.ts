@@ -1,0 +1,2 @@
+export { MovementChanges } from './MovementChanges';
+export { MovementPanel } from './MovementPanel';

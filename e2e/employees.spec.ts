@@ -1,0 +1,136 @@
+import {
+  createCompany,
+  expect,
+  expectAccessible,
+  fill,
+  jpegFile,
+  newAddress,
+  openAs,
+  phone,
+  pick,
+  press,
+  setClocks,
+  test,
+} from './support';
+
+test('acceptance 1: a fresh account creates a company, a unit and an employee, who appears in the list', async ({
+  page,
+  server,
+}) => {
+  await openAs(page, await server.register(newAddress(), 'Ratna Kusuma', 'en'));
+  await press(page, 'Create first company');
+  await fill(page, { 'Company name': 'PT Maju Jaya', 'JKK risk class': 'veryLow' });
+  await pick(page, 'Region of the head office', 'Aceh');
+  await press(page, 'Create company');
+
+  await press(page, 'Employees');
+  await press(page, 'Create first employee');
+  await fill(page, { 'Full name': 'Sutrisno', NIK: '3171 9925 0390 0001', 'Date of birth': '1990-03-26' });
+  await expect(page.getByText('The date of birth differs from the one in the NIK.')).toBeVisible();
+  await press(page, 'Create first position');
+  await fill(page, { 'Unit name': 'Produksi' });
+  await press(page, 'Save');
+  await fill(page, { Title: 'Operator' });
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Position: Operator' })).toBeVisible();
+  await fill(page, { 'Base salary': '6.300.000', 'PTKP status': 'K1' });
+  await expectAccessible(page);
+  await press(page, 'Save');
+
+  await expect(page.getByRole('row', { name: /Sutrisno.*0001 · Operator.*Produksi.*Rp6\.300\.000/ })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('HR reorganizes the tree, promotes someone from next month and transfers someone to a sister company', async ({
+  page,
+  server,
+}) => {
+  const company = await createCompany(server);
+  const sister = await company.createSister();
+  const { admin, unitId } = company;
+  const operations = await admin.organization.createUnit({ name: 'Operasional' });
+  await admin.organization.createPosition({ title: 'Mandor', grade: 4, orgUnitId: unitId });
+  await sister.admin.organization.createPosition({ title: 'Kasir', grade: 2, orgUnitId: sister.unitId });
+  await company.hire({ fullName: 'Siti Rahayu' });
+  await company.hire({ fullName: 'Wulandari' });
+
+  await openAs(page, admin, '/organization');
+  await press(page, 'Actions for Produksi');
+  await press(page, 'Move');
+  await pick(page, 'Under', 'Operasional');
+  await press(page, 'Move');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await press(page, 'Employees');
+  await fill(page, { Unit: operations.id });
+
+  await page.getByText('Siti Rahayu').click();
+  await press(page, 'Record movement');
+  await pick(page, 'New position', 'Mandor');
+  await fill(page, { 'New base salary': '12.000.000' });
+  await expectAccessible(page);
+  await press(page, 'Record');
+  await expect(page.getByRole('listitem').first()).toContainText(
+    /Promotion.*1 Dec 2026 · Upcoming.*Rp10\.000\.000 → Rp12\.000\.000/,
+  );
+
+  await press(page, 'Back');
+  await expect(page.getByRole('row', { name: /Siti Rahayu.*Operator.*Rp10\.000\.000/ })).toBeVisible();
+  await page.getByText('Wulandari').click();
+  await expect(page.getByRole('heading', { name: 'Wulandari' })).toBeVisible();
+  await press(page, 'More actions');
+  await press(page, 'Transfer to sister company');
+  await pick(page, 'Position', 'Kasir');
+  await press(page, 'Record');
+  await expect(page.getByText('Transfer to PT Adik Usaha')).toBeVisible();
+  await expectAccessible(page);
+
+  await setClocks(page, server, '2026-12-01');
+  await openAs(page, sister.admin, '/employees');
+  await expect(page.getByRole('row', { name: /Wulandari.*Kasir.*Active/ })).toBeVisible();
+  await openAs(page, admin, '/employees');
+  await expect(page.getByRole('row', { name: /Siti Rahayu.*Mandor.*Rp12\.000\.000/ })).toBeVisible();
+  await expect(page.getByText('Wulandari')).toBeHidden();
+
+  await press(page, 'As of today');
+  await fill(page, { Date: '2026-06-30' });
+  await press(page, 'Show');
+  await expect(page.getByRole('row', { name: /Siti Rahayu.*Operator.*Rp10\.000\.000/ })).toBeVisible();
+  await expect(page.getByText('Wulandari')).toBeVisible();
+});
+
+test.describe('on a phone', () => {
+  test.use(phone);
+
+  test('an employee keeps their contact details and files a document; their manager gets neither tab', async ({
+    page,
+    server,
+  }) => {
+    const company = await createCompany(server);
+    const manager = await company.hireUser();
+    const siti = await company.hireUser({ managerId: manager.id });
+
+    await openAs(page, siti, '/profile');
+    await press(page, 'Edit contact details');
+    await fill(page, { 'Mobile number': '0812 3456 7890' });
+    await press(page, 'Save');
+    await expect(page.getByText('+6281234567890')).toBeVisible();
+
+    await press(page, 'Documents');
+    await press(page, 'Upload first document');
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
+    await chooser.setFiles({
+      name: 'sim.jpg',
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from(await (await jpegFile()).arrayBuffer()),
+    });
+    await expect(page.getByText('sim.jpg')).toBeVisible();
+    await fill(page, { 'Kind of document': 'drivingLicence', 'Expires on': '2026-11-12' });
+    await press(page, 'Save');
+    await press(page, /Driving licence.*10 days left/);
+    await expect(page.getByRole('dialog').getByRole('img', { name: 'Driving licence' })).toBeAttached();
+    await expectAccessible(page);
+
+    await openAs(page, manager, `/employees/${siti.id}?tab=pay`);
+    await expect(page.getByRole('main').getByRole('tab')).toHaveText(['Job', 'History']);
+  });
+});
