@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { Platform, RefreshControl } from 'react-native';
 import { api } from '#data';
 import { createMemoryBackend } from '../dev/backend/memoryBackend';
@@ -10,7 +10,8 @@ const overtime = { date: '2026-11-02', start: '17:00', end: '22:00', reason: 'St
 
 async function pickToday(label: RegExp) {
   await press(label);
-  if (Platform.OS === 'ios') return press('Monday, 2 Nov 2026');
+  if (Platform.OS === 'ios')
+    return fireEvent.press(within(screen.getByLabelText('From')).getByText('Monday, 2 Nov 2026'));
   const [{ value, onValueChange }] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
   await act(async () => onValueChange({}, value));
 }

@@ -208,6 +208,25 @@ test('an approver is reminded every second day until they decide', async () => {
   expect(await remindersBy('2026-11-09')).toBe(1);
 });
 
+test('a manager decides a raise without seeing it, and the employee is not told of the proposal', async () => {
+  const { admin, manager, employee, setWorkflow } = await createTeam(server);
+  await setWorkflow('movement', 'directManager');
+  await admin.movements.record({
+    employeeId: employee.id,
+    type: 'salaryChange',
+    effectiveDate: '2026-12-01',
+    newSalary: 12_345_000,
+  });
+  const inbox = await manager.requests.inbox();
+  const [{ id }] = inbox.items;
+  const seenBy = async (user) =>
+    JSON.stringify([await user.requests.get({ id }), await user.movements.getRequest({ id })]);
+  expect(JSON.stringify(inbox) + (await seenBy(manager))).not.toMatch(/12\.?345\.?000/);
+  expect(await seenBy(admin)).toMatch(/12\.?345\.?000/);
+  await expectRefusal(employee.requests.get({ id }), 'notFound');
+  expect(await approve(manager, { id })).toMatchObject([{ status: 'approved' }]);
+});
+
 test('the list filters by name, status and time of change', async () => {
   const { admin, manager, askLeave } = await createTeam(server);
   const [first] = [await askLeave('2026-11-16'), await askLeave('2026-11-16', '2026-11-16', {}, manager)];

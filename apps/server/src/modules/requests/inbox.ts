@@ -2,7 +2,7 @@ import { requests } from '@cloud-hr/contract/requests';
 import { groupBy } from '@cloud-hr/rules/lists';
 import { addDays } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { defineDailyJob, implement, type Scope } from '#pipeline';
+import { defineDailyJob, implement, pageFrom, type Scope } from '#pipeline';
 import { attachmentsOf } from './attachments';
 import { withDeciders } from './directory';
 import { tellDeciders } from './notices';
@@ -26,11 +26,11 @@ function findCandidates({ db, actor, today }: Scope) {
 }
 
 export const inboxHandlers = implement(requests, {
-  async inbox(scope, { limit, offset }) {
+  async inbox(scope, paging) {
     const waiting = (await withDeciders(scope, await findCandidates(scope))).filter((request) =>
       asDecider(scope, request),
     );
-    const page = waiting.slice(offset, offset + limit);
+    const { items: page, ...counts } = pageFrom(waiting, paging);
     const summarize = await summarizer(scope, page);
     const files = groupBy(
       await attachmentsOf(
@@ -45,8 +45,7 @@ export const inboxHandlers = implement(requests, {
         attachments: files.get(request.id) ?? [],
         onBehalfOf: asDecider(scope, request)?.onBehalfOf ?? null,
       })),
-      total: waiting.length,
-      nextOffset: offset + limit < waiting.length ? offset + limit : null,
+      ...counts,
     };
   },
 });

@@ -1,9 +1,10 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { api, useCompany, usePagedList } from '#data';
 import { peopleText, PersonInput } from '#features/people';
 import { UnsettledList } from '#features/trips';
-import { Screen, Stack, Tabs, useTabs, useUrlParam } from '#ui';
+import { commonText, IconButton, Screen, Stack, Tabs, usePullToRefresh, useTabs, useUrlParam } from '#ui';
 import { subjectIcons } from '../looks';
 import { RequestList } from '../RequestList';
 import { text } from '../text';
@@ -42,6 +43,8 @@ export function ApprovalsScreen() {
   });
   const [deciding, forms] = [useDeciding(), useRequestForms()];
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  // A browser has no pull to refresh.
+  const { onRefresh, refreshing } = usePullToRefresh();
   const [isDelegating, setDelegating] = useState(false);
 
   const selected = inbox.data?.filter(({ id }) => selectedIds.includes(id)) ?? [];
@@ -66,6 +69,11 @@ export function ApprovalsScreen() {
       title={inboxText.approvals}
       fill={tabs.current === 'all'}
       action={actions[tabs.current]}
+      aside={
+        tabs.current === 'inbox' && (
+          <IconButton icon={RefreshCw} label={commonText.refresh} onPress={onRefresh} busy={refreshing} />
+        )
+      }
       more={[tabs.current !== 'all' && forms.order, ...entering]}
     >
       <Tabs {...tabs} />
