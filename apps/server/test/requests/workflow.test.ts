@@ -220,7 +220,7 @@ test('a manager decides a raise without seeing it, and the employee is not told 
   const inbox = await manager.requests.inbox();
   const [{ id }] = inbox.items;
   const seenBy = async (user) =>
-    JSON.stringify([await user.requests.get({ id }), await user.movements.getRequest({ id })]);
+    JSON.stringify([await user.requests.get({ id }), await user.movements.getProposal({ requestId: id })]);
   expect(JSON.stringify(inbox) + (await seenBy(manager))).not.toMatch(/12\.?345\.?000/);
   expect(await seenBy(admin)).toMatch(/12\.?345\.?000/);
   await expectRefusal(employee.requests.get({ id }), 'notFound');
