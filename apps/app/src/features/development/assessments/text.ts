@@ -43,8 +43,8 @@ export const text = {
     en: 'A promotion was drafted. It takes effect only once approved.',
   },
   awaitsAssessor: (name: string) => ({
-    id: `Hasilnya muncul setelah ${name} menyelesaikan asesmen.`,
-    en: `The scores appear once ${name} completes the assessment.`,
+    id: `Ini level saat ini. Hasilnya muncul setelah ${name} menyelesaikan asesmen.`,
+    en: `These are the present levels. The scores appear once ${name} completes the assessment.`,
   }),
 
   note: { id: 'Catatan asesor', en: "Assessor's note" },
