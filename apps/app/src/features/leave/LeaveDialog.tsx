@@ -6,7 +6,19 @@ import { useEffect } from 'react';
 import { api, useCompany, useRead } from '#data';
 import { FileField } from '#features/files';
 import { DateRangeFields, RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
-import { Checkbox, Choice, commonText, Loaded, Notice, optionsFrom, SelectField, Stack, TextField, useSay } from '#ui';
+import {
+  Checkbox,
+  Choice,
+  commonText,
+  Dialog,
+  Loaded,
+  Notice,
+  optionsFrom,
+  SelectField,
+  Stack,
+  TextField,
+  useSay,
+} from '#ui';
 import { NoLeaveTypes } from './NoLeaveTypes';
 import { text } from './text';
 
@@ -76,37 +88,40 @@ export function LeaveDialog(dialog: RequestDialogProps) {
     if (usualId) setValue('leaveTypeId', usualId);
   }, [usualId, setValue]);
 
+  if (types.data && open.length === 0) {
+    return (
+      <Dialog title={text.request} onClose={dialog.onClose}>
+        <NoLeaveTypes title={text.noTypes} onLeave={dialog.onClose} />
+      </Dialog>
+    );
+  }
   return (
     <RequestDialog form={form} subject="leave">
       <Loaded query={types}>
-        {() =>
-          open.length === 0 ? (
-            <NoLeaveTypes title={text.noTypes} onLeave={dialog.onClose} />
-          ) : (
-            <>
-              <SelectField
-                form={form}
-                name="leaveTypeId"
-                label={text.type}
-                options={open.map(asOption)}
-                hint={type && describeQuota(type.quota)}
-                onChanged={() => setHalfDays([])}
-              />
-              <DateRangeFields form={form} onChanged={() => setHalfDays([])} />
-              {dates && <Cost dates={dates} refusal={form.failure?.message} />}
-              {dates && type?.allowsHalfDays && (
-                <HalfDaysInput {...dates} value={dates.halfDays} onChange={setHalfDays} />
-              )}
-              <TextField form={form} name="reason" label={commonText.reason} optional />
-              <FileField
-                form={form}
-                name="attachmentId"
-                label={text.attachment}
-                optional={dialog.forSomeone || !type?.needsAttachment}
-              />
-            </>
-          )
-        }
+        {() => (
+          <>
+            <SelectField
+              form={form}
+              name="leaveTypeId"
+              label={text.type}
+              options={open.map(asOption)}
+              hint={type && describeQuota(type.quota)}
+              onChanged={() => setHalfDays([])}
+            />
+            <DateRangeFields form={form} onChanged={() => setHalfDays([])} />
+            {dates && <Cost dates={dates} refusal={form.failure?.message} />}
+            {dates && type?.allowsHalfDays && (
+              <HalfDaysInput {...dates} value={dates.halfDays} onChange={setHalfDays} />
+            )}
+            <TextField form={form} name="reason" label={commonText.reason} optional />
+            <FileField
+              form={form}
+              name="attachmentId"
+              label={text.attachment}
+              optional={dialog.forSomeone || !type?.needsAttachment}
+            />
+          </>
+        )}
       </Loaded>
     </RequestDialog>
   );

@@ -63,7 +63,7 @@ export const text = {
 
   approve: { id: 'Setujui', en: 'Approve' },
   reject: { id: 'Tolak', en: 'Reject' },
-  consent: { approve: { id: 'Bersedia', en: 'Accept' }, reject: { id: 'Tidak bersedia', en: 'Decline' } },
+  consent: { approve: { id: 'Bersedia', en: 'Accept' }, reject: { id: 'Tolak', en: 'Decline' } },
   decideMany: {
     approve: (count: number) => ({ id: `Setujui ${count} pengajuan`, en: `Approve ${count} requests` }),
     reject: (count: number) => ({ id: `Tolak ${count} pengajuan`, en: `Reject ${count} requests` }),

@@ -83,7 +83,9 @@ export function Inbox({ source, ...selection }: Selection & { source: ListSource
           </Card>
         ) : (
           <Stack gap={3}>
-            <SelectionBar {...selection} requests={requests} />
+            {(requests.length > 1 || selection.selected.length > 0) && (
+              <SelectionBar {...selection} requests={requests} />
+            )}
             {inBatches(requests, 2).map((pair, n) => (
               <Columns key={n} minWidth={380} gap={3}>
                 {pair.map((request) => (
