@@ -1,5 +1,5 @@
 import type { Phrase } from '@cloud-hr/rules/text';
-import { leavingReasonLabels, leavingReasons } from '@cloud-hr/rules/worker';
+import { leavingReasonLabels, leavingReasons, sexes, type Sex } from '@cloud-hr/rules/worker';
 
 export const payBases = ['monthly', 'daily'] as const;
 export type PayBasis = (typeof payBases)[number];
@@ -9,8 +9,7 @@ export const payBasisLabels: Record<PayBasis, Phrase> = {
   daily: { id: 'Per hari hadir', en: 'Per day attended' },
 };
 
-export const sexes = ['male', 'female'] as const;
-export type Sex = (typeof sexes)[number];
+export { sexes, type Sex };
 
 export const sexLabels: Record<Sex, Phrase> = {
   male: { id: 'Laki-laki', en: 'Male' },

@@ -1,9 +1,9 @@
 import type { Phrase } from '@cloud-hr/rules/text';
+import { workerTypes, type WorkerType } from '@cloud-hr/rules/worker';
 import { z } from 'zod';
 import { shown } from '../core';
 
-export const workerTypes = ['permanent', 'contract', 'nonEmployee'] as const;
-export type WorkerType = (typeof workerTypes)[number];
+export { workerTypes, type WorkerType };
 
 export const workerTypeLabels: Record<WorkerType, Phrase> = {
   permanent: { id: 'Tetap (PKWTT)', en: 'Permanent (PKWTT)' },

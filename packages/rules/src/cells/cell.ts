@@ -30,11 +30,12 @@ export function refuse(cell: Cell, reason: keyof typeof refusals): CellProblem {
   return { ok: false, kind: 'refusal', code, message: refusals[code] };
 }
 
-/** Without stray spaces, the invisible marks that pasting leaves, or the apostrophe that makes Excel keep text. */
+/** Without stray spaces, the invisible marks that pasting leaves, or the `'` or `="…"` that makes Excel keep text. */
 export function textOf(cell: Cell): string {
   return String(cell ?? '')
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
     .replace(/^\s*['‘’]/, '')
+    .replace(/^="(.*)"$/, '$1')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,9 +1,6 @@
 import { keysOf } from '../lists';
-import type { Religion } from '../worker';
+import type { Religion, Sex, WorkerType } from '../worker';
 import { accept, ask, keyOf, refuse, type Cell, type Reading } from './cell';
-
-type Sex = 'male' | 'female';
-type WorkerType = 'permanent' | 'contract' | 'nonEmployee';
 
 function vocabulary<Meaning extends string>(spellings: Record<Meaning, string[]>): (cell: Cell) => Meaning | null {
   const meanings = new Map(

@@ -22,6 +22,10 @@ export const refusals = {
     id: 'Urutan tanggal dan bulannya berbeda dari tanggal lain di berkas ini. Periksa semua tanggal dan samakan urutannya.',
     en: 'Day and month are in a different order from the rest of the file. Check every date and use one order.',
   },
+  notMonth: {
+    id: 'Isi sel ini tidak terbaca sebagai bulan. Tulis seperti 11 atau November 2026.',
+    en: 'This cannot be read as a month. Write it like 11 or November 2026.',
+  },
   notDateTime: {
     id: 'Tidak ada jam yang terbaca setelah tanggal. Tulis seperti 2026-11-02 07:38.',
     en: 'No readable time follows the date. Write it like 2026-11-02 07:38.',

@@ -1,4 +1,5 @@
 export * from './bpjs';
+export * from './kinds';
 export * from './leaving';
 export * from './nik';
 export * from './numbers';

@@ -19,7 +19,7 @@ import { workPlanHandlers } from './work-plans';
 export { attendanceDaysOf } from './days';
 export { clocksRecorded, type RecordedClock } from './events';
 export { loadPlans, type Plans } from './facts';
-export { recordScans, type Scan } from './scans';
+export { previewScans, recordScans, type Scan } from './scans';
 export { tallyAttendanceOf, type Tally } from './tally';
 export { clockedTimesOn } from './times';
 

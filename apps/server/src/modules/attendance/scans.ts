@@ -39,6 +39,8 @@ interface NumberedScan extends Scan {
   day: LocalDate;
 }
 
+type Batch = [employeeId: string, scans: NumberedScan[]][];
+
 /** Small enough that working out one batch never holds up other requests. */
 const PEOPLE_PER_BATCH = 100;
 
@@ -84,7 +86,7 @@ function reconcile<Stored extends ClockRecord>(
   return { added: [...wanted.values()], superseded };
 }
 
-async function recordBatch(scope: Scope, batch: [string, NumberedScan[]][], outcome: Outcome): Promise<void> {
+async function reconcileBatch(scope: Scope, batch: Batch, outcome: Outcome) {
   const { db, now } = scope;
   const employeeIds = batch.map(([id]) => id);
   const days = batch.flatMap(([, scans]) => scans.map(({ day }) => day));
@@ -114,7 +116,12 @@ async function recordBatch(scope: Scope, batch: [string, NumberedScan[]][], outc
     };
     return { employeeId, ...reconcile(instants, stored.get(employeeId) ?? [], person) };
   });
+  return { changes, calendars, ofBatch };
+}
 
+async function recordBatch(scope: Scope, batch: Batch, outcome: Outcome): Promise<void> {
+  const { db } = scope;
+  const { changes, calendars, ofBatch } = await reconcileBatch(scope, batch, outcome);
   const superseded = idsOf(changes.flatMap((change) => change.superseded));
   const records = changes.flatMap(({ employeeId, added }) =>
     added.map(({ date, kind, at }) => ({
@@ -152,12 +159,26 @@ async function insertMachineRecords(
     ) scans (id, employee_id, date, kind, at, zone)`.execute(db);
 }
 
+async function batchesOf(scope: Scope, scans: readonly Scan[], outcome: Outcome): Promise<Batch[]> {
+  const byEmployee = groupBy(await sift(scope, scans, outcome), ({ employeeId }) => employeeId);
+  return inBatches([...byEmployee], PEOPLE_PER_BATCH);
+}
+
+/** How many clock records `recordScans` would add for each employee. Stores nothing. */
+export async function previewScans(scope: Scope, scans: readonly Scan[]) {
+  const outcome: Outcome = { added: 0, skipped: [] };
+  const addedFor = new Map<string, number>();
+  for (const batch of await batchesOf(scope, scans, outcome))
+    for (const { employeeId, added } of (await reconcileBatch(scope, batch, outcome)).changes)
+      addedFor.set(employeeId, added.length);
+  return { addedFor, skipped: outcome.skipped };
+}
+
 /** Turns any number of machine scans into clock records. Scans already known add nothing. Checks no access. */
 export async function recordScans(scope: Scope, scans: readonly Scan[]): Promise<Outcome> {
   await takeTurn(scope.db, 'scans', scope.companyId);
   const outcome: Outcome = { added: 0, skipped: [] };
-  const byEmployee = groupBy(await sift(scope, scans, outcome), ({ employeeId }) => employeeId);
-  for (const batch of inBatches([...byEmployee], PEOPLE_PER_BATCH)) await recordBatch(scope, batch, outcome);
+  for (const batch of await batchesOf(scope, scans, outcome)) await recordBatch(scope, batch, outcome);
   outcome.skipped.sort((a, b) => a.index - b.index);
   return outcome;
 }

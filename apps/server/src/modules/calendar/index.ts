@@ -5,9 +5,9 @@ import { holidayHandlers } from './holidays';
 import { rosterHandlers } from './roster';
 import { scheduleHandlers } from './schedules';
 
-export { findCalendars, type Calendars } from './calendars';
+export { findCalendars, findRosterDays, type Calendars } from './calendars';
 export { findHolidays } from './company-holidays';
-export { setRosterDays } from './roster-days';
+export { changeRoster } from './roster';
 
 export const calendarModule = defineModule(
   calendar,

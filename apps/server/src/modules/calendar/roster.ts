@@ -80,7 +80,7 @@ function tellOfComingDays(scope: Scope, cells: Cell[]): Promise<void> {
   );
 }
 
-async function changeRoster(scope: Scope, { days }: { days: Cell[] }): Promise<void> {
+export async function changeRoster(scope: Scope, { days }: { days: Cell[] }): Promise<void> {
   const cells = [...indexBy(days, cellKey).values()].sort((a, b) => a.date.localeCompare(b.date));
   const employeeIds = cells.map(({ employeeId }) => employeeId);
   await checkManages(scope, 'job', employeeIds);

@@ -13,7 +13,7 @@ export { checkHrAdminRemains } from './last-admin';
 export { findLetterhead, type Letterhead } from './letterhead';
 export { listLocations } from './locations';
 export { findMinimumWages } from './minimum-wages';
-export { dropMember, invite, relinkMember, renameMember } from './invitations';
+export { dropMember, invite, relinkMember, renameMembers } from './invitations';
 
 export const companiesModule = defineModule(
   companies,

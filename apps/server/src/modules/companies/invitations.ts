@@ -93,6 +93,8 @@ export async function relinkMember({ db }: Scope, employeeId: string, toEmployee
   await db.updateTable('memberships').set({ employeeId: toEmployeeId }).where('employeeId', '=', employeeId).execute();
 }
 
-export async function renameMember({ db }: Scope, employeeId: string, name: string): Promise<void> {
-  await db.updateTable('memberships').set({ name }).where('employeeId', '=', employeeId).execute();
+export async function renameMembers({ db }: Scope, people: readonly { id: string; fullName: string }[]): Promise<void> {
+  const [ids, names] = [people.map(({ id }) => id), people.map(({ fullName }) => fullName)];
+  await sql`update memberships set name = given.name from unnest(${ids}::uuid[], ${names}::text[]) given (id, name)
+    where employee_id = given.id`.execute(db);
 }

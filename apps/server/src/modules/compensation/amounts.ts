@@ -110,7 +110,7 @@ async function clearRange(scope: Scope, componentId: string, employeeIds: string
   }));
 }
 
-function auditPay(
+export function auditPay(
   scope: Scope,
   employeeId: string,
   subject: Wording,

@@ -7,10 +7,10 @@ import { earlierEmployerHandlers } from './earlier-employers';
 import { openingHandlers } from './opening';
 import { settingsHandlers } from './settings';
 
-export { setRecurringAmounts, type NewAmount } from './amounts';
+export { auditPay, setRecurringAmounts, type NewAmount } from './amounts';
 export { setEarlierEmployer } from './earlier-employers';
 export * from './events';
-export { saveOpeningMonths, type NewOpeningMonth } from './opening';
+export { auditMonth, checkOpeningMonth, saveOpeningMonths, type NewOpeningMonth } from './opening';
 export * from './reading';
 
 export const compensationModule = defineModule(

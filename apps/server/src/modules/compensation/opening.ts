@@ -16,10 +16,11 @@ import {
   periodsBetween,
   rangeOfYear,
   yearOf,
+  type LocalDate,
   type Period,
 } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
+import { employedDuring, employeesOn, personColumns, visibleTo, type EmployeeRecord } from '#modules/employees';
 import { audit, changesBetween, findOne, findPage, implement, type AuditedFields, type Scope } from '#pipeline';
 import { containsWords, insertMany, isAnyOf } from '#platform/database';
 import { openingMonthsEntered } from './events';
@@ -40,10 +41,25 @@ const auditedFields: AuditedFields<Figures> = forEachFigure((figure) => ({
   needs: 'payroll.read',
 }));
 
-function auditMonth(scope: Scope, { employeeId, period }: NewOpeningMonth, before?: Figures, after?: Figures): void {
+export function auditMonth(
+  scope: Scope,
+  { employeeId, period }: NewOpeningMonth,
+  before?: Figures,
+  after?: Figures,
+): void {
   const withoutZeros = (figures?: Figures): Figures => forEachFigure((figure) => figures?.[figure] || null);
   const changes = changesBetween(withoutZeros(before), withoutZeros(after), auditedFields);
   audit(scope, { subject: formatPeriod(period), employeeId, changes });
+}
+
+export function checkOpeningMonth(
+  person: Pick<EmployeeRecord, 'fullName' | 'joinDate' | 'endDate'>,
+  period: Period,
+  today: LocalDate,
+): void {
+  if (period > periodOf(today)) throw openingRefusals.notYetPaid({ period });
+  if (period < periodOf(person.joinDate) || period > periodOf(person.endDate ?? FOREVER))
+    throw openingRefusals.notEmployed({ name: person.fullName, period });
 }
 
 async function checkEmployed({ db, today }: Scope, months: readonly NewOpeningMonth[]): Promise<void> {
@@ -56,9 +72,7 @@ async function checkEmployed({ db, today }: Scope, months: readonly NewOpeningMo
   for (const { employeeId, period } of months) {
     const person = byId.get(employeeId);
     if (!person) throw refusals.notFound();
-    if (period > periodOf(today)) throw openingRefusals.notYetPaid({ period });
-    if (period < periodOf(person.joinDate) || period > periodOf(person.endDate ?? FOREVER))
-      throw openingRefusals.notEmployed({ name: person.fullName, period });
+    checkOpeningMonth(person, period, today);
   }
 }
 

@@ -12,6 +12,8 @@ import { removalHandlers } from './removal';
 import { signInHandlers } from './sign-in';
 
 export { confidential } from './audited';
+export { editEmployees, type EmployeeEdit } from './bulk-edits';
+export { checkDates } from './checks';
 export * from './events';
 export { hireEmployees, suggestNumber } from './hiring';
 export { moveJoinDate } from './join-date';

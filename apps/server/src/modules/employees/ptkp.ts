@@ -16,6 +16,11 @@ export function ptkpYearsOf({ db }: Scope, employeeId: string) {
     .execute();
 }
 
+export function ptkpChanges(fromYear: number, before: PtkpStatus | null, status: PtkpStatus | null) {
+  const field = confidential(joinWordings([employeeLabels.ptkpStatus, String(fromYear)], ' '), formatPtkp);
+  return changesBetween({ status: before }, { status }, { status: field });
+}
+
 /** A null status removes the year's entry, so that the one before it runs on. */
 async function changePtkp(
   scope: Scope,
@@ -34,12 +39,7 @@ async function changePtkp(
   if (status) await db.insertInto('ptkpStatuses').values({ employeeId, fromYear, status }).execute();
   await db.updateTable('employees').set({ updatedAt: now }).where('id', '=', employeeId).execute();
 
-  const field = confidential(joinWordings([employeeLabels.ptkpStatus, String(fromYear)], ' '), formatPtkp);
-  audit(scope, {
-    subject: fullName,
-    employeeId,
-    changes: changesBetween({ status: before }, { status }, { status: field }),
-  });
+  audit(scope, { subject: fullName, employeeId, changes: ptkpChanges(fromYear, before, status) });
   await employeesChanged.emit(scope, { employeeIds: [employeeId] });
 }
 

@@ -20,7 +20,7 @@ const invitationTo = (address: string, { id, fullName }: Contact) => ({
   roles: [],
 });
 
-const signIns = ({ db }: Scope) =>
+export const signIns = ({ db }: Scope) =>
   db.selectFrom('memberships').innerJoin('users', 'users.id', 'userId').select(['employeeId', 'address']);
 
 export async function signInAddressOf(scope: Scope, employeeId: string): Promise<string | null> {

@@ -21,21 +21,22 @@ export async function storeFile(scope: Scope, file: File, heldFor: string | null
   return stored;
 }
 
-const storedFiles = ({ db }: Scope) => db.selectFrom('files').select(['id', 'name', 'type']);
+export const storedFiles = ({ db }: Scope) => db.selectFrom('files').select(['id', 'name', 'type']);
 
-async function load(scope: Scope, { id, name, type }: Omit<StoredFile, 'size'>): Promise<File> {
+/** Needs no database, and checks no access. */
+export async function loadFile(scope: Scope, { id, name, type }: Omit<StoredFile, 'size'>): Promise<File> {
   return new File([await scope.services.storage.read(keyOf(scope, id))], name, { type });
 }
 
 /** Checks no access: take the id from a record that the caller may see. */
 export async function readFile(scope: Scope, id: string): Promise<File> {
-  return load(scope, await findOne(storedFiles(scope).where('id', '=', id)));
+  return loadFile(scope, await findOne(storedFiles(scope).where('id', '=', id)));
 }
 
 /** Many files by name, fetched a few at a time. Checks no access either. */
 export async function* readFiles(scope: Scope, ids: readonly string[]): AsyncGenerator<File> {
   for (const batch of inBatches(await storedFiles(scope).where(isAnyOf('id', ids)).orderBy('name').execute(), 16))
-    yield* await Promise.all(batch.map((file) => load(scope, file)));
+    yield* await Promise.all(batch.map((file) => loadFile(scope, file)));
 }
 
 export const eraseBytes = defineTask('files.eraseBytes', async ({ storage }, { keys }: { keys: string[] }) => {

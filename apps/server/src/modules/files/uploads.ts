@@ -2,7 +2,7 @@ import { fileRefusals, files, uploadTypes } from '@cloud-hr/contract/files';
 import { addMinutes, MINUTES_PER_DAY } from '@cloud-hr/rules/time';
 import { fileTypeFromBuffer } from 'file-type';
 import { defineDailyJob, findOne, implement, type Scope } from '#pipeline';
-import { discardFiles, storeFile } from './store';
+import { discardFiles, loadFile, storedFiles, storeFile } from './store';
 
 /** Enough for the signature of every accepted type, and too little to unpack anything. */
 const SIGNATURE_BYTES = 4100;
@@ -32,6 +32,12 @@ export async function claimUpload({ db, actor }: Scope, id: string, accepted = u
       .returning('type'),
   );
   if (!accepted.includes(type)) throw fileRefusals.wrongType({ accepted });
+}
+
+/** One of the caller's own uploads that is attached to nothing. `read` needs no database. */
+export async function openUpload(scope: Scope, id: string) {
+  const upload = await findOne(storedFiles(scope).where('id', '=', id).where('heldFor', '=', scope.actor.id));
+  return { name: upload.name, read: () => loadFile(scope, upload) };
 }
 
 export const discardUnclaimed = defineDailyJob('files.discardUnclaimed', async (scope) => {

@@ -1,6 +1,13 @@
 import { refusals } from '@cloud-hr/contract/core';
 import { leave, leaveRefusals } from '@cloud-hr/contract/leave';
-import { entryToReach, formatLeaveDays, leaveBalance, leaveStatement, type LeaveDays } from '@cloud-hr/rules/leave';
+import {
+  daysUsableOn,
+  entryToReach,
+  formatLeaveDays,
+  leaveBalance,
+  leaveStatement,
+  type LeaveDays,
+} from '@cloud-hr/rules/leave';
 import { indexBy, unique } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { earlier, later, rangeOfYear, yearOf, type LocalDate } from '@cloud-hr/rules/time';
@@ -36,6 +43,17 @@ function enter(scope: Scope, account: Account, line: LedgerLine): Account {
     ],
   });
   return adding(account, [{ ...line, authorName: scope.actor.name }]);
+}
+
+/** Gives the days that a person can use on a date: the figure that an opening balance replaces. */
+export async function usableDaysFinder(scope: Scope, date: LocalDate) {
+  checkBookable(scope, yearOf(date));
+  const accounts = await loadAccounts(scope, null, await leaveTypesOf(scope).execute());
+  const byOwner = indexBy(accounts, ({ employeeId, leaveTypeId }) => employeeId + leaveTypeId);
+  return (employeeId: string, leaveTypeId: string): LeaveDays => {
+    const saved = byOwner.get(employeeId + leaveTypeId);
+    return saved ? daysUsableOn({ ...asOf(saved, scope.today, yearOf(date)), pending: [] }, date) : 0;
+  };
 }
 
 /** Makes these the days that each person has left on a date. Setting the same figures again adds nothing. */

@@ -9,7 +9,8 @@ import { teamHandlers } from './team';
 import { carryOnTransfer, carryTransfersDue, takeBackOnWithdrawal } from './transfers';
 import { typeHandlers } from './types';
 
-export { setOpeningBalances } from './balances';
+export { leaveTypesOf } from './accounts';
+export { setOpeningBalances, usableDaysFinder } from './balances';
 export { approvedLeave, reducedPayLeave } from './booked';
 export { recordLeavePayouts, unusedAnnualLeave } from './leavers';
 

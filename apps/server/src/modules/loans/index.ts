@@ -5,7 +5,8 @@ import { followPastTransfer, followTransfers } from './transfers';
 import { viewingHandlers } from './viewing';
 
 export { readLoanBalances, recordInstalments } from './ledger';
-export { grantLoans } from './lending';
+export { checkLength, grantLoans } from './lending';
+export { loansOf } from './viewing';
 
 export const loansModule = defineModule(
   loans,

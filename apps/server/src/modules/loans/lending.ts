@@ -26,7 +26,7 @@ function auditLoan(scope: Scope, before: Audited | null, after: Audited | null):
   audit(scope, { employeeId: (after ?? before)?.employeeId, changes: changesBetween(before, after, auditedFields) });
 }
 
-function checkLength(owed: Rupiah, installment: Rupiah): void {
+export function checkLength(owed: Rupiah, installment: Rupiah): void {
   const least = Math.ceil(owed / MAX_LOAN_MONTHS);
   if (installment < least) throw loanRefusals.tooLong({ least });
 }

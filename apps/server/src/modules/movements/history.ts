@@ -13,6 +13,7 @@ import { addDays, formatDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { confidential, type EmployeeRecord } from '#modules/employees';
 import { audit, changesBetween, type AuditedFields, type Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
 import type { Summary } from './tables';
 
 const text = {
@@ -41,7 +42,7 @@ export const standingFields: AuditedFields<Standing> = {
   leavingReason: confidential(employeeLabels.leavingReason, (reason) => exitReasonLabels[reason]),
 };
 
-function movementsOf({ db }: Scope, employeeId: string) {
+function movementsOf({ db }: Scope, employeeIds: readonly string[]) {
   return db
     .selectFrom('movements')
     .leftJoin('positions', 'positions.id', 'toPositionId')
@@ -54,7 +55,7 @@ function movementsOf({ db }: Scope, employeeId: string) {
       sql<string | null>`(select full_name from employees where id = to_manager_id)`.as('manager'),
       sql<string | null>`(select name from work_locations where id = to_location_id)`.as('location'),
     ])
-    .where('employeeId', '=', employeeId)
+    .where(isAnyOf('employeeId', employeeIds))
     .orderBy('effectiveDate')
     .orderBy(sql`leaving_reason is not null`)
     .orderBy('sequence')
@@ -98,12 +99,18 @@ function entryOf({ today }: Scope, movement: Row, before: Standing) {
 
 export type Entry = ReturnType<typeof entryOf>;
 
-/** An employee's movements, oldest first, each with what it changed. Checks no access. */
+/** Each employee's movements, oldest first, each with what it changed. Checks no access. */
+export async function historiesOf(scope: Scope, employeeIds: readonly string[]): Promise<Map<string, Entry[]>> {
+  const histories = new Map(employeeIds.map((id): [string, Entry[]] => [id, []]));
+  for (const movement of await movementsOf(scope, employeeIds)) {
+    const entries = histories.get(movement.employeeId);
+    entries?.push(entryOf(scope, movement, entries.at(-1)?.after ?? {}));
+  }
+  return histories;
+}
+
 export async function historyOf(scope: Scope, employeeId: string): Promise<Entry[]> {
-  const entries: Entry[] = [];
-  for (const movement of await movementsOf(scope, employeeId))
-    entries.push(entryOf(scope, movement, entries.at(-1)?.after ?? {}));
-  return entries;
+  return (await historiesOf(scope, [employeeId])).get(employeeId) ?? [];
 }
 
 export async function findEntry(scope: Scope, employeeId: string, matches: (entry: Entry) => boolean): Promise<Entry> {

@@ -6,6 +6,7 @@ import { followDecisions, proposingHandlers } from './proposing';
 import { readingHandlers } from './reading';
 import { withdrawingHandlers } from './withdrawing';
 
+export { recordMovements } from './bulk';
 export { draftPromotion } from './drafts';
 
 export const movementsModule = defineModule(

@@ -34,7 +34,7 @@ async function rehearse(scope: Scope, proposal: Proposal, id: string): Promise<S
   return summary;
 }
 
-async function propose(scope: Scope, proposal: Proposal, id: string = randomUUID()): Promise<Identity> {
+export async function propose(scope: Scope, proposal: Proposal, id: string = randomUUID()): Promise<Identity> {
   if (!(await needsApproval(scope, 'movement'))) {
     await enact(scope, proposal, { id, requestId: null });
     return { id, requestId: null };

@@ -45,7 +45,13 @@ async function correctHire(scope: Scope, employee: EmployeeRecord, movement: New
   return { title: hireCorrected, effectiveDate, changes, note };
 }
 
-function checkSense({ probationEnd }: EmployeeRecord, { type, effectiveDate, before, after }: Entry): void {
+export function checkTiming({ joinDate, endDate }: EmployeeRecord, { type, effectiveDate }: NewMovement): void {
+  if (endDate && (type === 'termination' || effectiveDate > endDate))
+    throw movementRefusals.alreadyLeaving({ date: endDate });
+  if (type !== 'hire' && effectiveDate < joinDate) throw movementRefusals.tooEarly({ date: joinDate });
+}
+
+export function checkSense({ probationEnd }: EmployeeRecord, { type, effectiveDate, before, after }: Entry): void {
   const { grade: from = 0 } = before;
   const { grade: to = 0 } = after;
   if ((type === 'promotion' && to < from) || (type === 'demotion' && to > from))
@@ -64,7 +70,6 @@ async function addMovement(
   identity: Identity,
 ): Promise<Summary> {
   const { employeeId, type, effectiveDate, leavingReason, note } = movement;
-  if (effectiveDate < employee.joinDate) throw movementRefusals.tooEarly({ date: employee.joinDate });
   const facts = type === 'termination' ? { employeeId, type, effectiveDate, leavingReason, note } : movement;
   await scope.db
     .insertInto('movements')
@@ -84,9 +89,7 @@ export async function recordMovement(
   identity: Identity,
 ): Promise<Summary> {
   const { type, effectiveDate, toManagerId } = movement;
-  const { endDate } = employee;
-  if (endDate && (type === 'termination' || effectiveDate > endDate))
-    throw movementRefusals.alreadyLeaving({ date: endDate });
+  checkTiming(employee, movement);
   await checkManager(scope, toManagerId, effectiveDate);
   const summary =
     type === 'hire'

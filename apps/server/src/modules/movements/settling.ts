@@ -9,8 +9,10 @@ import { findOne, type Scope } from '#pipeline';
 import { takeTurn } from '#platform/database';
 
 /** A company's movements take turns, since two that are each sound can close a reporting loop together. */
+export const takeMovementsTurn = ({ db, companyId }: Scope) => takeTurn(db, 'movements', companyId);
+
 export async function lockForMovement(scope: Scope, employeeId: string): Promise<EmployeeRecord> {
-  await takeTurn(scope.db, 'movements', scope.companyId);
+  await takeMovementsTurn(scope);
   return lockEmployee(scope, employeeId);
 }
 

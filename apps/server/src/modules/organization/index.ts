@@ -4,6 +4,7 @@ import { chartHandlers } from './chart';
 import { positionHandlers } from './positions';
 import { unitHandlers } from './units';
 
+export { extendTree, type NewPosition, type NewUnit } from './extending';
 export { findTreeHistory } from './history';
 export { findUnit, listUnits } from './tree';
 

@@ -1,5 +1,5 @@
 import { payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
-import type { Payslip } from '@cloud-hr/rules/payroll';
+import type { EnteredAmount, Payslip } from '@cloud-hr/rules/payroll';
 import type { Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -166,13 +166,17 @@ export async function trialPayslips(
   period: Period,
   employeeIds: readonly string[],
   mode: Run['mode'] = 'auto',
+  entries = new Map<string, EnteredAmount[]>(),
 ) {
   const everyone = { kind: 'regular', employeeId: null, thrHoliday: null, thrForEveryone: false } as const;
   const terms = await readRunTerms(scope, { ...everyone, id: randomUUID(), period, mode, isTrial: true });
   const payslips = new Map<string, Payslip>();
   await forEachBatch(employeeIds, async (batch) => {
     const { orders } = await gatherOrders(scope, terms, batch);
-    for (const order of orders) payslips.set(order.employeeId, payslipFor(order, terms.law).slip);
+    for (const order of orders) {
+      const input = { ...order.input, entered: entries.get(order.employeeId) ?? [] };
+      payslips.set(order.employeeId, payslipFor({ ...order, input }, terms.law).slip);
+    }
   });
   return payslips;
 }

@@ -10,6 +10,7 @@ import { thrHandlers } from './thr';
 
 export { trialPayslips } from './calculating';
 export * from './events';
+export { describeInputs } from './input-sheet';
 export { setManualInputs } from './inputs';
 export { takePayrollTurn } from './run-records';
 export type { PayeeDetails, StoredSlip } from './tables';
