@@ -1,5 +1,6 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Touchable } from '../actions/Touchable';
 import { Text } from '../content/Text';
@@ -23,15 +24,21 @@ export function useTabs<Key extends string>(labels: Record<Key, Wording | false>
 
 export function Tabs<Key extends string>({ tabs, current }: TabState<Key>) {
   const { accent } = useColors();
+  const strip = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Partial<Record<Key, number>>>({});
+  const start = starts[current] ?? 0;
+  // A link can open a tab that lies beyond the edge of a phone.
+  useEffect(() => void strip.current?.scrollTo({ x: Math.max(0, start - space(24)), animated: false }), [start]);
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
         <Row role="tablist" gap={0}>
           {tabs.map(([key, label]) => (
             <Touchable
               key={key}
               role="tab"
               aria-selected={key === current}
+              onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [key]: layout.x }))}
               // A search or an order belongs to the list of the tab that is being left.
               onPress={() => router.setParams({ tab: key, search: undefined, sort: undefined, order: undefined })}
               style={{
