@@ -70,7 +70,7 @@ test('HR reorganizes the tree, promotes someone from next month and transfers so
   await expectAccessible(page);
   await press(page, 'Record');
   await expect(page.getByRole('listitem').first()).toContainText(
-    /Promotion.*1 Dec 2026 · Upcoming.*Rp10\.000\.000 → Rp12\.000\.000/,
+    /Promotion.*1 Dec 2026 · Upcoming.*Rp12\.000\.000.*Was Rp10\.000\.000/,
   );
 
   await press(page, 'Back');

@@ -31,7 +31,11 @@ async function completeRecord({ admin: { employees }, idOf }: DemoCompany, name:
   if (!details) return;
   const { id, number, joinDate } = employee;
   const record = { ...employee, ...details };
-  const maritalStatus = details.ptkpStatus.startsWith('K') ? 'married' : null;
+  const maritalStatus = details.ptkpStatus.startsWith('K')
+    ? 'married'
+    : details.ptkpStatus === 'TK0'
+      ? 'single'
+      : 'divorced';
   await employees.updatePersonal({ ...record, revision, maritalStatus, ...identityOf(name, Number(number)) });
   if (employee.workerType === 'nonEmployee') return;
   await employees.updateBpjs({

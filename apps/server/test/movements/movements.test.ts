@@ -41,7 +41,7 @@ test('a promotion changes position and salary on its date, with no job run', asy
       type: 'promotion',
       fromPositionId: positionId,
       changes: [
-        { from: 'Operator · Produksi', to: 'Mandor · Produksi' },
+        { from: 'Operator', to: 'Mandor' },
         { from: 'Rp6.000.000', to: 'Rp8.000.000' },
       ],
     },

@@ -2,7 +2,6 @@ import type { Phrase } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 import { Address } from '../auth';
 import { byId, field, operation, pageOf, paging, refusal, shown } from '../core';
-import { Person } from './person';
 
 export const invitationObstacles = ['noAddress', 'noSms', 'addressTaken'] as const;
 export type InvitationObstacle = (typeof invitationObstacles)[number];
@@ -27,7 +26,12 @@ export const signInOperations = {
     access: 'employees.manage',
     input: z.object(paging),
     output: pageOf(
-      Person.extend({ address: z.string().nullable(), obstacle: z.enum(invitationObstacles).nullable() }),
+      z.object({
+        id: shown.id,
+        fullName: z.string(),
+        address: z.string().nullable(),
+        obstacle: z.enum(invitationObstacles).nullable(),
+      }),
     ).extend({
       /** How many of them all have no obstacle. */
       ready: z.int(),

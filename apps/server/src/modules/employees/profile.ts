@@ -1,4 +1,4 @@
-import { employees, type WorkerType } from '@cloud-hr/contract/employees';
+import { employees, type EmployeeRow } from '@cloud-hr/contract/employees';
 import type { Phrase, Texts } from '@cloud-hr/rules/text';
 import { yearOf } from '@cloud-hr/rules/time';
 import { nikWarnings, probationWarnings } from '@cloud-hr/rules/worker';
@@ -17,6 +17,10 @@ const text = {
     id: `NIK ini juga tercatat pada ${name} (${number}).`,
     en: `${name} (${number}) has the same NIK.`,
   }),
+  managerLeft: {
+    id: 'Atasannya sudah berhenti. Catat pergerakan untuk menetapkan atasan baru.',
+    en: 'Their manager has left. Record a movement to name a new one.',
+  },
   noTerm: {
     id: 'Masa kontrak belum dicatat, jadi tidak ada pengingat dan uang kompensasi PKWT.',
     en: 'No contract term is recorded, so there will be no reminder and no PKWT compensation.',
@@ -27,7 +31,9 @@ const text = {
   },
 } satisfies Texts;
 
-async function warningsAbout(scope: Scope, employee: EmployeeRecord, workerType: WorkerType): Promise<Phrase[]> {
+async function warningsAbout(scope: Scope, employee: EmployeeRecord, job: EmployeeRow): Promise<Phrase[]> {
+  const { workerType, managerId, status } = job;
+  const [manager] = managerId && status === 'active' ? await rowsOn(scope, [managerId], scope.today) : [];
   const isOnContract = workerType === 'contract';
   const holders = employee.nik ? await holdersOfNik(scope, employee.nik) : [];
   const lacksTerm = isOnContract && (await termsOf(scope, employee.id)).length === 0;
@@ -38,6 +44,7 @@ async function warningsAbout(scope: Scope, employee: EmployeeRecord, workerType:
       .filter(({ personId }) => personId !== employee.personId)
       .map(({ fullName, number }) => text.sharedNik(fullName, number)),
     ...(isOnProbation ? probationWarnings({ ...employee, isOnContract }) : []),
+    ...(manager?.status === 'inactive' ? [text.managerLeft] : []),
     ...(lacksTerm ? [text.noTerm] : []),
     ...(workerType !== 'nonEmployee' && employee.taxTreatment === 'nonEmployee' ? [text.taxedAsOutsider] : []),
   ];
@@ -81,7 +88,7 @@ export const profileHandlers = implement(employees, {
             ptkpYears: await ptkpYearsOf(scope, id),
           }
         : null,
-      warnings: isAdmin ? await warningsAbout(scope, employee, job.workerType) : [],
+      warnings: isAdmin ? await warningsAbout(scope, employee, job) : [],
       otherEmployments: isAdmin ? await otherEmploymentsOf(scope, employee) : [],
     };
   },

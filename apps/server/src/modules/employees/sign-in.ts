@@ -3,8 +3,7 @@ import { groupBy, indexBy } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { isEmail } from '#modules/auth';
 import { invite, relinkMember } from '#modules/companies';
-import { audit, changesBetween, implement, type Scope } from '#pipeline';
-import { rowsOn } from './lists';
+import { audit, changesBetween, implement, pageFrom, type Scope } from '#pipeline';
 import { employedDuring, lockEmployee } from './people';
 import type { EmployeeRecord } from './tables';
 import { checkVisible } from './visibility';
@@ -92,16 +91,10 @@ async function correctContact({ db, now }: Scope, employee: EmployeeRecord, wron
 }
 
 export const signInHandlers = implement(employees, {
-  async listUninvited(scope, { limit, offset }) {
+  async listUninvited(scope, paging) {
     const all = (await findInvitees(scope)).filter(({ isInvited }) => !isInvited);
-    const page = indexBy(all.slice(offset, offset + limit), ({ id }) => id);
-    const people = await rowsOn(scope, [...page.keys()], scope.today);
-    return {
-      items: people.map((person) => ({ address: null, obstacle: null, ...page.get(person.id), ...person })),
-      total: all.length,
-      nextOffset: offset + limit < all.length ? offset + limit : null,
-      ready: all.filter(({ obstacle }) => !obstacle).length,
-    };
+    const page = pageFrom(all, paging);
+    return { ...page, ready: all.filter(({ obstacle }) => !obstacle).length };
   },
 
   async invite(scope, { employeeIds }) {

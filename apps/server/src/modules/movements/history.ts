@@ -7,6 +7,7 @@ import {
   type WorkerType,
 } from '@cloud-hr/contract/employees';
 import { effectiveDateLabel, movementTypeLabels } from '@cloud-hr/contract/movements';
+import { positionLabels } from '@cloud-hr/contract/organization';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import { joinWordings, type Phrase, type Texts } from '@cloud-hr/rules/text';
 import { addDays, formatDate } from '@cloud-hr/rules/time';
@@ -25,6 +26,7 @@ const text = {
 interface Standing {
   positionId?: string;
   position?: string;
+  unit?: string;
   grade?: number;
   manager?: string | null;
   location?: string;
@@ -35,6 +37,7 @@ interface Standing {
 
 export const standingFields: AuditedFields<Standing> = {
   position: employeeLabels.position,
+  unit: positionLabels.orgUnitName,
   manager: employeeLabels.manager,
   location: employeeLabels.location,
   workerType: { label: employeeLabels.workerType, show: (type) => workerTypeLabels[type] },
@@ -49,10 +52,12 @@ function movementsOf({ db }: Scope, employeeIds: readonly string[]) {
     .selectAll('movements')
     .select([
       'positions.grade',
-      sql<string | null>`positions.title || ' · ' || (select name from org_units where id = positions.org_unit_id)`.as(
-        'position',
+      'positions.title as position',
+      sql<string | null>`(select name from org_units where id = positions.org_unit_id)`.as('unit'),
+      // Two managers can share a name, and a move between them is still a change.
+      sql<string | null>`(select full_name || ' (' || number || ')' from employees where id = to_manager_id)`.as(
+        'manager',
       ),
-      sql<string | null>`(select full_name from employees where id = to_manager_id)`.as('manager'),
       sql<string | null>`(select name from work_locations where id = to_location_id)`.as('location'),
     ])
     .where(isAnyOf('employeeId', employeeIds))
@@ -68,6 +73,7 @@ function standingAfter(before: Standing, movement: Row): Standing {
   return {
     positionId: movement.toPositionId ?? before.positionId,
     position: movement.position ?? before.position,
+    unit: movement.unit ?? before.unit,
     grade: movement.grade ?? before.grade,
     manager: movement.clearsManager ? null : (movement.manager ?? before.manager),
     location: movement.location ?? before.location,

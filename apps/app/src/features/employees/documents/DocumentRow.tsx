@@ -8,7 +8,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { api, useAction, useCompany, useDownload } from '#data';
 import { PrivateImage } from '#features/files';
-import { Button, Chip, commonText, deleteAction, Dialog, editAction, ListRow } from '#ui';
+import { Button, Chip, commonText, deleteAction, Dialog, editAction, ListRow, useIsWide } from '#ui';
 import { urgencyOf } from '../standing';
 import { text } from './text';
 
@@ -16,6 +16,7 @@ import { text } from './text';
 export function DocumentRow({ item, onEdit }: { item: EmployeeDocument; onEdit(): void }) {
   const { id, expiresOn, canChange } = item;
   const { today, timeZone } = useCompany();
+  const isWide = useIsWide();
   const [isViewing, setViewing] = useState(false);
   const file = useDownload(api.employees.downloadDocument);
   const remove = useAction(api.employees.deleteDocument, { done: commonText.deleted });
@@ -27,7 +28,7 @@ export function DocumentRow({ item, onEdit }: { item: EmployeeDocument; onEdit()
   return (
     <>
       <ListRow
-        icon={isPicture ? FileImage : FileText}
+        {...(isWide && { icon: isPicture ? FileImage : FileText })}
         title={name}
         detail={expiresOn ? text.validUntil(expiresOn) : text.uploadedOn(localDateAt(item.uploadedAt, timeZone))}
         aside={urgency && <Chip {...urgency} />}

@@ -1,71 +1,72 @@
-import type { BpjsEnrolment } from '@cloud-hr/contract/employees';
-import { unique } from '@cloud-hr/rules/lists';
-import { joinWordings, type Wording } from '@cloud-hr/rules/text';
-import { addPeriods, formatPeriod, periodOf, periodsBetween, type Period } from '@cloud-hr/rules/time';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { addPeriods, periodOf } from '@cloud-hr/rules/time';
 import { bpjsProgrammeLabels, bpjsProgrammes, type BpjsProgramme } from '@cloud-hr/rules/worker';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useCompany } from '#data';
-import { Button, Checkbox, Columns, fieldOf, NumberField, Select, Stack, TextField, type InputProps } from '#ui';
+import { Button, Checkbox, Columns, MonthSelectField, NumberField, Stack, Text, TextField } from '#ui';
 import { bind, type FieldGroup } from './EmployeeForm';
 import { text } from './text';
 
 const MONTHS_EITHER_SIDE = 24;
 
-function MonthSelect(input: InputProps<Period> & { blank: Wording }) {
+function ProgrammeFields({
+  form,
+  programme,
+  showsMonths,
+}: FieldGroup & { programme: BpjsProgramme; showsMonths: boolean }) {
   const now = periodOf(useCompany().today);
-  const nearby = periodsBetween(addPeriods(now, -MONTHS_EITHER_SIDE), addPeriods(now, MONTHS_EITHER_SIDE));
-  const months = unique([...nearby, input.value ?? now]).sort();
-  return <Select {...input} options={months.map((month) => ({ value: month, label: formatPeriod(month) }))} />;
-}
+  const { [programme]: months, ...others } = useWatch({ control: form.control, name: 'bpjsEnrolment' }) ?? {};
+  const label = bpjsProgrammeLabels[programme];
+  const month = {
+    form,
+    hideLabel: true,
+    first: addPeriods(now, -MONTHS_EITHER_SIDE),
+    last: addPeriods(now, MONTHS_EITHER_SIDE),
+  };
 
-function EnrolmentInput({ value, onChange }: InputProps<BpjsEnrolment>) {
-  const [showsMonths, setShowsMonths] = useState(Object.values(value ?? {}).some(({ from, to }) => from ?? to));
-
-  function change(programme: BpjsProgramme, months: BpjsEnrolment[BpjsProgramme]) {
-    onChange(Object.fromEntries(Object.entries({ ...value, [programme]: months }).filter(([, joined]) => joined)));
+  function join(joins: boolean) {
+    form.setValue('bpjsEnrolment', joins ? { ...others, [programme]: { from: null, to: null } } : others, {
+      shouldDirty: true,
+    });
   }
 
   return (
-    <Stack gap={1}>
-      {bpjsProgrammes.map((programme) => {
-        const [label, months] = [bpjsProgrammeLabels[programme], value?.[programme]];
-        return (
-          <Stack key={programme} gap={0}>
-            <Checkbox
-              label={label}
-              value={Boolean(months)}
-              onChange={(joins) => change(programme, joins ? { from: null, to: null } : undefined)}
-            />
-            {months && showsMonths && (
-              <Columns minWidth={140} gap={2}>
-                <MonthSelect
-                  label={joinWordings([label, text.firstMonth])}
-                  blank={text.fromJoining}
-                  value={months.from}
-                  onChange={(from) => change(programme, { ...months, from })}
-                />
-                <MonthSelect
-                  label={joinWordings([label, text.lastMonth])}
-                  blank={text.untilLeaving}
-                  value={months.to}
-                  onChange={(to) => change(programme, { ...months, to })}
-                />
-              </Columns>
-            )}
-          </Stack>
-        );
-      })}
-      {!showsMonths && <Button label={text.limitMonths} onPress={() => setShowsMonths(true)} />}
+    <Stack gap={0}>
+      <Checkbox label={label} value={Boolean(months)} onChange={join} />
+      {months && showsMonths && (
+        <Columns minWidth={140} gap={2}>
+          <MonthSelectField
+            {...month}
+            name={`bpjsEnrolment.${programme}.from`}
+            label={joinWordings([label, text.firstMonth])}
+            blank={text.fromJoining}
+          />
+          <MonthSelectField
+            {...month}
+            name={`bpjsEnrolment.${programme}.to`}
+            label={joinWordings([label, text.lastMonth])}
+            blank={text.untilLeaving}
+          />
+        </Columns>
+      )}
     </Stack>
   );
 }
 
-const EnrolmentField = fieldOf<BpjsEnrolment, object>(EnrolmentInput);
-
 export function BpjsFields({ form }: FieldGroup) {
+  const [showsMonths, setShowsMonths] = useState(() =>
+    Object.values(form.getValues('bpjsEnrolment') ?? {}).some(({ from, to }) => from ?? to),
+  );
   return (
     <>
-      <EnrolmentField {...bind(form, 'bpjsEnrolment')} hint={text.enrolmentHint} />
+      <Stack gap={1}>
+        <Text color="muted">{text.enrolmentHint}</Text>
+        {bpjsProgrammes.map((programme) => (
+          <ProgrammeFields key={programme} form={form} programme={programme} showsMonths={showsMonths} />
+        ))}
+        {!showsMonths && <Button label={text.limitMonths} onPress={() => setShowsMonths(true)} />}
+      </Stack>
       <TextField {...bind(form, 'bpjsKesehatanNumber')} kind="digits" optional />
       <TextField {...bind(form, 'bpjsKpj')} optional />
       <NumberField {...bind(form, 'extraHealthMembers')} hint={text.extraMembersHint} />

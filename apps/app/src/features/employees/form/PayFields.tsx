@@ -1,6 +1,5 @@
 import { payBasisLabels } from '@cloud-hr/contract/employees';
 import { banks } from '@cloud-hr/rules/banks';
-import type { BasisPoints } from '@cloud-hr/rules/money';
 import { taxMethodLabels, taxTreatmentLabels } from '@cloud-hr/rules/taxpayer';
 import type { Wording } from '@cloud-hr/rules/text';
 import { useWatch } from 'react-hook-form';
@@ -8,9 +7,8 @@ import {
   CheckboxField,
   ChoiceField,
   Columns,
-  fieldOf,
-  NumberInput,
   optionsFrom,
+  RateField,
   SearchSelectField,
   SelectField,
   TextField,
@@ -19,14 +17,6 @@ import { bind, type FieldGroup } from './EmployeeForm';
 import { text } from './text';
 
 const bankOptions = banks.map(({ bic, name }) => ({ value: bic, label: name }));
-
-const PercentField = fieldOf<BasisPoints, object>(({ value, onChange, ...input }) => (
-  <NumberInput
-    {...input}
-    value={value && value / 100}
-    onChange={(percent) => onChange(percent && Math.round(percent * 100))}
-  />
-));
 
 export function PayFields({ form }: FieldGroup) {
   return (
@@ -57,7 +47,7 @@ export function TaxFields({ form, noTreatment }: FieldGroup & { noTreatment?: Wo
         <SelectField {...bind(form, 'taxMethod')} options={optionsFrom(taxMethodLabels)} />
         <SelectField {...bind(form, 'taxTreatment')} options={optionsFrom(taxTreatmentLabels)} blank={noTreatment} />
       </Columns>
-      {isNonResident && <PercentField {...bind(form, 'treatyRate')} hint={text.treatyHint} optional />}
+      {isNonResident && <RateField {...bind(form, 'treatyRate')} hint={text.treatyHint} optional />}
       <TextField {...bind(form, 'npwp')} kind="digits" hint={text.npwpHint} optional />
     </>
   );

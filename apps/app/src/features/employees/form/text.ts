@@ -42,8 +42,8 @@ export const text = {
   npwpHint: { id: 'Kosongkan jika NIK dipakai sebagai NPWP.', en: 'Leave it empty if the NIK serves as the NPWP.' },
   byWorkerType: { id: 'Ikuti status kerja', en: 'Follow the worker type' },
   treatyHint: {
-    id: 'Dalam persen, jika ada surat keterangan domisili.',
-    en: 'In percent, if they hold a certificate of domicile.',
+    id: 'Jika ada surat keterangan domisili.',
+    en: 'If they hold a certificate of domicile.',
   },
   noBank: { id: 'Tanpa rekening', en: 'No account' },
   holderHint: { id: 'Isi jika berbeda dari nama karyawan.', en: "Only if it differs from the employee's name." },

@@ -22,6 +22,7 @@ import {
   deleteAction,
   Loaded,
   Row,
+  Stack,
   Timeline,
   useEditor,
   type Glyph,
@@ -56,12 +57,12 @@ function pendingStep(pending: Pending): TimelineStep {
     title: pending.title,
     detail: joinWordings([formatDate(pending.effectiveDate), text.pending]),
     content: (
-      <>
+      <Stack gap={3}>
         <MovementChanges movement={pending} />
         <Row>
           <Button label={text.seeRequest} href={`/requests/${pending.requestId}`} />
         </Row>
-      </>
+      </Stack>
     ),
   };
 }
@@ -99,14 +100,14 @@ export function HistoryTab({ employee }: { employee: Employee }) {
       title,
       detail: joinWordings([date, isUpcoming && text.upcoming]),
       content: (
-        <>
+        <Stack gap={3}>
           <MovementChanges movement={movement} />
           <Row wrap>
             {canManage && type === 'hire' && <Button label={text.correctHire} onPress={() => setCorrecting(true)} />}
             {canManage && type !== 'hire' && isUpcoming && <WithdrawButton movement={movement} />}
             {requestId !== null && <Button label={text.seeRequest} href={`/requests/${requestId}`} />}
           </Row>
-        </>
+        </Stack>
       ),
     };
   }

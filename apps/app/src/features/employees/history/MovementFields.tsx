@@ -23,55 +23,53 @@ const reasons = optionsFrom(exitReasonLabels).filter(({ value }) => value !== 'g
 function ChangeFields({ form, employee }: MovementFieldsProps) {
   const [type, clearsManager] = useWatch({ control: form.control, name: ['type', 'clearsManager'] });
   const changing = (current: Wording) => ({ form, hint: type === 'hire' ? undefined : text.now(current) });
+  const salary = employee.details && (
+    <MoneyField
+      {...changing(formatRupiah(employee.details.baseSalary))}
+      name="newSalary"
+      label={text.newSalary}
+      optional={type !== 'salaryChange'}
+    />
+  );
+  if (type === 'salaryChange') return salary;
   return (
     <>
-      {type !== 'salaryChange' && (
-        <>
-          <PositionField
-            {...changing(employee.positionTitle)}
-            name="toPositionId"
-            label={text.newPosition}
-            blank={text.unchanged}
-          />
-          {!clearsManager && (
-            <PersonField
-              {...changing(employee.managerName ?? text.noManager)}
-              name="toManagerId"
-              label={text.newManager}
-              blank={text.unchanged}
-            />
-          )}
-          <CheckboxField
-            form={form}
-            name="clearsManager"
-            label={text.noManager}
-            onChanged={() => form.setValue('toManagerId', null)}
-          />
-          <Columns minWidth={180}>
-            <LocationField
-              {...changing(employee.locationName)}
-              name="toLocationId"
-              label={employeeLabels.location}
-              blank={text.unchanged}
-            />
-            <SelectField
-              {...changing(workerTypeLabels[employee.workerType])}
-              name="toWorkerType"
-              label={employeeLabels.workerType}
-              blank={text.unchanged}
-              options={optionsFrom(workerTypeLabels)}
-            />
-          </Columns>
-        </>
-      )}
-      {employee.details && (
-        <MoneyField
-          {...changing(formatRupiah(employee.details.baseSalary))}
-          name="newSalary"
-          label={text.newSalary}
-          optional={type !== 'salaryChange'}
+      <PositionField
+        {...changing(employee.positionTitle)}
+        name="toPositionId"
+        label={text.newPosition}
+        blank={text.unchanged}
+      />
+      {salary}
+      {!clearsManager && (
+        <PersonField
+          {...changing(employee.managerName ?? text.noManager)}
+          name="toManagerId"
+          label={text.newManager}
+          blank={text.unchanged}
         />
       )}
+      <CheckboxField
+        form={form}
+        name="clearsManager"
+        label={text.noManager}
+        onChanged={() => form.setValue('toManagerId', null)}
+      />
+      <Columns minWidth={180}>
+        <LocationField
+          {...changing(employee.locationName)}
+          name="toLocationId"
+          label={employeeLabels.location}
+          blank={text.unchanged}
+        />
+        <SelectField
+          {...changing(workerTypeLabels[employee.workerType])}
+          name="toWorkerType"
+          label={employeeLabels.workerType}
+          blank={text.unchanged}
+          options={optionsFrom(workerTypeLabels)}
+        />
+      </Columns>
     </>
   );
 }

@@ -52,7 +52,6 @@ export function JobTab({ employee }: { employee: Employee }) {
           />
         </Card>
         <ContractsCard employee={employee} />
-        <LinksCard employee={employee} />
       </Stack>
       <Stack>
         <EditableCard
@@ -75,6 +74,7 @@ export function JobTab({ employee }: { employee: Employee }) {
           />
         </EditableCard>
         {employee.otherEmployments.length > 0 && <OtherEmployments employee={employee} />}
+        <LinksCard employee={employee} />
       </Stack>
     </Columns>
   );
