@@ -1,7 +1,7 @@
 import { refusals } from '@cloud-hr/contract/core';
 import { development, developmentRefusals } from '@cloud-hr/contract/development';
 import { earliestPromotionDate, lastActingDay, usualPromotionDate } from '@cloud-hr/rules/development';
-import { addDays, addMonths, FOREVER, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
+import { addMonths, FOREVER, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { employeesOn } from '#modules/employees';
 import { draftPromotion } from '#modules/movements';
 import { notify } from '#modules/notifications';
