@@ -99,6 +99,19 @@ describe('when', () => {
     });
   });
 
+  test.each(['company', 'unit', 'employee'])(
+    "on a %s's night schedule, arriving after midnight is late for the day before",
+    async (scope) => {
+      const { admin, company, employee, clockAt, dayOf } = await createWorkplace(server);
+      const cycle = [...Array(5).fill(shift('23:00', '07:00')), null, null];
+      const { id: scheduleId } = await admin.calendar.createSchedule({ name: 'Malam', daysPerWeek: 5, cycle });
+      const assignee = { unit: { orgUnitId: company.unitId }, employee: { employeeIds: [employee.id] } }[scope];
+      await admin.calendar.assignSchedule({ scheduleId, from: '2026-11-02', ...assignee });
+      await clockAt('2026-11-10', '00:20', 'in');
+      expect(await dayOf('2026-11-09')).toMatchObject({ status: 'late', lateMinutes: 80 });
+    },
+  );
+
   test('07.45 in Jayapura on 1 December is dated, counted and shown there, for an admin in Jakarta too', async () => {
     const { admin, company } = await createWorkplace(server);
     const shop = await admin.companies.createLocation({ name: 'Toko Jayapura', regionCode: '91', timeZone: 'WIT' });

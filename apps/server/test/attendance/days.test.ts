@@ -1,5 +1,7 @@
 import { instantAt } from '@cloud-hr/rules/time';
 import { describe, expect, test } from 'vitest';
+import { loadPlans, tallyAttendanceOf } from '#modules/attendance';
+import { inCompany } from '#pipeline';
 import { expectRefusal, problemsOf, setUpServer } from '../support';
 import { changeRules, createWorkplace, metresAway, newClock } from './workplace';
 
@@ -170,6 +172,53 @@ describe('machine scans', () => {
     expect((await admin.attendance.listIncompleteDays(ofSiti)).items).toEqual([]);
     expect((await admin.attendance.listRecap(ofSiti)).items).toMatchObject([{ incomplete: 0, absent: 2 }]);
   });
+});
+
+test("history and payroll's tally agree on leave, a trip, a correction and an absence", async () => {
+  const { admin, company, manager, employee, clockAt } = await createWorkplace(server);
+  const { id: leaveTypeId } = await admin.leave.createType({
+    name: 'Cuti tahunan',
+    isAnnual: true,
+    quota: { kind: 'yearly', days: 12 },
+  });
+  await admin.leave.request({ leaveTypeId, employeeId: employee.id, from: '2026-11-03', to: '2026-11-03' });
+  const trip = await employee.trips.request({
+    destination: 'Bogor',
+    purpose: 'Audit',
+    advance: 0,
+    from: '2026-11-04',
+    to: '2026-11-04',
+  });
+  await manager.requests.act({ ids: [trip.id], action: 'approve' });
+  await clockAt('2026-11-02', '07:55', 'in', metresAway(900));
+  server.clock.set('2026-11-09');
+  await admin.attendance.correctDay({
+    employeeId: employee.id,
+    date: '2026-11-05',
+    clockIn: '08:00',
+    clockOut: '16:00',
+    reason: 'Lupa',
+  });
+
+  const { days } = await employee.attendance.listMonth({ period: '2026-11' });
+  expect(
+    days
+      .slice(1, 9)
+      .map(({ status }) => status)
+      .join(),
+  ).toBe('missingClockOut,leave,trip,leftEarly,absent,restDay,restDay,notYet');
+  const [ids, window] = [[employee.id, manager.id], { from: '2026-11-01', to: '2026-11-09' }];
+  const tallies = await inCompany(server.services, company.id, async (scope) =>
+    tallyAttendanceOf(scope, ids, window, await loadPlans(scope, ids, window)),
+  );
+  expect(tallies.get(employee.id)).toMatchObject({
+    attendedDates: ['2026-11-02', '2026-11-04', '2026-11-05'],
+    absentDates: ['2026-11-06'],
+    daysToCome: 1,
+    unreviewedClocks: 1,
+    neverClocked: false,
+  });
+  expect(tallies.get(manager.id).neverClocked).toBe(true);
 });
 
 describe('personal data', () => {

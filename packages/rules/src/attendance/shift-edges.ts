@@ -4,7 +4,10 @@ import {
   daysBetween,
   instantAt,
   localDateAt,
+  minuteOfDay,
+  MINUTES_PER_DAY,
   minutesBetween,
+  timeZones,
   type Instant,
   type LocalDate,
   type Minutes,
@@ -32,16 +35,29 @@ const REACH: Minutes = 5 * 60;
 
 const SMALL_HOURS: Minutes = 4 * 60;
 
+const EPOCH: LocalDate = '1970-01-01';
+
+// A machine's log asks this half a million times, so moments are plain numbers here: minutes on the wall since 1970.
+const epochs = Object.fromEntries(timeZones.map((zone) => [zone, instantAt(EPOCH, '00:00', zone)])) as Record<
+  TimeZone,
+  Instant
+>;
+const wallMinutes = (at: Instant, zone: TimeZone): Minutes => minutesBetween(epochs[zone], at);
+const startOf = (date: LocalDate, { start }: Shift): Minutes =>
+  daysBetween(EPOCH, date) * MINUTES_PER_DAY + minuteOfDay(start);
+
 /** Negative before the shift starts. */
 export function minutesIntoShift(at: Instant, date: LocalDate, shift: Shift, zone: TimeZone): Minutes {
-  return minutesBetween(instantAt(date, shift.start, zone), at);
+  return wallMinutes(at, zone) - startOf(date, shift);
 }
 
 /** The starts that someone could be arriving for and the ends that they could be leaving at, nearest first. */
 export function edgesNear(at: Instant, { calendar, zone }: ZonedCalendar): ShiftEdge[] {
-  return daysAround(localDateAt(at, zone), calendar)
-    .flatMap((day) => edgesOf(day, at, zone))
-    .sort((a, b) => a.away - b.away);
+  const moment = wallMinutes(at, zone);
+  const index = Math.floor(moment / MINUTES_PER_DAY) - daysBetween(EPOCH, calendar[0]?.date ?? EPOCH);
+  const edges: ShiftEdge[] = [];
+  for (const day of calendar.slice(Math.max(index - 1, 0), Math.max(index + 2, 0))) edges.push(...edgesOf(day, moment));
+  return edges.sort((a, b) => a.away - b.away);
 }
 
 /** With no shift in reach, whoever leaves in the small hours is finishing the day before. */
@@ -49,14 +65,9 @@ export function dateOfLeaving(at: Instant, zone: TimeZone): LocalDate {
   return localDateAt(addMinutes(at, -SMALL_HOURS), zone);
 }
 
-function daysAround(date: LocalDate, calendar: readonly ShiftDay[]): ShiftDay[] {
-  const index = daysBetween(calendar[0]?.date ?? date, date);
-  return calendar.slice(Math.max(index - 1, 0), Math.max(index + 2, 0));
-}
-
-function edgesOf({ date, shift }: ShiftDay, at: Instant, zone: TimeZone): ShiftEdge[] {
+function edgesOf({ date, shift }: ShiftDay, moment: Minutes): ShiftEdge[] {
   if (!shift) return [];
-  const sinceStart = minutesIntoShift(at, date, shift, zone);
+  const sinceStart = moment - startOf(date, shift);
   const sinceEnd = sinceStart - shiftLength(shift);
   const edges: ShiftEdge[] = [];
   if (sinceStart >= -REACH && sinceEnd < 0) edges.push({ date, kind: 'in', away: Math.abs(sinceStart) });

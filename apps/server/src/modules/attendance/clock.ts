@@ -13,7 +13,6 @@ import {
 } from '@cloud-hr/rules/attendance';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { covers, formatInstant, localDateAt, type DateRange, type Instant } from '@cloud-hr/rules/time';
-import { findCalendars } from '#modules/calendar';
 import { storeFile } from '#modules/files';
 import { audit, defineSlowWork, implement, ownEmployeeId, type Scope } from '#pipeline';
 import { json, prepared } from '#platform/database';
@@ -24,6 +23,7 @@ import { deliveryOf, resendTicketFor } from './delivery';
 import { clocksRecorded } from './events';
 import { inspectPhoto, oneFaceOf, type Photo } from './photos';
 import { toRecord, type RecordRow } from './records';
+import { shiftsOf } from './shifts';
 import { widened } from './times';
 
 interface Attempt {
@@ -59,9 +59,8 @@ async function findRepeatedRecord(
 
 /** The work date, and how the position stands to where the person should be. */
 async function locate(scope: Scope, { clock, clocker, at, around }: Attempt) {
-  const calendars = await findCalendars(scope, [clocker.id], around);
-  const zone = calendars.timeZoneOf(clocker.id, localDateAt(at, scope.timeZone));
-  const context = { zone, calendar: calendars.daysOf(clocker.id), records: clocker.counted };
+  const { zone, calendar } = await shiftsOf(scope, clocker, around, localDateAt(at, scope.timeZone));
+  const context = { zone, calendar, records: clocker.counted };
   const { date, mode, places } = placeClock(clock.kind, at, context, clocker.workplaces);
   if (!covers({ from: clocker.joinDate, to: clocker.endDate }, date)) throw correctionRefusals.notEmployed();
   const disorder = checkClockOrder({ kind: clock.kind, at, date }, clocker.counted);

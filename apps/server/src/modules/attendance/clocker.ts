@@ -7,6 +7,7 @@ import type { Scope } from '#pipeline';
 import { prepared } from '#platform/database';
 import { latestAnswer } from './consent';
 import { defaultRules } from './settings';
+import { rotaDuring } from './shifts';
 import { workplacesDuring } from './workplaces';
 
 type Clock = ClockRecord & { id: string };
@@ -14,7 +15,7 @@ type Clock = ClockRecord & { id: string };
 const asInstant = (column: string) => sql.raw(`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 const [at, deviceTime] = [asInstant('at'), asInstant('device_time')];
 
-/** All that decides one person's clock, but for their calendar. It is one query, as everyone clocks at once. */
+/** All that decides one person's clock. It is one query, as everyone clocks at once. */
 export async function findClocker({ db }: Scope, employeeId: string, range: DateRange) {
   const own = sql`employee_id = employees.id and date between ${range.from} and ${range.to}`;
   const [row] = await prepared(
@@ -26,6 +27,7 @@ export async function findClocker({ db }: Scope, employeeId: string, range: Date
         'joinDate',
         'endDate',
         latestAnswer,
+        rotaDuring(range).as('rota'),
         workplacesDuring(range, 'usable').as('workplaces'),
         sql<ClockRules | null>`(select rules from attendance_settings)`.as('rules'),
         sql<(Clock & ClockTap & { counts: boolean })[]>`to_jsonb(array(

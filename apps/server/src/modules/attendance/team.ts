@@ -1,19 +1,13 @@
 import { attendance, toDay } from '@cloud-hr/contract/attendance';
-import type { Page, Paging } from '@cloud-hr/contract/core';
 import type { Person } from '@cloud-hr/contract/employees';
 import { dayStatuses, recapOf } from '@cloud-hr/rules/attendance';
 import { groupBy, unique } from '@cloud-hr/rules/lists';
 import { addMinutes, MINUTES_PER_DAY, rangeOfPeriod, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { findPage, implement, type Scope } from '#pipeline';
+import { findPage, implement, pageFrom, type Scope } from '#pipeline';
 import { attendanceDaysOf, type Attendance } from './days';
 import { idsOf, peopleDuring } from './people';
 import { ofPeopleDuring, type EmployeeDay } from './times';
-
-function pageFrom<Item>(all: readonly Item[], { offset, limit }: Paging): Page<Item> {
-  const end = offset + limit;
-  return { items: all.slice(offset, end), total: all.length, nextOffset: end < all.length ? end : null };
-}
 
 function personDay(employee: Person, { zone, days }: Attendance, on: LocalDate) {
   return days.filter(({ date }) => date === on).map((day) => ({ ...toDay(day), employee, zone }));

@@ -133,8 +133,8 @@ export const text = {
     tab: { id: 'Aturan', en: 'Rules' },
     title: { id: 'Cara absen', en: 'How people clock' },
     faceHint: {
-      id: 'Selfie harus berisi tepat satu wajah. Foto dari layar atau kertas tidak terdeteksi.',
-      en: 'A selfie must show exactly one face. A photo of a screen or a print is not detected.',
+      id: 'Selfie harus berisi tepat satu wajah. Wajah asli tidak dapat dibedakan dari fotonya.',
+      en: 'A selfie must show exactly one face. A live face cannot be told from a photo of one.',
     },
     offlineHint: {
       id: 'Absen disimpan di ponsel, dikirim dalam 24 jam, lalu ditinjau.',

@@ -1,0 +1,39 @@
+import type { ZonedCalendar } from '@cloud-hr/rules/attendance';
+import { calendarFinder, type Roster } from '@cloud-hr/rules/calendar';
+import { covers, type DateRange, type LocalDate, type TimeZone } from '@cloud-hr/rules/time';
+import { sql, type RawBuilder } from 'kysely';
+import { findCalendars } from '#modules/calendar';
+import type { Scope } from '#pipeline';
+
+type Rota = Pick<Roster, 'assignments' | 'exceptions'> & { zones: (DateRange & { zone: TimeZone })[] };
+
+/** A column for a query on `employees`. A whole calendar takes five queries, too many for every clock. */
+export function rotaDuring({ from, to }: DateRange): RawBuilder<Rota> {
+  return sql`jsonb_build_object(
+    'zones', array(
+      select jsonb_build_object('from', valid_from, 'to', valid_to, 'zone', time_zone)
+      from employee_terms join work_locations on work_locations.id = location_id where employee_id = employees.id),
+    'assignments', array(
+      select jsonb_build_object('employeeId', employee_id, 'from', valid_from, 'to', valid_to,
+        'scope', case when employee_id is not null then 'employee' when org_unit_id is null then 'company' else 'unit' end,
+        'schedule', jsonb_build_object('cycle', cycle, 'anchor', anchor, 'superseded', superseded,
+          'daysPerWeek', days_per_week, 'worksOnHolidays', works_on_holidays))
+      from schedule_assignments join work_schedules on work_schedules.id = schedule_id
+      where (employee_id = employees.id or employee_id is null) and valid_from <= ${to} and coalesce(valid_to >= ${from}, true)),
+    'exceptions', array(
+      select jsonb_build_object('employeeId', employee_id, 'date', date, 'shift', shift) from roster_days
+      where employee_id = employees.id and date between ${from} and ${to}))`;
+}
+
+/** Holidays do not move a shift, so they are left out. A unit's schedule needs the org tree, and so the whole calendar. */
+export async function shiftsOf(
+  scope: Scope,
+  { id, rota }: { id: string; rota: Rota },
+  range: DateRange,
+  on: LocalDate,
+): Promise<ZonedCalendar> {
+  const calendar = rota.assignments.some((assignment) => assignment.scope === 'unit')
+    ? (await findCalendars(scope, [id], range)).daysOf(id)
+    : calendarFinder({ ...rota, holidays: [], observesCutiBersama: false }, range)({ employeeId: id, placements: [] });
+  return { calendar, zone: rota.zones.find((span) => covers(span, on))?.zone ?? scope.timeZone };
+}
