@@ -64,7 +64,8 @@ test('acceptance 9: the grid saves what is typed and pasted, until the run is lo
 
   const cell = (name: string) => page.getByRole('textbox', { name });
   await cell('Overtime, Ani').click();
-  await page.keyboard.type('150000\n250.000\nbanyak\t');
+  await page.keyboard.type('150000\n250.000\nbanyak');
+  await page.keyboard.press('Tab');
   await expect(page.getByText('Not an amount: 1 cell')).toBeVisible();
   await page.evaluate(() => navigator.clipboard.writeText('3\tCitra\tRp900.000\r\n1\tAni\t700,000\r\n'));
   await page.keyboard.press('ControlOrMeta+V');

@@ -115,7 +115,7 @@ create table payslips (
   primary key (id, company_id),
   unique (run_id, employee_id),
   foreign key (run_id, company_id) references payroll_runs on delete cascade,
-  foreign key (company_id, employee_id) references employees on delete cascade
+  foreign key (company_id, employee_id) references employees
 -- Keeps the lines out of the row, so that summing a year reads only figures.
 ) with (toast_tuple_target = 1400);
 create index on payslips (employee_id, reads_to);

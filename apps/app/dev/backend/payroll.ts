@@ -6,7 +6,7 @@ import { groupBy, sumBy } from '@cloud-hr/rules/lists';
 import {
   calculatePayslip,
   employerCostOf,
-  explainLine,
+  explainLines,
   nameOfComponent,
   type SlipTotals,
 } from '@cloud-hr/rules/payroll';
@@ -115,7 +115,7 @@ export function payrollHandlers(): Handler[] {
       if (!slip) throw refusals.notFound();
       return {
         ...slip,
-        lines: slip.lines.map((line) => explainLine(line)),
+        lines: explainLines(slip.lines),
         particulars: [],
         yearToDate: { ...slip, oldAgeContributions: slip.taxTotals.oldAgeContributions },
         decemberEstimate: null,

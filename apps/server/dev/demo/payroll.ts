@@ -65,7 +65,6 @@ async function enterOpenings(officer: Client, period: Period) {
 async function payMonth({ server }: Demo, officer: Client, period: Period, isFirst: boolean) {
   const { payroll } = officer;
   await carryWagesOn(officer, period);
-  const { id } = await payroll.createRun({ period });
   if (isFirst) await enterOpenings(officer, period);
   for (const { holiday, dueDate, unpaid, name } of await payroll.listThrDeadlines({
     from: rangeOfPeriod(period).from,
@@ -75,7 +74,7 @@ async function payMonth({ server }: Demo, officer: Client, period: Period, isFir
     await lock(officer, (await payroll.createRun({ period, kind: 'thr', thrHoliday: holiday, note: name.id })).id);
   }
   server.clock.set(`${period}-${LOCK_DAY}`, '15:30');
-  await lock(officer, id);
+  await lock(officer, (await payroll.createRun({ period })).id);
 }
 
 export async function seedPayroll(demo: Demo): Promise<void> {

@@ -44,8 +44,7 @@ test('a backdated raise is paid once, in the next run, and the locked payslips s
   const november = await slipOf(admin, await lockRun(admin, '2026-11'), employeeId);
   expect(november.amounts).toMatchObject({
     'Base salary': 8_600_000,
-    'Base salary (back pay for September 2026)': 600_000,
-    'Base salary (back pay for October 2026)': 600_000,
+    'Base salary (back pay for September 2026, October 2026)': 1_200_000,
   });
   // 9.800.000 and the employer's 4,54%, at 2,25%.
   expect(november).toMatchObject({ taxableGross: 10_244_920, bpjsEmployee: 392_000, pph21: 230_511 });
@@ -89,7 +88,7 @@ test('late leave gives an absence back, while settings changed since do not reac
   await admin.companies.update({ ...(await admin.companies.get()), riskClass: 'veryHigh' });
   await admin.leave.request({ employeeId, leaveTypeId: type.id, from: '2026-10-05', to: '2026-10-05' });
   const november = await slipOf(admin, await calculateRun(admin, '2026-11'), employeeId);
-  expect(correctionsOf(november)).toMatchObject([{ componentId: 'absence', corrects: '2026-10', amount: -300_000 }]);
+  expect(correctionsOf(november)).toMatchObject([{ componentId: 'absence', corrects: ['2026-10'], amount: -300_000 }]);
 });
 
 test('of two open runs that hold the same back pay, only the first to lock pays it', async () => {

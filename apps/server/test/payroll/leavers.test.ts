@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addAnnualLeave } from '../requests/support';
+import { addAnnualLeave, approve } from '../requests/support';
 import { createCompany, expectRefusal, setUpServer } from '../support';
 import { calculateRun, enter, findingsOf, lock, lockRun, slipOf, terminate } from './support';
 
@@ -99,4 +99,46 @@ test('a fixed term earns its compensation in the month it ends, whether or not t
   const run = await calculateRun(admin, '2026-11');
   expect((await slipOf(admin, run, stays)).amounts['PKWT compensation (renewed)']).toBe(3_000_000);
   expect((await slipOf(admin, run, leaves)).amounts['PKWT compensation']).toBe(3_000_000);
+});
+
+test('a claim approved after the last pay is paid by a correction, which leaves a later bonus out of the year', async () => {
+  const { admin, hireUser } = await createCompany(server);
+  const manager = await hireUser();
+  const employee = await hireUser({ joinDate: '2026-11-01', managerId: manager.id });
+  const receipts = [{ date: '2026-11-12', description: 'Taksi', amount: 180_000 }];
+  const claim = await employee.trips.claim({ description: 'Taksi', receipts });
+  await terminate(admin, employee.id, '2026-11-30');
+  await lockRun(admin, '2026-11');
+  await lockRun(admin, '2026-12', {
+    kind: 'bonus',
+    inputs: [{ employeeId: employee.id, componentId: 'bonus', amount: 4_000_000 }],
+  });
+  await approve(manager, claim);
+  expect((await lockRun(admin, '2026-11', { kind: 'correction' })).totals).toMatchObject({ pph21: 0, net: 180_000 });
+  expect((await calculateRun(admin, '2026-11', { kind: 'correction' })).totals.people).toBe(0);
+});
+
+test('an exit recorded after its month was locked is settled by a correction', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ baseSalary: 11_000_000, joinDate: '2026-10-01', bpjsEnrolment: {} });
+  await lockRun(admin, '2026-10');
+  await terminate(admin, employeeId, '2026-10-28');
+  // Two of 22 working days go back, and the 3% withheld is refunded: the year is under PTKP.
+  expect(
+    (await slipOf(admin, await lockRun(admin, '2026-10', { kind: 'correction' }), employeeId)).amounts,
+  ).toMatchObject({
+    'Base salary (correction for October 2026)': -1_000_000,
+    'Separation pay (back pay for October 2026)': 11_000_000,
+    'Income tax (PPh 21)': -330_000,
+  });
+});
+
+test('someone entered by mistake can be deleted while in a preview, but not once paid', async () => {
+  const { admin, hire } = await createCompany(server);
+  const [mistake, paid] = [await hire(), await hire()];
+  const { id } = await calculateRun(admin, '2026-11');
+  await admin.employees.delete({ id: mistake });
+  await expectRefusal(lock(admin, { id }), 'payroll.notCalculated');
+  expect((await admin.payroll.lock(await admin.payroll.calculate({ id }))).totals.people).toBe(1);
+  await expectRefusal(admin.employees.delete({ id: paid }), 'employees.hasRecords');
 });

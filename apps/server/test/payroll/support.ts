@@ -55,4 +55,4 @@ export const weekdays = (from: string, to: string) => datesIn({ from, to }).filt
 export const findingsOf = (slip) =>
   slip.preview.problems.map(({ code }) => code).filter((code) => code !== 'noBankAccount');
 
-export const correctionsOf = (slip) => slip.lines.filter(({ corrects }) => corrects !== null);
+export const correctionsOf = (slip) => slip.lines.filter(({ corrects }) => corrects.length > 0);

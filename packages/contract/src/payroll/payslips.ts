@@ -38,9 +38,8 @@ export const PayslipLine = z.object({
   steps: z.array(shown.phrase),
   /** The article behind it. */
   source: z.string().nullable(),
-  isEntered: z.boolean(),
-  /** The locked month that the line corrects. */
-  corrects: shown.period.nullable(),
+  /** The locked months that the line corrects. */
+  corrects: z.array(shown.period),
 });
 export type PayslipLine = z.infer<typeof PayslipLine>;
 

@@ -30,7 +30,7 @@ export function calculatePayslip(input: PayslipInput, law: Law): Payslip {
 }
 
 function calculate(slip: SlipContext): Payslip {
-  const calculated = [...(paysSalary(slip) ? monthlyLines(slip) : []), ...thrLines(slip)];
+  const calculated = [...(paysSalary(slip) ? monthlyLines(slip) : settlementLines(slip)), ...thrLines(slip)];
   const untaxed = [...withNaturaLimits(slip, withEntered(slip, calculated)), ...(slip.arrears ?? [])];
   const { lines: taxed, taxTotals, filing, severanceFiling } = withTax(slip, untaxed);
   const lines = inSlipOrder([...taxed, ...(paysSalary(slip) ? loanLines(slip, taxed) : [])]);

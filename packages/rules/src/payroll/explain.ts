@@ -1,13 +1,13 @@
 import { explainBpjs } from '../bpjs';
 import { explainInstalment, explainPkwtCompensation, explainProration } from '../employment';
-import { groupBy } from '../lists';
+import { groupBy, unique } from '../lists';
 import { formatDecimal, formatRate, formatRupiah, HUNDRED_PERCENT } from '../money';
 import { explainOvertime } from '../overtime';
 import { explainLeavePayout, explainPensionOffset, explainServiceScale, explainUangPisah } from '../severance';
 import { explainTax } from '../tax';
 import { joinWordings, plural, type Phrase } from '../text';
 import { explainThr } from '../thr';
-import { dayOf, formatDate, formatPeriod, periodOf } from '../time';
+import { dayOf, formatDate, formatPeriod, periodOf, periodsBetween, type Period } from '../time';
 import type { PayLine, Working } from './payslip';
 import { isStandardComponent, standardComponents, type ComponentId } from './standard-components';
 import type { ArrearsWorking, NaturaWorking, PerDayWorking, UnpaidDays } from './workings';
@@ -17,28 +17,44 @@ export function nameOfComponent(id: ComponentId, ownName = ''): Phrase {
   return isStandardComponent(id) ? standardComponents[id].name : { id: ownName, en: ownName };
 }
 
-export function nameOfLine({ componentId, section, amount, working }: PayLine, ownName = ''): Phrase {
-  const { id, en } = nameOfComponent(componentId, ownName);
-  if (working.kind !== 'arrears') return { id, en };
-  const month = formatPeriod(working.period);
-  return section === 'earning' && amount > 0
+export function listMonths(periods: readonly Period[]): Phrase {
+  const [first = '', last = first] = [periods[0], periods.at(-1)];
+  const isUnbroken = periods.length > 2 && periodsBetween(first, last).length === periods.length;
+  return isUnbroken
+    ? joinWordings([first, last].map(formatPeriod), ' – ')
+    : joinWordings(periods.map(formatPeriod), ', ');
+}
+
+export function nameOfLine(line: PayLine, ownName = '', months = monthsCorrected([line])): Phrase {
+  const { id, en } = nameOfComponent(line.componentId, ownName);
+  if (months.length === 0) return { id, en };
+  const month = listMonths(months);
+  return line.section === 'earning' && line.amount > 0
     ? { id: `${id} (rapel ${month.id})`, en: `${en} (back pay for ${month.en})` }
     : { id: `${id} (koreksi ${month.id})`, en: `${en} (correction for ${month.en})` };
 }
 
-/** A line as a reader meets it. */
-export function explainLine(line: PayLine, ownName?: string) {
-  const { componentId, section, amount, working } = line;
-  return {
-    componentId,
-    section,
-    amount,
-    name: nameOfLine(line, ownName),
-    steps: explainWorking(working),
-    source: sourceOf(working),
-    isEntered: working.kind === 'entered',
-    corrects: working.kind === 'arrears' ? working.period : null,
-  };
+function monthsCorrected(lines: readonly PayLine[]): Period[] {
+  return unique(lines.flatMap(({ working }) => (working.kind === 'arrears' ? [working.period] : []))).sort();
+}
+
+/** A payslip's lines as a reader meets them. The corrections to one component make one line, whatever their months. */
+export function explainLines(lines: readonly PayLine[], ownNameOf?: (id: ComponentId) => string | undefined) {
+  const groups = groupBy(lines, (line) => (line.working.kind === 'arrears' ? line.componentId : line));
+  return [...groups.values()].map((parts) => {
+    const line = parts.reduce((all, part) => ({ ...all, amount: all.amount + part.amount }));
+    const { componentId, section, amount, working } = line;
+    const corrects = monthsCorrected(parts);
+    return {
+      componentId,
+      section,
+      amount,
+      corrects,
+      name: nameOfLine(line, ownNameOf?.(componentId), corrects),
+      steps: parts.flatMap((part) => explainWorking(part.working)),
+      source: sourceOf(working),
+    };
+  });
 }
 
 /** The article behind a line, or null where the amount is the company's own choice. */
@@ -127,5 +143,5 @@ function explainArrears({ period, owed, paid, causes }: ArrearsWorking<Working>)
     id: `Setelah dihitung ulang, jumlah untuk ${month.id} menjadi ${now}; sebelumnya ${before}.`,
     en: `Recalculated, the amount for ${month.en} is ${now}; it was ${before}.`,
   };
-  return [difference, ...causes.flatMap(explainWorking)];
+  return [difference, ...causes.filter(({ kind }) => kind !== 'wholeMonth').flatMap(explainWorking)];
 }

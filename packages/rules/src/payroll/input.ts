@@ -20,6 +20,7 @@ export interface PayslipInput {
   // Paid in a run of any kind.
   /** The grid and one-off inputs, at most one for each component. */
   entered?: readonly EnteredAmount[];
+  settlements?: readonly Settlement[];
   /** From `arrearsBetween`. */
   arrears?: readonly PayLine[];
   /** Needed in a THR run. Give it in a regular run to add THR to a leaver's last pay. */
@@ -28,7 +29,6 @@ export interface PayslipInput {
   // Read in a regular run only.
   /** Left out in manual mode, where nothing is gathered and the salary is paid in full. */
   attendance?: GatheredAttendance | null;
-  settlements?: readonly Settlement[];
   /** Those that are not paused, oldest first. */
   loans?: readonly LoanBalance[];
   /** A fixed term that ends in this period, on the last day really served. */

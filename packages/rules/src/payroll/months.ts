@@ -1,6 +1,6 @@
 import type { RunKind } from '../payslip';
 import { isLastPeriod, type Recipient } from '../tax';
-import { hasAnnualSlip } from '../taxpayer';
+import { hasAnnualSlip, type TaxTreatment } from '../taxpayer';
 import { addPeriods, periodsBetween, yearOf, type Period } from '../time';
 import type { Payslip } from './payslip';
 import type { PayslipError } from './problems';
@@ -18,13 +18,23 @@ export interface PaidMonths {
 type Employment = Pick<Recipient, 'treatment' | 'joinPeriod' | 'exitPeriod'>;
 type Findings = Pick<Payslip, 'errors' | 'warnings'>;
 
+const paidEveryMonth: TaxTreatment[] = [
+  'permanent',
+  'pensioner',
+  'nonPermanentMonthly',
+  'nonPermanentDaily',
+  'nonResident',
+];
+
 /** Months are paid in order, and a year is settled only when all of it is known. */
 export function checkMonths(run: { kind: RunKind; period: Period }, person: Employment, months: PaidMonths): Findings {
   const error = errorInMonths(run, person, months);
   if (error) return { errors: [error], warnings: [] };
-  const mayBeEnteredLate = run.kind === 'regular' && hasAnnualSlip(person.treatment) && months.latest === null;
+  const mayBeEnteredLate =
+    run.kind === 'regular' && paidEveryMonth.includes(person.treatment) && months.latest === null;
+  const since = startOfYear(addPeriods(run.period, -1), person);
   const periods = mayBeEnteredLate
-    ? unpaidSince(startOfYear(run.period, person), run.period, months).filter((month) => months.company.includes(month))
+    ? unpaidSince(since, run.period, months).filter((month) => months.company.includes(month))
     : [];
   return { errors: [], warnings: periods.length > 0 ? [{ code: 'unpaidMonths', periods }] : [] };
 }

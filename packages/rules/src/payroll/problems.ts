@@ -2,9 +2,10 @@ import type { WageWarning } from '../employment';
 import { shippedLaw, type TableName } from '../law';
 import { formatRate, formatRupiah, type Rupiah } from '../money';
 import { describeOvertimeBreach, type OvertimeBreach } from '../overtime';
-import { joinWordings, plural, type Phrase } from '../text';
-import { formatDate, formatPeriod, periodsBetween, type LocalDate, type Period } from '../time';
+import { plural, type Phrase } from '../text';
+import { formatDate, formatPeriod, type LocalDate, type Period } from '../time';
 import { leavingReasonLabels, type LeavingReason } from '../worker';
+import { listMonths } from './explain';
 
 export type PayslipError =
   | { code: 'negativeNet'; net: Rupiah }
@@ -28,14 +29,6 @@ export type PayslipWarning =
   | { code: 'pendingRequests' | 'unreviewedClocks' | 'neverClocked' | 'daysToCome'; count: number }
   | { code: 'unpaidMonths'; periods: Period[] }
   | { code: 'recheckIncomplete'; period: Period; cause: PayslipError };
-
-function listMonths(periods: readonly Period[]): Phrase {
-  const [first = '', last = first] = [periods[0], periods.at(-1)];
-  const isUnbroken = periods.length > 2 && periodsBetween(first, last).length === periods.length;
-  return isUnbroken
-    ? joinWordings([first, last].map(formatPeriod), ' – ')
-    : joinWordings(periods.map(formatPeriod), ', ');
-}
 
 export function describeError(error: PayslipError): Phrase {
   switch (error.code) {

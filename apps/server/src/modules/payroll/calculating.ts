@@ -10,10 +10,18 @@ import { asCalculated, calculateBatch, FEW_PEOPLE, forEachBatch } from './batche
 import { findProvisional, noteChangedFigures } from './figures';
 import { gatherOrders } from './gathering/orders';
 import { findPayees, findPopulation } from './gathering/population';
-import { clearDrift, readRechecks } from './gathering/rechecks';
 import { readRunTerms, type RunTerms } from './gathering/terms';
-import { auditRun, changeRun, findShownRun, holdOpenRun, sharePayrollTurn, takePayrollTurn } from './run-records';
-import { arrearsOf, payslipFor } from './slip-rows';
+import { findLeaversOwed } from './leavers';
+import {
+  auditRun,
+  changeRun,
+  findShownRun,
+  holdOpenRun,
+  returnToDraft,
+  sharePayrollTurn,
+  takePayrollTurn,
+} from './run-records';
+import { payslipFor } from './slip-rows';
 import type { Run, RunTotals } from './tables';
 
 async function storeRows({ db }: Scope, rows: string): Promise<void> {
@@ -49,31 +57,6 @@ function sumRun({ db }: Scope, runId: string): Promise<RunTotals> {
     .executeTakeFirstOrThrow();
 }
 
-/** Those who left before the month and whose locked pay has since changed. No monthly run will reach them. */
-async function findLeaversOwed(scope: Scope, terms: RunTerms): Promise<string[]> {
-  const leavers = await scope.db
-    .selectFrom('employees')
-    .select('id')
-    .where('endDate', '<', terms.month.from)
-    .where(sql<boolean>`exists (select from payslip_drift where employee_id = employees.id)`)
-    .execute();
-  if (leavers.length === 0) return [];
-  const { rechecks, drift } = await readRechecks(
-    scope,
-    terms,
-    leavers.map(({ id }) => id),
-  );
-  const owed = [...rechecks].flatMap(([id, own]) => {
-    const { lines, warnings } = arrearsOf(own, terms.law);
-    return lines.length + warnings.length > 0 ? [id] : [];
-  });
-  await clearDrift(
-    scope,
-    drift.filter(({ employeeId }) => !owed.includes(employeeId)),
-  );
-  return owed;
-}
-
 async function finish(scope: Scope, terms: RunTerms): Promise<void> {
   const { id, kind, employeeId } = terms.run;
   await changeRun(scope, id, {
@@ -97,7 +80,7 @@ async function begin(scope: Scope, run: Run, employeeIds?: readonly string[]): P
 /** Brings a calculated run up to date for a few people. For many, it becomes a draft to calculate again. */
 export async function refreshPeople(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {
   if (run.status !== 'calculated' || employeeIds.length > FEW_PEOPLE) {
-    await changeRun(scope, run.id, { status: 'draft', calculationId: null, totals: null });
+    await returnToDraft(scope, run);
     return;
   }
   const terms = await begin(scope, run, employeeIds);

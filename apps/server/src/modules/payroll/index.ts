@@ -2,7 +2,8 @@ import { payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
 import { defineModule } from '#pipeline';
 import { calculationHandlers, calculationJob } from './calculating';
 import { inputHandlers } from './inputs';
-import { keepPaidExit, lockHandlers, lockOnApproval } from './locking';
+import { dropPreviews, keepPaidExit } from './leavers';
+import { lockHandlers, lockOnApproval } from './locking';
 import { payslipHandlers } from './payslips';
 import { previewHandlers } from './preview';
 import { runHandlers } from './runs';
@@ -28,7 +29,7 @@ export const payrollModule = defineModule(
   },
   {
     jobs: [calculationJob],
-    listeners: [lockOnApproval, keepPaidExit],
+    listeners: [lockOnApproval, keepPaidExit, dropPreviews],
     constraints: { payroll_run_locked: payrollRefusals.locked },
   },
 );

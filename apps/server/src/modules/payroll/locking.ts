@@ -1,9 +1,9 @@
+import { refusals } from '@cloud-hr/contract/core';
 import { nameOfRun, payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
 import type { PayLine } from '@cloud-hr/rules/payroll';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { periodOf, rangeOfPeriod } from '@cloud-hr/rules/time';
+import { rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { exitWithdrawn } from '#modules/employees';
 import { recordLeavePayouts } from '#modules/leave';
 import { recordInstalments } from '#modules/loans';
 import { notify } from '#modules/notifications';
@@ -82,24 +82,22 @@ async function postToAccounts(scope: Scope, run: Run, employeeIds: readonly stri
     select employee_id, line
     from payslips, jsonb_path_query(lines, '$[*] ? (exists (@.refId) || @.working.kind == "leavePayout")') line
     where run_id = ${run.id} and ${isAnyOf('employeeId', employeeIds)}`.execute(scope.db);
-  const referring = rows.flatMap(({ line: { refId, componentId, amount } }) =>
-    refId ? [{ refId, componentId, amount }] : [],
+  const instalments = rows.flatMap(({ line: { refId, componentId, amount } }) =>
+    refId && componentId === 'loan' ? [{ loanId: refId, amount }] : [],
   );
-  const instalments = referring.filter(({ componentId }) => componentId === 'loan');
-  const claims = referring.filter(({ componentId }) => componentId !== 'loan');
+  const claimIds = rows.flatMap(({ line: { refId, componentId } }) => (refId && componentId !== 'loan' ? [refId] : []));
   const payouts = rows.flatMap(({ employeeId, line: { working } }) =>
     working.kind === 'leavePayout' ? [{ employeeId, days: working.days }] : [],
   );
-  await recordInstalments(
-    scope,
-    run,
-    instalments.map(({ refId, amount }) => ({ loanId: refId, amount })),
-  );
-  await markSettlementsPaid(
-    scope,
-    claims.map(({ refId }) => refId),
-    run.period,
-  );
+  await recordInstalments(scope, run, instalments);
+  await markSettlementsPaid(scope, claimIds, run.period);
+  // Until it was marked just now, a claim could still be reversed.
+  const reversed = scope.db
+    .selectFrom('requests')
+    .select('id')
+    .where(isAnyOf('id', claimIds))
+    .where('status', '<>', 'approved');
+  if (await reversed.executeTakeFirst()) throw refusals.collided();
   await recordLeavePayouts(scope, payouts);
 }
 
@@ -165,17 +163,6 @@ export const lockOnApproval = requestClosed.listen(async (scope, { id, subject, 
   const run = await findOne(scope.db.selectFrom('payrollRuns').selectAll().where('requestId', '=', id));
   if (outcome === 'approved') await lockRun(scope, run);
   else await changeRun(scope, run.id, { requestId: null });
-});
-
-export const keepPaidExit = exitWithdrawn.listen(async ({ db }, { employeeId, lastDay }) => {
-  const period = periodOf(lastDay);
-  const lastPay = db
-    .selectFrom('lockedPayslips')
-    .select('id')
-    .where(({ and }) => and({ employeeId, period }))
-    .where('kind', 'in', ['regular', 'correction'])
-    .where(sql<string>`recipient ->> 'exitPeriod'`, '=', period);
-  if (await lastPay.executeTakeFirst()) throw payrollRefusals.lastPayLocked();
 });
 
 export const lockHandlers = implement(payroll, {

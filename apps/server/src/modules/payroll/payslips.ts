@@ -1,7 +1,7 @@
 import { PayChoices, payroll, type Payslip } from '@cloud-hr/contract/payroll';
 import { findBank } from '@cloud-hr/rules/banks';
 import { keysOf } from '@cloud-hr/rules/lists';
-import { estimateDecember, explainLine } from '@cloud-hr/rules/payroll';
+import { estimateDecember, explainLines } from '@cloud-hr/rules/payroll';
 import { addTaxTotals, isLastPeriod, noTaxTotals, slipCoverage, type TaxTotals } from '@cloud-hr/rules/tax';
 import { hasAnnualSlip, formatPtkp, taxTreatmentLabels } from '@cloud-hr/rules/taxpayer';
 import { joinWordings, type Texts } from '@cloud-hr/rules/text';
@@ -100,7 +100,7 @@ async function findPayslip(scope: Scope, id: string): Promise<Payslip> {
     ...slip,
     employee: { ...slip.payee, id: slip.employeeId },
     particulars: particularsOf(slip),
-    lines: slip.lines.map((line) => explainLine(line, slip.facts?.components[line.componentId]?.name)),
+    lines: explainLines(slip.lines, (componentId) => slip.facts?.components[componentId]?.name),
     yearToDate: { taxableGross: totals.gross, oldAgeContributions: totals.oldAgeContributions, pph21: totals.tax },
     decemberEstimate:
       isForecast && (await isYearWhole(scope, slip))

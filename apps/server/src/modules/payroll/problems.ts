@@ -48,10 +48,11 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
     case 'missingMonths':
       return `/payroll-setup/opening/${employeeId}?year=${yearOf(problem.periods[0] ?? '')}`;
     case 'laterMonthLocked':
+      return `/payroll?new=correction&employeeId=${employeeId}`;
     case 'yearAlreadySettled':
-      return '/payroll?new=correction';
+      return `/payroll?new=correction&employeeId=${employeeId}&period=${problem.period}`;
     case 'unpaidMonths':
-      return '/payroll?new=regular';
+      return `/payroll?new=regular&employeeId=${employeeId}&period=${problem.periods[0]}`;
     case 'missingThrHoliday':
     case 'underMinimumWage':
     case 'baseSalaryTooSmall':

@@ -44,6 +44,9 @@ export function changeRun({ db, now }: Scope, id: string, changes: UpdateObject<
   );
 }
 
+export const returnToDraft = (scope: Scope, { id }: Run) =>
+  changeRun(scope, id, { status: 'draft', calculationId: null, totals: null });
+
 export function auditRun(scope: Scope, run: Run, changes?: Change[]): void {
   audit(scope, { subject: joinWordings([nameOfRun(run), run.note]), employeeId: run.employeeId ?? undefined, changes });
 }

@@ -1,7 +1,7 @@
 import { field } from '@cloud-hr/contract/core';
 import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
 import { readMoney } from '@cloud-hr/rules/cells';
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, unique } from '@cloud-hr/rules/lists';
 import { groupDigits, type Rupiah } from '@cloud-hr/rules/money';
 
 export interface Edit {
@@ -74,7 +74,9 @@ export function readPaste(
   const hasNames = keyed.every(
     ([, second = '', ...rest]) => rest.length > 0 && /\p{L}/u.test(second) && !readMoney(second).ok,
   );
-  const firstAmount = keyed.length === 0 ? 0 : hasNames ? 2 : 1;
+  // An amount can happen to equal someone's number, but hardly half of them, each a different one.
+  const isKeyed = unique(keyed.map(([number]) => number)).length * 2 >= lines.length;
+  const firstAmount = isKeyed ? 1 + Number(hasNames) : 0;
 
   const pasted = { edits: [] as Edit[], unknown: [] as string[] };
   for (const [n, [number = '', ...rest]] of lines.entries()) {

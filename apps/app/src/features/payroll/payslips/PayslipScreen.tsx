@@ -53,7 +53,7 @@ function Preview({ slip }: { slip: Payslip }) {
   const { download } = usePdfActions(id);
   const close = () => setDialog(undefined);
   const actionFor = (line: PayslipLine) =>
-    line.corrects === null &&
+    line.corrects.length === 0 &&
     columns.some((column) => column.id === line.componentId) && {
       label: text.changeAmount,
       icon: Pencil,

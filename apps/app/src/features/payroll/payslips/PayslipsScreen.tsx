@@ -1,5 +1,7 @@
-import { nameOfRun, payslipLabels, totalLabels, type PayslipSummary } from '@cloud-hr/contract/payroll';
-import { formatDate } from '@cloud-hr/rules/time';
+import { payslipLabels, totalLabels, type PayslipSummary } from '@cloud-hr/contract/payroll';
+import { runKindLabels } from '@cloud-hr/rules/payslip';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { formatDate, formatPeriod } from '@cloud-hr/rules/time';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -7,14 +9,13 @@ import { api, useDownload, usePagedList, useRead } from '#data';
 import { EmployeeLoans } from '#features/loans';
 import { MyTaxSlips } from '#features/tax';
 import { DataList, Screen, usePreferences, useUrlParam, type Column } from '#ui';
-import { text as shared } from '../text';
 import { text } from './text';
 
 const columns: Column<PayslipSummary>[] = [
   {
     title: payslipLabels.payslip,
-    value: nameOfRun,
-    detail: ({ payDate }) => shared.paidOn(formatDate(payDate)),
+    value: ({ period }) => formatPeriod(period),
+    detail: ({ kind, payDate }) => joinWordings([runKindLabels[kind], formatDate(payDate)]),
     width: 3,
   },
   { title: totalLabels.gross, value: ({ gross }) => gross, kind: 'money', onPhone: 'hidden' },

@@ -6,21 +6,32 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { api, usePagedList } from '#data';
 import { personColumns } from '#features/people';
-import { commonText, DataList, Notice, Select, Stack, useUrlParam, type Column } from '#ui';
+import { commonText, DataList, Notice, Select, Stack, Text, useIsWide, useUrlParam, type Column } from '#ui';
 import { emptyRun } from './emptyRun';
 import { text } from './text';
 
 const tones = { error: 'danger', warning: 'warning', info: 'info' } as const;
 
-const columns: Column<RunProblem>[] = [
-  ...personColumns<RunProblem>(({ employee }) => employee),
+function NamedFinding({ employee, message }: RunProblem) {
+  return (
+    <>
+      <Text strong>{employee.fullName}</Text>
+      <Text variant="small">{message}</Text>
+    </>
+  );
+}
+
+const columnsFor = (isWide: boolean): Column<RunProblem>[] => [
+  ...personColumns<RunProblem>(({ employee }) => employee).map((column): Column<RunProblem> =>
+    isWide ? column : { ...column, render: NamedFinding },
+  ),
   {
     title: commonText.status,
     value: ({ severity }) => text[severity],
     tone: ({ severity }) => tones[severity],
     onPhone: 'aside',
   },
-  { title: text.finding, value: ({ message }) => message, width: 4 },
+  { title: text.finding, value: ({ message }) => message, width: 4, onPhone: 'hidden' },
 ];
 
 export function ChecksTab({ run, notices }: { run: PayrollRun; notices: RunNotice[] }) {
@@ -45,7 +56,7 @@ export function ChecksTab({ run, notices }: { run: PayrollRun; notices: RunNotic
         searchable={kinds.length > 0}
         title={text.checks}
         source={problems}
-        columns={columns}
+        columns={columnsFor(useIsWide())}
         isFiltered={code !== undefined}
         filters={
           (kinds.length > 1 || code !== undefined) && (

@@ -47,7 +47,7 @@ export function NewRunDialog({
   onClose(): void;
 }) {
   const { today } = useCompany();
-  const [[holiday], [month]] = [useUrlParam('holiday'), useUrlParam('period')];
+  const [[holiday], [month], [employeeId]] = [useUrlParam('holiday'), useUrlParam('period'), useUrlParam('employeeId')];
   const calculate = useAction(api.payroll.calculate);
   const form = useOperationForm(api.payroll.createRun, {
     values: {
@@ -55,6 +55,7 @@ export function NewRunDialog({
       mode: 'auto',
       period: field.period.safeParse(month).data ?? likelyPeriod(start.kind, runs, today),
       thrHoliday: holiday,
+      employeeId,
     },
     async onDone({ id }, run) {
       await calculate.run({ id });

@@ -1,13 +1,14 @@
 import { nameOfRun, runModeLabels, type PayrollRun, type RunNotice } from '@cloud-hr/contract/payroll';
+import { runKindLabels } from '@cloud-hr/rules/payslip';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { formatDate, formatInstant, yearOf, type TimeZone } from '@cloud-hr/rules/time';
+import { formatDate, formatInstant, formatPeriod, yearOf, type TimeZone } from '@cloud-hr/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
 import { api, useCompany, useRead } from '#data';
 import { ConfirmYearNotice } from '#features/law';
-import { Button, Card, Chip, Loaded, Notice, ProgressBar, Screen, Tabs, useIsWide, useTabs } from '#ui';
+import { Button, Card, Chip, Loaded, Notice, ProgressBar, Screen, Tabs, Text, useIsWide, useTabs } from '#ui';
 import { InputsTab } from '../inputs/InputsTab';
 import { useInputEdits } from '../inputs/useInputEdits';
 import { ChecksTab } from './ChecksTab';
@@ -24,6 +25,7 @@ function describeRun(run: PayrollRun, zone: TimeZone) {
     run.employeeName ?? text.everyone,
     run.kind === 'regular' && runModeLabels[run.mode],
     text.payOn(formatDate(run.payDate)),
+    run.status === 'calculated' && run.calculatedAt && text.calculatedAt(formatInstant(run.calculatedAt, zone)),
     run.lockedAt && run.lockedBy && text.lockedBy(run.lockedBy, formatInstant(run.lockedAt, zone)),
   ]);
 }
@@ -51,20 +53,19 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
     components: text.components,
   });
   const isOpen = run.status !== 'locked' && !run.requestId;
-  const canRecalculate = isOpen && totals !== null;
+  const canRecalculate = isOpen && primary !== calculate;
   const blocked = totals?.peopleWithErrors ?? 0;
-  const status = <Chip {...statusOf(run)} />;
 
   return (
     <Screen
       fill={tabs.current === 'inputs' || (isWide && tabs.current === 'payslips')}
       back="/payroll"
-      title={nameOfRun(run)}
-      subtitle={describeRun(run, timeZone)}
+      title={isWide ? nameOfRun(run) : formatPeriod(run.period)}
+      subtitle={isWide ? describeRun(run, timeZone) : joinWordings([runKindLabels[run.kind], statusOf(run).label])}
       aside={
         isWide && (
           <>
-            {status}
+            <Chip {...statusOf(run)} />
             {canRecalculate && <Button {...calculate} />}
           </>
         )
@@ -76,7 +77,11 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
         isOpen && remove,
       ]}
     >
-      {!isWide && tabs.current !== 'inputs' && status}
+      {!isWide && tabs.current === 'payslips' && (
+        <Text variant="small" color="muted">
+          {describeRun(run, timeZone)}
+        </Text>
+      )}
       {progress && <Progress {...progress} />}
       {run.requestId && <Notice tone="warning">{text.awaitingApprovalHint}</Notice>}
       {isOpen && refusal && (

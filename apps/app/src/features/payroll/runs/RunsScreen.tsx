@@ -36,7 +36,8 @@ export function RunsScreen() {
   const [asked, ask] = useUrlParam('new');
   const kind = runKinds.find((known) => known === asked);
   const start = () => ask('regular');
-  const close = () => router.setParams({ new: undefined, holiday: undefined, period: undefined });
+  const close = () =>
+    router.setParams({ new: undefined, holiday: undefined, period: undefined, employeeId: undefined });
   return (
     <Screen fill title={text.payroll} action={{ label: text.newRun, icon: Plus, onPress: start }}>
       <DataList

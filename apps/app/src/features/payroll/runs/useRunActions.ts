@@ -32,8 +32,8 @@ export function useRunActions(run: PayrollRun, isSettled: boolean) {
   function primary(): Action {
     if (status === 'locked') return { label: text.closeMonth, icon: BookCheck, href: `/closing?period=${run.period}` };
     if (run.requestId) return { label: text.seeRequest, href: `/requests/${run.requestId}` };
-    if (!totals) return calculate;
-    const disabled = !isSettled || calculation.busy || totals.people === 0 || totals.peopleWithErrors > 0;
+    if (!totals || totals.peopleWithErrors > 0) return calculate;
+    const disabled = !isSettled || calculation.busy || totals.people === 0;
     return { label: text.lock, icon: Lock, busy: locking.isPending, disabled, onPress: lock };
   }
 

@@ -25,8 +25,9 @@ export const summedTaxTotals = sql`sum(taxable_gross) as gross, sum(old_age_cont
 /** This tax year's locked pay: one row for the run's own month, and one for the others. */
 async function readLockedYear({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
   const year = yearOf(run.period);
-  // A correction that settles the year again must count months that were paid after a backdated exit.
-  const through = run.kind === 'correction' ? `${year}-12` : run.isTrial ? addPeriods(run.period, -1) : run.period;
+  const through = run.isTrial ? addPeriods(run.period, -1) : `${year}-12`;
+  // A later month is part of the year only if it was paid as salary, before a backdated exit was known.
+  const counts = sql`(period <= ${run.period} or filing ->> 'form' in ('BPMP', 'BPA1'))`;
   const { rows } = await sql<
     Of<TaxTotals & { isThisMonth: boolean; months: string | null; annualised: boolean | null }>
   >`
@@ -35,6 +36,7 @@ async function readLockedYear({ db }: Scope, { run }: RunTerms, ids: readonly st
       bool_or((recipient -> 'annualised')::boolean) filter (where period = ${run.period}) as annualised
     from payslips
     where ${lockedSlipsOf(ids)} and reads_to >= ${`${year}-01-01`} and period between ${`${year}-01`} and ${through}
+      and ${counts}
     group by 1, 2`.execute(db);
   return groupBy(rows, ({ employeeId }) => employeeId);
 }

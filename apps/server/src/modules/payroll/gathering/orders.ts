@@ -1,16 +1,13 @@
 import { attendanceWindowOf } from '@cloud-hr/rules/compensation';
-import { groupBy } from '@cloud-hr/rules/lists';
 import { checkMonths, type PayslipError, type PayslipWarning, type TaxFacts } from '@cloud-hr/rules/payroll';
 import { isLastPeriod, type Recipient } from '@cloud-hr/rules/tax';
 import { addDays, addPeriods, periodOf, yearOf, type DateRange } from '@cloud-hr/rules/time';
 import type { Tally } from '#modules/attendance';
 import { readEarlierEmployers } from '#modules/compensation';
-import { readLoanBalances } from '#modules/loans';
-import { pendingRequests } from '#modules/requests';
-import { settlementsOwed } from '#modules/trips';
 import type { Scope } from '#pipeline';
 import type { SlipOrder } from '../slip-rows';
 import type { SlipBasis } from '../tables';
+import { readDues } from './dues';
 import { daysRead, readEarnings, type Subject } from './earnings';
 import { readEntries } from './entries';
 import { readDailyEarnings, readHistory, type History } from './history';
@@ -115,20 +112,6 @@ function attendanceWarnings({ payBasis }: SlipBasis, tally: Tally, pending: numb
     { code: 'daysToCome', count: payBasis === 'daily' ? tally.daysToCome : 0 },
   ] as const;
   return counts.filter(({ count }) => count > 0);
-}
-
-/** What only monthly pay takes in. A manual run gathers none of it, except the loans that fall due on leaving. */
-async function readDues(scope: Scope, { run, month, settings }: RunTerms, people: readonly PaidPerson[]) {
-  if (run.kind !== 'regular') return {};
-  const ids = people.filter((person) => run.mode === 'auto' || leavesIn(month, person)).map(({ id }) => id);
-  const loans = await readLoanBalances(scope, run.period, ids);
-  if (run.mode === 'manual') return { loans };
-  const pending = await pendingRequests(scope, { from: attendanceWindowOf(settings, run.period).from, to: month.to });
-  return {
-    loans,
-    settlements: await settlementsOwed(scope, ids, month.to),
-    pending: groupBy(pending, (row) => row.employeeId),
-  };
 }
 
 /** Everything that these people's payslips depend on, in a number of queries that does not grow with them. */
