@@ -1,8 +1,8 @@
 import { sumBy } from '@cloud-hr/rules/lists';
 import { periodsBetween } from '@cloud-hr/rules/time';
 import { expect, test } from 'vitest';
-import { createCompany, setUpServer } from '../support';
-import { lockRun, raise, slipOf, terminate } from './support';
+import { createCompany, expectRefusal, setUpServer } from '../support';
+import { calculateRun, enter, lock, lockRun, raise, slipOf, terminate } from './support';
 
 const server = setUpServer({ today: '2026-12-28' });
 
@@ -107,4 +107,10 @@ test('opening figures put right after December are settled by a correction run',
     pph21: -150_000,
     net: 150_000,
   });
+
+  await admin.compensation.saveOpening({ ...opening, employeeId: other, to: '2026-01', tax: 150_000 });
+  const owing = await calculateRun(admin, '2026-12', { kind: 'correction' });
+  await expectRefusal(lock(admin, owing), 'payroll.hasErrors');
+  await enter(admin, owing, other, 'shortfall', 50_000);
+  expect((await lock(admin, owing)).totals).toMatchObject({ pph21: 50_000, net: 0, employerCost: 0 });
 });

@@ -40,7 +40,7 @@ export const choiceLabels = {
   daysWorked: { id: 'Hari kerja untuk pajak harian', en: 'Days worked, for the daily tax' },
   companyUangPisah: { id: 'Uang pisah menurut perusahaan', en: "The company's separation pay" },
   pensionBenefit: { id: 'Manfaat dana pensiun', en: 'Pension fund benefit' },
-  pensionEmployerShare: { id: 'Bagian iuran perusahaan (%)', en: "Employer's share of contributions (%)" },
+  pensionEmployerShare: { id: 'Bagian iuran perusahaan', en: "Employer's share of contributions" },
   pkwtTax: { id: 'Pajak uang kompensasi PKWT', en: 'Tax on PKWT compensation' },
   annualised: { id: 'Setahunkan penghasilan', en: 'Annualise the income' },
   waiveArrears: { id: 'Abaikan koreksi bulan terkunci', en: 'Waive the corrections to locked months' },

@@ -29,6 +29,7 @@ const accounts = {
 const byComponent: Partial<Record<ComponentId, Account>> = {
   loan: accounts.loans,
   advanceReturned: accounts.advances,
+  shortfall: accounts.advances,
   overtime: accounts.overtime,
   pph21: accounts.pph21,
   finalTax: accounts.pph21,

@@ -25,5 +25,5 @@ function isCapped(slip: SlipContext, line: PayLine): boolean {
 function shapesPay(slip: SlipContext, line: PayLine): boolean {
   const { source, taxLine } = componentOf(slip, line.componentId);
   if (line.section === 'deduction') return source === 'law' || source === 'bpjs';
-  return source !== 'request' || taxLine !== null;
+  return line.componentId !== 'shortfall' && (source !== 'request' || taxLine !== null);
 }

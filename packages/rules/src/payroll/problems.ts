@@ -34,8 +34,8 @@ export function describeError(error: PayslipError): Phrase {
   switch (error.code) {
     case 'negativeNet':
       return {
-        id: `Gaji bersih negatif (${formatRupiah(error.net)}). Kurangi atau tunda potongan.`,
-        en: `Net pay is negative (${formatRupiah(error.net)}). Lower or postpone a deduction.`,
+        id: `Gaji bersih negatif (${formatRupiah(error.net)}). Kurangi potongan, atau tagih kekurangannya secara terpisah.`,
+        en: `Net pay is negative (${formatRupiah(error.net)}). Lower a deduction, or collect the shortfall separately.`,
       };
     case 'missingRule': {
       const [title, date] = [shippedLaw[error.table].title, formatDate(error.date)];

@@ -30,6 +30,8 @@ export const standardComponents = {
   thr: earning('law', 'bonus', { id: 'Tunjangan Hari Raya (THR)', en: 'Holiday allowance (THR)' }),
   bonus: earning('manual', 'bonus', { id: 'Bonus', en: 'Bonus' }),
   fee: earning('manual', 'honorarium', { id: 'Honorarium', en: 'Fee' }),
+  // Brings a negative net to zero. It is a debt to collect outside the payslip, so neither pay nor cost.
+  shortfall: earning('manual', null, { id: 'Ditagih kepada karyawan', en: 'To collect from the employee' }),
 
   absence: deduction('law', 'salary', { id: 'Potongan tidak hadir', en: 'Absence' }),
   unpaidLeave: deduction('law', 'salary', { id: 'Cuti tidak dibayar', en: 'Unpaid leave' }),

@@ -28,7 +28,7 @@ export function effectOnNet({ section, amount }: PayLine): Rupiah {
 export function employerCostOf(lines: readonly PayLine[]): Rupiah {
   return sumBy(lines, (line) => {
     if (line.section === 'deduction') return wasNeverEarned(line) ? -line.amount : 0;
-    return line.section === 'tax' || line.componentId === 'dtp' ? 0 : line.amount;
+    return line.section === 'tax' || line.componentId === 'dtp' || line.componentId === 'shortfall' ? 0 : line.amount;
   });
 }
 

@@ -183,6 +183,7 @@ export const lockHandlers = implement(payroll, {
         .selectAll()
         .where(sql<string>`id::text`, '=', String(payload.runId)),
     );
-    return { ...run, totals: can(scope, 'pay.read') ? run.totals : null };
+    // The totals of a run for one person are that person's payslip.
+    return { ...run, totals: can(scope, run.totals?.people === 1 ? 'payroll.read' : 'pay.read') ? run.totals : null };
   },
 });

@@ -34,11 +34,16 @@ function usePdfActions(id: string): { download: Action; print: Action | false } 
   };
 }
 
-function Problem({ severity, message, link, slipId }: SlipProblem & { slipId: string }) {
+function Problem({ code, severity, message, link, slip }: SlipProblem & { slip: Payslip }) {
+  const { run, busy } = useAction(api.payroll.setInputs);
+  const { runId: id, employeeId, lines, net } = slip;
+  const amount = (lines.find(({ componentId }) => componentId === 'shortfall')?.amount ?? 0) - net;
+  const collect = () => run({ id, inputs: [{ employeeId, componentId: 'shortfall', amount }] });
+  const fix = !link.endsWith(slip.id) && { label: text.fix, href: link };
   return (
     <Notice
       tone={severity === 'error' ? 'danger' : 'warning'}
-      action={!link.endsWith(slipId) && { label: text.fix, href: link }}
+      action={code === 'negativeNet' ? { label: text.collect, busy, onPress: collect } : fix}
     >
       {message}
     </Notice>
@@ -78,7 +83,7 @@ function Preview({ slip }: { slip: Payslip }) {
       ]}
     >
       {preview?.problems.map((problem, n) => (
-        <Problem key={n} {...problem} slipId={id} />
+        <Problem key={n} {...problem} slip={slip} />
       ))}
       <PayslipBody slip={slip} actionFor={actionFor} />
       {dialog === 'choices' && <ChoicesDialog slip={slip} onClose={close} />}

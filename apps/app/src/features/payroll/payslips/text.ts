@@ -23,6 +23,7 @@ export const text = {
     en: `In December the year's tax (about ${yearTax}) is worked out in full, less what was withheld. This assumes the same salary and allowances, and no further overtime or bonus.`,
   }),
   fix: { id: 'Perbaiki', en: 'Fix' },
+  collect: { id: 'Tagih terpisah', en: 'Collect separately' },
   enterAmount: { id: 'Isi jumlah', en: 'Enter an amount' },
   changeAmount: { id: 'Ubah jumlah', en: 'Change the amount' },
   component: { id: 'Komponen', en: 'Component' },

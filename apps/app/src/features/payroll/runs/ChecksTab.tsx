@@ -6,11 +6,24 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { api, usePagedList } from '#data';
 import { personColumns } from '#features/people';
-import { commonText, DataList, Notice, Select, Stack, Text, useIsWide, useUrlParam, type Column } from '#ui';
+import { commonText, DataList, Notice, Row, Select, Stack, Text, useIsWide, useUrlParam, type Column } from '#ui';
 import { emptyRun } from './emptyRun';
 import { text } from './text';
 
 const tones = { error: 'danger', warning: 'warning', info: 'info' } as const;
+
+function Finding({ message }: RunProblem) {
+  return (
+    <Row gap={4}>
+      <Stack grow>
+        <Text>{message}</Text>
+      </Stack>
+      <Text strong color="accent">
+        {text.fix}
+      </Text>
+    </Row>
+  );
+}
 
 function NamedFinding({ employee, message }: RunProblem) {
   return (
@@ -31,7 +44,7 @@ const columnsFor = (isWide: boolean): Column<RunProblem>[] => [
     tone: ({ severity }) => tones[severity],
     onPhone: 'aside',
   },
-  { title: text.finding, value: ({ message }) => message, width: 4, onPhone: 'hidden' },
+  { title: text.finding, value: ({ message }) => message, render: Finding, width: 4, onPhone: 'hidden' },
 ];
 
 export function ChecksTab({ run, notices }: { run: PayrollRun; notices: RunNotice[] }) {

@@ -104,7 +104,7 @@ export const text = {
     id: `${groupDigits(count)} orang`,
     en: `${groupDigits(count)} ${count === 1 ? 'person' : 'people'}`,
   }),
-  taxedOn: (amount: string) => ({ id: `Dari ${amount}`, en: `On ${amount}` }),
+  taxedOn: (amount: string) => ({ id: `Bruto pajak ${amount}`, en: `Taxable gross ${amount}` }),
   grossOf: (amount: string) => ({ id: `Bruto ${amount}`, en: `Gross ${amount}` }),
   notCalculated: { id: 'Belum dihitung', en: 'Not calculated yet' },
   notCalculatedHint: { id: 'Tekan Hitung untuk melihat slip gajinya.', en: 'Press Calculate to see the payslips.' },
