@@ -84,6 +84,21 @@ test('a last period has a BPA1 and no BPMP', async () => {
   expect((await admin.tax.checkCoretax({ period })).differences).toEqual([]);
 });
 
+test('an exit recorded after its month was locked holds the file back until the year is settled', async () => {
+  const { admin, hire } = await createCompany(server, { npwp: '0099887766554000' });
+  const employeeId = await hire({ joinDate: '2026-10-01' });
+  await lockRun(admin, period);
+  await admin.movements.record({
+    employeeId,
+    type: 'termination',
+    effectiveDate: '2026-10-31',
+    leavingReason: 'resignation',
+  });
+  expect((await admin.tax.checkCoretax({ period })).files).toMatchObject([{ form: 'BPA1', incomplete: 1 }]);
+  await lockRun(admin, period, { kind: 'correction' });
+  expect(await admin.tax.checkCoretax({ period })).toMatchObject({ withheld: 0, differences: [] });
+});
+
 test('missing data is named, and is left out only when asked', async () => {
   const { admin, hire } = await createCompany(server);
   await hire();

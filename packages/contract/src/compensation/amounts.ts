@@ -46,7 +46,7 @@ export const amountOperations = {
       componentId: field.id,
       search: field.search,
       orgUnitId: field.id.optional(),
-      ...sorting(['fullName', 'amount']),
+      ...sorting(['recipientsFirst', 'fullName', 'amount']),
       ...paging,
     }),
     output: pageOf(Recipient).extend({ sum: shown.rupiah }),

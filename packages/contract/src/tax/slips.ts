@@ -71,11 +71,15 @@ export const slipRefusals = {
   notSettled: refusal(
     'tax.notSettled',
     ({ period, due, withheld }: { period: Period; due: Rupiah; withheld: Rupiah }) => ({
-      id: `Pajak setahun kini ${formatRupiah(due)}, tetapi yang dipotong ${formatRupiah(withheld)}. Buat penggajian koreksi untuk ${formatPeriod(period).id}.`,
-      en: `The year's tax is now ${formatRupiah(due)}, but ${formatRupiah(withheld)} was withheld. Make a correction run for ${formatPeriod(period).en}.`,
+      id: `Pajak setahun kini ${formatRupiah(due)}, tetapi yang dipotong ${formatRupiah(withheld)}. Periksa saldo awalnya, atau buat penggajian koreksi untuk ${formatPeriod(period).id}.`,
+      en: `The year's tax is now ${formatRupiah(due)}, but ${formatRupiah(withheld)} was withheld. Check the opening figures, or make a correction run for ${formatPeriod(period).en}.`,
     }),
     { status: 409 },
   ),
+  noTables: refusal('tax.noTables', ({ year }: { year: number }) => ({
+    id: `Tabel pajak untuk ${year} belum lengkap. Isi di Tabel peraturan.`,
+    en: `The tax tables for ${year} are incomplete. Fill them in under Legal tables.`,
+  })),
   nothingToIssue: refusal(
     'tax.nothingToIssue',
     { id: 'Tidak ada bukti potong baru atau yang berubah.', en: 'No slip is new or has changed.' },

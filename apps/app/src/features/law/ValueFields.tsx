@@ -11,6 +11,7 @@ import {
   ChoiceField,
   Columns,
   commonText,
+  Divider,
   Menu,
   MoneyField,
   NumberField,
@@ -126,6 +127,7 @@ function OptionalFields({ form, name, figures, label = '' }: PartProps) {
   }
   return (
     <Stack gap={1}>
+      <Divider />
       <Checkbox label={label} value={isGiven} onChange={toggle} />
       {isGiven && <ObjectFields form={form} name={name} figures={figures} minWidth={130} />}
     </Stack>

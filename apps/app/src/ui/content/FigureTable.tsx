@@ -1,6 +1,7 @@
 import type { Wording } from '@cloud-hr/rules/text';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Row } from '../layout/Stack';
+import { useIsWide } from '../layout/useIsWide';
 import { useColors } from '../theme/Preferences';
 import { space, type TextColor } from '../theme/tokens';
 import { Text } from './Text';
@@ -12,18 +13,24 @@ export interface FigureRow {
   color?: TextColor;
 }
 
-const LEAST_COLUMN_WIDTH = 112;
-
 function Line({ cells, strong, color, isHeading, isFirst }: FigureRow & { isHeading?: boolean; isFirst?: boolean }) {
-  const rule = { borderTopWidth: isFirst ? 0 : 1, borderColor: useColors().line, paddingVertical: space(1.5) };
+  const rule = {
+    borderTopWidth: isFirst ? 0 : 1,
+    borderColor: useColors().line,
+    paddingVertical: space(1.5),
+    rowGap: 0,
+  };
+  const hasSeveralFigures = cells.length > 2;
+  // On a phone, several figures get a line of their own under the label.
+  const wraps = !useIsWide() && hasSeveralFigures;
+  const [labelStyle, figureStyle] = [
+    wraps ? ({ width: '100%' } as const) : { flex: 2.5 },
+    hasSeveralFigures && { flex: 1 },
+  ];
   return (
-    <Row role="row" gap={3} align="flex-start" style={rule}>
+    <Row role="row" wrap={wraps} gap={2} align="flex-start" style={rule}>
       {cells.map((cell, n) => (
-        <View
-          key={n}
-          role={isHeading ? 'columnheader' : 'cell'}
-          style={n === 0 ? { flex: 2 } : cells.length > 2 && { flex: 1 }}
-        >
+        <View key={n} role={isHeading ? 'columnheader' : 'cell'} style={n === 0 ? labelStyle : figureStyle}>
           <Text variant={isHeading ? 'small' : 'body'} strong={strong} color={color} align={n === 0 ? 'left' : 'right'}>
             {cell}
           </Text>
@@ -33,11 +40,10 @@ function Line({ cells, strong, color, isHeading, isFirst }: FigureRow & { isHead
   );
 }
 
-/** A small table inside a card, with its figures to the right. Unlike a `DataList` it stays a table on a phone. */
+/** A small table inside a card, with its figures to the right. */
 export function FigureTable({ headings, rows }: { headings?: Wording[]; rows: (FigureRow | false)[] }) {
-  const columns = headings?.length ?? 2;
-  const table = (
-    <View role="table" style={columns > 2 && { flex: 1, minWidth: (columns + 1) * LEAST_COLUMN_WIDTH }}>
+  return (
+    <View role="table">
       {headings && <Line cells={headings} color="muted" strong isHeading isFirst />}
       {rows
         .filter((row) => !!row)
@@ -45,15 +51,5 @@ export function FigureTable({ headings, rows }: { headings?: Wording[]; rows: (F
           <Line key={n} {...row} isFirst={n === 0 && !headings} />
         ))}
     </View>
-  );
-  if (columns <= 2) return table;
-  return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      contentContainerStyle={{ flexGrow: 1, width: (columns + 1) * LEAST_COLUMN_WIDTH }}
-    >
-      {table}
-    </ScrollView>
   );
 }

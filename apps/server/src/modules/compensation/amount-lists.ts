@@ -36,6 +36,7 @@ export const amountListHandlers = implement(compensation, {
         datedPay(componentId, current, whole).$castTo<DatedPay | null>().as('current'),
         datedPay(componentId, next, whole).$castTo<DatedPay | null>().as('next'),
       ])
+      .$if(sort === 'recipientsFirst', (query) => query.orderBy(sql`${amount} is null`))
       .orderBy(sort === 'amount' ? sql`coalesce(${amount}, 0)` : 'searchText', order)
       .orderBy('employees.id');
     const page = await findPage(rows, paging);

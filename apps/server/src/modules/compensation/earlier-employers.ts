@@ -38,7 +38,9 @@ export const earlierEmployerHandlers = implement(compensation, {
     );
     if (yearOf(joinDate) !== year) throw openingRefusals.notJoinedThatYear({ year });
     const before = (await readEarlierEmployers(scope, year, [employeeId])).get(employeeId) ?? null;
-    const after = { ...figures, origin: 'entered' } as const;
+    // Adding only the slip's number must not stop a group company's figures from being kept up to date.
+    const isRetyped = before?.net !== figures.net || before.tax !== figures.tax;
+    const after = { ...figures, origin: isRetyped ? 'entered' : before.origin } as const;
     await setEarlierEmployer(scope, employeeId, year, after);
     auditEmployer(scope, employeeId, before, after);
   },

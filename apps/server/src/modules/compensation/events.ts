@@ -1,5 +1,5 @@
 import type { Period } from '@cloud-hr/rules/time';
 import { defineEvent } from '#pipeline';
 
-/** These months now have opening figures. A listener refuses one that was paid here. */
-export const openingMonthsEntered = defineEvent<{ months: readonly { employeeId: string; period: Period }[] }>();
+/** The opening figures of these months were saved or deleted. A listener refuses a month that was paid here. */
+export const openingMonthsChanged = defineEvent<{ months: readonly { employeeId: string; period: Period }[] }>();

@@ -23,7 +23,7 @@ import { sql } from 'kysely';
 import { employedDuring, employeesOn, personColumns, visibleTo, type EmployeeRecord } from '#modules/employees';
 import { audit, changesBetween, findOne, findPage, implement, type AuditedFields, type Scope } from '#pipeline';
 import { containsWords, insertMany, isAnyOf } from '#platform/database';
-import { openingMonthsEntered } from './events';
+import { openingMonthsChanged } from './events';
 import { readEarlierEmployers, readOpenings } from './reading';
 
 type Figures = Partial<Record<OpeningFigure, Rupiah | null>>;
@@ -90,7 +90,7 @@ export async function saveOpeningMonths(scope: Scope, months: readonly NewOpenin
     })),
     sql`on conflict on constraint opening_months_pkey do update set ${sql.join(replaced)}`,
   );
-  await openingMonthsEntered.emit(scope, { months });
+  await openingMonthsChanged.emit(scope, { months });
 }
 
 function readMonths({ db }: Scope, employeeId: string, year: number) {
@@ -145,5 +145,6 @@ export const openingHandlers = implement(compensation, {
       .where('period', '=', period);
     const before = await findOne(month.returningAll());
     auditMonth(scope, before, before);
+    await openingMonthsChanged.emit(scope, { months: [before] });
   },
 });

@@ -59,6 +59,17 @@ export function checkedValue(layout: Layout, value: unknown): unknown {
   return parsed.data.value;
 }
 
+/** A value of one or two figures. A longer one has no brief form. */
+export function briefValue(layout: Layout, value: unknown): Phrase | null {
+  if (layout.shape === 'single') return describeValue(layout, value);
+  if (layout.shape !== 'object' || layout.figures.length > 2) return null;
+  const values = value as Record<string, unknown>;
+  return joinWordings(
+    layout.figures.map((figure) => joinWordings([figure.label, showFigure(figure, values[figure.key])], ': ')),
+    '\n',
+  );
+}
+
 /** Every figure of a value, on one line. */
 export function describeValue(layout: Layout, value: unknown): Phrase {
   const lines = gridsOf(layout, value).flatMap((grid) => [

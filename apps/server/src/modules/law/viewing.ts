@@ -6,7 +6,7 @@ import { addDays, covers, DAWN, later, type LocalDate } from '@cloud-hr/rules/ti
 import { implement, type Scope } from '#pipeline';
 import { layouts, layoutsByTopic } from './layouts';
 import { readOwnRows, type OwnRow } from './reading';
-import { describeValue } from './values';
+import { briefValue } from './values';
 
 /** A figure is asked for this long before it lapses. */
 const DAYS_OF_NOTICE = 60;
@@ -43,13 +43,12 @@ async function tableViewer(scope: Scope) {
   return (table: TableName) => {
     const [rows, layout] = [rowsOf(table, ownRows), layouts[table]];
     const current = rows.find((row) => covers(row, today));
-    const isBrief = layout.shape === 'single' || layout.figures.every(({ key }) => key.endsWith('Rate'));
     const lapse = firstDayWithout(table, rows);
     const summary: LegalTableSummary = {
       table,
       topic: legalTopics.find((topic) => table in layoutsByTopic[topic]) ?? 'tax',
       title: shippedLaw[table].title,
-      current: current ? { ...current, figure: isBrief ? describeValue(layout, current.value) : null } : null,
+      current: current ? { ...current, figure: briefValue(layout, current.value) } : null,
       confirmedOn: later(shippedLaw[table].confirmedOn, confirmation?.confirmedOn ?? DAWN),
       lapsesOn: lapse && lapse <= addDays(today, DAYS_OF_NOTICE) ? lapse : null,
       provisionalFrom: rows.find((row) => row.origin === 'provisional')?.from ?? null,

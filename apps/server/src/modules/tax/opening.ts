@@ -2,12 +2,12 @@ import { openingRefusals } from '@cloud-hr/contract/compensation';
 import { unique } from '@cloud-hr/rules/lists';
 import type { Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { openingMonthsEntered } from '#modules/compensation';
+import { openingMonthsChanged } from '#modules/compensation';
 import { takePayrollTurn } from '#modules/payroll';
 import { isAnyOf } from '#platform/database';
 
 /** A month that had both a payslip and opening figures would count twice in the year. */
-export const refuseMonthsPaidHere = openingMonthsEntered.listen(async (scope, { months }) => {
+export const refuseMonthsPaidHere = openingMonthsChanged.listen(async (scope, { months }) => {
   await takePayrollTurn(scope);
   const { rows } = await sql<{ name: string; period: Period }>`
     select paid.* from opening_months opening, lateral (

@@ -1,6 +1,6 @@
 import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
 import { periodsBetween, yearOf } from '@cloud-hr/rules/time';
-import { openingMonthsEntered, readEarlierEmployers, setEarlierEmployer } from '#modules/compensation';
+import { openingMonthsChanged, readEarlierEmployers, setEarlierEmployer } from '#modules/compensation';
 import { employeeTransferred } from '#modules/employees';
 import { runLocked } from '#modules/payroll';
 import { inSisterCompany, type Scope } from '#pipeline';
@@ -39,7 +39,12 @@ export async function handOver(scope: Scope, employeeIds: readonly string[]): Pr
     await inSisterCompany(scope, otherCompanyId, async (there) => {
       const held = (await readEarlierEmployers(there, year, [otherEmployeeId])).get(otherEmployeeId);
       if (held?.origin !== 'entered')
-        await setEarlierEmployer(there, otherEmployeeId, year, figuresOf(taxYear, issued?.number ?? null));
+        await setEarlierEmployer(
+          there,
+          otherEmployeeId,
+          year,
+          figuresOf(taxYear, issued?.number ?? held?.slipNumber ?? null),
+        );
     });
   }
 }
@@ -48,7 +53,7 @@ const idsOf = (rows: readonly { employeeId: string }[]) => rows.map(({ employeeI
 
 export const transferListeners = [
   employeeTransferred.listen((scope, { fromEmployeeId }) => handOver(scope, [fromEmployeeId])),
-  openingMonthsEntered.listen((scope, { months }) => handOver(scope, idsOf(months))),
+  openingMonthsChanged.listen((scope, { months }) => handOver(scope, idsOf(months))),
   runLocked.listen(async (scope, { runId }) =>
     handOver(
       scope,

@@ -1,9 +1,9 @@
 import type { Refusal } from '@cloud-hr/contract/core';
 import { slipRefusals } from '@cloud-hr/contract/tax';
-import type { Law } from '@cloud-hr/rules/law';
+import { MissingRule, type Law } from '@cloud-hr/rules/law';
 import { indexBy } from '@cloud-hr/rules/lists';
 import type { Rupiah } from '@cloud-hr/rules/money';
-import { annualSlipLines, slipCoverage, type Recipient } from '@cloud-hr/rules/tax';
+import { annualSlipLines, slipCoverage, type Recipient, type SlipInput } from '@cloud-hr/rules/tax';
 import { deductionLines, hasAnnualSlip, incomeLines } from '@cloud-hr/rules/taxpayer';
 import { periodOf, periodsBetween, rangeOfYear, yearOf, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
@@ -78,6 +78,15 @@ function recipientOf(
   };
 }
 
+function linesUnder(law: Law, input: SlipInput) {
+  try {
+    return annualSlipLines(input, law);
+  } catch (error) {
+    if (error instanceof MissingRule) return null;
+    throw error;
+  }
+}
+
 function taxYearOf(
   year: number,
   parties: Parties,
@@ -110,7 +119,8 @@ function taxYearOf(
     sums;
   const income = { salary, taxAllowance, otherAllowances, honorarium, insurance, natura, bonus };
   const withheldEarlier = sums.tax - sums.lastPeriodTax;
-  const lines = annualSlipLines({ year, recipient, income, oldAgeContributions, zakat, withheldEarlier }, law);
+  const lines = linesUnder(law, { year, recipient, income, oldAgeContributions, zakat, withheldEarlier });
+  if (!lines) return { ...known, obstacle: () => slipRefusals.noTables({ year }) };
   // A slip is a receipt: it must not give credit for more, or less, than was withheld.
   if (lines.taxDueHere !== sums.tax)
     return {

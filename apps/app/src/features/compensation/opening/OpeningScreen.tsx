@@ -1,7 +1,7 @@
 import type { OpeningMonth } from '@cloud-hr/contract/compensation';
 import { sumBy } from '@cloud-hr/rules/lists';
 import { incomeLines } from '@cloud-hr/rules/taxpayer';
-import { addPeriods, formatPeriod, later, periodOf, rangeOfYear, yearOf } from '@cloud-hr/rules/time';
+import { formatPeriod, later, periodOf, periodsBetween, rangeOfYear, yearOf } from '@cloud-hr/rules/time';
 import { useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
@@ -55,7 +55,10 @@ export function OpeningScreen() {
         {({ employee, months, earlierEmployer }) => {
           const first = periodOf(later(employee.joinDate, rangeOfYear(year).from));
           const last = months.at(-1);
-          const proposed = { ...last, period: last ? addPeriods(last.period, 1) : first };
+          const lacking = periodsBetween(first, `${year}-12`).find(
+            (period) => !months.some((month) => month.period === period),
+          );
+          const proposed = { ...last, period: lacking ?? last?.period ?? first };
           return (
             <>
               <Section title={text.paidElsewhere}>

@@ -1,10 +1,10 @@
 import type { Law } from '@cloud-hr/rules/law';
 import { indexBy } from '@cloud-hr/rules/lists';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
-import { asImported } from '@cloud-hr/rules/tax';
+import { asImported, isLastPeriod } from '@cloud-hr/rules/tax';
 import { deductionLines, incomeLines } from '@cloud-hr/rules/taxpayer';
 import type { Phrase, Texts } from '@cloud-hr/rules/text';
-import { yearOf, type Period } from '@cloud-hr/rules/time';
+import { periodOf, yearOf, type Period } from '@cloud-hr/rules/time';
 import { readLaw } from '#modules/law';
 import type { Scope } from '#pipeline';
 import { readWithholdings, type Withholding } from '../months';
@@ -84,9 +84,16 @@ function review(paid: Withholding, year: TaxYear | undefined, law: Law): Reviewe
   return { paid, ...imported, finding: atProfile(paid, text.differs(imported.tax, paid.tax)) };
 }
 
+/** A last period never has a BPMP, even if it was taxed before the exit was known or its salary is still to come. */
+function withFormDue(paid: Withholding): Withholding {
+  const { form, period, recipient, person } = paid;
+  const exitPeriod = person.endDate && periodOf(person.endDate);
+  return form === 'BPMP' && isLastPeriod(period, { ...recipient, exitPeriod }) ? { ...paid, form: 'BPA1' } : paid;
+}
+
 /** Everything that the month must report, each with its records and whatever is wrong with it. */
 export async function reviewMonth(scope: Scope, period: Period): Promise<Reviewed[]> {
-  const all = await readWithholdings(scope, period);
+  const all = (await readWithholdings(scope, period)).map(withFormDue);
   const withholdings = all.filter(({ form, gross, tax }) => form === 'BPA1' || gross > 0 || tax !== 0);
   const endingYear = withholdings.filter(({ form }) => form === 'BPA1').map(({ person }) => person.id);
   const years = indexBy(await readTaxYears(scope, yearOf(period), endingYear), ({ person }) => person.id);
