@@ -101,7 +101,17 @@ test('figures that change after December hold the slip back until a correction r
     tax: 150_000,
   });
   await expectRefusal(admin.tax.issue(year), 'tax.notSettled', { due: 3_000_000, withheld: 2_950_000 });
-  await lockRun(admin, '2026-12', { kind: 'correction' });
+  // The company advances the shortfall, since a payslip cannot be negative.
+  const advance = await admin.compensation.createComponent({
+    name: 'Talangan pajak',
+    kind: 'earning',
+    source: 'manual',
+    taxable: false,
+  });
+  await lockRun(admin, '2026-12', {
+    kind: 'correction',
+    inputs: [{ employeeId, componentId: advance.id, amount: 50_000 }],
+  });
   await admin.tax.issue(year);
 });
 

@@ -13,7 +13,11 @@ const fonts = {
 const fontFiles = Object.values(fonts).flatMap((family) => Object.values(family));
 
 /** Helvetica is not embedded, so it is several times faster and smaller, but it garbles letters such as ễ. */
-const fontFor = (text: string) => (/[^ -~\u00a0-\u00ff–—‘’“”•…]/.test(text) ? 'Roboto' : 'Helvetica');
+function typefaceFor(text: string) {
+  const needsRoboto = /[^ -~\u00a0-\u00ff–—‘’“”•…]/.test(text);
+  // Helvetica's own metrics leave no room between lines.
+  return needsRoboto ? { font: 'Roboto' } : { font: 'Helvetica', lineHeight: 1.2 };
+}
 
 pdfmake.setFonts(fonts);
 pdfmake.setTableLayouts(tableLayouts);
@@ -26,7 +30,7 @@ export function drawPdf({ title, content, footer }: PdfDocument): Promise<Uint8A
       info: { title, creator: 'Cloud HR' },
       pageSize: 'A4',
       pageMargins: [40, 40, 40, 50],
-      defaultStyle: { font: fontFor(JSON.stringify([content, footer])), fontSize: 9, color: pdfColors.ink },
+      defaultStyle: { ...typefaceFor(JSON.stringify([content, footer])), fontSize: 9, color: pdfColors.ink },
       styles,
       content,
       footer: (page, pages) => ({
