@@ -22,7 +22,9 @@ export interface RehearsalOptions {
 export async function startRehearsal({ today, environment, surroundings, webApp }: RehearsalOptions) {
   // Sessions outlast any jump of the clock.
   const own = { HOST: '127.0.0.1', PORT: '0', SESSION_DAYS: '3650', REGISTRATION: 'open', PUSH_URL: undefined };
-  const settings = readSettings({ ...developmentEnvironment(), ...own, ...environment });
+  // On a clock that stands still, every call falls in one minute.
+  const unlimited = { USER_CALLS_PER_MINUTE: '1000000' };
+  const settings = readSettings({ ...developmentEnvironment(), ...own, ...unlimited, ...environment });
   const clock = createManualClock(today);
   const mailbox = createMailbox();
   const storage = openStorage(settings);

@@ -1,4 +1,4 @@
-import { serveApi, tasksOf, type Services, type Surroundings } from '#pipeline';
+import { createAllowances, serveApi, tasksOf, type Services, type Surroundings } from '#pipeline';
 import { openDatabase } from '#platform/database';
 import { createHttp, serveProbes, type WebApp } from '#platform/http';
 import { openJobQueue, type JobQueue } from '#platform/jobs';
@@ -27,7 +27,8 @@ export interface Server {
 export async function startServer(surroundings: Surroundings, layout: Layout): Promise<Server> {
   const { settings, log } = surroundings;
   const database = await openDatabase(settings, layout.migrationsFolder, log);
-  const services = { ...surroundings, database, workers: createWorkers(layout.workerEntry), modules };
+  const workers = createWorkers(layout.workerEntry);
+  const services = { ...surroundings, database, workers, allowances: createAllowances(settings), modules };
 
   const jobs = openJobQueue(settings.DATABASE_URL, tasksOf(services), log);
   const metrics = createMetrics(jobs);

@@ -1,4 +1,5 @@
 export * from './admission';
+export { createAllowances } from './allowances';
 export * from './api';
 export * from './attempts';
 export * from './audit';

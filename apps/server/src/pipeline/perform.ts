@@ -15,13 +15,20 @@ export async function perform(services: Services, endpoint: Endpoint, caller: Ca
   const { access } = operation;
   const arrival = { services, caller, db: services.database.db, now: services.clock.now() };
   if (access === 'public') return handle(endpoint, arrival, readInput(operation, given));
-  if (access === 'account') return handle(endpoint, await admitToAccount(arrival), readInput(operation, given));
+  if (access === 'account') {
+    const scope = await admitToAccount(arrival);
+    services.allowances.countCall(scope.userId, scope.now);
+    return handle(endpoint, scope, readInput(operation, given));
+  }
 
   const apiKey = await presentKey(arrival);
+  // After slow work there is a second attempt. It is the same call, with the very same input.
+  let input: unknown;
   const attempt = async (db: Db) => {
     const scope = await (apiKey ? admitKey({ ...arrival, db }, apiKey) : admitToCompany({ ...arrival, db }));
+    if (!apiKey && !input) services.allowances.countCall(scope.actor.id, scope.now);
     demand(scope, access);
-    const input = readInput(operation, given);
+    input ??= acceptInput(scope, operation, given);
     return operation.route.startsWith('GET') ? handle(endpoint, scope, input) : write(endpoint, scope, caller, input);
   };
   return allowingSlowWork(() => services.database.transaction(attempt));
@@ -42,6 +49,12 @@ function readInput(operation: Operation, given: unknown): unknown {
   const parsed = operation.input.safeParse(given ?? {}, { reportInput: true });
   if (!parsed.success) throw refuseIssues(parsed.error.issues);
   return parsed.data;
+}
+
+function acceptInput({ services, actor, now }: Scope, operation: Operation, given: unknown): unknown {
+  const input = readInput(operation, given);
+  services.allowances.countUploads(actor.id, input, now);
+  return input;
 }
 
 async function handle(endpoint: Endpoint, scope: PublicScope | Scope, input: unknown): Promise<unknown> {

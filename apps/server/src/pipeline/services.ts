@@ -6,6 +6,7 @@ import type { Settings } from '#platform/settings';
 import type { SmsSender } from '#platform/sms';
 import type { Storage } from '#platform/storage';
 import type { Workers } from '#platform/workers';
+import type { Allowances } from './allowances';
 import type { Module } from './module';
 
 /** The outside world, which an entry point hands in: real in production, stand-ins in development and tests. */
@@ -22,5 +23,6 @@ export interface Surroundings {
 export interface Services extends Surroundings {
   database: Database;
   workers: Workers;
+  allowances: Allowances;
   modules: readonly Module[];
 }

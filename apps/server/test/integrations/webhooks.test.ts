@@ -39,6 +39,17 @@ test('a hire is delivered with a signature that the Standard Webhooks library al
   expect(await log()).toMatchObject([{ id, status: 'delivered', attempts: 1, responseStatus: 204 }]);
 });
 
+test('deleting an employee is told, and a refused deletion is not', async () => {
+  const { company, receiver } = await companyWithWebhook(['employee.deleted']);
+  const paid = await company.hire();
+  await lockRun(company.admin, '2026-10');
+  await expectRefusal(company.admin.employees.delete({ id: paid }), 'employees.hasRecords');
+  const employeeId = await company.hire();
+  await company.admin.employees.delete({ id: employeeId });
+  await server.jobs.drain();
+  expect(receiver.received).toMatchObject([{ type: 'employee.deleted', data: { employeeId } }]);
+});
+
 test('nothing is sent for a refused change, another event, another company, or while paused', async () => {
   const { company, receiver, integrations, details, id } = await companyWithWebhook(['payroll.locked']);
   await company.hire({ number: '7' });

@@ -4,7 +4,13 @@ import { shown } from '../core';
 import { requestSubjects } from '../requests';
 
 /** What a webhook can ask for. */
-export const webhookEvents = ['employee.changed', 'request.decided', 'clock.recorded', 'payroll.locked'] as const;
+export const webhookEvents = [
+  'employee.changed',
+  'employee.deleted',
+  'request.decided',
+  'clock.recorded',
+  'payroll.locked',
+] as const;
 export type WebhookEvent = (typeof webhookEvents)[number];
 
 /** `ping` is sent only by hand, to try a receiver. */
@@ -12,6 +18,7 @@ export type SentEvent = WebhookEvent | 'ping';
 
 export const webhookEventLabels: Record<SentEvent, Phrase> = {
   'employee.changed': { id: 'Data karyawan berubah', en: 'Employee changed' },
+  'employee.deleted': { id: 'Karyawan dihapus', en: 'Employee deleted' },
   'request.decided': { id: 'Pengajuan diputuskan', en: 'Request decided' },
   'clock.recorded': { id: 'Absen tercatat', en: 'Clock recorded' },
   'payroll.locked': { id: 'Payroll dikunci', en: 'Payroll locked' },
@@ -21,6 +28,7 @@ export const webhookEventLabels: Record<SentEvent, Phrase> = {
 /** An event says which records to read. Names and amounts stay behind a key's scopes. */
 const eventData = {
   'employee.changed': z.object({ employeeIds: z.array(shown.id) }),
+  'employee.deleted': z.object({ employeeId: shown.id }),
   'request.decided': z.object({
     requestId: shown.id,
     employeeId: shown.id.nullable(),

@@ -1,7 +1,7 @@
 import { inBatches } from '@cloud-hr/rules/lists';
 import { addDays } from '@cloud-hr/rules/time';
 import { clocksRecorded } from '#modules/attendance';
-import { employeesChanged } from '#modules/employees';
+import { employeeDeleting, employeesChanged } from '#modules/employees';
 import { runLocked } from '#modules/payroll';
 import { requestClosed } from '#modules/requests';
 import { defineDailyJob, type Scope } from '#pipeline';
@@ -17,6 +17,8 @@ function announceEmployees(scope: Scope, ids: readonly string[]): Promise<void> 
 
 export const listeners = [
   employeesChanged.listen((scope, { employeeIds }) => announceEmployees(scope, employeeIds)),
+
+  employeeDeleting.listen((scope, { employeeId }) => announce(scope, 'employee.deleted', [{ employeeId }])),
 
   requestClosed.listen((scope, { id, employeeId, subject, outcome }) =>
     announce(scope, 'request.decided', [{ requestId: id, employeeId, subject, outcome }]),

@@ -35,6 +35,8 @@ const Settings = z.object({
   TRUSTED_PROXIES: networks,
   METRICS_TOKEN: z.string('at least 16 random characters').min(16).optional(),
   API_CALLS_PER_MINUTE: wholeNumber(1, 1_000_000).default(600),
+  USER_CALLS_PER_MINUTE: wholeNumber(1, 1_000_000).default(3000),
+  UPLOAD_MEGABYTES_PER_DAY: wholeNumber(1, 1_000_000).default(2000),
   WEBHOOK_PRIVATE_NETWORKS: networks,
   DATABASE_CONNECTIONS: wholeNumber(2, 500).default(12),
   MAP_REGION: z
