@@ -19,11 +19,12 @@ export const signInRefusals = {
   noSms: refusal('employees.noSms', invitationObstacleLabels.noSms, { field: 'address' }),
 };
 
+/** A sign-in opens an employee's pay, so editing employees is not enough to give one. */
 export const signInOperations = {
   listUninvited: operation({
     route: 'GET /uninvited-employees',
     summary: { id: 'Karyawan yang belum diundang', en: 'List current employees who cannot sign in yet' },
-    access: 'employees.manage',
+    access: 'users.manage',
     input: z.object(paging),
     output: pageOf(
       z.object({
@@ -40,7 +41,7 @@ export const signInOperations = {
   invite: operation({
     route: 'POST /employee-invitations',
     summary: { id: 'Undang karyawan', en: 'Invite employees to sign in' },
-    access: 'employees.manage',
+    access: 'users.manage',
     input: z.object({
       /** Everyone who is not yet invited, unless stated. Someone who is named is sent their invitation again. */
       employeeIds: z.array(field.id).min(1).max(10_000).optional(),
