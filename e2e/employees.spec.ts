@@ -98,6 +98,22 @@ test('HR reorganizes the tree, promotes someone from next month and transfers so
   await expect(page.getByText('Wulandari')).toBeVisible();
 });
 
+test('ending an employment in the past asks first, and the leaver can be rehired', async ({ page, server }) => {
+  const { admin, hire } = await createCompany(server);
+  await openAs(page, admin, `/employees/${await hire({ fullName: 'Sutrisno' })}`);
+  await press(page, 'More actions');
+  await press(page, 'End employment');
+  await fill(page, { 'Last day': '2026-09-30', 'Reason for leaving': 'resignation' });
+  await press(page, 'Record');
+  await expect(page.getByText('End the employment of Sutrisno?')).toBeVisible();
+  await press(page, 'End employment');
+
+  await press(page, 'Rehire');
+  await pick(page, 'Position', 'Operator');
+  await press(page, 'Save');
+  await expect(page.getByRole('link', { name: '1 Jan 2024 – 30 Sep 2026' })).toBeVisible();
+});
+
 test.describe('on a phone', () => {
   test.use(phone);
 

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { lockRun } from '../payroll/support';
 import { createCompany, expectRefusal, problemsOf, setUpServer, TODAY } from '../support';
 
 const server = setUpServer();
@@ -184,4 +185,17 @@ test('a rehire opens a new employment on the old sign-in, once, without the old 
   await expectRefusal(admin.employees.delete({ id: siti.id }), 'employees.isLinked');
   await admin.employees.delete({ id });
   expect((await siti.auth.me()).memberships).toMatchObject([{ employeeId: siti.id, roles: ['leaver'] }]);
+});
+
+test('someone who was paid cannot be deleted, and reads only their own payslip after leaving and after a rehire', async () => {
+  const { admin, siti, move, positionId } = await companyWithSiti();
+  await admin.law.confirmYear({ year: 2026 });
+  await lockRun(admin, '2026-10');
+  const readable = async () => (await siti.payroll.listPayslips()).items.map(({ period }) => period);
+  await expectRefusal(admin.employees.delete({ id: siti.id }), 'employees.hasRecords');
+
+  await move('termination', '2026-11-01', resigns);
+  expect(await readable()).toEqual(['2026-10']);
+  await admin.movements.rehire({ employeeId: siti.id, effectiveDate: TODAY, toPositionId: positionId });
+  expect(await readable()).toEqual(['2026-10']);
 });

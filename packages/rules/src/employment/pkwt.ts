@@ -63,7 +63,7 @@ export function explainPkwtBreach({ limit, allowed, actual, source }: PkwtBreach
     },
   };
   return {
-    id: `${facts[limit].id}, sedangkan batasnya ${allowed} (${source}).`,
+    id: `${facts[limit].id}, sedangkan batasnya ${allowed} ${limit === 'extensions' ? 'kali' : 'bulan'} (${source}).`,
     en: `${facts[limit].en}, and the limit is ${allowed} (${source}).`,
   };
 }

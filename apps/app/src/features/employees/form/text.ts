@@ -53,8 +53,8 @@ export const text = {
     en: 'A working day without a clock counts as an absence.',
   },
   payBasisHint: {
-    id: 'Berlaku untuk seluruh masa kerja ini, termasuk bulan yang lalu. Ubah hanya untuk memperbaiki salah input.',
-    en: 'This holds for the whole employment, past months included. Change it only to correct a mistake.',
+    id: 'Angka gaji pokok tidak ikut dikonversi. Ubah hanya untuk memperbaiki salah input.',
+    en: 'The base salary is not converted with it. Change it only to correct a mistake.',
   },
   overtimeHint: {
     id: 'Untuk jabatan tinggi yang disebut dalam perjanjian kerja atau peraturan perusahaan.',

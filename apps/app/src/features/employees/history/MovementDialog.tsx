@@ -2,7 +2,7 @@ import type { Employee } from '@cloud-hr/contract/employees';
 import type { MovementDraft, MovementType } from '@cloud-hr/contract/movements';
 import { addDays, later, periodOf, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
 import { api, useAction, useCompany, useOperationForm } from '#data';
-import { Button, commonText, FormDialog, TextField } from '#ui';
+import { Button, commonText, FormDialog, TextField, useOverlays } from '#ui';
 import { HireFields, JobMovementFields, TerminationFields } from './MovementFields';
 import { text } from './text';
 import { useRecording } from './useRecording';
@@ -25,13 +25,23 @@ function variantFor(type: MovementType, { joinDate }: Employee, today: LocalDate
 }
 
 export function MovementDialog({ employee, type, draft, onClose }: MovementDialogProps) {
-  const { title, Fields, effectiveDate } = variantFor(type, employee, useCompany().today);
-  const { submitLabel, onDone, showHistory } = useRecording(employee.id, onClose);
-  const form = useOperationForm(api.movements.record, {
+  const { today } = useCompany();
+  const { title, Fields, effectiveDate } = variantFor(type, employee, today);
+  const { submitLabel, needsApproval, onDone, showHistory } = useRecording(employee.id, onClose);
+  const { confirm } = useOverlays();
+  const unguarded = useOperationForm(api.movements.record, {
     values: draft ? { ...draft.movement, draft } : { employeeId: employee.id, type, effectiveDate },
     onDone,
   });
   const saveDraft = useAction(api.movements.saveDraft, { done: commonText.saved, onDone: showHistory });
+
+  async function submit() {
+    const endsAtOnce = type === 'termination' && !needsApproval && unguarded.getValues('effectiveDate') < today;
+    const question = { title: text.endNamed(employee.fullName), body: text.leftEffect, action: text.end, danger: true };
+    if (!endsAtOnce || !(await unguarded.trigger()) || (await confirm(question))) unguarded.submit();
+  }
+
+  const form = { ...unguarded, submit };
   return (
     <FormDialog form={form} title={title} submitLabel={submitLabel} danger={type === 'termination'} onClose={onClose}>
       <Fields form={form} employee={employee} />

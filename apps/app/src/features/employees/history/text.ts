@@ -5,6 +5,7 @@ export const text = {
   recordMovement: { id: 'Catat pergerakan', en: 'Record movement' },
   transfer: { id: 'Pindah ke perusahaan grup', en: 'Transfer to sister company' },
   end: { id: 'Akhiri masa kerja', en: 'End employment' },
+  endNamed: (name: string) => ({ id: `Akhiri masa kerja ${name}?`, en: `End the employment of ${name}?` }),
   rehire: { id: 'Pekerjakan kembali', en: 'Rehire' },
   correctHire: { id: 'Koreksi data awal', en: 'Correct the hire' },
   record: { id: 'Catat', en: 'Record' },
@@ -63,7 +64,7 @@ export const text = {
 
   company: { id: 'Perusahaan tujuan', en: 'New company' },
   firstDay: { id: 'Hari pertama', en: 'First day' },
-  headOffice: { id: 'Ikuti kantor pusat', en: 'The head office' },
+  headOffice: { id: 'Di kantor pusat', en: 'At the head office' },
   numberHint: { id: 'Kosongkan untuk memakai nomor berikutnya.', en: 'Leave it empty to take the next number.' },
   transferEffect: {
     id: 'Masa kerja di sini berakhir sehari sebelumnya. Akses masuk, data pribadi, dokumen, masa kerja, saldo cuti, dan pinjaman ikut pindah.',

@@ -15,6 +15,7 @@ export function useRecording(employeeId: string, onClose: () => void) {
 
   return {
     submitLabel: needsApproval ? text.sendForApproval : text.record,
+    needsApproval,
     showHistory,
     onDone({ requestId }: { requestId: string | null }) {
       showHistory();

@@ -25,6 +25,7 @@ export function PersonalTab({ employee, details }: PrivateTab) {
         >
           <Facts
             facts={[
+              [labels.fullName, employee.fullName],
               [labels.nik, details.nik],
               [labels.nationality, countryName(details.nationality)],
               passportNumber !== null && [labels.passportNumber, passportNumber],

@@ -47,7 +47,7 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
       ]}
     >
       <Tabs {...tabs} />
-      <Warnings warnings={employee.warnings} />
+      {(tab === 'personal' || tab === 'job') && <Warnings warnings={employee.warnings} />}
       {tab === 'personal' && details && <PersonalTab employee={employee} details={details} />}
       {tab === 'job' && <JobTab employee={employee} />}
       {tab === 'pay' && details && <PayTab employee={employee} details={details} onChangeSalary={moves.changeSalary} />}
