@@ -54,11 +54,14 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
     case 'unpaidMonths':
       return `/payroll?new=regular&employeeId=${employeeId}&period=${problem.periods[0]}`;
     case 'missingThrHoliday':
+      return `/employees/${employeeId}?tab=personal`;
     case 'underMinimumWage':
     case 'baseSalaryTooSmall':
+      return `/employees/${employeeId}?tab=pay`;
     case 'noBankAccount':
+      return `/employees/${employeeId}?tab=bank`;
     case 'earlierEmployerAwaited':
-      return `/employees/${employeeId}`;
+      return `/employees/${employeeId}?tab=history`;
     case 'instalmentCut':
     case 'leavesWithLoan':
       return `/payslips?employeeId=${employeeId}`;
