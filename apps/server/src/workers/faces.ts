@@ -1,7 +1,12 @@
+import { getPriority, setPriority } from 'node:os';
+import { isMainThread } from 'node:worker_threads';
 import type { FaceReading, FaceTask } from '#platform/faces';
 import { decode } from '../platform/faces/decode';
 import { findFaces } from '../platform/faces/detect';
 import { embedFace } from '../platform/faces/embed';
+
+// Faces can keep every core busy, and other requests should go first. Only on Linux has a thread a priority of its own.
+if (process.platform === 'linux' && !isMainThread) setPriority(Math.min(getPriority() + 5, 19));
 
 /** The detector holds state during a call, so a thread must take one task at a time. */
 export default async function readFaces({ image, embed }: FaceTask): Promise<FaceReading> {

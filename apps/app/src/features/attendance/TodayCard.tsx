@@ -35,7 +35,7 @@ function Today({ state }: { state: ClockState }) {
   return (
     <>
       {day && <Text color="muted">{joinWordings([describeShift(day), day.scheduled && workModeLabels[mode]])}</Text>}
-      <Row wrap gap={6}>
+      <Row wrap gap={4}>
         <Time label={text.in} time={clocks?.firstIn && wallTime(clocks.firstIn, state.zone)} />
         <Time label={text.out} time={clocks?.lastOut && wallTime(clocks.lastOut, state.zone)} />
         <Row style={{ marginLeft: 'auto' }}>

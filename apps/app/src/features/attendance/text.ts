@@ -7,8 +7,8 @@ export const text = {
   out: { id: 'Pulang', en: 'Out' },
   shift: { id: 'Jadwal', en: 'Shift' },
   noShift: { id: 'Tidak ada jadwal kerja', en: 'No shift' },
-  atWork: { id: 'Sudah absen masuk', en: 'Clocked in' },
-  done: { id: 'Sudah absen pulang', en: 'Clocked out' },
+  atWork: { id: 'Sudah masuk', en: 'Clocked in' },
+  done: { id: 'Sudah pulang', en: 'Clocked out' },
   waiting: (count: number) => ({
     id: `${count} absen tersimpan di perangkat ini dan akan dikirim otomatis.`,
     en: `${plural(count, 'clock')} saved on this device will be sent automatically.`,

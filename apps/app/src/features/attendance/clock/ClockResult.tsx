@@ -1,13 +1,12 @@
 import { faceRefusals, type AttendanceRecord } from '@cloud-hr/contract/attendance';
 import type { Wording } from '@cloud-hr/rules/text';
 import { formatClockTime, formatDay } from '@cloud-hr/rules/time';
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import type { KeptClock } from '#services';
-import { Avatar, Card, commonText, Loading, Screen, Stack, Text, type Glyph, type Tone } from '#ui';
+import { Avatar, Card, commonText, goBack, Loading, Screen, Stack, Text, type Glyph, type Tone } from '#ui';
 import { describeDistance } from '../describe';
 import { FlagChips } from '../FlagChips';
 import { useKeptClocks, useOutbox } from '../outbox/useOutbox';
@@ -93,7 +92,7 @@ export function ClockResult({ clock, onLeave }: { clock: KeptClock; onLeave(): v
 
   function finish() {
     onLeave();
-    router.navigate('/');
+    goBack('/');
   }
 
   function outcome() {

@@ -16,7 +16,11 @@ function useSending(): void {
   const [outbox, client, { companyId }, { noteOutcome }] = [useOutbox(), useQueryClient(), useCompany(), useSession()];
   useEffect(() => {
     outbox.setOwner({
-      onFailed: noteOutcome,
+      onFailed(error, isFinal) {
+        noteOutcome(error);
+        // A refusal often means that the screen is out of date, as after clocking in on a machine.
+        if (isFinal) void client.invalidateQueries();
+      },
       onAccepted(clock, { id, date, kind, at }) {
         noteOutcome();
         if (clock.companyId !== companyId) return;

@@ -15,7 +15,7 @@ export interface OutboxState {
 /** Given for as long as the outbox's owner is signed in. */
 interface Owner {
   onAccepted(clock: KeptClock, record: AttendanceRecord): void;
-  onFailed(error: unknown): void;
+  onFailed(error: unknown, isFinal: boolean): void;
 }
 
 // Nobody should stand at the gate for long, while a resend can take its time on a weak signal.
@@ -64,7 +64,7 @@ export function createOutbox({ backend, clockStore }: Pick<Services, 'backend' |
       await clockStore.remove(clock);
       return true;
     } catch (error) {
-      owner?.onFailed(error);
+      owner?.onFailed(error, isFinal(error));
       const resendTicket = faceRefusals.busy.matches(error) && error.body.facts.resendTicket;
       if (typeof resendTicket === 'string') await clockStore.update({ ...clock, resendTicket });
       if (isFinal(error))

@@ -25,7 +25,7 @@ const figure = (title: Wording, value: Column<PersonRecap>['value']): Column<Per
   title,
   value,
   kind: 'number',
-  width: 0.9,
+  width: 0.85,
   onPhone: 'hidden',
 });
 
