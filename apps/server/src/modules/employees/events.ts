@@ -21,3 +21,6 @@ export const transferWithdrawn = defineEvent<Transfer>();
 
 /** A termination or transfer is being withdrawn. An area that has already acted on the exit for good may refuse. */
 export const exitWithdrawn = defineEvent<{ employeeId: string; lastDay: LocalDate }>();
+
+/** Emitted just before the record goes, with everything that cascades from it. */
+export const employeeDeleting = defineEvent<{ employeeId: string }>();

@@ -4,7 +4,7 @@ import { checkHrAdminRemains, relinkMember } from '#modules/companies';
 import { discardFiles } from '#modules/files';
 import { audit, implement, type Scope } from '#pipeline';
 import { documentsOf } from './documents';
-import { employeesChanged } from './events';
+import { employeeDeleting, employeesChanged } from './events';
 import { lockEmployee } from './people';
 
 const INTEGRITY_VIOLATION = '23';
@@ -23,6 +23,7 @@ export async function removeEmployee(scope: Scope, id: string): Promise<void> {
     .executeTakeFirst();
 
   await relinkMember(scope, id, earlier?.id ?? null);
+  await employeeDeleting.emit(scope, { employeeId: id });
   try {
     await db.deleteFrom('employees').where('id', '=', id).execute();
   } catch (error) {
