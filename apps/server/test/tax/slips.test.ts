@@ -101,18 +101,25 @@ test('figures that change after December hold the slip back until a correction r
     tax: 150_000,
   });
   await expectRefusal(admin.tax.issue(year), 'tax.notSettled', { due: 3_000_000, withheld: 2_950_000 });
-  // The company advances the shortfall, since a payslip cannot be negative.
-  const advance = await admin.compensation.createComponent({
-    name: 'Talangan pajak',
-    kind: 'earning',
-    source: 'manual',
-    taxable: false,
-  });
   await lockRun(admin, '2026-12', {
     kind: 'correction',
-    inputs: [{ employeeId, componentId: advance.id, amount: 50_000 }],
+    inputs: [{ employeeId, componentId: 'shortfall', amount: 50_000 }],
   });
   await admin.tax.issue(year);
+});
+
+test('after a backdated exit, the slip leaves out the month that was paid and taken back', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ ...noBpjs, joinDate: '2026-09-01' });
+  for (const period of ['2026-09', '2026-10', '2026-11']) await lockRun(admin, period);
+  await admin.movements.record({
+    employeeId,
+    type: 'termination',
+    effectiveDate: '2026-10-31',
+    leavingReason: 'resignation',
+  });
+  await lockRun(admin, '2026-10', { kind: 'correction' });
+  expect((await admin.tax.listDue(year)).items).toMatchObject([{ status: 'ready', gross: 20_000_000, tax: 0 }]);
 });
 
 // PMK 168/2023 Lampiran B, Bagian Kedua, I.2.2.1 and I.2.2.2 (Tuan D).

@@ -29,7 +29,7 @@ const accounts = {
 const byComponent: Partial<Record<ComponentId, Account>> = {
   loan: accounts.loans,
   advanceReturned: accounts.advances,
-  shortfall: accounts.advances,
+  shortfall: accounts.loans,
   overtime: accounts.overtime,
   pph21: accounts.pph21,
   finalTax: accounts.pph21,

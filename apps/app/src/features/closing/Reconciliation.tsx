@@ -22,7 +22,7 @@ function Names({ differences }: { differences: Difference[] }) {
           title={name}
           detail={reason}
           aside={<Text>{formatRupiah(amount)}</Text>}
-          href={fixAt ?? `/employees/${employeeId}`}
+          href={fixAt ?? `/employees/${employeeId}?tab=tax`}
         />
       ))}
       {differences.length > count && (

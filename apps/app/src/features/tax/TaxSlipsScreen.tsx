@@ -1,7 +1,7 @@
 import { dueStatuses, dueStatusLabels, type DueSlip, type DueStatus, type SlipSet } from '@cloud-hr/contract/tax';
 import { groupDigits } from '@cloud-hr/rules/money';
 import { addMonths, monthOf, periodOf, yearOf } from '@cloud-hr/rules/time';
-import Download from 'lucide-react-native/icons/download';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileText from 'lucide-react-native/icons/file-text';
 import Stamp from 'lucide-react-native/icons/stamp';
 import { useState } from 'react';
@@ -65,7 +65,7 @@ function Progress({ issued, printed }: { issued: number; printed: number }) {
 function DownloadAll({ set }: { set: SlipSet }) {
   const { run, busy } = useDownload(api.tax.downloadAll);
   const Control = useIsWide() ? Button : IconButton;
-  return <Control label={text.downloadAll} icon={Download} busy={busy} onPress={() => run(set)} />;
+  return <Control label={text.downloadAll} icon={FileArchive} busy={busy} onPress={() => run(set)} />;
 }
 
 function useSlipSet(isAnnual: boolean) {

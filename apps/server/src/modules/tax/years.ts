@@ -30,6 +30,9 @@ interface YearSums extends Record<(typeof figures)[number], Rupiah> {
 async function readYearSums({ db }: Scope, year: number, employeeIds: readonly string[]) {
   const columns = sql.join(figures.map((figure) => sql.ref(figure)));
   const theirs = sql`employee_id = people.id and period between ${`${year}-01`} and last_period`;
+  // Salary that was locked before a backdated exit was known is taken back in the last period, so it counts too.
+  const paidOnPastExit = sql`employee_id = people.id and period > last_period and period <= ${`${year}-12`}
+    and filing ->> 'form' in ('BPMP', 'BPA1')`;
   const { rows } = await sql<YearSums>`
     select people.id as employee_id, sums.*,
       (select recipient from locked_payslips where ${theirs} order by period desc, lock_order desc limit 1)
@@ -43,6 +46,7 @@ async function readYearSums({ db }: Scope, year: number, employeeIds: readonly s
         coalesce(sum(dtp) filter (where period = last_period), 0) as last_period_dtp
       from (
         select period, kind, dtp, ${columns} from locked_payslips where ${theirs}
+        union all select period, kind, dtp, ${columns} from locked_payslips where ${paidOnPastExit}
         union all select period, 'regular', dtp, ${columns} from opening_months where ${theirs}
       ) months
     ) sums`.execute(db);

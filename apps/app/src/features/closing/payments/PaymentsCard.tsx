@@ -53,7 +53,7 @@ export function PaymentsCard({ payments }: { payments: MonthPayments }) {
       parts={runs.length > 1 ? runs.map((run) => amountRow(run.name, run.net)) : []}
       ours={[text.net, net]}
       theirs={inFiles === 0 && net > 0 ? null : [text.inFiles, inFiles]}
-      differences={differences}
+      differences={differences.map((one) => ({ ...one, fixAt: `/employees/${one.employeeId}?tab=bank` }))}
     >
       {changedAccounts > 0 && <Notice tone="warning">{text.changedAccounts(changedAccounts)}</Notice>}
       {files.map((file) => (

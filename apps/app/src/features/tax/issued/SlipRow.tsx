@@ -29,7 +29,7 @@ export function SlipRow({ slip }: { slip: TaxSlip }) {
         version > 0 && text.correction(version),
         number && `No. ${number}`,
       ])}
-      aside={superseded ? <Chip label={text.superseded} /> : printButton}
+      aside={superseded ? <Chip label={text.superseded} /> : (printButton ?? <Chip label="PDF" tone="accent" />)}
       onPress={() => download.run({ id })}
     />
   );

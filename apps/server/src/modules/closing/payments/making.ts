@@ -31,7 +31,7 @@ function cutIntoFiles(slips: Unpaid[], { bic, separatesOtherBanks, maxRows }: Ba
 
 function paymentsOf({ companyId }: Scope, file: { id: string; number: number }, slips: Unpaid[]): NewRow<'payments'>[] {
   // Companies of a group can share a bank login, so the company is part of the reference.
-  const prefix = `${companyId.slice(0, 4).toUpperCase()}${String(file.number).padStart(6, '0')}`;
+  const prefix = `P${companyId.slice(0, 4).toUpperCase()}${String(file.number).padStart(5, '0')}`;
   return slips.map(({ runId, payee, fullName, bankHolder, ...slip }, n) => ({
     ...slip,
     id: randomUUID(),

@@ -62,6 +62,7 @@ function recipient({ taxpayer, ptkpStatus }: SlipContent): Content {
     ['Pegawai asing', taxpayer.nationality === 'IDN' ? 'Tidak' : 'Ya'],
     ['Nomor paspor', taxpayer.passportNumber],
     ['Kode negara', taxpayer.nationality],
+    ['Pemberi kerja lain', null],
   ]);
 }
 
