@@ -3,7 +3,7 @@ export * from './coretax';
 export { qualifiesForDtp, type DtpCandidate } from './dtp';
 export * from './explain';
 export { taxObjectLabels, type Filing, type TaxObjectCode } from './filing';
-export * from './lumpSum';
+export * from './lump-sum';
 export * from './natura';
 export * from './totals';
 export type * from './types';

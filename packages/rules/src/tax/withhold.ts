@@ -5,7 +5,7 @@ import { monthOf, yearOf, type Period } from '../time';
 import { yearSettlement } from './annual';
 import { dtpOfRun } from './dtp';
 import { filingOfMonth } from './filing';
-import { solveGrossUp } from './grossUp';
+import { solveGrossUp } from './gross-up';
 import { taxOnMonth, type MonthTax } from './monthly';
 import { taxTerms } from './terms';
 import type { Recipient, TaxInput, Withholding } from './types';

@@ -1,3 +1,3 @@
 export * from './ptkp';
-export * from './slipLines';
+export * from './slip-lines';
 export * from './treatments';
