@@ -2,7 +2,7 @@ import type { Scope } from '#pipeline';
 import { readEntries } from './gathering/entries';
 import { findPopulation } from './gathering/population';
 import { readRunTerms } from './gathering/terms';
-import { inputHandlers } from './inputs';
+import { inputColumnsOf } from './inputs';
 import { holdOpenRun } from './run-records';
 
 /** Whom an open run pays, what can be entered for them, and what has been. Checks no access. */
@@ -11,7 +11,7 @@ export async function describeInputs(scope: Scope, runId: string) {
   const ids = (await findPopulation(scope, terms)).map(({ id }) => id);
   return {
     members: new Set(ids),
-    columns: await inputHandlers.listInputColumns(scope, { id: runId }),
+    columns: await inputColumnsOf(scope, runId),
     entriesOf: await readEntries(scope, runId, ids),
   };
 }

@@ -109,22 +109,24 @@ async function readCalculatedAmounts({ db }: Scope, runId: string, ids: readonly
   return new Map(rows.map(({ employeeId, amounts }) => [employeeId, amounts]));
 }
 
+export async function inputColumnsOf(scope: Scope, id: string) {
+  const { kind } = await findRun(scope, id);
+  const used = await scope.db
+    .selectFrom('payrollInputs')
+    .select('componentId')
+    .distinct()
+    .where('runId', '=', id)
+    .execute();
+  const own = Object.values(await readComponents(scope)).filter(
+    (component) => !component.archived || used.some(({ componentId }) => componentId === component.id),
+  );
+  const standard = (key: StandardComponentId) => ({ id: key, ...standardComponents[key] });
+  const rest = keysOf(standardComponents).filter((key) => !leadingColumns[kind].includes(key));
+  return [...leadingColumns[kind].map(standard), ...own, ...rest.map(standard).filter(canBeEntered)];
+}
+
 export const inputHandlers = implement(payroll, {
-  async listInputColumns(scope, { id }) {
-    const { kind } = await findRun(scope, id);
-    const used = await scope.db
-      .selectFrom('payrollInputs')
-      .select('componentId')
-      .distinct()
-      .where('runId', '=', id)
-      .execute();
-    const own = Object.values(await readComponents(scope)).filter(
-      (component) => !component.archived || used.some(({ componentId }) => componentId === component.id),
-    );
-    const standard = (key: StandardComponentId) => ({ id: key, ...standardComponents[key] });
-    const rest = keysOf(standardComponents).filter((key) => !leadingColumns[kind].includes(key));
-    return [...leadingColumns[kind].map(standard), ...own, ...rest.map(standard).filter(canBeEntered)];
-  },
+  listInputColumns: (scope, { id }) => inputColumnsOf(scope, id),
 
   async listInputs(scope, { id, limit, offset }) {
     const run = await findRun(scope, id);

@@ -1,6 +1,9 @@
 import type { Workers } from '../workers';
 import type { encodeSheet } from './encode';
 
+export { sheetLimits, type Grid, type SheetFault } from './grid';
+export { readSheets } from './read';
+
 export interface SheetColumn {
   title: string;
   /** Text keeps its leading zeros and is never read as a formula. A date is given as `YYYY-MM-DD`. */

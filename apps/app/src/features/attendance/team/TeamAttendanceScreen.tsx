@@ -13,7 +13,7 @@ const panes = { daily: DailyTab, flagged: FlaggedTab, incomplete: IncompleteTab,
 
 const adminLinks = [
   { label: text.rules, icon: MapPin, href: '/settings/attendance' },
-  { label: text.importLog, icon: FileUp, href: '/imports' },
+  { label: text.importLog, icon: FileUp, href: '/imports/scans' },
 ];
 
 export function TeamAttendanceScreen() {

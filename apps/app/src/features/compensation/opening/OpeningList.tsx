@@ -32,7 +32,7 @@ export function OpeningList() {
   const [year, setYear] = useTaxYear();
   return (
     <>
-      <Notice action={{ label: text.import, href: '/imports' }}>{text.intro}</Notice>
+      <Notice action={{ label: text.import, href: '/imports/opening' }}>{text.intro}</Notice>
       <DataList
         searchable
         title={text.title}

@@ -6,6 +6,7 @@ import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { api, useCompany, usePagedList } from '#data';
+import { useEmployeeExport } from '#features/imports';
 import { DataList, Screen } from '#ui';
 import { NewEmployeeDialog } from '../form/NewEmployeeDialog';
 import { employeeColumns } from './columns';
@@ -22,7 +23,8 @@ export function EmployeesScreen() {
   const employees = usePagedList(api.employees.list, { ...filters, status: status === 'all' ? undefined : status });
   const [open, setOpen] = useState<'add' | 'invite'>();
   const close = () => setOpen(undefined);
-  const importing = canManage && { label: text.import, icon: FileUp, href: '/imports' };
+  const importing = canManage && { label: text.import, icon: FileUp, href: '/imports/employees' };
+  const exporting = useEmployeeExport();
 
   return (
     <Screen
@@ -34,6 +36,7 @@ export function EmployeesScreen() {
         canManage && { label: text.invite, icon: Send, onPress: () => setOpen('invite') },
         { label: text.reminders, icon: Hourglass, href: '/employees/reminders' },
         importing,
+        can('pay.read') && exporting,
       ]}
     >
       <DataList

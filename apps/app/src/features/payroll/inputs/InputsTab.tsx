@@ -1,4 +1,5 @@
 import { payrollRefusals, type InputColumn, type InputRow, type PayrollRun } from '@cloud-hr/contract/payroll';
+import FileUp from 'lucide-react-native/icons/file-up';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 import { api, useRead } from '#data';
@@ -75,7 +76,10 @@ export function InputsTab({ run: { id, status, requestId }, edits }: { run: Payr
         <Stack style={{ flexGrow: 1, flexBasis: 160, maxWidth: 280 }}>
           <SearchInput initial={search} onSearch={setSearch} />
         </Stack>
-        {(!readOnly || failure) && <SaveState {...edits} />}
+        <Row wrap>
+          {(!readOnly || failure) && <SaveState {...edits} />}
+          {!readOnly && <Button icon={FileUp} label={text.import} href={`/imports/inputs?runId=${id}`} />}
+        </Row>
       </Row>
       {failure && (
         <Notice tone="danger" action={failure.isPassing && { label: commonText.retry, onPress: edits.retry }}>

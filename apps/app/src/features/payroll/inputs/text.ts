@@ -2,6 +2,7 @@ import { plural, type Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   inputs: { id: 'Input manual', en: 'Manual inputs' },
+  import: { id: 'Impor dari Excel', en: 'Import from Excel' },
   employee: { id: 'Karyawan', en: 'Employee' },
   component: { id: 'Komponen', en: 'Component' },
   hint: {

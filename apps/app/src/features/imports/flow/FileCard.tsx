@@ -1,0 +1,46 @@
+import type { ImportPreview } from '@cloud-hr/contract/imports';
+import { joinWordings } from '@cloud-hr/rules/text';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState, type ReactNode } from 'react';
+import { Button, Card, ListRow, Row, Select, Stack } from '#ui';
+import { ColumnsDialog } from './ColumnsDialog';
+import { Labelled } from './Labelled';
+import { text } from './text';
+import type { Import } from './useImport';
+
+export function FileCard({ preview, flow, children }: { preview: ImportPreview; flow: Import; children: ReactNode }) {
+  const [isMatching, setMatching] = useState(false);
+  const { fileName, columns, sheets, sheet } = preview;
+  const leftOut = columns.filter(({ field }) => !field).map(({ title, letter }) => title || letter);
+  const detail = joinWordings([
+    text.columnsRead(columns.length - leftOut.length, columns.length),
+    leftOut.length > 0 && text.columnsLeftOut(leftOut.join(', ')),
+  ]);
+  return (
+    <Card>
+      <Row wrap>
+        <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}>
+          <ListRow icon={FileSpreadsheet} title={fileName} detail={detail} />
+        </Stack>
+        <Button icon={Columns3} label={text.matchColumns} onPress={() => setMatching(true)} />
+        <Button icon={FileUp} label={text.otherFile} busy={flow.isUploading} onPress={flow.pickFile} />
+      </Row>
+      {sheets.length > 1 && (
+        <Labelled>
+          <Select
+            label={text.sheet}
+            options={sheets.map((label, n) => ({ label, value: String(n) }))}
+            value={String(flow.choices.sheet ?? sheet)}
+            onChange={(chosen) =>
+              flow.setChoices({ sheet: Number(chosen), columns: [], answers: flow.choices.answers })
+            }
+          />
+        </Labelled>
+      )}
+      {children}
+      {isMatching && <ColumnsDialog preview={preview} flow={flow} onClose={() => setMatching(false)} />}
+    </Card>
+  );
+}

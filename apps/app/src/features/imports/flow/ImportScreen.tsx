@@ -1,0 +1,121 @@
+import { importKindLabels, importKinds, maxImportRows, type ImportKind } from '@cloud-hr/contract/imports';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { api, useCompany, useDownload } from '#data';
+import { Card, commonText, Empty, Notice, Screen, Text, usePreferences } from '#ui';
+import { kindLooks, mayImport } from '../kinds';
+import { Comparison } from '../parallel/Comparison';
+import { text as common } from '../text';
+import { Done } from './Done';
+import { FileCard } from './FileCard';
+import { PreviewRows } from './PreviewRows';
+import { Problems } from './Problems';
+import { Progress } from './Progress';
+import { Questions } from './Questions';
+import { TermInput, useTerms } from './Terms';
+import { text } from './text';
+import { useImport, type Import } from './useImport';
+
+interface StepProps {
+  kind: ImportKind;
+  flow: Import;
+  setting: ReturnType<typeof useTerms>;
+}
+
+function Start({ kind, flow, setting }: StepProps) {
+  const { language } = usePreferences();
+  const template = useDownload(api.imports.downloadTemplate);
+  const disabled = !setting.isSettled;
+  return (
+    <Card>
+      {kind !== 'employees' && <TermInput {...setting} />}
+      <Empty
+        icon={kindLooks[kind].icon}
+        title={text.bringYourOwn}
+        hint={text.guides[kind]}
+        action={{
+          label: text.chooseFile,
+          icon: FileUp,
+          disabled,
+          busy: flow.isUploading || flow.isChecking,
+          onPress: flow.pickFile,
+        }}
+        otherAction={{
+          label: text.template,
+          icon: Download,
+          disabled,
+          busy: template.busy,
+          onPress: () => template.run({ kind, language, ...setting.terms }),
+        }}
+      />
+      <Text variant="small" color="muted" align="center">
+        {text.limits(maxImportRows[kind])}
+      </Text>
+    </Card>
+  );
+}
+
+function Review({ kind, flow, setting }: StepProps) {
+  const { preview, request } = flow;
+  if (!preview || !request) return <Start kind={kind} flow={flow} setting={setting} />;
+  const { counts, isReady, notices, problems } = preview;
+  const isCompared = kind === 'parallel';
+  return (
+    <>
+      <FileCard preview={preview} flow={flow}>
+        {(kind !== 'employees' || counts.changed + counts.unchanged > 0 || !isReady) && <TermInput {...setting} />}
+      </FileCard>
+      <Questions preview={preview} flow={flow} />
+      <Problems problems={problems} request={request} />
+      {notices.map((notice) => (
+        <Notice key={notice.en}>{notice}</Notice>
+      ))}
+      {isReady && !isCompared && counts.added + counts.changed === 0 && (
+        <Notice tone="success">{text.nothingNew}</Notice>
+      )}
+      {isReady && isCompared && setting.value && !flow.isChecking ? (
+        <Comparison reading={request} period={setting.value} />
+      ) : null}
+      <PreviewRows preview={preview} request={request} />
+    </>
+  );
+}
+
+function ImportFlow({ kind }: { kind: ImportKind }) {
+  const setting = useTerms(kind);
+  const flow = useImport(kind, setting.terms);
+  const { request, preview, result, failure, retry, isChecking, isSaving } = flow;
+  const toSave = preview?.isReady && !result ? preview.counts.added + preview.counts.changed : 0;
+  const save = { label: kind === 'scans' ? text.saveScans : text.save(toSave), icon: Check, onPress: flow.save };
+  return (
+    <Screen
+      // Each step starts at the top, where its progress or its failure is shown.
+      key={String(isSaving)}
+      back="/imports"
+      title={importKindLabels[kind]}
+      subtitle={common.kinds[kind]}
+      action={toSave > 0 && { ...save, busy: isSaving, disabled: isChecking || flow.isUploading }}
+    >
+      {failure && (
+        <Notice tone="danger" action={failure.isPassing && retry && { label: commonText.retry, onPress: retry }}>
+          {failure.message}
+        </Notice>
+      )}
+      {request && (isChecking || isSaving) && <Progress fileId={request.fileId} />}
+      {request && result ? (
+        <Done request={request} counts={result} />
+      ) : (
+        !isSaving && <Review kind={kind} flow={flow} setting={setting} />
+      )}
+    </Screen>
+  );
+}
+
+export function ImportScreen() {
+  const company = useCompany();
+  const params = useLocalSearchParams<{ kind: string }>();
+  const kind = importKinds.find((known) => known === params.kind && mayImport(company, known));
+  return kind ? <ImportFlow key={kind} kind={kind} /> : <Redirect href="/imports" />;
+}

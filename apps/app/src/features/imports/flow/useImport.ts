@@ -1,0 +1,77 @@
+import { refuseIssues } from '@cloud-hr/contract/core';
+import type { ImportKind, ImportPreview, ImportRequest, ImportTerms } from '@cloud-hr/contract/imports';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api, failureOf, useCall, useWrite } from '#data';
+import { useServices } from '#services';
+import { noChoices, type Choices } from './choices';
+
+// Phones and Windows give a CSV or a machine log all sorts of types, and the server goes by the content.
+const ANY_FILE = ['*/*'];
+
+const headingsOf = (preview?: ImportPreview) => preview?.columns.map(({ letter, title }) => letter + title).join();
+
+/** One file on its way from upload to saving. */
+export function useImport(kind: ImportKind, terms: ImportTerms) {
+  const [call, { files }] = [useCall(), useServices()];
+  const [fileId, setFileId] = useState<string>();
+  const [choices, setChoices] = useState(noChoices);
+  const request: ImportRequest | undefined = fileId ? { kind, fileId, ...terms, ...choices } : undefined;
+
+  const preview = useQuery({
+    queryKey: [api.imports.preview.name, fileId, request],
+    queryFn: request ? ({ signal }) => call(api.imports.preview, request, signal) : skipToken,
+    placeholderData: (last: ImportPreview | undefined, query) => (query?.queryKey[1] === fileId ? last : undefined),
+    meta: { saved: false },
+    // A large file takes seconds, so it is read again only when something about it changes.
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const saving = useWrite(api.imports.save);
+
+  /** A corrected file keeps the answers, and the matched columns too if its headings have not moved. */
+  async function choicesFor(nextId: string): Promise<Choices> {
+    const { answers, columns } = choices;
+    const next = columns.length > 0 && (await call(api.imports.preview, { kind, fileId: nextId, ...terms }));
+    return { answers, columns: next && headingsOf(next) === headingsOf(preview.data) ? columns : [] };
+  }
+
+  const uploading = useMutation({
+    async mutationFn(file: File) {
+      const { error } = api.imports.upload.input.safeParse({ file }, { reportInput: true });
+      if (error) throw refuseIssues(error.issues);
+      const uploaded = await call(api.imports.upload, { file });
+      setChoices(await choicesFor(uploaded.fileId));
+      setFileId(uploaded.fileId);
+      saving.reset();
+    },
+  });
+
+  async function pickFile() {
+    const file = await files.pick('disk', ANY_FILE);
+    if (file && file !== 'denied') uploading.mutate(file);
+  }
+
+  function save() {
+    if (!request || kind === 'parallel') return;
+    saving.mutate({ ...request, kind, expected: preview.data?.counts }, { onError: () => void preview.refetch() });
+  }
+
+  const error = uploading.error ?? (preview.isFetching ? null : preview.error) ?? saving.error;
+  return {
+    request,
+    choices,
+    setChoices,
+    pickFile,
+    save,
+    preview: preview.data,
+    result: saving.data,
+    failure: error && failureOf(error),
+    retry: preview.isError ? () => void preview.refetch() : undefined,
+    isUploading: uploading.isPending,
+    isChecking: preview.isFetching,
+    isSaving: saving.isPending,
+  };
+}
+
+export type Import = ReturnType<typeof useImport>;

@@ -1,0 +1,1 @@
+export { useEmployeeExport } from './useEmployeeExport';

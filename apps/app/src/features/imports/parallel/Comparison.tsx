@@ -1,0 +1,103 @@
+import {
+  verdictLabels,
+  verdicts,
+  type ComparedPerson,
+  type ComparedTotal,
+  type SheetReading,
+  type Verdict,
+} from '@cloud-hr/contract/imports';
+import { groupDigits } from '@cloud-hr/rules/money';
+import { joinWordings } from '@cloud-hr/rules/text';
+import type { Period } from '@cloud-hr/rules/time';
+import { useState } from 'react';
+import { api, usePagedList } from '#data';
+import { Card, Checkbox, Columns, commonText, DataList, Section, Stat, type Column, type Tone } from '#ui';
+import { kindLooks } from '../kinds';
+import { formatGap } from './gap';
+import { PersonDialog } from './PersonDialog';
+import { text } from './text';
+
+const ROUNDING = 100;
+
+const tones: Record<Verdict, Tone> = {
+  failed: 'danger',
+  different: 'warning',
+  onlyTheirs: 'info',
+  onlyOurs: 'info',
+  same: 'success',
+};
+
+const empty = { icon: kindLooks.parallel.icon, title: text.nobody };
+
+function differencesOf({ verdict, lines, remarks }: ComparedPerson) {
+  if (verdict === 'failed') return remarks[0];
+  const gaps = lines.map((line) => line.differs && joinWordings([line.label, formatGap(line)], ' '));
+  return verdict === 'different' ? joinWordings(gaps) : null;
+}
+
+const personColumns: Column<ComparedPerson>[] = [
+  { title: commonText.name, value: ({ fullName, number }) => fullName || number, detail: ({ number }) => number },
+  {
+    title: commonText.status,
+    value: ({ verdict }) => verdictLabels[verdict],
+    tone: ({ verdict }) => tones[verdict],
+    width: 1.4,
+    onPhone: 'aside',
+  },
+  { title: text.differences, value: differencesOf, width: 5 },
+];
+
+const totalColumns: Column<ComparedTotal>[] = [
+  { title: text.component, value: ({ label }) => label },
+  { title: text.theirs, value: ({ theirs }) => theirs, kind: 'money', onPhone: 'hidden' },
+  { title: text.ours, value: ({ ours }) => ours, kind: 'money', onPhone: 'hidden' },
+  { title: text.difference, value: ({ theirs, ours }) => ours - theirs, kind: 'money', onPhone: 'aside' },
+  { title: text.peopleDiffering, value: ({ peopleDiffering }) => peopleDiffering || null, kind: 'number' },
+];
+
+export function Comparison({ reading, period }: { reading: SheetReading; period: Period }) {
+  const [borrowsVariablePay, setBorrowing] = useState(true);
+  const [isForgiving, setForgiving] = useState(false);
+  const [opened, setOpened] = useState<ComparedPerson>();
+  const people = usePagedList(api.imports.compare, {
+    ...reading,
+    period,
+    borrowsVariablePay,
+    tolerance: isForgiving ? ROUNDING : 0,
+  });
+  const summary = people.data && people.firstPage;
+  return (
+    <>
+      <Card gap={1}>
+        <Checkbox label={text.borrow} detail={text.borrowHint} value={borrowsVariablePay} onChange={setBorrowing} />
+        <Checkbox label={text.forgive(ROUNDING)} value={isForgiving} onChange={setForgiving} />
+      </Card>
+      {summary && (
+        <>
+          <Columns minWidth={150}>
+            {[...verdicts]
+              .reverse()
+              .filter((verdict) => summary.counts[verdict] > 0 || verdict === 'same' || verdict === 'different')
+              .map((verdict) => (
+                <Stat key={verdict} label={verdictLabels[verdict]} value={groupDigits(summary.counts[verdict])} />
+              ))}
+          </Columns>
+          <Section title={text.byComponent} subtitle={text.byComponentHint}>
+            <DataList title={text.byComponent} source={{ data: summary.totals }} columns={totalColumns} empty={empty} />
+          </Section>
+        </>
+      )}
+      <Section title={text.byPerson} subtitle={text.byPersonHint}>
+        <DataList
+          searchable
+          title={text.byPerson}
+          source={people}
+          columns={personColumns}
+          onOpen={setOpened}
+          empty={empty}
+        />
+      </Section>
+      {opened && <PersonDialog person={opened} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}

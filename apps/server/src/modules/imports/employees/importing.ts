@@ -1,0 +1,77 @@
+import { employees } from '@cloud-hr/contract/employees';
+import { unique } from '@cloud-hr/rules/lists';
+import type { Phrase } from '@cloud-hr/rules/text';
+import { yearOf } from '@cloud-hr/rules/time';
+import { listLocations } from '#modules/companies';
+import { editEmployees, hireEmployees } from '#modules/employees';
+import { extendTree } from '#modules/organization';
+import { nothingPlanned, savingAs, type Kind } from '../kind';
+import { gatherMoves } from '../moves';
+import { job, locationField, profile } from './fields';
+import { managersFirst, planHire } from './hires';
+import { colleaguesAmong, identify } from './identities';
+import { readRecords } from './records';
+import { planStructure } from './structure';
+import { text } from './text';
+import { planUpdate } from './updates';
+
+const NAMES_SHOWN = 15;
+
+function noticeOf(word: (names: string) => Phrase, all: string[]): Phrase[] {
+  const names = unique(all);
+  const more = names.length > NAMES_SHOWN ? ` (+${names.length - NAMES_SHOWN})` : '';
+  return names.length > 0 ? [word(names.slice(0, NAMES_SHOWN).join(', ') + more)] : [];
+}
+
+export const importEmployees: Kind = async (scope, { date = scope.today }) => {
+  const location = locationField(await listLocations(scope));
+  return {
+    fields: unique([
+      job.number,
+      profile.fullName,
+      profile.nik,
+      ...Object.values(job),
+      location,
+      ...Object.values(profile),
+    ]),
+    async plan(table) {
+      if (!table.needs(job.number, profile.nik)) return nothingPlanned;
+      const records = await readRecords(scope, yearOf(date));
+      const identities = await identify(scope, table, records);
+      const [structure, moves] = [await planStructure(scope), await gatherMoves(scope)];
+      const context = { date, location, structure, moves, colleagues: colleaguesAmong(records, identities.values()) };
+
+      const entries = await table.read((row) => {
+        const person = identities.get(row);
+        if (!person) return null;
+        return person.record ? planUpdate(context, row, person, person.record) : planHire(context, row, person);
+      });
+      const hires = managersFirst(entries.filter((entry) => 'hire' in entry));
+      const edits = entries.flatMap((entry) => ('edit' in entry && entry.edit) || []);
+
+      const { newUnits, newPositions } = structure;
+      const { needsRehearsal, notices } = moves.planned();
+      return {
+        entries,
+        needsRehearsal,
+        notices: [
+          ...noticeOf(
+            text.newUnits,
+            newUnits.map(({ name }) => name),
+          ),
+          ...noticeOf(
+            text.newPositions,
+            newPositions.map(({ title }) => title),
+          ),
+          ...notices,
+        ],
+        async save(progress) {
+          await extendTree(scope, newUnits, newPositions);
+          await savingAs(scope, employees.create, hires, (batch) => hireEmployees(scope, batch))(progress);
+          await moves.save();
+          await savingAs(scope, employees.updatePersonal, edits, (batch) => editEmployees(scope, batch))(progress);
+        },
+      };
+    },
+  };
+};

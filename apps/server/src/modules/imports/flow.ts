@@ -1,0 +1,39 @@
+import { importKindLabels, importRefusals, imports, rowOutcomeLabels, rowOutcomes } from '@cloud-hr/contract/imports';
+import { groupDigits } from '@cloud-hr/rules/money';
+import { isDeepStrictEqual } from 'node:util';
+import { openUpload, storeFile } from '#modules/files';
+import { audit, implement } from '#pipeline';
+import { isReady, planImport, rehearseImport } from './planning';
+import { previewOf } from './preview';
+import { progressOf, readProgress } from './progress';
+
+export const flowHandlers = implement(imports, {
+  async upload(scope, { file }) {
+    // Whatever type it claims, it must not pass for a checked upload that a record can take as its attachment.
+    const opaque = new File([file], file.name, { type: 'application/octet-stream' });
+    return { fileId: (await storeFile(scope, opaque, scope.actor.id)).id };
+  },
+
+  preview: async (scope, request) => previewOf(await rehearseImport(scope, request)),
+
+  async save(scope, request) {
+    const { table, plan, counts } = await planImport(scope, request);
+    if (!isReady(table)) throw importRefusals.hasProblems();
+    if (request.expected && !isDeepStrictEqual(request.expected, counts)) throw importRefusals.outdated();
+    await plan.save?.(progressOf(scope, request.fileId, 'saving'));
+    if (!isReady(table)) throw importRefusals.hasProblems();
+
+    const changes = rowOutcomes.map((one) => ({
+      field: rowOutcomeLabels[one],
+      from: null,
+      to: groupDigits(counts[one]),
+    }));
+    audit(scope, { subject: importKindLabels[request.kind], changes });
+    return counts;
+  },
+
+  async getProgress(scope, { fileId }) {
+    await openUpload(scope, fileId);
+    return readProgress(scope, fileId);
+  },
+});

@@ -1,0 +1,127 @@
+import { loanLabels as labels, loans, NewLoan } from '@cloud-hr/contract/loans';
+import { groupBy } from '@cloud-hr/rules/lists';
+import { formatPeriod, periodOf, type Period } from '@cloud-hr/rules/time';
+import { randomUUID } from 'node:crypto';
+import { checkLength, grantLoans, loansOf } from '#modules/loans';
+import { differenceIn, nothingPlanned, savingAs, type Difference, type Kind } from '../kind';
+import { listPeople, nameOf, namesPeople, personFields, personFinder } from '../people';
+import { asDate, asMoney, asNumber, asText, defineFields, type Row } from '../table';
+import { asMonth, periodFrom } from './months';
+import { text } from './text';
+
+const USUAL_PURPOSE = 'Pinjaman';
+
+const fields = defineFields({
+  purpose: {
+    ...asText,
+    label: labels.purpose,
+    names: 'Jenis pinjaman|Keterangan|Description',
+    example: text.loans.examplePurpose,
+  },
+  principal: {
+    ...asMoney,
+    label: labels.principal,
+    names: 'Pokok pinjaman|Nominal pinjaman|Pinjaman|Kasbon|Plafon|Nominal|Jumlah|Principal|Loan amount|Amount',
+    example: 3_000_000,
+  },
+  remaining: {
+    ...asMoney,
+    label: labels.remaining,
+    names: 'Saldo pinjaman|Sisa kasbon|Sisa utang|Sisa hutang|Sisa|Saldo|Outstanding|Remaining|Balance',
+    example: 1_200_000,
+  },
+  installment: {
+    ...asMoney,
+    label: labels.installment,
+    names:
+      'Cicilan|Angsuran|Angsuran per bulan|Cicilan/bulan|Angsuran/bulan|Potongan per bulan|Instalment|Installment|Monthly installment',
+    example: 500_000,
+  },
+  grantedOn: {
+    ...asDate,
+    label: labels.grantedOn,
+    names: 'Tanggal pinjaman|Tanggal pinjam|Tanggal|Loan date|Date',
+    example: null,
+  },
+  repaidBefore: { ...asMoney, label: text.loans.repaid, names: 'Terbayar|Dibayar|Repaid|Paid' },
+  months: { ...asNumber, label: text.loans.months, names: 'Tenor|Jangka waktu|Lama cicilan|Term' },
+  firstPeriod: { ...asMonth, label: labels.firstPeriod, names: 'Mulai dipotong|Mulai potong|First month' },
+});
+
+/** A sheet gives any two of what was lent, repaid and left, or only what is left. */
+function amountsIn(row: Row) {
+  const [lent, repaid, left] = [row.get(fields.principal), row.get(fields.repaidBefore), row.get(fields.remaining)];
+  if (!row.isSound) return null;
+  const principal = lent ?? (left === null ? row.need(fields.principal) : left + (repaid ?? 0));
+  if (principal === null) return null;
+  const remaining = left ?? principal - (repaid ?? 0);
+  const repaidBefore = repaid ?? principal - remaining;
+  if (remaining < 0 || repaidBefore < 0 || remaining + repaidBefore !== principal)
+    return row.refuse(fields.remaining, text.loans.disagrees);
+  return remaining === 0 ? row.warn(fields.remaining, text.loans.settled) : { principal, remaining, repaidBefore };
+}
+
+function loanIn(row: Row, employeeId: string, period: Period) {
+  const amounts = amountsIn(row);
+  if (!amounts) return null;
+  const [months, first] = [row.has(fields.installment) ? null : row.get(fields.months), row.get(fields.firstPeriod)];
+  const given = {
+    ...amounts,
+    employeeId,
+    purpose: row.get(fields.purpose) ?? USUAL_PURPOSE,
+    installment: months ? Math.ceil(amounts.principal / months) : row.need(fields.installment),
+    grantedOn: row.get(fields.grantedOn),
+    firstPeriod: first ? periodFrom(first, period) : period,
+  };
+  const loan = row.isSound ? row.parse(NewLoan, given) : null;
+  if (loan) row.check(() => checkLength(amounts.remaining, loan.installment));
+  return loan;
+}
+
+const remainingOf = ({ principal, repaidBefore }: NewLoan) => principal - (repaidBefore ?? 0);
+
+const describe = (loan: NewLoan): Difference[] => [
+  differenceIn(fields.purpose, null, loan.purpose),
+  differenceIn(fields.principal, null, loan.principal),
+  differenceIn(fields.remaining, null, remainingOf(loan)),
+  differenceIn(fields.installment, null, loan.installment),
+  ...(loan.grantedOn ? [differenceIn(fields.grantedOn, null, loan.grantedOn)] : []),
+  { field: labels.firstPeriod, from: null, to: formatPeriod(loan.firstPeriod) },
+];
+
+export const importLoans: Kind = (scope, { period = periodOf(scope.today) }) => ({
+  fields: [...personFields, ...Object.values(fields)],
+  asksAboutAmounts: true,
+  async plan(table) {
+    if (!namesPeople(table) || !table.needs(fields.principal, fields.remaining)) return nothingPlanned;
+    const findPerson = personFinder(await listPeople(scope));
+    const unmatched = groupBy(await loansOf(scope).orderBy('sequence').execute(), ({ employeeId }) => employeeId);
+
+    /** A loan has no number, so it is known by its amount and any date. Each on record answers for one row. */
+    function isOnRecord(row: Row, loan: NewLoan): boolean {
+      const own = unmatched.get(loan.employeeId) ?? [];
+      const alike = own.filter(
+        ({ principal, grantedOn }) => principal === loan.principal && grantedOn === (loan.grantedOn ?? grantedOn),
+      );
+      const same = alike.find(
+        ({ remaining, installment }) => remaining === remainingOf(loan) && installment === loan.installment,
+      );
+      const match = same ?? alike[0];
+      if (match) own.splice(own.indexOf(match), 1);
+      if (match && !same) row.warn(null, text.loans.onRecord);
+      if (!match && own.some(({ remaining }) => remaining > 0)) row.warn(null, text.loans.another);
+      return match !== undefined;
+    }
+
+    const entries = await table.read((row) => {
+      const person = Object.values(fields).some((field) => row.has(field)) ? findPerson(row) : null;
+      const loan = person && loanIn(row, person.id, period);
+      if (!loan) return null;
+      const outcome = isOnRecord(row, loan) ? 'unchanged' : 'added';
+      const changes = () => (outcome === 'added' ? describe(loan) : []);
+      return { row: row.number, subject: nameOf(person), loan, outcome, changes } as const;
+    });
+    const granted = entries.flatMap(({ loan, outcome }) => (outcome === 'added' ? { ...loan, id: randomUUID() } : []));
+    return { entries, save: savingAs(scope, loans.create, granted, (batch) => grantLoans(scope, batch)) };
+  },
+});

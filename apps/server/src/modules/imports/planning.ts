@@ -1,0 +1,83 @@
+import {
+  importNeeds,
+  rowOutcomes,
+  type ImportKind,
+  type ImportRequest,
+  type RowCounts,
+} from '@cloud-hr/contract/imports';
+import { groupBy } from '@cloud-hr/rules/lists';
+import { sql } from 'kysely';
+import { demand, type Scope } from '#pipeline';
+import { takeTurn } from '#platform/database';
+import { importEmployees } from './employees/importing';
+import type { Entry, Kind } from './kind';
+import { importInputs } from './kinds/inputs';
+import { importLeave } from './kinds/leave';
+import { importLoans } from './kinds/loans';
+import { importOpening } from './kinds/opening';
+import { importPay } from './kinds/pay';
+import { importRoster } from './kinds/roster';
+import { importScans } from './kinds/scans';
+import { checkParallel } from './parallel/reading';
+import { progressOf } from './progress';
+import { quote, type Table } from './table';
+import { text } from './text';
+import { openFile } from './uploads';
+
+const kinds: Record<ImportKind, Kind> = {
+  employees: importEmployees,
+  pay: importPay,
+  inputs: importInputs,
+  leave: importLeave,
+  loans: importLoans,
+  opening: importOpening,
+  roster: importRoster,
+  scans: importScans,
+  parallel: checkParallel,
+};
+
+export function admitTo(scope: Scope, kind: ImportKind): Kind {
+  for (const permission of importNeeds[kind]) demand(scope, permission);
+  return kinds[kind];
+}
+
+export const isReady = ({ findings, columns }: Table) => !findings.blocksSaving && !columns.some(({ doubt }) => doubt);
+
+const skippedEntries = ({ skipped }: Table) =>
+  skipped.map(({ number, cells, reason }): Entry => ({
+    row: number,
+    subject: cells.map(quote).filter(Boolean).slice(0, 3).join(' · '),
+    outcome: 'skipped',
+    changes: () => [{ field: text.readAs, from: null, to: reason }],
+  }));
+
+/** Reads a file against the company's data as it now stands. A company's imports take turns. */
+export async function planImport(scope: Scope, request: ImportRequest) {
+  const kind = admitTo(scope, request.kind);
+  const { tableFor, ...file } = await openFile(scope, request.kind, request);
+  await takeTurn(scope.db, 'imports', scope.companyId);
+  const importer = await kind(scope, request);
+  const table = tableFor(importer);
+  if (table.rows.length === 0) table.findings.aboutFile('error', text.noRows);
+  if (table.sheet.rivals.length > 0)
+    table.findings.aboutFile('warning', text.otherSheets(table.sheet.rivals.join(', ')));
+  if (table.dates.order === 'monthFirst' && !request.dateOrder) table.findings.aboutFile('warning', text.monthFirst);
+
+  const plan = await importer.plan(table);
+  const entries = groupBy([...plan.entries, ...skippedEntries(table)], ({ outcome }) => outcome);
+  const counts = Object.fromEntries(rowOutcomes.map((one) => [one, entries.get(one)?.length ?? 0])) as RowCounts;
+  return { ...file, table, plan, entries, counts };
+}
+
+export type Planned = Awaited<ReturnType<typeof planImport>>;
+
+/** Plans, and also meets the refusals that only saving would. Leaves nothing behind. */
+export async function rehearseImport(scope: Scope, request: ImportRequest): Promise<Planned> {
+  const planned = await planImport(scope, request);
+  if (planned.plan.needsRehearsal && isReady(planned.table)) {
+    await sql`savepoint import`.execute(scope.db);
+    await planned.plan.save?.(progressOf(scope, request.fileId, 'checking'));
+    await sql`rollback to savepoint import`.execute(scope.db);
+  }
+  return planned;
+}

@@ -1,0 +1,1 @@
+export { decodeSheets as default } from '../platform/sheets/decode';

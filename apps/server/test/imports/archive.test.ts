@@ -1,0 +1,75 @@
+import { strFromU8, unzipSync } from 'fflate';
+import Papa from 'papaparse';
+import { expect, test, vi } from 'vitest';
+import { inCompany } from '#pipeline';
+import { lockRun } from '../payroll/support';
+import { createCompany, expectRefusal, pdfFile, setUpServer } from '../support';
+
+const server = setUpServer();
+
+async function contentsOf(archive: Promise<File>) {
+  const parts = unzipSync(new Uint8Array(await (await archive).arrayBuffer()));
+  return Object.fromEntries(Object.entries(parts).map(([path, bytes]) => [path, strFromU8(bytes)]));
+}
+
+async function attach(admin, employeeId: string, name: string) {
+  const { id: fileId } = await admin.files.upload({ file: pdfFile(name) });
+  await admin.employees.addDocument({ employeeId, kind: 'contract', fileId });
+  return `files/${fileId} ${name}`;
+}
+
+test("the archive holds the company's records and files, and no secret or sister's data", async () => {
+  const { admin, hire, createSister } = await createCompany(server);
+  await (await createSister()).hire({ fullName: 'Orang Sebelah' });
+  const path = await attach(admin, await hire({ fullName: 'Siti Rahayu', phone: '081234567890' }), 'kontrak.pdf');
+  await lockRun(admin, '2026-10');
+  await admin.integrations.createKey({ label: 'Akuntansi', scopes: ['payroll.read'] });
+
+  const files = await contentsOf(admin.imports.downloadArchive({}));
+  const rowsOf = (table) => Papa.parse(files[`data/${table}.csv`].trim(), { header: true }).data;
+  expect(rowsOf('employees')).toMatchObject([
+    { full_name: 'Siti Rahayu', phone: '+6281234567890', join_date: '2024-01-01' },
+  ]);
+  expect(rowsOf('payslips')).toMatchObject([{ gross: '10000000' }]);
+  expect(['companies', 'memberships', 'users', 'api_keys'].map((table) => rowsOf(table).length)).toEqual([1, 2, 2, 1]);
+  expect(files[path]).toBe(await pdfFile().text());
+
+  const headers = Object.entries(files).flatMap(([name, csv]) => (name.endsWith('.csv') ? csv.split('\r\n', 1) : []));
+  expect(headers.filter((header) => /hash|secret|sealed|token|password|embedding/.test(header))).toEqual([]);
+  expect(Object.values(files).join()).not.toMatch(/Orang Sebelah|\$argon2|chr_/);
+  expect(JSON.stringify((await admin.audit.list({})).items[0])).toContain('Download all');
+});
+
+test('it takes both admin roles', async () => {
+  const { inviteUser } = await createCompany(server);
+  for (const role of ['hrAdmin', 'payrollAdmin'])
+    await expectRefusal((await inviteUser([role])).imports.downloadArchive({}), 'forbidden');
+  expect(await (await inviteUser(['hrAdmin', 'payrollAdmin'])).imports.listArchiveParts()).toHaveLength(1);
+});
+
+test('many files come in parts that hold each once, and one that is lost is named', async () => {
+  const { admin, hire, id } = await createCompany(server);
+  const [employeeId, paths] = [await hire(), []];
+  for (const day of ['03', '04', '05']) {
+    server.clock.set(`2026-11-${day}`);
+    paths.push(await attach(admin, employeeId, `${day}.pdf`));
+  }
+  await inCompany(server.services, id, ({ db }) =>
+    db
+      .updateTable('files')
+      .set({ size: 200 * 2 ** 20 })
+      .execute(),
+  );
+
+  const parts = await Promise.all(
+    (await admin.imports.listArchiveParts()).map((part) => contentsOf(admin.imports.downloadArchive(part))),
+  );
+  expect(parts.map((files) => Object.keys(files).filter((path) => path.startsWith('files/')))).toEqual([
+    paths.slice(0, 2),
+    paths.slice(2),
+  ]);
+  expect(parts.map((files) => 'data/employees.csv' in files)).toEqual([true, false]);
+
+  vi.spyOn(server.services.storage, 'read').mockRejectedValueOnce(new Error('gone'));
+  expect((await contentsOf(admin.imports.downloadArchive({})))['UNREADABLE-FILES.txt']).toBe(`${paths[0]}\n`);
+});
