@@ -4,6 +4,8 @@ export * from './company';
 export * from './DataProvider';
 export * from './failures';
 export * from './reading';
+export * from './RecordScreen';
 export * from './Session';
+export * from './urlDates';
 export * from './useCall';
 export * from './useOperationForm';

@@ -1,7 +1,6 @@
 import { appraisalKindLabels, type Appraisal } from '@cloud-hr/contract/appraisal';
 import { router } from 'expo-router';
-import { api, useCompany, useRead } from '#data';
-import { RecordScreen } from '#features/talent';
+import { api, RecordScreen, useCompany, useRead } from '#data';
 import { Chip, Screen, type Action } from '#ui';
 import { AppraisalForm } from './AppraisalForm';
 import { AppraisalResult } from './AppraisalResult';

@@ -3,7 +3,7 @@ import type { Period } from '@cloud-hr/rules/time';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import { api, useRead } from '#data';
 import { useClosingMonth } from '#features/tax';
-import { Card, Columns, Empty, Loaded, MonthStepper, Notice, Screen, Stack, useIsWide } from '#ui';
+import { Columns, EmptyCard, Loaded, MonthStepper, Notice, Screen, Stack, useIsWide } from '#ui';
 import { BooksCard } from './books/BooksCard';
 import { BpjsCards } from './bpjs/BpjsCards';
 import { CoretaxCard } from './coretax/CoretaxCard';
@@ -13,14 +13,12 @@ import { text } from './text';
 function Month({ period, payments }: { period: Period; payments: MonthPayments }) {
   if (!payments.runs.some((run) => run.locked)) {
     return (
-      <Card padding={0}>
-        <Empty
-          icon={BookCheck}
-          title={text.nothingLocked}
-          hint={text.nothingLockedHint}
-          action={{ label: text.openPayroll, href: '/payroll' }}
-        />
-      </Card>
+      <EmptyCard
+        icon={BookCheck}
+        title={text.nothingLocked}
+        hint={text.nothingLockedHint}
+        action={{ label: text.openPayroll, href: '/payroll' }}
+      />
     );
   }
   return (

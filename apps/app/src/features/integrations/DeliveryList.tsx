@@ -10,7 +10,7 @@ import { formatInstant, type TimeZone } from '@cloud-hr/rules/time';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect } from 'react';
 import { api, useAction, useCompany, usePagedList, useRead } from '#data';
-import { commonText, DataList, optionsFrom, Select, useUrlParam, type Column, type ListSource, type Tone } from '#ui';
+import { type Column, commonText, DataList, type ListSource, optionsFrom, Select, type Tone, useUrlParam } from '#ui';
 import { text } from './text';
 
 const LOOK_AGAIN_MS = 1500;
@@ -86,7 +86,7 @@ export function DeliveryList() {
             />
             <Select<DeliveryStatus>
               label={commonText.status}
-              blank={text.allStatuses}
+              blank={commonText.allStatuses}
               options={statusOptions}
               value={status}
               onChange={setStatus}

@@ -101,7 +101,6 @@ export const text = {
   event: { id: 'Peristiwa', en: 'Event' },
   webhook: { id: 'Webhook', en: 'Webhook' },
   allWebhooks: { id: 'Semua webhook', en: 'All webhooks' },
-  allStatuses: { id: 'Semua status', en: 'All statuses' },
   result: { id: 'Hasil terakhir', en: 'Last result' },
   attempts: (count: number) => ({ id: `${count} percobaan`, en: plural(count, 'attempt') }),
   nextAttempt: { id: 'Dicoba lagi', en: 'Next attempt' },

@@ -5,11 +5,12 @@ import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { useEffect } from 'react';
 import { api, useCompany, useRead } from '#data';
 import { FileField } from '#features/files';
-import { DateRangeFields, RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
+import { RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
 import {
   Checkbox,
   Choice,
   commonText,
+  DateRangeFields,
   Dialog,
   Loaded,
   Notice,

@@ -1,13 +1,12 @@
 import { Redirect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { api, useCompany, useRead } from '#data';
+import { api, useCompany, useRead, useUrlYear } from '#data';
 import { Card, Loaded, Screen, useUrlParam, YearStepper } from '#ui';
 import { BalanceCard } from './BalanceCard';
 import { LeaveDialog } from './LeaveDialog';
 import { NoLeaveTypes } from './NoLeaveTypes';
 import { text } from './text';
-import { useYearParam } from './useYearParam';
 
 const TEAM_BALANCES = '/team-leave?tab=balances';
 
@@ -15,8 +14,8 @@ export function LeaveScreen() {
   const company = useCompany();
   const [employeeId = company.employeeId] = useUrlParam('employeeId');
   const isOwn = employeeId === company.employeeId;
-  const year = useYearParam();
-  const balances = useRead(api.leave.balances, employeeId ? { employeeId, year: year.value } : null);
+  const [year, setYear] = useUrlYear();
+  const balances = useRead(api.leave.balances, employeeId ? { employeeId, year } : null);
   const [person] = useRead(api.employees.search, employeeId && !isOwn ? { ids: [employeeId] } : null).data ?? [];
   const [isAsking, setAsking] = useState(false);
   if (!employeeId) return <Redirect href={TEAM_BALANCES} />;
@@ -35,7 +34,7 @@ export function LeaveScreen() {
         }
       }
     >
-      <YearStepper {...year} />
+      <YearStepper value={year} onChange={setYear} />
       <Loaded query={balances}>
         {(all) =>
           all.length === 0 ? (

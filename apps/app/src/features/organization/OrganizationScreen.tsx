@@ -2,7 +2,7 @@ import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { api, useCompany, useRead } from '#data';
-import { Card, Empty, Screen, Tabs, useTabs } from '#ui';
+import { EmptyCard, Screen, Tabs, useTabs } from '#ui';
 import { OrgChart } from './OrgChart';
 import { PositionDialog } from './PositionDialog';
 import { PositionList } from './PositionList';
@@ -27,14 +27,12 @@ export function OrganizationScreen() {
     >
       <Tabs {...tabs} />
       {hasNoUnits && (
-        <Card padding={0}>
-          <Empty
-            icon={Network}
-            title={text.noUnits}
-            hint={text.noUnitsHint}
-            action={canManage && { label: text.createFirstUnit, onPress: add }}
-          />
-        </Card>
+        <EmptyCard
+          icon={Network}
+          title={text.noUnits}
+          hint={text.noUnitsHint}
+          action={canManage && { label: text.createFirstUnit, onPress: add }}
+        />
       )}
       {shown === 'units' && <UnitTree />}
       {shown === 'chart' && <OrgChart />}

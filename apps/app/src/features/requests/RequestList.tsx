@@ -12,7 +12,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { api, usePagedList } from '#data';
 import { peopleText } from '#features/people';
-import { commonText, DataList, optionsFrom, Select, useIsWide, useUrlParam, type Action, type Column } from '#ui';
+import { type Action, type Column, commonText, DataList, optionsFrom, Select, useIsWide, useUrlParam } from '#ui';
 import { nameOn, pathOfRequest, statusTones } from './looks';
 import { text } from './text';
 
@@ -78,7 +78,7 @@ export function RequestList({ employeeId, filter, createFirst }: RequestListProp
           />
           <Select
             label={commonText.status}
-            blank={text.allStatuses}
+            blank={commonText.allStatuses}
             options={optionsFrom(requestStatusLabels)}
             value={chosen.status}
             onChange={setStatus}

@@ -1,9 +1,8 @@
 import { requestStatusLabels, requestSubjectLabels, type RequestDetail } from '@cloud-hr/contract/requests';
-import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { api, useAction, useCompany, useOperationForm, useRead } from '#data';
+import { api, RecordScreen, useAction, useCompany, useOperationForm } from '#data';
 import { describePerson } from '#features/people';
 import {
   Button,
@@ -15,7 +14,6 @@ import {
   FormDialog,
   goBack,
   ListRow,
-  Loaded,
   Notice,
   Row,
   Screen,
@@ -40,7 +38,7 @@ function ReversalDialog({ id, onClose }: { id: string; onClose(): void }) {
   );
 }
 
-function LoadedRequest({ request }: { request: RequestDetail }) {
+function RequestView({ request }: { request: RequestDetail }) {
   const { id, subject, status, employee, canDecide } = request;
   const { timeZone, employeeId } = useCompany();
   const back = employee?.id === employeeId ? '/requests' : '/approvals';
@@ -103,12 +101,9 @@ function LoadedRequest({ request }: { request: RequestDetail }) {
 }
 
 export function RequestScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const request = useRead(api.requests.get, { id });
-  if (request.data) return <LoadedRequest request={request.data} />;
   return (
-    <Screen narrow back="/requests" title={text.request}>
-      <Loaded query={request}>{() => null}</Loaded>
-    </Screen>
+    <RecordScreen read={api.requests.get} title={text.request} back="/requests">
+      {(request) => <RequestView request={request} />}
+    </RecordScreen>
   );
 }

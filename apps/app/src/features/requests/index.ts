@@ -1,4 +1,3 @@
 export * from './ApprovalsCard';
-export * from './DateRangeFields';
 export * from './looks';
 export * from './RequestDialog';

@@ -9,6 +9,4 @@ export const text = {
     failed: { id: 'Draf baru tersimpan di perangkat ini', en: 'Draft kept on this device only' },
   },
   needsAnswer: { id: 'Pilih salah satu sebelum mengirim.', en: 'Choose one before you submit.' },
-  moveUp: (what: string) => ({ id: `Naikkan ${what}`, en: `Move ${what} up` }),
-  moveDown: (what: string) => ({ id: `Turunkan ${what}`, en: `Move ${what} down` }),
 } satisfies Texts;

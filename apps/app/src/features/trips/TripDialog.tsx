@@ -1,6 +1,6 @@
 import { api } from '#data';
-import { DateRangeFields, RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
-import { MoneyField, TextField } from '#ui';
+import { RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
+import { DateRangeFields, MoneyField, TextField } from '#ui';
 import { text } from './text';
 
 export function TripDialog(dialog: RequestDialogProps) {

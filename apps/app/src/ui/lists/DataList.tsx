@@ -4,10 +4,9 @@ import { use, useReducer, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../content/Text';
 import { SearchInput } from '../inputs/SearchInput';
-import { Card } from '../layout/Card';
 import { Row, Stack } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
-import { Empty, type EmptyProps } from '../screen/Empty';
+import { EmptyCard, type EmptyProps } from '../screen/Empty';
 import { FillContext } from '../screen/FillContext';
 import { Loaded } from '../screen/Loaded';
 import { uiText } from '../text';
@@ -92,12 +91,7 @@ export function DataList<Item>({
       ) : null}
       <Loaded query={source}>
         {() => {
-          if (items.length === 0)
-            return (
-              <Card padding={0}>
-                <Empty {...(isNarrowed ? noMatch : empty)} />
-              </Card>
-            );
+          if (items.length === 0) return <EmptyCard {...(isNarrowed ? noMatch : empty)} />;
           return isWide ? <Table {...list} title={title} view={view} /> : <Cards {...list} />;
         }}
       </Loaded>

@@ -4,6 +4,7 @@ import type { Action } from '../actions/Touchable';
 import { Avatar } from '../content/Avatar';
 import type { Glyph } from '../content/Icon';
 import { Text } from '../content/Text';
+import { Card } from '../layout/Card';
 import { Row, Stack } from '../layout/Stack';
 import type { Tone } from '../theme/tokens';
 
@@ -38,5 +39,14 @@ export function Empty({ icon, tone, title, hint, action, otherAction }: EmptyPro
         </Row>
       )}
     </Stack>
+  );
+}
+
+/** For where the list would have stood on the screen's ground, not inside a card or a dialog. */
+export function EmptyCard(empty: EmptyProps) {
+  return (
+    <Card padding={0}>
+      <Empty {...empty} />
+    </Card>
   );
 }

@@ -5,8 +5,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { api, useAction } from '#data';
-import { RecordScreen } from '#features/talent';
+import { api, RecordScreen, useAction } from '#data';
 import {
   Card,
   Chip,

@@ -34,7 +34,7 @@ export function ParticipantList({ cycle }: { cycle: CycleRow }) {
             <UnitFilter value={orgUnitId} onChange={setUnit} />
             <Select<keyof typeof statuses>
               label={commonText.status}
-              blank={text.allStatuses}
+              blank={commonText.allStatuses}
               options={optionsFrom(statuses)}
               value={status}
               onChange={setStatus}

@@ -30,7 +30,6 @@ export const text = {
     id: `${scored} dari ${people} dinilai`,
     en: `${scored} of ${people} scored`,
   }),
-  allStatuses: { id: 'Semua status', en: 'All statuses' },
   withoutRater: { id: 'Tanpa penilai', en: 'Without a rater' },
   needRater: (count: number) => ({
     id: `${count} peserta belum punya penilai. Pilih penilainya, atau keluarkan dari siklus.`,

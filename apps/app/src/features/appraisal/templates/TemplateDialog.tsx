@@ -5,8 +5,20 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
 import { api, useOperationForm } from '#data';
-import { ItemTools } from '#features/talent';
-import { Button, Chip, commonText, Divider, FormDialog, Notice, NumberField, Row, Stack, Text, TextField } from '#ui';
+import {
+  Button,
+  Chip,
+  commonText,
+  Divider,
+  FormDialog,
+  ItemTools,
+  Notice,
+  NumberField,
+  Row,
+  Stack,
+  Text,
+  TextField,
+} from '#ui';
 import { text } from './text';
 
 export type Questions = { text: string; weight: number }[];

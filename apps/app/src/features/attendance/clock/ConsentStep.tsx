@@ -6,7 +6,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { api, useAction, useCompany } from '#data';
-import { Button, Card, Dialog, Empty, Icon, Row, Screen, Stack, Text } from '#ui';
+import { Button, Card, Dialog, EmptyCard, Icon, Row, Screen, Stack, Text } from '#ui';
 import { CorrectionDialog } from '../history/CorrectionDialog';
 import { KeptClocks } from './KeptClocks';
 import { text } from './text';
@@ -51,14 +51,12 @@ function Declined({ onReconsider }: { onReconsider(): void }) {
   const [isCorrecting, setCorrecting] = useState(false);
   return (
     <Screen narrow title={text.title} action={{ label: text.askCorrection, onPress: () => setCorrecting(true) }}>
-      <Card padding={0}>
-        <Empty
-          icon={ShieldCheck}
-          title={text.consent.declined}
-          hint={text.consent.declinedHint}
-          action={{ label: text.consent.readAgain, onPress: onReconsider }}
-        />
-      </Card>
+      <EmptyCard
+        icon={ShieldCheck}
+        title={text.consent.declined}
+        hint={text.consent.declinedHint}
+        action={{ label: text.consent.readAgain, onPress: onReconsider }}
+      />
       <KeptClocks />
       {isCorrecting && <CorrectionDialog date={today} onClose={() => setCorrecting(false)} />}
     </Screen>

@@ -6,7 +6,7 @@ import { abbreviated, dayOf, weekdayName, weekdayOf, type LocalDate } from '@clo
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment, useState } from 'react';
-import { api, useCompany, useRead } from '#data';
+import { api, useCompany, useRead, useUrlDate, useUrlPeriod } from '#data';
 import { describePerson } from '#features/people';
 import {
   Card,
@@ -24,7 +24,6 @@ import {
   useUrlParam,
 } from '#ui';
 import { describeStay, statusTones } from '../describe';
-import { useUrlDate, useUrlPeriod } from '../useUrlDates';
 import { AttendanceCalendar } from './AttendanceCalendar';
 import { CorrectionDialog } from './CorrectionDialog';
 import { DayDialog, useCorrecting } from './DayDialog';

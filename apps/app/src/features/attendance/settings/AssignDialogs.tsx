@@ -12,14 +12,14 @@ import {
   Choice,
   Columns,
   commonText,
-  DateField,
+  DateRangeFields,
   Divider,
+  type Form,
   FormDialog,
   optionsFrom,
   SelectField,
   Text,
   useOverlays,
-  type Form,
 } from '#ui';
 import { PointFields } from './PointFields';
 import { text } from './text';
@@ -120,10 +120,7 @@ export function DatedModeDialog({ plan, onClose }: AssignDialogProps) {
   return (
     <FormDialog form={form} title={words.dated} onClose={onClose}>
       <AudienceFields form={form} plan={plan} />
-      <Columns minWidth={150}>
-        <DateField form={form} name="from" label={words.from} />
-        <DateField form={form} name="to" label={words.to} />
-      </Columns>
+      <DateRangeFields form={form} />
       <SelectField
         form={form}
         name="mode"

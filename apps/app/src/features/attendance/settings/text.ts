@@ -64,8 +64,6 @@ export const text = {
     weekly: { id: 'Pola mingguan dan titik absen', en: 'Weekly pattern and sites' },
     dated: { id: 'Mode kerja pada tanggal tertentu', en: 'Work mode for some dates' },
     exceptions: { id: 'Pengecualian', en: 'Exceptions' },
-    from: { id: 'Dari', en: 'From' },
-    to: { id: 'Sampai', en: 'To' },
     notSet: { id: 'Belum diatur', en: 'Not set' },
     who: { id: 'Untuk siapa', en: 'For whom' },
     audiences: {

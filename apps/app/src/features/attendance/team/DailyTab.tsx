@@ -6,7 +6,7 @@ import { addDays, formatDate, formatDay } from '@cloud-hr/rules/time';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { api, useCompany, usePagedList } from '#data';
+import { api, useCompany, usePagedList, useUrlDate } from '#data';
 import { UnitFilter } from '#features/people';
 import {
   DataList,
@@ -23,7 +23,6 @@ import {
 } from '#ui';
 import { statusTones } from '../describe';
 import { DayDialog } from '../history/DayDialog';
-import { useUrlDate } from '../useUrlDates';
 import { dayColumns } from './dayColumns';
 import { text } from './text';
 

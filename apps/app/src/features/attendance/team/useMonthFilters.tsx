@@ -1,6 +1,6 @@
+import { useUrlPeriod } from '#data';
 import { UnitFilter } from '#features/people';
 import { MonthStepper, useUrlParam } from '#ui';
-import { useUrlPeriod } from '../useUrlDates';
 
 export function useMonthFilters() {
   const [[period, setPeriod], [orgUnitId, setUnit]] = [useUrlPeriod(), useUrlParam('unit')];

@@ -1,7 +1,7 @@
 import { assessmentLabels as labels, mentoringLabels, type Assessment } from '@cloud-hr/contract/development';
 import { api, useOperationForm } from '#data';
 import { peopleText, PersonField, PositionField } from '#features/people';
-import { Columns, commonText, DateField, FormDialog, MoneyField } from '#ui';
+import { Columns, commonText, DateRangeFields, FormDialog, MoneyField } from '#ui';
 import type { AssessmentDialogProps } from './ReviewDialog';
 import { text } from './text';
 
@@ -26,10 +26,7 @@ export function ActingDialog({ assessment, employeeId, onClose }: AssessmentDial
     <FormDialog form={form} title={assessment ? text.editActing : text.startActing} onClose={onClose}>
       {!assessment && <PersonField form={form} name="employeeId" label={peopleText.employee} />}
       {!assessment && <PositionField form={form} name="positionId" label={labels.position} />}
-      <Columns minWidth={150}>
-        <DateField form={form} name="from" label={labels.from} />
-        <DateField form={form} name="to" label={labels.to} />
-      </Columns>
+      <DateRangeFields form={form} labels={labels} />
       <Columns>
         <PersonField form={form} name="mentorId" label={mentoringLabels.mentor} />
         <PersonField form={form} name="assessorId" label={labels.assessor} />

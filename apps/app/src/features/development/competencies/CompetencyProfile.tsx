@@ -2,7 +2,7 @@ import type { EmployeeCompetency } from '@cloud-hr/contract/development';
 import { gapOf, standingOf } from '@cloud-hr/rules/development';
 import { useState } from 'react';
 import { Progress } from '#features/talent';
-import { Button, Columns, Empty, Row } from '#ui';
+import { Button, Columns, EmptyCard, Row } from '#ui';
 import { CompetencyCard } from './CompetencyCard';
 import { PersonalTargetDialog, RecordLevelDialog } from './LevelDialogs';
 import { text } from './text';
@@ -28,7 +28,7 @@ export function CompetencyProfile({ employeeId, competencies, leads }: Competenc
           <Button label={text.setPersonalTarget} onPress={() => setDialog('target')} />
         </Row>
       )}
-      {competencies.length === 0 && <Empty {...noTargets} />}
+      {competencies.length === 0 && <EmptyCard {...noTargets} />}
       {targeted.length > 0 && <Progress label={text.targetsMet} done={met.length} all={targeted.length} />}
       <Columns minWidth={420}>
         {[...competencies]

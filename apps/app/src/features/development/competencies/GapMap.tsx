@@ -6,19 +6,19 @@ import { personColumns, UnitFilter } from '#features/people';
 import {
   BarChart,
   Card,
+  type Column,
   DataList,
-  Empty,
+  EmptyCard,
   Legend,
   NO_VALUE,
   radius,
   Section,
+  type Series,
   Stack,
   Text,
   useColors,
   useIsWide,
   useUrlParam,
-  type Column,
-  type Series,
 } from '#ui';
 import { describeStanding } from './levels';
 import { text } from './text';
@@ -69,7 +69,7 @@ export function GapMap() {
   const [orgUnitId, setUnit] = useUrlParam('unit');
   const competencies = useRead(api.development.summarizeGaps, { orgUnitId }, { live: true }).data;
   const people = usePagedList(api.development.listGaps, { orgUnitId });
-  if (competencies?.length === 0 && !orgUnitId) return <Empty {...noTargets} />;
+  if (competencies?.length === 0 && !orgUnitId) return <EmptyCard {...noTargets} />;
 
   const widest = competencies?.filter(({ below }) => below > 0).slice(0, CHARTED) ?? [];
   return (

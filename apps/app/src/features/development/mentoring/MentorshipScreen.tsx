@@ -5,9 +5,9 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
-import { api, useAction, useCompany } from '#data';
-import { Progress, RecordScreen } from '#features/talent';
-import { Card, Chip, commonText, deleteAction, editAction, Empty, Facts, goBack, Screen, useEditor } from '#ui';
+import { api, RecordScreen, useAction, useCompany } from '#data';
+import { Progress } from '#features/talent';
+import { Card, Chip, commonText, deleteAction, editAction, EmptyCard, Facts, goBack, Screen, useEditor } from '#ui';
 import { MentorshipDialog } from './MentorshipDialog';
 import { statusOf } from './MentorshipList';
 import { SessionCard } from './SessionCard';
@@ -61,7 +61,7 @@ function MentorshipView({ pair }: { pair: Mentorship }) {
       ]}
     >
       <Summary pair={pair} />
-      {sessions.length === 0 && <Empty icon={MessagesSquare} title={text.noSessions} hint={text.noSessionsHint} />}
+      {sessions.length === 0 && <EmptyCard icon={MessagesSquare} title={text.noSessions} hint={text.noSessionsHint} />}
       {sessions.map((session) => (
         <SessionCard key={session.id} session={session} onEdit={mayWrite ? () => editor.edit(session) : undefined} />
       ))}

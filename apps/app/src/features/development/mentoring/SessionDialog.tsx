@@ -2,8 +2,7 @@ import { MAX_ACTION_ITEMS, mentoringLabels, type MentoringSession } from '@cloud
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
 import { api, useCompany, useOperationForm } from '#data';
-import { ItemTools } from '#features/talent';
-import { Button, Card, commonText, DateField, FormDialog, Row, Stack, TextField } from '#ui';
+import { Button, Card, commonText, DateField, FormDialog, ItemTools, Row, Stack, TextField } from '#ui';
 import { text } from './text';
 
 export function SessionDialog({

@@ -10,7 +10,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { api, usePagedList } from '#data';
 import { personColumns } from '#features/people';
 import { progressColumn } from '#features/talent';
-import { commonText, DataList, optionsFrom, Select, useUrlParam, type Action, type Column, type Tone } from '#ui';
+import { type Action, type Column, commonText, DataList, optionsFrom, Select, type Tone, useUrlParam } from '#ui';
 import { text } from './text';
 
 export const enrollmentTones: Record<EnrollmentStatus, Tone> = {
@@ -59,7 +59,7 @@ export function EnrollmentList({
         !employeeId && (
           <Select<EnrollmentStatus>
             label={commonText.status}
-            blank={text.allStatuses}
+            blank={commonText.allStatuses}
             options={optionsFrom(enrollmentStatusLabels)}
             value={status}
             onChange={setStatus}

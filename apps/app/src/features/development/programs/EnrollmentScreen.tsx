@@ -2,8 +2,8 @@ import { enrollmentStatusLabels, programLabels, type Enrollment } from '@cloud-h
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import { useState } from 'react';
-import { api, useAction, useCompany } from '#data';
-import { Progress, RecordScreen } from '#features/talent';
+import { api, RecordScreen, useAction, useCompany } from '#data';
+import { Progress } from '#features/talent';
 import { Card, Chip, commonText, deleteAction, Facts, goBack, Notice, Row, Screen, Text } from '#ui';
 import { text as competencyText } from '../competencies/text';
 import { ActivityRow } from './ActivityRow';

@@ -2,7 +2,6 @@ import { MAX_ACTIVITIES, programLabels, type DevProgram } from '@cloud-hr/contra
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
 import { api, useOperationForm, useRead } from '#data';
-import { ItemTools } from '#features/talent';
 import {
   Button,
   Card,
@@ -12,6 +11,7 @@ import {
   commonText,
   DateField,
   FormDialog,
+  ItemTools,
   NumberField,
   Section,
   Stack,

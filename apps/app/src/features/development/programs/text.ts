@@ -68,7 +68,6 @@ export const text = {
     id: 'Program ditugaskan oleh atasan atau HR, atau diminta sendiri oleh karyawan.',
     en: 'A manager or HR assigns a program, or an employee asks to join one.',
   },
-  allStatuses: { id: 'Semua status', en: 'All statuses' },
   nextDue: { id: 'Tenggat berikutnya', en: 'Next due' },
   startedOn: { id: 'Mulai', en: 'Started' },
 

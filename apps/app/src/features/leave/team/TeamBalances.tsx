@@ -2,12 +2,11 @@ import type { BalanceRow, LeaveType } from '@cloud-hr/contract/leave';
 import { formatLeaveDays, keepsBalance } from '@cloud-hr/rules/leave';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { api, usePagedList, useRead } from '#data';
+import { api, usePagedList, useRead, useUrlYear } from '#data';
 import { peopleText, personColumns, UnitFilter } from '#features/people';
 import { Card, DataList, Loaded, Select, Text, useUrlParam, YearStepper, type Column } from '#ui';
 import { NoLeaveTypes } from '../NoLeaveTypes';
 import { text } from '../text';
-import { useYearParam } from '../useYearParam';
 import { teamText } from './text';
 
 const figure = (key: keyof typeof text.figures): Column<BalanceRow> => ({
@@ -45,15 +44,15 @@ function BalanceList({
   leaveTypeId: string;
   onChoose(id: string | null): void;
 }) {
-  const year = useYearParam();
+  const [year, setYear] = useUrlYear();
   const [orgUnitId, setUnit] = useUrlParam('unit');
   return (
     <DataList
       searchable
       title={text.balance}
-      source={usePagedList(api.leave.listBalances, { leaveTypeId, orgUnitId, year: year.value })}
+      source={usePagedList(api.leave.listBalances, { leaveTypeId, orgUnitId, year })}
       columns={columns}
-      onOpen={({ employee }) => router.push(`/leave?employeeId=${employee.id}&year=${year.value}`)}
+      onOpen={({ employee }) => router.push(`/leave?employeeId=${employee.id}&year=${year}`)}
       isFiltered={orgUnitId !== undefined}
       filters={
         <>
@@ -65,7 +64,7 @@ function BalanceList({
               onChange={onChoose}
             />
           )}
-          <YearStepper {...year} />
+          <YearStepper value={year} onChange={setYear} />
           <UnitFilter value={orgUnitId} onChange={setUnit} />
         </>
       }

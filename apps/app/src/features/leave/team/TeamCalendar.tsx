@@ -1,17 +1,15 @@
-import { field } from '@cloud-hr/contract/core';
 import { requestStatusLabels, requestSubjectLabels } from '@cloud-hr/contract/requests';
 import { joinWordings } from '@cloud-hr/rules/text';
 import {
   formatDateRange,
   formatDay,
   formatPeriod,
-  periodOf,
   rangeOfPeriod,
   type DateRange,
   type LocalDate,
 } from '@cloud-hr/rules/time';
 import { useState } from 'react';
-import { api, useCompany, usePagedList, useRead } from '#data';
+import { api, usePagedList, useRead, useUrlPeriod } from '#data';
 import { UnitFilter } from '#features/people';
 import { pathOfRequest, subjectIcons } from '#features/requests';
 import {
@@ -57,9 +55,7 @@ function AwayList(filter: DateRange & { orgUnitId?: string }) {
 }
 
 export function TeamCalendar() {
-  const { today } = useCompany();
-  const [[month, setMonth], [orgUnitId, setUnit]] = [useUrlParam('month'), useUrlParam('unit')];
-  const period = field.period.safeParse(month).data ?? periodOf(today);
+  const [[period, setPeriod], [orgUnitId, setUnit]] = [useUrlPeriod(), useUrlParam('unit')];
   const calendar = useRead(api.leave.teamCalendar, { period, orgUnitId });
   const [chosenDate, choose] = useState<LocalDate>();
   const chosen = calendar.data?.find(({ date }) => date === chosenDate);
@@ -67,7 +63,7 @@ export function TeamCalendar() {
   return (
     <>
       <Filters gap={2}>
-        <MonthStepper value={period} onChange={setMonth} />
+        <MonthStepper value={period} onChange={setPeriod} />
         <UnitFilter value={orgUnitId} onChange={setUnit} />
       </Filters>
       <Card padding={2}>

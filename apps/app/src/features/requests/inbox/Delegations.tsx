@@ -3,8 +3,7 @@ import { formatDateRange } from '@cloud-hr/rules/time';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { api, useAction, useCompany, useOperationForm, useRead } from '#data';
 import { PersonField } from '#features/people';
-import { commonText, DataList, deleteAction, FormDialog, type Column } from '#ui';
-import { DateRangeFields } from '../DateRangeFields';
+import { type Column, commonText, DataList, DateRangeFields, deleteAction, FormDialog } from '#ui';
 import { text } from '../text';
 import { inboxText } from './text';
 

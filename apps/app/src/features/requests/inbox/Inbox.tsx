@@ -8,14 +8,14 @@ import {
   Checkbox,
   Chip,
   Columns,
-  Empty,
+  EmptyCard,
   ListRow,
+  type ListSource,
   Loaded,
   Row,
   ShowMore,
   Stack,
   useIsWide,
-  type ListSource,
 } from '#ui';
 import { nameOn, pathOfRequest } from '../looks';
 import { RequestBody } from '../RequestBody';
@@ -78,9 +78,7 @@ export function Inbox({ source, ...selection }: Selection & { source: ListSource
     <Loaded query={source}>
       {(requests) =>
         requests.length === 0 ? (
-          <Card padding={0}>
-            <Empty icon={InboxIcon} title={text.nothingWaiting} hint={inboxText.emptyHint} />
-          </Card>
+          <EmptyCard icon={InboxIcon} title={text.nothingWaiting} hint={inboxText.emptyHint} />
         ) : (
           <Stack gap={3}>
             {(requests.length > 1 || selection.selected.length > 0) && (

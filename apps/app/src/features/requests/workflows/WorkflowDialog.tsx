@@ -1,8 +1,6 @@
 import { describeStep, MAX_STEPS, requestSubjectLabels, type Workflow } from '@cloud-hr/contract/requests';
 import { approverRoles, type WorkflowStep } from '@cloud-hr/rules/workflow';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { api, useOperationForm, useRead } from '#data';
 import { PersonInput } from '#features/people';
@@ -12,7 +10,7 @@ import {
   commonText,
   Divider,
   FormDialog,
-  IconButton,
+  ItemTools,
   Loaded,
   Notice,
   Row,
@@ -41,36 +39,26 @@ const options = choices.map((step) => ({
 }));
 
 function StepsInput({ steps, onChange }: { steps: WorkflowStep[]; onChange(steps: WorkflowStep[]): void }) {
-  const splice = (at: number, count: number, added: WorkflowStep[]) =>
-    onChange([...steps.slice(0, at), ...added, ...steps.slice(at + count)]);
+  const without = (place: number) => steps.filter((_, n) => n !== place);
+  const list = {
+    fields: steps,
+    remove: (place: number) => onChange(without(place)),
+    move: (from: number, to: number) =>
+      onChange([...without(from).slice(0, to), ...steps.slice(from, from + 1), ...without(from).slice(to)]),
+  };
+  const choose = (place: number, key: string | null) =>
+    onChange(steps.flatMap((step, n) => (n === place ? choices.filter((choice) => keyOf(choice) === key) : step)));
   const unused = choices.find((choice) => !steps.some((step) => keyOf(step) === keyOf(choice))) ?? directManager;
   return (
     <Stack gap={2}>
       {steps.length === 0 && <Notice tone="warning">{text.noApproval}</Notice>}
       {steps.map((step, n) => (
-        <Row key={n} gap={1}>
+        <Row key={n} wrap gap={1} justify="flex-end">
           <Avatar name={String(n + 1)} size={32} />
-          <Stack grow padding={1}>
-            <Select
-              label={text.step(n + 1)}
-              options={options}
-              value={keyOf(step)}
-              onChange={(key) =>
-                splice(
-                  n,
-                  1,
-                  choices.filter((choice) => keyOf(choice) === key),
-                )
-              }
-            />
+          <Stack padding={1} style={{ flexGrow: 1, flexBasis: 200 }}>
+            <Select label={text.step(n + 1)} options={options} value={keyOf(step)} onChange={(key) => choose(n, key)} />
           </Stack>
-          <IconButton
-            icon={ArrowUp}
-            label={text.moveUp(n + 1)}
-            disabled={n === 0}
-            onPress={() => splice(n - 1, 2, steps.slice(n - 1, n + 1).reverse())}
-          />
-          <IconButton icon={X} label={text.removeStep(n + 1)} onPress={() => splice(n, 1, [])} />
+          <ItemTools name={text.step(n + 1)} place={n} list={list} />
         </Row>
       ))}
       <Button

@@ -10,8 +10,6 @@ export const text = {
   default: { id: 'Bawaan', en: 'Default' },
   step: (step: number) => ({ id: `Tahap ${step}`, en: `Step ${step}` }),
   addStep: { id: 'Tambah tahap', en: 'Add step' },
-  moveUp: (step: number) => ({ id: `Naikkan tahap ${step}`, en: `Move step ${step} up` }),
-  removeStep: (step: number) => ({ id: `Hapus tahap ${step}`, en: `Remove step ${step}` }),
   grantedManager: { id: 'Yang diberi peran Manajer', en: 'Anyone granted the Manager role' },
   appliesToNew: {
     id: 'Pengajuan yang sudah terkirim tetap mengikuti tahap lamanya.',

@@ -1,7 +1,13 @@
 import { field } from '@cloud-hr/contract/core';
-import { periodOf } from '@cloud-hr/rules/time';
-import { useCompany } from '#data';
+import { periodOf, yearOf } from '@cloud-hr/rules/time';
 import { useUrlParam } from '#ui';
+import { useCompany } from './company';
+
+/** The year in the address, or else this one. */
+export function useUrlYear() {
+  const [[year, setYear], { today }] = [useUrlParam('year'), useCompany()];
+  return [field.year.safeParse(Number(year)).data ?? yearOf(today), (next: number) => setYear(String(next))] as const;
+}
 
 /** The month in the address, or else this one. */
 export function useUrlPeriod() {

@@ -2,8 +2,10 @@ import type { Wording } from '@cloud-hr/rules/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { commonText, IconButton, Row, useSay } from '#ui';
-import { text } from './text';
+import { IconButton } from '../actions/IconButton';
+import { Row } from '../layout/Stack';
+import { commonText, uiText } from '../text';
+import { useSay } from '../theme/Preferences';
 
 interface ItemToolsProps {
   name: Wording;
@@ -21,13 +23,13 @@ export function ItemTools({ name, place, list: { fields, move, remove }, atLeast
     <Row gap={0}>
       <IconButton
         icon={ArrowUp}
-        label={text.moveUp(what)}
+        label={uiText.moveUp(what)}
         disabled={place === 0}
         onPress={() => move(place, place - 1)}
       />
       <IconButton
         icon={ArrowDown}
-        label={text.moveDown(what)}
+        label={uiText.moveDown(what)}
         disabled={place === fields.length - 1}
         onPress={() => move(place, place + 1)}
       />

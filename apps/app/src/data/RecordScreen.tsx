@@ -1,8 +1,8 @@
 import type { Access, byId, InputOf, Operation, OutputOf } from '@cloud-hr/contract/core';
 import type { Wording } from '@cloud-hr/rules/text';
 import type { ReactNode } from 'react';
-import { useRead } from '#data';
 import { Loaded, Screen, useUrlParam } from '#ui';
+import { useRead } from './reading';
 
 interface RecordScreenProps<Op extends Operation> {
   read: Op;
