@@ -3,7 +3,7 @@ import { refusal } from '../core';
 export const authRefusals = {
   wrongCredentials: refusal(
     'auth.wrongCredentials',
-    { id: 'E-mail atau kata sandi salah.', en: 'The e-mail or password is wrong.' },
+    { id: 'E-mail, nomor HP, atau kata sandi salah.', en: 'The e-mail or password is wrong.' },
     { field: 'password' },
   ),
   wrongCode: refusal(

@@ -1,8 +1,9 @@
 import type { Phrase } from '@cloud-hr/rules/text';
 import { useState, type ComponentType } from 'react';
 import { api, useAction, useOperationForm } from '#data';
-import { Button, Doorway, FormFailure, submitAction, TextField, usePreferences } from '#ui';
+import { Button, Doorway, FormFailure, Row, submitAction, TextField, usePreferences } from '#ui';
 import { text } from './text';
+import { useGivenAddress } from './useGivenAddress';
 
 interface CodeFlowProps {
   title: Phrase;
@@ -15,7 +16,7 @@ export function CodeFlow({ title, toRegister = false, CodeForm }: CodeFlowProps)
   const request = { toRegister, language: usePreferences().language };
   const [address, setAddress] = useState<string>();
   const form = useOperationForm(api.auth.requestCode, {
-    values: request,
+    values: { ...request, address: useGivenAddress() },
     onDone: (_, sent) => setAddress(sent.address),
   });
   const resend = useAction(api.auth.requestCode, { done: text.sentAgain });
@@ -25,12 +26,15 @@ export function CodeFlow({ title, toRegister = false, CodeForm }: CodeFlowProps)
     return (
       <Doorway title={title} subtitle={(toRegister ? text.codeSent : text.codeSentIfKnown)(address)} footer={footer}>
         <CodeForm address={address} />
-        <Button
-          variant="plain"
-          label={text.sendAgain}
-          busy={resend.busy}
-          onPress={() => resend.run({ ...request, address })}
-        />
+        <Row wrap justify="center">
+          <Button
+            variant="plain"
+            label={text.sendAgain}
+            busy={resend.busy}
+            onPress={() => resend.run({ ...request, address })}
+          />
+          <Button variant="plain" label={text.mistyped} onPress={() => setAddress(undefined)} />
+        </Row>
       </Doorway>
     );
   }

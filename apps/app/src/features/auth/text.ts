@@ -5,6 +5,7 @@ export const text = {
   signIn: { id: 'Masuk', en: 'Sign in' },
   signInWithCode: { id: 'Masuk dengan kode', en: 'Sign in with a code' },
   cannotSignIn: { id: 'Tidak dapat masuk, coba lagi.', en: 'Cannot sign in, retry.' },
+  noPasswordYet: { id: 'Baru diundang, atau belum punya kata sandi?', en: 'Just invited, or no password yet?' },
   forgotPassword: { id: 'Lupa kata sandi?', en: 'Forgot your password?' },
   resetPassword: { id: 'Atur ulang kata sandi', en: 'Reset password' },
   register: { id: 'Buat akun', en: 'Create account' },
@@ -25,6 +26,7 @@ export const text = {
   },
   sendCode: { id: 'Kirim kode', en: 'Send code' },
   sendAgain: { id: 'Kirim ulang kode', en: 'Send a new code' },
+  mistyped: { id: 'Salah ketik?', en: 'Wrong address?' },
   sentAgain: { id: 'Kode baru dikirim', en: 'A new code is on its way' },
   codeIntro: { id: 'Kami akan mengirim kode 6 digit kepada Anda.', en: 'We will send you a 6-digit code.' },
   codeSent: (address: string) => ({

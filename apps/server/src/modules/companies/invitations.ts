@@ -10,9 +10,9 @@ import { findCompany } from './company';
 
 const text = {
   subject: (company: string) => ({ id: `Undangan dari ${company}`, en: `An invitation from ${company}` }),
-  body: (company: string, appUrl: string, address: string) => ({
-    id: `${company} mengundang Anda ke Cloud HR. Buka ${appUrl}, pilih "Masuk dengan kode", lalu isi ${address}.`,
-    en: `${company} invites you to Cloud HR. Open ${appUrl}, choose "Sign in with a code", and enter ${address}.`,
+  body: (company: string, link: string) => ({
+    id: `${company} mengundang Anda ke Cloud HR. Masuk tanpa kata sandi di ${link}`,
+    en: `${company} invites you to Cloud HR. Sign in, with no password, at ${link}`,
   }),
 } satisfies Texts;
 
@@ -73,7 +73,9 @@ export async function invite(scope: Scope, invitations: readonly Invitation[]): 
   const messages = users.map(({ address, language }) => ({
     to: address,
     subject: text.subject(company.name)[language],
-    text: text.body(company.name, services.settings.APP_URL, address)[language],
+    text: text.body(company.name, `${services.settings.APP_URL}/sign-in-with-code#${encodeURIComponent(address)}`)[
+      language
+    ],
   }));
   await sendMessageLater.enqueue(scope, messages);
 }
