@@ -47,6 +47,10 @@ test('a joiner waits twelve months, or gets a share, as the type says', async ()
   await expectRefusal(askLeave('2027-06-28', '2027-06-28', {}, joiner), 'leave.notYetEntitled', {
     entitledFrom: '2027-07-01',
   });
+  expect(await balance(2026, joiner.id)).toMatchObject({ quota: 0, usableFrom: '2027-07-01' });
+  await expectRefusal(askLeave('2026-11-09', '2026-11-09', {}, joiner), 'leave.notYetEntitled', {
+    entitledFrom: '2027-07-01',
+  });
   await editType(admin, leaveTypeId, { quota: { firstYear: 'prorated' } });
   expect((await balance(2026, joiner.id)).quota).toBe(6);
 });

@@ -1,6 +1,6 @@
 import { yearOf, type LocalDate } from '../time';
 import { carryOverDue, expiryDue } from './carry-over';
-import { missingGrants } from './grants';
+import { firstEntitledOn, missingGrants } from './grants';
 import { balanceWhere, countsInYear, leaveBalance, withEntries, type LeaveAccount, type LeaveEntry } from './ledger';
 import type { LeaveDays } from './types';
 
@@ -50,4 +50,11 @@ export function entryToReach(
 export function grantAwaitedOn({ entries, quota }: LeaveAccount, date: LocalDate): LocalDate | null {
   const grantDates = entries.filter(({ kind }) => kind === 'granted').map((grant) => grant.date);
   return grantDates.sort().find((day) => day > date && countsInYear(quota, day, yearOf(date))) ?? null;
+}
+
+/** For a joiner who has nothing at all in this year: the day, in a later one, on which their first days come. */
+export function firstGrantAfter(account: LeaveAccount, year: number): LocalDate | null {
+  if (account.quota.kind !== 'yearly' || leaveBalance(account, year).quota !== 0) return null;
+  const date = firstEntitledOn(account.quota, account.serviceFrom);
+  return yearOf(date) > year ? date : null;
 }

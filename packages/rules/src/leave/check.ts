@@ -1,6 +1,6 @@
 import type { Calendar } from '../calendar';
 import { yearOf, type LocalDate } from '../time';
-import { daysUsableOn, grantAwaitedOn } from './accrual';
+import { daysUsableOn, firstGrantAfter, grantAwaitedOn } from './accrual';
 import { chargesByYear, leaveDaysIn, type LeaveCharge, type LeaveSpan } from './days';
 import { leaveBalance, sumDays, type LeaveAccount } from './ledger';
 import { lastDayOfMonths, spansOverlap } from './spans';
@@ -91,8 +91,8 @@ function checkCharge(account: LeaveAccount, { date, days: requested }: LeaveChar
   if (requested <= usable) return null;
   const year = yearOf(date);
   const { remaining, pending, available } = leaveBalance(account, year);
-  const entitledFrom = grantAwaitedOn(account, date);
-  if (entitledFrom && requested <= available) return { code: 'notYetEntitled', entitledFrom };
+  const entitledFrom = requested <= available ? grantAwaitedOn(account, date) : firstGrantAfter(account, year);
+  if (entitledFrom) return { code: 'notYetEntitled', entitledFrom };
   return { code: 'overQuota', year, requested, remaining, pending, available: Math.max(usable, 0) };
 }
 

@@ -29,8 +29,12 @@ function grantsBy({ quota, serviceFrom, keptFromYear = 0 }: LeaveAccount, year: 
   return year < keptFromYear ? [] : yearlyGrants(quota, serviceFrom, year);
 }
 
-function yearlyGrants({ days, firstYear }: YearlyQuota, serviceFrom: LocalDate, year: number): LeaveEntry[] {
-  const entitledFrom = firstYear === 'afterTwelveMonths' ? addMonths(serviceFrom, 12) : serviceFrom;
+export const firstEntitledOn = ({ firstYear }: YearlyQuota, serviceFrom: LocalDate): LocalDate =>
+  firstYear === 'afterTwelveMonths' ? addMonths(serviceFrom, 12) : serviceFrom;
+
+function yearlyGrants(quota: YearlyQuota, serviceFrom: LocalDate, year: number): LeaveEntry[] {
+  const { days, firstYear } = quota;
+  const entitledFrom = firstEntitledOn(quota, serviceFrom);
   if (yearOf(entitledFrom) > year) return [];
   const date = later(entitledFrom, rangeOfYear(year).from);
   return [{ kind: 'granted', date, days: firstYear === 'prorated' ? shareFrom(date, days) : days }];

@@ -1,5 +1,5 @@
 import { earlier, later, rangeOfYear, type LocalDate } from '../time';
-import { grantAwaitedOn } from './accrual';
+import { firstGrantAfter, grantAwaitedOn } from './accrual';
 import { expiryDue } from './carry-over';
 import { countsInYear, leaveBalance, type LeaveAccount } from './ledger';
 
@@ -13,7 +13,7 @@ export function leaveStatement<Account extends LeaveAccount>(account: Account, y
   return {
     ...leaveBalance(account, year),
     year,
-    usableFrom: grantAwaitedOn(account, earlier(later(today, from), to)),
+    usableFrom: grantAwaitedOn(account, earlier(later(today, from), to)) ?? firstGrantAfter(account, year),
     expiring: lapse ? { days: -lapse.days, lastDay: lapse.date } : null,
     entries: entries.sort((a, b) => a.date.localeCompare(b.date)),
   };

@@ -17,6 +17,7 @@ import {
   NumberField,
   ProgressBar,
   Row,
+  space,
   Stack,
   Text,
   TextField,
@@ -46,9 +47,12 @@ function AdjustmentDialog({ employeeId, balance, onClose }: BalanceProps & { onC
 
 function LedgerRow({ kind, date, days, note, authorName, requestId }: LedgerEntry) {
   const amount = (
-    <Text strong color={days > 0 ? 'success' : 'ink'}>
-      {joinWordings([days < 0 ? '−' : '+', formatDecimal(Math.abs(days))], '')}
-    </Text>
+    // A line with no request has no chevron, and its figure must still stand in the column.
+    <Stack style={!requestId && { marginRight: space(7.5) }}>
+      <Text strong color={days > 0 ? 'success' : 'ink'}>
+        {joinWordings([days < 0 ? '−' : '+', formatDecimal(Math.abs(days))], '')}
+      </Text>
+    </Stack>
   );
   return (
     <ListRow
@@ -69,7 +73,7 @@ export function BalanceCard({ employeeId, balance }: BalanceProps) {
       action={useCompany().can('requests.manage') && { label: text.adjust, onPress: () => setAdjusting(true) }}
     >
       {entries.length === 0 ? (
-        <Text color="muted">{text.noEntries}</Text>
+        <Text color="muted">{usableFrom ? text.usableFrom(usableFrom) : text.noEntries}</Text>
       ) : (
         <>
           <Text variant="display">{text.daysLeft(remaining)}</Text>

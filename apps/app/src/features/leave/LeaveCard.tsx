@@ -21,7 +21,7 @@ export function LeaveCard() {
         href="/leave"
       />
       {note ? (
-        <Text variant="small" color="warning">
+        <Text variant="small" color={expiring ? 'warning' : 'muted'}>
           {note}
         </Text>
       ) : null}

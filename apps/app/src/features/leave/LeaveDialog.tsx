@@ -73,11 +73,10 @@ export function LeaveDialog(dialog: RequestDialogProps) {
   const { employeeId } = useCompany();
   const form = useRequestForm(api.leave.request, dialog);
   const values = form.watch();
-  const types = useRead(
-    api.leave.listTypes,
-    { employeeId: (dialog.forSomeone ? values.employeeId : employeeId) || undefined },
-    { live: dialog.forSomeone },
-  );
+  const applicant = { employeeId: (dialog.forSomeone ? values.employeeId : employeeId) || undefined };
+  const types = useRead(api.leave.listTypes, applicant, { live: dialog.forSomeone });
+  const balances = useRead(api.leave.balances, applicant.employeeId ? applicant : null).data;
+  const balance = balances?.find(({ leaveTypeId }) => leaveTypeId === values.leaveTypeId);
   const open = types.data?.filter(({ archived }) => !archived) ?? [];
   const type = open.find(({ id }) => id === values.leaveTypeId);
   const dates = api.leave.preview.input.safeParse(values).data;
@@ -106,7 +105,7 @@ export function LeaveDialog(dialog: RequestDialogProps) {
               name="leaveTypeId"
               label={text.type}
               options={open.map(asOption)}
-              hint={type && describeQuota(type.quota)}
+              hint={balance ? text.daysAvailable(balance.available) : type && describeQuota(type.quota)}
               onChanged={() => setHalfDays([])}
             />
             <DateRangeFields form={form} onChanged={() => setHalfDays([])} />

@@ -10,9 +10,9 @@ export const text = {
   attachment: { id: 'Lampiran', en: 'Attachment' },
   duration: { id: 'Lama', en: 'Duration' },
   parts: {
-    whole: { id: 'Sehari', en: 'Whole day' },
-    firstHalf: { id: 'Paruh awal', en: 'First half' },
-    secondHalf: { id: 'Paruh akhir', en: 'Second half' },
+    whole: { id: 'Sehari penuh', en: 'Whole day' },
+    firstHalf: { id: '½ awal', en: 'First half' },
+    secondHalf: { id: '½ akhir', en: 'Second half' },
   },
   startsHalfway: { id: 'Hari pertama hanya setengah hari', en: 'The first day is a half day' },
   endsHalfway: { id: 'Hari terakhir hanya setengah hari', en: 'The last day is a half day' },
@@ -51,6 +51,7 @@ export const text = {
   },
   remaining: { id: 'Sisa', en: 'Remaining' },
   daysLeft: (days: number) => ({ id: `Sisa ${inDays(days).id}`, en: `${inDays(days).en} left` }),
+  daysAvailable: (days: number) => ({ id: `Tersedia ${inDays(days).id}`, en: `${inDays(days).en} available` }),
   daysPending: (days: number) => ({ id: `${inDays(days).id} menunggu`, en: `${inDays(days).en} pending` }),
   usableFrom: (date: LocalDate) => ({
     id: `Dapat diambil mulai ${formatDate(date).id}.`,

@@ -3,8 +3,8 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { dayOf, formatDay } from '@cloud-hr/rules/time';
 import { useCompany } from '#data';
 import { radius, space, Stack, Text, Touchable, useColors, useIsWide, useSay, type Tone } from '#ui';
-import { text } from '../text';
-import { teamText } from './text';
+import { text as leaveText } from '../text';
+import { text } from './text';
 
 export function toneOf({ subject, status }: Pick<Away, 'subject' | 'status'>): Tone {
   if (status === 'pending') return 'warning';
@@ -29,7 +29,7 @@ export function DayCell({ day, isChosen, onPress }: { day: TeamDay; isChosen: bo
   return (
     <Touchable
       onPress={onPress}
-      aria-label={say(joinWordings([formatDay(date), holiday, teamText.countAway(count)]))}
+      aria-label={say(joinWordings([formatDay(date), holiday, text.countAway(count)]))}
       style={{
         flexGrow: 1,
         minHeight: space(isWide ? 22 : 13),
@@ -37,8 +37,8 @@ export function DayCell({ day, isChosen, onPress }: { day: TeamDay; isChosen: bo
         padding: space(1),
         alignItems: isWide ? 'stretch' : 'center',
         borderRadius: radius.control,
-        borderWidth: 1,
-        borderColor: isChosen ? colors.accent : isToday ? colors.fieldLine : colors.line,
+        borderWidth: isToday || isChosen ? 2 : 1,
+        borderColor: isChosen ? colors.ink : isToday ? colors.accent : colors.line,
       }}
     >
       <Text variant="small" strong={isToday} color={holiday ? 'danger' : isToday ? 'ink' : 'muted'}>
@@ -56,7 +56,7 @@ export function DayCell({ day, isChosen, onPress }: { day: TeamDay; isChosen: bo
           ))}
           {count > people.length && (
             <Text variant="tiny" color="muted">
-              {text.andMore(count - people.length)}
+              {leaveText.andMore(count - people.length)}
             </Text>
           )}
         </>

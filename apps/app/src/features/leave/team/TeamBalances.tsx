@@ -6,11 +6,11 @@ import { api, usePagedList, useRead, useUrlYear } from '#data';
 import { peopleText, personColumns, UnitFilter } from '#features/people';
 import { Card, DataList, Loaded, Select, Text, useUrlParam, YearStepper, type Column } from '#ui';
 import { NoLeaveTypes } from '../NoLeaveTypes';
-import { text } from '../text';
-import { teamText } from './text';
+import { text as leaveText } from '../text';
+import { text } from './text';
 
-const figure = (key: keyof typeof text.figures): Column<BalanceRow> => ({
-  title: text.figures[key],
+const figure = (key: keyof typeof leaveText.figures): Column<BalanceRow> => ({
+  title: leaveText.figures[key],
   value: (row) => row[key],
   kind: 'number',
   onPhone: 'hidden',
@@ -23,7 +23,7 @@ const columns: Column<BalanceRow>[] = [
   figure('used'),
   figure('pending'),
   {
-    title: text.remaining,
+    title: leaveText.remaining,
     value: ({ remaining }) => remaining,
     kind: 'number',
     onPhone: 'aside',
@@ -49,7 +49,7 @@ function BalanceList({
   return (
     <DataList
       searchable
-      title={text.balance}
+      title={leaveText.balance}
       source={usePagedList(api.leave.listBalances, { leaveTypeId, orgUnitId, year })}
       columns={columns}
       onOpen={({ employee }) => router.push(`/leave?employeeId=${employee.id}&year=${year}`)}
@@ -58,7 +58,7 @@ function BalanceList({
         <>
           {types.length > 1 && (
             <Select
-              label={text.type}
+              label={leaveText.type}
               options={types.map(({ id, name }) => ({ value: id, label: name }))}
               value={leaveTypeId}
               onChange={onChoose}
@@ -68,7 +68,7 @@ function BalanceList({
           <UnitFilter value={orgUnitId} onChange={setUnit} />
         </>
       }
-      empty={{ icon: Users, title: teamText.nobody }}
+      empty={{ icon: Users, title: text.nobody }}
     />
   );
 }

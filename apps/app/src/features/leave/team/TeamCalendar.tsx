@@ -27,7 +27,7 @@ import {
   useUrlParam,
 } from '#ui';
 import { DayCell, toneOf } from './DayCell';
-import { teamText } from './text';
+import { text } from './text';
 
 function AwayList(filter: DateRange & { orgUnitId?: string }) {
   const list = usePagedList(api.leave.listAway, filter);
@@ -35,7 +35,7 @@ function AwayList(filter: DateRange & { orgUnitId?: string }) {
     <Loaded query={list}>
       {(all) => (
         <>
-          {all.length === 0 && <Text color="muted">{teamText.nobodyAway}</Text>}
+          {all.length === 0 && <Text color="muted">{text.nobodyAway}</Text>}
           {all.map((away) => (
             <ListRow
               key={away.requestId}
@@ -95,7 +95,7 @@ export function TeamCalendar() {
         gap={1}
         title={chosen ? formatDay(chosen.date) : formatPeriod(period)}
         subtitle={chosen?.holiday ?? undefined}
-        action={chosen && { label: teamText.wholeMonth, onPress: () => choose(undefined) }}
+        action={chosen && { label: text.wholeMonth, onPress: () => choose(undefined) }}
       >
         <AwayList
           {...(chosen ? { from: chosen.date, to: chosen.date } : rangeOfPeriod(period))}

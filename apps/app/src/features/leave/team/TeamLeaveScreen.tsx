@@ -3,20 +3,20 @@ import { useState } from 'react';
 import { useCompany } from '#data';
 import { Screen, Tabs, useTabs } from '#ui';
 import { LeaveDialog } from '../LeaveDialog';
-import { text } from '../text';
+import { text as leaveText } from '../text';
 import { TeamBalances } from './TeamBalances';
 import { TeamCalendar } from './TeamCalendar';
-import { teamText } from './text';
+import { text } from './text';
 
 export function TeamLeaveScreen() {
-  const tabs = useTabs(teamText.tabs);
+  const tabs = useTabs(text.tabs);
   const [isEntering, setEntering] = useState(false);
   return (
     <Screen
-      title={teamText.title}
+      title={text.title}
       fill={tabs.current === 'balances'}
       action={
-        useCompany().can('requests.manage') && { label: text.enter, icon: Plus, onPress: () => setEntering(true) }
+        useCompany().can('requests.manage') && { label: leaveText.enter, icon: Plus, onPress: () => setEntering(true) }
       }
     >
       <Tabs {...tabs} />

@@ -1,6 +1,6 @@
 import type { Texts } from '@cloud-hr/rules/text';
 
-export const teamText = {
+export const text = {
   title: { id: 'Cuti tim', en: 'Team leave' },
   tabs: { calendar: { id: 'Kalender', en: 'Calendar' }, balances: { id: 'Saldo', en: 'Balances' } },
   countAway: (count: number) => ({ id: `${count} orang tidak di tempat`, en: `${count} away` }),
