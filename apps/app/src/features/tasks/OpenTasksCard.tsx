@@ -1,26 +1,20 @@
 import type { AppraisalTask } from '@cloud-hr/contract/appraisal';
 import type { DevelopmentTask } from '@cloud-hr/contract/development';
-import { joinWordings, type Wording } from '@cloud-hr/rules/text';
-import { FOREVER, type LocalDate } from '@cloud-hr/rules/time';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { FOREVER } from '@cloud-hr/rules/time';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { api, useCompany, useRead } from '#data';
-import { Card, ListRow, type Glyph } from '#ui';
+import { Card, ListRow } from '#ui';
 import { describeDue } from './due';
+import type { Task } from './task';
 import { text } from './text';
+import { useAttendanceTasks } from './useAttendanceTasks';
 
 const SHOWN_AT_FIRST = 5;
-
-interface Task {
-  icon: Glyph;
-  title: Wording;
-  context: Wording | null;
-  dueDate: LocalDate | null;
-  href: string;
-}
 
 function fromDevelopment({ kind, recordId, ...task }: DevelopmentTask): Task {
   if (kind === 'assessment')
@@ -55,10 +49,11 @@ export function OpenTasksCard() {
   const { can, today } = useCompany();
   const [isExpanded, setExpanded] = useState(false);
   const input = can('talent.use') ? {} : null;
-  const tasks = [
+  const talentTasks = [
     ...(useRead(api.appraisal.listTasks, input).data ?? []).map(fromAppraisal),
     ...(useRead(api.development.listTasks, input).data ?? []).map(fromDevelopment),
   ].sort((a, b) => (a.dueDate ?? FOREVER).localeCompare(b.dueDate ?? FOREVER));
+  const tasks = [...useAttendanceTasks(), ...talentTasks];
   if (tasks.length === 0) return null;
 
   const shown = isExpanded ? tasks : tasks.slice(0, SHOWN_AT_FIRST);
@@ -68,11 +63,11 @@ export function OpenTasksCard() {
       title={text.openTasks}
       action={shown.length < tasks.length && { label: text.showAll(tasks.length), onPress: () => setExpanded(true) }}
     >
-      {shown.map(({ context, dueDate, ...task }, n) => (
+      {shown.map(({ context, dueDate, isUrgent, ...task }, n) => (
         <ListRow
           key={n}
           {...task}
-          tone={dueDate && dueDate < today ? 'warning' : 'accent'}
+          tone={isUrgent || (dueDate && dueDate < today) ? 'warning' : 'accent'}
           detail={joinWordings([context, describeDue(dueDate, today)])}
         />
       ))}

@@ -1,4 +1,4 @@
-import type { Phrase, Texts } from '@cloud-hr/rules/text';
+import { type Phrase, plural, type Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   openTasks: { id: 'Tugas Anda', en: 'Open tasks' },
@@ -6,6 +6,15 @@ export const text = {
   due: (date: Phrase) => ({ id: `Tenggat ${date.id}`, en: `Due ${date.en}` }),
   dueToday: { id: 'Tenggat hari ini', en: 'Due today' },
   overdue: (date: Phrase) => ({ id: `Lewat tenggat ${date.id}`, en: `Overdue since ${date.en}` }),
+  correctIfWrong: (day: Phrase) => ({
+    id: `${day.id}. Keliru? Ajukan koreksi.`,
+    en: `${day.en}. If that is wrong, ask for a correction.`,
+  }),
+  reviewClocks: (count: number) => ({
+    id: `Tinjau ${count} absen yang ditandai`,
+    en: `Review ${plural(count, 'flagged clock')}`,
+  }),
+  teamAttendance: { id: 'Kehadiran tim', en: 'Team attendance' },
   assessment: (name: string) => ({ id: `Isi asesmen ${name}`, en: `Assess ${name}` }),
   joinRequest: (name: string) => ({ id: `${name} minta ikut program`, en: `${name} asks to join a program` }),
   evaluation: (name: string) => ({ id: `Evaluasi ${name}`, en: `Evaluate ${name}` }),

@@ -5,7 +5,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { dayOf, formatDay, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import Plane from 'lucide-react-native/icons/plane';
+import Luggage from 'lucide-react-native/icons/luggage';
 import X from 'lucide-react-native/icons/x';
 import { useCompany } from '#data';
 import { Icon, MonthGrid, radius, Row, space, Text, Touchable, useColors, useSay, type Glyph, type Tone } from '#ui';
@@ -13,7 +13,7 @@ import { statusTones } from '../describe';
 import { text } from './text';
 
 /** So that colour is never the only sign. */
-const marks = { success: Check, warning: Clock, danger: X, info: Plane };
+const marks = { success: Check, warning: Clock, danger: X, info: Luggage };
 
 function DayCell({ day: { date, status, scheduled, holiday }, onPress }: { day: Day; onPress(): void }) {
   const [colors, say, { today }] = [useColors(), useSay(), useCompany()];

@@ -56,7 +56,10 @@ function Totals({ recap }: Month) {
 function DayList({ month: { days, zone }, onOpen }: { month: Month; onOpen(date: LocalDate): void }) {
   const { today } = useCompany();
   const past = days
-    .filter(({ date, status, firstIn }) => (date <= today || firstIn) && status !== 'notEmployed')
+    .filter(
+      ({ date, status, firstIn }) =>
+        (date <= today || firstIn) && status !== 'notEmployed' && (status !== 'restDay' || firstIn),
+    )
     .reverse();
   return (
     <Card title={text.days} subtitle={text.timesIn(zone)} gap={1}>

@@ -35,6 +35,8 @@ export const text = {
       id: 'Isi hanya jam yang perlu diubah. Catatan aslinya tetap tersimpan.',
       en: 'Fill in only the time that needs changing. The original record is kept.',
     },
+    recordedAt: (time: string) => ({ id: `Tercatat ${time}`, en: `Recorded as ${time}` }),
+    notRecorded: { id: 'Belum tercatat', en: 'Not recorded' },
     dateHint: {
       id: 'Untuk sif malam, pilih tanggal sif itu dimulai.',
       en: 'For a night shift, choose the date on which it starts.',
