@@ -25,7 +25,7 @@ export const requestSubjectLabels: Record<RequestSubject, Phrase> = {
   overtime: { id: 'Lembur', en: 'Overtime' },
   attendanceCorrection: { id: 'Koreksi kehadiran', en: 'Attendance correction' },
   movement: { id: 'Pergerakan karyawan', en: 'Movement' },
-  payrollLock: { id: 'Penguncian payroll', en: 'Payroll lock' },
+  payrollLock: { id: 'Kunci penggajian', en: 'Payroll lock' },
 };
 
 export const requestStatuses = ['draft', 'pending', 'approved', 'rejected', 'cancelled'] as const;

@@ -19,9 +19,12 @@ export const weekdayName = (day: number): Phrase => inEachLanguage((language) =>
 /** `Jan`, `Sen` */
 export const abbreviated = (name: Phrase): Phrase => inEachLanguage((language) => name[language].slice(0, 3));
 
+const dayAndMonth = (date: LocalDate) =>
+  joinWordings([String(dayOf(date)), abbreviated(monthName(monthOf(date)))], ' ');
+
 /** `8 Jan 2027` */
 export function formatDate(date: LocalDate): Phrase {
-  return joinWordings([String(dayOf(date)), abbreviated(monthName(monthOf(date))), String(yearOf(date))], ' ');
+  return joinWordings([dayAndMonth(date), String(yearOf(date))], ' ');
 }
 
 /** `Jumat, 8 Jan 2027` */
@@ -29,11 +32,11 @@ export function formatDay(date: LocalDate): Phrase {
   return joinWordings([weekdayName(weekdayOf(date)), formatDate(date)], ', ');
 }
 
-/** `8–12 Jan 2027`, or both dates in full across months. */
+/** `8–12 Jan 2027`, `30 Jan – 2 Feb 2027`, or both dates in full across years. */
 export function formatDateRange({ from, to }: DateRange): Phrase {
   if (from === to) return formatDate(from);
   if (periodOf(from) === periodOf(to)) return joinWordings([String(dayOf(from)), formatDate(to)], '–');
-  return joinWordings([formatDate(from), formatDate(to)], ' – ');
+  return joinWordings([yearOf(from) === yearOf(to) ? dayAndMonth(from) : formatDate(from), formatDate(to)], ' – ');
 }
 
 /** `Januari 2027` */

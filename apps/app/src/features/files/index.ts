@@ -1,2 +1,3 @@
 export * from './FileField';
 export * from './PrivateImage';
+export * from './useFileOpener';

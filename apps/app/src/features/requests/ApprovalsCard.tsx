@@ -3,7 +3,7 @@ import { formatDateRange } from '@cloud-hr/rules/time';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { api, useCompany, useRead } from '#data';
 import { Card, commonText, ListRow } from '#ui';
-import { nameOn, pathOfRequest, subjectIcons } from './looks';
+import { kindOf, nameOn, pathOfRequest, subjectIcons } from './looks';
 import { text } from './text';
 
 export function ApprovalsCard() {
@@ -26,7 +26,7 @@ export function ApprovalsCard() {
           icon={subjectIcons[request.subject]}
           tone="warning"
           title={request.awaitsConsent ? text.overtimeFrom(request.requesterName) : nameOn(request)}
-          detail={joinWordings([request.title, formatDateRange(request)])}
+          detail={joinWordings([request.awaitsConsent ? request.title : kindOf(request), formatDateRange(request)])}
           href={pathOfRequest(request.id)}
         />
       ))}

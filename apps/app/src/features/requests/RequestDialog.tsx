@@ -1,4 +1,5 @@
 import type { InputOf, Operation } from '@cloud-hr/contract/core';
+import type { Submitted } from '@cloud-hr/contract/requests';
 import type { Wording } from '@cloud-hr/rules/text';
 import type { ReactNode } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
@@ -12,6 +13,7 @@ export interface RequestDialogProps {
   values?: Record<string, unknown>;
   /** HR is entering it for an employee. */
   forSomeone?: boolean;
+  onSent?: (request: Submitted) => void;
   onClose(): void;
 }
 
@@ -22,15 +24,20 @@ export function useRequestForm<Op extends Operation>(
   dialog: RequestDialogProps,
   defaults: Partial<FormValues<Op>> = {},
 ): RequestForm<FormValues<Op>> {
+  function onDone(request: unknown) {
+    dialog.onClose();
+    dialog.onSent?.(request as Submitted);
+  }
+
   const form = useOperationForm(op, {
     // Left out, the employee would be the caller. Blank, the form asks for one.
     values: { ...(dialog.forSomeone && { employeeId: '' }), ...defaults, ...dialog.values } as DefaultValues<
       FormValues<Op>
     >,
     done: dialog.forSomeone ? commonText.saved : text.sent,
-    onDone: dialog.onClose,
+    onDone,
   });
-  const draft = useAction(op, { done: text.draftSaved, onDone: dialog.onClose });
+  const draft = useAction(op, { done: text.draftSaved, onDone });
   const save = form.handleSubmit((input) => draft.run({ ...input, asDraft: true } as InputOf<Op>));
   return {
     ...form,
@@ -41,7 +48,7 @@ export function useRequestForm<Op extends Operation>(
 
 interface Props<Values extends FieldValues> {
   form: RequestForm<Values>;
-  subject: keyof typeof text.ask;
+  subject: keyof typeof text.enter;
   title?: Wording;
   children: ReactNode;
 }

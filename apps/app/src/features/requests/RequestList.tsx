@@ -12,8 +12,21 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { api, usePagedList } from '#data';
 import { peopleText } from '#features/people';
-import { type Action, type Column, commonText, DataList, optionsFrom, Select, useIsWide, useUrlParam } from '#ui';
-import { nameOn, pathOfRequest, statusTones } from './looks';
+import {
+  type Action,
+  Avatar,
+  type Column,
+  commonText,
+  DataList,
+  optionsFrom,
+  Row,
+  Select,
+  Stack,
+  Text,
+  useIsWide,
+  useUrlParam,
+} from '#ui';
+import { kindOf, nameOn, particularsOf, pathOfRequest, statusTones, subjectIcons } from './looks';
 import { text } from './text';
 
 const status: Column<RequestSummary> = {
@@ -27,20 +40,39 @@ const status: Column<RequestSummary> = {
   onPhone: 'aside',
 };
 
-function columnsFor(showsPeople: boolean, isWide: boolean): (Column<RequestSummary> | false)[] {
-  const kindAndDates = (request: RequestSummary) =>
-    isWide ? null : joinWordings([requestSubjectLabels[request.subject], formatDateRange(request)]);
+/** The row's icon and what was asked. A phone's card has no other column for the name and the dates. */
+function Heading({ request, showsName }: { request: RequestSummary; showsName: boolean }) {
+  const [kind, dates, particulars] = [kindOf(request), formatDateRange(request), particularsOf(request)];
+  const onPhone = showsName
+    ? { title: nameOn(request), details: [kind, dates] }
+    : { title: kind, details: [dates, particulars] };
+  const { title, details } = useIsWide() ? { title: kind, details: [particulars, request.reason] } : onPhone;
+  return (
+    <Row gap={3}>
+      <Avatar icon={subjectIcons[request.subject]} size={36} />
+      <Stack grow gap={0}>
+        <Text strong>{title}</Text>
+        {details.some(Boolean) && (
+          <Text variant="small" color="muted" lines={2}>
+            {joinWordings(details)}
+          </Text>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+function columnsFor(showsPeople: boolean, isWide: boolean): Column<RequestSummary>[] {
   return [
-    showsPeople && { title: peopleText.employee, value: nameOn, detail: kindAndDates, width: 1.3 },
+    { title: peopleText.employee, value: nameOn, width: 1.3, hidden: !(showsPeople && isWide) },
+    { title: text.kind, value: ({ subject }) => requestSubjectLabels[subject], hidden: true },
     {
       title: text.request,
       value: ({ title }) => title,
-      detail: (request) => kindAndDates(request) ?? request.reason,
-      width: 2,
-      onPhone: showsPeople ? 'hidden' : undefined,
+      render: (request) => <Heading request={request} showsName={showsPeople} />,
+      width: 2.4,
     },
-    { title: text.kind, value: ({ subject }) => requestSubjectLabels[subject], onPhone: 'hidden' },
-    { title: text.dates, value: formatDateRange, width: 1.3, onPhone: 'hidden' },
+    { title: text.dates, value: formatDateRange, width: 1.2, onPhone: 'hidden' },
     status,
     { title: commonText.reason, value: ({ reason }) => reason, hidden: true },
   ];
@@ -59,32 +91,35 @@ export function RequestList({ employeeId, filter, createFirst }: RequestListProp
     subject: requestSubjects.find((subject) => subject === chosenSubject),
     status: requestStatuses.find((known) => known === chosenStatus),
   };
+  const source = usePagedList(api.requests.list, { employeeId, ...chosen });
+  const isFiltered = Boolean(chosen.subject ?? chosen.status);
+  const filters = (
+    <>
+      {filter}
+      <Select
+        label={text.kind}
+        blank={text.allKinds}
+        options={optionsFrom(requestSubjectLabels).filter(({ value }) => !employeeId || value !== 'payrollLock')}
+        value={chosen.subject}
+        onChange={setSubject}
+      />
+      <Select
+        label={commonText.status}
+        blank={commonText.allStatuses}
+        options={optionsFrom(requestStatusLabels)}
+        value={chosen.status}
+        onChange={setStatus}
+      />
+    </>
+  );
   return (
     <DataList
       title={text.requests}
-      source={usePagedList(api.requests.list, { employeeId, ...chosen })}
+      source={source}
       columns={columnsFor(!employeeId, useIsWide())}
       onOpen={({ id }) => router.push(pathOfRequest(id))}
-      isFiltered={Boolean(chosen.subject ?? chosen.status)}
-      filters={
-        <>
-          {filter}
-          <Select
-            label={text.kind}
-            blank={text.allKinds}
-            options={optionsFrom(requestSubjectLabels)}
-            value={chosen.subject}
-            onChange={setSubject}
-          />
-          <Select
-            label={commonText.status}
-            blank={commonText.allStatuses}
-            options={optionsFrom(requestStatusLabels)}
-            value={chosen.status}
-            onChange={setStatus}
-          />
-        </>
-      }
+      isFiltered={isFiltered}
+      filters={(filter !== undefined || isFiltered || source.data?.length !== 0) && filters}
       empty={{ icon: Send, title: text.none, hint: text.noneHint, action: createFirst }}
     />
   );

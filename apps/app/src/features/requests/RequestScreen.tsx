@@ -1,10 +1,11 @@
-import { requestStatusLabels, requestSubjectLabels, type RequestDetail } from '@cloud-hr/contract/requests';
-import Pencil from 'lucide-react-native/icons/pencil';
+import { requestStatusLabels, type RequestDetail } from '@cloud-hr/contract/requests';
+import { router } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { api, RecordScreen, useAction, useCompany, useOperationForm } from '#data';
+import { api, RecordScreen, useAction, useCompany, useOperationForm, useRead, useSession } from '#data';
 import { describePerson } from '#features/people';
 import {
+  type Action,
   Button,
   Card,
   Chip,
@@ -15,17 +16,16 @@ import {
   goBack,
   ListRow,
   Notice,
-  Row,
   Screen,
   Text,
   TextField,
   Timeline,
 } from '#ui';
-import { nameOn, statusTones } from './looks';
+import { nameOn, pathOfRequest, statusTones } from './looks';
 import { RequestBody } from './RequestBody';
 import { text } from './text';
 import { timelineOf } from './timeline';
-import { useDeciding } from './useDeciding';
+import { DecisionButtons, useDeciding } from './useDeciding';
 import { useRequestForms } from './useRequestForms';
 
 function ReversalDialog({ id, onClose }: { id: string; onClose(): void }) {
@@ -38,64 +38,75 @@ function ReversalDialog({ id, onClose }: { id: string; onClose(): void }) {
   );
 }
 
-function RequestView({ request }: { request: RequestDetail }) {
-  const { id, subject, status, employee, canDecide } = request;
-  const { timeZone, employeeId } = useCompany();
-  const back = employee?.id === employeeId ? '/requests' : '/approvals';
-  const [deciding, forms] = [useDeciding(), useRequestForms()];
+/** Takes whoever has decided a request on to the next one that waits for them. */
+function useNextToDecide({ id, history, canDecide }: RequestDetail): Action | undefined {
+  const userId = useSession().account?.id;
+  const hasDecided = !canDecide && history.some(({ actorId, step }) => actorId === userId && step !== null);
+  const inbox = useRead(api.requests.inbox, hasDecided ? { limit: 1 } : null, { live: true }).data;
+  const next = inbox?.items.find((other) => other.id !== id);
+  return inbox && next && { label: text.next(inbox.total), onPress: () => router.replace(pathOfRequest(next.id)) };
+}
+
+/** The ways to take a request back, for those who have any. */
+function UndoButtons({ request, back }: { request: RequestDetail; back: string }) {
+  const { id, title, status, canCancel, canDecide, canReverse } = request;
   const [isReversing, setReversing] = useState(false);
   const cancel = useAction(api.requests.cancel, { done: text.cancelled });
   const remove = useAction(api.requests.deleteDraft, { done: commonText.deleted, onDone: () => goBack(back) });
+  const askToCancel = () => cancel.run({ id }, { ...text.cancelQuestion, action: text.cancel, danger: true });
+  const quietly = { variant: 'plain', danger: true, icon: Undo2 } as const;
+  return (
+    <>
+      {canCancel && !canDecide && <Button {...quietly} label={text.cancel} busy={cancel.busy} onPress={askToCancel} />}
+      {canReverse && <Button {...quietly} label={text.reverse} onPress={() => setReversing(true)} />}
+      {status === 'draft' && (
+        <Button
+          {...quietly}
+          {...deleteAction(title, text.deleteDraftEffect, (question) => remove.run({ id }, question))}
+        />
+      )}
+      {isReversing && <ReversalDialog id={id} onClose={() => setReversing(false)} />}
+    </>
+  );
+}
 
-  const isDraft = status === 'draft';
-  const openDraft = () => forms.open({ form: subject, values: { ...request.payload, draftId: id } });
-  const otherActions = [
-    canDecide && deciding.button('reject', [request]),
-    request.canCancel &&
-      !canDecide && {
-        label: text.cancel,
-        icon: Undo2,
-        busy: cancel.busy,
-        onPress: () => cancel.run({ id }, { ...text.cancelQuestion, action: text.cancel, danger: true }),
-      },
-    request.canReverse && { label: text.reverse, icon: Undo2, onPress: () => setReversing(true) },
-    isDraft && deleteAction(request.title, text.deleteDraftEffect, (question) => remove.run({ id }, question)),
-  ].filter((action) => !!action);
-
+function RequestView({ request }: { request: RequestDetail }) {
+  const { status, employee, canDecide } = request;
+  const { timeZone, employeeId } = useCompany();
+  const isOwn = employee?.id === employeeId;
+  const back = isOwn ? '/requests' : '/approvals';
+  const [deciding, forms, next] = [useDeciding(), useRequestForms(), useNextToDecide(request)];
   return (
     <Screen
       narrow
       back={back}
-      title={requestSubjectLabels[subject]}
+      title={text.request}
       aside={<Chip label={requestStatusLabels[status]} tone={statusTones[status]} />}
-      action={
-        isDraft
-          ? { label: text.continueDraft, icon: Pencil, onPress: openDraft }
-          : canDecide && deciding.button('approve', [request])
-      }
+      action={next ?? forms.reopening(request)}
     >
+      {isOwn && request.awaitsConsent && (
+        <Notice title={text.overtimeFrom(request.requesterName)}>{text.needsConsent}</Notice>
+      )}
       <Card>
-        <ListRow avatar={nameOn(request)} title={nameOn(request)} detail={employee && describePerson(employee)} />
-        <Divider />
-        <RequestBody request={request} />
-        {otherActions.length > 0 && (
-          <Row wrap>
-            {otherActions.map((action, n) => (
-              <Button key={n} {...action} />
-            ))}
-          </Row>
+        {!isOwn && (
+          <>
+            <ListRow avatar={nameOn(request)} title={nameOn(request)} detail={employee && describePerson(employee)} />
+            <Divider />
+          </>
         )}
+        <RequestBody request={request} />
+        {canDecide && <DecisionButtons request={request} button={deciding.button} />}
       </Card>
-      {isDraft ? (
+      {status === 'draft' ? (
         <Notice>{text.draftHint}</Notice>
       ) : (
         <Card title={text.timeline}>
           <Timeline steps={timelineOf(request, timeZone)} />
         </Card>
       )}
+      <UndoButtons request={request} back={back} />
       {deciding.dialog}
       {forms.dialog}
-      {isReversing && <ReversalDialog id={id} onClose={() => setReversing(false)} />}
     </Screen>
   );
 }

@@ -1,26 +1,34 @@
+import { keysOf } from '@cloud-hr/rules/lists';
 import { Redirect } from 'expo-router';
 import { useCompany } from '#data';
 import { UnsettledNotices } from '#features/trips';
-import { Avatar, Card, Row, Screen, space, Text, Touchable, useIsWide, type Action } from '#ui';
+import { Avatar, Card, radius, Row, Screen, space, Text, TOUCH_SIZE, Touchable, useIsWide, useSay } from '#ui';
 import { subjectIcons } from './looks';
 import { RequestList } from './RequestList';
 import { text } from './text';
-import { formSubjects, useRequestForms } from './useRequestForms';
+import { useRequestForms } from './useRequestForms';
 
-function Tile({ label, icon, onPress }: Action) {
-  const isWide = useIsWide();
-  const layout = isWide
-    ? ({ flexDirection: 'row', gap: space(3), padding: space(3) } as const)
-    : { gap: space(1), padding: space(2), paddingHorizontal: space(3) - 2 };
+/** A phone has room for one word under each icon. */
+function Shortcut({ subject, onPress }: { subject: keyof typeof text.ask; onPress(): void }) {
+  const [isWide, say] = [useIsWide(), useSay()];
   return (
-    <Card padding={0} style={{ flex: 1 }}>
-      <Touchable onPress={onPress} style={{ alignItems: 'center', ...layout }}>
-        <Avatar icon={icon} />
-        <Text strong variant={isWide ? 'body' : 'small'} align={isWide ? 'left' : 'center'}>
-          {label}
-        </Text>
-      </Touchable>
-    </Card>
+    <Touchable
+      aria-label={say(text.ask[subject])}
+      onPress={onPress}
+      style={{
+        flexGrow: 1,
+        flexBasis: isWide ? 0 : 'auto',
+        alignItems: 'center',
+        gap: space(1),
+        paddingVertical: space(2),
+        borderRadius: radius.control,
+      }}
+    >
+      <Avatar icon={subjectIcons[subject]} size={TOUCH_SIZE} />
+      <Text strong variant="small" align="center">
+        {(isWide ? text.ask : text.askInAWord)[subject]}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -30,11 +38,13 @@ export function RequestsScreen() {
   if (!employeeId) return <Redirect href="/approvals?tab=all" />;
   return (
     <Screen title={text.requests} more={[forms.order]}>
-      <Row align="stretch">
-        {formSubjects.map((form) => (
-          <Tile key={form} label={text.ask[form]} icon={subjectIcons[form]} onPress={() => forms.open({ form })} />
-        ))}
-      </Row>
+      <Card padding={1}>
+        <Row gap={0} align="stretch">
+          {keysOf(text.ask).map((form) => (
+            <Shortcut key={form} subject={form} onPress={() => forms.open({ form })} />
+          ))}
+        </Row>
+      </Card>
       <UnsettledNotices employeeId={employeeId} />
       <RequestList
         employeeId={employeeId}

@@ -1,4 +1,10 @@
-import type { RequestStatus, RequestSubject, RequestSummary } from '@cloud-hr/contract/requests';
+import {
+  type RequestStatus,
+  type RequestSubject,
+  requestSubjectLabels,
+  type RequestSummary,
+} from '@cloud-hr/contract/requests';
+import type { Wording } from '@cloud-hr/rules/text';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Lock from 'lucide-react-native/icons/lock';
@@ -29,3 +35,12 @@ export const statusTones: Record<RequestStatus, Tone> = {
 export const pathOfRequest = (id: string) => `/requests/${id}`;
 
 export const nameOn = ({ employee, requesterName }: RequestSummary) => employee?.fullName ?? requesterName;
+
+/** These titles say what kind of request it is ("Annual leave", "Promotion"). The others give only hours or a place. */
+const namesItself = ({ subject }: RequestSummary) => subject === 'leave' || subject === 'movement';
+
+export const kindOf = (request: RequestSummary): Wording =>
+  namesItself(request) ? request.title : requestSubjectLabels[request.subject];
+
+/** What the title adds to `kindOf`. */
+export const particularsOf = (request: RequestSummary): Wording | null => (namesItself(request) ? null : request.title);

@@ -4,19 +4,16 @@ import { CorrectionPanel } from '#features/attendance';
 import { LeavePanel } from '#features/leave';
 import { MovementPanel } from '#features/movements';
 import { OvertimePanel } from '#features/overtime';
-import { ClaimPanel, TripPanel } from '#features/trips';
 import { LockRequestPanel } from '#features/payroll';
+import { ClaimPanel, TripPanel } from '#features/trips';
 
 /** What each subject shows beside its request's timeline. The panel reads its own details. */
-export const panels: Partial<Record<RequestSubject, ComponentType<{ requestId: string }>>> = {
+export const panels: Record<RequestSubject, ComponentType<{ requestId: string }>> = {
   leave: LeavePanel,
   trip: TripPanel,
   claim: ClaimPanel,
   overtime: OvertimePanel,
-
   attendanceCorrection: CorrectionPanel,
-
   movement: MovementPanel,
-
   payrollLock: LockRequestPanel,
 };

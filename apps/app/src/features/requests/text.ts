@@ -19,6 +19,14 @@ export const text = {
     overtime: { id: 'Ajukan lembur', en: 'Request overtime' },
     trip: { id: 'Ajukan dinas', en: 'Request a trip' },
     claim: { id: 'Klaim biaya', en: 'Claim expenses' },
+    attendanceCorrection: { id: 'Koreksi kehadiran', en: 'Attendance correction' },
+  },
+  askInAWord: {
+    leave: { id: 'Cuti', en: 'Leave' },
+    overtime: { id: 'Lembur', en: 'Overtime' },
+    trip: { id: 'Dinas', en: 'Trip' },
+    claim: { id: 'Klaim', en: 'Claim' },
+    attendanceCorrection: { id: 'Koreksi', en: 'Correction' },
   },
   enter: {
     leave: { id: 'Catat cuti karyawan', en: 'Enter leave for someone' },
@@ -43,6 +51,7 @@ export const text = {
   },
   deleteDraftEffect: { id: 'Isian dan lampirannya ikut terhapus.', en: 'Its details and attachments go with it.' },
 
+  askAgain: { id: 'Ubah dan ajukan lagi', en: 'Edit and send again' },
   cancel: { id: 'Batalkan pengajuan', en: 'Cancel request' },
   cancelQuestion: {
     title: { id: 'Batalkan pengajuan ini?', en: 'Cancel this request?' },
@@ -68,6 +77,11 @@ export const text = {
   decided: { id: 'Keputusan Anda tercatat', en: 'Your decision is recorded' },
   comment: { id: 'Komentar', en: 'Comment' },
   overtimeFrom: (name: string) => ({ id: `Perintah lembur dari ${name}`, en: `An overtime order from ${name}` }),
+  needsConsent: {
+    id: 'Lembur ini hanya berlaku jika Anda bersedia.',
+    en: 'This overtime counts only if you accept it.',
+  },
+  next: (count: number) => ({ id: `Berikutnya (${count} menunggu)`, en: `Next (${count} waiting)` }),
   standingInFor: (name: string) => ({ id: `Mewakili ${name}`, en: `Standing in for ${name}` }),
 
   timeline: { id: 'Alur persetujuan', en: 'Approval timeline' },

@@ -6,14 +6,16 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { api, useOperationForm } from '#data';
-import { FormDialog, ListRow, Stack, TextField, type Action } from '#ui';
-import { nameOn, subjectIcons } from './looks';
+import { type Action, Button, Columns, FormDialog, ListRow, Stack, TextField } from '#ui';
+import { kindOf, nameOn, particularsOf, subjectIcons } from './looks';
 import { text } from './text';
 
 interface Deciding {
   requests: RequestSummary[];
   action: Decision;
 }
+
+export type DecisionButton = (action: Decision, requests: RequestSummary[]) => Action;
 
 function labelOf({ requests, action }: Deciding): Phrase {
   if (requests.length > 1) return text.decideMany[action](requests.length);
@@ -41,7 +43,7 @@ function DecisionDialog({ onClose, ...deciding }: Deciding & { onClose(): void }
             key={request.id}
             icon={subjectIcons[request.subject]}
             title={nameOn(request)}
-            detail={joinWordings([request.title, formatDateRange(request)])}
+            detail={joinWordings([kindOf(request), formatDateRange(request), particularsOf(request)])}
           />
         ))}
       </Stack>
@@ -53,13 +55,20 @@ function DecisionDialog({ onClose, ...deciding }: Deciding & { onClose(): void }
 /** Approve and Reject for one request or several, each confirmed in the `dialog` with an optional comment. */
 export function useDeciding() {
   const [deciding, setDeciding] = useState<Deciding>();
-  return {
-    button: (action: Decision, requests: RequestSummary[]): Action => ({
-      label: labelOf({ action, requests }),
-      icon: action === 'approve' ? Check : X,
-      danger: action === 'reject',
-      onPress: () => setDeciding({ action, requests }),
-    }),
-    dialog: deciding && <DecisionDialog {...deciding} onClose={() => setDeciding(undefined)} />,
-  };
+  const button: DecisionButton = (action, requests) => ({
+    label: labelOf({ action, requests }),
+    icon: action === 'approve' ? Check : X,
+    danger: action === 'reject',
+    onPress: () => setDeciding({ action, requests }),
+  });
+  return { button, dialog: deciding && <DecisionDialog {...deciding} onClose={() => setDeciding(undefined)} /> };
+}
+
+export function DecisionButtons({ request, button }: { request: RequestSummary; button: DecisionButton }) {
+  return (
+    <Columns minWidth={100} gap={2}>
+      <Button {...button('reject', [request])} />
+      <Button variant="primary" {...button('approve', [request])} />
+    </Columns>
+  );
 }

@@ -39,7 +39,7 @@ export const text = {
   owedToEmployee: { id: 'Dibayar bersama gaji', en: 'Paid with salary' },
   owedByEmployee: { id: 'Dipotong dari gaji', en: 'Deducted from salary' },
   paidIn: (period: Period) => ({
-    id: `Selesai lewat payroll ${formatPeriod(period).id}`,
+    id: `Selesai lewat penggajian ${formatPeriod(period).id}`,
     en: `Settled in the ${formatPeriod(period).en} payroll`,
   }),
 } satisfies Texts;

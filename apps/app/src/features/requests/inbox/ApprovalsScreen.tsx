@@ -1,3 +1,4 @@
+import { keysOf } from '@cloud-hr/rules/lists';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
@@ -7,12 +8,12 @@ import { UnsettledList } from '#features/trips';
 import { commonText, IconButton, Screen, Stack, Tabs, usePullToRefresh, useTabs, useUrlParam } from '#ui';
 import { subjectIcons } from '../looks';
 import { RequestList } from '../RequestList';
-import { text } from '../text';
+import { text as requestText } from '../text';
 import { useDeciding } from '../useDeciding';
-import { formSubjects, useRequestForms } from '../useRequestForms';
+import { useRequestForms } from '../useRequestForms';
 import { DelegationDialog, Delegations } from './Delegations';
 import { Inbox } from './Inbox';
-import { inboxText } from './text';
+import { text } from './text';
 
 /** Each card reads its own details, so they come a few at a time. */
 const CARDS_AT_A_TIME = 12;
@@ -24,7 +25,7 @@ function AllRequests() {
       <PersonInput
         managed
         label={peopleText.employee}
-        blank={text.everyone}
+        blank={requestText.everyone}
         value={employeeId}
         onChange={setEmployeeId}
       />
@@ -37,9 +38,9 @@ export function ApprovalsScreen() {
   const { can } = useCompany();
   const inbox = usePagedList(api.requests.inbox, { limit: CARDS_AT_A_TIME });
   const tabs = useTabs({
-    ...inboxText.tabs,
-    inbox: inbox.paged?.total ? inboxText.waitingCount(inbox.paged.total) : inboxText.tabs.inbox,
-    advances: can('reports.read') && inboxText.tabs.advances,
+    ...text.tabs,
+    inbox: inbox.paged?.total ? text.waitingCount(inbox.paged.total) : text.tabs.inbox,
+    advances: can('reports.read') && text.tabs.advances,
   });
   const [deciding, forms] = [useDeciding(), useRequestForms()];
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -52,13 +53,13 @@ export function ApprovalsScreen() {
   const actions = {
     inbox: selected.length > 0 && deciding.button('approve', selected),
     all: forms.order,
-    delegations: { label: inboxText.delegate, icon: UserRoundPlus, onPress: delegate },
+    delegations: { label: text.delegate, icon: UserRoundPlus, onPress: delegate },
     advances: undefined,
   };
-  const entering = formSubjects.map(
+  const entering = keysOf(requestText.enter).map(
     (form) =>
       can('requests.manage') && {
-        label: text.enter[form],
+        label: requestText.enter[form],
         icon: subjectIcons[form],
         onPress: () => forms.open({ form, forSomeone: true }),
       },
@@ -66,7 +67,7 @@ export function ApprovalsScreen() {
 
   return (
     <Screen
-      title={inboxText.approvals}
+      title={text.approvals}
       fill={tabs.current === 'all'}
       action={actions[tabs.current]}
       aside={

@@ -19,19 +19,25 @@ import {
 } from '#ui';
 import { nameOn, pathOfRequest } from '../looks';
 import { RequestBody } from '../RequestBody';
-import { text } from '../text';
-import type { useDeciding } from '../useDeciding';
-import { inboxText } from './text';
+import { text as requestText } from '../text';
+import { type DecisionButton, DecisionButtons } from '../useDeciding';
+import { text } from './text';
 
 interface Selection {
   selected: InboxItem[];
   onSelect(ids: string[]): void;
-  button: ReturnType<typeof useDeciding>['button'];
+  button: DecisionButton;
 }
 
 const idsOf = (requests: readonly InboxItem[]) => requests.slice(0, MAX_DECISIONS).map(({ id }) => id);
 
-function InboxCard({ request, selected, onSelect, button }: Selection & { request: InboxItem }) {
+function InboxCard({
+  request,
+  isOneOfMany,
+  selected,
+  onSelect,
+  button,
+}: Selection & { request: InboxItem; isOneOfMany: boolean }) {
   const { id, employee, onBehalfOf } = request;
   const name = nameOn(request);
   const toggle = (isOn: boolean) =>
@@ -42,17 +48,14 @@ function InboxCard({ request, selected, onSelect, button }: Selection & { reques
         <Stack grow>
           <ListRow avatar={name} title={name} detail={employee && describePerson(employee)} href={pathOfRequest(id)} />
         </Stack>
-        <Checkbox bare label={inboxText.select(name)} value={selected.includes(request)} onChange={toggle} />
+        {isOneOfMany && (
+          <Checkbox bare label={text.select(name)} value={selected.includes(request)} onChange={toggle} />
+        )}
       </Row>
-      {onBehalfOf !== null && <Chip tone="info" label={text.standingInFor(onBehalfOf)} />}
-      {request.awaitsConsent && <Chip tone="info" label={text.overtimeFrom(request.requesterName)} />}
+      {onBehalfOf !== null && <Chip tone="info" label={requestText.standingInFor(onBehalfOf)} />}
+      {request.awaitsConsent && <Chip tone="info" label={requestText.overtimeFrom(request.requesterName)} />}
       <RequestBody request={request} />
-      {selected.length === 0 && (
-        <Columns minWidth={120} gap={2}>
-          <Button {...button('reject', [request])} />
-          <Button variant="primary" {...button('approve', [request])} />
-        </Columns>
-      )}
+      {selected.length === 0 && <DecisionButtons request={request} button={button} />}
     </Card>
   );
 }
@@ -62,7 +65,7 @@ function SelectionBar({ requests, selected, onSelect, button }: Selection & { re
   return (
     <Row justify="space-between">
       <Checkbox
-        label={inboxText.selectAll(all.length)}
+        label={text.selectAll(all.length)}
         value={selected.length === all.length}
         onChange={(isOn) => onSelect(isOn ? all : [])}
       />
@@ -73,21 +76,20 @@ function SelectionBar({ requests, selected, onSelect, button }: Selection & { re
 
 export function Inbox({ source, ...selection }: Selection & { source: ListSource<InboxItem> }) {
   const isWide = useIsWide();
+  const isMany = (source.data?.length ?? 0) > 1 || selection.selected.length > 0;
 
   return (
     <Loaded query={source}>
       {(requests) =>
         requests.length === 0 ? (
-          <EmptyCard icon={InboxIcon} title={text.nothingWaiting} hint={inboxText.emptyHint} />
+          <EmptyCard icon={InboxIcon} title={requestText.nothingWaiting} hint={text.emptyHint} />
         ) : (
           <Stack gap={3}>
-            {(requests.length > 1 || selection.selected.length > 0) && (
-              <SelectionBar {...selection} requests={requests} />
-            )}
+            {isMany && <SelectionBar {...selection} requests={requests} />}
             {inBatches(requests, 2).map((pair, n) => (
               <Columns key={n} minWidth={380} gap={3}>
                 {pair.map((request) => (
-                  <InboxCard key={request.id} {...selection} request={request} />
+                  <InboxCard key={request.id} {...selection} request={request} isOneOfMany={isMany} />
                 ))}
                 {pair.length === 1 && isWide && <Stack />}
               </Columns>

@@ -1,6 +1,6 @@
 import type { Texts } from '@cloud-hr/rules/text';
 
-export const inboxText = {
+export const text = {
   approvals: { id: 'Persetujuan', en: 'Approvals' },
   tabs: {
     inbox: { id: 'Menunggu', en: 'Waiting' },
