@@ -6,6 +6,9 @@ import {
   type Appraisal,
 } from '@cloud-hr/contract/appraisal';
 import { bandOf, formatScore } from '@cloud-hr/rules/appraisal';
+import { keysOf } from '@cloud-hr/rules/lists';
+import type { Phrase } from '@cloud-hr/rules/text';
+import { useCompany } from '#data';
 import { Card, Columns, NO_VALUE, Notice, Stat, Text } from '#ui';
 import { Answer } from './Answer';
 import { headingOf } from './standing';
@@ -13,25 +16,27 @@ import { text } from './text';
 
 const shown = (score: number | null) => (score === null ? NO_VALUE : formatScore(score));
 
-export function AppraisalResult({ appraisal }: { appraisal: Appraisal }) {
-  const { status, score, autoScore, selfScore, adjustReason, adjustedBy, raterName, questions, self, manager } =
-    appraisal;
-  const whyNoScore = status === 'draft' ? appraisalStatusLabels.draft : text.shownWhenFinal;
+function Headline({ label, score }: { label: Phrase; score: number }) {
+  return (
+    <Card gap={0}>
+      <Text color="muted" align="center">
+        {label}
+      </Text>
+      <Text variant="display" color="accent" align="center" headingLevel={2}>
+        {formatScore(score)}
+      </Text>
+      <Text strong align="center">
+        {ratingLabels[bandOf(score)]}
+      </Text>
+    </Card>
+  );
+}
+
+function Scores({ score, appraisal }: { score: number; appraisal: Appraisal }) {
+  const { status, self, selfScore, autoScore, adjustReason, adjustedBy, raterName } = appraisal;
   return (
     <>
-      {score !== null && (
-        <Card gap={0}>
-          <Text color="muted" align="center">
-            {status === 'finalized' ? appraisalLabels.score : text.notFinal}
-          </Text>
-          <Text variant="display" color="accent" align="center" headingLevel={2}>
-            {formatScore(score)}
-          </Text>
-          <Text strong align="center">
-            {ratingLabels[bandOf(score)]}
-          </Text>
-        </Card>
-      )}
+      <Headline label={status === 'finalized' ? appraisalLabels.score : text.notFinal} score={score} />
       {adjustReason !== null && <Notice title={text.adjustedBy(adjustedBy ?? '')}>{adjustReason}</Notice>}
       <Columns minWidth={120}>
         {self && (
@@ -41,17 +46,39 @@ export function AppraisalResult({ appraisal }: { appraisal: Appraisal }) {
             detail={selfScore === null ? appraisalStatusLabels.draft : text.selfDoesNotCount}
           />
         )}
-        <Stat
-          label={appraisalKindLabels.manager}
-          value={shown(autoScore)}
-          detail={autoScore === null ? whyNoScore : (raterName ?? undefined)}
-        />
+        <Stat label={appraisalKindLabels.manager} value={shown(autoScore)} detail={raterName ?? undefined} />
       </Columns>
+    </>
+  );
+}
+
+/** The manager has not rated, or this reader may not see the rating yet. */
+function NoScore({ appraisal: { selfScore, cycleStatus, employee } }: { appraisal: Appraisal }) {
+  const whileOpen = useCompany().employeeId === employee.id ? text.shownWhenFinal : text.awaitsRater;
+  return (
+    <>
+      {selfScore !== null && <Headline label={appraisalKindLabels.self} score={selfScore} />}
+      <Notice>{cycleStatus === 'open' ? whileOpen : text.closedUnrated}</Notice>
+    </>
+  );
+}
+
+export function AppraisalResult({ appraisal }: { appraisal: Appraisal }) {
+  const { score, questions } = appraisal;
+  return (
+    <>
+      {score === null ? <NoScore appraisal={appraisal} /> : <Scores score={score} appraisal={appraisal} />}
       {questions.map((question, n) => (
         <Card key={question.id} {...headingOf(question, n)}>
           <Columns minWidth={100}>
-            {self && <Answer kind="self" sheet={self} questionId={question.id} />}
-            <Answer kind="manager" sheet={manager} questionId={question.id} />
+            {keysOf(appraisalKindLabels).map((kind) => {
+              const rating = appraisal[kind]?.answers[question.id];
+              return (
+                rating !== undefined && (
+                  <Answer key={kind} kind={kind} rating={rating} comment={appraisal[kind]?.comments[question.id]} />
+                )
+              );
+            })}
           </Columns>
         </Card>
       ))}

@@ -1,3 +1,5 @@
+import { sumBy } from '@cloud-hr/rules/lists';
+import { joinWordings } from '@cloud-hr/rules/text';
 import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { api, useCompany, usePagedList, useRead } from '#data';
@@ -36,9 +38,14 @@ export function AppraisalsScreen() {
   // HR can make anyone a rater, manager or not.
   const rated = useRead(api.appraisal.list, employeeId && !leads ? { raterId: employeeId, limit: 1 } : null).data
     ?.total;
+  const tasks = useRead(api.appraisal.listTasks, {}).data ?? [];
+  const left = sumBy(tasks, ({ kind, count }) => (kind === 'manager' ? count : 0));
   const tabs = useTabs({
     mine: employeeId !== null && text.tabs.mine,
-    toRate: employeeId !== null && (leads || Boolean(rated)) && text.tabs.toRate,
+    toRate:
+      employeeId !== null &&
+      (leads || Boolean(rated)) &&
+      joinWordings([text.tabs.toRate, left > 0 && `(${left})`], ' '),
     team: (leads || employeeId === null) && text.tabs.team,
   });
   return (

@@ -3,8 +3,8 @@ import type { Phrase, Texts } from '@cloud-hr/rules/text';
 export const text = {
   appraisal: { id: 'Penilaian', en: 'Appraisal' },
   tabs: {
-    mine: { id: 'Penilaian saya', en: 'Mine' },
-    toRate: { id: 'Saya menilai', en: 'I appraise' },
+    mine: { id: 'Penilaian saya', en: 'My appraisals' },
+    toRate: { id: 'Yang saya nilai', en: 'To appraise' },
     team: { id: 'Tim', en: 'Team' },
   },
   none: { id: 'Belum ada penilaian', en: 'No appraisals yet' },
@@ -42,7 +42,15 @@ export const text = {
   },
   submitted: { id: 'Penilaian terkirim', en: 'Appraisal submitted' },
   next: (name: string) => ({ id: `Berikutnya: ${name}`, en: `Next: ${name}` }),
-  shownWhenFinal: { id: 'Tampil setelah final', en: 'Shown once final' },
+  shownWhenFinal: {
+    id: 'Skor akhir berasal dari penilaian atasan. Anda diberi tahu setelah HR memfinalkannya.',
+    en: "The final score comes from your manager's appraisal. You will be told once HR has made it final.",
+  },
+  awaitsRater: { id: 'Penilai belum mengirim penilaiannya.', en: 'The rater has not submitted their appraisal yet.' },
+  closedUnrated: {
+    id: 'Siklus ditutup sebelum atasan menilai.',
+    en: 'The cycle was closed before the manager gave a rating.',
+  },
   selfDoesNotCount: { id: 'Tidak dihitung dalam skor', en: 'Not part of the score' },
   adjustedBy: (name: string) => ({ id: `Disesuaikan oleh ${name}`, en: `Adjusted by ${name}` }),
   notFinal: { id: 'Skor sementara', en: 'Score, not yet final' },

@@ -5,7 +5,7 @@ export const text = {
   teamDevelopment: { id: 'Pengembangan tim', en: 'Team development' },
   setup: { id: 'Kompetensi dan program', en: 'Development setup' },
   competencies: { id: 'Kompetensi', en: 'Competencies' },
-  gapMap: { id: 'Peta gap', en: 'Gap map' },
+  gapMap: { id: 'Kompetensi', en: 'Gap map' },
   targets: { id: 'Target jabatan', en: 'Position targets' },
   lists: {
     programs: { id: 'Program', en: 'Programs' },

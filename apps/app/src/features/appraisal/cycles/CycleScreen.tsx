@@ -2,11 +2,15 @@ import { cycleLabels, cycleStatusLabels, templateLabels, type AppraisalCycle } f
 import { sum } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bell from 'lucide-react-native/icons/bell';
+import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { api, RecordScreen, useAction } from '#data';
 import {
+  type Action,
+  type Actions,
   Card,
   Chip,
   Columns,
@@ -18,9 +22,8 @@ import {
   Notice,
   Screen,
   Tabs,
+  useOverlays,
   useTabs,
-  type Action,
-  type Actions,
 } from '#ui';
 import { describeAverage, DistributionCard } from '../review/DistributionCard';
 import { cycleTones, headingOf } from '../standing';
@@ -40,6 +43,8 @@ function useCycleActions(
   const { id, period, people, rated, finalized } = cycle;
   const finalize = useAction(api.appraisal.finalizeSubmitted, { done: commonText.saved });
   const close = useAction(api.appraisal.closeCycle, { done: commonText.saved });
+  const { toast } = useOverlays();
+  const remind = useAction(api.appraisal.remind, { onDone: ({ count }) => toast({ message: text.reminded(count) }) });
   const reopen = useAction(api.appraisal.reopenCycle, { done: commonText.saved });
   const remove = useAction(api.appraisal.deleteCycle, { done: commonText.deleted, onDone: () => goBack(BACK) });
   if (cycle.status === 'closed')
@@ -48,9 +53,21 @@ function useCycleActions(
   const waiting = rated - finalized;
   const closing = { title: text.closeQuestion, body: text.closeEffect(waiting, people - rated), action: text.close };
   const finalizing = { title: text.finalizeQuestion(waiting), body: text.finalizeEffect, action: text.finalizeAll };
+  const reminding = { title: text.remindQuestion, body: text.remindEffect, action: text.remind };
+  const closeAction = { label: text.close, icon: Lock, busy: close.busy, onPress: () => close.run({ id }, closing) };
+  const remindAction = {
+    label: text.remind,
+    icon: Bell,
+    busy: remind.busy,
+    onPress: () => remind.run({ id }, reminding),
+  };
+  // Closing early leaves people unscored, so it leads only once every rater has submitted.
+  const [action, other] =
+    rated + cycle.withoutRater < people ? [remindAction, closeAction] : [closeAction, remindAction];
   return {
-    action: { label: text.close, busy: close.busy, onPress: () => close.run({ id }, closing) },
+    action,
     more: [
+      other,
       waiting > 0 && { label: text.finalizeAll, icon: BadgeCheck, onPress: () => finalize.run({ id }, finalizing) },
       { label: text.addPeople, icon: UserPlus, onPress: () => show('addPeople') },
       editAction(() => show('edit')),

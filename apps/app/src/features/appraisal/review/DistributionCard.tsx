@@ -1,5 +1,6 @@
+import { ratingLabels } from '@cloud-hr/contract/appraisal';
 import { formatScore, ratings } from '@cloud-hr/rules/appraisal';
-import type { Phrase, Wording } from '@cloud-hr/rules/text';
+import { joinWordings, type Phrase, type Wording } from '@cloud-hr/rules/text';
 import { BarChart, Card, type Series } from '#ui';
 import { text } from './text';
 
@@ -13,7 +14,10 @@ export function DistributionCard({ bands, ...heading }: { title: Wording; subtit
     <Card {...heading} style={{ flexGrow: 1 }}>
       <BarChart
         series={series}
-        bars={ratings.map((rating, n) => ({ label: String(rating), values: [bands[n] ?? 0] }))}
+        bars={ratings.map((rating, n) => ({
+          label: joinWordings([String(rating), ratingLabels[rating]], '\n'),
+          values: [bands[n] ?? 0],
+        }))}
       />
     </Card>
   );

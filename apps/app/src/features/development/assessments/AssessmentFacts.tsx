@@ -26,7 +26,7 @@ export function AssessmentFacts({ assessment }: { assessment: Assessment }) {
         facts={[
           startsOn
             ? [text.dates, formatDateRange({ from: startsOn, to: dueDate })]
-            : [labels.dueDate, formatDate(dueDate)],
+            : assessment.result === 'pending' && [labels.dueDate, formatDate(dueDate)],
           [labels.assessor, assessor.fullName],
           mentor && [mentoringLabels.mentor, mentor.fullName],
           typeof allowance === 'number' && [labels.allowance, formatRupiah(allowance)],

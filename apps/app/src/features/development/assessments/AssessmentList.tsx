@@ -24,11 +24,22 @@ export const describeResult = ({ type, result }: AssessmentRow) => ({
 export const describeType = ({ type, positionTitle }: AssessmentRow) =>
   positionTitle ? text.actingAs(positionTitle) : assessmentTypeLabels[type];
 
-const columns: Column<AssessmentRow>[] = [
+const teamColumns: Column<AssessmentRow>[] = [
   ...personColumns<AssessmentRow>(({ employee }) => employee),
   { title: text.type, value: describeType, width: 2 },
-  { title: assessmentLabels.assessor, value: ({ assessor }) => assessor.fullName, width: 1.5 },
-  { title: assessmentLabels.dueDate, value: ({ dueDate }) => dueDate, kind: 'date' },
+];
+
+/** A person's list holds their own assessments and those they give. Only the latter need a name. */
+const headingFor = (personId: string): Column<AssessmentRow> => ({
+  title: text.assessment,
+  value: describeType,
+  detail: ({ employee }) => (employee.id === personId ? null : employee.fullName),
+});
+
+const columns: Column<AssessmentRow>[] = [
+  { title: assessmentLabels.assessor, value: ({ assessor }) => assessor.fullName, width: 1.3 },
+  { title: assessmentLabels.dueDate, value: ({ dueDate, decidedOn }) => (decidedOn ? null : dueDate), kind: 'date' },
+  { title: text.assessedOn, value: ({ decidedOn }) => decidedOn, kind: 'date' },
   {
     title: assessmentLabels.result,
     value: (row) => describeResult(row).label,
@@ -67,7 +78,7 @@ export function AssessmentList({
       searchable={!personId}
       title={text.assessments}
       source={usePagedList(api.development.listAssessments, { personId, type })}
-      columns={columns}
+      columns={[...(personId ? [headingFor(personId)] : teamColumns), ...columns]}
       filters={(createActing || !personId) && filters}
       isFiltered={type !== undefined}
       onOpen={({ id }) => router.push(`/development/assessments/${id}`)}

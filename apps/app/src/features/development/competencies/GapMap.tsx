@@ -6,12 +6,13 @@ import { personColumns, UnitFilter } from '#features/people';
 import {
   BarChart,
   Card,
+  Chip,
   type Column,
   DataList,
   EmptyCard,
-  Legend,
   NO_VALUE,
   radius,
+  Row,
   Section,
   type Series,
   Stack,
@@ -35,7 +36,7 @@ const mapKey: Series[] = [
 ];
 
 const inWords = ({ actual, target }: Levels) =>
-  target === null ? String(actual) : text.actualOfTarget(actual ?? '?', target);
+  target === null ? String(actual) : text.actualOfTarget(actual ?? NO_VALUE, target);
 
 function Tile({ levels }: { levels: Levels | undefined }) {
   const { wash } = useColors();
@@ -84,7 +85,11 @@ export function GapMap() {
         </Card>
       )}
       <Section title={text.gapMap} subtitle={text.gapMapHint}>
-        <Legend series={mapKey} />
+        <Row wrap gap={1}>
+          {mapKey.map((key) => (
+            <Chip key={key.tone} {...key} />
+          ))}
+        </Row>
         <DataList
           searchable
           title={text.gapMap}

@@ -9,8 +9,15 @@ import { text } from './text';
 export const statusOf = ({ endedOn }: MentorshipRow) =>
   endedOn ? ({ label: text.ended, tone: 'success' } as const) : ({ label: text.ongoing, tone: 'info' } as const);
 
+/** In a person's own list, their own name would say nothing: the goal leads. */
+const headingFor = (personId?: string): Column<MentorshipRow> => ({
+  title: personId ? text.mentoring : mentoringLabels.mentee,
+  value: ({ mentee, goal }) => (mentee.id === personId ? goal : mentee.fullName),
+  detail: ({ mentee, goal }) => (mentee.id === personId ? null : goal),
+  width: 2.5,
+});
+
 const columns: Column<MentorshipRow>[] = [
-  { title: mentoringLabels.mentee, value: ({ mentee }) => mentee.fullName, detail: ({ goal }) => goal, width: 2.5 },
   { title: mentoringLabels.goal, value: ({ goal }) => goal, hidden: true },
   { title: mentoringLabels.mentor, value: ({ mentor }) => mentor.fullName, width: 1.5 },
   { title: text.sessions, value: ({ sessionCount }) => sessionCount, width: 0.8, onPhone: 'hidden' },
@@ -30,7 +37,7 @@ export function MentorshipList({ personId, create }: { personId?: string; create
       searchable={!personId}
       title={text.mentoring}
       source={usePagedList(api.development.listMentorships, { personId })}
-      columns={columns}
+      columns={[headingFor(personId), ...columns]}
       onOpen={({ id }) => router.push(`/development/mentoring/${id}`)}
       empty={{ icon: MessagesSquare, title: text.none, hint: text.noneHint, action: create }}
     />

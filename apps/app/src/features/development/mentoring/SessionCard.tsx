@@ -15,7 +15,7 @@ export function SessionCard({
   onEdit?: () => void;
 }) {
   const { today } = useCompany();
-  const tick = useAction(api.development.tickActionItem);
+  const tick = useAction(api.development.tickActionItem, { quiet: true });
   const remove = useAction(api.development.deleteSession, { done: commonText.deleted });
   const removal = deleteAction(text.sessionOf(formatDate(date)), text.deleteSessionEffect, (question) =>
     remove.run({ id }, question),
@@ -30,7 +30,7 @@ export function SessionCard({
           label={item.text}
           detail={describeDue(item.done ? null : item.dueDate, today)}
           value={item.done}
-          onChange={!!onEdit && ((done) => void tick.run({ id, itemId: item.id, done }))}
+          onChange={!!onEdit && ((done) => tick.run({ id, itemId: item.id, done }))}
         />
       ))}
     </Card>

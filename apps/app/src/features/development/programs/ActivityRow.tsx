@@ -4,8 +4,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
-import { api, useAction, useCompany, useDownload, useOperationForm } from '#data';
-import { FileField } from '#features/files';
+import { api, useAction, useCompany, useOperationForm } from '#data';
+import { FileField, useFileOpener } from '#features/files';
 import { Tick } from '#features/talent';
 import { describeDue } from '#features/tasks';
 import { commonText, deleteAction, FormDialog, IconButton, ListRow, Row, space, Stack, Text, TextField } from '#ui';
@@ -34,8 +34,8 @@ function EvidenceDialog({ enrollment, activity, onClose }: ActivityProps & { onC
 export function ActivityRow({ enrollment, activity }: ActivityProps) {
   const { today } = useCompany();
   const [isAdding, setAdding] = useState(false);
-  const mark = useAction(api.development.markActivity);
-  const download = useDownload(api.development.getEvidenceFile);
+  const mark = useAction(api.development.markActivity, { quiet: true });
+  const file = useFileOpener(api.development.getEvidenceFile);
   const remove = useAction(api.development.deleteEvidence, { done: commonText.deleted });
   const { id } = enrollment;
   const isActive = enrollment.status === 'active';
@@ -48,7 +48,7 @@ export function ActivityRow({ enrollment, activity }: ActivityProps) {
             label={title}
             detail={doneOn ? text.doneOn(formatDate(doneOn)) : describeDue(isActive ? dueDate : null, today)}
             value={doneOn !== null}
-            onChange={isActive && ((done) => void mark.run({ id, activityId: activity.id, done }))}
+            onChange={isActive && ((done) => mark.run({ id, activityId: activity.id, done }))}
           />
         </Stack>
         {isActive && <IconButton icon={Paperclip} label={text.addEvidenceTo(title)} onPress={() => setAdding(true)} />}
@@ -61,7 +61,7 @@ export function ActivityRow({ enrollment, activity }: ActivityProps) {
             icon={fileName ? FileText : StickyNote}
             title={fileName ?? evaluationLabels.note}
             detail={note}
-            onPress={fileName ? () => download.run({ id, evidenceId }) : undefined}
+            onPress={fileName ? () => file.open(fileName, { id, evidenceId }) : undefined}
             actions={[
               isActive &&
                 deleteAction(text.thisEvidence, fileName ?? note ?? '', (question) =>
@@ -71,6 +71,7 @@ export function ActivityRow({ enrollment, activity }: ActivityProps) {
           />
         ))}
       </Stack>
+      {file.dialog}
       {isAdding && <EvidenceDialog enrollment={enrollment} activity={activity} onClose={() => setAdding(false)} />}
     </Stack>
   );

@@ -4,11 +4,12 @@ import { formatDate } from '@cloud-hr/rules/time';
 import { useState } from 'react';
 import { api, RecordScreen, useAction, useCompany } from '#data';
 import { Progress } from '#features/talent';
-import { Card, Chip, commonText, deleteAction, Facts, goBack, Notice, Row, Screen, Text } from '#ui';
+import { Card, Chip, commonText, deleteAction, Facts, goBack, Notice, Screen, Text } from '#ui';
 import { text as competencyText } from '../competencies/text';
 import { ActivityRow } from './ActivityRow';
 import { DeclineDialog, EvaluationDialog } from './ClosingDialogs';
 import { enrollmentTones } from './EnrollmentList';
+import { ProgramOutline } from './ProgramOutline';
 import { text } from './text';
 
 const OWN_LIST = '/development?tab=programs';
@@ -38,7 +39,7 @@ function Contents({ enrollment }: { enrollment: Enrollment }) {
   return (
     <>
       {activityCount > 0 && (
-        <Card title={programLabels.activities}>
+        <Card title={programLabels.activities} subtitle={enrollment.status === 'active' ? text.howToTick : undefined}>
           <Progress label={text.activitiesDone} done={doneCount} all={activityCount} />
           {activities.map((activity) => (
             <ActivityRow key={activity.id} enrollment={enrollment} activity={activity} />
@@ -47,12 +48,7 @@ function Contents({ enrollment }: { enrollment: Enrollment }) {
       )}
       {(description !== null || competencies.length > 0) && (
         <Card title={text.about}>
-          {description ? <Text>{description}</Text> : null}
-          <Row wrap gap={1}>
-            {competencies.map(({ id, name }) => (
-              <Chip key={id} label={name} />
-            ))}
-          </Row>
+          <ProgramOutline description={description} competencyNames={competencies.map(({ name }) => name)} />
         </Card>
       )}
     </>

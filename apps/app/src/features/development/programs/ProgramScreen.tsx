@@ -8,6 +8,7 @@ import { BarChart, Card, Columns, editAction, Facts, Screen, Stack, Text, type S
 import { AssignDialog } from './AssignDialog';
 import { EnrollmentList } from './EnrollmentList';
 import { ProgramDialog } from './ProgramDialog';
+import { ProgramOutline } from './ProgramOutline';
 import { text } from './text';
 
 const BACK = '/development-setup?tab=programs';
@@ -45,6 +46,9 @@ function Report({ report: { program, averageScore, ...report } }: { report: Prog
       more={[editAction(() => setDialog('edit'))]}
     >
       <Columns minWidth={320}>
+        <Card title={text.about} style={{ flexGrow: 1 }}>
+          <ProgramOutline {...program} />
+        </Card>
         <Card title={text.participants} gap={4} style={{ flexGrow: 1 }}>
           <Progress label={text.completion} done={report.completed} all={report.participants} />
           <Progress label={text.activitiesDone} done={report.activitiesDone} all={report.activities} />

@@ -1,5 +1,6 @@
 import { api, useRead } from '#data';
-import { Button, Card, Chip, Columns, Row, Section, Stack, Text } from '#ui';
+import { Button, Card, Columns, Row, Section } from '#ui';
+import { ProgramOutline } from './ProgramOutline';
 import { text } from './text';
 import { useJoinProgram } from './useJoinProgram';
 
@@ -21,17 +22,7 @@ export function ProgramsOnOffer({ employeeId }: { employeeId: string }) {
             subtitle={text.activityCount(program.activities.length)}
             style={{ flexGrow: 1 }}
           >
-            {program.description ? <Text>{program.description}</Text> : null}
-            <Stack gap={1}>
-              {program.activities.map(({ id, title }, n) => (
-                <Text key={id} variant="small" color="muted">{`${n + 1}. ${title}`}</Text>
-              ))}
-            </Stack>
-            <Row wrap gap={1}>
-              {program.competencyNames.map((name) => (
-                <Chip key={name} label={name} />
-              ))}
-            </Row>
+            <ProgramOutline {...program} />
             <Row>
               <Button label={text.askToJoin} onPress={() => join(program)} />
             </Row>

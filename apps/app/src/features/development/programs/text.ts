@@ -100,6 +100,10 @@ export const text = {
     en: 'Every activity is done. Only the evaluation is left.',
   },
 
+  howToTick: {
+    id: 'Centang yang sudah selesai. Ketuk klip untuk menambah bukti.',
+    en: 'Tick what is done. The paper clip adds evidence.',
+  },
   doneOn: (date: Phrase) => ({ id: `Selesai ${date.id}`, en: `Done ${date.en}` }),
   addEvidence: { id: 'Tambah bukti', en: 'Add evidence' },
   addEvidenceTo: (title: string) => ({ id: `Tambah bukti untuk ${title}`, en: `Add evidence to ${title}` }),
