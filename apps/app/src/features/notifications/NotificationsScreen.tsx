@@ -7,6 +7,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { Fragment } from 'react';
 import { api, useAction, useCompany, usePagedList, useRead } from '#data';
 import {
+  Avatar,
   Card,
   Chip,
   commonText,
@@ -20,29 +21,32 @@ import {
   Tabs,
   Text,
   Touchable,
+  useSay,
   useTabs,
 } from '#ui';
+import { iconOf } from './iconOf';
 import { text } from './text';
 
 function NotificationRow({ id, title, body, link, createdAt, readAt }: Notification) {
   const markRead = useAction(api.notifications.markRead);
-  const { timeZone } = useCompany();
+  const [{ timeZone }, say] = [useCompany(), useSay()];
   return (
     <Touchable href={link} onPress={() => readAt ?? markRead.run({ id })}>
-      <Stack gap={1} padding={3}>
-        <Row align="flex-start">
-          <Stack grow>
-            <Text strong={!readAt}>{title}</Text>
-          </Stack>
-          {!readAt && <Chip label={text.isNew} tone="accent" />}
-        </Row>
-        <Text variant="small" color="muted" lines={4}>
-          {body}
-        </Text>
-        <Text variant="tiny" color="muted">
-          {formatClockTime(createdAt, timeZone)}
-        </Text>
-      </Stack>
+      <Row gap={3} padding={3} align="flex-start">
+        <Avatar icon={iconOf(link)} tone={readAt ? 'neutral' : 'accent'} />
+        <Stack grow gap={1}>
+          <Text strong={!readAt}>{title}</Text>
+          <Text variant="small" color="muted" lines={3}>
+            {say(body).replace(/\n+/g, '\n')}
+          </Text>
+          <Row justify="space-between">
+            <Text variant="tiny" color="muted">
+              {formatClockTime(createdAt, timeZone)}
+            </Text>
+            {!readAt && <Chip label={text.isNew} tone="accent" />}
+          </Row>
+        </Stack>
+      </Row>
     </Touchable>
   );
 }
