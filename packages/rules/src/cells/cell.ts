@@ -32,7 +32,11 @@ export function refuse(cell: Cell, reason: keyof typeof refusals): CellProblem {
 
 /** Without stray spaces, the invisible marks that pasting leaves, or the `'` or `="…"` that makes Excel keep text. */
 export function textOf(cell: Cell): string {
-  return String(cell ?? '')
+  const text = String(cell ?? '');
+  // Nearly every cell is clean already, and a large file has millions.
+  if (/^\w[!-~]*( [!-~]+)*$/.test(text)) return text;
+  return text
+    .normalize()
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
     .replace(/^\s*['‘’]/, '')
     .replace(/^="(.*)"$/, '$1')

@@ -5,7 +5,8 @@ import { EXCEL_DIGITS, isScientific } from './excel';
 export function readIdentifier(cell: Cell): Reading<string> {
   if (isScientific(cell)) return refuse(cell, 'digitsCut');
   if (typeof cell === 'number') return readNumericIdentifier(cell);
-  const text = textOf(cell);
+  // Some programs write every number with a decimal.
+  const text = textOf(cell).replace(/^(\d{1,15})\.0$/, '$1');
   const isFormulaError = /^#(N\/A|.+[!?])$/.test(text);
   return typeof cell === 'string' && !isBlank(cell) && !isFormulaError ? accept(text) : refuse(cell, 'notIdentifier');
 }

@@ -25,7 +25,7 @@ function textOf(bytes: Uint8Array): string | null {
 }
 
 export function decodeText(bytes: Uint8Array): Decoded {
-  const text = textOf(bytes)?.replace(/\r\n?/g, '\n').normalize();
+  const text = textOf(bytes)?.replace(/\r\n?/g, '\n');
   if (text === undefined || text.includes('\0')) return { fault: 'notUtf8' };
   // Many programs write a web page or XML, and name it .xls.
   if (/^\s*<(!doctype|\?xml|html|head|meta|style|table)/i.test(text.slice(0, 200))) return { fault: 'oldFormat' };
