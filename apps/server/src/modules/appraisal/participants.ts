@@ -1,5 +1,6 @@
 import { appraisalRefusals, type Participants } from '@cloud-hr/contract/appraisal';
 import { refusals } from '@cloud-hr/contract/core';
+import { employeeIdsOf, idsOf } from '@cloud-hr/rules/lists';
 import { lineageFinder } from '@cloud-hr/rules/organization';
 import { randomUUID } from 'node:crypto';
 import { checkManages, employedDuring, employeesOn } from '#modules/employees';
@@ -21,7 +22,7 @@ async function choosePeople(scope: Scope, { everyone, orgUnitIds, employeeIds }:
     .select(['employees.id', 'managerId', 'workerType', 'positions.orgUnitId'])
     .where(employedDuring({ from: today, to: today }))
     .execute();
-  const employed = new Set(staff.map(({ id }) => id));
+  const employed = new Set(idsOf(staff));
   const lineageOf = lineageFinder(units);
   const isInGroup = (orgUnitId: string) => everyone || lineageOf(orgUnitId).some((id) => orgUnitIds.includes(id));
   return staff
@@ -45,7 +46,7 @@ export async function addParticipants(scope: Scope, cycle: Cycle, participants: 
     .select('employeeId')
     .where('cycleId', '=', cycle.id)
     .execute();
-  const taking = new Set(present.map(({ employeeId }) => employeeId));
+  const taking = new Set(employeeIdsOf(present));
   const people = (await choosePeople(scope, participants)).filter(({ employeeId }) => !taking.has(employeeId));
   if (people.length === 0) throw appraisalRefusals.nobodyChosen();
 

@@ -1,6 +1,7 @@
 import { appraisal, appraisalRefusals, type Answers } from '@cloud-hr/contract/appraisal';
 import { refusals } from '@cloud-hr/contract/core';
 import { autoScore, unansweredNumbers } from '@cloud-hr/rules/appraisal';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { implement, ownEmployeeId, type Scope } from '#pipeline';
 import { json } from '#platform/database';
 import { auditAppraisal, change, lockAppraisal, type Locked } from './locks';
@@ -8,7 +9,7 @@ import { auditAppraisal, change, lockAppraisal, type Locked } from './locks';
 async function addToDraft(scope: Scope, { id, answers: added, comments }: Answers): Promise<Locked> {
   const draft = await lockAppraisal(scope, { id, raterId: ownEmployeeId(scope) });
   if (draft.status !== 'draft') throw appraisalRefusals.alreadySubmitted();
-  const asked = new Set(draft.cycle.questions.map((question) => question.id));
+  const asked = new Set(idsOf(draft.cycle.questions));
   if (!Object.keys({ ...added, ...comments }).every((questionId) => asked.has(questionId))) throw refusals.notFound();
   const answers = { ...draft.answers, ...added };
   const kept = Object.entries({ ...draft.comments, ...comments }).flatMap(([key, text]) =>

@@ -6,7 +6,7 @@ import {
   type DayClocks,
   type TypedTimes,
 } from '@cloud-hr/rules/attendance';
-import { groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import {
   formatClockTime,
@@ -61,7 +61,7 @@ function completionOf(person: Attendance, date: string) {
 async function findCompletions(scope: Scope, days: readonly EmployeeDay[]) {
   const completions = [];
   for (const [period, ofMonth] of groupBy(indexBy(days, keyOf).values(), ({ date }) => periodOf(date))) {
-    const employeeIds = unique(ofMonth.map(({ employeeId }) => employeeId));
+    const employeeIds = unique(employeeIdsOf(ofMonth));
     const attendanceOf = await attendanceDaysOf(scope, employeeIds, widened(rangeOfPeriod(period), 2));
     for (const { employeeId, date } of ofMonth) {
       const completion = completionOf(attendanceOf(employeeId), date);
@@ -81,7 +81,7 @@ export const correctionHandlers = implement(attendance, {
   },
 
   async completeDays(scope, { days, reason }) {
-    const employeeIds = unique(days.map(({ employeeId }) => employeeId));
+    const employeeIds = unique(employeeIdsOf(days));
     await checkManages(scope, 'job', employeeIds);
     const people = await findPeople(scope, employeeIds);
     const completions = await findCompletions(scope, days);

@@ -31,8 +31,6 @@ export function peopleDuring(scope: Scope, range: DateRange, { search, orgUnitId
   return orgUnitId ? people.where(inOrBelow(orgUnitId)) : people;
 }
 
-export const idsOf = (people: readonly { id: string }[]): string[] => people.map(({ id }) => id);
-
 /** Whose faces the actor may see, besides their own. Narrower than `managedBy`: seeing everyone's pay is not enough. */
 export function reviewedBy(scope: Scope): RawBuilder<boolean> {
   const { actor, today } = scope;

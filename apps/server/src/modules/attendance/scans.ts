@@ -1,6 +1,6 @@
 import { attendance, OLDEST_SCAN_YEARS, type ScanSkip } from '@cloud-hr/contract/attendance';
 import { clocksFromScans, type ClockRecord, type ZonedCalendar } from '@cloud-hr/rules/attendance';
-import { groupBy, inBatches, indexBy, unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, idsOf, inBatches, indexBy, unique } from '@cloud-hr/rules/lists';
 import {
   addDays,
   addMinutes,
@@ -19,7 +19,6 @@ import { checkManages } from '#modules/employees';
 import { audit, implement, type Scope } from '#pipeline';
 import { isAnyOf, takeTurn } from '#platform/database';
 import { clocksRecorded, type RecordedClock } from './events';
-import { idsOf } from './people';
 import { ofPeopleDuring, widened } from './times';
 
 export interface Scan {
@@ -51,7 +50,7 @@ async function sift({ db, today }: Scope, scans: readonly Scan[], { skipped }: O
   const people = await db
     .selectFrom('employees')
     .select(['id', 'joinDate', 'endDate'])
-    .where(isAnyOf('id', unique(scans.map(({ employeeId }) => employeeId))))
+    .where(isAnyOf('id', unique(employeeIdsOf(scans))))
     .execute();
   // A last night shift ends on the morning after the employment.
   const employment = new Map(

@@ -1,12 +1,12 @@
 import { attendance, toDay } from '@cloud-hr/contract/attendance';
 import type { Person } from '@cloud-hr/contract/employees';
 import { dayStatuses, recapOf } from '@cloud-hr/rules/attendance';
-import { groupBy, unique } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf, unique } from '@cloud-hr/rules/lists';
 import { addMinutes, MINUTES_PER_DAY, rangeOfPeriod, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findPage, implement, pageFrom, type Scope } from '#pipeline';
 import { attendanceDaysOf, type Attendance } from './days';
-import { idsOf, peopleDuring } from './people';
+import { peopleDuring } from './people';
 import { ofPeopleDuring, type EmployeeDay } from './times';
 
 function personDay(employee: Person, { zone, days }: Attendance, on: LocalDate) {

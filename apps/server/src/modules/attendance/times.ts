@@ -1,5 +1,5 @@
 import { correctedClocks, type Correction, type DayClocks } from '@cloud-hr/rules/attendance';
-import { groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
 import { addDays, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '#pipeline';
@@ -47,7 +47,7 @@ export async function clockedTimesOn(
   scope: Scope,
   days: readonly EmployeeDay[],
 ): Promise<(day: EmployeeDay) => DayClocks> {
-  const matching = sql<boolean>`${isAnyOf('employeeId', unique(days.map(({ employeeId }) => employeeId)))}
+  const matching = sql<boolean>`${isAnyOf('employeeId', unique(employeeIdsOf(days)))}
     and ${isAnyOf('date', unique(days.map(({ date }) => date)))}
     and employee_id::text || date::text = any(${days.map(keyOf)})`;
   const recorded = indexBy(await findDayClocks(scope, matching), keyOf);

@@ -2,14 +2,14 @@ import { attendance, describeWeekdays, workPlanLabels, type Audience } from '@cl
 import { refusals } from '@cloud-hr/contract/core';
 import type { Person } from '@cloud-hr/contract/employees';
 import { workModeLabels } from '@cloud-hr/rules/attendance';
-import { indexBy, unique } from '@cloud-hr/rules/lists';
+import { idsOf, indexBy, unique } from '@cloud-hr/rules/lists';
 import { joinWordings, type Phrase, type Wording } from '@cloud-hr/rules/text';
 import { datesIn, FOREVER, formatDateRange } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { checkManages, findPeople } from '#modules/employees';
 import { audit, findOne, findPage, implement, type Scope } from '#pipeline';
 import { insertMany, isAnyOf, takeTurn } from '#platform/database';
-import { currentPeople, idsOf } from './people';
+import { currentPeople } from './people';
 import { ofPeopleDuring } from './times';
 import { workplacesDuring } from './workplaces';
 

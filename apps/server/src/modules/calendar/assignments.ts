@@ -1,6 +1,6 @@
 import { assignmentLabels, calendar, scheduleRefusals, type ScheduleAssignment } from '@cloud-hr/contract/calendar';
 import { assignmentScopeLabels } from '@cloud-hr/rules/calendar';
-import { unique } from '@cloud-hr/rules/lists';
+import { idsOf, unique } from '@cloud-hr/rules/lists';
 import { formatDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { checkManages } from '#modules/employees';
@@ -79,7 +79,7 @@ export const assignmentHandlers = implement(calendar, {
       validTo: to,
     }));
     const made = await scope.db.insertInto('scheduleAssignments').values(rows).returning('id').execute();
-    const ids = made.map(({ id }) => id);
+    const ids = idsOf(made);
     for (const assignment of await assignmentsOf(scope).where(isAnyOf('id', ids)).execute())
       auditAssignment(scope, null, assignment);
   },

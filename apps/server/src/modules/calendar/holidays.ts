@@ -1,6 +1,7 @@
 import { calendar, holidayLabels, holidayRefusals } from '@cloud-hr/contract/calendar';
 import { refusals } from '@cloud-hr/contract/core';
 import { holidayKindLabels, type HolidayKind } from '@cloud-hr/rules/calendar';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { formatDate, rangeOfYear, type LocalDate } from '@cloud-hr/rules/time';
 import { religionLabels, type Religion } from '@cloud-hr/rules/worker';
@@ -47,7 +48,7 @@ interface HolidayChange {
 }
 
 async function saveChange(scope: Scope, change: HolidayChange): Promise<void> {
-  const known = (await listLocations(scope)).map(({ id }) => id);
+  const known = idsOf(await listLocations(scope));
   if (change.locationIds.some((id) => !known.includes(id))) throw refusals.notFound();
   await scope.db
     .insertInto('holidayChanges')

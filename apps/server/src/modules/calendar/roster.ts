@@ -1,6 +1,6 @@
 import { calendar, type RosterDay } from '@cloud-hr/contract/calendar';
 import { describeShift, shiftKey, type Shift } from '@cloud-hr/rules/calendar';
-import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
 import { lineageFinder } from '@cloud-hr/rules/organization';
 import { joinWordings, type Texts } from '@cloud-hr/rules/text';
 import { covers, formatDay, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
@@ -50,12 +50,12 @@ async function rosterDaysFinder(scope: Scope, ids: string[], range: DateRange) {
 async function unitsFrom(scope: Scope, topId: string): Promise<string[]> {
   const units = await listUnits(scope);
   const lineageOf = lineageFinder(units);
-  return units.map(({ id }) => id).filter((id) => lineageOf(id).includes(topId));
+  return idsOf(units).filter((id) => lineageOf(id).includes(topId));
 }
 
 /** Gives back the exceptions that were there. */
 function clearCells({ db }: Scope, cells: Cell[]) {
-  const [employeeIds, dates] = [cells.map(({ employeeId }) => employeeId), cells.map(({ date }) => date)];
+  const [employeeIds, dates] = [employeeIdsOf(cells), cells.map(({ date }) => date)];
   return db
     .deleteFrom('rosterDays')
     .where(sql<boolean>`(employee_id, date) in (select * from unnest(${employeeIds}::uuid[], ${dates}::date[]))`)
@@ -82,7 +82,7 @@ function tellOfComingDays(scope: Scope, cells: Cell[]): Promise<void> {
 
 export async function changeRoster(scope: Scope, { days }: { days: Cell[] }): Promise<void> {
   const cells = [...indexBy(days, cellKey).values()].sort((a, b) => a.date.localeCompare(b.date));
-  const employeeIds = cells.map(({ employeeId }) => employeeId);
+  const employeeIds = employeeIdsOf(cells);
   await checkManages(scope, 'job', employeeIds);
   const before = indexBy<Cell, string>(await clearCells(scope, cells), cellKey);
   await setRosterDays(
@@ -113,11 +113,7 @@ export const rosterHandlers = implement(calendar, {
       .where(containsWords('searchText', search));
     if (orgUnitId) people = people.where(isAnyOf('orgUnitId', await unitsFrom(scope, orgUnitId)));
     const page = await findPage(people.orderBy('searchText').orderBy('employees.id'), paging);
-    const daysOf = await rosterDaysFinder(
-      scope,
-      page.items.map(({ id }) => id),
-      { from, to },
-    );
+    const daysOf = await rosterDaysFinder(scope, idsOf(page.items), { from, to });
     return { ...page, items: page.items.map((employee) => ({ employee, days: daysOf(employee) })) };
   },
 

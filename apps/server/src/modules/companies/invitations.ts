@@ -1,6 +1,6 @@
 import { userRefusals } from '@cloud-hr/contract/companies';
 import type { GrantedRole } from '@cloud-hr/contract/core';
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf } from '@cloud-hr/rules/lists';
 import type { Texts } from '@cloud-hr/rules/text';
 import { sql } from 'kysely';
 import { sendMessageLater } from '#modules/auth';
@@ -96,7 +96,7 @@ export async function relinkMember({ db }: Scope, employeeId: string, toEmployee
 }
 
 export async function renameMembers({ db }: Scope, people: readonly { id: string; fullName: string }[]): Promise<void> {
-  const [ids, names] = [people.map(({ id }) => id), people.map(({ fullName }) => fullName)];
+  const [ids, names] = [idsOf(people), people.map(({ fullName }) => fullName)];
   await sql`update memberships set name = given.name from unnest(${ids}::uuid[], ${names}::text[]) given (id, name)
     where employee_id = given.id`.execute(db);
 }

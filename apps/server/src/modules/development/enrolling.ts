@@ -5,7 +5,7 @@ import {
   enrollmentStatusLabels,
   evaluationLabels,
 } from '@cloud-hr/contract/development';
-import { indexBy, unique } from '@cloud-hr/rules/lists';
+import { idsOf, indexBy, unique } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { sql } from 'kysely';
 import { checkManages, employedDuring, withPeople } from '#modules/employees';
@@ -47,7 +47,7 @@ async function start(scope: Scope, program: Awaited<ReturnType<typeof holdProgra
   );
   for (const { employeeId, employee } of await withPeople(scope, started))
     audit(scope, { subject: joinWordings([employee.fullName, program.name]), employeeId });
-  return started.map(({ id }) => id);
+  return idsOf(started);
 }
 
 async function managerOrHr({ db, today }: Scope, employeeId: string): Promise<Notification['to']> {
@@ -117,7 +117,7 @@ export const enrollingHandlers = implement(development, {
     const { employeeId, programId, programName, status } = await lockEnrollment(scope, id);
     await checkLeads(scope, employeeId);
     if (status !== 'active') throw developmentRefusals.enrollmentNotActive();
-    const built = (await competenciesBuiltBy(scope, programId)).map((competency) => competency.id);
+    const built = idsOf(await competenciesBuiltBy(scope, programId));
     if (levels.some(({ competencyId }) => !built.includes(competencyId))) throw refusals.notFound();
     const given = [...indexBy(levels, ({ competencyId }) => competencyId).values()];
     const reached = given.flatMap(({ competencyId, level }) => (level ? [{ competencyId, level }] : []));

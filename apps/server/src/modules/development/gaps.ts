@@ -1,6 +1,6 @@
 import { development } from '@cloud-hr/contract/development';
 import { suggestedPrograms } from '@cloud-hr/rules/development';
-import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { checkVisible, employedDuring, employeesOn, managedBy, personColumns } from '#modules/employees';
@@ -16,8 +16,6 @@ function teamOf(scope: Scope, orgUnitId?: string) {
     .where(employedDuring({ from: scope.today, to: FOREVER }));
   return orgUnitId ? team.where('positions.orgUnitId', '=', orgUnitId) : team;
 }
-
-const idsOf = (people: readonly { id: string }[]) => people.map(({ id }) => id);
 
 /** An employee is shown what they could ask to join or are already in; their manager, all that can be assigned. */
 async function programsOpenTo(scope: Scope, employeeId: string) {

@@ -1,7 +1,7 @@
 import { development, programLabels, type DevProgram } from '@cloud-hr/contract/development';
 import { averageOf } from '@cloud-hr/rules/appraisal';
 import { activityDueDate, levelGain } from '@cloud-hr/rules/development';
-import { sumBy, unique } from '@cloud-hr/rules/lists';
+import { idsOf, sumBy, unique } from '@cloud-hr/rules/lists';
 import type { LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import {
@@ -66,8 +66,8 @@ export async function copyActivities(
       dueDate: activityDueDate(activity, startedOn),
     })),
   );
-  const enrollmentIds = enrollments.map(({ id }) => id);
-  const activityIds = activities.map(({ id }) => id);
+  const enrollmentIds = idsOf(enrollments);
+  const activityIds = idsOf(activities);
   await sql`
     delete from enrollment_activities dropped
     where ${isAnyOf('enrollmentId', enrollmentIds)} and not ${isAnyOf('activityId', activityIds)} and done_on is null

@@ -1,5 +1,5 @@
 import { development, developmentRefusals, type MentoringSession } from '@cloud-hr/contract/development';
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf } from '@cloud-hr/rules/lists';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findOne, implement, ownEmployeeId, updateRecord, type Scope } from '#pipeline';
@@ -15,7 +15,7 @@ export async function sessionsOf({ db }: Scope, mentorshipId: string): Promise<M
     .orderBy('date', 'desc')
     .orderBy('id')
     .execute();
-  const ids = sessions.map(({ id }) => id);
+  const ids = idsOf(sessions);
   const items = await db
     .selectFrom('actionItems')
     .selectAll()
@@ -55,7 +55,7 @@ async function saveItems(
 ) {
   const before = await db.selectFrom('actionItems').select('id').where('sessionId', '=', sessionId).execute();
   const rows = withIds(items, before).map((item, place) => ({ ...item, sessionId, place }));
-  const kept = rows.map(({ id }) => id);
+  const kept = idsOf(rows);
   await db
     .deleteFrom('actionItems')
     .where('sessionId', '=', sessionId)

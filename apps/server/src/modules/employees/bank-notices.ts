@@ -1,4 +1,4 @@
-import { indexBy } from '@cloud-hr/rules/lists';
+import { idsOf, indexBy } from '@cloud-hr/rules/lists';
 import type { Texts } from '@cloud-hr/rules/text';
 import { isEmail, sendMessageLater } from '#modules/auth';
 import { findCompany } from '#modules/companies';
@@ -18,7 +18,7 @@ const text = {
 
 /** This guards against diverted pay, so it also reaches those whom notifications do not mail. */
 export async function tellOfBankChanges(scope: Scope, people: readonly EmployeeRecord[]): Promise<void> {
-  const ids = people.map(({ id }) => id);
+  const ids = idsOf(people);
   const body = text.bankChangedBy(scope.actor.name, (await findCompany(scope)).name);
   await notify(
     scope,

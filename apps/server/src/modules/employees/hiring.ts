@@ -1,4 +1,5 @@
 import { employeeLabels, employees, hiringRefusals, INDONESIA, type NewEmployee } from '@cloud-hr/contract/employees';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { formatRupiah } from '@cloud-hr/rules/money';
 import { DAWN, FOREVER, formatDate, yearOf } from '@cloud-hr/rules/time';
 import { bpjsProgrammes, loopFinder, nextEmployeeNumber } from '@cloud-hr/rules/worker';
@@ -97,10 +98,7 @@ export async function hireEmployees(scope: Scope, hires: readonly Hire[]): Promi
     'movements',
     hires.map((hire) => movementRow(scope, hire, headOffice.id)),
   );
-  await applyMovements(
-    scope,
-    hires.map(({ id }) => id),
-  );
+  await applyMovements(scope, idsOf(hires));
   for (const hire of hires)
     audit(scope, { subject: hire.fullName, employeeId: hire.id, changes: changesBetween(null, hire, auditedFields) });
 }

@@ -1,5 +1,6 @@
 import type { Paging } from '@cloud-hr/contract/core';
 import { employees, type EmployeeRow } from '@cloud-hr/contract/employees';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
@@ -109,10 +110,6 @@ export const listHandlers = implement(employees, {
       .orderBy('searchText')
       .limit(SUGGESTIONS)
       .execute();
-    return rowsOn(
-      scope,
-      found.map(({ id }) => id),
-      scope.today,
-    );
+    return rowsOn(scope, idsOf(found), scope.today);
   },
 });

@@ -1,5 +1,5 @@
 import type { Person } from '@cloud-hr/contract/employees';
-import { indexBy, unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, indexBy, unique } from '@cloud-hr/rules/lists';
 import type { PtkpStatus } from '@cloud-hr/rules/taxpayer';
 import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
@@ -51,10 +51,7 @@ export async function findPeople(scope: Scope, ids: readonly string[]): Promise<
 
 /** Adds to each row the `Person` that its `employeeId` names, in one query. */
 export async function withPeople<Row extends { employeeId: string }>(scope: Scope, rows: readonly Row[]) {
-  const people = await findPeople(
-    scope,
-    rows.map(({ employeeId }) => employeeId),
-  );
+  const people = await findPeople(scope, employeeIdsOf(rows));
   return rows.flatMap((row) => {
     const employee = people.get(row.employeeId);
     return employee ? [{ ...row, employee }] : [];

@@ -1,4 +1,5 @@
 import { fileRefusals, files, uploadTypes } from '@cloud-hr/contract/files';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { addMinutes, MINUTES_PER_DAY } from '@cloud-hr/rules/time';
 import { fileTypeFromBuffer } from 'file-type';
 import { defineDailyJob, findOne, implement, type Scope } from '#pipeline';
@@ -48,8 +49,5 @@ export const discardUnclaimed = defineDailyJob('files.discardUnclaimed', async (
     .where('createdAt', '<', addMinutes(scope.now, -MINUTES_PER_DAY))
     .forUpdate()
     .execute();
-  await discardFiles(
-    scope,
-    unclaimed.map(({ id }) => id),
-  );
+  await discardFiles(scope, idsOf(unclaimed));
 });

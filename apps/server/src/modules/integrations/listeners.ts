@@ -1,4 +1,4 @@
-import { inBatches } from '@cloud-hr/rules/lists';
+import { idsOf, inBatches } from '@cloud-hr/rules/lists';
 import { addDays } from '@cloud-hr/rules/time';
 import { clocksRecorded } from '#modules/attendance';
 import { employeeDeleting, employeesChanged } from '#modules/employees';
@@ -42,8 +42,5 @@ export const announceTodaysMovements = defineDailyJob('integrations.announceToda
     .where('validFrom', '=', today)
     .union(db.selectFrom('employees').select('id').where('endDate', '=', addDays(today, -1)))
     .execute();
-  await announceEmployees(
-    scope,
-    moved.map(({ id }) => id),
-  );
+  await announceEmployees(scope, idsOf(moved));
 });

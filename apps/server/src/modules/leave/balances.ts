@@ -8,7 +8,7 @@ import {
   leaveStatement,
   type LeaveDays,
 } from '@cloud-hr/rules/leave';
-import { indexBy, unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, idsOf, indexBy, unique } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { earlier, later, rangeOfYear, yearOf, type LocalDate } from '@cloud-hr/rules/time';
 import { employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
@@ -68,7 +68,7 @@ export async function setOpeningBalances(
     .where(isAnyOf('id', unique(balances.map(({ leaveTypeId }) => leaveTypeId))))
     .forNoKeyUpdate()
     .execute();
-  const accounts = await loadAccounts(scope, unique(balances.map(({ employeeId }) => employeeId)), types);
+  const accounts = await loadAccounts(scope, unique(employeeIdsOf(balances)), types);
   const opened = accounts.flatMap((saved) => {
     const opening = wanted.get(saved.employeeId + saved.leaveTypeId);
     if (!opening) return [];
@@ -106,14 +106,7 @@ export const balanceHandlers = implement(leave, {
       .where(containsWords('searchText', search));
     if (orgUnitId) people = people.where('orgUnitId', '=', orgUnitId);
     const page = await findPage(people.orderBy('searchText').orderBy('employees.id'), paging);
-    const accounts = indexBy(
-      await loadAccounts(
-        scope,
-        page.items.map(({ id }) => id),
-        [type],
-      ),
-      ({ employeeId }) => employeeId,
-    );
+    const accounts = indexBy(await loadAccounts(scope, idsOf(page.items), [type]), ({ employeeId }) => employeeId);
     const items = page.items.flatMap((employee) => {
       const account = accounts.get(employee.id);
       return account ? { employee, ...leaveBalance(asOf(account, scope.today, year), year) } : [];

@@ -1,5 +1,5 @@
 import { chargesByYear, daysUsableOn, takenEntry, reversalOf, type LeaveDays } from '@cloud-hr/rules/leave';
-import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, indexBy } from '@cloud-hr/rules/lists';
 import type { Scope } from '#pipeline';
 import { adding, asOf, leaveTypesOf, loadAccounts, saveAccounts, type Account } from './accounts';
 import { leaveOf } from './booked';
@@ -9,7 +9,7 @@ import { recountLeave } from './recounting';
 export async function withoutLeaveAfterExit(scope: Scope, accounts: readonly Account[]): Promise<Account[]> {
   const beyond = await leaveOf(scope, {
     statuses: ['approved'],
-    employeeIds: accounts.map(({ employeeId }) => employeeId),
+    employeeIds: employeeIdsOf(accounts),
   })
     .innerJoin('employees', 'employees.id', 'requests.employeeId')
     .whereRef('requests.toDate', '>', 'employees.endDate')

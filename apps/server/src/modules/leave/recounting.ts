@@ -1,5 +1,5 @@
 import { chargesByYear, checkBalance, leaveDaysIn, reversalOf, takenEntry, type LeaveDay } from '@cloud-hr/rules/leave';
-import { unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, unique } from '@cloud-hr/rules/lists';
 import { addDays, earlier, FOREVER, later, type LocalDate } from '@cloud-hr/rules/time';
 import { isDeepStrictEqual } from 'node:util';
 import { findCalendars } from '#modules/calendar';
@@ -22,7 +22,7 @@ async function findMiscounted(scope: Scope, employeeIds: readonly string[] | nul
     from: standing.map(({ from }) => from).reduce(earlier),
     to: standing.map(({ to }) => to).reduce(later),
   };
-  const calendars = await findCalendars(scope, unique(standing.map(({ employeeId }) => employeeId)), range);
+  const calendars = await findCalendars(scope, unique(employeeIdsOf(standing)), range);
   return standing.flatMap((leave) => {
     const recounted = leaveDaysIn(leave, calendars.daysOf(leave.employeeId), leave).filter(
       ({ date }) => date <= (leave.endDate ?? FOREVER),

@@ -1,5 +1,6 @@
 import type { Refusal } from '@cloud-hr/contract/core';
 import { organization, positionLabels, positionRefusals, type Position } from '@cloud-hr/contract/organization';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { audit, changesBetween, findOne, implement, updateRecord, type Scope } from '#pipeline';
@@ -38,7 +39,7 @@ export async function deletePositions(
     .where('deletedOn', 'is', null)
     .forUpdate()
     .execute();
-  const ids = doomed.map((position) => position.id);
+  const ids = idsOf(doomed);
   const { employees } = await findOne(
     termsDuring(scope, { from: today, to: FOREVER })
       .select(sql<number>`count(distinct employees.id)`.as('employees'))

@@ -1,4 +1,4 @@
-import { groupBy, inBatches, unique } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf, inBatches, unique } from '@cloud-hr/rules/lists';
 import { addMinutes } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { notified } from '#modules/notifications';
@@ -34,7 +34,7 @@ export const checkReceipts = defineDailyTask('push.checkReceipts', async (servic
   const readyBefore = addMinutes(services.clock.now(), -RECEIPT_READY_MINUTES);
   const tickets = await db.selectFrom('pushTickets').selectAll().where('sentAt', '<', readyBefore).execute();
   for (const batch of inBatches(tickets, RECEIPTS_PER_CALL)) {
-    const ids = batch.map(({ id }) => id);
+    const ids = idsOf(batch);
     const receipts = await pushService(services.settings)?.receipts(ids);
     await heed(
       services,

@@ -1,5 +1,5 @@
 import type { DayFigures } from '@cloud-hr/contract/reports';
-import { indexBy } from '@cloud-hr/rules/lists';
+import { idsOf, indexBy } from '@cloud-hr/rules/lists';
 import { datesIn, overlapOf, rangeOfPeriod, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import { loadPlans, tallyAttendanceOf } from '#modules/attendance';
 import { findCompany } from '#modules/companies';
@@ -18,7 +18,7 @@ export async function readDays(scope: Scope, period: Period): Promise<DayFigures
     .where('mustClock', '=', true)
     .where(employedDuring(range))
     .execute();
-  const ids = people.map(({ id }) => id);
+  const ids = idsOf(people);
   const plans = await loadPlans(scope, ids, range);
   const days = datesIn(range).map((date) => ({ date, attended: 0, onLeave: 0, absent: 0 }));
   const byDate = indexBy(days, ({ date }) => date);

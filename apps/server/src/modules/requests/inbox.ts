@@ -1,5 +1,5 @@
 import { requests } from '@cloud-hr/contract/requests';
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf } from '@cloud-hr/rules/lists';
 import { addDays } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { defineDailyJob, implement, pageFrom, type Scope } from '#pipeline';
@@ -32,13 +32,7 @@ export const inboxHandlers = implement(requests, {
     );
     const { items: page, ...counts } = pageFrom(waiting, paging);
     const summarize = await summarizer(scope, page);
-    const files = groupBy(
-      await attachmentsOf(
-        scope,
-        page.map(({ id }) => id),
-      ),
-      ({ requestId }) => requestId,
-    );
+    const files = groupBy(await attachmentsOf(scope, idsOf(page)), ({ requestId }) => requestId);
     return {
       items: page.map((request) => ({
         ...summarize(request),
