@@ -1,8 +1,8 @@
 import { appraisalRefusals } from '@cloud-hr/contract/appraisal';
 import { refusals } from '@cloud-hr/contract/core';
-import { joinWordings } from '@cloud-hr/rules/text';
 import type { Selectable, Updateable } from 'kysely';
-import { audit, findOne, type Change, type Scope } from '#pipeline';
+import { auditEmployee } from '#modules/employees';
+import { findOne, type Change, type Scope } from '#pipeline';
 import type { Tables } from '#platform/database';
 
 export type Cycle = Selectable<Tables['appraisalCycles']>;
@@ -48,11 +48,6 @@ export async function change({ db }: Scope, id: string, values: Updateable<Table
 }
 
 /** No score is written here before it is final, since an HR Admin could read their own in the audit log. */
-export async function auditAppraisal(
-  scope: Scope,
-  { employeeId, cycle }: Locked,
-  changes: Change[] = [],
-): Promise<void> {
-  const { fullName } = await findOne(scope.db.selectFrom('employees').select('fullName').where('id', '=', employeeId));
-  audit(scope, { subject: joinWordings([fullName, cycle.period]), employeeId, changes });
+export function auditAppraisal(scope: Scope, { employeeId, cycle }: Locked, changes: Change[] = []): Promise<void> {
+  return auditEmployee(scope, employeeId, cycle.period, changes);
 }

@@ -1,9 +1,9 @@
 import { attendance, consentLabels, privacyNotice, type ConsentState } from '@cloud-hr/contract/attendance';
 import type { Instant } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
+import { auditEmployee } from '#modules/employees';
 import { implement, ownEmployeeId, type Scope } from '#pipeline';
 import { json, takeTurn } from '#platform/database';
-import { auditPerson } from './people';
 import { eraseWithdrawn } from './retention';
 import { findRules } from './settings';
 
@@ -40,7 +40,7 @@ export const consentHandlers = implement(attendance, {
       .values({ employeeId, given, notice, retentionDays, at: scope.now })
       .execute();
     if (!given) await eraseWithdrawn(scope, employeeId);
-    await auditPerson(scope, employeeId, [
+    await auditEmployee(scope, employeeId, null, [
       { field: consentField, from: null, to: consentLabels[given ? 'given' : 'declined'] },
     ]);
   },

@@ -17,12 +17,11 @@ import {
   type TimeZone,
 } from '@cloud-hr/rules/time';
 import { findCalendars } from '#modules/calendar';
-import { checkManages, findPeople } from '#modules/employees';
+import { auditEmployee, checkManages, findPeople } from '#modules/employees';
 import { withdrawRequest } from '#modules/requests';
 import { audit, changesBetween, findOne, implement, type Scope } from '#pipeline';
 import { insertMany } from '#platform/database';
 import { attendanceDaysOf, type Attendance } from './days';
-import { auditPerson } from './people';
 import { keyOf, widened, type EmployeeDay } from './times';
 
 /** Turns typed times into a checked correction of the day as it stands. */
@@ -75,7 +74,10 @@ export const correctionHandlers = implement(attendance, {
   async correctDay(scope, { employeeId, date, reason, ...times }) {
     await checkManages(scope, 'job', [employeeId]);
     const { day, correction, zone } = await prepareCorrection(scope, { employeeId, date }, times);
-    await auditPerson(scope, employeeId, [...timeChanges(day, correction, zone), withReason(reason)], formatDate(date));
+    await auditEmployee(scope, employeeId, formatDate(date), [
+      ...timeChanges(day, correction, zone),
+      withReason(reason),
+    ]);
     const row = { ...correction, employeeId, reason, by: scope.actor.name, recordedAt: scope.now };
     return findOne(scope.db.insertInto('attendanceCorrections').values(row).returning('id'));
   },
@@ -103,6 +105,6 @@ export const correctionHandlers = implement(attendance, {
     const { employeeId, date, requestId } = removed;
     if (requestId) await withdrawRequest(scope, requestId);
     const zone = (await findCalendars(scope, [employeeId], { from: date, to: date })).timeZoneOf(employeeId, date);
-    await auditPerson(scope, employeeId, timeChanges(removed, null, zone), formatDate(date));
+    await auditEmployee(scope, employeeId, formatDate(date), timeChanges(removed, null, zone));
   },
 });

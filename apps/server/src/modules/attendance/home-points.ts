@@ -1,13 +1,13 @@
 import { attendance, workPlanLabels, workPlanRefusals } from '@cloud-hr/contract/attendance';
 import type { GeoPoint } from '@cloud-hr/rules/attendance';
 import { sql } from 'kysely';
+import { auditEmployee } from '#modules/employees';
 import { implement, ownEmployeeId, type Scope } from '#pipeline';
 import { json } from '#platform/database';
-import { auditPerson } from './people';
 
 /** False if `onlyIf` kept the earlier point. The audit log is not told where someone lives. */
 async function saveHome(scope: Scope, employeeId: string, point: GeoPoint, onlyIf = sql<boolean>`true`) {
-  await auditPerson(scope, employeeId, [{ field: workPlanLabels.home, from: null, to: workPlanLabels.isSet }]);
+  await auditEmployee(scope, employeeId, null, [{ field: workPlanLabels.home, from: null, to: workPlanLabels.isSet }]);
   const home = json<GeoPoint | null>(point);
   const saved = await scope.db
     .insertInto('workPlans')
@@ -29,7 +29,9 @@ export const homePointHandlers = implement(attendance, {
   },
 
   async removeHomePoint(scope, { employeeId }) {
-    await auditPerson(scope, employeeId, [{ field: workPlanLabels.home, from: workPlanLabels.isSet, to: null }]);
+    await auditEmployee(scope, employeeId, null, [
+      { field: workPlanLabels.home, from: workPlanLabels.isSet, to: null },
+    ]);
     await scope.db
       .updateTable('workPlans')
       .set({ home: sql`null` })

@@ -1,8 +1,7 @@
-import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { FOREVER, type DateRange } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
-import { audit, can, findOne, type Change, type Scope } from '#pipeline';
+import { can, type Scope } from '#pipeline';
 import { containsWords } from '#platform/database';
 
 export interface PeopleFilter {
@@ -46,15 +45,4 @@ export function faceVisibleTo(scope: Scope): RawBuilder<boolean> {
 /** Those employed today or later. */
 export function currentPeople(scope: Scope, filter: PeopleFilter) {
   return peopleDuring(scope, { from: scope.today, to: FOREVER }, filter, scope.today);
-}
-
-/** Notes a change under an employee's name. Refuses one who is not this company's. */
-export async function auditPerson(
-  scope: Scope,
-  employeeId: string,
-  changes: Change[],
-  detail?: Wording,
-): Promise<void> {
-  const { fullName } = await findOne(scope.db.selectFrom('employees').select('fullName').where('id', '=', employeeId));
-  audit(scope, { subject: joinWordings([fullName, detail]), employeeId, changes });
 }

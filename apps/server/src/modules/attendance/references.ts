@@ -1,11 +1,12 @@
 import { attendance, faceRefusals } from '@cloud-hr/contract/attendance';
 import { sql } from 'kysely';
+import { auditEmployee } from '#modules/employees';
 import { readFile, storeFile } from '#modules/files';
 import { findOne, findPage, implement, type Scope } from '#pipeline';
 import { json } from '#platform/database';
 import { FACE_MODEL, readFacesInPool } from '#platform/faces';
 import { consentStateOf, latestAnswer, takePersonsTurn } from './consent';
-import { auditPerson, currentPeople, faceVisibleTo } from './people';
+import { currentPeople, faceVisibleTo } from './people';
 import { inspectPhoto, oneFaceOf } from './photos';
 import { findSelfie } from './records';
 import { eraseReferences } from './retention';
@@ -31,7 +32,7 @@ async function setReference(scope: Scope, employeeId: string, upload: File): Pro
     .insertInto('faceReferences')
     .values({ employeeId, fileId, embedding: json(embedding), model: FACE_MODEL, setBy: actor.name, setAt: now })
     .execute();
-  await auditPerson(scope, employeeId, []);
+  await auditEmployee(scope, employeeId, null);
 }
 
 export const referenceHandlers = implement(attendance, {
@@ -65,7 +66,7 @@ export const referenceHandlers = implement(attendance, {
   },
 
   async removeReferencePhoto(scope, { employeeId }) {
-    await auditPerson(scope, employeeId, []);
+    await auditEmployee(scope, employeeId, null);
     await eraseReferences(scope, sql`employee_id = ${employeeId}`);
   },
 });

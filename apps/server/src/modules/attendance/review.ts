@@ -3,10 +3,10 @@ import { clockKindLabels } from '@cloud-hr/rules/attendance';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatInstant, periodOf } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { withPeople } from '#modules/employees';
+import { auditEmployee, withPeople } from '#modules/employees';
 import { notify } from '#modules/notifications';
 import { changesBetween, findOne, findPage, implement, type AuditedFields, type Scope } from '#pipeline';
-import { auditPerson, reviewedBy } from './people';
+import { reviewedBy } from './people';
 import { isAppClock, toRecord, type RecordRow } from './records';
 import { eraseWithdrawn } from './retention';
 
@@ -54,12 +54,8 @@ export const reviewHandlers = implement(attendance, {
     if (record.review !== was) throw recordRefusals.alreadyReviewed();
     const decided = { review: decision, reviewNote: note, reviewedBy: scope.actor.name, updatedAt: scope.now };
     await scope.db.updateTable('clockRecords').set(decided).where(isAppClock(id)).execute();
-    await auditPerson(
-      scope,
-      record.employeeId,
-      changesBetween<Pick<RecordRow, 'review' | 'reviewNote'>>(record, decided, auditedFields),
-      describeClock(record),
-    );
+    const changes = changesBetween<Pick<RecordRow, 'review' | 'reviewNote'>>(record, decided, auditedFields);
+    await auditEmployee(scope, record.employeeId, describeClock(record), changes);
     await eraseWithdrawn(scope, record.employeeId);
     if (decision === 'rejected' && was !== 'rejected') await tellOfRejection(scope, record);
   },

@@ -1,11 +1,10 @@
 import { development, developmentRefusals } from '@cloud-hr/contract/development';
 import { sql } from 'kysely';
-import { visibleTo } from '#modules/employees';
+import { auditEmployee, visibleTo } from '#modules/employees';
 import { claimUpload, discardFiles, readFile } from '#modules/files';
 import { findOne, implement, type Scope } from '#pipeline';
 import { lockEnrollment } from './enrollments';
 import { tickChanges } from './items';
-import { auditFor } from './people';
 
 const EVIDENCE_PER_ACTIVITY = 10;
 
@@ -25,7 +24,7 @@ export const activityHandlers = implement(development, {
         .where(({ and }) => and({ enrollmentId: id, activityId }))
         .returning('title'),
     );
-    await auditFor(scope, employeeId, title, tickChanges(done));
+    await auditEmployee(scope, employeeId, title, tickChanges(done));
   },
 
   async addEvidence(scope, { id, activityId, fileId, note }) {
@@ -46,7 +45,7 @@ export const activityHandlers = implement(development, {
     if (held.length >= EVIDENCE_PER_ACTIVITY)
       throw developmentRefusals.tooMuchEvidence({ limit: EVIDENCE_PER_ACTIVITY });
     if (fileId) await claimUpload(scope, fileId);
-    await auditFor(scope, employeeId, title);
+    await auditEmployee(scope, employeeId, title);
     return findOne(
       db
         .insertInto('activityEvidence')
@@ -78,6 +77,6 @@ export const activityHandlers = implement(development, {
         .returning('fileId'),
     );
     if (fileId) await discardFiles(scope, [fileId]);
-    await auditFor(scope, employeeId, programName);
+    await auditEmployee(scope, employeeId, programName);
   },
 });

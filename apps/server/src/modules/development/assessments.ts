@@ -9,14 +9,14 @@ import {
 import { formatRupiah } from '@cloud-hr/rules/money';
 import { formatDate } from '@cloud-hr/rules/time';
 import { sql, type Selectable, type Updateable } from 'kysely';
-import { visibleTo } from '#modules/employees';
+import { auditEmployee, visibleTo } from '#modules/employees';
 import { notify } from '#modules/notifications';
 import { can, changesBetween, demand, findOne, findPage, implement, updateRecord, type Scope } from '#pipeline';
 import { containsWords, json, type Tables } from '#platform/database';
 import { criteriaFor, requireCriteria } from './criteria';
 import { seesMentorship } from './mentorships';
 import { messages } from './messages';
-import { auditFor, checkEmployed, checkLeads, ledBy, peopleById } from './people';
+import { checkEmployed, checkLeads, ledBy, peopleById } from './people';
 
 export type StoredAssessment = Selectable<Tables['assessments']>;
 
@@ -55,7 +55,7 @@ export async function announce(scope: Scope, id: string, before: StoredAssessmen
     promotionSalary: { label: labels.promotionSalary, show: formatRupiah, needs: 'pay.read' },
     result: { label: labels.result, show: (result) => assessmentResultLabels[result] },
   });
-  await auditFor(scope, employeeId, assessmentTypeLabels[type], changes);
+  await auditEmployee(scope, employeeId, assessmentTypeLabels[type], changes);
   if (assessorId === before?.assessorId) return;
   await notify(scope, [
     { to: { employeeId: assessorId }, ...messages.toAssess(id, person(employeeId).fullName, dueDate) },
@@ -154,6 +154,6 @@ export const assessmentHandlers = implement(development, {
       where id = ${mentorshipId} and not exists (select from mentoring_sessions where mentorship_id = mentorships.id)`.execute(
       scope.db,
     );
-    await auditFor(scope, employeeId, assessmentTypeLabels[type]);
+    await auditEmployee(scope, employeeId, assessmentTypeLabels[type]);
   },
 });

@@ -8,7 +8,7 @@ import {
 import { idsOf, indexBy, unique } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { sql } from 'kysely';
-import { checkManages, employedDuring, withPeople } from '#modules/employees';
+import { auditEmployee, checkManages, employedDuring, withPeople } from '#modules/employees';
 import { discardFiles } from '#modules/files';
 import { notify, type Notification } from '#modules/notifications';
 import { audit, can, changesBetween, findOne, implement, ownEmployeeId, type Scope } from '#pipeline';
@@ -16,7 +16,7 @@ import { insertMany, isAnyOf, type JsonText } from '#platform/database';
 import { competenciesBuiltBy, lockEnrollment } from './enrollments';
 import { recordLevels } from './levels';
 import { messages } from './messages';
-import { auditFor, checkEmployed, checkLeads } from './people';
+import { checkEmployed, checkLeads } from './people';
 import { copyActivities } from './programs';
 
 const presentLevels = sql<JsonText<Record<string, number>>>`(
@@ -92,7 +92,7 @@ export const enrollingHandlers = implement(development, {
     await notify(scope, [
       { to: await managerOrHr(scope, employeeId), ...messages.askedToJoin(id, name, scope.actor.name) },
     ]);
-    await auditFor(scope, employeeId, name);
+    await auditEmployee(scope, employeeId, name);
     return { id };
   },
 
@@ -110,7 +110,7 @@ export const enrollingHandlers = implement(development, {
       .where('id', '=', id)
       .execute();
     await notify(scope, [{ to: { employeeId }, ...messages.declined(id, programName) }]);
-    await auditFor(scope, employeeId, joinWordings([programName, enrollmentStatusLabels.declined]));
+    await auditEmployee(scope, employeeId, joinWordings([programName, enrollmentStatusLabels.declined]));
   },
 
   async evaluateEnrollment(scope, { id, levels, ...evaluation }) {
@@ -128,7 +128,7 @@ export const enrollingHandlers = implement(development, {
       .where('id', '=', id)
       .execute();
     await notify(scope, [{ to: { employeeId }, ...messages.evaluated(id, programName) }]);
-    await auditFor(scope, employeeId, programName, changesBetween(null, evaluation, evaluationLabels));
+    await auditEmployee(scope, employeeId, programName, changesBetween(null, evaluation, evaluationLabels));
   },
 
   async deleteEnrollment(scope, { id }) {
@@ -146,6 +146,6 @@ export const enrollingHandlers = implement(development, {
       evidence.flatMap(({ fileId }) => fileId ?? []),
     );
     await scope.db.deleteFrom('enrollments').where('id', '=', id).execute();
-    await auditFor(scope, employeeId, programName);
+    await auditEmployee(scope, employeeId, programName);
   },
 });

@@ -1,10 +1,11 @@
 import { development, levelLabels, type LevelSource } from '@cloud-hr/contract/development';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { sql } from 'kysely';
+import { auditEmployee } from '#modules/employees';
 import { changesBetween, implement, type Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
 import { checkLevels } from './competencies';
-import { auditFor, checkLeads } from './people';
+import { checkLeads } from './people';
 
 interface Levels {
   employeeId: string;
@@ -67,7 +68,7 @@ async function admitChange(
     .where(({ and }) => and(key))
     .executeTakeFirst();
   const changes = changesBetween({ level: before?.[column] }, { level }, { level: levelLabels[column] });
-  await auditFor(scope, key.employeeId, joinWordings(names), changes);
+  await auditEmployee(scope, key.employeeId, joinWordings(names), changes);
 }
 
 export const levelHandlers = implement(development, {

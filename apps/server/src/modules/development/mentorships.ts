@@ -1,12 +1,12 @@
 import { development, mentoringLabels } from '@cloud-hr/contract/development';
 import { formatDate } from '@cloud-hr/rules/time';
 import { sql, type Insertable } from 'kysely';
-import { visibleTo } from '#modules/employees';
+import { auditEmployee, visibleTo } from '#modules/employees';
 import { notify } from '#modules/notifications';
 import { changesBetween, findOne, findPage, implement, updateRecord, type Scope } from '#pipeline';
 import { containsWords, type Tables } from '#platform/database';
 import { messages } from './messages';
-import { auditFor, checkEmployed, checkLeads, ledBy, peopleById } from './people';
+import { checkEmployed, checkLeads, ledBy, peopleById } from './people';
 import { sessionsOf } from './sessions';
 
 interface Pair {
@@ -59,7 +59,7 @@ async function announce(scope: Scope, id: string, before: Found | null): Promise
     targetDate: { label: mentoringLabels.targetDate, show: formatDate },
     endedOn: { label: mentoringLabels.endedOn, show: formatDate },
   });
-  await auditFor(scope, after.menteeId, after.mentor.fullName, changes);
+  await auditEmployee(scope, after.menteeId, after.mentor.fullName, changes);
   if (after.mentorId === before?.mentorId) return;
   const message = messages.paired(id, after.mentor.fullName, after.mentee.fullName);
   await notify(
@@ -124,6 +124,6 @@ export const mentorshipHandlers = implement(development, {
     const { menteeId, mentor } = await findMentorship(scope, id);
     await checkLeads(scope, menteeId);
     await scope.db.deleteFrom('mentorships').where('id', '=', id).execute();
-    await auditFor(scope, menteeId, mentor.fullName);
+    await auditEmployee(scope, menteeId, mentor.fullName);
   },
 });

@@ -2,10 +2,9 @@ import { refusals } from '@cloud-hr/contract/core';
 import { developmentRefusals } from '@cloud-hr/contract/development';
 import type { Person } from '@cloud-hr/contract/employees';
 import { unique } from '@cloud-hr/rules/lists';
-import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { sql, type RawBuilder } from 'kysely';
 import { checkManages, findPeople, managedBy } from '#modules/employees';
-import { audit, can, demand, type Change, type Scope } from '#pipeline';
+import { can, demand, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 
 /** Reads these people in one query, and then gives each by id. */
@@ -36,9 +35,4 @@ export async function checkEmployed({ db, today }: Scope, ids: readonly string[]
   if (found.length < unique(ids).length) throw refusals.notFound();
   const leaver = found.find(({ endDate }) => endDate !== null && endDate < today);
   if (leaver) throw developmentRefusals.hasLeft({ fullName: leaver.fullName });
-}
-
-export async function auditFor(scope: Scope, employeeId: string, what: Wording, changes: Change[] = []): Promise<void> {
-  const { fullName } = await findPerson(scope, employeeId);
-  audit(scope, { subject: joinWordings([fullName, what]), employeeId, changes });
 }

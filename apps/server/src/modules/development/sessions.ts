@@ -2,10 +2,10 @@ import { development, developmentRefusals, type MentoringSession } from '@cloud-
 import { groupBy, idsOf } from '@cloud-hr/rules/lists';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
+import { auditEmployee } from '#modules/employees';
 import { findOne, implement, ownEmployeeId, updateRecord, type Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
 import { tickChanges, withIds } from './items';
-import { auditFor } from './people';
 
 export async function sessionsOf({ db }: Scope, mentorshipId: string): Promise<MentoringSession[]> {
   const sessions = await db
@@ -71,7 +71,7 @@ export const sessionHandlers = implement(development, {
     const menteeId = await lockOwnPair(scope, session.mentorshipId);
     const { id } = await findOne(scope.db.insertInto('mentoringSessions').values(session).returning('id'));
     await saveItems(scope, id, actionItems);
-    await auditFor(scope, menteeId, formatDate(session.date));
+    await auditEmployee(scope, menteeId, formatDate(session.date));
     return { id };
   },
 
@@ -79,13 +79,13 @@ export const sessionHandlers = implement(development, {
     const { menteeId } = await lockOwnSession(scope, session.id);
     await updateRecord(scope, 'mentoringSessions', session);
     await saveItems(scope, session.id, actionItems);
-    await auditFor(scope, menteeId, formatDate(session.date));
+    await auditEmployee(scope, menteeId, formatDate(session.date));
   },
 
   async deleteSession(scope, { id }) {
     const { menteeId, date } = await lockOwnSession(scope, id);
     await scope.db.deleteFrom('mentoringSessions').where('id', '=', id).execute();
-    await auditFor(scope, menteeId, formatDate(date));
+    await auditEmployee(scope, menteeId, formatDate(date));
   },
 
   async tickActionItem(scope, { id, itemId, done }) {
@@ -97,6 +97,6 @@ export const sessionHandlers = implement(development, {
         .where(({ and }) => and({ sessionId: id, id: itemId }))
         .returning('id'),
     );
-    await auditFor(scope, menteeId, formatDate(date), tickChanges(done));
+    await auditEmployee(scope, menteeId, formatDate(date), tickChanges(done));
   },
 });

@@ -14,8 +14,19 @@ import { taxMethodLabels, taxTreatmentLabels } from '@cloud-hr/rules/taxpayer';
 import { joinWordings, type Phrase, type Wording } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import { bpjsProgrammeLabels, bpjsProgrammes, religionLabels } from '@cloud-hr/rules/worker';
-import type { AuditedFields } from '#pipeline';
+import { audit, findOne, type AuditedFields, type Change, type Scope } from '#pipeline';
 import type { EmployeeRecord } from './tables';
+
+/** Notes a change under an employee's name. Refuses one who is not this company's. */
+export async function auditEmployee(
+  scope: Scope,
+  employeeId: string,
+  what: Wording | null,
+  changes: Change[] = [],
+): Promise<void> {
+  const { fullName } = await findOne(scope.db.selectFrom('employees').select('fullName').where('id', '=', employeeId));
+  audit(scope, { subject: joinWordings([fullName, what]), employeeId, changes });
+}
 
 /** An audited field whose values a manager may not see. */
 export function confidential<Value>(label: Phrase, show?: (value: Value) => Wording) {

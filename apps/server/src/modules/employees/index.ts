@@ -11,7 +11,7 @@ import { reminderHandlers, sendReminders } from './reminders';
 import { removalHandlers } from './removal';
 import { signInHandlers } from './sign-in';
 
-export { confidential } from './audited';
+export { auditEmployee, confidential } from './audited';
 export { editEmployees, type EmployeeEdit } from './bulk-edits';
 export { checkDates } from './checks';
 export * from './events';
