@@ -1,21 +1,13 @@
 import { FOREVER, type DateRange } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
+import { inOrBelowUnit } from '#modules/organization';
 import { can, type Scope } from '#pipeline';
 import { containsWords } from '#platform/database';
 
 export interface PeopleFilter {
   search?: string;
   orgUnitId?: string | null;
-}
-
-function inOrBelow(orgUnitId: string): RawBuilder<boolean> {
-  return sql`positions.org_unit_id in (
-    with recursive units as (
-      select ${orgUnitId}::uuid as id
-      union
-      select child.id from org_units child join units on child.parent_id = units.id
-    ) select id from units)`;
 }
 
 /** By name, those whom the actor may see and who were employed in a range, as they stood at its end. */
@@ -27,7 +19,7 @@ export function peopleDuring(scope: Scope, range: DateRange, { search, orgUnitId
     .where(containsWords('searchText', search))
     .orderBy('searchText')
     .orderBy('employees.id');
-  return orgUnitId ? people.where(inOrBelow(orgUnitId)) : people;
+  return orgUnitId ? people.where(inOrBelowUnit('orgUnitId', orgUnitId)) : people;
 }
 
 /** Whose faces the actor may see, besides their own. Narrower than `managedBy`: seeing everyone's pay is not enough. */

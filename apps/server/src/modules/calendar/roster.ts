@@ -1,15 +1,14 @@
 import { calendar, type RosterDay } from '@cloud-hr/contract/calendar';
 import { describeShift, shiftKey, type Shift } from '@cloud-hr/rules/calendar';
 import { employeeIdsOf, groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
-import { lineageFinder } from '@cloud-hr/rules/organization';
 import { joinWordings, type Texts } from '@cloud-hr/rules/text';
 import { covers, formatDay, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { checkManages, employedDuring, employeesOn, findPeople, personColumns, visibleTo } from '#modules/employees';
 import { notify } from '#modules/notifications';
-import { listUnits } from '#modules/organization';
+import { inOrBelowUnit } from '#modules/organization';
 import { audit, findOne, findPage, implement, ownEmployeeId, type Scope } from '#pipeline';
-import { containsWords, isAnyOf } from '#platform/database';
+import { containsWords } from '#platform/database';
 import { findCalendars, findRosterDays } from './calendars';
 import { setRosterDays } from './roster-days';
 
@@ -45,12 +44,6 @@ async function rosterDaysFinder(scope: Scope, ids: string[], range: DateRange) {
       isException: exceptions.has(cellKey({ employeeId: id, date })),
       isEmployed: covers({ from: joinDate, to: endDate }, date),
     }));
-}
-
-async function unitsFrom(scope: Scope, topId: string): Promise<string[]> {
-  const units = await listUnits(scope);
-  const lineageOf = lineageFinder(units);
-  return idsOf(units).filter((id) => lineageOf(id).includes(topId));
 }
 
 /** Gives back the exceptions that were there. */
@@ -111,7 +104,7 @@ export const rosterHandlers = implement(calendar, {
       .where(visibleTo(scope, 'job', 'employees.id'))
       .where(employedDuring({ from, to }))
       .where(containsWords('searchText', search));
-    if (orgUnitId) people = people.where(isAnyOf('orgUnitId', await unitsFrom(scope, orgUnitId)));
+    if (orgUnitId) people = people.where(inOrBelowUnit('orgUnitId', orgUnitId));
     const page = await findPage(people.orderBy('searchText').orderBy('employees.id'), paging);
     const daysOf = await rosterDaysFinder(scope, idsOf(page.items), { from, to });
     return { ...page, items: page.items.map((employee) => ({ employee, days: daysOf(employee) })) };

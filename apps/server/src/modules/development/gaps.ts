@@ -4,6 +4,7 @@ import { groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { checkVisible, employedDuring, employeesOn, managedBy, personColumns } from '#modules/employees';
+import { inOrBelowUnit } from '#modules/organization';
 import { findPage, implement, type Scope } from '#pipeline';
 import { containsWords } from '#platform/database';
 import { levelsOf } from './levels';
@@ -14,7 +15,7 @@ function teamOf(scope: Scope, orgUnitId?: string) {
   const team = employeesOn(scope, scope.today)
     .where(managedBy(scope, 'talent', 'employees.id'))
     .where(employedDuring({ from: scope.today, to: FOREVER }));
-  return orgUnitId ? team.where('positions.orgUnitId', '=', orgUnitId) : team;
+  return orgUnitId ? team.where(inOrBelowUnit('orgUnitId', orgUnitId)) : team;
 }
 
 /** An employee is shown what they could ask to join or are already in; their manager, all that can be assigned. */

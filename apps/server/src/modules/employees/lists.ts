@@ -4,6 +4,7 @@ import { idsOf } from '@cloud-hr/rules/lists';
 import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
+import { inOrBelowUnit } from '#modules/organization';
 import { implement, type Scope } from '#pipeline';
 import { containsWords, prepared } from '#platform/database';
 import { employedDuring, findPeople } from './people';
@@ -34,13 +35,8 @@ export function rowsOn({ db }: Scope, ids: readonly string[], day: LocalDate): P
   return prepared(db, query);
 }
 
-const inOrUnderUnit = (unitId: string) => sql`position_id = any(array(
-  with recursive units as (
-    select ${unitId}::uuid as id
-    union
-    select child.id from org_units child join units on child.parent_id = units.id
-  )
-  select id from positions where org_unit_id in (select id from units)))`;
+const holdsPositionIn = (unitId: string) =>
+  sql`position_id = any(array(select id from positions where ${inOrBelowUnit('orgUnitId', unitId)}))`;
 
 function holdsJob(
   { orgUnitId, positionId, managerId, locationId, workerType }: Filters,
@@ -49,7 +45,7 @@ function holdsJob(
   const conditions = Object.entries({ positionId, managerId, locationId, workerType })
     .filter(([, value]) => value)
     .map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
-  if (orgUnitId) conditions.push(inOrUnderUnit(orgUnitId));
+  if (orgUnitId) conditions.push(holdsPositionIn(orgUnitId));
   if (conditions.length === 0) return sql`true`;
   // `is true` keeps this a hashed set. As a join it is quadratic until the tables are analysed.
   return sql`(id in (select employee_id from employee_terms

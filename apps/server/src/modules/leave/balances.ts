@@ -12,6 +12,7 @@ import { employeeIdsOf, idsOf, indexBy, unique } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { earlier, later, rangeOfYear, yearOf, type LocalDate } from '@cloud-hr/rules/time';
 import { employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
+import { inOrBelowUnit } from '#modules/organization';
 import { audit, findOne, findPage, implement, ownEmployeeId, type Scope } from '#pipeline';
 import { containsWords, isAnyOf } from '#platform/database';
 import {
@@ -104,7 +105,7 @@ export const balanceHandlers = implement(leave, {
       .where(employedDuring(rangeOfYear(year)))
       .where('workerType', '<>', 'nonEmployee')
       .where(containsWords('searchText', search));
-    if (orgUnitId) people = people.where('orgUnitId', '=', orgUnitId);
+    if (orgUnitId) people = people.where(inOrBelowUnit('orgUnitId', orgUnitId));
     const page = await findPage(people.orderBy('searchText').orderBy('employees.id'), paging);
     const accounts = indexBy(await loadAccounts(scope, idsOf(page.items), [type]), ({ employeeId }) => employeeId);
     const items = page.items.flatMap((employee) => {

@@ -5,6 +5,7 @@ import { datesIn, rangeOfPeriod, type DateRange } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findHolidays } from '#modules/calendar';
 import { employeesOn, personColumns, visibleTo } from '#modules/employees';
+import { inOrBelowUnit } from '#modules/organization';
 import { STANDING } from '#modules/requests';
 import { findPage, implement, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
@@ -38,7 +39,7 @@ export async function pageOfAway(query: ReturnType<typeof awayDuring>, paging: P
 
 function teamAway(scope: Scope, range: DateRange, orgUnitId?: string) {
   const away = awayDuring(scope, range).where(visibleTo(scope, 'job', 'employees.id'));
-  return orgUnitId ? away.where('orgUnitId', '=', orgUnitId) : away;
+  return orgUnitId ? away.where(inOrBelowUnit('orgUnitId', orgUnitId)) : away;
 }
 
 export const teamHandlers = implement(leave, {

@@ -6,7 +6,7 @@ import { unitHandlers } from './units';
 
 export { extendTree, type NewPosition, type NewUnit } from './extending';
 export { findTreeHistory } from './history';
-export { findUnit, listUnits } from './tree';
+export { findUnit, inOrBelowUnit, listUnits } from './tree';
 
 export const organizationModule = defineModule(
   organization,
