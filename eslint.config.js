@@ -35,6 +35,13 @@ const zones = [
   ...sealed(`${app}/features`),
 ];
 
+/** Metro would put the whole of these in the web's first screen. */
+const tooLarge = {
+  'lucide-react-native': 'Import each icon by its own path.',
+  '@shopify/flash-list': 'Use LongList.',
+  zod: 'Declare the schema in the contract.',
+};
+
 export default defineConfig(
   { ignores: ['**/dist', '**/.expo', '**/public', '.data', 'test-results'] },
   js.configs.recommended,
@@ -81,7 +88,7 @@ export default defineConfig(
       ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { paths: [{ name: 'lucide-react-native', allowTypeImports: true }] },
+        { paths: Object.entries(tooLarge).map(([name, message]) => ({ name, message, allowTypeImports: true })) },
       ],
     },
   },

@@ -1,2 +1,1 @@
-export { RootLayout as default } from '#screens/shell/RootLayout';
-export { CrashScreen as ErrorBoundary } from '#screens/shell/CrashScreen';
+export { RootLayout as default, CrashScreen as ErrorBoundary } from '#features/shell';

@@ -12,13 +12,17 @@ export interface Company extends Membership {
 
 export const MembershipContext = createContext<Membership | undefined>(undefined);
 
-export function useCompany(): Company {
-  const membership = use(MembershipContext);
-  if (!membership) throw new Error('No company is chosen');
+export function toCompany(membership: Membership): Company {
   const held = permissionsOf(membership.roles);
   return {
     ...membership,
     today: localDateAt(new Date().toISOString(), membership.timeZone),
     can: (permission) => held.includes(permission),
   };
+}
+
+export function useCompany(): Company {
+  const membership = use(MembershipContext);
+  if (!membership) throw new Error('No company is chosen');
+  return toCompany(membership);
 }

@@ -1,7 +1,6 @@
 import { describeIssue, Refusal, refusals, type InputOf, type Operation } from '@cloud-hr/contract/core';
 import { files } from '@cloud-hr/contract/files';
 import type { Phrase } from '@cloud-hr/rules/text';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { get, useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
@@ -9,6 +8,7 @@ import type { z } from 'zod';
 import { useSay, type Failure, type Form } from '#ui';
 import { useWrite, type Outcome } from './actions';
 import { failureOf } from './failures';
+import { resolverFor } from './resolver';
 
 export type FormValues<Op extends Operation> = Extract<InputOf<Op>, FieldValues>;
 
@@ -33,9 +33,7 @@ export function useOperationForm<Op extends Operation>(
   const [shownFields] = useState(() => new Set<string>());
 
   const form = useForm<Values>({
-    resolver: zodResolver(op.input as z.ZodType<Values, Values>, {
-      error: (issue) => say(describeIssue(issue)),
-    }),
+    resolver: resolverFor(op.input as z.ZodType<Values, Values>, say),
     defaultValues: values,
     // Once told of another's edit, the form takes it in and keeps the user's own changes on top.
     values: followsRecord ? (values as Values) : undefined,

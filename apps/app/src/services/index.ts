@@ -4,5 +4,4 @@ export * from './files/files';
 export type { FeatureFlags } from './flags/featureFlags';
 export * from './location/locator';
 export type * from './outbox/clockStore';
-export type { OpenedPush } from './push/push';
 export * from './services';

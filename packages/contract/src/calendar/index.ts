@@ -5,6 +5,7 @@ import { rosterOperations } from './roster';
 import { scheduleOperations } from './schedules';
 
 export * from './assignments';
+export * from './forms';
 export * from './holidays';
 export * from './roster';
 export * from './schedules';

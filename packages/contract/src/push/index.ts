@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { area, noInput, operation, shown } from '../core';
 
+/** What a pushed notification carries for the app to open. */
+export const OpenedPush = z.object({ companyId: z.string(), link: z.string().regex(/^\/(?!\/)/) });
+export type OpenedPush = z.infer<typeof OpenedPush>;
+
 export const push = area('push', {
   getStatus: operation({
     route: 'GET /push',

@@ -1,1 +1,1 @@
-export { CompanyLayout as default } from '#screens/shell/CompanyLayout';
+export { CompanyLayout as default } from '#features/shell';

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '#screens/auth/AccountScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/auth'), 'AccountScreen');

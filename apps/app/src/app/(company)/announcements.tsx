@@ -1,1 +1,3 @@
-export { AnnouncementsScreen as default } from '#screens/announcements/AnnouncementsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/announcements'), 'AnnouncementsScreen');

@@ -1,1 +1,3 @@
-export { ApprovalsScreen as default } from '#screens/requests/inbox/ApprovalsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/requests'), 'ApprovalsScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '#screens/attendance/history/HistoryScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/attendance'), 'HistoryScreen');

@@ -1,1 +1,3 @@
-export { ClockScreen as default } from '#screens/attendance/clock/ClockScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/attendance'), 'ClockScreen');

@@ -1,1 +1,3 @@
-export { LeaveScreen as default } from '#screens/leave/LeaveScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/leave'), 'LeaveScreen');

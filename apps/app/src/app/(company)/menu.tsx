@@ -1,1 +1,1 @@
-export { MenuScreen as default } from '#screens/shell/MenuScreen';
+export { MenuScreen as default } from '#features/shell';

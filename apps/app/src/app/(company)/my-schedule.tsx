@@ -1,1 +1,3 @@
-export { MyScheduleScreen as default } from '#screens/calendar/MyScheduleScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/calendar'), 'MyScheduleScreen');

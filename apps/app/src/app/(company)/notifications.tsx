@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '#screens/notifications/NotificationsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/notifications'), 'NotificationsScreen');

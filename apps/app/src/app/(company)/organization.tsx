@@ -1,1 +1,3 @@
-export { OrganizationScreen as default } from '#screens/organization/OrganizationScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/organization'), 'OrganizationScreen');

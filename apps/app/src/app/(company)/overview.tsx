@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from '#screens/reports/OverviewScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/reports'), 'OverviewScreen');

@@ -1,1 +1,3 @@
-export { OwnProfileScreen as default } from '#screens/employees/profile/ProfileScreens';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/employees'), 'OwnProfileScreen');

@@ -1,1 +1,3 @@
-export { SchedulesScreen as default } from '#screens/calendar/SchedulesScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/calendar'), 'SchedulesScreen');

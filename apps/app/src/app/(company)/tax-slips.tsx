@@ -1,1 +1,3 @@
-export { TaxSlipsScreen as default } from '#screens/tax/TaxSlipsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/tax'), 'TaxSlipsScreen');

@@ -1,1 +1,3 @@
-export { TeamAttendanceScreen as default } from '#screens/attendance/team/TeamAttendanceScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/attendance'), 'TeamAttendanceScreen');

@@ -1,1 +1,3 @@
-export { TeamLeaveScreen as default } from '#screens/leave/team/TeamLeaveScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/leave'), 'TeamLeaveScreen');

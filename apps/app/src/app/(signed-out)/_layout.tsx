@@ -1,1 +1,1 @@
-export { SignedOutLayout as default } from '#screens/auth/SignedOutLayout';
+export { SignedOutLayout as default } from '#features/auth';

@@ -1,1 +1,3 @@
-export { RegisterScreen as default } from '#screens/auth/RegisterScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/auth'), 'RegisterScreen');

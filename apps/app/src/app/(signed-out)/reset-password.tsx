@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from '#screens/auth/ResetPasswordScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/auth'), 'ResetPasswordScreen');

@@ -1,1 +1,3 @@
-export { CodeSignInScreen as default } from '#screens/auth/CodeSignInScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/auth'), 'CodeSignInScreen');

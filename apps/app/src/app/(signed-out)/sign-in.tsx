@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '#screens/auth/SignInScreen';
+export { SignInScreen as default } from '#features/auth';

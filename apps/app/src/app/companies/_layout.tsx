@@ -1,1 +1,1 @@
-export { SignedInLayout as default } from '#screens/auth/SignedInLayout';
+export { SignedInLayout as default } from '#features/auth';

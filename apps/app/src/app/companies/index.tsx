@@ -1,1 +1,3 @@
-export { CompanyPickerScreen as default } from '#screens/companies/CompanyPickerScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/companies'), 'CompanyPickerScreen');

@@ -1,1 +1,3 @@
-export { NewCompanyScreen as default } from '#screens/companies/NewCompanyScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/companies'), 'NewCompanyScreen');

@@ -1,1 +1,3 @@
-export { TwoStepRequiredScreen as default } from '#screens/auth/security/TwoStepRequiredScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/auth'), 'TwoStepRequiredScreen');

@@ -1,1 +1,4 @@
+export { SignedInLayout } from './SignedInLayout';
+export { SignedOutLayout } from './SignedOutLayout';
+export { SignInScreen } from './SignInScreen';
 export { SignOutButton } from './SignOutButton';

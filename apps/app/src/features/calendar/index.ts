@@ -1,1 +1,3 @@
-export { HolidaysNotice } from './holidays/HolidaysNotice';
+import { onDemand } from '#ui';
+
+export const HolidaysNotice = onDemand(() => import('./screens'), 'HolidaysNotice');

@@ -1,4 +1,7 @@
+import { onDemand } from '#ui';
+
 export { LocationField, LocationInput } from './locations/LocationField';
-export { MinimumWageNotice } from './locations/MinimumWageNotice';
-export { MinimumWages } from './locations/MinimumWages';
-export { SetupChecklist } from './setup/SetupChecklist';
+
+export const MinimumWageNotice = onDemand(() => import('./screens'), 'MinimumWageNotice');
+export const MinimumWages = onDemand(() => import('./screens'), 'MinimumWages');
+export const SetupChecklist = onDemand(() => import('./screens'), 'SetupChecklist');

@@ -1,1 +1,3 @@
-export { EmployeePay } from './amounts/EmployeePay';
+import { onDemand } from '#ui';
+
+export const EmployeePay = onDemand(() => import('./screens'), 'EmployeePay');

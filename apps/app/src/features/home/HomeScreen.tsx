@@ -1,56 +1,78 @@
-import { joinWordings, type Texts } from '@cloud-hr/rules/text';
+import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDay } from '@cloud-hr/rules/time';
 import { useCompany, useSession } from '#data';
 import { AnnouncementsCard } from '#features/announcements';
 import { TodayCard } from '#features/attendance';
 import { HolidaysNotice } from '#features/calendar';
 import { MinimumWageNotice, SetupChecklist } from '#features/companies';
-import { NotificationBell } from '#features/notifications';
-import { OpenTasksCard } from '#features/tasks';
-import { LeaveCard } from '#features/leave';
-import { ApprovalsCard } from '#features/requests';
-import { FiguresToConfirmCard } from '#features/law';
-import { LatestPayslipCard, ThrDeadlinesCard } from '#features/payroll';
 import { RemindersCard } from '#features/employees';
-import { Columns, Screen, Stack } from '#ui';
+import { FiguresToConfirmCard } from '#features/law';
+import { LeaveCard } from '#features/leave';
+import { NotificationBell } from '#features/notifications';
+import { LatestPayslipCard, ThrDeadlinesCard } from '#features/payroll';
+import { ApprovalsCard } from '#features/requests';
+import { ShortcutsCard, useHasSidebar } from '#features/shell';
+import { OpenTasksCard } from '#features/tasks';
+import { MyTaxSlips } from '#features/tax';
+import { Columns, Notice, Screen, Stack } from '#ui';
+import { text } from './text';
 
-const text = { greeting: (name: string) => ({ id: `Halo, ${name}`, en: `Hello, ${name}` }) } satisfies Texts;
+/** Drawing one of these fetches its whole feature, which an employee is spared. */
+function AdminCards() {
+  const { can } = useCompany();
+  return (
+    <>
+      {can('company.manage') && <SetupChecklist />}
+      {can('pay.manage') && <MinimumWageNotice />}
+      {can('calendar.manage') && <HolidaysNotice />}
+      {can('payroll.manage') && <FiguresToConfirmCard />}
+      {can('payroll.manage') && <ThrDeadlinesCard />}
+    </>
+  );
+}
 
-/** Each card reads its own data, and draws nothing when it has nothing for this user. */
+/** What there is to do, then what there is to know. Each card draws nothing when it has nothing for this user. */
+function MemberCards() {
+  return (
+    <Columns minWidth={380}>
+      <Stack>
+        <TodayCard />
+        <AdminCards />
+        <ApprovalsCard />
+        <OpenTasksCard />
+      </Stack>
+      <Stack>
+        <LeaveCard />
+        <LatestPayslipCard />
+        <AnnouncementsCard />
+        <RemindersCard />
+        <ShortcutsCard />
+      </Stack>
+    </Columns>
+  );
+}
+
+function LeaverCards() {
+  return (
+    <>
+      <Notice>{text.hasLeft(useCompany().companyName)}</Notice>
+      <LatestPayslipCard />
+      <MyTaxSlips />
+    </>
+  );
+}
+
 export function HomeScreen() {
-  const { companyName, today } = useCompany();
+  const { companyName, today, roles } = useCompany();
+  const hasLeft = roles.includes('leaver');
   return (
     <Screen
       title={text.greeting(useSession().account?.name ?? '')}
       subtitle={joinWordings([formatDay(today), companyName])}
-      aside={<NotificationBell />}
+      aside={!useHasSidebar() && <NotificationBell />}
+      narrow={hasLeft}
     >
-      <Columns minWidth={380}>
-        <Stack>
-          <TodayCard />
-          <></>
-          <SetupChecklist />
-          <MinimumWageNotice />
-          <HolidaysNotice />
-          <></>
-          <ApprovalsCard />
-          <></>
-          <FiguresToConfirmCard />
-          <></>
-          <ThrDeadlinesCard />
-          <></>
-          <OpenTasksCard />
-        </Stack>
-        <Stack>
-          <LeaveCard />
-          <></>
-          <LatestPayslipCard />
-          <></>
-          <AnnouncementsCard />
-          <></>
-          <RemindersCard />
-        </Stack>
-      </Columns>
+      {hasLeft ? <LeaverCards /> : <MemberCards />}
     </Screen>
   );
 }

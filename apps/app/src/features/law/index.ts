@@ -1,1 +1,4 @@
-export { ConfirmYearNotice, FiguresToConfirmCard } from './notices/FiguresToConfirm';
+import { onDemand } from '#ui';
+
+export const ConfirmYearNotice = onDemand(() => import('./screens'), 'ConfirmYearNotice');
+export const FiguresToConfirmCard = onDemand(() => import('./screens'), 'FiguresToConfirmCard');

@@ -1,3 +1,6 @@
+import { onDemand } from '#ui';
+
 export * from './LeaveCard';
 export * from './LeaveDialog';
-export * from './LeavePanel';
+
+export const LeavePanel = onDemand(() => import('./screens'), 'LeavePanel');

@@ -1,1 +1,3 @@
-export { EmployeeLoans } from './EmployeeLoans';
+import { onDemand } from '#ui';
+
+export const EmployeeLoans = onDemand(() => import('./screens'), 'EmployeeLoans');

@@ -1,3 +1,6 @@
+import { onDemand } from '#ui';
+
 export * from './LatestPayslipCard';
-export * from './LockRequestPanel';
-export * from './ThrDeadlinesCard';
+
+export const LockRequestPanel = onDemand(() => import('./screens'), 'LockRequestPanel');
+export const ThrDeadlinesCard = onDemand(() => import('./screens'), 'ThrDeadlinesCard');

@@ -1,7 +1,8 @@
+import type { OpenedPush } from '@cloud-hr/contract/push';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { api, useCall, useRead, useSession } from '#data';
-import { useServices, type OpenedPush } from '#services';
+import { useServices } from '#services';
 
 /** Registers this phone for the session, and opens what a tapped notification is about. Draws nothing. */
 export function PushListener() {

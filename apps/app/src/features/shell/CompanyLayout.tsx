@@ -1,7 +1,7 @@
 import { Redirect, usePathname } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { CompanyDataProvider, useSession } from '#data';
 import { ClockSender } from '#features/attendance';
 import { PushListener } from '#features/push';
@@ -10,8 +10,7 @@ import { Screens } from './Screens';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 import { text } from './text';
-
-const SIDEBAR_FROM_WIDTH = 800;
+import { useHasSidebar } from './useHasSidebar';
 
 function OfflineBanner() {
   return (
@@ -26,7 +25,7 @@ function OfflineBanner() {
 
 export function CompanyLayout() {
   const { account, membership, isServerAway } = useSession();
-  const hasSidebar = useWindowDimensions().width >= SIDEBAR_FROM_WIDTH;
+  const hasSidebar = useHasSidebar();
   const path = usePathname();
   // Someone who arrives by a link goes on to it after signing in. Someone who signs out starts afresh.
   const [params] = useState(account || path === '/' ? {} : { next: path });

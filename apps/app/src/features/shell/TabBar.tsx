@@ -2,14 +2,14 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany } from '#data';
 import { Icon, radius, Row, space, Stack, Text, Touchable, useColors, useSay } from '#ui';
-import { mayOpen, type Destination } from './destination';
+import { isOffered, type Destination } from './destination';
 import { approvals, clock, employees, home, payroll, payslips, requests } from './navigation';
 import { text } from './text';
 import { useIsCurrent } from './useIsCurrent';
 
 const menu: Destination = { href: '/menu', label: text.menu, icon: LayoutGrid, needs: () => true };
 
-/** The first four that a role may open become its tabs. For an employee, Clock lands in the middle. */
+/** The first four that a role is offered become its tabs. For an employee, Clock lands in the middle. */
 const candidates = [home, requests, clock, approvals, payslips, employees, payroll];
 
 function Tab({ href, label, icon }: Destination) {
@@ -42,7 +42,7 @@ function Tab({ href, label, icon }: Destination) {
 export function TabBar() {
   const company = useCompany();
   const { card, line } = useColors();
-  const tabs = [...candidates.filter((destination) => mayOpen(company, destination)).slice(0, 4), menu];
+  const tabs = [...candidates.filter((destination) => isOffered(company, destination)).slice(0, 4), menu];
   return (
     <Row
       role="navigation"

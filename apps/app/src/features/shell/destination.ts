@@ -3,12 +3,17 @@ import type { Phrase } from '@cloud-hr/rules/text';
 import { useCompany, type Company } from '#data';
 import type { Glyph } from '#ui';
 
+type Need = Permission | ((company: Company) => boolean);
+
 export interface Destination {
   href: string;
   label: Phrase;
   detail?: Phrase;
   icon: Glyph;
-  needs: Permission | ((company: Company) => boolean);
+  /** Who finds it in the menus. */
+  needs: Need;
+  /** Who may also reach it by a link. */
+  admits?: Need;
 }
 
 export interface DestinationGroup {
@@ -16,16 +21,19 @@ export interface DestinationGroup {
   destinations: Destination[];
 }
 
-export const mayOpen = (company: Company, { needs }: Destination): boolean =>
-  typeof needs === 'string' ? company.can(needs) : needs(company);
+const meets = (company: Company, need: Need) => (typeof need === 'string' ? company.can(need) : need(company));
 
-/** The groups with only what the user's roles may open. */
+export const isOffered = (company: Company, { needs }: Destination): boolean => meets(company, needs);
+
+export const mayOpen = (company: Company, { needs, admits = needs }: Destination): boolean => meets(company, admits);
+
+/** The groups with only what the user's roles are offered. */
 export function useOpenGroups(groups: DestinationGroup[]): DestinationGroup[] {
   const company = useCompany();
   return groups
     .map((group) => ({
       ...group,
-      destinations: group.destinations.filter((destination) => mayOpen(company, destination)),
+      destinations: group.destinations.filter((destination) => isOffered(company, destination)),
     }))
     .filter(({ destinations }) => destinations.length > 0);
 }

@@ -50,8 +50,9 @@ export const approvals: Destination = {
   href: '/approvals',
   label: { id: 'Persetujuan', en: 'Approvals' },
   icon: Inbox,
-  // A delegate with no role of their own reaches the inbox from Home.
   needs: ({ roles, can }) => roles.includes('manager') || can('reports.read'),
+  // A delegate with no role of their own reaches the inbox from Home.
+  admits: 'requests.decide',
 };
 export const employees: Destination = {
   href: '/employees',
@@ -64,6 +65,24 @@ export const payroll: Destination = {
   label: { id: 'Penggajian', en: 'Payroll' },
   icon: Banknote,
   needs: 'payroll.read',
+};
+export const teamAttendance: Destination = {
+  href: '/team-attendance',
+  label: { id: 'Kehadiran tim', en: 'Team attendance' },
+  icon: UserCheck,
+  needs: 'attendance.review',
+};
+export const closing: Destination = {
+  href: '/closing',
+  label: { id: 'Tutup bulan', en: 'Close the month' },
+  icon: BookCheck,
+  needs: 'payroll.read',
+};
+export const overview: Destination = {
+  href: '/overview',
+  label: { id: 'Ringkasan', en: 'Overview' },
+  icon: ChartColumn,
+  needs: 'reports.read',
 };
 
 export const navigation: DestinationGroup[] = [
@@ -91,12 +110,7 @@ export const navigation: DestinationGroup[] = [
     destinations: [
       approvals,
       employees,
-      {
-        href: '/team-attendance',
-        label: { id: 'Kehadiran tim', en: 'Team attendance' },
-        icon: UserCheck,
-        needs: 'attendance.review',
-      },
+      teamAttendance,
       {
         href: '/team-leave',
         label: { id: 'Cuti tim', en: 'Team leave' },
@@ -116,7 +130,7 @@ export const navigation: DestinationGroup[] = [
     title: { id: 'Gaji dan pajak', en: 'Pay and tax' },
     destinations: [
       payroll,
-      { href: '/closing', label: { id: 'Tutup bulan', en: 'Close the month' }, icon: BookCheck, needs: 'payroll.read' },
+      closing,
       { href: '/tax-slips', label: { id: 'Bukti potong', en: 'Tax slips' }, icon: FileText, needs: 'payroll.read' },
       { href: '/loans', label: { id: 'Pinjaman', en: 'Loans' }, icon: HandCoins, needs: 'payroll.read' },
       {
@@ -153,7 +167,7 @@ export const navigation: DestinationGroup[] = [
   {
     title: { id: 'Perusahaan', en: 'Company' },
     destinations: [
-      { href: '/overview', label: { id: 'Ringkasan', en: 'Overview' }, icon: ChartColumn, needs: 'reports.read' },
+      overview,
       { href: '/imports', label: { id: 'Impor data', en: 'Import data' }, icon: FileUp, needs: 'imports.run' },
       { href: '/settings', label: text.settings, icon: Settings, needs: 'audit.read' },
     ],

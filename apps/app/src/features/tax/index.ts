@@ -1,2 +1,5 @@
-export { MyTaxSlips } from './issued/MyTaxSlips';
+import { onDemand } from '#ui';
+
 export { useClosingMonth } from './useClosingMonth';
+
+export const MyTaxSlips = onDemand(() => import('./screens'), 'MyTaxSlips');

@@ -1,5 +1,6 @@
+import { OpenedPush } from '@cloud-hr/contract/push';
 import * as Notifications from 'expo-notifications';
-import { OpenedPush, type Push } from './push';
+import type { Push } from './push';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({

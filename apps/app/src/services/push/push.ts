@@ -1,7 +1,4 @@
-import { z } from 'zod';
-
-export const OpenedPush = z.object({ companyId: z.string(), link: z.string().regex(/^\/(?!\/)/) });
-export type OpenedPush = z.infer<typeof OpenedPush>;
+import type { OpenedPush } from '@cloud-hr/contract/push';
 
 export interface Push {
   /** Asks for permission the first time. Null if it is refused. */

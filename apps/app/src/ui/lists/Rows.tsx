@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, use, useState, type ReactElement } from 'react';
 import { View, type Role } from 'react-native';
 import { Button } from '../actions/Button';
 import { FillContext } from '../screen/FillContext';
 import { usePullToRefresh } from '../screen/refreshing';
 import { uiText } from '../text';
+import { LongList } from './LongList';
 
 const ROWS_AT_A_TIME = 50;
 
@@ -22,7 +22,7 @@ export function Rows<Item>({ role, items, loadMore, children }: RowsProps<Item>)
 
   if (use(FillContext)) {
     return (
-      <FlashList
+      <LongList
         {...pullToRefresh}
         role={role}
         tabIndex={0}

@@ -1,1 +1,3 @@
-export { CycleScreen as default } from '#screens/appraisal/cycles/CycleScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/appraisal'), 'CycleScreen');

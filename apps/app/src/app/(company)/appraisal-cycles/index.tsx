@@ -1,1 +1,3 @@
-export { CyclesScreen as default } from '#screens/appraisal/cycles/CyclesScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/appraisal'), 'CyclesScreen');

@@ -1,1 +1,3 @@
-export { AppraisalScreen as default } from '#screens/appraisal/AppraisalScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/appraisal'), 'AppraisalScreen');

@@ -1,1 +1,3 @@
-export { AppraisalsScreen as default } from '#screens/appraisal/AppraisalsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/appraisal'), 'AppraisalsScreen');

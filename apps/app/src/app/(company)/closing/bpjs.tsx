@@ -1,1 +1,3 @@
-export { ContributionsScreen as default } from '#screens/closing/bpjs/ContributionsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/closing'), 'ContributionsScreen');

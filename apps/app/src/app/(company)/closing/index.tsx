@@ -1,1 +1,3 @@
-export { ClosingScreen as default } from '#screens/closing/ClosingScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/closing'), 'ClosingScreen');

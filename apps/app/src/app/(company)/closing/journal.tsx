@@ -1,1 +1,3 @@
-export { JournalScreen as default } from '#screens/closing/books/JournalScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/closing'), 'JournalScreen');

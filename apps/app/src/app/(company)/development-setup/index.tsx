@@ -1,1 +1,3 @@
-export { DevelopmentSetupScreen as default } from '#screens/development/DevelopmentSetupScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/development'), 'DevelopmentSetupScreen');

@@ -1,1 +1,3 @@
-export { DevelopmentScreen as default } from '#screens/development/DevelopmentScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/development'), 'DevelopmentScreen');

@@ -1,1 +1,3 @@
-export { EmployeeScreen as default } from '#screens/employees/profile/ProfileScreens';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/employees'), 'EmployeeScreen');

@@ -1,1 +1,3 @@
-export { EmployeesScreen as default } from '#screens/employees/list/EmployeesScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/employees'), 'EmployeesScreen');

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '#screens/employees/reminders/RemindersScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/employees'), 'RemindersScreen');

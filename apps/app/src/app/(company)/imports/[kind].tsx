@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '#screens/imports/flow/ImportScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/imports'), 'ImportScreen');

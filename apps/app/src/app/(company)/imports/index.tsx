@@ -1,1 +1,3 @@
-export { ImportsScreen as default } from '#screens/imports/ImportsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/imports'), 'ImportsScreen');

@@ -1,1 +1,3 @@
-export { LoanScreen as default } from '#screens/loans/LoanScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/loans'), 'LoanScreen');

@@ -1,1 +1,3 @@
-export { LoansScreen as default } from '#screens/loans/LoansScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/loans'), 'LoansScreen');

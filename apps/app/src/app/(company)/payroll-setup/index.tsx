@@ -1,1 +1,3 @@
-export { PayrollSetupScreen as default } from '#screens/compensation/PayrollSetupScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/compensation'), 'PayrollSetupScreen');

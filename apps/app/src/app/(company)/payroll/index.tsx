@@ -1,1 +1,3 @@
-export { RunsScreen as default } from '#screens/payroll/runs/RunsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/payroll'), 'RunsScreen');

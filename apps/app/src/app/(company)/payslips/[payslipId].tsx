@@ -1,1 +1,3 @@
-export { PayslipScreen as default } from '#screens/payroll/payslips/PayslipScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/payroll'), 'PayslipScreen');

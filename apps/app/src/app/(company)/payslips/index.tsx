@@ -1,1 +1,3 @@
-export { PayslipsScreen as default } from '#screens/payroll/payslips/PayslipsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/payroll'), 'PayslipsScreen');

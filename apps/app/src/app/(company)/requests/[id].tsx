@@ -1,1 +1,3 @@
-export { RequestScreen as default } from '#screens/requests/RequestScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/requests'), 'RequestScreen');

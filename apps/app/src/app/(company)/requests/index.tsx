@@ -1,1 +1,3 @@
-export { RequestsScreen as default } from '#screens/requests/RequestsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/requests'), 'RequestsScreen');

@@ -1,1 +1,3 @@
-export { ManageAnnouncementsScreen as default } from '#screens/announcements/ManageAnnouncementsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/announcements'), 'ManageAnnouncementsScreen');

@@ -1,1 +1,3 @@
-export { AttendanceSettingsScreen as default } from '#screens/attendance/settings/AttendanceSettingsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/attendance'), 'AttendanceSettingsScreen');

@@ -1,1 +1,3 @@
-export { AuditLogScreen as default } from '#screens/audit/AuditLogScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/audit'), 'AuditLogScreen');

@@ -1,1 +1,3 @@
-export { CompanyScreen as default } from '#screens/companies/profile/CompanyScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/companies'), 'CompanyScreen');

@@ -1,1 +1,3 @@
-export { DataExportScreen as default } from '#screens/imports/archive/DataExportScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/imports'), 'DataExportScreen');

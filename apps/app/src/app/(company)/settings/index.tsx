@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '#screens/shell/SettingsScreen';
+export { SettingsScreen as default } from '#features/shell';

@@ -1,1 +1,3 @@
-export { IntegrationsScreen as default } from '#screens/integrations/IntegrationsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/integrations'), 'IntegrationsScreen');

@@ -1,1 +1,3 @@
-export { LeaveTypesScreen as default } from '#screens/leave/types/LeaveTypesScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/leave'), 'LeaveTypesScreen');

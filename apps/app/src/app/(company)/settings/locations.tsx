@@ -1,1 +1,3 @@
-export { LocationsScreen as default } from '#screens/companies/locations/LocationsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/companies'), 'LocationsScreen');

@@ -1,1 +1,3 @@
-export { SignInPolicyScreen as default } from '#screens/auth/security/SignInPolicyScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/auth'), 'SignInPolicyScreen');

@@ -1,1 +1,3 @@
-export { UsersScreen as default } from '#screens/companies/users/UsersScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/companies'), 'UsersScreen');

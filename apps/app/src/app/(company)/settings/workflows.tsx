@@ -1,1 +1,3 @@
-export { WorkflowsScreen as default } from '#screens/requests/workflows/WorkflowsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/requests'), 'WorkflowsScreen');

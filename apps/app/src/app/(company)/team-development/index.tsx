@@ -1,1 +1,3 @@
-export { TeamDevelopmentScreen as default } from '#screens/development/TeamDevelopmentScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/development'), 'TeamDevelopmentScreen');

@@ -1,11 +1,22 @@
 import type { RosterRow } from '@cloud-hr/contract/calendar';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { abbreviated, dayOf, weekdayName, weekdayOf, type LocalDate } from '@cloud-hr/rules/time';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCompany } from '#data';
-import { radius, Row, space, Stack, Text, Touchable, useColors, useIsWide, usePullToRefresh, useSay } from '#ui';
+import {
+  LongList,
+  radius,
+  Row,
+  space,
+  Stack,
+  Text,
+  Touchable,
+  useColors,
+  useIsWide,
+  usePullToRefresh,
+  useSay,
+} from '#ui';
 import { DayTile, describeDay } from '../DayTile';
 import { text } from './text';
 import type { Selection } from './useSelection';
@@ -105,7 +116,7 @@ export function RosterGrid({
       }}
     >
       <Dates dates={rows[0]?.days.map(({ date }) => date) ?? []} />
-      <FlashList
+      <LongList
         {...usePullToRefresh()}
         data={rows}
         extraData={selection.cells}

@@ -1,11 +1,10 @@
-import { ShiftDetails } from '@cloud-hr/contract/calendar';
+import { OneShift } from '@cloud-hr/contract/calendar';
 import { describeAllowances, describeShift, distinctShifts, shiftKey, type Shift } from '@cloud-hr/rules/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { z } from 'zod';
 import { api, useAction, useOperationForm, useRead } from '#data';
 import { commonText, Dialog, Divider, FormDialog, ListRow, Stack, Text } from '#ui';
 import { ShiftFields } from '../schedules/ShiftFields';
@@ -24,7 +23,7 @@ const allOn = (cells: Cell[], shift: Shift | null) => ({
 });
 
 function OtherHoursDialog({ cells, onDone, onClose }: PickerProps) {
-  const input = z.object({ shift: ShiftDetails }).transform(({ shift }) => allOn(cells, shift));
+  const input = OneShift.transform(({ shift }) => allOn(cells, shift));
   const form = useOperationForm(
     { ...api.calendar.setRoster, input },
     {

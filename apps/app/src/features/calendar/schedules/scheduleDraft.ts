@@ -1,31 +1,23 @@
-import { MAX_CYCLE_DAYS, ShiftDetails } from '@cloud-hr/contract/calendar';
+import { MAX_CYCLE_DAYS, SchedulePattern } from '@cloud-hr/contract/calendar';
 import { saying } from '@cloud-hr/contract/core';
 import { A_MONDAY, distinctShifts, isFixedWeek, shiftKey, type WorkSchedule } from '@cloud-hr/rules/calendar';
 import type { LocalDate } from '@cloud-hr/rules/time';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { api } from '#data';
 import { text } from './text';
 
-/** The form lists each shift once with its days, where the API lists each day with its shift. */
-const Pattern = z.object({
-  pattern: z.enum(['week', 'rotation']),
-  cycleDays: z.int().min(1).max(MAX_CYCLE_DAYS),
-  shifts: z.array(ShiftDetails.safeExtend({ days: z.array(z.int()) })),
-});
-type Pattern = z.infer<typeof Pattern>;
-
-export function daysOf({ pattern, cycleDays }: Pattern): number[] {
+export function daysOf({ pattern, cycleDays }: SchedulePattern): number[] {
   return Array.from({ length: pattern === 'week' ? 7 : Math.min(cycleDays, MAX_CYCLE_DAYS) }, (_, day) => day);
 }
 
-export function cycleOf(draft: Pattern): WorkSchedule['cycle'] {
+export function cycleOf(draft: SchedulePattern): WorkSchedule['cycle'] {
   return daysOf(draft).map((day) => draft.shifts.find(({ days }) => days.includes(day)) ?? null);
 }
 
 const Draft = api.calendar.updateSchedule.input
   .omit({ cycle: true })
   .partial({ id: true, revision: true })
-  .extend(Pattern.shape)
+  .extend(SchedulePattern.shape)
   .superRefine((draft, context) => {
     const cycle = cycleOf(draft);
     for (const [place, shift] of draft.shifts.entries())

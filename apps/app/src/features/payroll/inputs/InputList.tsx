@@ -1,8 +1,7 @@
 import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Row, Select, space, Stack, Text, TextInput, useUrlParam } from '#ui';
+import { LongList, Row, Select, space, Stack, Text, TextInput, useUrlParam } from '#ui';
 import { cellOf, editOf, type SheetProps } from './cells';
 import { text } from './text';
 
@@ -42,7 +41,7 @@ export function InputList(sheet: SheetProps) {
   return (
     <Stack grow gap={2}>
       <Select label={text.component} options={options} value={column.id} onChange={choose} />
-      <FlashList
+      <LongList
         data={sheet.rows}
         extraData={[sheet.unsaved, column]}
         keyboardShouldPersistTaps="handled"

@@ -1,1 +1,3 @@
-export { PaymentFileScreen as default } from '#screens/closing/payments/PaymentFileScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/closing'), 'PaymentFileScreen');

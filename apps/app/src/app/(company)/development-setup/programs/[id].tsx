@@ -1,1 +1,3 @@
-export { ProgramScreen as default } from '#screens/development/programs/ProgramScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/development'), 'ProgramScreen');

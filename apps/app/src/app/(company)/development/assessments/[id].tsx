@@ -1,1 +1,3 @@
-export { AssessmentScreen as default } from '#screens/development/assessments/AssessmentScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/development'), 'AssessmentScreen');

@@ -1,1 +1,3 @@
-export { EnrollmentScreen as default } from '#screens/development/programs/EnrollmentScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/development'), 'EnrollmentScreen');

@@ -1,1 +1,3 @@
-export { MentorshipScreen as default } from '#screens/development/mentoring/MentorshipScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/development'), 'MentorshipScreen');

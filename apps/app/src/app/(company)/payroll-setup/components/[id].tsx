@@ -1,1 +1,3 @@
-export { RecipientsScreen as default } from '#screens/compensation/amounts/RecipientsScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/compensation'), 'RecipientsScreen');

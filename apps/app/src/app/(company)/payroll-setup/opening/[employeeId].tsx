@@ -1,1 +1,3 @@
-export { OpeningScreen as default } from '#screens/compensation/opening/OpeningScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/compensation'), 'OpeningScreen');

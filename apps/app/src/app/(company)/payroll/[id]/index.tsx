@@ -1,1 +1,3 @@
-export { RunScreen as default } from '#screens/payroll/runs/RunScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/payroll'), 'RunScreen');

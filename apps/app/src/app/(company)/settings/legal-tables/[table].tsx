@@ -1,1 +1,3 @@
-export { LegalTableScreen as default } from '#screens/law/LegalTableScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/law'), 'LegalTableScreen');

@@ -1,1 +1,3 @@
-export { LegalTablesScreen as default } from '#screens/law/LegalTablesScreen';
+import { page } from '#features/shell';
+
+export default page(() => import('#screens/law'), 'LegalTablesScreen');

@@ -1,0 +1,2 @@
+export { AnnouncementsScreen } from './AnnouncementsScreen';
+export { ManageAnnouncementsScreen } from './ManageAnnouncementsScreen';

@@ -1,0 +1,5 @@
+export { ClockScreen } from './clock/ClockScreen';
+export { CorrectionPanel } from './CorrectionPanel';
+export { HistoryScreen } from './history/HistoryScreen';
+export { AttendanceSettingsScreen } from './settings/AttendanceSettingsScreen';
+export { TeamAttendanceScreen } from './team/TeamAttendanceScreen';

@@ -1,0 +1,3 @@
+export { HolidaysNotice } from './holidays/HolidaysNotice';
+export { MyScheduleScreen } from './MyScheduleScreen';
+export { SchedulesScreen } from './SchedulesScreen';

@@ -1,0 +1,3 @@
+export { LegalTableScreen } from './LegalTableScreen';
+export { LegalTablesScreen } from './LegalTablesScreen';
+export { ConfirmYearNotice, FiguresToConfirmCard } from './notices/FiguresToConfirm';

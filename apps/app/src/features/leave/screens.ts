@@ -1,0 +1,4 @@
+export { LeavePanel } from './LeavePanel';
+export { LeaveScreen } from './LeaveScreen';
+export { TeamLeaveScreen } from './team/TeamLeaveScreen';
+export { LeaveTypesScreen } from './types/LeaveTypesScreen';

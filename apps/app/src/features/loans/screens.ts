@@ -1,0 +1,3 @@
+export { EmployeeLoans } from './EmployeeLoans';
+export { LoanScreen } from './LoanScreen';
+export { LoansScreen } from './LoansScreen';

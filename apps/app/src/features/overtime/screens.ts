@@ -1,0 +1,3 @@
+export { OrderDialog } from './OrderDialog';
+export { OvertimeDialog } from './OvertimeDialog';
+export { OvertimePanel } from './OvertimePanel';

@@ -1,0 +1,9 @@
+export { CompanyLayout } from './CompanyLayout';
+export { CrashScreen } from './CrashScreen';
+export { MenuScreen } from './MenuScreen';
+export { NotFoundScreen } from './NotFoundScreen';
+export { page } from './page';
+export { RootLayout } from './RootLayout';
+export { SettingsScreen } from './SettingsScreen';
+export { ShortcutsCard } from './ShortcutsCard';
+export { useHasSidebar } from './useHasSidebar';

@@ -1,0 +1,2 @@
+export { MyTaxSlips } from './issued/MyTaxSlips';
+export { TaxSlipsScreen } from './TaxSlipsScreen';
