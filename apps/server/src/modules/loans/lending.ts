@@ -1,7 +1,7 @@
 import { loanLabels as labels, loanRefusals, loans, type NewLoan } from '@cloud-hr/contract/loans';
 import { MAX_LOAN_MONTHS } from '@cloud-hr/rules/compensation';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
-import { formatDate, formatPeriod, type Period } from '@cloud-hr/rules/time';
+import { formatPeriod, type Period } from '@cloud-hr/rules/time';
 import { randomUUID } from 'node:crypto';
 import { notify } from '#modules/notifications';
 import { audit, changesBetween, findOne, implement, updateRecord, type AuditedFields, type Scope } from '#pipeline';

@@ -5,7 +5,7 @@ import { indexBy } from '@cloud-hr/rules/lists';
 import type { Rupiah } from '@cloud-hr/rules/money';
 import { annualSlipLines, slipCoverage, type Recipient, type SlipInput } from '@cloud-hr/rules/tax';
 import { deductionLines, hasAnnualSlip, incomeLines } from '@cloud-hr/rules/taxpayer';
-import { periodOf, periodsBetween, rangeOfYear, yearOf, type Period } from '@cloud-hr/rules/time';
+import { periodOf, periodsBetween, rangeOfYear, yearOf } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { readEarlierEmployers } from '#modules/compensation';
 import { employedDuring } from '#modules/employees';
