@@ -1,7 +1,7 @@
 import type { LocalDate } from '@cloud-hr/rules/time';
 import { defineEvent, type Scope } from '#pipeline';
 
-/** They were hired, edited, moved or deleted. */
+/** They were hired, edited or moved. */
 export const employeesChanged = defineEvent<{ employeeIds: readonly string[] }>();
 
 interface Transfer {

@@ -4,7 +4,7 @@ import { checkHrAdminRemains, relinkMember } from '#modules/companies';
 import { discardFiles } from '#modules/files';
 import { audit, implement, type Scope } from '#pipeline';
 import { documentsOf } from './documents';
-import { employeeDeleting, employeesChanged } from './events';
+import { employeeDeleting } from './events';
 import { lockEmployee } from './people';
 
 const INTEGRITY_VIOLATION = '23';
@@ -36,7 +36,6 @@ export async function removeEmployee(scope: Scope, id: string): Promise<void> {
     documents.map(({ fileId }) => fileId),
   );
   await checkHrAdminRemains(scope);
-  await employeesChanged.emit(scope, { employeeIds: [id] });
   audit(scope, { subject: fullName, changes: [{ field: employeeLabels.number, from: number, to: null }] });
 }
 
