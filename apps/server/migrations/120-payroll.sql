@@ -123,6 +123,9 @@ create unique index payslips_salary_once on payslips (employee_id, period) where
 create unique index payslips_thr_once on payslips (employee_id, thr_year) where thr_year is not null;
 create index on payslips (employee_id) where final <> 0;
 
+-- Too small to be worth a try at compressing.
+alter table payslips alter digest set storage plain, alter filing set storage plain, alter recipient set storage plain,
+  alter payee set storage plain, alter basis set storage plain;
 do $$ begin
   alter table payslips alter lines set compression lz4;
 -- PostgreSQL can be built without it, and then compresses more slowly.

@@ -44,10 +44,11 @@ export function InputGrid(sheet: SheetProps) {
   // A key can lead to a row that is not drawn yet.
   useLayoutEffect(() => {
     if (!focused.isWanted) return;
-    const input = frame.current?.querySelector<HTMLElement>(
+    const input = frame.current?.querySelector<HTMLInputElement>(
       `[data-row="${focused.row}"][data-column="${focused.column}"]`,
     );
     input?.focus({ preventScroll: true });
+    input?.select();
     input?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
   }, [focused]);
 
@@ -77,6 +78,7 @@ export function InputGrid(sheet: SheetProps) {
     if (pasted === 'tooBig') return toast({ tone: 'danger', message: text.tooBig });
     const { edits, unknown } = pasted;
     onEdit(edits);
+    setFocused({ ...at, isWanted: true });
     const skipped = unknown.slice(0, NUMBERS_NAMED).join(', ') + (unknown.length > NUMBERS_NAMED ? ', …' : '');
     if (skipped) toast({ tone: 'danger', message: text.unknownNumbers(skipped) });
     else if (edits.length > 1) toast({ message: text.pasted(edits.length) });
