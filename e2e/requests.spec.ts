@@ -51,6 +51,27 @@ test.describe('on a phone', () => {
     await expect(page.getByText('Waiting for Budi Santoso')).toBeVisible();
   });
 
+  test('a manager orders overtime for the whole crew, which leaves out the manager', async ({ page, server }) => {
+    const { company, employee, manager } = await createTeam(server);
+    await company.hireUser({ managerId: manager.id });
+    await openAs(page, manager, '/approvals?tab=all');
+    await press(page, 'Order overtime');
+    await press(page, /^Crew/);
+    await press(page, 'All 2 shown');
+    await expectAccessible(page);
+    await press(page, 'Done (2 chosen)');
+    await fill(page, { Start: '17', End: '19', Reason: 'Stok opname' });
+    await press(page, 'Send order');
+    await expect(page.getByText('Overtime order sent')).toBeVisible();
+    expect((await manager.requests.list()).total).toBe(2);
+
+    await openAs(page, employee);
+    await press(page, /An overtime order from Budi Santoso/);
+    await press(page, 'Accept');
+    await page.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+    await expect(page.getByText('Approved', { exact: true })).toBeVisible();
+  });
+
   test('a trip is settled against a photographed receipt', async ({ page, server }) => {
     const { employee, manager } = await createTeam(server);
     await openAs(page, employee, '/requests');

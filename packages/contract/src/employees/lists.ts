@@ -55,7 +55,7 @@ export const listOperations = {
     input: z.object({
       search: field.search,
       ids: z.array(field.id).max(100).optional(),
-      /** Keeps to the people whose job the caller may see: for a manager, their own team. */
+      /** Keeps to the people whom the caller acts for: for a manager, their team and not themselves. */
       managed: z.boolean().default(false),
     }),
     output: z.array(Person),

@@ -6,5 +6,7 @@ export const text = {
   position: { id: 'Jabatan', en: 'Position' },
   unit: { id: 'Unit', en: 'Unit' },
   allUnits: { id: 'Semua unit', en: 'All units' },
-  addPerson: { id: 'Tambah orang…', en: 'Add a person…' },
+  addPeople: { id: 'Tambah orang…', en: 'Add people…' },
+  allShown: (count: number) => ({ id: `Semua yang tampil (${count})`, en: `All ${count} shown` }),
+  doneChoosing: (count: number) => ({ id: `Selesai (${count} dipilih)`, en: `Done (${count} chosen)` }),
 } satisfies Texts;

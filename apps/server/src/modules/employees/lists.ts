@@ -8,7 +8,7 @@ import { inOrBelowUnit } from '#modules/organization';
 import { implement, type Scope } from '#pipeline';
 import { containsWords, prepared } from '#platform/database';
 import { employedDuring, findPeople } from './people';
-import { seesPersonal, visibleTo } from './visibility';
+import { seesPersonal, managedBy, visibleTo } from './visibility';
 
 type Filters = z.output<typeof employees.list.input>;
 
@@ -102,7 +102,7 @@ export const listHandlers = implement(employees, {
       .select('id')
       .where(employedDuring({ from: scope.today, to: FOREVER }))
       .where(containsWords('searchText', search))
-      .$if(managed, (query) => query.where(visibleTo(scope, 'job', 'id')))
+      .$if(managed, (query) => query.where(managedBy(scope, 'job', 'id')))
       .orderBy('searchText')
       .limit(SUGGESTIONS)
       .execute();
