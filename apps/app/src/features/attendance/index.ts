@@ -1,7 +1,7 @@
 import { onDemand } from '#ui';
 
-export { CorrectionDialog } from './history/CorrectionDialog';
 export { ClockSender } from './outbox/ClockSender';
 export { TodayCard } from './TodayCard';
 
+export const CorrectionDialog = onDemand(() => import('./screens'), 'CorrectionDialog');
 export const CorrectionPanel = onDemand(() => import('./screens'), 'CorrectionPanel');

@@ -1,10 +1,11 @@
 import { coordinates, siteLabels } from '@cloud-hr/contract/attendance';
-import type { GeoPoint, Metres } from '@cloud-hr/rules/attendance';
+import { type GeoPoint, type Metres, readPastedPoint } from '@cloud-hr/rules/attendance';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { LOCATING_PATIENCE_MS, useServices } from '#services';
-import { Button, Columns, Notice, NumberField, type Form } from '#ui';
+import { Button, Columns, type Form, Icon, Notice, NumberField, Stack, Text, TextInput } from '#ui';
 import { SiteMap } from '../map/SiteMap';
 import { text } from './text';
 
@@ -42,6 +43,33 @@ function MyLocationButton({ onFound }: { onFound(point: GeoPoint): void }) {
   );
 }
 
+function PasteBox({ onRead }: { onRead(point: GeoPoint): void }) {
+  const [pasted, setPasted] = useState<string | null>(null);
+  const isUnreadable = pasted !== null && !readPastedPoint(pasted);
+
+  function read(next: string | null) {
+    setPasted(next);
+    const point = readPastedPoint(next ?? '');
+    if (point) onRead(point);
+  }
+
+  return (
+    <Stack gap={1}>
+      <TextInput
+        kind="url"
+        label={words.paste}
+        placeholder={words.paste}
+        prefix={<Icon icon={ClipboardPaste} size={18} />}
+        value={pasted}
+        onChange={read}
+      />
+      <Text variant="small" color={isUnreadable ? 'warning' : 'muted'}>
+        {words.pasteHint}
+      </Text>
+    </Stack>
+  );
+}
+
 interface PointFieldsProps<Values extends GeoPoint> {
   form: Form<Values>;
   radiusM: Metres;
@@ -70,6 +98,7 @@ export function PointFields<Values extends GeoPoint>({
         <NumberField signed form={form} name="lat" label={siteLabels.lat} hint={words.latHint} />
         <NumberField signed form={form} name="lng" label={siteLabels.lng} hint={words.lngHint} />
       </Columns>
+      <PasteBox onRead={place} />
       {offersMyLocation && <MyLocationButton onFound={place} />}
       <SiteMap fence={isPlaced ? { lat, lng, radiusM } : null} onPick={place} />
     </>

@@ -52,6 +52,11 @@ export const text = {
     radiusHint: { id: 'Dari 20 sampai 1.000 m.', en: 'From 20 to 1000 m.' },
     latHint: { id: 'Contoh: -6,1754', en: 'Like -6.1754' },
     lngHint: { id: 'Contoh: 106,8272', en: 'Like 106.8272' },
+    paste: { id: 'Atau tempel dari Google Maps', en: 'Or paste from Google Maps' },
+    pasteHint: {
+      id: 'Klik kanan titiknya di sana, lalu salin kedua angkanya.',
+      en: 'Right-click the spot there, and copy its two numbers.',
+    },
     useMine: { id: 'Pakai lokasi saya sekarang', en: 'Use my current location' },
     notFound: {
       id: 'Lokasi Anda tidak didapat. Izinkan lokasi, atau isi koordinatnya.',
