@@ -1,4 +1,5 @@
 export * from './actions/Button';
+export * from './actions/DecisionButtons';
 export * from './actions/IconButton';
 export * from './actions/Menu';
 export * from './actions/standardActions';

@@ -23,8 +23,9 @@ function AppraisalView({ appraisal }: { appraisal: Appraisal }) {
   const next = useNextToRate(appraisal);
   const kind = kindToFillIn(appraisal, employeeId);
   const sheet = kind && appraisal[kind];
+  const ownTitle = kind === 'self' ? appraisalKindLabels.self : text.appraisal;
   const heading = {
-    title: kind === 'self' ? appraisalKindLabels.self : employee.fullName,
+    title: employee.id === employeeId ? ownTitle : employee.fullName,
     subtitle: period,
     back: can('talent.manage') ? `/appraisal-cycles/${cycleId}` : '/appraisals',
     more: review.actionsFor(appraisal),

@@ -78,9 +78,9 @@ export function BalanceCard({ employeeId, balance }: BalanceProps) {
         <>
           <Text variant="display">{text.daysLeft(remaining)}</Text>
           <ProgressBar label={text.remaining} value={remaining} max={quota} />
-          <Row>
+          <Row wrap justify="space-between">
             {keysOf(text.figures).map((figure) => (
-              <Stack key={figure} grow gap={0}>
+              <Stack key={figure} gap={0}>
                 <Text variant="small" color="muted">
                   {text.figures[figure]}
                 </Text>

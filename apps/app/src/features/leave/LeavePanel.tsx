@@ -4,29 +4,23 @@ import { dayPartLabels, formatLeaveDays } from '@cloud-hr/rules/leave';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate, formatDateRange } from '@cloud-hr/rules/time';
 import { api, useRead } from '#data';
-import { Facts, Loaded, Stack, Text, type Fact } from '#ui';
+import { type Fact, Facts, Loaded, Notice, Text } from '#ui';
 import { text } from './text';
 
 function OthersAway({ items, total }: NonNullable<LeaveRequest['othersAway']>) {
-  if (total === 0) return <Text>{text.nobody}</Text>;
+  if (total === 0) return <Text color="muted">{text.nobodyElse}</Text>;
+  const lines = items.map((away) =>
+    joinWordings([
+      away.employee.fullName,
+      requestSubjectLabels[away.subject],
+      formatDateRange(away),
+      away.status === 'pending' && requestStatusLabels.pending,
+    ]),
+  );
   return (
-    <Stack gap={1}>
-      {items.map((away) => (
-        <Stack key={away.requestId} gap={0}>
-          <Text strong color="warning">
-            {away.employee.fullName}
-          </Text>
-          <Text variant="small" color="muted">
-            {joinWordings([
-              requestSubjectLabels[away.subject],
-              formatDateRange(away),
-              away.status === 'pending' && requestStatusLabels.pending,
-            ])}
-          </Text>
-        </Stack>
-      ))}
-      {total > items.length && <Text color="muted">{text.andMore(total - items.length)}</Text>}
-    </Stack>
+    <Notice tone="warning" title={text.alsoAway(total)}>
+      {joinWordings([...lines, total > items.length && text.andMore(total - items.length)], '\n')}
+    </Notice>
   );
 }
 
@@ -34,16 +28,20 @@ export function LeavePanel({ requestId: id }: { requestId: string }) {
   return (
     <Loaded query={useRead(api.leave.get, { id })}>
       {({ status, halfDays, balances, othersAway }) => (
-        <Facts
-          facts={[
-            ...halfDays.map(({ date, part }): Fact => [formatDate(date), dayPartLabels[part]]),
-            ...balances.map(({ year, charged, remaining }): Fact => [
-              text.balanceOf(year),
-              status === 'pending' ? text.ifApproved(remaining, remaining - charged) : formatLeaveDays(remaining),
-            ]),
-            othersAway && [text.alsoAway, <OthersAway {...othersAway} />],
-          ]}
-        />
+        <>
+          {halfDays.length + balances.length > 0 && (
+            <Facts
+              facts={[
+                ...halfDays.map(({ date, part }): Fact => [formatDate(date), dayPartLabels[part]]),
+                ...balances.map(({ year, charged, remaining }): Fact => [
+                  text.balanceOf(year),
+                  status === 'pending' ? text.ifApproved(remaining, remaining - charged) : formatLeaveDays(remaining),
+                ]),
+              ]}
+            />
+          )}
+          {othersAway && <OthersAway {...othersAway} />}
+        </>
       )}
     </Loaded>
   );

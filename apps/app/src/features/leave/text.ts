@@ -1,5 +1,5 @@
 import { formatLeaveDays as inDays } from '@cloud-hr/rules/leave';
-import type { Phrase, Texts } from '@cloud-hr/rules/text';
+import { type Phrase, plural, type Texts } from '@cloud-hr/rules/text';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 
 export const text = {
@@ -39,8 +39,11 @@ export const text = {
     id: `${inDays(now).id}, menjadi ${inDays(after).id}`,
     en: `${inDays(now).en}, going to ${inDays(after).en}`,
   }),
-  alsoAway: { id: 'Rekan tidak masuk', en: 'Also away' },
-  nobody: { id: 'Tidak ada', en: 'Nobody' },
+  alsoAway: (count: number) => ({
+    id: `${count} rekan juga tidak masuk`,
+    en: `${plural(count, 'colleague is', 'colleagues are')} also away`,
+  }),
+  nobodyElse: { id: 'Tidak ada rekan yang cuti atau dinas bersamaan.', en: 'No colleague is away at the same time.' },
   andMore: (count: number) => ({ id: `+${count} lainnya`, en: `+${count} more` }),
 
   figures: {

@@ -46,15 +46,16 @@ function Heading({ request, showsName }: { request: RequestSummary; showsName: b
   const onPhone = showsName
     ? { title: nameOn(request), details: [kind, dates] }
     : { title: kind, details: [dates, particulars] };
-  const { title, details } = useIsWide() ? { title: kind, details: [particulars, request.reason] } : onPhone;
+  const isWide = useIsWide();
+  const { title, details } = isWide ? { title: kind, details: [particulars, request.reason] } : onPhone;
   return (
     <Row gap={3}>
       <Avatar icon={subjectIcons[request.subject]} size={36} />
       <Stack grow gap={0}>
         <Text strong>{title}</Text>
         {details.some(Boolean) && (
-          <Text variant="small" color="muted" lines={2}>
-            {joinWordings(details)}
+          <Text variant="small" color="muted" lines={3}>
+            {joinWordings(details, isWide ? ' · ' : '\n')}
           </Text>
         )}
       </Stack>

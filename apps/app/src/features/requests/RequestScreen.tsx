@@ -10,6 +10,7 @@ import {
   Card,
   Chip,
   commonText,
+  DecisionButtons,
   deleteAction,
   Divider,
   FormDialog,
@@ -25,7 +26,7 @@ import { nameOn, pathOfRequest, statusTones } from './looks';
 import { RequestBody } from './RequestBody';
 import { text } from './text';
 import { timelineOf } from './timeline';
-import { DecisionButtons, useDeciding } from './useDeciding';
+import { useDeciding } from './useDeciding';
 import { useRequestForms } from './useRequestForms';
 
 function ReversalDialog({ id, onClose }: { id: string; onClose(): void }) {
@@ -95,7 +96,9 @@ function RequestView({ request }: { request: RequestDetail }) {
           </>
         )}
         <RequestBody request={request} />
-        {canDecide && <DecisionButtons request={request} button={deciding.button} />}
+        {canDecide && (
+          <DecisionButtons no={deciding.button('reject', [request])} yes={deciding.button('approve', [request])} />
+        )}
       </Card>
       {status === 'draft' ? (
         <Notice>{text.draftHint}</Notice>

@@ -6,7 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { api, useOperationForm } from '#data';
-import { type Action, Button, Columns, FormDialog, ListRow, Stack, TextField } from '#ui';
+import { type Action, FormDialog, ListRow, Stack, TextField } from '#ui';
 import { kindOf, nameOn, particularsOf, subjectIcons } from './looks';
 import { text } from './text';
 
@@ -62,13 +62,4 @@ export function useDeciding() {
     onPress: () => setDeciding({ action, requests }),
   });
   return { button, dialog: deciding && <DecisionDialog {...deciding} onClose={() => setDeciding(undefined)} /> };
-}
-
-export function DecisionButtons({ request, button }: { request: RequestSummary; button: DecisionButton }) {
-  return (
-    <Columns minWidth={100} gap={2}>
-      <Button {...button('reject', [request])} />
-      <Button variant="primary" {...button('approve', [request])} />
-    </Columns>
-  );
 }

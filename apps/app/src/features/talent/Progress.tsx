@@ -32,7 +32,7 @@ export function progressColumn<Item>(
   return {
     title,
     width: 1.6,
-    value: (item) => text.outOf(...countsOf(item)),
+    value: (item) => (countsOf(item)[1] > 0 ? text.outOf(...countsOf(item)) : null),
     render(item) {
       const [done, all] = countsOf(item);
       if (all === 0) return <Text>{NO_VALUE}</Text>;

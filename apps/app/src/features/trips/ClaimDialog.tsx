@@ -1,12 +1,13 @@
 import { MAX_RECEIPTS, type Receipt, type Trip } from '@cloud-hr/contract/trips';
 import { sumBy } from '@cloud-hr/rules/lists';
-import type { LocalDate } from '@cloud-hr/rules/time';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { formatDateRange, type LocalDate } from '@cloud-hr/rules/time';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
 import { api, useCompany, useRead } from '#data';
 import { FileField } from '#features/files';
-import { RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
-import { Button, Card, Columns, commonText, DateField, MoneyField, Stack, TextField } from '#ui';
+import { RequestDialog, type RequestDialogProps, subjectIcons, useRequestForm } from '#features/requests';
+import { Button, Card, Columns, commonText, DateField, ListRow, MoneyField, Stack, TextField } from '#ui';
 import { AmountLine, Reckoning } from './Reckoning';
 import { text } from './text';
 
@@ -17,10 +18,18 @@ export function ClaimDialog(dialog: RequestDialogProps) {
   const form = useRequestForm(api.trips.claim, dialog, { receipts: [blankReceipt(today)] });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'receipts' });
   const { tripId, receipts, perDiem } = form.watch();
-  const advance = useRead(api.trips.get, tripId ? { id: tripId } : null).data?.advance ?? 0;
+  const trip = useRead(api.trips.get, tripId ? { id: tripId } : null).data;
+  const advance = trip?.advance ?? 0;
   const spent = sumBy(receipts, ({ amount }) => amount || 0);
   return (
     <RequestDialog form={form} subject="claim" title={tripId ? text.settle : undefined}>
+      {trip && (
+        <ListRow
+          icon={subjectIcons.trip}
+          title={trip.destination}
+          detail={joinWordings([formatDateRange(trip), advance > 0 && text.advanceOf(advance)])}
+        />
+      )}
       {!tripId && <TextField form={form} name="description" label={text.purpose} />}
       {fields.map(({ id }, n) => (
         <Card

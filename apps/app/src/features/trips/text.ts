@@ -7,6 +7,10 @@ export const text = {
   purpose: { id: 'Keperluan', en: 'Purpose' },
   dates: { id: 'Tanggal', en: 'Dates' },
   advance: { id: 'Uang muka', en: 'Advance' },
+  advanceOf: (advance: Rupiah) => ({
+    id: `Uang muka ${formatRupiah(advance)}`,
+    en: `Advance of ${formatRupiah(advance)}`,
+  }),
   advanceHint: {
     id: 'Diselesaikan dengan kuitansi sepulang dinas.',
     en: 'It is settled against receipts after the trip.',
@@ -26,7 +30,7 @@ export const text = {
 
   receipt: (number: number) => ({ id: `Kuitansi ${number}`, en: `Receipt ${number}` }),
   addReceipt: { id: 'Tambah kuitansi', en: 'Add receipt' },
-  spentOn: { id: 'Untuk', en: 'Spent on' },
+  spentOn: { id: 'Biaya untuk', en: 'Spent on' },
   amount: { id: 'Jumlah', en: 'Amount' },
   proof: { id: 'Foto kuitansi', en: 'Picture of the receipt' },
   noProof: { id: 'Tanpa bukti', en: 'No proof attached' },

@@ -18,7 +18,7 @@ function ItemCard<Item>({
   actions,
 }: RowBehaviour<Item> & { item: Item }) {
   const say = useSay();
-  const filled = columns.filter(({ value, render }) => render || (value(item) ?? null) !== null);
+  const filled = columns.filter(({ value }) => (value(item) ?? null) !== null);
   const content = (
     <Stack gap={1} padding={3}>
       <Row align="flex-start">

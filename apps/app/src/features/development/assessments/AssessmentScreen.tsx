@@ -64,7 +64,9 @@ function AssessmentResult({ assessment, heading }: { assessment: Assessment; hea
 
 function AssessmentView({ assessment }: { assessment: Assessment }) {
   const { id, type, result, employee, assessor } = assessment;
-  const isAssessing = useCompany().employeeId === assessor.id && result === 'pending';
+  const { employeeId } = useCompany();
+  const title = employee.id === employeeId ? text.assessment : employee.fullName;
+  const isAssessing = employeeId === assessor.id && result === 'pending';
   const mayEdit = assessment.mayEdit && result === 'pending';
   const back = assessment.mayEdit ? '/team-development?tab=assessments' : OWN_LIST;
   const [dialog, setDialog] = useState<keyof typeof dialogs>();
@@ -79,11 +81,7 @@ function AssessmentView({ assessment }: { assessment: Assessment }) {
   const Dialog = dialog && dialogs[dialog];
   return (
     <>
-      <Content
-        key={id}
-        assessment={assessment}
-        heading={{ title: employee.fullName, subtitle: describeType(assessment), back, more }}
-      />
+      <Content key={id} assessment={assessment} heading={{ title, subtitle: describeType(assessment), back, more }} />
       {Dialog && <Dialog assessment={assessment} onClose={() => setDialog(undefined)} />}
     </>
   );

@@ -28,8 +28,8 @@ export function SessionDialog({
       {items.fields.map(({ id }, n) => (
         <Card key={id} padding={3}>
           <TextField form={form} name={`actionItems.${n}.text`} label={text.actionItem(n + 1)} />
-          <Row align="flex-end">
-            <Stack grow>
+          <Row wrap align="flex-end" justify="flex-end">
+            <Stack style={{ flexGrow: 1, flexBasis: 150 }}>
               <DateField form={form} name={`actionItems.${n}.dueDate`} label={text.dueDate} optional />
             </Stack>
             <ItemTools name={text.actionItem(n + 1)} place={n} list={items} />

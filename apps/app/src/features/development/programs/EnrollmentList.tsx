@@ -5,9 +5,10 @@ import {
   type EnrollmentRow,
   type EnrollmentStatus,
 } from '@cloud-hr/contract/development';
+import type { LocalDate } from '@cloud-hr/rules/time';
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { api, usePagedList } from '#data';
+import { api, useCompany, usePagedList } from '#data';
 import { personColumns } from '#features/people';
 import { progressColumn } from '#features/talent';
 import { type Action, type Column, commonText, DataList, optionsFrom, Select, type Tone, useUrlParam } from '#ui';
@@ -20,10 +21,16 @@ export const enrollmentTones: Record<EnrollmentStatus, Tone> = {
   declined: 'neutral',
 };
 
-const progressColumns: Column<EnrollmentRow>[] = [
+const progressColumns = (today: LocalDate): Column<EnrollmentRow>[] => [
   progressColumn(programLabels.activities, ({ doneCount, activityCount }) => [doneCount, activityCount]),
   { title: text.startedOn, value: ({ startedOn }) => startedOn, kind: 'date', hidden: true },
-  { title: text.nextDue, value: ({ nextDueDate }) => nextDueDate, kind: 'date', width: 1.3 },
+  {
+    title: text.nextDue,
+    value: ({ nextDueDate }) => nextDueDate,
+    detail: ({ nextDueDate }) => (nextDueDate && nextDueDate < today ? text.overdue : null),
+    kind: 'date',
+    width: 1.3,
+  },
   { title: evaluationLabels.score, value: ({ score }) => score, kind: 'number' },
   { title: evaluationLabels.note, value: ({ note }) => note, hidden: true },
   {
@@ -44,6 +51,7 @@ export function EnrollmentList({
   programId?: string;
   create: Action | false;
 }) {
+  const { today } = useCompany();
   const [status, setStatus] = useUrlParam<EnrollmentStatus>('status');
   return (
     <DataList
@@ -53,7 +61,7 @@ export function EnrollmentList({
       columns={[
         ...(employeeId ? [] : personColumns<EnrollmentRow>(({ employee }) => employee)),
         !programId && { title: text.program, value: ({ programName }) => programName, width: 2 },
-        ...progressColumns,
+        ...progressColumns(today),
       ]}
       filters={
         !employeeId && (

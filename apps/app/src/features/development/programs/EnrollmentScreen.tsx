@@ -3,8 +3,21 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import { useState } from 'react';
 import { api, RecordScreen, useAction, useCompany } from '#data';
+import { describePerson } from '#features/people';
 import { Progress } from '#features/talent';
-import { Card, Chip, commonText, deleteAction, Facts, goBack, Notice, Screen, Text } from '#ui';
+import {
+  Card,
+  Chip,
+  commonText,
+  DecisionButtons,
+  deleteAction,
+  Facts,
+  goBack,
+  ListRow,
+  Notice,
+  Screen,
+  Text,
+} from '#ui';
 import { text as competencyText } from '../competencies/text';
 import { ActivityRow } from './ActivityRow';
 import { DeclineDialog, EvaluationDialog } from './ClosingDialogs';
@@ -55,32 +68,45 @@ function Contents({ enrollment }: { enrollment: Enrollment }) {
   );
 }
 
+function JoinRequest({ enrollment }: { enrollment: Enrollment }) {
+  const { id, employee } = enrollment;
+  const [isDeclining, setDeclining] = useState(false);
+  const answer = useAction(api.development.answerJoinRequest, { done: text.assigned });
+  return (
+    <Card>
+      <ListRow
+        avatar={employee.fullName}
+        title={text.asksToJoin(employee.fullName)}
+        detail={describePerson(employee)}
+      />
+      <DecisionButtons
+        no={{ label: text.decline, onPress: () => setDeclining(true) }}
+        yes={{ label: text.accept, busy: answer.busy, onPress: () => answer.run({ id, accept: true }) }}
+      />
+      {isDeclining && <DeclineDialog enrollment={enrollment} onClose={() => setDeclining(false)} />}
+    </Card>
+  );
+}
+
 function EnrollmentView({ enrollment }: { enrollment: Enrollment }) {
   const { id, employee, status } = enrollment;
   const { employeeId, can } = useCompany();
   const leads = employee.id !== employeeId;
   const back = leads ? '/team-development?tab=programs' : OWN_LIST;
-  const [isClosing, setClosing] = useState(false);
-  const answer = useAction(api.development.answerJoinRequest, { done: text.assigned });
+  const [isEvaluating, setEvaluating] = useState(false);
   const remove = useAction(api.development.deleteEnrollment, { done: commonText.deleted, onDone: () => goBack(back) });
 
   const isRequest = status === 'requested';
-  const ClosingDialog = isRequest ? DeclineDialog : EvaluationDialog;
-  const accept = isRequest && {
-    label: text.accept,
-    busy: answer.busy,
-    onPress: () => answer.run({ id, accept: true }),
-  };
-  const evaluate = status === 'active' && { label: text.evaluate, onPress: () => setClosing(true) };
-  const mayRemove = leads && (status !== 'completed' || can('talent.manage'));
+  const evaluate = status === 'active' && { label: text.evaluate, onPress: () => setEvaluating(true) };
+  const mayRemove = leads && !isRequest && (status !== 'completed' || can('talent.manage'));
   return (
     <Screen
       narrow
       title={enrollment.programName}
       subtitle={leads ? employee.fullName : undefined}
       back={back}
-      aside={<Chip label={enrollmentStatusLabels[status]} tone={enrollmentTones[status]} />}
-      action={leads && (accept || evaluate)}
+      aside={!isRequest && <Chip label={enrollmentStatusLabels[status]} tone={enrollmentTones[status]} />}
+      action={leads && evaluate}
       more={[
         mayRemove &&
           deleteAction(text.enrollmentOf(employee.fullName), text.removeEffect, (question) =>
@@ -88,11 +114,7 @@ function EnrollmentView({ enrollment }: { enrollment: Enrollment }) {
           ),
       ]}
     >
-      {isRequest && leads && (
-        <Notice action={{ label: text.decline, onPress: () => setClosing(true) }}>
-          {text.asksToJoin(employee.fullName)}
-        </Notice>
-      )}
+      {isRequest && leads && <JoinRequest enrollment={enrollment} />}
       {isRequest && !leads && (
         <Notice action={{ label: text.withdraw, onPress: () => remove.run({ id }) }}>{text.waiting}</Notice>
       )}
@@ -106,7 +128,7 @@ function EnrollmentView({ enrollment }: { enrollment: Enrollment }) {
       )}
       <Evaluation enrollment={enrollment} />
       <Contents enrollment={enrollment} />
-      {isClosing && <ClosingDialog enrollment={enrollment} onClose={() => setClosing(false)} />}
+      {isEvaluating && <EvaluationDialog enrollment={enrollment} onClose={() => setEvaluating(false)} />}
     </Screen>
   );
 }

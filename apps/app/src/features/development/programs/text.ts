@@ -69,6 +69,7 @@ export const text = {
     en: 'A manager or HR assigns a program, or an employee asks to join one.',
   },
   nextDue: { id: 'Tenggat berikutnya', en: 'Next due' },
+  overdue: { id: 'Sudah lewat', en: 'Overdue' },
   startedOn: { id: 'Mulai', en: 'Started' },
 
   offered: { id: 'Program yang ditawarkan', en: 'Programs on offer' },

@@ -8,6 +8,7 @@ import {
   Checkbox,
   Chip,
   Columns,
+  DecisionButtons,
   EmptyCard,
   ListRow,
   type ListSource,
@@ -20,7 +21,7 @@ import {
 import { nameOn, pathOfRequest } from '../looks';
 import { RequestBody } from '../RequestBody';
 import { text as requestText } from '../text';
-import { type DecisionButton, DecisionButtons } from '../useDeciding';
+import type { DecisionButton } from '../useDeciding';
 import { text } from './text';
 
 interface Selection {
@@ -55,7 +56,7 @@ function InboxCard({
       {onBehalfOf !== null && <Chip tone="info" label={requestText.standingInFor(onBehalfOf)} />}
       {request.awaitsConsent && <Chip tone="info" label={requestText.overtimeFrom(request.requesterName)} />}
       <RequestBody request={request} />
-      {selected.length === 0 && <DecisionButtons request={request} button={button} />}
+      {selected.length === 0 && <DecisionButtons no={button('reject', [request])} yes={button('approve', [request])} />}
     </Card>
   );
 }

@@ -6,8 +6,9 @@ import {
   type AppraisalRow,
 } from '@cloud-hr/contract/appraisal';
 import { formatScore } from '@cloud-hr/rules/appraisal';
+import type { Wording } from '@cloud-hr/rules/text';
 import { peopleText, personColumns } from '#features/people';
-import { commonText, type Column } from '#ui';
+import { type Column, commonText, NO_VALUE, Text } from '#ui';
 import { stageOf } from './standing';
 import { text } from './text';
 
@@ -31,11 +32,37 @@ export const raterColumn: Column<AppraisalRow> = {
   width: 1.6,
 };
 
+function Score({
+  score,
+  was,
+  otherwise = NO_VALUE,
+}: {
+  score: number | null;
+  was?: number | null;
+  otherwise?: Wording;
+}) {
+  return (
+    <>
+      <Text strong={score !== null} align="right">
+        {score === null ? otherwise : formatScore(score)}
+      </Text>
+      {was ? (
+        <Text variant="small" color="muted">
+          {text.adjustedFrom(formatScore(was))}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
 export const resultColumns = (readerId: string | null): Columns => [
   {
     title: appraisalKindLabels.self,
     value: ({ selfScore, selfStatus }) =>
       selfScore === null ? selfStatus && appraisalStatusLabels[selfStatus] : selfScore,
+    render: ({ selfScore, selfStatus }) => (
+      <Score score={selfScore} otherwise={selfStatus ? appraisalStatusLabels[selfStatus] : undefined} />
+    ),
     kind: 'number',
     width: 1.3,
   },
@@ -45,8 +72,7 @@ export const resultColumns = (readerId: string | null): Columns => [
   {
     title: text.score,
     value: ({ score }) => score,
-    detail: ({ autoScore, adjustedScore }) =>
-      autoScore && adjustedScore ? text.adjustedFrom(formatScore(autoScore)) : null,
+    render: ({ score, autoScore, adjustedScore }) => <Score score={score} was={adjustedScore && autoScore} />,
     kind: 'number',
     sort: 'score',
   },
