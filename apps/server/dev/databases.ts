@@ -39,3 +39,14 @@ export async function createThrowawayStore() {
     },
   };
 }
+
+/** Ends every connection to this one database, and says whether new ones may come. */
+export function dropConnections(url: string, { mayReconnect }: { mayReconnect: boolean }): Promise<void> {
+  const name = nameOf(url);
+  return withConnection(onSameServer(url, 'postgres'), async (client) => {
+    await client.query(`alter database ${pg.escapeIdentifier(name)} allow_connections ${mayReconnect}`);
+    await client.query('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user', [
+      name,
+    ]);
+  });
+}

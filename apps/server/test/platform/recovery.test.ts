@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { CRONTAB } from '#pipeline';
 import { withConnection } from '#platform/database';
 import { createLog } from '#platform/log';
-import { createThrowawayStore } from '../../dev/databases';
+import { createThrowawayStore, dropConnections } from '../../dev/databases';
 import { startRehearsal } from '../../dev/rehearsal';
 import { createCompany, newAddress, startTestServer, TODAY } from '../support';
 import { asOwner } from '../support/jobs';
@@ -18,18 +18,6 @@ async function serverMailingTo(send) {
     ...server,
     requestMail: () => server.signedOut.auth.requestCode({ address: newAddress(), toRegister: true }),
   };
-}
-
-/** Ends every connection to the test's own database, and says whether new ones may come. */
-function dropConnections({ services }, { mayReconnect }) {
-  const url = new URL(services.settings.DATABASE_URL);
-  const name = url.pathname.slice(1);
-  return withConnection(Object.assign(url, { pathname: 'postgres' }).href, async (client) => {
-    await client.query(`alter database ${name} allow_connections ${mayReconnect}`);
-    await client.query('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user', [
-      name,
-    ]);
-  });
 }
 
 test('three servers that start at once on an empty database all come up', async () => {
@@ -61,7 +49,7 @@ test('the job of a runner that fell silent is run by another, but not that of on
 test('when the database goes away in the middle of a job, the server says so and carries on once it is back', async () => {
   const sent = [];
   const server = await serverMailingTo(async (mail) => {
-    if (sent.length === 0) await dropConnections(server, { mayReconnect: false });
+    if (sent.length === 0) await dropConnections(server.services.settings.DATABASE_URL, { mayReconnect: false });
     sent.push(mail);
   });
   const statusOf = async (path) => (await fetch(server.url + path)).status;
@@ -70,7 +58,7 @@ test('when the database goes away in the middle of a job, the server says so and
   await eventually(() => sent).toHaveLength(1);
   expect([await statusOf('/readyz'), await statusOf('/healthz')]).toEqual([503, 200]);
 
-  await dropConnections(server, { mayReconnect: true });
+  await dropConnections(server.services.settings.DATABASE_URL, { mayReconnect: true });
   await eventually(() => statusOf('/readyz')).toBe(200);
   await server.requestMail();
   await eventually(() => sent.length).toBeGreaterThan(1);
