@@ -1,4 +1,4 @@
-import { createAllowances, serveApi, tasksOf, type Services, type Surroundings } from '#pipeline';
+import { createAllowances, refuseAsMalformed, serveApi, tasksOf, type Services, type Surroundings } from '#pipeline';
 import { openDatabase } from '#platform/database';
 import { createHttp, serveProbes, type WebApp } from '#platform/http';
 import { openJobQueue, type JobQueue } from '#platform/jobs';
@@ -33,7 +33,7 @@ export async function startServer(surroundings: Surroundings, layout: Layout): P
   const jobs = openJobQueue(settings.DATABASE_URL, tasksOf(services), log);
   const metrics = createMetrics(jobs);
 
-  const http = await createHttp(settings);
+  const http = await createHttp(settings, refuseAsMalformed);
   serveProbes(http, { database, metrics, metricsToken: settings.METRICS_TOKEN });
   await serveApi(http, services, metrics);
   await layout.webApp?.(http, settings);

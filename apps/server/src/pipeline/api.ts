@@ -7,6 +7,7 @@ import { MAX_MULTIPART_BYTES, type Http } from '#platform/http';
 import type { Metrics } from '#platform/metrics';
 import { toRefusal } from './failures';
 import type { Endpoint } from './module';
+import { readMultipart } from './multipart';
 import { perform } from './perform';
 import { serveReference } from './reference';
 import type { Caller } from './scope';
@@ -59,13 +60,9 @@ function createHandler(services: Services) {
   });
 }
 
-function readMultipart({ headers }: FastifyRequest, body: Buffer): Promise<FormData> {
-  return new Response(body as Buffer<ArrayBuffer>, { headers: { 'content-type': headers['content-type'] ?? '' } })
-    .formData()
-    .catch(() => Promise.reject(refusals.malformed()));
-}
-
 const refuse = (reply: FastifyReply, { body }: Refusal) => reply.code(body.status).send(body);
+
+export const refuseAsMalformed = (reply: FastifyReply) => refuse(reply, refusals.malformed());
 
 export async function serveApi(http: Http, services: Services, metrics: Metrics): Promise<void> {
   const handler = createHandler(services);

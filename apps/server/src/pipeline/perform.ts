@@ -1,8 +1,9 @@
-import { refuseIssues, type Operation } from '@cloud-hr/contract/core';
+import type { Operation } from '@cloud-hr/contract/core';
 import type { Db } from '#platform/database';
 import { admitToAccount, admitToCompany } from './admission';
 import { writeAudit } from './audit';
 import { atMostOnce, idempotencyKeyOf } from './idempotency';
+import { readInput } from './input';
 import { admitKey, presentKey } from './keys';
 import type { Endpoint } from './module';
 import { demand, type Caller, type PublicScope, type Scope } from './scope';
@@ -43,12 +44,6 @@ function write(endpoint: Endpoint, scope: Scope, caller: Caller, input: unknown)
   };
   const key = idempotencyKeyOf(operation, caller);
   return key ? atMostOnce(scope, { key, operation, input, caller }, handleAndAudit) : handleAndAudit();
-}
-
-function readInput(operation: Operation, given: unknown): unknown {
-  const parsed = operation.input.safeParse(given ?? {}, { reportInput: true });
-  if (!parsed.success) throw refuseIssues(parsed.error.issues);
-  return parsed.data;
 }
 
 function acceptInput({ services, actor, now }: Scope, operation: Operation, given: unknown): unknown {

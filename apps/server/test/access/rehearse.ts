@@ -1,6 +1,4 @@
-import { callServer } from '@cloud-hr/contract/client';
-import { Refusal } from '@cloud-hr/contract/core';
-import { vi } from 'vitest';
+import { send, toMessage } from './wire';
 
 /**
  * `cases/<area>.ts` exports a function from a fresh world to one case for each operation of the area:
@@ -20,21 +18,20 @@ export const casesByArea = Object.fromEntries(
 
 export const inputFor = async ({ input }, caller) => (typeof input === 'function' ? input(caller) : input);
 
+export const isRolledBack = ({ access }) => !['public', 'account'].includes(access);
+
 /** Calls a company's operation and rolls back what it did, so that every caller meets the same records. */
 export async function rehearse({ services: { database } }, operation, input, connection) {
-  const undo = vi.spyOn(database, 'transaction');
-  if (!['public', 'account'].includes(operation.access)) {
-    undo.mockImplementation(async (work) => {
+  const { transaction: committing } = database;
+  if (isRolledBack(operation)) {
+    database.transaction = async (work) => {
       const transaction = await database.db.startTransaction().execute();
       return work(transaction).finally(() => transaction.rollback().execute());
-    });
+    };
   }
   try {
-    return { status: 200, reply: JSON.stringify(await callServer(operation, input, connection)) ?? '' };
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return { status: error.body.status, reply: error.message, facts: error.body.facts };
+    return await send(await toMessage(operation, input), connection);
   } finally {
-    undo.mockRestore();
+    database.transaction = committing;
   }
 }

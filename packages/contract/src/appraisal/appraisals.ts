@@ -85,8 +85,8 @@ export type Appraisal = z.infer<typeof Appraisal>;
 
 /** By question id. What is left out stays as it was last saved, and a null comment is removed. */
 const Answers = byId.extend({
-  answers: z.record(field.id, z.int().min(1).max(5)).default({}),
-  comments: z.record(field.id, field.note.nullable()).default({}),
+  answers: field.record(field.id, z.int().min(1).max(5), 200).default({}),
+  comments: field.record(field.id, field.note.nullable(), 200).default({}),
 });
 export type Answers = z.infer<typeof Answers>;
 

@@ -9,14 +9,15 @@ const readAddress = (value: string) => (value.includes('@') ? field.email : fiel
 /** What a person signs in with: an e-mail address, or a mobile number for those who have none. */
 export const Address = z
   .string()
+  .max(254)
   .overwrite((value) => readAddress(value) ?? value)
   .refine(
     readAddress,
     saying({ id: 'Masukkan e-mail atau nomor HP yang benar.', en: 'Enter a valid e-mail or mobile number.' }),
   );
 
-export const Password = z.string().min(1).max(200);
-export const NewPassword = z.string().min(10).max(200);
+export const Password = field.verbatim(200).min(1);
+export const NewPassword = field.verbatim(200).min(10);
 export const Code = field.digits(6, 6, { id: 'Kode terdiri dari 6 digit.', en: 'The code has 6 digits.' });
 
 /** A browser gets an HttpOnly cookie and never sees the token. */

@@ -19,10 +19,30 @@ const unstorable = saying({
 
 const text = (maxLength: number) => z.string().trim().min(1).max(maxLength).refine(storable, unstorable);
 
+/** Kept exactly as it is sent, spaces included. */
+const verbatim = (maxLength: number) =>
+  z
+    .string()
+    .max(maxLength)
+    .refine(storable, { ...unstorable, abort: true });
+
+/** More than any phone number, account number or moment takes, with all its punctuation. */
+const MAX_CODE_LENGTH = 64;
+
+const record = <Value extends z.ZodType>(key: z.ZodType<string, string>, value: Value, max: number) =>
+  z
+    .record(key, value)
+    .refine(
+      (entries) => Object.keys(entries).length <= max,
+      saying({ id: `Maksimal ${max} sekaligus.`, en: `At most ${max} at a time.` }),
+    )
+    .meta({ maxProperties: max });
+
 /** A run of digits, kept as text for its leading zeros. Dots, dashes and spaces are dropped. */
 const digits = (min: number, max: number, message: Parameters<typeof saying>[0]) =>
   z
     .string()
+    .max(MAX_CODE_LENGTH)
     .overwrite((value) => value.replace(/[\s.-]/g, ''))
     .refine((value) => /^\d+$/.test(value) && value.length >= min && value.length <= max, saying(message));
 
@@ -34,6 +54,7 @@ export const field = {
   /** The `revision` last read, so that an edit never overwrites one it has not seen. */
   revision: z.int32().min(0),
   text,
+  verbatim,
   name: text(120),
   note: text(2000),
   search: z.string().trim().max(120).refine(storable, unstorable).optional(),
@@ -41,6 +62,7 @@ export const field = {
   /** Kept in international form: `0812-3456-7890` becomes `+6281234567890`. */
   phone: z
     .string()
+    .max(MAX_CODE_LENGTH)
     .overwrite((value) => value.replace(/[\s().-]/g, '').replace(/^(\+?620?|0)/, '+62'))
     .refine(
       (value) => /^\+\d{8,15}$/.test(value),
@@ -55,6 +77,7 @@ export const field = {
   time: z.iso.time({ precision: -1 }),
   instant: z.iso
     .datetime({ offset: true, abort: true })
+    .max(MAX_CODE_LENGTH)
     .refine(hasPlausibleYear, plausibleYear)
     .overwrite((value) => new Date(value).toISOString()),
   period: z
@@ -63,6 +86,7 @@ export const field = {
     .refine(hasPlausibleYear, plausibleYear),
   year: z.int().min(2000).max(2099),
   timeZone: z.enum(timeZones),
+  record,
   /** May be left out or null, and is then null. */
   optional: <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null as never),
   /** Sent as multipart, which drops null fields and empty lists beside it. Most forms take an upload's id. */

@@ -86,7 +86,10 @@ const acting = {
 };
 
 /** What is left out stays as it was last saved. */
-const Scoring = byId.extend({ scores: z.record(field.id, Level).default({}), note: field.note.nullable().optional() });
+const Scoring = byId.extend({
+  scores: field.record(field.id, Level, 1000).default({}),
+  note: field.note.nullable().optional(),
+});
 
 export const assessmentOperations = {
   listAssessments: operation({

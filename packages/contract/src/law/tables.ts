@@ -35,12 +35,12 @@ export const Layout = z.object({
 export type Layout = z.infer<typeof Layout>;
 
 const scalar = z.union([z.number().min(-1e11).max(1e11), field.text(40), z.boolean(), z.null()]);
-const key = z.string().max(40);
-const figures = z.record(key, scalar);
+const key = field.verbatim(40);
+const figures = field.record(key, scalar, 100);
 const list = z.array(figures).max(100);
 
 /** The server checks it against the table's `Layout`. */
-export const LegalValue = z.union([scalar, figures, list, z.record(key, z.union([figures, list]))]);
+export const LegalValue = z.union([scalar, figures, list, field.record(key, z.union([figures, list]), 100)]);
 export type LegalValue = z.infer<typeof LegalValue>;
 
 export const LegalRow = z.object({

@@ -1,5 +1,5 @@
 import helmet from '@fastify/helmet';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Settings } from '../settings';
 
 export type Http = FastifyInstance;
@@ -10,12 +10,17 @@ export const MAX_MULTIPART_BYTES = 32 * 1024 * 1024;
 /** Long enough for the largest upload on a weak signal. */
 const RECEIVE_WITHIN_MS = 300_000;
 
-export async function createHttp({ APP_URL, TRUSTED_PROXIES }: Settings): Promise<Http> {
+/** `refuseUrl` answers an address that cannot be decoded, and so reaches no route. */
+export async function createHttp(
+  { APP_URL, TRUSTED_PROXIES }: Settings,
+  refuseUrl: (reply: FastifyReply) => void,
+): Promise<Http> {
   const http = Fastify({
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: RECEIVE_WITHIN_MS,
     trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
     return503OnClosing: false,
+    frameworkErrors: (_error, _request, reply) => refuseUrl(reply),
   });
   await http.register(helmet, {
     // Pages and API replies each state their own.

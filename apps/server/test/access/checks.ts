@@ -2,12 +2,11 @@ import { contract } from '@cloud-hr/contract';
 import { keyScopes, permissionsOf, scopeFor } from '@cloud-hr/contract/core';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { setUpServer, TODAY } from '../support';
-import { createForeignCompany, recordsAmong } from './foreign';
+import { createForeignCompany, recordFinder } from './foreign';
 import { keyMaker, withUploadsLent } from './keys';
-import { casesByArea, inputFor, rehearse } from './rehearse';
+import { casesByArea, inputFor, isRolledBack, rehearse } from './rehearse';
+import { sweep } from './sweep';
 import { admins, createWorld } from './world';
-
-const server = setUpServer();
 
 const ANY_NIK = /31719901019\d{5}/;
 
@@ -20,8 +19,8 @@ function verdictOf({ status, reply }) {
   return [401, 403, 404].includes(status) ? 'turned away' : reply;
 }
 
-describe.each(Object.entries(contract))('%s', (area, operations) => {
-  let world, cases, foreign, keyWith;
+function checkArea(server, area: string, operations) {
+  let world, cases, foreign, keyWith, recordsAmong;
 
   beforeAll(async () => {
     server.clock.set(TODAY);
@@ -29,6 +28,7 @@ describe.each(Object.entries(contract))('%s', (area, operations) => {
     server.clock.set(TODAY);
     world = await createWorld(server);
     keyWith = keyMaker(world.company);
+    recordsAmong = recordFinder(server, world.company.id);
     cases = (await casesByArea[area]?.(world)) ?? {};
   });
 
@@ -49,7 +49,7 @@ describe.each(Object.entries(contract))('%s', (area, operations) => {
     if (sees) expect(seeing.sort()).toEqual([...sees].sort());
   });
 
-  const ofCompanies = Object.entries(operations).filter(([, { access }]) => !['public', 'account'].includes(access));
+  const ofCompanies = Object.entries(operations).filter(([, operation]) => isRolledBack(operation));
 
   const usualInput = (name) => inputFor(cases[name], world.callers[cases[name].allowed[0]]);
 
@@ -60,13 +60,13 @@ describe.each(Object.entries(contract))('%s', (area, operations) => {
     const callWith = async (scopes) => rehearse(server, operation, input, (await keyWith(scopes)).connection);
     expect(await callWith(keyScopes.filter((other) => other !== scope))).toMatchObject({
       status: 403,
-      facts: { scope },
+      refusal: { facts: { scope } },
     });
     if (!scope) return;
 
     const alone = await callWith([scope]);
     expect(alone.status, alone.reply).toBeLessThan(500);
-    expect(alone.facts?.scope).not.toBe(scope);
+    expect(alone.refusal?.facts.scope).not.toBe(scope);
     if (permissionsOf(['manager']).includes(scope)) expect(alone.reply).not.toMatch(ANY_NIK);
 
     const ample = await keyWith(Array.isArray(key) ? [scope, ...key.map(scopeFor)] : keyScopes);
@@ -84,7 +84,7 @@ describe.each(Object.entries(contract))('%s', (area, operations) => {
       expect(inOurs.status).toBe(403);
 
       const inTheirs = await rehearse(server, operation, input, stranger.connection);
-      const namesOurRecords = (await recordsAmong(server, world.company.id, input)).length > 0;
+      const namesOurRecords = (await recordsAmong(input)).length > 0;
       if (namesOurRecords && !isFilteredList(operation)) expect(verdictOf(inTheirs)).toBe('turned away');
       for (const id of [world.company.id, world.company.unitId, world.employee.id])
         expect(inTheirs.reply).not.toContain(id);
@@ -99,4 +99,17 @@ describe.each(Object.entries(contract))('%s', (area, operations) => {
       else expect(isRefusal(outcome), `${path}: ${outcome.status} ${outcome.reply}`).toBe(true);
     }
   });
-});
+
+  test.each(Object.entries(operations))('%s answers malformed and extreme input clearly', async (_, operation) => {
+    expect(await sweep(world, cases, operation)).toEqual([]);
+  });
+}
+
+const PARTS = 4;
+
+/** Checks every fourth area, so that four files share them and can run side by side. */
+export function checkOperations(part: 1 | 2 | 3 | 4) {
+  const server = setUpServer();
+  const areas = Object.entries(contract).filter((_, n) => n % PARTS === part - 1);
+  describe.each(areas)('%s', (area, operations) => checkArea(server, area, operations));
+}

@@ -1,0 +1,3 @@
+import { checkOperations } from './checks';
+
+checkOperations(4);
