@@ -16,6 +16,7 @@ export function readMonth(cell: Cell, context: DateContext): Reading<Month> {
 
   const words = textOf(cell)
     .replace(/^(20\d\d)(\d\d)$/, '$1-$2')
+    .replace(/^(\d+)\.0$/, '$1')
     .split(/[-/.,' ]+/);
   const [name = '', year, ...rest] = /^\d{4}$/.test(words[0] ?? '') ? words.reverse() : words;
   const named = monthNamed(name);

@@ -87,23 +87,23 @@ export const questions = {
     en: 'Excel keeps only 15 digits, so the end of this number may have changed. Check the original document and type it as Text.',
   },
   jointPtkp: {
-    id: 'K/I menggabungkan penghasilan suami dan istri, dan tidak dipakai untuk pemotongan. Tulis status karyawan sendiri, seperti K/1 atau TK/0.',
-    en: "K/I joins a couple's incomes and is not used for withholding. Write the employee's own status, like K/1 or TK/0.",
+    id: 'K/I menggabungkan penghasilan suami dan istri, dan tidak dipakai untuk pemotongan. Pilih status karyawan sendiri, seperti K/1 atau TK/0.',
+    en: "K/I joins a couple's incomes and is not used for withholding. Choose the employee's own status, like K/1 or TK/0.",
   },
   tooManyDependants: {
-    id: 'PTKP menghitung paling banyak tiga tanggungan. Jika jumlahnya memang lebih, tulis K/3 atau TK/3.',
-    en: 'PTKP counts at most three dependants. If there really are more, write K/3 or TK/3.',
+    id: 'PTKP menghitung paling banyak tiga tanggungan. Jika jumlahnya memang lebih, pilih K/3 atau TK/3.',
+    en: 'PTKP counts at most three dependants. If there really are more, choose K/3 or TK/3.',
   },
   dependantsMissing: {
-    id: 'Status kawin saja tidak menunjukkan jumlah tanggungan. Tulis keduanya, seperti K/1 atau TK/0.',
-    en: 'Marital status alone does not give the dependants. Write both, like K/1 or TK/0.',
+    id: 'Status kawin saja tidak menunjukkan jumlah tanggungan. Pilih statusnya, seperti K/1 atau TK/0.',
+    en: 'Marital status alone does not give the dependants. Choose the status, like K/1 or TK/0.',
   },
   unclearWorkerType: {
-    id: 'Status ini bisa termasuk lebih dari satu jenis pekerja. Lihat perjanjiannya, lalu tulis Tetap, Kontrak, atau Bukan Pegawai.',
-    en: 'This fits more than one worker type. Check the agreement, then write Permanent, Contract or Non-employee.',
+    id: 'Status ini bisa termasuk lebih dari satu jenis pekerja. Lihat perjanjiannya, lalu pilih Tetap, Kontrak, atau Bukan Pegawai.',
+    en: 'This fits more than one worker type. Check the agreement, then choose Permanent, Contract or Non-employee.',
   },
   unclearP: {
-    id: 'P bisa berarti Perempuan atau Pria. Tulis kata lengkapnya.',
-    en: 'P could be Perempuan (female) or Pria (male). Write the whole word.',
+    id: 'P bisa berarti Perempuan atau Pria. Pilih artinya.',
+    en: 'P could be Perempuan (female) or Pria (male). Choose which.',
   },
 } satisfies Texts;

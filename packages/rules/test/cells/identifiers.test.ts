@@ -36,3 +36,6 @@ test.each([
 ])('an identifier gives %s for %j', (expected, cells) => {
   expectEach(cells.map(readIdentifier), expected);
 });
+
+test('a number that a program wrote with a decimal is the same identifier', () =>
+  expectEach(['11.0', '="11"', 11].map(readIdentifier), '11'));

@@ -9,7 +9,8 @@ test('a month is read with its year however the two are written', () => {
   expectEach(cells.map(read), { month: 11, year: 2026 });
 });
 
-test('a month alone has no year', () => expectEach([8, '08', 'Agt', 'AUGUST'].map(read), { month: 8, year: null }));
+test('a month alone has no year', () =>
+  expectEach([8, '08', '8.0', 'Agt', 'AUGUST'].map(read), { month: 8, year: null }));
 
 test('a range of months, a thirteenth and a bare year are refused', () =>
   expectEach(['01-07', 'Jan-Jul', 'Jan-Jul 2026', 13, 2026].map(read), 'notMonth'));

@@ -3,6 +3,7 @@ import { groupDigits } from '@cloud-hr/rules/money';
 import { isDeepStrictEqual } from 'node:util';
 import { openUpload, storeFile } from '#modules/files';
 import { audit, implement } from '#pipeline';
+import { takeTurn } from '#platform/database';
 import { isReady, planImport, rehearseImport } from './planning';
 import { previewOf } from './preview';
 import { progressOf, readProgress } from './progress';
@@ -17,6 +18,8 @@ export const flowHandlers = implement(imports, {
   preview: async (scope, request) => previewOf(await rehearseImport(scope, request)),
 
   async save(scope, request) {
+    // Or two saves of one file would both find its rows new.
+    await takeTurn(scope.db, 'imports', scope.companyId);
     const { table, plan, counts } = await planImport(scope, request);
     if (!isReady(table)) throw importRefusals.hasProblems();
     if (request.expected && !isDeepStrictEqual(request.expected, counts)) throw importRefusals.outdated();

@@ -52,10 +52,16 @@ export function codeFinder<Person>(people: readonly Person[], codeOf: (person: P
   };
 }
 
+const withoutDegrees = (name: string) => name.replace(/,.*/, '').replace(/[‘’`]/g, "'").trim();
+
+export function nameFinder<Person extends { fullName: string }>(people: readonly Person[]) {
+  const alike = groupBy(people, ({ fullName }) => withoutDegrees(textOf(fullName)).toLowerCase());
+  return (name: string): Person[] => alike.get(withoutDegrees(name).toLowerCase()) ?? [];
+}
+
 const wordsOf = (name: string) =>
-  name
-    .split(',')[0]
-    ?.toLowerCase()
+  withoutDegrees(name)
+    .toLowerCase()
     .match(/[\p{L}\d]{2,}/gu) ?? [name];
 
 /** Lists shorten and misspell names, so one word in common is enough. */
@@ -73,10 +79,11 @@ export const listPeople = (scope: Scope): Promise<Known[]> =>
 
 /** Gives the employee that a row is about: by number, or else by NIK, or else by name. */
 export function personFinder(people: readonly Known[], whenUnknown: Severity = 'error') {
-  const ways = [who.number, who.nik, who.fullName].map((field) => ({
-    field,
-    find: codeFinder(people, (person) => person[field.key]),
-  }));
+  const ways = [
+    { field: who.number, find: codeFinder(people, ({ number }) => number) },
+    { field: who.nik, find: codeFinder(people, ({ nik }) => nik) },
+    { field: who.fullName, find: nameFinder(people) },
+  ];
   return (row: Row): Known | null => {
     const way = ways.find(({ field }) => row.has(field));
     const code = row.need(way?.field ?? who.number);

@@ -8,7 +8,6 @@ import {
 import { groupBy } from '@cloud-hr/rules/lists';
 import { sql } from 'kysely';
 import { demand, type Scope } from '#pipeline';
-import { takeTurn } from '#platform/database';
 import { importEmployees } from './employees/importing';
 import type { Entry, Kind } from './kind';
 import { importInputs } from './kinds/inputs';
@@ -51,11 +50,10 @@ const skippedEntries = ({ skipped }: Table) =>
     changes: () => [{ field: text.readAs, from: null, to: reason }],
   }));
 
-/** Reads a file against the company's data as it now stands. A company's imports take turns. */
+/** Reads a file against the company's data as it now stands. */
 export async function planImport(scope: Scope, request: ImportRequest) {
   const kind = admitTo(scope, request.kind);
   const { tableFor, ...file } = await openFile(scope, request.kind, request);
-  await takeTurn(scope.db, 'imports', scope.companyId);
   const importer = await kind(scope, request);
   const table = tableFor(importer);
   if (table.rows.length === 0) table.findings.aboutFile('error', text.noRows);

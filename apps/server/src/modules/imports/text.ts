@@ -29,8 +29,8 @@ export const text = {
     en: 'This fits more than one employee. Give the employee number in full.',
   },
   otherName: (name: string) => ({
-    id: `Nomor di baris ini milik ${name}. Perbaiki nomor atau namanya.`,
-    en: `The number in this row belongs to ${name}. Correct the number or the name.`,
+    id: `Nomor di baris ini milik ${name}, jadi perbaiki nomor atau namanya.`,
+    en: `The number in this row belongs to ${name}, so correct the number or the name.`,
   }),
   repeated: {
     id: 'Baris lain sudah berisi data yang sama untuk orang ini. Gabungkan, atau hapus salah satunya.',

@@ -1,8 +1,6 @@
 import type { ImportPreview } from '@cloud-hr/contract/imports';
 import { joinWordings } from '@cloud-hr/rules/text';
-import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, ListRow, Row, Select, Stack } from '#ui';
 import { ColumnsDialog } from './ColumnsDialog';
@@ -24,8 +22,8 @@ export function FileCard({ preview, flow, children }: { preview: ImportPreview; 
         <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}>
           <ListRow icon={FileSpreadsheet} title={fileName} detail={detail} />
         </Stack>
-        <Button icon={Columns3} label={text.matchColumns} onPress={() => setMatching(true)} />
-        <Button icon={FileUp} label={text.otherFile} busy={flow.isUploading} onPress={flow.pickFile} />
+        <Button label={text.matchColumns} onPress={() => setMatching(true)} />
+        <Button label={text.otherFile} busy={flow.isUploading} onPress={flow.pickFile} />
       </Row>
       {sheets.length > 1 && (
         <Labelled>

@@ -24,6 +24,31 @@ interface StepProps {
   setting: ReturnType<typeof useTerms>;
 }
 
+const chooseAction = ({ flow, setting }: Omit<StepProps, 'kind'>) => ({
+  label: text.chooseFile,
+  icon: FileUp,
+  disabled: !setting.isSettled,
+  busy: flow.isUploading || flow.isChecking,
+  onPress: flow.pickFile,
+});
+
+function mainAction({ kind, flow, setting }: StepProps) {
+  if (!flow.preview) return chooseAction({ flow, setting });
+  const { isReady, counts } = flow.preview;
+  const count = isReady ? counts.added + counts.changed : 0;
+  return (
+    kind !== 'parallel' &&
+    !flow.result && {
+      // A log's rows are people, whose number says little about it.
+      label: count > 0 && kind !== 'scans' ? text.saveRows(count) : text.save,
+      icon: Check,
+      busy: flow.isSaving,
+      disabled: count === 0 || flow.isChecking || flow.isUploading,
+      onPress: flow.save,
+    }
+  );
+}
+
 function Start({ kind, flow, setting }: StepProps) {
   const { language } = usePreferences();
   const template = useDownload(api.imports.downloadTemplate);
@@ -35,13 +60,7 @@ function Start({ kind, flow, setting }: StepProps) {
         icon={kindLooks[kind].icon}
         title={text.bringYourOwn}
         hint={text.guides[kind]}
-        action={{
-          label: text.chooseFile,
-          icon: FileUp,
-          disabled,
-          busy: flow.isUploading || flow.isChecking,
-          onPress: flow.pickFile,
-        }}
+        action={chooseAction({ flow, setting })}
         otherAction={{
           label: text.template,
           icon: Download,
@@ -65,7 +84,7 @@ function Review({ kind, flow, setting }: StepProps) {
   return (
     <>
       <FileCard preview={preview} flow={flow}>
-        {(kind !== 'employees' || counts.changed + counts.unchanged > 0 || !isReady) && <TermInput {...setting} />}
+        {(kind !== 'employees' || counts.changed + counts.unchanged > 0) && <TermInput {...setting} />}
       </FileCard>
       <Questions preview={preview} flow={flow} />
       <Problems problems={problems} request={request} />
@@ -86,17 +105,15 @@ function Review({ kind, flow, setting }: StepProps) {
 function ImportFlow({ kind }: { kind: ImportKind }) {
   const setting = useTerms(kind);
   const flow = useImport(kind, setting.terms);
-  const { request, preview, result, failure, retry, isChecking, isSaving } = flow;
-  const toSave = preview?.isReady && !result ? preview.counts.added + preview.counts.changed : 0;
-  const save = { label: kind === 'scans' ? text.saveScans : text.save(toSave), icon: Check, onPress: flow.save };
+  const { request, result, failure, retry, isChecking, isSaving } = flow;
   return (
     <Screen
       // Each step starts at the top, where its progress or its failure is shown.
       key={String(isSaving)}
       back="/imports"
-      title={importKindLabels[kind]}
+      title={kind === 'parallel' ? importKindLabels[kind] : text.title(importKindLabels[kind])}
       subtitle={common.kinds[kind]}
-      action={toSave > 0 && { ...save, busy: isSaving, disabled: isChecking || flow.isUploading }}
+      action={mainAction({ kind, flow, setting })}
     >
       {failure && (
         <Notice tone="danger" action={failure.isPassing && retry && { label: commonText.retry, onPress: retry }}>

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_MEGABYTES, type ImportKind, type ImportStage, type RowCounts } from '@cloud-hr/contract/imports';
 import { groupDigits } from '@cloud-hr/rules/money';
-import type { Phrase, Texts } from '@cloud-hr/rules/text';
+import { plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
 
 const rows = (count: number) => ({
   id: `${groupDigits(count)} baris`,
@@ -8,6 +8,7 @@ const rows = (count: number) => ({
 });
 
 export const text = {
+  title: ({ id, en }: Phrase) => ({ id: `Impor ${id.toLowerCase()}`, en: `Import ${en.toLowerCase()}` }),
   guides: {
     employees: {
       id: 'Satu baris per orang, dengan nama, NIK, jabatan, dan tanggal masuk. Nomor karyawan yang sudah ada akan diperbarui; sel kosong tidak mengubah apa pun.',
@@ -120,19 +121,19 @@ export const text = {
     en: `Showing the first ${shown} of ${rows(all).en}.`,
   }),
   nothingNew: { id: 'Tidak ada yang baru atau berubah di berkas ini.', en: 'Nothing in this file is new or changed.' },
-  save: (count: number) => ({ id: `Impor ${rows(count).id}`, en: `Import ${rows(count).en}` }),
-  saveScans: { id: 'Impor absensi', en: 'Import the clocks' },
+  saveRows: (count: number) => ({ id: `Impor ${rows(count).id}`, en: `Import ${rows(count).en}` }),
+  save: { id: 'Impor', en: 'Import' },
   saved: { id: 'Impor selesai', en: 'The import is done' },
-  summary: ({ added, changed, unchanged }: RowCounts) => ({
-    id: `${groupDigits(added)} baru, ${groupDigits(changed)} berubah, ${groupDigits(unchanged)} tetap.`,
-    en: `${groupDigits(added)} new, ${groupDigits(changed)} changed, ${groupDigits(unchanged)} unchanged.`,
+  summary: ({ added, changed, unchanged, skipped }: RowCounts) => ({
+    id: `${groupDigits(added)} baru, ${groupDigits(changed)} berubah, ${groupDigits(unchanged)} tetap, ${groupDigits(skipped)} dilewati.`,
+    en: `${groupDigits(added)} new, ${groupDigits(changed)} changed, ${groupDigits(unchanged)} unchanged, ${groupDigits(skipped)} skipped.`,
   }),
   seeResult: { id: 'Lihat hasilnya', en: 'See the result' },
   reviewDays: { id: 'Tinjau hari yang belum lengkap', en: 'Review incomplete days' },
   importMore: { id: 'Impor data lain', en: 'Import something else' },
   uninvited: (count: number) => ({
     id: `${groupDigits(count)} karyawan siap diundang lewat e-mail atau SMS. Belum ada undangan yang dikirim.`,
-    en: `${groupDigits(count)} can now be invited by e-mail or SMS. No invitation has been sent to them yet.`,
+    en: `${plural(count, 'employee')} can now be invited by e-mail or SMS. No invitation has been sent to them yet.`,
   }),
   invite: { id: 'Undang semua', en: 'Invite them all' },
   inviteQuestion: {

@@ -1,6 +1,6 @@
 import { refuseIssues } from '@cloud-hr/contract/core';
 import type { ImportKind, ImportPreview, ImportRequest, ImportTerms } from '@cloud-hr/contract/imports';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { hashKey, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, failureOf, useCall, useWrite } from '#data';
 import { useServices } from '#services';
@@ -18,15 +18,18 @@ export function useImport(kind: ImportKind, terms: ImportTerms) {
   const [choices, setChoices] = useState(noChoices);
   const request: ImportRequest | undefined = fileId ? { kind, fileId, ...terms, ...choices } : undefined;
 
+  const [sent, setSent] = useState(request);
   const preview = useQuery({
-    queryKey: [api.imports.preview.name, fileId, request],
-    queryFn: request ? ({ signal }) => call(api.imports.preview, request, signal) : skipToken,
+    queryKey: [api.imports.preview.name, sent?.fileId, sent],
+    queryFn: sent ? ({ signal }) => call(api.imports.preview, sent, signal) : skipToken,
     placeholderData: (last: ImportPreview | undefined, query) => (query?.queryKey[1] === fileId ? last : undefined),
     meta: { saved: false },
     // A large file takes seconds, so it is read again only when something about it changes.
     staleTime: 'static',
     gcTime: 0,
   });
+  // Answers given during a check go together into the next, since the server cannot drop one that it has begun.
+  if (!preview.isFetching && hashKey([sent]) !== hashKey([request])) setSent(request);
   const saving = useWrite(api.imports.save);
 
   /** A corrected file keeps the answers, and the matched columns too if its headings have not moved. */

@@ -49,9 +49,9 @@ const personColumns: Column<ComparedPerson>[] = [
 
 const totalColumns: Column<ComparedTotal>[] = [
   { title: text.component, value: ({ label }) => label },
-  { title: text.theirs, value: ({ theirs }) => theirs, kind: 'money', onPhone: 'hidden' },
-  { title: text.ours, value: ({ ours }) => ours, kind: 'money', onPhone: 'hidden' },
-  { title: text.difference, value: ({ theirs, ours }) => ours - theirs, kind: 'money', onPhone: 'aside' },
+  { title: text.theirs, value: ({ theirs }) => theirs, kind: 'money' },
+  { title: text.ours, value: ({ ours }) => ours, kind: 'money' },
+  { title: text.difference, value: ({ theirs, ours }) => ours - theirs || null, kind: 'money' },
   { title: text.peopleDiffering, value: ({ peopleDiffering }) => peopleDiffering || null, kind: 'number' },
 ];
 

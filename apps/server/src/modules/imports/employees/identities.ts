@@ -5,7 +5,7 @@ import { nextEmployeeNumber } from '@cloud-hr/rules/worker';
 import { randomUUID } from 'node:crypto';
 import { suggestNumber } from '#modules/employees';
 import type { Scope } from '#pipeline';
-import { areAlike, codeFinder, nameOf, repeatGuard } from '../people';
+import { areAlike, codeFinder, nameFinder, nameOf, repeatGuard } from '../people';
 import type { Row, Table } from '../table';
 import { text as common } from '../text';
 import { job, profile } from './fields';
@@ -71,10 +71,7 @@ type Colleague = Omit<Identity, 'record'>;
 export function colleaguesAmong(records: OnRecord[], identities: Iterable<Identity>) {
   const byId = indexBy<Colleague, string>([...records, ...identities], ({ id }) => id);
   const everyone = [...byId.values()];
-  const [numbered, named] = [
-    codeFinder(everyone, ({ number }) => number),
-    codeFinder(everyone, ({ fullName }) => fullName),
-  ];
+  const [numbered, named] = [codeFinder(everyone, ({ number }) => number), nameFinder(everyone)];
   const pins = indexBy<Colleague & { machinePin: string | null }, string | null>(
     records,
     ({ machinePin }) => machinePin,

@@ -16,7 +16,7 @@ import { isAnyOf } from '#platform/database';
 import { differenceIn, nothingPlanned, savingAs, type Kind } from '../kind';
 import { checkTotal, otherNamesOf, totals } from '../pay-columns';
 import { listPeople, nameOf, namesPeople, personFields, personFinder, repeatGuard, type Known } from '../people';
-import { asMoney, checkedBy, defineFields, type Naming, type Row } from '../table';
+import { asMoney, asNumber, checkedBy, defineFields, type Naming, type Row } from '../table';
 import { asMonth, periodFrom } from './months';
 import { text } from './text';
 
@@ -56,8 +56,7 @@ const figures = openingFigures.map((key) => ({
 
 const when = defineFields({
   year: {
-    ...checkedBy(schemas.year, asMoney),
-    kind: 'number',
+    ...checkedBy(schemas.year, asNumber),
     label: text.opening.year,
     names: 'Tahun pajak|Tax year',
   },

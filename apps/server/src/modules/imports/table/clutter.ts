@@ -24,20 +24,21 @@ function firstTexts(cells: Cell[], count: number): string[] {
   return texts;
 }
 
+const isNarrow = (cells: Cell[]) => firstTexts(cells, FOOTER_WIDTH + 1).length <= FOOTER_WIDTH;
+
 /** Parts the rows under a header into data and what only stands among it. Blank rows are neither. */
 export function sortOut(rows: Cell[][], header: Header) {
   const headerRows = rows.slice(Math.max(0, header.row - 2), header.row).map((cells) => firstTexts(cells, 2).join());
   const isWide = header.headings.filter(({ title }) => title).length > 2 * FOOTER_WIDTH;
-  const lastOfTable = isWide
-    ? rows.findLastIndex((cells) => firstTexts(cells, Infinity).length > FOOTER_WIDTH)
-    : Infinity;
+  const lastOfTable = isWide ? rows.findLastIndex((cells) => !isNarrow(cells)) : Infinity;
   let isInFooter = false;
 
   function whySkipped(first: string, second: string | undefined, index: number): Phrase | null {
-    isInFooter ||= index > lastOfTable && footer.test(first);
+    const isNote = footer.test(first) && isNarrow(rows[index] ?? []);
+    isInFooter ||= isNote && index > lastOfTable;
     if (total.test(first)) return text.skips.total;
     if (example.test(first) || example.test(second ?? '')) return text.skips.example;
-    if (second === undefined || isInFooter || footer.test(first)) return text.skips.note;
+    if (second === undefined || isNote || isInFooter) return text.skips.note;
     return headerRows.includes(`${first},${second}`) ? text.skips.header : null;
   }
 
