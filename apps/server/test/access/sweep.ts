@@ -38,10 +38,11 @@ function faultOf({ status, reply, refusal }, mustBeRefused: boolean): string | n
 
 /** Sends an operation malformed and extreme inputs, and lists those that it takes badly. */
 export async function sweep(world: World, cases, operation): Promise<string[]> {
-  const { server, callers } = world;
+  const { server, callers, company } = world;
   const accessCase = cases[operation.name.split('.')[1]];
   // An admin may set the most, so their input gets furthest.
-  const caller = callers[accessCase.allowed.find((role) => admins.includes(role)) ?? accessCase.allowed[0]];
+  const caller =
+    callers[accessCase.allowed.find((role) => admins.includes(role)) ?? accessCase.allowed[0]] ?? company.admin;
   async function validInput() {
     if (!isRolledBack(operation)) await withFreshAccount(server, caller);
     return (await inputFor(accessCase, caller)) ?? {};
