@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { exitWithReason, StartupError } from '../apps/server/src/platform/settings';
 import { calculation } from './scenes/calculation';
 import { clocking } from './scenes/clocking';
+import { importing } from './scenes/importing';
 import { locking } from './scenes/locking';
 import { databaseOutage, diskOutage, mailOutage } from './scenes/outages';
 import { reckoning } from './scenes/reckoning';
@@ -9,6 +10,7 @@ import { restore } from './scenes/restore';
 import { openSite, type Scene, type Site } from './site';
 
 const withKills = Object.entries({
+  'SIGKILL during an import': importing,
   'SIGKILL during a calculation': calculation,
   'SIGKILL during a lock': locking,
   'SIGKILL during a stream of clock-ins': clocking,
