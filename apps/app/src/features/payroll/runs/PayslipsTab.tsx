@@ -66,7 +66,7 @@ function columnsFor(totals: Totals | null): Column<PreviewRow>[] {
     { ...figure('net'), onPhone: 'aside' },
     {
       title: text.changeOnLastMonth,
-      value: ({ change }) => change,
+      value: ({ change, errors }) => (errors > 0 ? text.errors(errors) : change),
       kind: 'money',
       sort: 'change',
       render: Change,

@@ -44,7 +44,7 @@ function InboxCard({
   const toggle = (isOn: boolean) =>
     onSelect(idsOf(isOn ? [...selected, request] : selected.filter((other) => other !== request)));
   return (
-    <Card>
+    <Card style={{ flexGrow: 1 }}>
       <Row gap={3}>
         <Stack grow>
           <ListRow avatar={name} title={name} detail={employee && describePerson(employee)} href={pathOfRequest(id)} />
