@@ -1,6 +1,5 @@
 import type { PaymentFormat } from '@cloud-hr/contract/closing';
-import { sheetTypes } from '#platform/sheets';
-import { createWorkbook } from '#platform/workbooks';
+import { sheetTypes, writeSheet } from '#platform/sheets';
 import type { Workers } from '#platform/workers';
 import { bca } from './bca';
 import { bni } from './bni';
@@ -19,6 +18,6 @@ export function writeBankFile(
 ): Promise<File> | File {
   const layout = bankLayouts[format];
   const rows = layout.rows(order);
-  if (layout.sheet) return createWorkbook(workers, title, layout.sheet, rows);
+  if (layout.sheet) return writeSheet(workers, { title, format: 'xlsx', name: layout.sheet, rows });
   return new File([rows.map((row) => `${row.join(',')}\r\n`).join('')], `${title}.csv`, { type: sheetTypes.csv });
 }

@@ -3,8 +3,7 @@ import { exitReasonLabels, type ExitReason } from '@cloud-hr/contract/employees'
 import type { Rupiah } from '@cloud-hr/rules/money';
 import { later, periodOf, rangeOfPeriod, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import { implement } from '#pipeline';
-import type { SheetValue } from '#platform/sheets';
-import { createWorkbook } from '#platform/workbooks';
+import { writeSheet, type SheetValue } from '#platform/sheets';
 import { readContributions } from './contributions';
 import { readMembers, type Member } from './members';
 
@@ -109,6 +108,11 @@ export const listHandlers = implement(closing, {
       const listed = { ...member, period, wage: contributions.get(member.id)?.wage ?? null };
       return Object.values(columns).map((valueOf) => valueOf?.(listed) ?? null);
     });
-    return createWorkbook(scope.services.workers, `${title} ${period}`, sheet, [Object.keys(columns), ...rows]);
+    return writeSheet(scope.services.workers, {
+      title: `${title} ${period}`,
+      format: 'xlsx',
+      name: sheet,
+      rows: [Object.keys(columns), ...rows],
+    });
   },
 });
