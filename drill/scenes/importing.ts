@@ -9,10 +9,10 @@ const ROWS = 500;
 
 /** They join after the months that the other scenes pay. */
 function sheetOfHires({ today }: Site, batch: number): File {
-  const header = 'NIP,Nama Lengkap,No KTP,Tgl Masuk,Status Pegawai,Departemen,Jabatan,Gaji Pokok,Status PTKP';
+  const header = 'NIP,Nama Lengkap,No KTP,Tgl Masuk,Status Pegawai,Departemen,Jabatan,Gaji Pokok,PTKP';
   const rows = Array.from({ length: ROWS }, (_, n) => {
-    const nik = `3172990101${String(batch * ROWS + n).padStart(6, '0')}`;
-    return [`B${batch}-${n}`, anyName(), nik, today, 'Tetap', 'Unit 1', 'Operator', 6_000_000, 'TK/0'].join();
+    const nik = `3172990101${String(batch * ROWS + n).padStart(5, '0')}1`;
+    return [`B${batch}-${n}`, anyName(), nik, today, 'Tetap', 'Gudang', 'Operator', 6_000_000, 'TK/0'].join();
   });
   return new File([[header, ...rows].join('\n')], 'karyawan.csv');
 }
@@ -26,6 +26,8 @@ export const importing: Scene = async (site, kills) => {
       (await site.ask('select from employees where number like $1', [`B${batch}-%`])).length;
     const { fileId } = await site.admin().imports.upload({ file: sheetOfHires(site, batch) });
     const [request, side] = [{ kind: 'employees', fileId } as const, anySide()];
+    const { isReady, problems, questions } = await site.admin().imports.preview(request);
+    assert(isReady, JSON.stringify({ problems, questions }));
     const wasAnswered = await killer.killDuring(side, site.admin(side).imports.save(request));
     const hired = await countHired();
     if (wasAnswered || hired > 0) assert.equal(hired, ROWS);

@@ -32,7 +32,7 @@ export const SheetReading = z.object({
     .max(500)
     .default([]),
   answers: z
-    .array(z.object({ field: field.text(80), text: z.string().max(200), value: z.string().max(200) }))
+    .array(z.object({ field: field.text(80), text: field.verbatim(200), value: field.verbatim(200) }))
     .max(1000)
     .default([]),
 });
