@@ -10,7 +10,7 @@ import { ExportContext, RefreshContext, useOverlays, type ExportedTable } from '
 import { MembershipContext } from './company';
 import { failureOf } from './failures';
 import { useSession } from './Session';
-import { cacheKeyFor, readSession } from './storage';
+import { cacheKeyFor, writeCache } from './storage';
 import { useCall } from './useCall';
 
 const WEEK_MS = 7 * 86_400_000;
@@ -25,11 +25,7 @@ const createClient = () =>
   });
 
 function createPersistence(key: string) {
-  const storage = {
-    ...AsyncStorage,
-    // Writes are delayed by a second, and the last must not land after a sign-out has cleared the cache.
-    setItem: async (name: string, value: string) => (await readSession()).account && AsyncStorage.setItem(name, value),
-  };
+  const storage = { ...AsyncStorage, setItem: writeCache };
   return {
     persister: createAsyncStoragePersister({ storage, key, retry: removeOldestQuery }),
     maxAge: WEEK_MS,

@@ -4,6 +4,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const SESSION_KEY = 'session';
 const CACHE_PREFIX = 'cache:';
 
+/** Android stores an entry of over 2 MB and then cannot read it back. */
+const MAX_CACHE_LENGTH = 1_000_000;
+
 export interface StoredSession {
   account: Account | null;
   companyId?: string;
@@ -24,6 +27,13 @@ export async function writeSession(session: StoredSession): Promise<void> {
     [];
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(CACHE_PREFIX) && !kept.includes(key)));
+}
+
+/** Refuses too large a cache, which is then offered again without its oldest read. */
+export async function writeCache(key: string, cache: string): Promise<void> {
+  if (cache.length > MAX_CACHE_LENGTH) throw new RangeError('Too many saved reads');
+  // Writes are delayed by a second, and the last must not land after a sign-out has cleared the cache.
+  if ((await readSession()).account) await AsyncStorage.setItem(key, cache);
 }
 
 /** Cached reads belong to one user in one company, with the roles they had then. */

@@ -29,9 +29,14 @@ async function toCache(file: File): Promise<string> {
   return stored.uri;
 }
 
+/** iOS reports a print sheet that the user closed as an error. */
+function unlessCancelled(error: { code?: string }): void {
+  if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+}
+
 export const deviceFiles: Files = {
   sources: ['camera', 'gallery', 'disk'],
   pick: (source, types) => (source === 'disk' ? pickDocument(types) : pickPhoto(source)),
   save: async (file) => shareAsync(await toCache(file), { mimeType: file.type }),
-  print: async (file) => printAsync({ uri: await toCache(file) }),
+  print: async (file) => printAsync({ uri: await toCache(file) }).catch(unlessCancelled),
 };

@@ -1,6 +1,6 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { createContext, use, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../actions/Button';
 import type { Action } from '../actions/Touchable';
@@ -38,6 +38,9 @@ interface Showing {
 
 const TOAST_MS = { success: 3000, danger: 10_000 };
 
+// Told to close a dialog that still shows a question, iOS closes only the question, and the dialog blocks the app.
+const IOS_DISMISSAL_MS = 200;
+
 const CommandsContext = createContext<Commands | null>(null);
 const ShowingContext = createContext<Showing>({});
 
@@ -56,7 +59,14 @@ export function OverlaysProvider({ children }: { children: ReactNode }) {
     (): Commands => ({
       toast: setToast,
       confirm: (asked) =>
-        new Promise<boolean>((answer) => setQuestion({ ...asked, answer })).finally(() => setQuestion(undefined)),
+        new Promise((resolve) => {
+          function answer(yes: boolean) {
+            setQuestion(undefined);
+            if (Platform.OS === 'ios') setTimeout(() => resolve(yes), IOS_DISMISSAL_MS);
+            else resolve(yes);
+          }
+          setQuestion({ ...asked, answer });
+        }),
       addHost(id) {
         setHosts((ids) => [...ids, id]);
         return () => setHosts((ids) => ids.filter((other) => other !== id));

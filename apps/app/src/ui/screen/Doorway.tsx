@@ -1,7 +1,7 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../actions/Button';
 import { Logo } from '../content/Logo';
@@ -11,6 +11,7 @@ import { Row, Stack } from '../layout/Stack';
 import { languageNames } from '../text';
 import { usePreferences, useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { usePageTitle } from './usePageTitle';
 
 /** The frame of the screens that come before a company is open: signing in, and choosing or creating one. */
@@ -29,7 +30,7 @@ export function Doorway({
   const other = language === 'id' ? 'en' : 'id';
   usePageTitle(useSay()(title));
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1 }}>
+    <AboveKeyboard role="main" style={{ flex: 1 }}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, padding: space(4), paddingBottom: useSafeAreaInsets().bottom + space(4) }}
@@ -59,6 +60,6 @@ export function Doorway({
           {footer}
         </Stack>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -2,7 +2,7 @@ import type { Wording } from '@cloud-hr/rules/text';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { Button } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
 import { Menu } from '../actions/Menu';
@@ -13,6 +13,7 @@ import { useIsWide } from '../layout/useIsWide';
 import { commonText } from '../text';
 import { useColors, useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { FillContext } from './FillContext';
 import { usePullToRefresh } from './refreshing';
 import { usePageTitle } from './usePageTitle';
@@ -65,7 +66,7 @@ export function Screen({
   const primary = action && <Button variant="primary" {...action} />;
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1, backgroundColor: useColors().ground }}>
+    <AboveKeyboard role="main" style={{ flex: 1, backgroundColor: useColors().ground }}>
       <Row style={[column, { minHeight: space(isWide ? 22 : 16), paddingVertical: space(2) }]}>
         {back !== undefined && (
           <View style={{ marginLeft: -space(3), marginRight: -space(1) }}>
@@ -101,6 +102,6 @@ export function Screen({
         )}
       </FillContext>
       {!isWide && primary && <View style={[column, { paddingVertical: space(3) }]}>{primary}</View>}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
