@@ -2,9 +2,9 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { Platform, RefreshControl } from 'react-native';
 import { api } from '#data';
-import { createMemoryBackend } from '../dev/backend/memoryBackend';
-import { company } from '../dev/backend/people';
-import { employee, fill, manager, openApp, press, signIn } from './support/app';
+import { createMemoryBackend } from '../../dev/backend/memoryBackend';
+import { company } from '../../dev/backend/people';
+import { employee, fill, manager, openApp, press, signIn } from '../support/app';
 
 const overtime = { date: '2026-11-02', start: '17:00', end: '22:00', reason: 'Stok opname' };
 

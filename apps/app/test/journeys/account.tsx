@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { employee, openApp, press, signIn } from './support/app';
+import { employee, openApp, press, signIn } from '../support/app';
 
 test('an employee signs in, switches to Indonesian and signs out', async () => {
   await openApp();

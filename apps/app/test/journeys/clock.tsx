@@ -4,33 +4,9 @@ import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { site } from '../dev/backend/attendance';
-import { backendFlags } from '../src/services/flags/featureFlags';
-import { employee, manager, openApp, press, signIn } from './support/app';
-
-// The phone's own camera, location and outbox services run here, on stand-ins for the native modules under them.
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
-jest.mock('expo-location', () => ({
-  Accuracy: { High: 4 },
-  requestForegroundPermissionsAsync: jest.fn(),
-  watchPositionAsync: jest.fn(),
-}));
-jest.mock('expo-image-picker', () => ({
-  CameraType: { front: 'front' },
-  requestCameraPermissionsAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
-}));
-jest.mock('expo-image-manipulator', () => {
-  const image = { resize: () => image, renderAsync: async () => image, saveAsync: async () => ({ uri: 'small.jpg' }) };
-  return { SaveFormat: {}, ImageManipulator: { manipulate: () => image } };
-});
-jest.mock('expo-file-system', () => ({
-  Paths: {},
-  File: jest.fn(() => ({ exists: true, move: jest.fn(), delete: jest.fn() })),
-}));
-jest.mock('../src/services/files/readLocalFile', () => ({
-  readLocalFile: async (_uri, name, type) => new globalThis.File(['selfie'], name, { type }),
-}));
+import { site } from '../../dev/backend/attendance';
+import { backendFlags } from '../../src/services/flags/featureFlags';
+import { employee, manager, openApp, press, signIn } from '../support/app';
 
 const fixAt = (metresNorth, more = {}) => ({
   timestamp: Date.now(),

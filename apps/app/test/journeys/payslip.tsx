@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { employee, openApp, press, signIn } from './support/app';
+import { employee, openApp, press, signIn } from '../support/app';
 
 test('an employee opens the latest payslip from Home and sees how its tax came about', async () => {
   await openApp();

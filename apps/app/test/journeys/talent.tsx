@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { employee, manager, openApp, press, signIn } from './support/app';
+import { employee, manager, openApp, press, signIn } from '../support/app';
 
 test('an employee goes from Home to her self-appraisal, is shown what she left out, and gets her score', async () => {
   await openApp();
