@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
@@ -6,10 +7,9 @@ import { ScrollView } from 'react-native';
 import { useCompany, useSession } from '#data';
 import { NotificationBell } from '#features/notifications';
 import { Divider, Icon, ListRow, Logo, radius, Row, space, Stack, Text, Touchable, useColors, useSay } from '#ui';
-import { useOpenGroups, type Destination, type DestinationGroup } from './destination';
+import { isWithin, useOpenGroups, type Destination, type DestinationGroup } from './destination';
 import { home, navigation } from './navigation';
 import { text } from './text';
-import { useIsCurrent } from './useIsCurrent';
 
 const item = {
   minHeight: space(9),
@@ -20,7 +20,7 @@ const item = {
 
 function SidebarLink({ href, label, icon }: Destination) {
   const { wash } = useColors();
-  const isCurrent = useIsCurrent(href);
+  const isCurrent = isWithin(href, usePathname());
   return (
     <Touchable
       href={href}

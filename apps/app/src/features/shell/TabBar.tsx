@@ -1,20 +1,19 @@
+import { usePathname } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany } from '#data';
 import { Icon, radius, Row, space, Stack, Text, Touchable, useColors, useSay } from '#ui';
-import { isOffered, type Destination } from './destination';
+import { isOffered, isWithin, type Destination } from './destination';
 import { approvals, clock, employees, home, payroll, payslips, requests } from './navigation';
 import { text } from './text';
-import { useIsCurrent } from './useIsCurrent';
 
 const menu: Destination = { href: '/menu', label: text.menu, icon: LayoutGrid, needs: () => true };
 
 /** The first four that a role is offered become its tabs. For an employee, Clock lands in the middle. */
 const candidates = [home, requests, clock, approvals, payslips, employees, payroll];
 
-function Tab({ href, label, icon }: Destination) {
+function Tab({ href, label, icon, isCurrent }: Destination & { isCurrent: boolean }) {
   const colors = useColors();
-  const isCurrent = useIsCurrent(href);
   const color = isCurrent ? 'accent' : 'muted';
   const isClock = href === clock.href;
   const backgroundColor = isClock ? colors.accent : isCurrent ? colors.wash.accent : undefined;
@@ -41,8 +40,10 @@ function Tab({ href, label, icon }: Destination) {
 
 export function TabBar() {
   const company = useCompany();
+  const path = usePathname();
   const { card, line } = useColors();
   const tabs = [...candidates.filter((destination) => isOffered(company, destination)).slice(0, 4), menu];
+  const current = tabs.find(({ href }) => isWithin(href, path)) ?? menu;
   return (
     <Row
       role="navigation"
@@ -51,7 +52,7 @@ export function TabBar() {
       style={{ backgroundColor: card, borderTopWidth: 1, borderColor: line, paddingBottom: useSafeAreaInsets().bottom }}
     >
       {tabs.map((tab) => (
-        <Tab key={tab.href} {...tab} />
+        <Tab key={tab.href} {...tab} isCurrent={tab === current} />
       ))}
     </Row>
   );

@@ -21,6 +21,8 @@ export interface DestinationGroup {
   destinations: Destination[];
 }
 
+export const isWithin = (href: string, path: string): boolean => path === href || path.startsWith(`${href}/`);
+
 const meets = (company: Company, need: Need) => (typeof need === 'string' ? company.can(need) : need(company));
 
 export const isOffered = (company: Company, { needs }: Destination): boolean => meets(company, needs);
