@@ -41,6 +41,7 @@ create table leave_entries (
   kind text not null,
   date date not null,
   days numeric(6, 1) not null,
+  usable_through date,
   request_id uuid,
   note text,
   author_name text,

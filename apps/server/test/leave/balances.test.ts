@@ -125,7 +125,7 @@ test('a holiday declared inside approved leave gives its day back overnight, onc
 async function transferring(effectiveDate) {
   const team = await createTeam(server, { carryOver });
   const sister = await team.company.createSister();
-  await addAnnualLeave(sister.admin);
+  const { id: leaveTypeId } = await addAnnualLeave(sister.admin);
   await approve(team.manager, await team.askLeave('2026-10-05', '2026-10-09'));
   const pending = await team.askLeave('2026-10-12');
   await team.admin.movements.transfer({
@@ -140,6 +140,7 @@ async function transferring(effectiveDate) {
     ...team,
     pending,
     there: async (year) => (await sister.admin.leave.balances({ employeeId, year }))[0].remaining,
+    takeThere: (from, to) => sister.admin.leave.request({ employeeId, leaveTypeId, from, to }),
   };
 }
 
@@ -159,6 +160,38 @@ test("before a transfer at New Year the days can still be taken, and the new yea
   server.clock.set('2027-01-01');
   await server.runDailyJobs();
   expect(await there(2027)).toBe(12 + 2);
+});
+
+test('carried days lapse on their own date at a new company that carries none over', async () => {
+  const { manager, pending, there, takeThere } = await transferring('2027-02-01');
+  await reject(manager, pending);
+  server.clock.set('2027-02-01');
+  await server.runDailyJobs();
+  await server.runDailyJobs();
+  expect(await there(2027)).toBe(12 + carryOver.maxDays);
+
+  await takeThere('2027-02-02', '2027-02-03');
+  server.clock.set('2027-03-31');
+  expect(await there(2027)).toBe(12 + carryOver.maxDays - 2);
+  server.clock.set('2027-04-01');
+  expect(await there(2027)).toBe(12);
+});
+
+test('a rehire that keeps the service date is not granted again what the earlier employment had', async () => {
+  const { company, admin, terminate } = await createTeam(server);
+  await addStandardTypes(admin);
+  const veteran = await company.hire({ joinDate: '2020-01-06' });
+  await terminate(veteran, '2026-10-30');
+  const { id: employeeId } = await admin.movements.rehire({
+    employeeId: veteran,
+    effectiveDate: '2026-11-02',
+    toPositionId: company.positionId,
+    keepsService: true,
+  });
+  const annualAndLongRest = async (year) =>
+    (await admin.leave.balances({ employeeId, year })).map(({ remaining }) => remaining);
+  expect(await annualAndLongRest(2026)).toEqual([0, 0]);
+  expect(await annualAndLongRest(2027)).toEqual([12, 0]);
 });
 
 test('an opening balance is reached once, however often it is loaded', async () => {

@@ -1,5 +1,5 @@
 import { unique } from '../lists';
-import { addMonths, later, monthOf, rangeOfYear, yearOf, type LocalDate } from '../time';
+import { addMonths, DAWN, later, monthOf, rangeOfYear, yearOf, type LocalDate } from '../time';
 import { grantedIn, leaveBalance, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
 import type { LeaveDays, LongServiceQuota, YearlyQuota } from './types';
 
@@ -24,9 +24,10 @@ export function regrantsDue(account: LeaveAccount, year: number): LeaveEntry[] {
   });
 }
 
-function grantsBy({ quota, serviceFrom, keptFromYear = 0 }: LeaveAccount, year: number): LeaveEntry[] {
-  if (quota.kind === 'longService') return longServiceGrants(quota, serviceFrom, year);
-  return year < keptFromYear ? [] : yearlyGrants(quota, serviceFrom, year);
+function grantsBy({ quota, serviceFrom, keptFromYear = 0, grantedThrough }: LeaveAccount, year: number): LeaveEntry[] {
+  const isOwed = ({ date }: LeaveEntry) => date > (grantedThrough ?? DAWN);
+  if (quota.kind === 'longService') return longServiceGrants(quota, serviceFrom, year).filter(isOwed);
+  return year < keptFromYear ? [] : yearlyGrants(quota, serviceFrom, year).filter(isOwed);
 }
 
 export const firstEntitledOn = ({ firstYear }: YearlyQuota, serviceFrom: LocalDate): LocalDate =>

@@ -1,4 +1,5 @@
 export * from './accrual';
+export { unspentCarried } from './carry-over';
 export * from './check';
 export * from './days';
 export * from './describe';

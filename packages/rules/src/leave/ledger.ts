@@ -42,6 +42,8 @@ export interface LeaveEntry {
   date: LocalDate;
   /** Negative when it lowers the balance. */
   days: LeaveDays;
+  /** Carried days that came from a sister company keep the last day that they had there. */
+  usableThrough?: LocalDate | null;
 }
 
 /** One person's standing in one type of leave. */
@@ -51,6 +53,8 @@ export interface LeaveAccount {
   serviceFrom: LocalDate;
   /** The first year that the ledger answers for. An earlier one gets no grant, as nobody knows what was taken in it. */
   keptFromYear?: number;
+  /** The last day before a rehire. The earlier employment had the grants up to it, even where service runs on. */
+  grantedThrough?: LocalDate | null;
   /** The whole ledger, of every year. */
   entries: readonly LeaveEntry[];
   /** The charges of requests that await a decision. */

@@ -4,7 +4,10 @@ import { defineEvent, type Scope } from '#pipeline';
 /** They were hired, edited or moved. */
 export const employeesChanged = defineEvent<{ employeeIds: readonly string[] }>();
 
-interface Transfer {
+/** Also for a rehire, and for the new employment of a transfer. */
+export const employeesHired = defineEvent<{ employeeIds: readonly string[] }>();
+
+export interface Transfer {
   fromEmployeeId: string;
   toEmployeeId: string;
   toCompanyId: string;
@@ -13,11 +16,11 @@ interface Transfer {
   inNewCompany<Result>(work: (scope: Scope) => Promise<Result>): Promise<Result>;
 }
 
-/** Emitted in the company that is left, once the new employment exists. Each area carries its own records over. */
+/** Emitted in the company that is left, once the new employment exists. Until its day, it can still be withdrawn. */
 export const employeeTransferred = defineEvent<Transfer>();
 
-/** Emitted in the company that was to be left, before the new employment is deleted. Each area takes its records back. */
-export const transferWithdrawn = defineEvent<Transfer>();
+/** Emitted there once that day has come, and again on later nights: a listener carries over whatever is still behind. */
+export const transferInEffect = defineEvent<Transfer>();
 
 /** A termination or transfer is being withdrawn. An area that has already acted on the exit for good may refuse. */
 export const exitWithdrawn = defineEvent<{ employeeId: string; lastDay: LocalDate }>();

@@ -9,6 +9,7 @@ import { audit, changesBetween, findOne, implement, type AuditedFields, type Sco
 import { insertMany, type NewRow } from '#platform/database';
 import { confidential } from './audited';
 import { checkBank, checkDates } from './checks';
+import { employeesHired } from './events';
 import { holdersOfNik } from './people';
 import { inviteNewEmployee } from './sign-in';
 import type { EmployeeRecord } from './tables';
@@ -99,6 +100,7 @@ export async function hireEmployees(scope: Scope, hires: readonly Hire[]): Promi
     hires.map((hire) => movementRow(scope, hire, headOffice.id)),
   );
   await applyMovements(scope, idsOf(hires));
+  await employeesHired.emit(scope, { employeeIds: idsOf(hires) });
   for (const hire of hires)
     audit(scope, { subject: hire.fullName, employeeId: hire.id, changes: changesBetween(null, hire, auditedFields) });
 }

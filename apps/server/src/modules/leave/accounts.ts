@@ -10,6 +10,7 @@ import {
 } from '@cloud-hr/rules/leave';
 import { groupBy } from '@cloud-hr/rules/lists';
 import { earlier, yearOf, type LocalDate } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { takeApplicantsTurn } from '#modules/requests';
 import type { Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
@@ -42,6 +43,9 @@ export async function holdLeaveOf(scope: Scope, employeeId: string): Promise<Lea
   return leaveTypesOf(scope).forShare().execute();
 }
 
+const lastDayBeforeRehire = sql<LocalDate | null>`(
+  select end_date from employees earlier where earlier.id = employees.previous_employee_id)`;
+
 /** The ledgers as they are saved, for those of the types that keep one. Pass each through `asOf` before reading it. */
 export async function loadAccounts(
   scope: Scope,
@@ -50,12 +54,12 @@ export async function loadAccounts(
 ): Promise<Account[]> {
   const employees = await scope.db
     .selectFrom('employees')
-    .select(['id', 'joinDate', 'serviceDate', 'endDate'])
+    .select(['id', 'joinDate', 'serviceDate', 'endDate', lastDayBeforeRehire.as('grantedThrough')])
     .$if(employeeIds !== null, (query) => query.where(isAnyOf('id', employeeIds ?? [])))
     .execute();
   const entries = await scope.db
     .selectFrom('leaveEntries')
-    .select(['employeeId', 'leaveTypeId', 'kind', 'date', 'days', 'requestId', 'note', 'authorName'])
+    .select(['employeeId', 'leaveTypeId', 'kind', 'date', 'days', 'usableThrough', 'requestId', 'note', 'authorName'])
     .$if(employeeIds !== null, (query) => query.where(isAnyOf('employeeId', employeeIds ?? [])))
     .orderBy('id')
     .execute();
@@ -63,7 +67,7 @@ export async function loadAccounts(
   const keyOf = (row: { employeeId: string; leaveTypeId: string }) => row.employeeId + row.leaveTypeId;
   const [entriesByKey, pendingByKey] = [groupBy(entries, keyOf), groupBy(pending, keyOf)];
 
-  return employees.flatMap(({ id: employeeId, joinDate, serviceDate, endDate }) =>
+  return employees.flatMap(({ id: employeeId, joinDate, serviceDate, endDate, grantedThrough }) =>
     types.flatMap((type) => {
       if (!keepsBalance(type.quota)) return [];
       const owner = { employeeId, leaveTypeId: type.id };
@@ -74,6 +78,7 @@ export async function loadAccounts(
         quota: type.quota,
         serviceFrom: serviceDate,
         keptFromYear: Math.max(type.keptFromYear, yearOf(joinDate)),
+        grantedThrough,
         lastDay: endDate,
         entries: saved,
         saved: saved.length,

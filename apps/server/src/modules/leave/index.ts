@@ -6,7 +6,7 @@ import { detailHandlers } from './details';
 import { recountNightly } from './recounting';
 import { requestingHandlers } from './requesting';
 import { teamHandlers } from './team';
-import { carryOnTransfer, carryTransfersDue, takeBackOnWithdrawal } from './transfers';
+import { carryBalances } from './transfers';
 import { typeHandlers } from './types';
 
 export { leaveTypesOf } from './accounts';
@@ -18,8 +18,8 @@ export const leaveModule = defineModule(
   leave,
   { ...typeHandlers, ...requestingHandlers, ...detailHandlers, ...balanceHandlers, ...teamHandlers },
   {
-    listeners: [chargeDecidedLeave, carryOnTransfer, takeBackOnWithdrawal],
-    jobs: [recountNightly, carryTransfersDue],
+    listeners: [chargeDecidedLeave, carryBalances],
+    jobs: [recountNightly],
     constraints: {
       leave_types_name_key: leaveTypeRefusals.nameTaken,
       leave_types_annual_key: leaveTypeRefusals.secondAnnual,

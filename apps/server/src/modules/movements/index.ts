@@ -4,6 +4,7 @@ import { draftHandlers } from './drafts';
 import { rehireHandlers } from './next-employment';
 import { followDecisions, proposingHandlers } from './proposing';
 import { readingHandlers } from './reading';
+import { followTransfers } from './transfers';
 import { withdrawingHandlers } from './withdrawing';
 
 export { recordMovements } from './bulk';
@@ -12,5 +13,5 @@ export { draftPromotion } from './drafts';
 export const movementsModule = defineModule(
   movements,
   { ...readingHandlers, ...proposingHandlers, ...withdrawingHandlers, ...rehireHandlers, ...draftHandlers },
-  { listeners: [followDecisions] },
+  { listeners: [followDecisions], jobs: [followTransfers] },
 );

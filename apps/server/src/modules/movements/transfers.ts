@@ -1,27 +1,24 @@
 import { movementRefusals, movements, type GroupTransfer } from '@cloud-hr/contract/movements';
-import { addDays, type LocalDate } from '@cloud-hr/rules/time';
+import { addDays } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { findCompany } from '#modules/companies';
 import {
   copyDocuments,
   employeeTransferred,
   readPredecessor,
   removeEmployee,
-  transferWithdrawn,
+  transferInEffect,
   type EmployeeRecord,
+  type Transfer,
 } from '#modules/employees';
-import { changesBetween, inOtherCompany, writeAudit, type Scope } from '#pipeline';
+import { changesBetween, defineDailyJob, inOtherCompany, inSisterCompany, writeAudit, type Scope } from '#pipeline';
 import { findEntry, isHire, standingFields } from './history';
 import { openNextEmployment } from './next-employment';
 import type { Identity } from './recording';
 import { settle } from './settling';
 import type { Summary } from './tables';
 
-interface Sides {
-  fromEmployeeId: string;
-  toEmployeeId: string;
-  toCompanyId: string;
-  effectiveDate: LocalDate;
-}
+type Sides = Omit<Transfer, 'inNewCompany'>;
 
 /** Works in the sister company as the actor, who must be its HR Admin, and leaves that work's audit rows there. */
 function doorTo(scope: Scope, companyId: string, operation: string) {
@@ -91,10 +88,32 @@ export async function carryRecordsOver(scope: Scope, sides: Sides): Promise<void
   const inNewCompany = doorTo(scope, sides.toCompanyId, movements.transfer.name);
   await copyDocuments(scope, sides.fromEmployeeId, sides.toEmployeeId, inNewCompany);
   await employeeTransferred.emit(scope, { ...sides, inNewCompany });
+  if (sides.effectiveDate <= scope.today) await transferInEffect.emit(scope, { ...sides, inNewCompany });
 }
 
-export async function undoTransfer(scope: Scope, sides: Sides): Promise<void> {
-  const inNewCompany = doorTo(scope, sides.toCompanyId, movements.withdraw.name);
-  await transferWithdrawn.emit(scope, { ...sides, inNewCompany });
-  await inNewCompany((there) => removeEmployee(there, sides.toEmployeeId));
+/** Long enough for open requests to be decided, and for the new company to set up its leave types and competencies. */
+const FOLLOW_DAYS = 92;
+
+export const followTransfers = defineDailyJob('movements.followTransfers', async (scope) => {
+  const exits = await scope.db
+    .selectFrom('movements')
+    .select(['employeeId as fromEmployeeId', 'otherEmployeeId as toEmployeeId', 'otherCompanyId as toCompanyId'])
+    .select('effectiveDate as lastDay')
+    .where('leavingReason', '=', 'groupTransfer')
+    .where('effectiveDate', '<', scope.today)
+    .where(sql`greatest(effective_date, recorded_at::date)`, '>=', addDays(scope.today, -FOLLOW_DAYS))
+    .$narrowType<{ toEmployeeId: string; toCompanyId: string }>()
+    .execute();
+  for (const { lastDay, ...sides } of exits)
+    await transferInEffect.emit(scope, {
+      ...sides,
+      effectiveDate: addDays(lastDay, 1),
+      inNewCompany: (work) => inSisterCompany(scope, sides.toCompanyId, work),
+    });
+});
+
+/** Nothing has moved before the day of a transfer, so removing the new employment undoes all of it. */
+export function undoTransfer(scope: Scope, toCompanyId: string, toEmployeeId: string): Promise<void> {
+  const inNewCompany = doorTo(scope, toCompanyId, movements.withdraw.name);
+  return inNewCompany((there) => removeEmployee(there, toEmployeeId));
 }

@@ -10,18 +10,12 @@ export async function undoMovement(scope: Scope, employeeId: string, id: string)
   const employee = await lockForMovement(scope, employeeId);
   const entry = (await historyOf(scope, employeeId)).find((entry) => entry.id === id);
   if (!entry?.isUpcoming) throw movementRefusals.inEffect();
-  const { effectiveDate, leavingReason, otherCompanyId, otherEmployeeId, changes } = entry;
+  const { leavingReason, otherCompanyId, otherEmployeeId, changes } = entry;
 
   if (leavingReason && employee.endDate) await exitWithdrawn.emit(scope, { employeeId, lastDay: employee.endDate });
   await scope.db.deleteFrom('movements').where('id', '=', id).execute();
   await settle(scope, employee);
-  if (otherCompanyId && otherEmployeeId)
-    await undoTransfer(scope, {
-      fromEmployeeId: employeeId,
-      toEmployeeId: otherEmployeeId,
-      toCompanyId: otherCompanyId,
-      effectiveDate,
-    });
+  if (otherCompanyId && otherEmployeeId) await undoTransfer(scope, otherCompanyId, otherEmployeeId);
   auditMovement(scope, employee, {
     ...entry,
     changes: changes.map((change) => ({ ...change, from: change.to, to: change.from })),
