@@ -12,6 +12,7 @@ import { mentorshipHandlers } from './mentorships';
 import { programHandlers } from './programs';
 import { scoringHandlers } from './scoring';
 import { sessionHandlers } from './sessions';
+import { carryLevelsOnRehire, carryLevelsOnTransfer } from './succession';
 import { taskHandlers } from './tasks';
 
 export { actingAllowances } from './allowances';
@@ -34,6 +35,7 @@ export const developmentModule = defineModule(
     ...taskHandlers,
   },
   {
+    listeners: [carryLevelsOnTransfer, carryLevelsOnRehire],
     constraints: {
       competencies_name_key: refused.nameTaken,
       level_changes_competency: refused.hasHistory,

@@ -1,9 +1,10 @@
 import { development, levelLabels, type LevelSource } from '@cloud-hr/contract/development';
+import { indexBy } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { sql } from 'kysely';
 import { auditEmployee } from '#modules/employees';
 import { changesBetween, implement, type Scope } from '#pipeline';
-import { insertMany, isAnyOf } from '#platform/database';
+import { insertMany, isAnyOf, type NewRow } from '#platform/database';
 import { checkLevels } from './competencies';
 import { checkLeads } from './people';
 
@@ -42,10 +43,16 @@ export async function recordLevels(
   { employeeId, ...cause }: { employeeId: string; source: LevelSource; note: string | null },
   levels: readonly { competencyId: string; level: number }[],
 ): Promise<void> {
-  const { db, today, actor } = scope;
+  const { today, actor } = scope;
   await checkLevels(scope, levels);
-  const actuals = levels.map(({ competencyId, level }) => ({ employeeId, competencyId, actual: level }));
   const changes = levels.map((level) => ({ ...level, ...cause, employeeId, date: today, recordedBy: actor.name }));
+  await saveLevels(scope, changes);
+}
+
+/** Adds to one employee's history, oldest first. The last change in each competency becomes the actual level. */
+export async function saveLevels({ db }: Scope, changes: readonly NewRow<'levelChanges'>[]): Promise<void> {
+  const latest = [...indexBy(changes, ({ competencyId }) => competencyId).values()];
+  const actuals = latest.map(({ employeeId, competencyId, level }) => ({ employeeId, competencyId, actual: level }));
   await insertMany(db, 'employeeCompetencies', actuals, replacing('actual'));
   await insertMany(db, 'levelChanges', changes);
 }
