@@ -17,11 +17,3 @@ export function usualPromotionDate(lastDay: LocalDate, today: LocalDate): LocalD
 export function earliestPromotionDate(trial: DateRange, today: LocalDate): LocalDate {
   return later(addDays(trial.from, 1), earlier(today, addDays(trial.to, 1)));
 }
-
-/**
- * The last day of a trial, and so of its allowance, once it is decided. A fail stops it that day. After a pass it runs
- * on, but never into the promotion's salary.
- */
-export function lastActingDay(trial: DateRange, decidedOn: LocalDate, promotionDate: LocalDate | null): LocalDate {
-  return earlier(trial.to, promotionDate === null ? decidedOn : addDays(promotionDate, -1));
-}

@@ -1,13 +1,13 @@
 import { refusals } from '@cloud-hr/contract/core';
 import { development, developmentRefusals } from '@cloud-hr/contract/development';
-import { earliestPromotionDate, lastActingDay, usualPromotionDate } from '@cloud-hr/rules/development';
-import { addMonths, FOREVER, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
+import { earliestPromotionDate, usualPromotionDate } from '@cloud-hr/rules/development';
+import { addMonths, earlier, FOREVER, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { employeesOn } from '#modules/employees';
 import { draftPromotion } from '#modules/movements';
 import { notify } from '#modules/notifications';
 import { demand, findOne, implement, updateRecord, type Scope } from '#pipeline';
 import { json } from '#platform/database';
-import { announce, lockPending, revise, type StoredAssessment } from './assessments';
+import { announce, endsOn, lockPending, revise, type StoredAssessment } from './assessments';
 import { requireCriteria } from './criteria';
 import { pairUp, revisePair } from './mentorships';
 import { messages } from './messages';
@@ -36,7 +36,7 @@ function checkMaySetPay(scope: Scope, ...versions: Pay[]): void {
     demand(scope, 'pay.manage');
 }
 
-/** Ends the trial, and after a pass drafts the promotion. Gives what that changes on the assessment. */
+/** A fail ends the trial that day, and a pass drafts the promotion. Gives what that changes on the assessment. */
 export async function concludeActing(
   scope: Scope,
   { employeeId, positionId, startsOn, dueDate, promotionSalary }: StoredAssessment,
@@ -45,15 +45,24 @@ export async function concludeActing(
   if (startsOn === null || positionId === null) throw refusals.notFound();
   if (result === null) throw developmentRefusals.resultNeeded();
   if (scope.today < startsOn) throw developmentRefusals.notStarted({ from: startsOn });
-  const trial = { from: startsOn, to: dueDate };
-  if (result === 'fail') return { result, dueDate: lastActingDay(trial, scope.today, null) };
+  if (result === 'fail') return { result, dueDate: earlier(dueDate, scope.today) };
 
   const effectiveDate = promotionDate ?? usualPromotionDate(dueDate, scope.today);
-  const earliest = earliestPromotionDate(trial, scope.today);
+  const earliest = earliestPromotionDate({ from: startsOn, to: dueDate }, scope.today);
   if (effectiveDate < earliest) throw developmentRefusals.promotionTooEarly({ earliest });
   await checkEmployed(scope, [employeeId]);
   await draftPromotion(scope, { employeeId, effectiveDate, toPositionId: positionId, newSalary: promotionSalary });
-  return { result, dueDate: lastActingDay(trial, scope.today, effectiveDate) };
+  return { result };
+}
+
+/** Trials may not overlap, so the days that a promotion cut from an earlier one are given up before the next starts. */
+async function releaseUnservedDays({ db }: Scope, employeeId: string): Promise<void> {
+  await db
+    .updateTable('assessments')
+    .set({ dueDate: endsOn })
+    .where('employeeId', '=', employeeId)
+    .where('dueDate', '>', endsOn)
+    .execute();
 }
 
 export const actingHandlers = implement(development, {
@@ -73,6 +82,7 @@ export const actingHandlers = implement(development, {
     if (position.grade <= grade) throw developmentRefusals.notHigher({ grade });
     await requireCriteria(scope, acting);
 
+    await releaseUnservedDays(scope, employeeId);
     const goal = `Pjs ${position.title}`;
     const mentorshipId = await pairUp(scope, { mentorId, menteeId: employeeId, goal, startedOn: from, targetDate: to });
     const values = { ...acting, type: 'acting', startsOn: from, dueDate: to, mentorshipId } as const;

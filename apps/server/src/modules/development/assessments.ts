@@ -7,12 +7,13 @@ import {
   type Assessment,
 } from '@cloud-hr/contract/development';
 import { formatRupiah } from '@cloud-hr/rules/money';
-import { formatDate } from '@cloud-hr/rules/time';
+import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import { auditEmployee, visibleTo } from '#modules/employees';
 import { notify } from '#modules/notifications';
 import { can, changesBetween, demand, findOne, findPage, implement, updateRecord, type Scope } from '#pipeline';
 import { containsWords, json, type Tables } from '#platform/database';
+import { lastActingDay } from './allowances';
 import { criteriaFor, requireCriteria } from './criteria';
 import { seesMentorship } from './mentorships';
 import { messages } from './messages';
@@ -20,10 +21,14 @@ import { checkEmployed, checkLeads, ledBy, peopleById } from './people';
 
 export type StoredAssessment = Selectable<Tables['assessments']>;
 
+/** After a pass, a trial ends when the promotion that HR records begins, if that comes first. */
+export const endsOn = sql<LocalDate>`case result when 'pass' then greatest(starts_on, ${lastActingDay}) else due_date end`;
+
 const visibleAssessments = (scope: Scope) =>
   scope.db
     .selectFrom('assessments')
     .selectAll('assessments')
+    .select(endsOn.as('endsOn'))
     .select(sql<string | null>`(select title from positions where positions.id = position_id)`.as('positionTitle'))
     .where(sql<boolean>`(assessor_id = ${scope.actor.employeeId} or ${visibleTo(scope, 'talent', 'employeeId')})`);
 
@@ -98,6 +103,7 @@ export const assessmentHandlers = implement(development, {
     );
     const items = page.items.map((row) => ({
       ...row,
+      dueDate: row.endsOn,
       employee: person(row.employeeId),
       assessor: person(row.assessorId),
     }));
@@ -118,6 +124,7 @@ export const assessmentHandlers = implement(development, {
       ...assessment,
       ...payShown(scope, assessment),
       ...(isAnothersDraft && { scores: {}, note: null }),
+      dueDate: assessment.endsOn,
       employee: person(employeeId),
       assessor: person(assessorId),
       mentor: mentorId ? person(mentorId) : null,
