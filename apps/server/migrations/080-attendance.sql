@@ -45,6 +45,16 @@ create table work_mode_exceptions (
   foreign key (company_id, employee_id) references employees on delete cascade
 );
 
+-- What was assigned to a unit, or with none to everyone. Later hires get it too, in this order.
+create table group_work_assignments (
+  company_id uuid references companies,
+  sequence bigint generated always as identity,
+  org_unit_id uuid,
+  assignment jsonb not null,
+  primary key (company_id, sequence),
+  foreign key (company_id, org_unit_id) references org_units
+);
+
 -- Every answer is kept with the notice that it answered, as proof. The latest one stands.
 create table clock_consents (
   company_id uuid,
@@ -136,4 +146,5 @@ create table attendance_corrections (
 create index on attendance_corrections (employee_id, date, company_id);
 
 call own_by_company('attendance_settings', 'sites', 'allowed_sites', 'work_plans', 'work_mode_exceptions',
-  'clock_consents', 'face_references', 'clock_records', 'correction_requests', 'attendance_corrections');
+  'clock_consents', 'face_references', 'clock_records', 'correction_requests', 'attendance_corrections',
+  'group_work_assignments');

@@ -38,7 +38,7 @@ export function describeWeekdays(weekdays: readonly number[]): Phrase {
   );
 }
 
-/** The named people, those in and below the unit today, or everyone. */
+/** The named people, those in and below the unit, or everyone. The last two also reach later hires. */
 const Audience = z.object({
   employeeIds: z.array(field.id).max(10_000).default([]),
   orgUnitId: field.optional(field.id),

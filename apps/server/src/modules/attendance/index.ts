@@ -14,6 +14,7 @@ import { scanHandlers } from './scans';
 import { settingHandlers } from './settings';
 import { siteHandlers } from './sites';
 import { teamHandlers } from './team';
+import { assignToHires } from './work-assignments';
 import { workPlanHandlers } from './work-plans';
 
 export { attendanceDaysOf } from './days';
@@ -43,7 +44,7 @@ export const attendanceModule = defineModule(
   },
   {
     jobs: [eraseExpiredEvidence],
-    listeners: [applyApprovedCorrection],
+    listeners: [applyApprovedCorrection, assignToHires],
     constraints: { sites_name_key: siteRefusals.nameTaken },
   },
 );

@@ -1,10 +1,15 @@
 import type { ClockRules, ReviewState } from '@cloud-hr/contract/attendance';
 import type { ClockFlag, ClockKind, Geofence, GeoPoint, Metres, WorkMode } from '@cloud-hr/rules/attendance';
 import type { Phrase } from '@cloud-hr/rules/text';
-import type { Instant, LocalDate, TimeZone } from '@cloud-hr/rules/time';
+import type { DateRange, Instant, LocalDate, TimeZone } from '@cloud-hr/rules/time';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Json, OptionalJson, Owned, OwnedRecord, RevisedRecord } from '#platform/database';
 import type { FaceEmbedding } from '#platform/faces';
+
+export type WorkAssignment =
+  | { kind: 'pattern'; homeWeekdays: number[] }
+  | { kind: 'sites'; siteIds: string[] }
+  | ({ kind: 'dates'; mode: WorkMode | null } & DateRange);
 
 declare module '#platform/database' {
   interface Tables {
@@ -13,6 +18,11 @@ declare module '#platform/database' {
     allowedSites: Owned & { employeeId: string; siteId: string };
     workPlans: Owned & { employeeId: string; homeWeekdays: Generated<number[]>; home: OptionalJson<GeoPoint | null> };
     workModeExceptions: Owned & { employeeId: string; date: LocalDate; mode: WorkMode };
+    groupWorkAssignments: Owned & {
+      sequence: GeneratedAlways<number>;
+      orgUnitId: string | null;
+      assignment: Json<WorkAssignment>;
+    };
     clockConsents: Owned & {
       employeeId: string;
       sequence: GeneratedAlways<number>;

@@ -77,8 +77,8 @@ export const text = {
       everyone: { id: 'Semua', en: 'Everyone' },
     },
     unitHint: {
-      id: 'Karyawan yang saat ini ada di unit itu dan unit di bawahnya.',
-      en: 'Those who are in it and the units below it today.',
+      id: 'Karyawan di unit itu dan unit di bawahnya, termasuk yang direkrut nanti.',
+      en: 'Those in it and the units below it, and anyone hired there later.',
     },
     changePattern: { id: 'Ubah pola mingguan', en: 'Change the weekly pattern' },
     changeSites: { id: 'Ubah titik absen', en: 'Change the allowed sites' },
