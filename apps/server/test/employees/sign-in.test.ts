@@ -58,3 +58,37 @@ test('an admin who typed their own address for an employee keeps their roles, an
     { employeeId: id, roles: ['employee'] },
   ]);
 });
+
+async function withFormerAdmin() {
+  const company = await createCompany(server);
+  const { admin } = company;
+  const leaver = await company.hireUser();
+  await admin.companies.inviteUser({ address: leaver.address, name: 'Dimas', roles: ['payrollAdmin'] });
+  await admin.movements.record({
+    employeeId: leaver.id,
+    type: 'termination',
+    effectiveDate: '2026-10-30',
+    leavingReason: 'resignation',
+  });
+  return { admin, leaver, id: leaver.id };
+}
+
+test("moving a former admin's sign-in to a private address does not give the old one its roles back", async () => {
+  const { admin, leaver, id } = await withFormerAdmin();
+  const address = newAddress();
+  await admin.employees.setSignInAddress({ id, address });
+  expect((await leaver.auth.me()).memberships).toEqual([]);
+  expect((await (await server.signIn(address)).auth.me()).memberships).toMatchObject([{ roles: ['leaver'] }]);
+});
+
+test("deleting a former admin's record does not give them their roles back", async () => {
+  const { admin, leaver, id } = await withFormerAdmin();
+  await admin.employees.delete({ id });
+  expect((await leaver.auth.me()).memberships).toEqual([]);
+});
+
+test('the last HR Admin cannot lock everyone out by giving a leaver their own address', async () => {
+  const { admin, id } = await withFormerAdmin();
+  const { address } = await admin.auth.me();
+  await expectRefusal(admin.employees.setSignInAddress({ id, address }), 'companies.lastHrAdmin');
+});

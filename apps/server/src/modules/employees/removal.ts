@@ -1,6 +1,6 @@
 import { employeeLabels, employees, hiringRefusals } from '@cloud-hr/contract/employees';
 import pg from 'pg';
-import { checkHrAdminRemains, relinkMember } from '#modules/companies';
+import { checkHrAdminRemains, dropMember, relinkMember } from '#modules/companies';
 import { discardFiles } from '#modules/files';
 import { audit, implement, type Scope } from '#pipeline';
 import { documentsOf } from './documents';
@@ -11,8 +11,8 @@ const INTEGRITY_VIOLATION = '23';
 
 /** Set-up goes with the employee. The database refuses to lose evidence, such as locked payslips and clock records. */
 export async function removeEmployee(scope: Scope, id: string): Promise<void> {
-  const { db } = scope;
-  const { personId, fullName, number } = await lockEmployee(scope, id);
+  const { db, today } = scope;
+  const { personId, fullName, number, endDate } = await lockEmployee(scope, id);
   const documents = await documentsOf(scope, id);
   const earlier = await db
     .selectFrom('employees')
@@ -22,7 +22,9 @@ export async function removeEmployee(scope: Scope, id: string): Promise<void> {
     .orderBy('joinDate', 'desc')
     .executeTakeFirst();
 
-  await relinkMember(scope, id, earlier?.id ?? null);
+  // A leaver's roles only sleep, and would wake with no employment to hold them.
+  if (!earlier && endDate && endDate < today) await dropMember(scope, id);
+  else await relinkMember(scope, id, earlier?.id ?? null);
   await employeeDeleting.emit(scope, { employeeId: id });
   try {
     await db.deleteFrom('employees').where('id', '=', id).execute();

@@ -2,7 +2,7 @@ import { employeeLabels, employees, signInRefusals, type InvitationObstacle } fr
 import { groupBy, indexBy } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { isEmail } from '#modules/auth';
-import { invite, relinkMember } from '#modules/companies';
+import { checkHrAdminRemains, dropMember, invite, relinkMember } from '#modules/companies';
 import { audit, changesBetween, implement, pageFrom, type Scope } from '#pipeline';
 import { employedDuring, lockEmployee } from './people';
 import type { EmployeeRecord } from './tables';
@@ -107,10 +107,12 @@ export const signInHandlers = implement(employees, {
     const employee = await lockEmployee(scope, id);
     const before = await signInAddressOf(scope, id);
     if (before !== address) {
-      await relinkMember(scope, id, null);
+      // Roles left on the old address would outlast the employment. Only an admin who typed their own keeps them.
+      await (id === scope.actor.employeeId ? relinkMember(scope, id, null) : dropMember(scope, id));
       await correctContact(scope, employee, before, address);
     }
     await invite(scope, [invitationTo(address, employee)]);
+    await checkHrAdminRemains(scope);
     const changes = changesBetween({ address: before }, { address }, { address: employeeLabels.signInAddress });
     audit(scope, { subject: employee.fullName, employeeId: id, changes });
   },
