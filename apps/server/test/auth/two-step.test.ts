@@ -86,3 +86,12 @@ test('a company that requires it is closed to an admin without it, and to nobody
   await turnOnTwoStep(server, payrollAdmin);
   await payrollAdmin.employees.list();
 });
+
+test("a company that invites a stranger and asks for two steps does not break the stranger's own overview", async () => {
+  const [own, other] = [await createCompany(server), await createCompany(server)];
+  await turnOnTwoStep(server, other.admin);
+  await other.admin.auth.setSignInPolicy({ adminsNeedTwoStep: true });
+  const { address } = await own.admin.auth.me();
+  await other.admin.companies.inviteUser({ address, name: 'Ratna', roles: ['hrAdmin'] });
+  expect(await own.admin.companies.list()).toMatchObject([{ id: own.id }]);
+});

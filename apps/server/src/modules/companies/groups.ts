@@ -42,8 +42,8 @@ async function summarize(scope: Scope): Promise<CompanySummary> {
 
 export const groupHandlers = implement(companies, {
   async list(account) {
-    const managed = (await listMemberships(account)).filter(({ roles }) =>
-      permissionsOf(roles).includes('reports.read'),
+    const managed = (await listMemberships(account)).filter(
+      ({ roles, lacksTwoStep }) => !lacksTwoStep && permissionsOf(roles).includes('reports.read'),
     );
     return account.services.database.transaction(async (db) => {
       const summaries: CompanySummary[] = [];
