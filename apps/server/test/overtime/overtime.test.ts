@@ -85,3 +85,27 @@ test('an order for a crew waits for each member, and then only for the steps tha
   expect([await inboxOf(manager), await inboxOf(admin)]).toEqual([[], [hers.id]]);
   expect(await approve(admin, hers)).toMatchObject([{ status: 'approved' }]);
 });
+
+test('overtime that was approved for a day after the last day is not paid', async () => {
+  const { company, manager, employee, terminate } = await createTeam(server);
+  for (const date of ['2026-11-10', '2026-11-11'])
+    await approve(manager, await employee.overtime.request(hours(date, '17:00', '18:00')));
+  await terminate(employee.id, '2026-11-10');
+  const [ids, november] = [[employee.id], { from: '2026-11-01', to: '2026-11-30' }];
+  const payable = await inCompany(server.services, company.id, async (scope) =>
+    approvedOvertime(scope, ids, november, await findCalendars(scope, ids, november)),
+  );
+  expect(payable.get(employee.id)).toMatchObject([{ date: '2026-11-10' }]);
+});
+
+test('a manager hears how their orders are answered, but not once they have left', async () => {
+  const { manager, employee, terminate } = await createTeam(server);
+  const order = async (date) =>
+    (await manager.overtime.order(hours(date, '17:00', '18:00', { employeeIds: [employee.id] })))[0];
+  const [first, second] = [await order('2026-11-10'), await order('2026-11-11')];
+  await terminate(manager.id, '2026-11-02');
+  await approve(employee, first);
+  server.clock.set('2026-11-03');
+  await approve(employee, second);
+  expect((await server.messagesTo(manager.address)).filter(({ text }) => text.includes('Siti'))).toHaveLength(1);
+});

@@ -2,6 +2,7 @@ import { overtimeDayKind, type Calendar } from '@cloud-hr/rules/calendar';
 import { groupBy, sumBy } from '@cloud-hr/rules/lists';
 import { overtimeSpan, type OvertimeDay, type OvertimeHours } from '@cloud-hr/rules/overtime';
 import type { DateRange, Instant, Minutes } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import type { Calendars } from '#modules/calendar';
 import { requestsOf, type RequestFilter } from '#modules/requests';
 import type { Scope } from '#pipeline';
@@ -31,14 +32,18 @@ export interface ApprovedOvertime extends OvertimeDay {
   spans: { from: Instant; to: Instant }[];
 }
 
-/** By employee, one entry for each date. The calendars cover these people over the range. */
+/** By employee, one entry for each date on which they were employed. The calendars cover these people over the range. */
 export async function approvedOvertime(
   scope: Scope,
   employeeIds: readonly string[],
   range: DateRange,
   calendars: Calendars,
 ): Promise<Map<string, ApprovedOvertime[]>> {
-  const approved = await overtimeOf(scope, { statuses: ['approved'], employeeIds, range }).execute();
+  const wasEmployed = sql<boolean>`(
+    select from_date between join_date and coalesce(end_date, 'infinity') from employees where id = employee_id)`;
+  const approved = await overtimeOf(scope, { statuses: ['approved'], employeeIds, range })
+    .where(wasEmployed)
+    .execute();
   const entries = [...groupBy(approved, ({ employeeId }) => employeeId)].map(([employeeId, worked]) => {
     const days = overtimeDays(worked, calendars.daysOf(employeeId)).map(({ requests, ...day }) => ({
       ...day,

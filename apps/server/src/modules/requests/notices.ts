@@ -1,6 +1,7 @@
 import { requestSubjectLabels } from '@cloud-hr/contract/requests';
 import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
 import { formatDateRange } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { findPeople } from '#modules/employees';
 import { notify, type Notification } from '#modules/notifications';
 import type { Scope } from '#pipeline';
@@ -51,13 +52,14 @@ export async function tellDeciders(scope: Scope, requests: readonly RequestRow[]
   await send(scope, notices);
 }
 
-/** Tells the requester, and the employee it was made for. A movement is HR's to announce. */
+/** Tells the requester unless they have left, and the employee it was made for. A movement is HR's to announce. */
 export async function tellParties(scope: Scope, request: RequestRow, news: News): Promise<void> {
   const employeeId = request.subject === 'movement' ? null : request.employeeId;
+  const isRequester = sql<boolean>`user_id = ${request.requesterId} and roles_on(memberships, ${scope.today}) <> '{leaver}'`;
   const parties = await scope.db
     .selectFrom('memberships')
     .select('userId')
-    .where((where) => where('userId', '=', request.requesterId).or('employeeId', '=', employeeId))
+    .where((where) => where('employeeId', '=', employeeId).or(isRequester))
     .where('userId', '<>', scope.actor.id)
     .execute();
   await send(
