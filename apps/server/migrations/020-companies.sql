@@ -79,6 +79,7 @@ create table audit_entries (
   subject jsonb,
   employee_id uuid,
   changes jsonb not null,
+  needs text,
   primary key (company_id, at, id)
 );
 

@@ -20,6 +20,8 @@ export interface AuditNote {
   subject?: Wording;
   employeeId?: string;
   changes?: Change[];
+  /** A reader without this is not shown the row, even when another area's operation left it. */
+  needs?: Permission;
 }
 
 declare module '#platform/database' {
@@ -33,6 +35,7 @@ declare module '#platform/database' {
       subject: Json<Wording | null>;
       employeeId: string | null;
       changes: Json<Change[]>;
+      needs: Permission | null;
     };
   }
 }
@@ -44,7 +47,7 @@ export function audit(scope: Scope, note: AuditNote): void {
 
 export async function writeAudit({ db, now, actor, auditNotes }: Scope, operation: string): Promise<void> {
   const notes: AuditNote[] = auditNotes.length > 0 ? auditNotes.splice(0) : [{}];
-  const entries = notes.map(({ subject = null, employeeId = null, changes = [] }) => ({
+  const entries = notes.map(({ subject = null, employeeId = null, changes = [], needs = null }) => ({
     at: now,
     actorId: actor.id,
     actorName: actor.name,
@@ -52,6 +55,7 @@ export async function writeAudit({ db, now, actor, auditNotes }: Scope, operatio
     subject,
     employeeId,
     changes,
+    needs,
   }));
   const [entry] = entries;
   if (!entry || entries.length > 1) return insertMany(db, 'auditEntries', entries);

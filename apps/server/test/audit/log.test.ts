@@ -62,3 +62,26 @@ test('values that need a permission are withheld from a reader without it, and a
   expect(await changesSeenBy(admin)).toEqual([{ field, from: 'Rp7.777', to: 'Rp8.888', hidden: false }]);
   expect((await hr.audit.list({ search: '8.888' })).total).toBe(0);
 });
+
+test('the log of a transfer does not tell an HR Admin that a loan went with it', async () => {
+  const { admin, hire, inviteUser, createSister } = await createCompany(server);
+  const [employeeId, sister, hrAdmin] = [await hire(), await createSister(), await inviteUser(['hrAdmin'])];
+  await admin.loans.create({
+    employeeId,
+    purpose: 'Motor',
+    principal: 6_000_000,
+    installment: 500_000,
+    firstPeriod: '2026-11',
+  });
+  await admin.movements.transfer({
+    employeeId,
+    toCompanyId: sister.id,
+    toPositionId: sister.positionId,
+    effectiveDate: '2026-11-01',
+  });
+
+  const changesShownTo = async (reader) =>
+    (await reader.audit.list({ employeeId, topic: 'people' })).items.flatMap(({ changes }) => changes);
+  const { field } = (await changesShownTo(admin)).find(({ from }) => from === 'Rp6.000.000');
+  expect(await changesShownTo(hrAdmin)).not.toContainEqual(expect.objectContaining({ field }));
+});

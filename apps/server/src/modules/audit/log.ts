@@ -30,6 +30,7 @@ export const logHandlers = implement(audit, {
       .selectFrom('auditEntries')
       .selectAll()
       .where(isAnyOf('operation', namesOf(operations)))
+      .where((where) => where('needs', 'is', null).or(isAnyOf('needs', scope.actor.permissions)))
       .where((where) => where.or([where('employeeId', 'is', null), visibleTo(scope, 'personal', 'employeeId')]));
     if (employeeId) entries = entries.where('employeeId', '=', employeeId);
     if (from) entries = entries.where('at', '>=', instantAt(from, '00:00', scope.timeZone));

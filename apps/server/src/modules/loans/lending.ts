@@ -23,7 +23,11 @@ const auditedFields: AuditedFields<Audited> = {
 };
 
 function auditLoan(scope: Scope, before: Audited | null, after: Audited | null): void {
-  audit(scope, { employeeId: (after ?? before)?.employeeId, changes: changesBetween(before, after, auditedFields) });
+  audit(scope, {
+    employeeId: (after ?? before)?.employeeId,
+    changes: changesBetween(before, after, auditedFields),
+    needs,
+  });
 }
 
 export function checkLength(owed: Rupiah, installment: Rupiah): void {

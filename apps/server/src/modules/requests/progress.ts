@@ -27,6 +27,7 @@ function auditRequest(scope: Scope, before: RequestRow, after: RequestRow): void
   audit(scope, {
     subject: joinWordings([requestSubjectLabels[subject], title, formatDateRange({ from: fromDate, to: toDate })]),
     employeeId: employeeId ?? undefined,
+    needs: subject === 'payrollLock' ? 'payroll.read' : undefined,
     changes: changesBetween(before.status === 'draft' ? null : before, after, auditedFields),
   });
 }
