@@ -1,17 +1,11 @@
 import { addPeriods } from '@cloud-hr/rules/time';
 import { randomUUID } from 'node:crypto';
 import { findCompany } from '#modules/companies';
-import { employeeTransferred } from '#modules/employees';
-import { defineDailyJob, inSisterCompany, type Scope } from '#pipeline';
+import { transferInEffect } from '#modules/employees';
+import type { Scope } from '#pipeline';
 import { lockLoan, postEntry } from './lending';
 import { appendEntries, remaining } from './ledger';
 import { loansOf, type StoredLoan } from './viewing';
-
-interface Move {
-  fromEmployeeId: string;
-  toEmployeeId: string;
-  inNewCompany<Result>(work: (scope: Scope) => Promise<Result>): Promise<Result>;
-}
 
 /** The new company starts after the last month that the old one took, so no month's pay bears two instalments. */
 async function receiveLoan(scope: Scope, loan: StoredLoan, employeeId: string, fromCompany: string) {
@@ -28,7 +22,8 @@ async function receiveLoan(scope: Scope, loan: StoredLoan, employeeId: string, f
   return { causeId: id, note: (await findCompany(scope)).name };
 }
 
-async function moveLoans(scope: Scope, { fromEmployeeId, toEmployeeId, inNewCompany }: Move): Promise<void> {
+/** A transfer that is recorded ahead leaves the loans here until its day, so that instalments go on meanwhile. */
+export const moveLoans = transferInEffect.listen(async (scope, { fromEmployeeId, toEmployeeId, inNewCompany }) => {
   for (const { id } of await loansOf(scope).where('employeeId', '=', fromEmployeeId).orderBy('sequence').execute()) {
     const loan = await lockLoan(scope, id);
     if (loan.remaining === 0) continue;
@@ -36,27 +31,4 @@ async function moveLoans(scope: Scope, { fromEmployeeId, toEmployeeId, inNewComp
     const received = await inNewCompany((there) => receiveLoan(there, loan, toEmployeeId, name));
     await postEntry(scope, loan, { ...received, kind: 'movedOut', date: scope.today, amount: -loan.remaining });
   }
-}
-
-/** A transfer that is recorded ahead leaves the loans here until its day, so that instalments go on meanwhile. */
-export const followTransfers = defineDailyJob('loans.followTransfers', async (scope) => {
-  const due = await loansOf(scope)
-    .innerJoin('movements', 'movements.employeeId', 'employees.id')
-    .clearSelect()
-    .select(['employees.id as fromEmployeeId', 'otherEmployeeId', 'otherCompanyId'])
-    .distinct()
-    .where('movements.leavingReason', '=', 'groupTransfer')
-    .where('endDate', '<', scope.today)
-    .where(remaining, '>', 0)
-    .execute();
-  for (const { fromEmployeeId, otherEmployeeId, otherCompanyId } of due) {
-    if (!otherEmployeeId || !otherCompanyId) continue;
-    const inNewCompany: Move['inNewCompany'] = (work) => inSisterCompany(scope, otherCompanyId, work);
-    await moveLoans(scope, { fromEmployeeId, toEmployeeId: otherEmployeeId, inNewCompany });
-  }
-});
-
-/** A transfer can be withdrawn only before its day, so a loan never has to move back. */
-export const followPastTransfer = employeeTransferred.listen(async (scope, transfer) => {
-  if (transfer.effectiveDate <= scope.today) await moveLoans(scope, transfer);
 });
