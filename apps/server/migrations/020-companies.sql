@@ -39,6 +39,7 @@ create table work_locations (
   time_zone text not null,
   nitku text,
   revision int not null default 0,
+  wages_revision int not null default 0,
   primary key (company_id, id)
 );
 create unique index on work_locations (company_id) where is_head_office;

@@ -60,6 +60,7 @@ export function companyHandlers(): Handler[] {
         holiday: holiday?.name ?? null,
         isException: false,
         isEmployed: true,
+        version: 'scheduled',
       })),
     ),
     on(api.announcements.listCurrent, (_, { today }) => wholePage([{ ...announcement, from: today }])),

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { findCalendars } from '#modules/calendar';
 import { inCompany } from '#pipeline';
+import { race } from '../requests/support';
 import { createCompany, expectRefusal, problemsOf, setUpServer } from '../support';
 import { morning, night, nightRotation, sixDayWeek } from './schedules';
 
@@ -136,4 +137,16 @@ test('people on one schedule share their days, and the zone follows a change of 
   expect(calendars.daysOf(ids[0])).toBe(calendars.daysOf(ids[1]));
   expect(calendars.daysOf(ids[2])).toEqual(calendars.daysOf(ids[0]));
   expect(['2026-11-08', '2026-11-09'].map((date) => calendars.timeZoneOf(ids[2], date))).toEqual(['WIB', 'WIT']);
+});
+
+test('of two admins who change the same roster day, the second is told, and can try again once they have seen it', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire();
+  const monday = async () => ({ employeeId, ...(await admin.calendar.listRoster(fortnight)).items[0].days[0] });
+  const seen = await monday();
+  const set = (shift) => admin.calendar.setRoster({ days: [{ ...seen, shift }] });
+  expect(await race(set(night), set(morning))).toEqual(['editedElsewhere', 'ok']);
+  await expectRefusal(admin.calendar.resetRoster({ days: [seen] }), 'editedElsewhere');
+  await admin.calendar.resetRoster({ days: [await monday()] });
+  expect(await monday()).toEqual(seen);
 });

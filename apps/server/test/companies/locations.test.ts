@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { race } from '../requests/support';
 import { createCompany, expectRefusal, setUpServer } from '../support';
 
 const server = setUpServer();
@@ -70,4 +71,14 @@ test('only a branch where nobody has worked can be deleted', async () => {
   await expectRefusal(admin.companies.deleteLocation({ id: headOffice.id }), 'companies.headOfficeStays');
   await expectRefusal(admin.companies.deleteLocation({ id: locationId }), 'inUse');
   await admin.companies.deleteLocation(unused);
+});
+
+test("of two admins who enter a location's minimum wage, the second is told", async () => {
+  const { admin, locationId, branch } = await withBranch();
+  const set = ({ revision }, amount) =>
+    admin.companies.setMinimumWage({ locationId, from: '2027-01-01', amount, revision });
+  const seen = await branch();
+  expect(await race(set(seen, 4_200_000), set(seen, 4_300_000))).toEqual(['editedElsewhere', 'ok']);
+  await set(await branch(), 4_400_000);
+  expect((await branch()).wages[0]).toMatchObject({ amount: 4_400_000 });
 });

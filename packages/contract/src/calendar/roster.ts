@@ -15,6 +15,8 @@ export const RosterDay = z.object({
   /** Set on the roster, in place of what the schedule says. */
   isException: z.boolean(),
   isEmployed: z.boolean(),
+  /** Send it back with an edit, which is then refused if someone has changed the day since. */
+  version: z.string(),
 });
 export type RosterDay = z.infer<typeof RosterDay>;
 
@@ -29,7 +31,7 @@ const Range = z
     saying({ id: `Maksimal ${MAX_RANGE_DAYS} hari sekaligus.`, en: `At most ${MAX_RANGE_DAYS} days at a time.` }, 'to'),
   );
 
-const Cell = z.object({ employeeId: field.id, date: field.date });
+const Cell = z.object({ employeeId: field.id, date: field.date, version: field.text(100).optional() });
 
 export const rosterOperations = {
   listRoster: operation({

@@ -26,6 +26,7 @@ export const LocationWages = z.object({
   wages: z.array(MinimumWage),
   /** Today, or next 1 January once it is near, if no figure is known for that day. */
   missingOn: shown.date.nullable(),
+  revision: z.int(),
 });
 export type LocationWages = z.infer<typeof LocationWages>;
 
@@ -51,7 +52,7 @@ export const minimumWageOperations = {
     route: 'PUT /work-locations/{locationId}/minimum-wages/{from}',
     summary: { id: 'Isi upah minimum', en: 'Set a minimum wage from a date' },
     access: 'pay.manage',
-    input: WageStart.extend({ amount: field.rupiah.min(1) }),
+    input: WageStart.extend({ amount: field.rupiah.min(1), revision: field.revision.optional() }),
     output: shown.nothing,
   }),
   /** Fills the year of `from`, and gives way to the real figure once that is entered or shipped. */

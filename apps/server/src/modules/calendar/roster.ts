@@ -1,4 +1,5 @@
 import { calendar, type RosterDay } from '@cloud-hr/contract/calendar';
+import { refusals } from '@cloud-hr/contract/core';
 import { describeShift, shiftKey, type Shift } from '@cloud-hr/rules/calendar';
 import { employeeIdsOf, groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
 import { joinWordings, type Texts } from '@cloud-hr/rules/text';
@@ -8,9 +9,8 @@ import { checkManages, employedDuring, employeesOn, findPeople, personColumns, v
 import { notify } from '#modules/notifications';
 import { inOrBelowUnit } from '#modules/organization';
 import { audit, findOne, findPage, implement, ownEmployeeId, type Scope } from '#pipeline';
-import { containsWords } from '#platform/database';
+import { containsWords, insertMany, takeTurn } from '#platform/database';
 import { findCalendars, findRosterDays } from './calendars';
-import { setRosterDays } from './roster-days';
 
 const text = {
   asScheduled: { id: 'Sesuai jadwal', en: 'As scheduled' },
@@ -22,6 +22,7 @@ interface Cell {
   date: LocalDate;
   /** Null is a day off. Left out, the day follows the schedule. */
   shift?: Shift | null;
+  version?: string;
 }
 
 interface Employment {
@@ -31,6 +32,7 @@ interface Employment {
 }
 
 const cellKey = ({ employeeId, date }: Cell) => employeeId + date;
+const versionOf = (cell?: Cell) => (cell?.shift === undefined ? 'scheduled' : shiftKey(cell.shift) || 'off');
 const describeCell = (cell?: Cell) => (cell?.shift === undefined ? text.asScheduled : describeShift(cell.shift));
 
 async function rosterDaysFinder(scope: Scope, ids: string[], range: DateRange) {
@@ -42,6 +44,7 @@ async function rosterDaysFinder(scope: Scope, ids: string[], range: DateRange) {
       shift: scheduled ? shift : null,
       holiday: holiday?.name ?? null,
       isException: exceptions.has(cellKey({ employeeId: id, date })),
+      version: versionOf(exceptions.get(cellKey({ employeeId: id, date }))),
       isEmployed: covers({ from: joinDate, to: endDate }, date),
     }));
 }
@@ -77,14 +80,16 @@ export async function changeRoster(scope: Scope, { days }: { days: Cell[] }): Pr
   const cells = [...indexBy(days, cellKey).values()].sort((a, b) => a.date.localeCompare(b.date));
   const employeeIds = employeeIdsOf(cells);
   await checkManages(scope, 'job', employeeIds);
+  await takeTurn(scope.db, 'roster', scope.companyId);
   const before = indexBy<Cell, string>(await clearCells(scope, cells), cellKey);
-  await setRosterDays(
-    scope,
-    cells.flatMap(({ shift, ...cell }) => (shift === undefined ? [] : [{ ...cell, shift }])),
+  const versionBefore = (cell: Cell) => versionOf(before.get(cellKey(cell)));
+  if (cells.some((cell) => cell.version && cell.version !== versionBefore(cell))) throw refusals.editedElsewhere();
+  const exceptions = cells.flatMap(({ employeeId, date, shift }) =>
+    shift === undefined ? [] : { employeeId, date, shift },
   );
+  await insertMany(scope.db, 'rosterDays', exceptions);
 
-  const contentOf = (cell?: Cell) => cell?.shift && shiftKey(cell.shift);
-  const changed = cells.filter((cell) => contentOf(cell) !== contentOf(before.get(cellKey(cell))));
+  const changed = cells.filter((cell) => versionOf(cell) !== versionBefore(cell));
   const people = await findPeople(scope, employeeIds);
   for (const [employeeId, own] of groupBy(changed, (cell) => cell.employeeId)) {
     const changes = own.map((cell) => ({

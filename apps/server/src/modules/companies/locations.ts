@@ -13,7 +13,7 @@ function withRegionName<Row extends { regionCode: string }>(row: Row) {
 }
 
 /** The head office comes first. */
-export async function listLocations({ db }: Scope): Promise<WorkLocation[]> {
+export async function listLocations({ db }: Scope) {
   const rows = await db
     .selectFrom('workLocations')
     .selectAll()
@@ -23,7 +23,7 @@ export async function listLocations({ db }: Scope): Promise<WorkLocation[]> {
   return rows.map(withRegionName);
 }
 
-export async function findLocation({ db }: Scope, id: string): Promise<WorkLocation> {
+async function findLocation({ db }: Scope, id: string): Promise<WorkLocation> {
   return withRegionName(await findOne(db.selectFrom('workLocations').selectAll().where('id', '=', id)));
 }
 

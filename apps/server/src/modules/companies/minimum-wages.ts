@@ -1,11 +1,13 @@
 import { companies, wageRefusals } from '@cloud-hr/contract/companies';
+import { refusals } from '@cloud-hr/contract/core';
 import type { Dated } from '@cloud-hr/rules/law';
 import { groupBy } from '@cloud-hr/rules/lists';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import { minimumWagesAt } from '@cloud-hr/rules/regions';
 import { addDays, covers, formatDate, later, rangeOfYear, yearOf, type LocalDate } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { audit, findOne, implement, type Scope } from '#pipeline';
-import { findLocation, listLocations } from './locations';
+import { listLocations } from './locations';
 
 /** Governors decree the next year's figures by the end of November. */
 const DAYS_OF_NOTICE = 31;
@@ -48,15 +50,23 @@ const wageFrom = (date: LocalDate) => ({
 interface WageStart {
   locationId: string;
   from: LocalDate;
+  revision?: number;
 }
 
 /** Notes the figure that held on that day before the change, and the one that holds after it. */
 async function changeWage(
   scope: Scope,
-  { locationId, from }: WageStart,
+  { locationId, from, revision }: WageStart,
   change: (before: MinimumWages) => Promise<unknown>,
 ) {
-  const { name } = await findLocation(scope, locationId);
+  const { name, wagesRevision } = await findOne(
+    scope.db
+      .updateTable('workLocations')
+      .set({ wagesRevision: sql`wages_revision + 1` })
+      .where('id', '=', locationId)
+      .returning(['name', 'wagesRevision']),
+  );
+  if (revision !== undefined && wagesRevision !== revision + 1) throw refusals.editedElsewhere();
   const shownIn = (wages: MinimumWages) => {
     const wage = wages.on(locationId, from);
     return wage && formatRupiah(wage.value);
@@ -71,7 +81,8 @@ export const minimumWageHandlers = implement(companies, {
   async listMinimumWages(scope) {
     const wages = await findMinimumWages(scope);
     const soon = later(scope.today, rangeOfYear(yearOf(addDays(scope.today, DAYS_OF_NOTICE))).from);
-    return (await listLocations(scope)).map(({ id, name, regionName }) => ({
+    return (await listLocations(scope)).map(({ id, name, regionName, wagesRevision }) => ({
+      revision: wagesRevision,
       locationId: id,
       locationName: name,
       regionName,

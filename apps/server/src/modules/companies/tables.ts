@@ -35,6 +35,8 @@ declare module '#platform/database' {
       regionCode: string;
       timeZone: TimeZone;
       nitku: string | null;
+      /** Counts the changes to its minimum wages. */
+      wagesRevision: Generated<number>;
     };
     minimumWages: Owned & {
       locationId: string;

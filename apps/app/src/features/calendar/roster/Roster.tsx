@@ -54,7 +54,7 @@ export function Roster() {
   const monday = addDays(day, 1 - weekdayOf(day));
   const week = { from: monday, to: addDays(monday, 6) };
   const roster = usePagedList(api.calendar.listRoster, { ...week, orgUnitId });
-  const selection = useSelection();
+  const selection = useSelection(roster.data);
   const [isPicking, setPicking] = useState(false);
 
   function finish() {

@@ -19,7 +19,7 @@ interface PickerProps {
 }
 
 const allOn = (cells: Cell[], shift: Shift | null) => ({
-  days: cells.map(({ employeeId, date }) => ({ employeeId, date, shift })),
+  days: cells.map(({ employeeId, date, version }) => ({ employeeId, date, version, shift })),
 });
 
 function OtherHoursDialog({ cells, onDone, onClose }: PickerProps) {

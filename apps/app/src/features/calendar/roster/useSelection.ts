@@ -1,13 +1,20 @@
-import type { RosterDay } from '@cloud-hr/contract/calendar';
+import type { RosterDay, RosterRow } from '@cloud-hr/contract/calendar';
 import { useState } from 'react';
 
 export type Cell = RosterDay & { employeeId: string };
 
 const isSame = (a: Cell, b: Cell) => a.employeeId === b.employeeId && a.date === b.date;
 
+/** Once the grid shows someone else's edit, a second try may replace it. */
+function asShownIn(rows: readonly RosterRow[], cell: Cell): Cell {
+  const row = rows.find(({ employee }) => employee.id === cell.employeeId);
+  return { ...cell, ...row?.days.find(({ date }) => date === cell.date) };
+}
+
 /** The chosen cells of the roster. They stay chosen from one week or search to the next. */
-export function useSelection() {
-  const [cells, setCells] = useState<Cell[]>([]);
+export function useSelection(rows: readonly RosterRow[] = []) {
+  const [chosen, setCells] = useState<Cell[]>([]);
+  const cells = chosen.map((cell) => asShownIn(rows, cell));
   const has = (cell: Cell) => cells.some((other) => isSame(cell, other));
   return {
     cells,

@@ -32,7 +32,7 @@ type Draft = Pick<MinimumWage, 'from'> & { amount?: number };
 
 function WageDialog({ place, draft, onClose }: { place: LocationWages; draft: Draft; onClose(): void }) {
   const form = useOperationForm(api.companies.setMinimumWage, {
-    values: { ...draft, locationId: place.locationId },
+    values: { ...draft, locationId: place.locationId, revision: place.revision },
     done: commonText.saved,
     onDone: onClose,
   });
