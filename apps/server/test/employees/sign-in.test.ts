@@ -92,3 +92,16 @@ test('the last HR Admin cannot lock everyone out by giving a leaver their own ad
   const { address } = await admin.auth.me();
   await expectRefusal(admin.employees.setSignInAddress({ id, address }), 'companies.lastHrAdmin');
 });
+
+test("a seasonal worker who is rehired from their first season's record keeps their sign-in", async () => {
+  const { admin, hireUser, positionId } = await createCompany(server);
+  const worker = await hireUser();
+  const end = ({ id }, effectiveDate) =>
+    admin.movements.record({ employeeId: id, type: 'termination', effectiveDate, leavingReason: 'resignation' });
+  const rehire = (effectiveDate) =>
+    admin.movements.rehire({ employeeId: worker.id, effectiveDate, toPositionId: positionId });
+  await end(worker, '2024-12-31');
+  await end(await rehire('2025-11-01'), '2025-12-31');
+  const { id } = await rehire('2026-11-01');
+  expect((await worker.auth.me()).memberships).toMatchObject([{ employeeId: id, roles: ['employee'] }]);
+});

@@ -2,7 +2,7 @@ import type { NewEmployee } from '@cloud-hr/contract/employees';
 import { movementRefusals, movements, type NextEmployment } from '@cloud-hr/contract/movements';
 import { addDays } from '@cloud-hr/rules/time';
 import { copyDocuments, hireSuccessor, readPredecessor, suggestNumber, type Predecessor } from '#modules/employees';
-import { implement, type Scope } from '#pipeline';
+import { findOne, implement, type Scope } from '#pipeline';
 import { takeTurn } from '#platform/database';
 import { checkManager } from './settling';
 
@@ -40,9 +40,20 @@ export async function openNextEmployment(
   });
 }
 
+/** Whichever of a person's employments HR starts from, the sign-in and the current details are on the last. */
+async function lastEmploymentOf({ db }: Scope, employeeId: string): Promise<string> {
+  const person = db.selectFrom('employees').select('personId').where('id', '=', employeeId);
+  const latestFirst = db
+    .selectFrom('employees')
+    .select('id')
+    .where('personId', '=', person)
+    .orderBy('joinDate', 'desc');
+  return (await findOne(latestFirst)).id;
+}
+
 export const rehireHandlers = implement(movements, {
   async rehire(scope, { keepsService, payBasis, ...next }) {
-    const before = await readPredecessor(scope, next.employeeId, next.effectiveDate);
+    const before = await readPredecessor(scope, await lastEmploymentOf(scope, next.employeeId), next.effectiveDate);
     const id = await openNextEmployment(scope, before, next, {
       serviceDate: keepsService ? before.serviceDate : null,
       bpjsEnrolment: null,
