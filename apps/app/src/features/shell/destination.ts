@@ -12,7 +12,7 @@ export interface Destination {
   icon: Glyph;
   /** Who finds it in the menus. */
   needs: Need;
-  /** Who may also reach it by a link. */
+  /** Who may open it by a link, if more: an admin who is no employee opens other people's records there. */
   admits?: Need;
 }
 

@@ -39,12 +39,14 @@ export const requests: Destination = {
   label: { id: 'Pengajuan', en: 'Requests' },
   icon: Send,
   needs: 'profile.own',
+  admits: 'requests.read',
 };
 export const payslips: Destination = {
   href: '/payslips',
   label: { id: 'Slip gaji', en: 'Payslips' },
   icon: ReceiptText,
   needs: ({ employeeId }) => employeeId !== null,
+  admits: 'payslips.read',
 };
 export const approvals: Destination = {
   href: '/approvals',
@@ -90,7 +92,13 @@ export const navigation: DestinationGroup[] = [
     title: { id: 'Saya', en: 'Me' },
     destinations: [
       clock,
-      { href: '/attendance', label: { id: 'Kehadiran', en: 'Attendance' }, icon: CalendarCheck, needs: 'profile.own' },
+      {
+        href: '/attendance',
+        label: { id: 'Kehadiran', en: 'Attendance' },
+        icon: CalendarCheck,
+        needs: 'profile.own',
+        admits: 'attendance.read',
+      },
       {
         href: '/my-schedule',
         label: { id: 'Jadwal saya', en: 'My schedule' },
@@ -98,10 +106,28 @@ export const navigation: DestinationGroup[] = [
         needs: 'profile.own',
       },
       requests,
-      { href: '/leave', label: { id: 'Saldo cuti', en: 'Leave balance' }, icon: TreePalm, needs: 'profile.own' },
+      {
+        href: '/leave',
+        label: { id: 'Saldo cuti', en: 'Leave balance' },
+        icon: TreePalm,
+        needs: 'profile.own',
+        admits: 'requests.read',
+      },
       payslips,
-      { href: '/development', label: { id: 'Pengembangan', en: 'Development' }, icon: Sprout, needs: 'profile.own' },
-      { href: '/appraisals', label: { id: 'Penilaian', en: 'Appraisal' }, icon: Star, needs: 'profile.own' },
+      {
+        href: '/development',
+        label: { id: 'Pengembangan', en: 'Development' },
+        icon: Sprout,
+        needs: 'profile.own',
+        admits: 'talent.use',
+      },
+      {
+        href: '/appraisals',
+        label: { id: 'Penilaian', en: 'Appraisal' },
+        icon: Star,
+        needs: 'profile.own',
+        admits: 'talent.use',
+      },
       { href: '/profile', label: { id: 'Profil', en: 'Profile' }, icon: UserRound, needs: 'profile.own' },
     ],
   },
