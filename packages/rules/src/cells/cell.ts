@@ -53,7 +53,8 @@ export function keyOf(cell: Cell): string {
 
 /** People write a dash for "none". */
 export function isBlank(cell: Cell): boolean {
-  return /^[-–—]*$/.test(textOf(cell));
+  if (typeof cell !== 'string') return cell === null;
+  return !/\w/.test(cell) && /^[-–—]*$/.test(textOf(cell));
 }
 
 /** Reads a blank cell as null instead of refusing it. */

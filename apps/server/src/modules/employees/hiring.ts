@@ -13,7 +13,7 @@ import { employeesHired } from './events';
 import { holdersOfNik } from './people';
 import { inviteNewEmployee } from './sign-in';
 import type { EmployeeRecord } from './tables';
-import { applyMovements } from './terms';
+import { deriveTerms } from './terms';
 
 type Link = Pick<EmployeeRecord, 'personId' | 'previousEmployeeId' | 'previousCompanyId'>;
 
@@ -99,7 +99,7 @@ export async function hireEmployees(scope: Scope, hires: readonly Hire[]): Promi
     'movements',
     hires.map((hire) => movementRow(scope, hire, headOffice.id)),
   );
-  await applyMovements(scope, idsOf(hires));
+  await deriveTerms(scope, idsOf(hires));
   await employeesHired.emit(scope, { employeeIds: idsOf(hires) });
   for (const hire of hires)
     audit(scope, { subject: hire.fullName, employeeId: hire.id, changes: changesBetween(null, hire, auditedFields) });

@@ -40,6 +40,12 @@ export async function applyMovements(scope: Scope, employeeIds: readonly string[
     update employees set updated_at = ${now}, (end_date, leaving_reason) =
       (select effective_date, leaving_reason from movements where employee_id = employees.id and leaving_reason is not null)
     where ${isAnyOf('id', employeeIds)}`.execute(db);
+  await deriveTerms(scope, employeeIds);
+}
+
+/** Enough for new hires, who have no exit. */
+export async function deriveTerms(scope: Scope, employeeIds: readonly string[]): Promise<void> {
+  const { db } = scope;
   const movements = await db
     .selectFrom('movements')
     .selectAll()
