@@ -35,7 +35,7 @@ test('a messy sheet becomes a locked payroll', async ({ page, server }) => {
   await press(page, 'Payroll');
   await press(page, 'Create first run');
   await press(page, 'Start and calculate');
-  await press(page, 'Manual inputs');
+  await press(page, 'Inputs');
   await press(page, 'Import from Excel');
   await choose(page, 'Choose a file', 'nip\tbonus\n2\t750.000');
   await press(page, 'Import 1 row');
