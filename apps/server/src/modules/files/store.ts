@@ -24,8 +24,10 @@ export async function storeFile(scope: Scope, file: File, heldFor: string | null
 export const storedFiles = ({ db }: Scope) => db.selectFrom('files').select(['id', 'name', 'type']);
 
 /** Needs no database, and checks no access. */
+export const readBytes = (scope: Scope, id: string) => scope.services.storage.read(keyOf(scope, id));
+
 export async function loadFile(scope: Scope, { id, name, type }: Omit<StoredFile, 'size'>): Promise<File> {
-  return new File([await scope.services.storage.read(keyOf(scope, id))], name, { type });
+  return new File([await readBytes(scope, id)], name, { type });
 }
 
 /** Checks no access: take the id from a record that the caller may see. */

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ReadableStream } from 'node:stream/web';
 import { ZipFile } from 'yazl';
 
 export interface ArchiveEntry {
   path: string;
-  content: Iterable<string | Uint8Array> | AsyncIterable<string>;
+  content: Uint8Array | AsyncIterable<string>;
   /** False for what is compressed already, such as a photo. */
   compress: boolean;
 }
@@ -32,7 +32,9 @@ class SpooledZip extends File {
 
 async function addEach(zip: ZipFile, entries: AsyncIterable<ArchiveEntry>): Promise<void> {
   for await (const { path, content, compress } of entries) {
-    const stream = Readable.from(content, { objectMode: false });
+    // yazl keeps every entry's stream to the end, so a stream must not keep what it was made from.
+    const stream =
+      content instanceof Uint8Array ? new PassThrough().end(content) : Readable.from(content, { objectMode: false });
     zip.addReadStream(stream, path, { compress });
     await finished(stream);
   }

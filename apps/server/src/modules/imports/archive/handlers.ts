@@ -2,7 +2,7 @@ import { imports, type ArchivePart } from '@cloud-hr/contract/imports';
 import type { Instant } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findCompany } from '#modules/companies';
-import { loadFile } from '#modules/files';
+import { readBytes } from '#modules/files';
 import { defineSlowWork, demand, enterAs, implement, type Scope } from '#pipeline';
 import { spoolZip, type ArchiveEntry } from '#platform/archives';
 import { tableEntries } from './tables';
@@ -28,23 +28,24 @@ const safeName = (name: string) => name.replace(/[^\p{L}\d .()-]/gu, '_');
 const attachedFiles = ({ db }: Scope) => db.selectFrom('files').where('heldFor', 'is', null);
 
 async function* entriesOf(scope: Scope, { from, to }: Span): AsyncGenerator<ArchiveEntry> {
-  yield { path: 'README.txt', content: [READ_ME], compress: true };
+  yield { path: 'README.txt', content: Buffer.from(READ_ME), compress: true };
   if (!from) yield* tableEntries(scope);
 
-  let files = attachedFiles(scope).select(['id', 'name', 'type']).orderBy('createdAt');
+  let files = attachedFiles(scope).select(['id', 'name']).orderBy('createdAt');
   if (from) files = files.where('createdAt', '>=', from);
   if (to) files = files.where('createdAt', '<', to);
   // One lost file must not bar the way to all the others.
   const unreadable: string[] = [];
   for (const stored of await files.execute()) {
     const path = `files/${stored.id} ${safeName(stored.name)}`;
-    const file = await loadFile(scope, stored).catch((err: unknown) =>
+    const content = await readBytes(scope, stored.id).catch((err: unknown) =>
       scope.services.log.warn({ err }, 'file not exported'),
     );
-    if (file) yield { path, content: [Buffer.from(await file.arrayBuffer())], compress: false };
+    if (content) yield { path, content, compress: false };
     else unreadable.push(`${path}\n`);
   }
-  if (unreadable.length > 0) yield { path: 'UNREADABLE-FILES.txt', content: unreadable, compress: true };
+  if (unreadable.length > 0)
+    yield { path: 'UNREADABLE-FILES.txt', content: Buffer.from(unreadable.join('')), compress: true };
 }
 
 /** In a transaction of its own, so that every table is read as of one moment. */
