@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { lockRun } from '../payroll/support';
+import { addAnnualLeave } from '../requests/support';
 import { createCompany, expectRefusal, problemsOf, setUpServer, TODAY } from '../support';
 
 const server = setUpServer();
@@ -198,4 +199,31 @@ test('someone who was paid cannot be deleted, and reads only their own payslip a
   expect(await readable()).toEqual(['2026-10']);
   await admin.movements.rehire({ employeeId: siti.id, effectiveDate: TODAY, toPositionId: positionId });
   expect(await readable()).toEqual(['2026-10']);
+});
+
+test('a past termination entered by mistake is withdrawn, and the leave booked after it counts again', async () => {
+  const { admin, siti, move } = await companyWithSiti();
+  const { id: leaveTypeId } = await addAnnualLeave(admin);
+  await admin.leave.request({ employeeId: siti.id, leaveTypeId, from: '2026-11-09', to: '2026-11-10' });
+  const termination = await move('termination', '2026-10-15', resigns);
+  await server.runDailyJobs();
+  await admin.movements.withdraw(termination);
+  expect(await siti.leave.balances()).toMatchObject([{ remaining: 10 }]);
+});
+
+test('a past termination stands once the last pay is locked, the position is deleted or the person is rehired', async () => {
+  const { admin, siti, move, hire, positionId, foremanId } = await companyWithSiti();
+  const [paid, foreman] = [await hire(), await hire({ positionId: foremanId })];
+  await admin.law.confirmYear({ year: 2026 });
+  const settled = await move('termination', '2026-01-31', { ...resigns, employeeId: paid });
+  await lockRun(admin, '2026-01');
+  await expectRefusal(admin.movements.withdraw(settled), 'payroll.lastPayLocked');
+
+  const redundant = await move('termination', '2026-10-15', { ...resigns, employeeId: foreman });
+  await admin.organization.deletePosition({ id: foremanId });
+  await expectRefusal(admin.movements.withdraw(redundant), 'movements.positionGone');
+
+  const first = await move('termination', '2026-10-15', resigns);
+  await admin.movements.rehire({ employeeId: siti.id, effectiveDate: TODAY, toPositionId: positionId });
+  await expectRefusal(admin.movements.withdraw(first), 'movements.rehiredSince');
 });

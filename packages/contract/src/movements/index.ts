@@ -37,7 +37,7 @@ export const movements = area('movements', {
   }),
   withdraw: operation({
     route: 'DELETE /movements/{id}',
-    summary: { id: 'Batalkan pergerakan karyawan', en: 'Withdraw a movement that has not taken effect' },
+    summary: { id: 'Batalkan pergerakan karyawan', en: 'Withdraw a coming movement, or a termination not yet paid' },
     access: 'employees.manage',
     input: byId,
     output: shown.nothing,

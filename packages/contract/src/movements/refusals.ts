@@ -79,6 +79,22 @@ export const movementRefusals = {
     },
     { status: 409 },
   ),
+  rehiredSince: refusal(
+    'movements.rehiredSince',
+    {
+      id: 'Orang ini sudah dipekerjakan kembali, jadi masa kerja ini tidak dapat dibuka lagi.',
+      en: 'This person has been rehired since, so this employment cannot be reopened.',
+    },
+    { status: 409 },
+  ),
+  positionGone: refusal(
+    'movements.positionGone',
+    {
+      id: 'Jabatannya sudah dihapus. Pekerjakan kembali orang ini dan pertahankan masa kerjanya.',
+      en: 'Their position has been deleted. Rehire them and keep their service date.',
+    },
+    { status: 409 },
+  ),
   isHire: refusal(
     'movements.isHire',
     {

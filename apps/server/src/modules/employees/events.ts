@@ -22,7 +22,7 @@ export const employeeTransferred = defineEvent<Transfer>();
 /** Emitted there once that day has come, and again on later nights: a listener carries over whatever is still behind. */
 export const transferInEffect = defineEvent<Transfer>();
 
-/** A termination or transfer is being withdrawn. An area that has already acted on the exit for good may refuse. */
+/** A termination or transfer has just been withdrawn. An area that has already acted on the exit for good may refuse. */
 export const exitWithdrawn = defineEvent<{ employeeId: string; lastDay: LocalDate }>();
 
 /** Emitted just before the record goes, with everything that cascades from it. */

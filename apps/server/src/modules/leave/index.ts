@@ -3,7 +3,7 @@ import { defineModule } from '#pipeline';
 import { balanceHandlers } from './balances';
 import { chargeDecidedLeave } from './charging';
 import { detailHandlers } from './details';
-import { recountNightly } from './recounting';
+import { recountNightly, recountOnReturn } from './recounting';
 import { requestingHandlers } from './requesting';
 import { teamHandlers } from './team';
 import { carryBalances } from './transfers';
@@ -18,7 +18,7 @@ export const leaveModule = defineModule(
   leave,
   { ...typeHandlers, ...requestingHandlers, ...detailHandlers, ...balanceHandlers, ...teamHandlers },
   {
-    listeners: [chargeDecidedLeave, carryBalances],
+    listeners: [chargeDecidedLeave, carryBalances, recountOnReturn],
     jobs: [recountNightly],
     constraints: {
       leave_types_name_key: leaveTypeRefusals.nameTaken,

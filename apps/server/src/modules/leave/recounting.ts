@@ -3,6 +3,7 @@ import { employeeIdsOf, unique } from '@cloud-hr/rules/lists';
 import { addDays, earlier, FOREVER, later, type LocalDate } from '@cloud-hr/rules/time';
 import { isDeepStrictEqual } from 'node:util';
 import { findCalendars } from '#modules/calendar';
+import { exitWithdrawn } from '#modules/employees';
 import { retitleRequest, STANDING } from '#modules/requests';
 import { defineDailyJob, type Scope } from '#pipeline';
 import { json } from '#platform/database';
@@ -82,3 +83,7 @@ export async function recountLeave(
 }
 
 export const recountNightly = defineDailyJob('leave.recount', (scope) => recountLeave(scope, null));
+
+export const recountOnReturn = exitWithdrawn.listen((scope, { employeeId, lastDay }) =>
+  recountLeave(scope, [employeeId], lastDay),
+);

@@ -6,9 +6,12 @@ import { findOne, implement, type Scope } from '#pipeline';
 import { takeTurn } from '#platform/database';
 import { checkManager } from './settling';
 
+export const takeEmploymentsTurn = ({ db }: Scope, personId: string) => takeTurn(db, 'employments', personId);
+
 /** One person has one employment in a company at a time, and their sign-in belongs to the latest. */
-async function checkHasLeft({ db, today }: Scope, personId: string, { effectiveDate }: NextEmployment): Promise<void> {
-  await takeTurn(db, 'employments', personId);
+async function checkHasLeft(scope: Scope, personId: string, { effectiveDate }: NextEmployment): Promise<void> {
+  const { db, today } = scope;
+  await takeEmploymentsTurn(scope, personId);
   for (const { endDate } of await db
     .selectFrom('employees')
     .select('endDate')

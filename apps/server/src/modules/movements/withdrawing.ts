@@ -1,20 +1,34 @@
 import { movementRefusals, movements } from '@cloud-hr/contract/movements';
-import { exitWithdrawn } from '#modules/employees';
+import { FOREVER } from '@cloud-hr/rules/time';
+import { employeesOn, exitWithdrawn, type EmployeeRecord } from '#modules/employees';
 import { withdrawRequest } from '#modules/requests';
 import { findOne, implement, type Scope } from '#pipeline';
 import { auditMovement, historyOf } from './history';
+import { takeEmploymentsTurn } from './next-employment';
 import { lockForMovement, settle } from './settling';
 import { undoTransfer } from './transfers';
+
+/** Since a last day that has passed, the person may have been rehired or their position deleted. */
+async function checkCanReturn(scope: Scope, { id, personId }: EmployeeRecord): Promise<void> {
+  await takeEmploymentsTurn(scope, personId);
+  const rehire = scope.db.selectFrom('employees').select('id').where('previousEmployeeId', '=', id);
+  if (await rehire.executeTakeFirst()) throw movementRefusals.rehiredSince();
+  const { deletedOn } = await findOne(
+    employeesOn(scope, FOREVER).select('positions.deletedOn').where('employees.id', '=', id).forKeyShare('positions'),
+  );
+  if (deletedOn) throw movementRefusals.positionGone();
+}
 
 export async function undoMovement(scope: Scope, employeeId: string, id: string): Promise<void> {
   const employee = await lockForMovement(scope, employeeId);
   const entry = (await historyOf(scope, employeeId)).find((entry) => entry.id === id);
-  if (!entry?.isUpcoming) throw movementRefusals.inEffect();
+  if (!entry || !(entry.isUpcoming || entry.type === 'termination')) throw movementRefusals.inEffect();
   const { leavingReason, otherCompanyId, otherEmployeeId, changes } = entry;
 
-  if (leavingReason && employee.endDate) await exitWithdrawn.emit(scope, { employeeId, lastDay: employee.endDate });
+  if (!entry.isUpcoming) await checkCanReturn(scope, employee);
   await scope.db.deleteFrom('movements').where('id', '=', id).execute();
   await settle(scope, employee);
+  if (leavingReason && employee.endDate) await exitWithdrawn.emit(scope, { employeeId, lastDay: employee.endDate });
   if (otherCompanyId && otherEmployeeId) await undoTransfer(scope, otherCompanyId, otherEmployeeId);
   auditMovement(scope, employee, {
     ...entry,

@@ -93,6 +93,8 @@ export function HistoryTab({ employee }: { employee: Employee }) {
 
   function movementStep(movement: Movement): TimelineStep {
     const { type, title, effectiveDate, isUpcoming, requestId } = movement;
+    const isLatest = employee.otherEmployments.every(({ joinDate }) => joinDate < employee.joinDate);
+    const canWithdraw = type === 'termination' ? isLatest : type !== 'hire' && isUpcoming;
     const date = type === 'termination' ? text.lastDay(effectiveDate) : formatDate(effectiveDate);
     return {
       icon: icons[type],
@@ -104,7 +106,7 @@ export function HistoryTab({ employee }: { employee: Employee }) {
           <MovementChanges movement={movement} />
           <Row wrap>
             {canManage && type === 'hire' && <Button label={text.correctHire} onPress={() => setCorrecting(true)} />}
-            {canManage && type !== 'hire' && isUpcoming && <WithdrawButton movement={movement} />}
+            {canManage && canWithdraw && <WithdrawButton movement={movement} />}
             {requestId !== null && <Button label={text.seeRequest} href={`/requests/${requestId}`} />}
           </Row>
         </Stack>

@@ -53,12 +53,12 @@ export const text = {
     en: 'For a slip made when the employee was added. Fill in only what was wrong; it applies from the first day.',
   },
   leavingEffect: {
-    id: 'Setelah hari terakhir, ia hanya dapat membuka slip gaji dan bukti potongnya. Sampai hari itu, ini masih dapat dibatalkan.',
-    en: 'After the last day they can open only their payslips and tax slips. Until then, this can be withdrawn.',
+    id: 'Setelah hari terakhir, ia hanya dapat membuka slip gaji dan bukti potongnya. Ini dapat dibatalkan sampai gaji terakhirnya dikunci.',
+    en: 'After the last day they can open only their payslips and tax slips. This can be withdrawn until their last pay is locked.',
   },
   leftEffect: {
-    id: 'Hari terakhir sudah lewat: aksesnya langsung berakhir, kecuali slip gaji dan bukti potong, dan ini tidak dapat dibatalkan.',
-    en: 'The last day has passed: their access ends at once, but for payslips and tax slips, and this cannot be withdrawn.',
+    id: 'Hari terakhir sudah lewat: aksesnya langsung berakhir, kecuali slip gaji dan bukti potong. Ini dapat dibatalkan sampai gaji terakhirnya dikunci.',
+    en: 'The last day has passed: their access ends at once, but for payslips and tax slips. This can be withdrawn until their last pay is locked.',
   },
   reasonHint: { id: 'Menentukan pesangon dalam gaji terakhirnya.', en: 'Sets the severance in their last pay.' },
 
