@@ -127,6 +127,8 @@ create table movements (
   other_company_name text,
   other_employee_id uuid,
   request_id uuid,
+  -- The manager's exit that brought this about. Withdrawing that takes this back too.
+  cause_id uuid,
   note text,
   recorded_at timestamptz not null,
   primary key (id, company_id),

@@ -227,3 +227,19 @@ test('a past termination stands once the last pay is locked, the position is del
   await admin.movements.rehire({ employeeId: siti.id, effectiveDate: TODAY, toPositionId: positionId });
   await expectRefusal(admin.movements.withdraw(first), 'movements.rehiredSince');
 });
+
+test("a manager's reports go to the one of them who steps up, and come back if the exit is withdrawn", async () => {
+  const { admin, siti, hire, move } = await companyWithSiti();
+  const agus = await hire({ fullName: 'Agus', managerId: siti.id });
+  await hire({ fullName: 'Citra', managerId: siti.id });
+  const managersOn = async (asOf) =>
+    Object.fromEntries((await admin.employees.list({ asOf })).items.map((row) => [row.fullName, row.managerName]));
+  const leave = (reportsGoToId) => move('termination', '2026-11-30', { ...resigns, reportsGoToId });
+
+  await expectRefusal(leave(siti.id), 'movements.managerLeft');
+  const exit = await leave(agus);
+  expect(await managersOn('2026-11-30')).toMatchObject({ Agus: 'Siti', Citra: 'Siti' });
+  expect(await managersOn('2026-12-01')).toMatchObject({ Agus: 'Budi', Citra: 'Agus' });
+  await admin.movements.withdraw(exit);
+  expect(await managersOn('2026-12-01')).toMatchObject({ Agus: 'Siti', Citra: 'Siti' });
+});

@@ -39,6 +39,9 @@ const jobChanges = {
   note: field.optional(field.text(500)),
 };
 
+/** For an exit: the colleague to whom the leaver's direct reports go from the next day. */
+const reportsGoToId = field.optional(field.id);
+
 export const NewMovement = z
   .object({
     ...jobChanges,
@@ -46,6 +49,7 @@ export const NewMovement = z
     type: z.enum(movementTypes),
     clearsManager: z.boolean().default(false),
     leavingReason: field.optional(z.enum(exitReasons).exclude(['groupTransfer'])),
+    reportsGoToId,
   })
   .refine(
     ({ type, leavingReason }) => type !== 'termination' || leavingReason,
@@ -78,7 +82,7 @@ export const NextEmployment = z.object({
 export type NextEmployment = z.infer<typeof NextEmployment>;
 
 /** Dated on the first day at the sister company, whose position, manager and location it names. */
-export const GroupTransfer = NextEmployment.extend({ toCompanyId: field.id });
+export const GroupTransfer = NextEmployment.extend({ toCompanyId: field.id, reportsGoToId });
 export type GroupTransfer = z.infer<typeof GroupTransfer>;
 
 /** A movement in words, without what the reader may not see. */

@@ -102,6 +102,7 @@ declare module '#platform/database' {
       otherCompanyName: string | null;
       otherEmployeeId: string | null;
       requestId: string | null;
+      causeId: string | null;
       note: string | null;
       recordedAt: Instant;
     };

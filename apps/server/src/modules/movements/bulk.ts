@@ -54,7 +54,7 @@ async function enactTogether(scope: Scope, moves: readonly Move[], refused: Refu
   await insertMany(
     db,
     'movements',
-    moves.map(({ id, movement }) => ({ ...movement, id, recordedAt: now })),
+    moves.map(({ id, movement: { reportsGoToId, ...movement } }) => ({ ...movement, id, recordedAt: now })),
   );
   await applyMovements(scope, ids);
 
@@ -86,7 +86,7 @@ export async function recordMovements(scope: Scope, movements: readonly NewMovem
   await takeMovementsTurn(scope);
   const refused: Refused = new Map();
   const hasWorkflow = await needsApproval(scope, 'movement');
-  const goesAlone = ({ type }: NewMovement) => hasWorkflow || type === 'hire';
+  const goesAlone = ({ type, reportsGoToId }: NewMovement) => hasWorkflow || type === 'hire' || reportsGoToId !== null;
   for (const movement of movements.filter(goesAlone)) await attempt(refused, movement, () => propose(scope, movement));
   const others = movements.filter((movement) => !goesAlone(movement));
   if (others.length > 0) await enactTogether(scope, await findTimely(scope, others, refused), refused);

@@ -43,10 +43,14 @@ async function auditDraft(scope: Scope, { employeeId, type, effectiveDate }: New
 }
 
 /** A draft may make no sense yet, but it names only this company's records. */
-async function checkNames({ db }: Scope, { toPositionId, toManagerId, toLocationId }: NewMovement): Promise<void> {
+async function checkNames(
+  { db }: Scope,
+  { toPositionId, toManagerId, toLocationId, reportsGoToId }: NewMovement,
+): Promise<void> {
   const named = [
     ['positions', toPositionId],
     ['employees', toManagerId],
+    ['employees', reportsGoToId],
     ['workLocations', toLocationId],
   ] as const;
   for (const [table, id] of named) if (id) await findOne(db.selectFrom(table).select('id').where('id', '=', id));

@@ -6,6 +6,7 @@ import { draftRequest, needsApproval, requestClosed, submitRequest } from '#modu
 import { findOne, implement, type Scope } from '#pipeline';
 import { json } from '#platform/database';
 import { takeDraft } from './drafts';
+import { handOverReports } from './handover';
 import { auditMovement } from './history';
 import { recordMovement, type Identity } from './recording';
 import { lockForMovement } from './settling';
@@ -14,8 +15,13 @@ import { carryRecordsOver, recordTransfer } from './transfers';
 import { undoMovement } from './withdrawing';
 
 async function record(scope: Scope, employee: EmployeeRecord, proposal: Proposal, identity: Identity) {
-  if ('toCompanyId' in proposal) return recordTransfer(scope, employee, proposal, identity);
-  return { summary: await recordMovement(scope, employee, proposal, identity), sides: null };
+  const isTransfer = 'toCompanyId' in proposal;
+  const recorded = isTransfer
+    ? await recordTransfer(scope, employee, proposal, identity)
+    : { summary: await recordMovement(scope, employee, proposal, identity), sides: null };
+  if (proposal.reportsGoToId && (isTransfer || proposal.type === 'termination'))
+    await handOverReports(scope, employee.id, identity.id, proposal.reportsGoToId);
+  return recorded;
 }
 
 async function enact(scope: Scope, proposal: Proposal, identity: Identity): Promise<void> {

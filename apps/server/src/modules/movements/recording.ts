@@ -11,6 +11,7 @@ import type { Summary } from './tables';
 export interface Identity {
   id: string;
   requestId: string | null;
+  causeId?: string;
 }
 
 const hireCorrected: Phrase = { id: 'Koreksi data awal kerja', en: 'Correction of the hire' };
@@ -66,7 +67,7 @@ export function checkSense({ probationEnd }: EmployeeRecord, { type, effectiveDa
 async function addMovement(
   scope: Scope,
   employee: EmployeeRecord,
-  movement: NewMovement,
+  { reportsGoToId, ...movement }: NewMovement,
   identity: Identity,
 ): Promise<Summary> {
   const { employeeId, type, effectiveDate, leavingReason, note } = movement;

@@ -8,6 +8,7 @@ import { LocationField } from '#features/companies';
 import { PersonField, PositionField } from '#features/people';
 import { CheckboxField, Columns, DateField, MoneyField, Notice, optionsFrom, SelectField, Text, type Form } from '#ui';
 import { text } from './text';
+import { useReportsField } from './useReportsField';
 
 interface MovementFieldsProps {
   form: Form<FormValues<typeof api.movements.record>>;
@@ -107,8 +108,9 @@ export function HireFields({ form, employee }: MovementFieldsProps) {
   );
 }
 
-export function TerminationFields({ form }: MovementFieldsProps) {
+export function TerminationFields({ form, employee }: MovementFieldsProps) {
   const { today } = useCompany();
+  const reportsField = useReportsField(employee.id);
   const hasLeft = useWatch({ control: form.control, name: 'effectiveDate' }) < today;
   return (
     <>
@@ -120,6 +122,7 @@ export function TerminationFields({ form }: MovementFieldsProps) {
         hint={text.reasonHint}
         options={reasons}
       />
+      {reportsField && <PersonField form={form} {...reportsField} />}
       <Notice tone={hasLeft ? 'warning' : 'info'}>{hasLeft ? text.leftEffect : text.leavingEffect}</Notice>
     </>
   );

@@ -31,6 +31,7 @@ import { ContractWarnings } from '../form/ContractWarnings';
 import { firstOfNextMonth } from './MovementDialog';
 import { text } from './text';
 import { useRecording } from './useRecording';
+import { useReportsField } from './useReportsField';
 
 type NextValues = z.input<typeof NextEmployment>;
 
@@ -86,6 +87,7 @@ export function TransferDialog({ employee, sisters, onClose }: NextEmploymentPro
     onDone,
   });
   const [toCompanyId, effectiveDate] = useWatch({ control: form.control, name: ['toCompanyId', 'effectiveDate'] });
+  const reportsField = useReportsField(employee.id);
   const sister = sisters.find(({ companyId }) => companyId === toCompanyId);
 
   function forgetChoices() {
@@ -108,6 +110,7 @@ export function TransferDialog({ employee, sisters, onClose }: NextEmploymentPro
           <NextJobFields form={form} />
         </CompanyDataProvider>
       )}
+      {reportsField && <PersonField form={form} {...reportsField} />}
       <TextField form={form} name="note" label={text.note} hint={text.noteHint} optional />
     </FormDialog>
   );

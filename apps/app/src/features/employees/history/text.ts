@@ -1,4 +1,4 @@
-import { joinWordings, type Phrase, type Texts, type Wording } from '@cloud-hr/rules/text';
+import { joinWordings, plural, type Phrase, type Texts, type Wording } from '@cloud-hr/rules/text';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 
 export const text = {
@@ -60,6 +60,11 @@ export const text = {
     id: 'Hari terakhir sudah lewat: aksesnya langsung berakhir, kecuali slip gaji dan bukti potong. Ini dapat dibatalkan sampai gaji terakhirnya dikunci.',
     en: 'The last day has passed: their access ends at once, but for payslips and tax slips. This can be withdrawn until their last pay is locked.',
   },
+  reportsGoTo: (count: number) => ({
+    id: `Atasan baru bagi ${count} bawahan langsungnya`,
+    en: `New manager for their ${plural(count, 'direct report')}`,
+  }),
+  decideLater: { id: 'Tentukan nanti', en: 'Decide later' },
   reasonHint: { id: 'Menentukan pesangon dalam gaji terakhirnya.', en: 'Sets the severance in their last pay.' },
 
   company: { id: 'Perusahaan tujuan', en: 'New company' },
