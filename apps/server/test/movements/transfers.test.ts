@@ -125,3 +125,23 @@ test('a manager with no role in the sister company can approve a transfer to it'
   await manager.requests.act({ ids: [requestId], action: 'approve' });
   expect((await to.admin.employees.list()).items).toMatchObject([{ fullName: 'Siti', baseSalary: 12_000_000 }]);
 });
+
+test('a new bank account or PTKP status reaches the new company until the day of the transfer', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  await from.admin.movements.transfer(transfer);
+  const [{ id }] = (await to.admin.employees.list()).items;
+  const { employees } = await from.inviteUser(['hrAdmin']);
+  const changeAccount = async (bankAccount) =>
+    employees.updateBank({ ...(await employees.get({ id: siti.id })), bankBic: 'CENAIDJA', bankAccount });
+
+  await to.admin.employees.updateContact({ id, revision: 0, address: 'Mes Surabaya' });
+  await changeAccount('0099999999');
+  await employees.setPtkp({ id: siti.id, fromYear: 2025, status: 'K1' });
+  server.clock.set('2026-12-01');
+  await changeAccount('0011111111');
+  expect((await to.admin.employees.get({ id })).details).toMatchObject({
+    address: 'Mes Surabaya',
+    bankAccount: '0099999999',
+    ptkpYears: [{ fromYear: 2026, status: 'K1' }],
+  });
+});

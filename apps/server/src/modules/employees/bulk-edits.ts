@@ -7,7 +7,7 @@ import { insertMany, isAnyOf } from '#platform/database';
 import { auditedFields } from './audited';
 import { tellOfBankChanges } from './bank-notices';
 import { checkBank, checkDates } from './checks';
-import { employeesChanged } from './events';
+import { employeesChanged, profilesEdited } from './events';
 import { ptkpChanges } from './ptkp';
 import type { EmployeeRecord } from './tables';
 
@@ -27,7 +27,7 @@ function applyEdit(scope: Scope, before: EmployeeRecord, { values, ptkp }: Parti
     ...(ptkp ? ptkpChanges(ptkp.fromYear, ptkp.before, ptkp.status) : []),
   ];
   audit(scope, { subject: after.fullName, employeeId: after.id, changes });
-  return { before, after };
+  return { before, after, ptkpYear: ptkp?.fromYear };
 }
 
 /** Edits any number of profiles with the same few queries. Checks no access. */
@@ -69,5 +69,6 @@ export async function editEmployees(scope: Scope, edits: readonly EmployeeEdit[]
     scope,
     changedIn('bankBic', 'bankAccount', 'bankHolder').map(({ before }) => before),
   );
+  await profilesEdited.emit(scope, edited);
   await employeesChanged.emit(scope, { employeeIds });
 }

@@ -6,7 +6,7 @@ import { json, type Tables } from '#platform/database';
 import { auditedFields } from './audited';
 import { tellOfBankChanges } from './bank-notices';
 import { checkBank, checkDates } from './checks';
-import { employeesChanged } from './events';
+import { employeesChanged, profilesEdited } from './events';
 import { lockEmployee } from './people';
 import type { EmployeeRecord } from './tables';
 
@@ -20,6 +20,7 @@ async function edit(scope: Scope, values: Edit, afterwards?: (employee: Employee
   audit(scope, { subject: after.fullName, employeeId: after.id, changes });
   if (changes.length === 0) return;
   await afterwards?.(after);
+  await profilesEdited.emit(scope, [{ before, after }]);
   await employeesChanged.emit(scope, { employeeIds: [after.id] });
 }
 

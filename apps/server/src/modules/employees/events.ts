@@ -1,8 +1,18 @@
 import type { LocalDate } from '@cloud-hr/rules/time';
 import { defineEvent, type Scope } from '#pipeline';
+import type { EmployeeRecord } from './tables';
 
 /** They were hired, edited or moved. */
 export const employeesChanged = defineEvent<{ employeeIds: readonly string[] }>();
+
+export interface ProfileEdit {
+  before: EmployeeRecord;
+  after: EmployeeRecord;
+  /** The tax year whose PTKP status was set or removed. */
+  ptkpYear?: number;
+}
+
+export const profilesEdited = defineEvent<readonly ProfileEdit[]>();
 
 /** Also for a rehire, and for the new employment of a transfer. */
 export const employeesHired = defineEvent<{ employeeIds: readonly string[] }>();

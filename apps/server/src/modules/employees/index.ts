@@ -3,6 +3,7 @@ import { defineModule } from '#pipeline';
 import { contractHandlers } from './contracts';
 import { documentHandlers } from './documents';
 import { editingHandlers } from './editing';
+import { forwardEdits } from './forwarding';
 import { hiringHandlers } from './hiring';
 import { listHandlers } from './lists';
 import { profileHandlers } from './profile';
@@ -49,6 +50,7 @@ export const employeesModule = defineModule(
   },
   {
     jobs: [sendReminders],
+    listeners: [forwardEdits],
     constraints: {
       employees_number_key: hiringRefusals.numberTaken,
       employees_machine_pin_key: hiringRefusals.pinTaken,

@@ -4,7 +4,7 @@ import { formatPtkp, type PtkpStatus } from '@cloud-hr/rules/taxpayer';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { audit, changesBetween, implement, type Scope } from '#pipeline';
 import { confidential } from './audited';
-import { employeesChanged } from './events';
+import { employeesChanged, profilesEdited } from './events';
 import { lockEmployee } from './people';
 
 export function ptkpYearsOf({ db }: Scope, employeeId: string) {
@@ -29,7 +29,7 @@ async function changePtkp(
   status: PtkpStatus | null,
 ): Promise<void> {
   const { db, now } = scope;
-  const { fullName } = await lockEmployee(scope, employeeId);
+  const employee = await lockEmployee(scope, employeeId);
   const years = await ptkpYearsOf(scope, employeeId);
   const before = years.find((year) => year.fromYear === fromYear)?.status ?? null;
   if (!status && !before) throw refusals.notFound();
@@ -39,7 +39,8 @@ async function changePtkp(
   if (status) await db.insertInto('ptkpStatuses').values({ employeeId, fromYear, status }).execute();
   await db.updateTable('employees').set({ updatedAt: now }).where('id', '=', employeeId).execute();
 
-  audit(scope, { subject: fullName, employeeId, changes: ptkpChanges(fromYear, before, status) });
+  audit(scope, { subject: employee.fullName, employeeId, changes: ptkpChanges(fromYear, before, status) });
+  await profilesEdited.emit(scope, [{ before: employee, after: employee, ptkpYear: fromYear }]);
   await employeesChanged.emit(scope, { employeeIds: [employeeId] });
 }
 
