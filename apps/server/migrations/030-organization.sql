@@ -33,7 +33,8 @@ create table positions (
   org_unit_id uuid not null,
   title text not null,
   grade int not null,
-  -- A deleted position stays if anyone has held it.
+  created_on date,
+  -- A deleted position stays, for histories and earlier charts.
   deleted_on date,
   revision int not null default 0,
   primary key (company_id, id),
@@ -41,4 +42,16 @@ create table positions (
 );
 create unique index positions_title_key on positions (org_unit_id, lower(title), company_id) where deleted_on is null;
 
-call own_by_company('org_units', 'past_org_units', 'positions');
+-- What a position was, up to and including a day.
+create table past_positions (
+  company_id uuid,
+  id uuid not null,
+  until date not null,
+  org_unit_id uuid not null,
+  title text not null,
+  grade int not null,
+  primary key (company_id, id, until),
+  foreign key (company_id, id) references positions
+);
+
+call own_by_company('org_units', 'past_org_units', 'positions', 'past_positions');

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { morning, sixDayWeek } from '../calendar/schedules';
 import { createCompany, expectRefusal, setUpServer } from '../support';
 
 const server = setUpServer();
@@ -139,4 +140,28 @@ test('a leaver cannot be made head, and a unit whose head has left shows none an
   await expectRefusal(edit(unitId, { headEmployeeId: employeeId }), 'organization.headHasLeft');
   await edit(warehouseId, { name: 'Logistik' });
   expect((await organization.getChart())[0]).toMatchObject({ name: 'Logistik', head: null });
+});
+
+test('retitling a position and moving it to another unit leaves earlier lists, charts and shifts as they were', async () => {
+  const { admin, organization, warehouseId, storemanId, hire, edit } = await withWarehouse();
+  await hire({ positionId: storemanId });
+  const { id: scheduleId } = await admin.calendar.createSchedule(sixDayWeek);
+  await admin.calendar.assignSchedule({ scheduleId, orgUnitId: warehouseId, from: '2026-01-01' });
+  server.clock.set('2026-11-09');
+  const { id: orgUnitId } = await organization.createUnit({ name: 'Keuangan' });
+  await organization.updatePosition({ id: storemanId, revision: 0, title: 'Staf Stok', grade: 3, orgUnitId });
+  await edit(warehouseId, { name: 'Logistik' });
+
+  const listed = async (filters) => (await admin.employees.list(filters)).items;
+  expect(await listed({ orgUnitId })).toMatchObject([{ positionTitle: 'Staf Stok', orgUnitName: 'Keuangan' }]);
+  expect(await listed({ orgUnitId: warehouseId, asOf: '2026-11-08' })).toMatchObject([
+    { positionTitle: 'Staf Gudang', grade: 2, orgUnitName: 'Gudang' },
+  ]);
+  expect(await organization.getChart({ date: '2026-11-08' })).toMatchObject([
+    { name: 'Gudang', headcount: 1 },
+    { name: 'Produksi' },
+  ]);
+  const [{ days }] = (await admin.calendar.listRoster({ from: '2026-11-07', to: '2026-11-14' })).items;
+  const saturdays = [days.at(0), days.at(-1)];
+  expect(saturdays).toMatchObject([{ shift: morning }, { shift: null }]);
 });

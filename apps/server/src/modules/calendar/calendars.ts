@@ -38,7 +38,7 @@ async function findPostings({ db }: Scope, employeeIds: readonly string[], range
     .selectFrom('employeeTerms')
     .innerJoin('positions', 'positions.id', 'positionId')
     .innerJoin('workLocations', 'workLocations.id', 'locationId')
-    .select(['employeeId', 'validFrom as from', 'validTo as to', 'orgUnitId', 'locationId', 'timeZone'])
+    .select(['employeeId', 'validFrom as from', 'validTo as to', 'positionId', 'orgUnitId', 'locationId', 'timeZone'])
     .where(isAnyOf('employeeId', employeeIds))
     .where('validFrom', '<=', range.to)
     .where('validTo', '>=', range.from)
@@ -110,10 +110,11 @@ export async function findCalendars(
   const trees = history.map((tree) => ({ ...tree, lineageOf: remembering(lineageFinder(tree.units)) }));
   const finderOf = remembering((locationId) => finderAt(locationId, holidays, { assignments, exceptions }, range));
 
-  const placementsOf = (posting: DateRange & { orgUnitId: string }): Placement[] =>
+  const placementsOf = (posting: DateRange & { positionId: string; orgUnitId: string }): Placement[] =>
     trees.flatMap((tree) => {
       const days = overlapOf(posting, tree);
-      return days ? [{ ...days, orgUnitIds: tree.lineageOf(posting.orgUnitId) }] : [];
+      const { orgUnitId } = tree.pastPositions.get(posting.positionId) ?? posting;
+      return days ? [{ ...days, orgUnitIds: tree.lineageOf(orgUnitId) }] : [];
     });
 
   return {

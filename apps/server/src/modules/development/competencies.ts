@@ -37,7 +37,8 @@ export async function checkLevels(
 async function highestLevelInUse({ db }: Scope, id: string): Promise<number> {
   const { rows } = await sql<{ level: number | null }>`
     select greatest(
-      (select max(target) from position_targets where competency_id = ${id}),
+      (select max(target) from position_targets join positions on positions.id = position_id
+        where competency_id = ${id} and deleted_on is null),
       (select max(greatest(personal_target, actual)) from employee_competencies where competency_id = ${id})
     ) as level`.execute(db);
   return rows[0]?.level ?? 0;

@@ -4,7 +4,7 @@ import { idsOf } from '@cloud-hr/rules/lists';
 import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
-import { inOrBelowUnit } from '#modules/organization';
+import { inOrBelowUnit, positionsOn, unitsOn } from '#modules/organization';
 import { implement, type Scope } from '#pipeline';
 import { containsWords, prepared } from '#platform/database';
 import { employedDuring, findPeople } from './people';
@@ -17,11 +17,11 @@ const SUGGESTIONS = 20;
 const sortColumns = { fullName: 'searchText', number: 'number', joinDate: 'joinDate' } as const;
 
 /** These employees, in this order, with their job on a day. Each `limit 1` keeps a join a look-up by key. */
-export function rowsOn({ db }: Scope, ids: readonly string[], day: LocalDate): Promise<Required<EmployeeRow>[]> {
+export function rowsOn(scope: Scope, ids: readonly string[], day: LocalDate): Promise<Required<EmployeeRow>[]> {
   const query = sql<Required<EmployeeRow>>`
     select wanted.id, employee.*, terms.*, held.*,
       case when end_date < ${day} then 'inactive' else 'active' end as status,
-      (select name from org_units where id = held.org_unit_id) as org_unit_name,
+      (select name from ${unitsOn(scope, day)} units where id = held.org_unit_id) as org_unit_name,
       (select name from work_locations where id = terms.location_id) as location_name,
       (select full_name from employees where id = terms.manager_id) as manager_name
     from unnest(${ids}::uuid[]) with ordinality wanted (id, place),
@@ -29,23 +29,25 @@ export function rowsOn({ db }: Scope, ids: readonly string[], day: LocalDate): P
         where id = wanted.id limit 1) employee,
       lateral (select position_id, manager_id, location_id, worker_type, base_salary from employee_terms
         where employee_id = wanted.id and ${day} between valid_from and valid_to limit 1) terms,
-      lateral (select title as position_title, grade, org_unit_id from positions
+      lateral (select title as position_title, grade, org_unit_id from ${positionsOn(scope, day)} positions
         where id = terms.position_id limit 1) held
     order by place`;
-  return prepared(db, query);
+  return prepared(scope.db, query);
 }
 
-const holdsPositionIn = (unitId: string) =>
-  sql`position_id = any(array(select id from positions where ${inOrBelowUnit('orgUnitId', unitId)}))`;
+const holdsPositionIn = (scope: Scope, unitId: string, day: LocalDate) => sql`position_id = any(array(
+  select id from ${positionsOn(scope, day)} positions
+  where ${inOrBelowUnit('orgUnitId', unitId, unitsOn(scope, day))}))`;
 
 function holdsJob(
+  scope: Scope,
   { orgUnitId, positionId, managerId, locationId, workerType }: Filters,
   day: LocalDate,
 ): RawBuilder<boolean> {
   const conditions = Object.entries({ positionId, managerId, locationId, workerType })
     .filter(([, value]) => value)
     .map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
-  if (orgUnitId) conditions.push(holdsPositionIn(orgUnitId));
+  if (orgUnitId) conditions.push(holdsPositionIn(scope, orgUnitId, day));
   if (conditions.length === 0) return sql`true`;
   // `is true` keeps this a hashed set. As a join it is quadratic until the tables are analysed.
   return sql`(id in (select employee_id from employee_terms
@@ -67,7 +69,7 @@ function idsMatching(scope: Scope, filters: Filters, day: LocalDate) {
     .select('id')
     .where(visibleTo(scope, 'job', 'id'))
     .where(containsWords('searchText', search))
-    .where(holdsJob(filters, day));
+    .where(holdsJob(scope, filters, day));
   if (status) query = query.where(sql`coalesce(end_date < ${day}, false)`, '=', status === 'inactive');
   if (asOf) query = query.where('joinDate', '<=', asOf);
   if (changedSince) query = query.where(changedAfter(scope, changedSince));

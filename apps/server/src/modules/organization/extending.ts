@@ -30,7 +30,7 @@ export async function extendTree(scope: Scope, units: readonly NewUnit[], positi
   await insertMany(
     db,
     'positions',
-    positions.map(({ orgUnitName, ...position }) => position),
+    positions.map(({ orgUnitName, ...position }) => ({ ...position, createdOn: today })),
   );
 
   for (const unit of units) audit(scope, { subject: unit.name, changes: changesBetween(null, unit, unitLabels) });

@@ -1,6 +1,7 @@
 import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
+import { positionsOn } from './history';
 
 /** The terms under which people are employed on at least one day of a range. */
 export function termsDuring({ db }: Scope, { from, to }: DateRange) {
@@ -13,7 +14,11 @@ export function termsDuring({ db }: Scope, { from, to }: DateRange) {
 }
 
 export function holdersOn(scope: Scope, date: LocalDate) {
-  return termsDuring(scope, { from: date, to: date }).innerJoin('positions', 'positions.id', 'terms.positionId');
+  return termsDuring(scope, { from: date, to: date }).innerJoin(
+    positionsOn(scope, date).as('positions'),
+    'positions.id',
+    'terms.positionId',
+  );
 }
 
 export async function countHolders(scope: Scope, date: LocalDate, by: 'positionId' | 'orgUnitId') {

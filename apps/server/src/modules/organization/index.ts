@@ -5,7 +5,7 @@ import { positionHandlers } from './positions';
 import { unitHandlers } from './units';
 
 export { extendTree, type NewPosition, type NewUnit } from './extending';
-export { findTreeHistory } from './history';
+export { findTreeHistory, positionsOn, unitsOn } from './history';
 export { findUnit, inOrBelowUnit, listUnits } from './tree';
 
 export const organizationModule = defineModule(

@@ -5,6 +5,7 @@ import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { audit, changesBetween, findOne, implement, updateRecord, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
+import { keepPastPosition } from './history';
 import { countHolders, termsDuring } from './holders';
 import { findUnit, lockTree } from './tree';
 
@@ -47,13 +48,7 @@ export async function deletePositions(
   );
   if (employees > 0) throw held({ employees });
 
-  await db
-    .updateTable('positions')
-    .set({ deletedOn: today })
-    .where(isAnyOf('id', ids))
-    .where('id', 'in', db.selectFrom('movements').select('toPositionId'))
-    .execute();
-  await db.deleteFrom('positions').where(isAnyOf('id', ids)).where('deletedOn', 'is', null).execute();
+  await db.updateTable('positions').set({ deletedOn: today }).where(isAnyOf('id', ids)).execute();
 }
 
 export const positionHandlers = implement(organization, {
@@ -70,7 +65,12 @@ export const positionHandlers = implement(organization, {
   async createPosition(scope, position) {
     await lockTree(scope);
     await findUnit(scope, position.orgUnitId);
-    const { id } = await findOne(scope.db.insertInto('positions').values(position).returning('id'));
+    const { id } = await findOne(
+      scope.db
+        .insertInto('positions')
+        .values({ ...position, createdOn: scope.today })
+        .returning('id'),
+    );
     auditPosition(scope, null, await findPosition(scope, id));
     return { id };
   },
@@ -79,7 +79,7 @@ export const positionHandlers = implement(organization, {
     await lockTree(scope);
     await findUnit(scope, position.orgUnitId);
     const before = await findPosition(scope, position.id);
-    await updateRecord(scope, 'positions', position);
+    await keepPastPosition(scope, await updateRecord(scope, 'positions', position));
     auditPosition(scope, before, await findPosition(scope, position.id));
   },
 

@@ -7,10 +7,17 @@ interface UnitState {
   headEmployeeId: string | null;
 }
 
+interface PositionState {
+  orgUnitId: string;
+  title: string;
+  grade: number;
+}
+
 declare module '#platform/database' {
   interface Tables {
     orgUnits: RevisedRecord & UnitState & { createdOn: LocalDate | null; deletedOn: LocalDate | null };
     pastOrgUnits: Owned & UnitState & { id: string; until: LocalDate };
-    positions: RevisedRecord & { orgUnitId: string; title: string; grade: number; deletedOn: LocalDate | null };
+    positions: RevisedRecord & PositionState & { createdOn: LocalDate | null; deletedOn: LocalDate | null };
+    pastPositions: Owned & PositionState & { id: string; until: LocalDate };
   }
 }

@@ -12,10 +12,10 @@ export const findUnit = (scope: Scope, id: string) => findOne(liveUnits(scope).w
 export const lockTree = ({ db, companyId }: Scope) => takeTurn(db, 'orgTree', companyId);
 
 /** A condition on a column of unit ids. Choosing a unit always takes in those below it. */
-export function inOrBelowUnit(column: string, unitId: string): RawBuilder<boolean> {
+export function inOrBelowUnit(column: string, unitId: string, tree = sql`org_units`): RawBuilder<boolean> {
   return sql`${sql.ref(column)} = any(array(
     with recursive units as (
       select ${unitId}::uuid as id
-      union select child.id from org_units child join units on child.parent_id = units.id
+      union select child.id from ${tree} child join units on child.parent_id = units.id
     ) select id from units))`;
 }
