@@ -5,7 +5,7 @@ import { byId, field, operation, pageOf, paging, refusal, saying, shown } from '
 import { Person } from '../employees';
 import { Fence } from './sites';
 
-export const reviewStates = ['pending', 'accepted', 'rejected'] as const;
+const reviewStates = ['pending', 'accepted', 'rejected'] as const;
 export type ReviewState = (typeof reviewStates)[number];
 
 export const reviewLabels: Record<ReviewState, Phrase> = {

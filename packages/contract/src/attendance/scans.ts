@@ -4,7 +4,7 @@ import { field, operation, saying } from '../core';
 
 export const OLDEST_SCAN_YEARS = 3;
 
-export const scanSkips = ['inTheFuture', 'tooOld', 'notEmployed'] as const;
+const scanSkips = ['inTheFuture', 'tooOld', 'notEmployed'] as const;
 export type ScanSkip = (typeof scanSkips)[number];
 
 export const scanSkipLabels: Record<ScanSkip, Phrase> = {

@@ -5,7 +5,7 @@ import { Person } from '../employees';
 import { Shift, ShiftDetails } from './schedules';
 
 const MAX_RANGE_DAYS = 42;
-export const MAX_ROSTER_CELLS = 2000;
+const MAX_ROSTER_CELLS = 2000;
 
 export const RosterDay = z.object({
   date: shown.date,

@@ -3,7 +3,7 @@ import { field, operation, pageOf, paging, shown, sorting } from '../core';
 import { Person, workerTypes } from './person';
 
 /** Inactive from the day after the last day. Someone who has yet to start is active. */
-export const employeeStatuses = ['active', 'inactive'] as const;
+const employeeStatuses = ['active', 'inactive'] as const;
 
 export const EmployeeRow = Person.extend({
   workerType: z.enum(workerTypes),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Address } from '../auth';
 import { byId, field, operation, pageOf, paging, refusal, shown } from '../core';
 
-export const invitationObstacles = ['noAddress', 'noSms', 'addressTaken'] as const;
+const invitationObstacles = ['noAddress', 'noSms', 'addressTaken'] as const;
 export type InvitationObstacle = (typeof invitationObstacles)[number];
 
 export const invitationObstacleLabels: Record<InvitationObstacle, Phrase> = {

@@ -27,7 +27,7 @@ export const scopeLabels: Record<KeyScope, Phrase> = {
   'talent.manage': { id: 'Kelola pengembangan dan penilaian', en: 'Manage development and appraisals' },
 };
 
-export const keyStatuses = ['active', 'suspended', 'expired', 'revoked'] as const;
+const keyStatuses = ['active', 'suspended', 'expired', 'revoked'] as const;
 export type KeyStatus = (typeof keyStatuses)[number];
 
 export const keyStatusLabels: Record<KeyStatus, Phrase> = {

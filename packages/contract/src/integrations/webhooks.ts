@@ -7,7 +7,7 @@ import { someOf } from './keys';
 export const MAX_WEBHOOKS = 10;
 export const DELIVERY_LOG_DAYS = 30;
 
-export const deliveryStatuses = ['pending', 'delivered', 'failed'] as const;
+const deliveryStatuses = ['pending', 'delivered', 'failed'] as const;
 export type DeliveryStatus = (typeof deliveryStatuses)[number];
 
 export const deliveryStatusLabels: Record<DeliveryStatus, Phrase> = {

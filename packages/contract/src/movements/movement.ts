@@ -3,15 +3,7 @@ import { z } from 'zod';
 import { field, saying, shown } from '../core';
 import { exitReasons, workerTypes } from '../employees';
 
-export const movementTypes = [
-  'hire',
-  'transfer',
-  'promotion',
-  'demotion',
-  'mutation',
-  'salaryChange',
-  'termination',
-] as const;
+const movementTypes = ['hire', 'transfer', 'promotion', 'demotion', 'mutation', 'salaryChange', 'termination'] as const;
 export type MovementType = (typeof movementTypes)[number];
 
 export const movementTypeLabels: Record<MovementType, Phrase> = {

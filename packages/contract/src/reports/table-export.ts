@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { field, operation, shown } from '../core';
 
-export const sheetFormats = ['xlsx', 'csv'] as const;
+const sheetFormats = ['xlsx', 'csv'] as const;
 
 const MAX_ROWS = 100_000;
 const MAX_COLUMNS = 200;

@@ -40,7 +40,7 @@ export const requestStatusLabels: Record<RequestStatus, Phrase> = {
 };
 
 /** `entered` is approved as HR records it, and `passed` for want of any step. */
-export const requestActions = [
+const requestActions = [
   'submitted',
   'ordered',
   'entered',
@@ -52,7 +52,7 @@ export const requestActions = [
 ] as const;
 export type RequestAction = (typeof requestActions)[number];
 
-export const approverTypeLabels: Record<RequestStep['approverType'], Phrase> = {
+const approverTypeLabels: Record<RequestStep['approverType'], Phrase> = {
   directManager: { id: 'Atasan langsung', en: 'Direct manager' },
   unitHead: { id: 'Kepala unit', en: 'Unit head' },
   role: { id: 'Pemegang peran', en: 'Anyone with a role' },

@@ -1,8 +1,7 @@
 import { minutesBetween, MINUTES_PER_DAY, type Instant, type Minutes } from '../time';
 
 /** At once; from the queue after being made with no network; or from the queue after the server said it was busy. */
-export const clockSendings = ['online', 'offline', 'afterBusy'] as const;
-export type ClockSending = (typeof clockSendings)[number];
+export type ClockSending = 'online' | 'offline' | 'afterBusy';
 
 /** How and when a clock reached the server. */
 export interface ClockDelivery {

@@ -20,7 +20,7 @@ const INCOMPLETE: readonly DayStatus[] = ['missingClockIn', 'missingClockOut'];
 const ATTENDED: readonly DayStatus[] = ['present', 'late', 'leftEarly', ...INCOMPLETE];
 
 export const isIncomplete = (status: DayStatus): boolean => INCOMPLETE.includes(status);
-export const isAttended = (status: DayStatus): boolean => ATTENDED.includes(status);
+const isAttended = (status: DayStatus): boolean => ATTENDED.includes(status);
 
 export function recapOf(days: readonly AttendanceDay[]): AttendanceRecap {
   const count = (matches: (day: AttendanceDay) => boolean) => days.filter(matches).length;

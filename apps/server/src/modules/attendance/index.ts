@@ -17,8 +17,7 @@ import { teamHandlers } from './team';
 import { assignToHires } from './work-assignments';
 import { workPlanHandlers } from './work-plans';
 
-export { attendanceDaysOf } from './days';
-export { clocksRecorded, type RecordedClock } from './events';
+export { clocksRecorded } from './events';
 export { loadPlans, type Plans } from './facts';
 export { previewScans, recordScans, type Scan } from './scans';
 export { tallyAttendanceOf, type Tally } from './tally';

@@ -28,11 +28,10 @@ export {
   withPeople,
 } from './people';
 export { removeEmployee } from './removal';
-export { inviteEmployees } from './sign-in';
 export { copyDocuments, hireSuccessor, readPredecessor, type Predecessor } from './succession';
 export type { EmployeeRecord } from './tables';
 export { applyMovements } from './terms';
-export { checkManages, checkVisible, managedBy, ownedBy, seesPersonal, visibleTo, type Aspect } from './visibility';
+export { checkManages, checkVisible, managedBy, ownedBy, seesPersonal, visibleTo } from './visibility';
 
 export const employeesModule = defineModule(
   employees,

@@ -63,7 +63,7 @@ async function findInvitees(scope: Scope) {
 }
 
 /** Invites those named, or else all who are not yet invited. Whoever cannot be reached is skipped, not refused. */
-export async function inviteEmployees(scope: Scope, employeeIds?: readonly string[]) {
+async function inviteEmployees(scope: Scope, employeeIds?: readonly string[]) {
   const named = employeeIds && new Set(employeeIds);
   const chosen = (await findInvitees(scope)).filter(({ id, isInvited }) => named?.has(id) ?? !isInvited);
   const invitations = chosen.flatMap(({ address, obstacle, ...employee }) =>

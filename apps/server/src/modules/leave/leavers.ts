@@ -6,7 +6,7 @@ import { leaveOf } from './booked';
 import { recountLeave } from './recounting';
 
 /** The accounts as if leave that was approved for after the last day, and so is never taken, had been given back. */
-export async function withoutLeaveAfterExit(scope: Scope, accounts: readonly Account[]): Promise<Account[]> {
+async function withoutLeaveAfterExit(scope: Scope, accounts: readonly Account[]): Promise<Account[]> {
   const beyond = await leaveOf(scope, {
     statuses: ['approved'],
     employeeIds: employeeIdsOf(accounts),

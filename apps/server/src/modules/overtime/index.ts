@@ -2,6 +2,6 @@ import { overtime } from '@cloud-hr/contract/overtime';
 import { defineModule } from '#pipeline';
 import { overtimeHandlers } from './requesting';
 
-export { approvedOvertime, type ApprovedOvertime } from './readers';
+export { approvedOvertime } from './readers';
 
 export const overtimeModule = defineModule(overtime, overtimeHandlers);
