@@ -89,3 +89,14 @@ export function changesBetween<Values extends object>(
     return [{ field: label, from: from === null ? null : show(from), to: to === null ? null : show(to), needs }];
   });
 }
+
+/** Gives the function that notes the creation, edit or removal of one kind of record, under its name or title. */
+export function auditorOf<Values extends object>(
+  subjectOf: (record: Values) => Wording,
+  fields: AuditedFields<Values>,
+) {
+  return (scope: Scope, before: Values | null, after: Values | null): void => {
+    const record = after ?? before;
+    audit(scope, { subject: record ? subjectOf(record) : undefined, changes: changesBetween(before, after, fields) });
+  };
+}

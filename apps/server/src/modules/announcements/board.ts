@@ -2,7 +2,7 @@ import { announcementLabels, announcements, type Announcement } from '@cloud-hr/
 import { formatDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { claimUpload, discardFiles, readFile } from '#modules/files';
-import { audit, can, changesBetween, findOne, findPage, implement, updateRecord, type Scope } from '#pipeline';
+import { auditorOf, can, findOne, findPage, implement, updateRecord, type Scope } from '#pipeline';
 import { isShownOn, tellOfDue } from './telling';
 
 const announcementsOf = ({ db }: Scope) =>
@@ -17,14 +17,11 @@ const newestFirst = (query: ReturnType<typeof announcementsOf>) =>
 
 const findAnnouncement = (scope: Scope, id: string) => findOne(announcementsOf(scope).where('id', '=', id));
 
-function auditAnnouncement(scope: Scope, before: Announcement | null, after: Announcement | null): void {
-  const changes = changesBetween(before, after, {
-    ...announcementLabels,
-    from: { label: announcementLabels.from, show: formatDate },
-    to: { label: announcementLabels.to, show: formatDate },
-  });
-  audit(scope, { subject: (after ?? before)?.title, changes });
-}
+const auditAnnouncement = auditorOf<Announcement>(({ title }) => title, {
+  ...announcementLabels,
+  from: { label: announcementLabels.from, show: formatDate },
+  to: { label: announcementLabels.to, show: formatDate },
+});
 
 export const announcementHandlers = implement(announcements, {
   list(scope, { search = '', ...paging }) {

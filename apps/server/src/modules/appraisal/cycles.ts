@@ -8,12 +8,12 @@ import { addParticipants } from './participants';
 import { isStillOwed } from './progress';
 import { finalizeSubmitted } from './review';
 
-const audited = { ...cycleLabels, dueDate: { label: cycleLabels.dueDate, show: formatDate } };
+const auditedFields = { ...cycleLabels, dueDate: { label: cycleLabels.dueDate, show: formatDate } };
 
 type Audited = Partial<Cycle> & { period: string; people?: number };
 
 function auditCycle(scope: Scope, before: Audited | null, after = before): void {
-  audit(scope, { subject: (after ?? before)?.period, changes: changesBetween(before, after, audited) });
+  audit(scope, { subject: (after ?? before)?.period, changes: changesBetween(before, after, auditedFields) });
 }
 
 const updating = ({ db }: Scope, id: string) => db.updateTable('appraisalCycles').where('id', '=', id);

@@ -11,7 +11,7 @@ import { askRaters, resultIsFinal } from './messages';
 const unadjusted = { adjustedScore: null, adjustReason: null, adjustedBy: null };
 const unsubmitted = { ...unadjusted, status: 'draft', autoScore: null } as const;
 
-const audited = {
+const auditedFields = {
   autoScore: { label: appraisalLabels.autoScore, show: formatScore },
   adjustedScore: { label: appraisalLabels.adjustedScore, show: formatScore },
   adjustReason: appraisalLabels.adjustReason,
@@ -33,7 +33,7 @@ export async function finalizeSubmitted(scope: Scope, cycle: Cycle, id?: string)
     audit(scope, {
       subject: joinWordings([employee.fullName, cycle.period]),
       employeeId,
-      changes: changesBetween(null, scores, audited),
+      changes: changesBetween(null, scores, auditedFields),
     });
   return finalized.length;
 }

@@ -1,11 +1,9 @@
 import { attendance, siteLabels, type Site } from '@cloud-hr/contract/attendance';
-import { audit, changesBetween, findOne, implement, updateRecord, type Scope } from '#pipeline';
+import { auditorOf, findOne, implement, updateRecord } from '#pipeline';
 
 type Details = Omit<Site, 'id' | 'revision'>;
 
-function auditSite(scope: Scope, before: Details | null, after: Details | null): void {
-  audit(scope, { subject: (after ?? before)?.name, changes: changesBetween(before, after, siteLabels) });
-}
+const auditSite = auditorOf<Details>(({ name }) => name, siteLabels);
 
 export const siteHandlers = implement(attendance, {
   listSites: ({ db }) => db.selectFrom('sites').selectAll().orderBy('name').execute(),

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { audit, changesBetween, findOne, implement, updateRecord, type Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
 
-const audited = {
+const auditedFields = {
   name: competencyLabels.name,
   description: competencyLabels.description,
   levelDescriptions: { label: competencyLabels.levels, show: (levels: string[]) => levels.join('; ') },
@@ -61,7 +61,7 @@ export const competencyHandlers = implement(development, {
   listCompetencies: ({ db }) => db.selectFrom('competencies').selectAll().orderBy('archived').orderBy('name').execute(),
 
   createCompetency(scope, competency) {
-    audit(scope, { subject: competency.name, changes: changesBetween(null, competency, audited) });
+    audit(scope, { subject: competency.name, changes: changesBetween(null, competency, auditedFields) });
     return findOne(scope.db.insertInto('competencies').values(competency).returning('id'));
   },
 
@@ -69,12 +69,12 @@ export const competencyHandlers = implement(development, {
     const before = await updateRecord(scope, 'competencies', competency);
     const level = await highestLevelInUse(scope, competency.id);
     if (level > competency.levelDescriptions.length) throw developmentRefusals.levelInUse({ level });
-    audit(scope, { subject: competency.name, changes: changesBetween(before, competency, audited) });
+    audit(scope, { subject: competency.name, changes: changesBetween(before, competency, auditedFields) });
   },
 
   async deleteCompetency(scope, { id }) {
     const before = await findOne(scope.db.deleteFrom('competencies').where('id', '=', id).returningAll());
-    audit(scope, { subject: before.name, changes: changesBetween(before, null, audited) });
+    audit(scope, { subject: before.name, changes: changesBetween(before, null, auditedFields) });
   },
 
   async listPositionTargets(scope) {

@@ -4,16 +4,7 @@ import { activityDueDate, levelGain } from '@cloud-hr/rules/development';
 import { idsOf, sumBy, unique } from '@cloud-hr/rules/lists';
 import type { LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import {
-  audit,
-  can,
-  changesBetween,
-  findOne,
-  implement,
-  updateRecord,
-  type AuditedFields,
-  type Scope,
-} from '#pipeline';
+import { auditorOf, can, findOne, implement, updateRecord, type AuditedFields, type Scope } from '#pipeline';
 import { insertMany, isAnyOf, json } from '#platform/database';
 import { competenciesBuiltBy, progressColumns } from './enrollments';
 import { withIds } from './items';
@@ -32,7 +23,7 @@ export const programsOf = ({ db }: Scope) =>
 
 const findProgram = (scope: Scope, id: string) => findOne(programsOf(scope).where('id', '=', id));
 
-const audited: AuditedFields<DevProgram> = {
+const auditedFields: AuditedFields<DevProgram> = {
   ...programLabels,
   activities: {
     label: programLabels.activities,
@@ -41,9 +32,7 @@ const audited: AuditedFields<DevProgram> = {
   competencyNames: { label: programLabels.competencyNames, show: (names) => names.join(', ') },
 };
 
-function auditProgram(scope: Scope, before: DevProgram | null, after: DevProgram | null): void {
-  audit(scope, { subject: (after ?? before)?.name, changes: changesBetween(before, after, audited) });
-}
+const auditProgram = auditorOf<DevProgram>(({ name }) => name, auditedFields);
 
 async function linkCompetencies({ db }: Scope, programId: string, competencyIds: string[]): Promise<void> {
   await db.deleteFrom('programCompetencies').where('programId', '=', programId).execute();

@@ -7,7 +7,7 @@ import {
   type WebhookDetails,
 } from '@cloud-hr/contract/integrations';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { audit, changesBetween, findOne, implement, updateRecord, type AuditedFields, type Scope } from '#pipeline';
+import { audit, auditorOf, findOne, implement, updateRecord, type AuditedFields, type Scope } from '#pipeline';
 import { takeTurn } from '#platform/database';
 import { seal } from '#platform/secrets';
 import { mayReachHost, newSigningSecret } from '#platform/webhooks';
@@ -22,9 +22,7 @@ const auditedFields: AuditedFields<WebhookDetails> = {
   },
 };
 
-function auditWebhook(scope: Scope, before: WebhookDetails | null, after: WebhookDetails | null): void {
-  audit(scope, { subject: (after ?? before)?.label, changes: changesBetween(before, after, auditedFields) });
-}
+const auditWebhook = auditorOf<WebhookDetails>(({ label }) => label, auditedFields);
 
 function checkDestination({ services }: Scope, url: string): void {
   if (!mayReachHost(url, services.settings.WEBHOOK_PRIVATE_NETWORKS)) throw webhookRefusals.privateAddress();

@@ -13,7 +13,7 @@ import { joinWordings, languages, say, type Wording } from '@cloud-hr/rules/text
 import { yearOf } from '@cloud-hr/rules/time';
 import { isDeepStrictEqual } from 'node:util';
 import { employeesOn, visibleTo } from '#modules/employees';
-import { audit, changesBetween, findOne, implement, updateRecord, type AuditedFields, type Scope } from '#pipeline';
+import { auditorOf, findOne, implement, updateRecord, type AuditedFields, type Scope } from '#pipeline';
 import { insertMany, isAnyOf, json, takeTurn } from '#platform/database';
 import { asOf, leaveTypesOf, loadAccounts, saveAccounts } from './accounts';
 import type { LeaveTypeRow } from './tables';
@@ -29,9 +29,7 @@ const auditedFields: AuditedFields<Details> = {
   onlyFor: { label: labels.onlyFor, show: (sex) => onlyForLabels[sex] },
 };
 
-function auditType(scope: Scope, before: Details | null, after: Details | null): void {
-  audit(scope, { subject: (after ?? before)?.name, changes: changesBetween(before, after, auditedFields) });
-}
+const auditType = auditorOf<Details>(({ name }) => name, auditedFields);
 
 /** A standard type has a name in each language, and either may be typed. */
 export const isSameName = (a: Wording, b: Wording) =>

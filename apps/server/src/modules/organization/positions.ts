@@ -3,7 +3,7 @@ import { organization, positionLabels, positionRefusals, type Position } from '@
 import { idsOf } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { audit, changesBetween, findOne, implement, updateRecord, type Scope } from '#pipeline';
+import { auditorOf, findOne, implement, updateRecord, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import { keepPastPosition } from './history';
 import { countHolders, termsDuring } from './holders';
@@ -19,11 +19,7 @@ const positionsOf = ({ db }: Scope) =>
 
 const findPosition = (scope: Scope, id: string) => findOne(positionsOf(scope).where('positions.id', '=', id));
 
-type Audited = Omit<Position, 'headcount'> | null;
-
-function auditPosition(scope: Scope, before: Audited, after: Audited): void {
-  audit(scope, { subject: (after ?? before)?.title, changes: changesBetween(before, after, positionLabels) });
-}
+const auditPosition = auditorOf<Omit<Position, 'headcount'>>(({ title }) => title, positionLabels);
 
 /** Deletes one position, or all of a unit's, if nobody holds them now or later. Past holders keep theirs on record. */
 export async function deletePositions(
