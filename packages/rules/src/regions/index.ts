@@ -1,3 +1,2 @@
 export * from './minimum-wages';
 export * from './regions';
-export { minimumWagesConfirmedOn } from './wage-rows';

@@ -3,8 +3,7 @@ import type { LocalDate } from '../time';
 
 // The compilation is UMRO Monitor (github.com/ayarzuki/umrmonitor, MIT), which draws on KarirAman (kariraman.com,
 // CC BY 4.0) and the press. Amounts decreed with sen are rounded up here. Sectoral minimums (UMSP, UMSK) are not listed.
-
-export const minimumWagesConfirmedOn: LocalDate = '2027-01-08';
+// Last confirmed on 8 January 2027.
 
 export const wageSources = {
   compilation: 'UMRO Monitor (MIT), KarirAman (CC BY 4.0)',
