@@ -72,3 +72,27 @@ test('a drafted promotion reaches HR, who change it and submit it once', async (
   await Promise.allSettled([1, 2].map(() => admin.movements.record({ ...draft.movement, draft })));
   expect(await history()).toMatchObject({ drafts: [], pending: [{ id, changes: [{}, { to: 'Rp13.000.000' }] }] });
 });
+
+test('a proposed termination is kept from the employee, and from a manager who need not decide it', async () => {
+  const { admin, hireUser, inviteUser } = await createCompany(server);
+  const [manager, decider] = [await hireUser(), await inviteUser(['hrAdmin'])];
+  const employee = await hireUser({ managerId: manager.id });
+  await admin.requests.saveWorkflow({
+    subject: 'movement',
+    revision: 0,
+    steps: [{ approverType: 'role', role: 'hrAdmin' }],
+  });
+  const { requestId: id } = await admin.movements.record({
+    employeeId: employee.id,
+    type: 'termination',
+    effectiveDate: '2026-12-31',
+    leavingReason: 'resignation',
+  });
+
+  expect(await decider.requests.get({ id })).toMatchObject({ canDecide: true });
+  for (const outsider of [employee, manager]) {
+    await expectRefusal(outsider.requests.get({ id }), 'notFound');
+    expect((await outsider.requests.list()).items).toEqual([]);
+    expect((await outsider.movements.list({ employeeId: employee.id })).pending).toEqual([]);
+  }
+});
