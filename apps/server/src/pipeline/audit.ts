@@ -45,8 +45,15 @@ export function audit(scope: Scope, note: AuditNote): void {
   scope.auditNotes.push(note);
 }
 
+const NO_ENTRY: AuditNote = {};
+
+/** For a resend of what is already done, which would otherwise leave a second, blank entry. */
+export function auditNothing({ auditNotes }: Scope): void {
+  auditNotes.push(NO_ENTRY);
+}
+
 export async function writeAudit({ db, now, actor, auditNotes }: Scope, operation: string): Promise<void> {
-  const notes: AuditNote[] = auditNotes.length > 0 ? auditNotes.splice(0) : [{}];
+  const notes: AuditNote[] = auditNotes.length > 0 ? auditNotes.splice(0).filter((note) => note !== NO_ENTRY) : [{}];
   const entries = notes.map(({ subject = null, employeeId = null, changes = [], needs = null }) => ({
     at: now,
     actorId: actor.id,

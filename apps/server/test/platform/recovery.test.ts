@@ -4,6 +4,7 @@ import { withConnection } from '#platform/database';
 import { createLog } from '#platform/log';
 import { createThrowawayStore, dropConnections } from '../../dev/databases';
 import { startRehearsal } from '../../dev/rehearsal';
+import { createWorkplace, newClock } from '../attendance/workplace';
 import { createCompany, newAddress, startTestServer, TODAY } from '../support';
 import { asOwner } from '../support/jobs';
 
@@ -62,6 +63,19 @@ test('when the database goes away in the middle of a job, the server says so and
   await eventually(() => statusOf('/readyz')).toBe(200);
   await server.requestMail();
   await eventually(() => sent.length).toBeGreaterThan(1);
+});
+
+test('a clock that is sent again after a lost reply is in the audit log once', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  const [{ employee }, clock] = [await createWorkplace(server), await newClock(server)];
+  await employee.attendance.clock(clock);
+  await employee.attendance.clock(clock);
+  const logged = "select from audit_entries where operation = 'attendance.clock'";
+  const [, { rows }] = await withConnection(server.services.settings.DATABASE_URL, (client) =>
+    client.query(`set app.all_companies = 'on'; ${logged}`),
+  );
+  expect(rows).toHaveLength(1);
 });
 
 test("a backup's or a migration's connection sees every company, in every table", async () => {

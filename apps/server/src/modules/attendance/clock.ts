@@ -14,7 +14,7 @@ import {
 import { joinWordings } from '@cloud-hr/rules/text';
 import { covers, formatInstant, localDateAt, type DateRange, type Instant } from '@cloud-hr/rules/time';
 import { storeFile } from '#modules/files';
-import { audit, defineSlowWork, implement, ownEmployeeId, type Scope } from '#pipeline';
+import { audit, auditNothing, defineSlowWork, implement, ownEmployeeId, type Scope } from '#pipeline';
 import { json, prepared } from '#platform/database';
 import { FACE_MODEL, faceDistance, readFacesInPool, type FaceReading } from '#platform/faces';
 import { findClocker, type Clocker } from './clocker';
@@ -135,7 +135,10 @@ export const clockHandlers = implement(attendance, {
   async clock(scope, clock) {
     const attempt = await openAttempt(scope, clock);
     const repeated = await findRepeatedRecord(scope, attempt);
-    if (repeated) return toRecord(repeated);
+    if (repeated) {
+      auditNothing(scope);
+      return toRecord(repeated);
+    }
 
     const row = await accept(scope, attempt);
     const values = { ...row, position: json(row.position), fence: json(row.fence) };
