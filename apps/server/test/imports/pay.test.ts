@@ -96,7 +96,7 @@ test('a company that moves in during August settles the whole year in December',
   await load(admin, 'leave', 'NIP,Hak Cuti,Terpakai\n7,12,5');
   const months = [
     'NIP,Tahun,Bulan,Gaji Pokok,Iuran Pensiun,PPh-21 Bulanan',
-    ...[1, 2, 3, 4, 5, 6, 7].map((month) => `7,2026,${month},10000000,280000,200000`),
+    ...[1, 2, 3, 4, 5, 6, 7].map((month) => `7,2.026,${month},10000000,280000,200000`),
   ].join('\n');
   expect(await load(admin, 'opening', months)).toMatchObject({ added: 7 });
   expect(await load(admin, 'opening', months)).toMatchObject({ added: 0, unchanged: 7 });

@@ -1,11 +1,17 @@
-import { readMonth, type Month } from '@cloud-hr/rules/cells';
+import { readDecimal, readMonth, textOf, type Month } from '@cloud-hr/rules/cells';
 import { dateOf, monthName, periodOf, yearOf, type Period } from '@cloud-hr/rules/time';
-import type { Format } from '../table';
+import { asNumber, type Format } from '../table';
 
 export const asMonth: Format<Month> = {
   kind: 'date',
   reader: (dates) => (cell) => readMonth(cell, dates),
   show: ({ month }) => monthName(month),
+};
+
+/** Excel may show it with a thousands separator. */
+export const asYear: Format<number> = {
+  ...asNumber,
+  reader: () => (cell) => readDecimal(textOf(cell).replace(/^2[., ]0/, '20')),
 };
 
 /** A month that names no year is in the year of `usual`. */

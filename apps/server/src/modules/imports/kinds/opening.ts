@@ -16,8 +16,8 @@ import { isAnyOf } from '#platform/database';
 import { differenceIn, nothingPlanned, savingAs, type Kind } from '../kind';
 import { checkTotal, otherNamesOf, totals } from '../pay-columns';
 import { listPeople, nameOf, namesPeople, personFields, personFinder, repeatGuard, type Known } from '../people';
-import { asMoney, asNumber, checkedBy, defineFields, type Naming, type Row } from '../table';
-import { asMonth, periodFrom } from './months';
+import { asMoney, checkedBy, defineFields, type Naming, type Row } from '../table';
+import { asMonth, asYear, periodFrom } from './months';
 import { text } from './text';
 
 const naming: Record<OpeningFigure, Omit<Naming, 'label'>> = {
@@ -56,7 +56,7 @@ const figures = openingFigures.map((key) => ({
 
 const when = defineFields({
   year: {
-    ...checkedBy(schemas.year, asNumber),
+    ...checkedBy(schemas.year, asYear),
     label: text.opening.year,
     names: 'Tahun pajak|Tax year',
   },
