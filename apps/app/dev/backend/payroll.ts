@@ -99,6 +99,18 @@ export function payrollHandlers(): Handler[] {
           .map((slip) => ({ ...slip, change: null, causes: [], errors: 0, warnings: 0 })),
       ),
     ),
+    on(api.payroll.listInputColumns, () => [{ id: 'bonus', name: 'Bonus', kind: 'earning' as const }]),
+    on(api.payroll.listInputs, () =>
+      wholePage(
+        colleagues.map(({ id, number, fullName }) => ({
+          employeeId: id,
+          number,
+          fullName,
+          entered: {},
+          calculated: {},
+        })),
+      ),
+    ),
     on(api.payroll.listComponentTotals, () =>
       [...lines].map(([componentId, own]) => ({
         componentId,
