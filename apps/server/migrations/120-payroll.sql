@@ -99,6 +99,8 @@ create table payslips (
   reads_from date not null,
   reads_to date not null,
   attendance_to date,
+  -- Months that were locked without this person, and that this payslip pays in full. Separated by spaces.
+  missed_months text,
   period text collate "C" not null,
   kind text not null,
   -- Of all that the lock must find unchanged.
@@ -122,6 +124,7 @@ create index on payslips (employee_id, reads_to);
 create unique index payslips_salary_once on payslips (employee_id, period) where kind = 'regular';
 create unique index payslips_thr_once on payslips (employee_id, thr_year) where thr_year is not null;
 create index on payslips (employee_id) where final <> 0;
+create index on payslips (employee_id) where kind = 'regular' and filing ->> 'form' in ('BP21', 'BP26');
 
 -- Too small to be worth a try at compressing.
 alter table payslips alter digest set storage plain, alter filing set storage plain, alter recipient set storage plain,

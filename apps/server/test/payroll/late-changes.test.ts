@@ -102,6 +102,34 @@ test('of two open runs that hold the same back pay, only the first to lock pays 
   expect((await admin.payroll.calculate({ id: november.id })).totals.gross).toBe(10_500_000);
 });
 
+test('a change to gross-up does not reach back through a correction, and the pay basis cannot change at all', async () => {
+  const { admin, hire } = await createCompany(server);
+  const id = await hire({ bpjsEnrolment: {} });
+  const revised = async () => ({ id, revision: (await admin.employees.get({ id })).revision });
+  await admin.employees.updatePay({ ...(await revised()), payBasis: 'daily' });
+  await admin.employees.updatePay({ ...(await revised()), payBasis: 'monthly' });
+  await lockRun(admin, '2026-10');
+  await expectRefusal(admin.employees.updatePay({ ...(await revised()), payBasis: 'daily' }), 'payroll.payBasisFixed');
+
+  await admin.employees.updateTax({ ...(await revised()), taxTreatment: 'permanent', taxMethod: 'grossUp' });
+  await raise(admin, id, '2026-10-01', 10_500_000);
+  // 2,5% of 10.500.000, less the 200.000 withheld.
+  expect((await lockRun(admin, '2026-10', { kind: 'correction' })).totals).toMatchObject({
+    gross: 500_000,
+    pph21: 62_500,
+  });
+});
+
+test("a daily worker's back-paid days count as days, so they do not raise the tax", async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ payBasis: 'daily', baseSalary: 400_000, bpjsEnrolment: {} });
+  await admin.attendance.start({ from: '2026-09-01' });
+  await attend(admin, employeeId, ['2026-09-01']);
+  await lockRun(admin, '2026-09');
+  await attend(admin, employeeId, weekdays('2026-09-28', '2026-10-07'));
+  expect((await lockRun(admin, '2026-10')).totals).toMatchObject({ gross: 8 * 400_000, pph21: 0 });
+});
+
 test('a waived correction does not come back', async () => {
   const { admin, hire } = await createCompany(server);
   const employeeId = await hire();
@@ -167,7 +195,7 @@ const unwatched = {
   comparedByDigest: ['law_rows', 'minimum_wages', 'work_locations', 'holiday_changes', 'cuti_bersama_choices'],
   undatedSoFromNowOn: ['payroll_settings', 'pay_components', 'leave_types', 'positions', 'org_units', 'past_org_units'],
   detailOfRequest: ['leave_requests', 'overtime_requests'],
-  keepOwnAccount: ['loans', 'loan_entries', 'claims'],
+  keepOwnAccount: ['loans', 'loan_entries', 'trips', 'claims'],
   settledWithTheYear: ['ptkp_statuses', 'opening_months', 'earlier_employers'],
   payrollsOwn: ['payroll_runs', 'payroll_inputs', 'payroll_choices', 'payslips', 'payslip_drift'],
 };

@@ -133,6 +133,65 @@ test('an exit recorded after its month was locked is settled by a correction', a
   });
 });
 
+test('the correction for a backdated exit takes the loan, and needs the earlier months like any last period', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ joinDate: '2026-09-01', bpjsEnrolment: {} });
+  const terms = { purpose: 'Motor', principal: 9_000_000, installment: 1_000_000, firstPeriod: '2026-10' };
+  const loan = await admin.loans.create({ employeeId, ...terms });
+  await lockRun(admin, '2026-10');
+  await terminate(admin, employeeId, '2026-10-31');
+  const correction = await calculateRun(admin, '2026-10', { kind: 'correction' });
+  expect(findingsOf(await slipOf(admin, correction, employeeId))).toEqual(['missingMonths', 'leavesWithLoan']);
+  await admin.compensation.saveOpening({
+    employeeId,
+    from: '2026-09',
+    to: '2026-09',
+    salary: 10_000_000,
+    tax: 200_000,
+  });
+  await lock(admin, await admin.payroll.calculate({ id: correction.id }));
+  // Half of 10.000.000 in separation pay and 400.000 of tax refunded.
+  expect((await admin.loans.get(loan)).remaining).toBe(8_000_000 - 5_200_000);
+});
+
+test("salary paid into the next year is taken back in that year, and last year's slip stays whole", async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ joinDate: '2026-12-01', bpjsEnrolment: {} });
+  await lockRun(admin, '2026-12');
+  await lockRun(admin, '2027-01');
+  await terminate(admin, employeeId, '2026-12-31');
+  const inputs = [{ employeeId, componentId: 'shortfall', amount: 9_800_000 }];
+  expect((await lockRun(admin, '2026-12', { kind: 'correction' })).totals).toMatchObject({
+    taxableGross: 0,
+    net: 10_000_000,
+  });
+  expect((await lockRun(admin, '2027-01', { kind: 'correction', inputs })).totals).toMatchObject({
+    taxableGross: -10_000_000,
+    pph21: -200_000,
+    net: 0,
+  });
+  expect((await admin.tax.listDue({ year: 2026 })).items).toMatchObject([{ status: 'ready', gross: 10_000_000 }]);
+});
+
+test("a leaver's trip advance is pointed out until it is settled, and then comes out of the last pay", async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ joinDate: '2026-11-01' });
+  const days = { from: '2026-11-09', to: '2026-11-10' };
+  const trip = await admin.trips.request({
+    employeeId,
+    ...days,
+    destination: 'Medan',
+    purpose: 'Audit',
+    advance: 2_000_000,
+  });
+  await terminate(admin, employeeId, '2026-11-30');
+  const { id } = await calculateRun(admin, '2026-11');
+  expect(findingsOf(await slipOf(admin, { id }, employeeId))).toEqual(['leavesWithAdvance']);
+  await admin.trips.claim({ employeeId, tripId: trip.id, description: 'Medan', receipts: [] });
+  const slip = await slipOf(admin, await admin.payroll.calculate({ id }), employeeId);
+  expect([slip.amounts['Advance returned'], findingsOf(slip)]).toEqual([2_000_000, []]);
+});
+
 test('someone entered by mistake can be deleted while in a preview, but not once paid', async () => {
   const { admin, hire } = await createCompany(server);
   const [mistake, paid] = [await hire(), await hire()];

@@ -63,3 +63,24 @@ test('someone who leaves in the thirty days before the holiday gets THR with the
   expect(lastPay.amounts['Holiday allowance (THR)']).toBe(10_000_000);
   expect((await calculateRun(admin, '2027-03', { kind: 'thr' })).totals.people).toBe(0);
 });
+
+test('THR paid before a transfer is neither paid again by the new company nor taken back by the old', async () => {
+  const old = await createCompany(server);
+  const sister = await old.createSister();
+  const [paid, unpaid] = [
+    await old.hire({ religion: 'islam', workerType: 'contract' }),
+    await old.hire({ religion: 'islam' }),
+  ];
+  await lockRun(old.admin, '2027-02', { kind: 'thr', employeeId: paid });
+  const move = { toCompanyId: sister.id, toPositionId: sister.positionId, effectiveDate: '2027-02-22' };
+  for (const employeeId of [paid, unpaid])
+    await old.admin.movements.transfer({ employeeId, ...move, newSalary: 12_000_000 });
+
+  const deadlines = await sister.admin.payroll.listThrDeadlines({ from: '2027-03-10' });
+  expect(deadlines[0]).toMatchObject({ people: 2, unpaid: 1 });
+  expect((await calculateRun(sister.admin, '2027-02', { kind: 'thr' })).totals).toMatchObject({
+    people: 1,
+    gross: 12_000_000,
+  });
+  expect((await calculateRun(old.admin, '2027-02', { kind: 'correction' })).totals.gross).toBe(0);
+});

@@ -118,8 +118,37 @@ test('after a backdated exit, the slip leaves out the month that was paid and ta
     effectiveDate: '2026-10-31',
     leavingReason: 'resignation',
   });
+  const wrongMonth = await calculateRun(admin, '2026-11', { kind: 'correction' });
+  expect(wrongMonth.totals.people).toBe(0);
+  expect((await admin.payroll.getRun({ id: wrongMonth.id })).notices[0].code).toBe('leaversOwed');
+
   await lockRun(admin, '2026-10', { kind: 'correction' });
-  expect((await admin.tax.listDue(year)).items).toMatchObject([{ status: 'ready', gross: 20_000_000, tax: 0 }]);
+  await admin.tax.issue(year);
+  expect(await admin.tax.listSlips({ employeeId })).toMatchObject([
+    { toMonth: 10, totals: { gross: 20_000_000, tax: 0, withheldEarlier: 200_000 } },
+  ]);
+  expect(await admin.tax.checkCoretax({ period: '2026-11' })).toMatchObject({
+    files: [],
+    differences: [{ amount: 200_000, reason: { en: expect.stringContaining('cancel') } }],
+  });
+});
+
+test('months that had a BP21 stay off the annual slip of someone who then became permanent', async () => {
+  const { admin, hire } = await createCompany(server);
+  const id = await hire({ ...noBpjs, joinDate: '2026-10-01', taxTreatment: 'nonPermanentMonthly' });
+  await lockRun(admin, '2026-10');
+  await admin.employees.updateTax({
+    id,
+    revision: (await admin.employees.get({ id })).revision,
+    taxTreatment: 'permanent',
+  });
+  await lockRun(admin, '2026-11');
+  expect((await lockRun(admin, '2026-12')).totals.pph21).toBe(-200_000);
+  await admin.tax.issue(year);
+  expect(await admin.tax.listSlips({ employeeId: id })).toMatchObject([
+    { fromMonth: 11, totals: { gross: 20_000_000 } },
+  ]);
+  expect((await admin.tax.listDue({ ...year, month: 10 })).items).toMatchObject([{ gross: 10_000_000, tax: 200_000 }]);
 });
 
 // PMK 168/2023 Lampiran B, Bagian Kedua, I.2.2.1 and I.2.2.2 (Tuan D).

@@ -32,6 +32,14 @@ export const payrollRefusals = {
     },
     conflict,
   ),
+  payBasisFixed: refusal(
+    'payroll.payBasisFixed',
+    ({ name }: { name: string }) => ({
+      id: `Dasar upah ${name} tidak dapat diubah setelah ada gaji yang dikunci. Akhiri hubungan kerja ini, lalu rekrut kembali dengan dasar upah baru dan masa kerja yang sama.`,
+      en: `${name}'s pay basis cannot change once pay is locked. End this employment, and rehire them on the new basis with their service kept.`,
+    }),
+    { ...conflict, field: 'payBasis' },
+  ),
   awaitingApproval: refusal(
     'payroll.awaitingApproval',
     {

@@ -44,6 +44,7 @@ function differenceIn(
   const paid = sumBy(own(paidLines), (line) => line.amount);
   const owed = sumBy(own(owedLines), (line) => line.amount);
   const taxFreeIn = (lines: readonly PayLine[]) => sumBy(own(lines), (line) => line.taxFree ?? 0);
+  const days = sumBy(own(owedLines), daysPaidBy) - sumBy(own(paidLines), daysPaidBy);
   const causes = own(owedLines).map((line) => line.working);
   return {
     componentId,
@@ -51,7 +52,7 @@ function differenceIn(
     taxLine,
     amount: owed - paid,
     taxFree: taxFreeIn(owedLines) - taxFreeIn(paidLines),
-    working: { kind: 'arrears', slipId, period, owed, paid, causes },
+    working: { kind: 'arrears', slipId, period, owed, paid, causes, ...(days !== 0 && { days }) },
   };
 }
 
@@ -59,4 +60,9 @@ function differenceIn(
 function isCorrectable({ componentId, working }: PayLine): boolean {
   const source = isStandardComponent(componentId) ? standardComponents[componentId].source : null;
   return working.kind !== 'arrears' && source !== 'tax' && source !== 'loan' && source !== 'request';
+}
+
+export function daysPaidBy({ working }: PayLine): number {
+  if (working.kind === 'perDay') return sumBy(working.parts, ({ days }) => days);
+  return working.kind === 'arrears' ? (working.days ?? 0) : 0;
 }

@@ -33,7 +33,7 @@ function calculate(slip: SlipContext): Payslip {
   const calculated = [...(paysSalary(slip) ? monthlyLines(slip) : settlementLines(slip)), ...thrLines(slip)];
   const untaxed = [...withNaturaLimits(slip, withEntered(slip, calculated)), ...(slip.arrears ?? [])];
   const { lines: taxed, taxTotals, filing, severanceFiling } = withTax(slip, untaxed);
-  const lines = inSlipOrder([...taxed, ...(paysSalary(slip) ? loanLines(slip, taxed) : [])]);
+  const lines = inSlipOrder([...taxed, ...loanLines(slip, taxed)]);
   const totals = totalsOf(slip, lines);
   const [errors, warnings] = [errorsOf(slip, totals), warningsOf(slip, lines)];
   return { lines, taxTotals, filing, severanceFiling, errors, warnings, ...totals };

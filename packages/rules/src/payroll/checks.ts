@@ -38,7 +38,7 @@ function salaryErrors(slip: SlipContext, { taxableGross }: SlipTotals): PayslipE
 
 export function warningsOf(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {
   if (!isEmployee(slip)) return [];
-  if (!paysSalary(slip)) return ceilingWarnings(slip, lines);
+  if (!paysSalary(slip)) return [...ceilingWarnings(slip, lines), ...loanWarnings(slip, lines)];
   return [
     ...lowWageWarnings(slip),
     ...overtimeBreaches(payableOvertime(slip), slip.employee.schedule.daysPerWeek, slip.law),

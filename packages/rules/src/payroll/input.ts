@@ -29,7 +29,7 @@ export interface PayslipInput {
   // Read in a regular run only.
   /** Left out in manual mode, where nothing is gathered and the salary is paid in full. */
   attendance?: GatheredAttendance | null;
-  /** Those that are not paused, oldest first. */
+  /** Those that are not paused, oldest first. A correction reads them too, and is given only a leaver's, all due. */
   loans?: readonly LoanBalance[];
   /** A fixed term that ends in this period, on the last day really served. */
   endedTerm?: EndedTerm | null;
@@ -147,6 +147,8 @@ export interface ThrFacts {
   holiday: LocalDate;
   /** For a daily worker: what each of the last twelve months, or fewer, paid. */
   monthlyEarnings?: readonly Rupiah[];
+  /** They have moved within the group since it was paid, so their last day here takes none of it away. */
+  serviceGoesOn?: boolean;
 }
 
 export interface EndedTerm extends DateRange {

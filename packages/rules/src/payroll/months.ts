@@ -1,7 +1,7 @@
-import type { RunKind } from '../payslip';
 import { isLastPeriod, type Recipient } from '../tax';
 import { hasAnnualSlip, type TaxTreatment } from '../taxpayer';
 import { addPeriods, periodsBetween, yearOf, type Period } from '../time';
+import type { RunFacts } from './input';
 import type { Payslip } from './payslip';
 import type { PayslipError } from './problems';
 
@@ -16,6 +16,7 @@ export interface PaidMonths {
 }
 
 type Employment = Pick<Recipient, 'treatment' | 'joinPeriod' | 'exitPeriod'>;
+type RunMonth = Pick<RunFacts, 'kind' | 'period'>;
 type Findings = Pick<Payslip, 'errors' | 'warnings'>;
 
 const paidEveryMonth: TaxTreatment[] = [
@@ -27,7 +28,7 @@ const paidEveryMonth: TaxTreatment[] = [
 ];
 
 /** Months are paid in order, and a year is settled only when all of it is known. */
-export function checkMonths(run: { kind: RunKind; period: Period }, person: Employment, months: PaidMonths): Findings {
+export function checkMonths(run: RunMonth, person: Employment, months: PaidMonths): Findings {
   const error = errorInMonths(run, person, months);
   if (error) return { errors: [error], warnings: [] };
   const mayBeEnteredLate =
@@ -39,32 +40,48 @@ export function checkMonths(run: { kind: RunKind; period: Period }, person: Empl
   return { errors: [], warnings: periods.length > 0 ? [{ code: 'unpaidMonths', periods }] : [] };
 }
 
-function errorInMonths(
-  run: { kind: RunKind; period: Period },
-  person: Employment,
-  months: PaidMonths,
-): PayslipError | null {
-  const { kind, period } = run;
-  const { latest } = months;
-  if (kind === 'correction') return settledLater(period, person, latest);
-  if (latest !== null && latest > period) return { code: 'laterMonthLocked', period: latest };
-  if (kind !== 'regular' || !hasAnnualSlip(person.treatment)) return null;
-
-  const next = latest === null ? period : addPeriods(latest, 1);
-  const first = isLastPeriod(period, person) ? startOfYear(period, person) : next;
-  const periods = unpaidSince(first < next ? first : next, period, months);
-  return periods.length > 0 ? { code: 'missingMonths', periods } : null;
+/**
+ * Whether a run is the one to pay what has changed in a locked month. A leaver's year is settled in the month they
+ * left, so that month's correction takes in all of it, even salary that was paid on past a backdated exit.
+ */
+export function settlesMonth(
+  run: RunMonth,
+  locked: Period,
+  { treatment, exitPeriod }: Omit<Employment, 'joinPeriod'>,
+  company: PaidMonths['company'],
+): boolean {
+  if (run.kind !== 'correction') return run.kind === 'regular' && locked < run.period;
+  if (exitPeriod === null || exitPeriod > run.period) return locked <= run.period;
+  const belongsToExit = locked <= exitPeriod || (hasAnnualSlip(treatment) && yearOf(locked) === yearOf(exitPeriod));
+  if (run.period === exitPeriod) return belongsToExit;
+  return locked === run.period && !(belongsToExit && company.includes(exitPeriod));
 }
 
-function settledLater(
+function errorInMonths(run: RunMonth, person: Employment, months: PaidMonths): PayslipError | null {
+  const { kind, period } = run;
+  const { latest } = months;
+  if (kind !== 'correction' && latest !== null && latest > period) return { code: 'laterMonthLocked', period: latest };
+  if (!hasAnnualSlip(person.treatment)) return null;
+
+  const next = kind === 'regular' && latest !== null ? addPeriods(latest, 1) : period;
+  const isAheadOfSalary = (kind === 'thr' || kind === 'bonus') && latest !== period;
+  const first = isLastPeriod(period, person) && !isAheadOfSalary ? startOfYear(period, person) : next;
+  const periods = unpaidSince(first < next ? first : next, period, months);
+  if (periods.length > 0) return { code: 'missingMonths', periods };
+  return kind === 'regular' ? null : settledElsewhere(period, person, months);
+}
+
+/** Once the last period is paid it answers for the whole year, any salary paid on past a backdated exit included. */
+function settledElsewhere(
   period: Period,
-  { treatment, exitPeriod }: Employment,
-  latest: Period | null,
+  { exitPeriod }: Employment,
+  { latest, company }: PaidMonths,
 ): PayslipError | null {
   const december = `${yearOf(period)}-12`;
   const last = exitPeriod !== null && exitPeriod < december ? exitPeriod : december;
-  const isSettled = hasAnnualSlip(treatment) && latest !== null && latest >= last;
-  return isSettled && period < last ? { code: 'yearAlreadySettled', period: last } : null;
+  if (latest === null || latest < last || period === last) return null;
+  const wasPaidPastExit = period <= latest && yearOf(last) === yearOf(period) && company.includes(last);
+  return period < last || wasPaidPastExit ? { code: 'yearAlreadySettled', period: last } : null;
 }
 
 function startOfYear(period: Period, { joinPeriod }: Employment): Period {

@@ -18,16 +18,17 @@ export type PayslipError =
   | { code: 'laterMonthLocked' | 'yearAlreadySettled'; period: Period }
   | { code: 'thrAlreadyPaid'; year: number }
   | { code: 'earlierEmployerAwaited'; name: string }
+  | { code: 'backPayIncomplete'; period: Period; cause: PayslipError }
   | { code: 'failed' };
 
 export type PayslipWarning =
   | WageWarning
   | OvertimeBreach
   | { code: 'deductionsOverCeiling'; deducted: Rupiah; ceiling: Rupiah }
-  | { code: 'instalmentCut' | 'leavesWithLoan'; unpaid: Rupiah }
+  | { code: 'instalmentCut' | 'leavesWithLoan' | 'leavesWithAdvance'; unpaid: Rupiah }
   | { code: 'noBankAccount' }
   | { code: 'pendingRequests' | 'unreviewedClocks' | 'neverClocked' | 'daysToCome'; count: number }
-  | { code: 'unpaidMonths'; periods: Period[] }
+  | { code: 'unpaidMonths' | 'paidLate'; periods: Period[] }
   | { code: 'recheckIncomplete'; period: Period; cause: PayslipError };
 
 export function describeError(error: PayslipError): Phrase {
@@ -93,6 +94,13 @@ export function describeError(error: PayslipError): Phrase {
         id: `${error.name} belum mengunci gaji terakhirnya, padahal pajak setahun memerlukan angka itu.`,
         en: `${error.name} has not locked their last pay, and the year's tax needs those figures.`,
       };
+    case 'backPayIncomplete': {
+      const [month, cause] = [formatPeriod(error.period), describeError(error.cause)];
+      return {
+        id: `Gaji ${month.id} belum dibayar dan perlu penggajian tersendiri. ${cause.id}`,
+        en: `Pay for ${month.en} is still owed, and needs a run of its own. ${cause.en}`,
+      };
+    }
     case 'failed':
       return {
         id: 'Slip ini tidak dapat dihitung. Periksa data dan jumlah yang diisi.',
@@ -141,6 +149,18 @@ export function describeWarning(warning: PayslipWarning): Phrase {
         id: `Pinjaman masih tersisa ${formatRupiah(warning.unpaid)} setelah gaji terakhir.`,
         en: `${formatRupiah(warning.unpaid)} of loans is still owed after the last pay.`,
       };
+    case 'leavesWithAdvance':
+      return {
+        id: `Uang muka dinas ${formatRupiah(warning.unpaid)} belum dipertanggungjawabkan. Selesaikan sebelum mengunci, agar sisanya dipotong dari gaji terakhir.`,
+        en: `${formatRupiah(warning.unpaid)} of trip advances is not accounted for. Settle it before the lock, and what is left comes out of the last pay.`,
+      };
+    case 'paidLate': {
+      const months = listMonths(warning.periods);
+      return {
+        id: `Gaji ${months.id} dibayar di sini sebagai rapel. Jika sudah dibayar dengan cara lain, isi sebagai saldo awal.`,
+        en: `Pay for ${months.en} is here as back pay. If it was paid in another way, enter it as opening figures.`,
+      };
+    }
     case 'noBankAccount':
       return {
         id: 'Belum ada rekening bank, jadi gajinya tidak masuk berkas transfer.',

@@ -51,6 +51,8 @@ export interface ArrearsWorking<Cause> {
   period: Period;
   owed: Rupiah;
   paid: Rupiah;
+  /** The days attended that the difference pays for, or takes back. */
+  days?: number;
   /** How `owed` comes about. */
   causes: Cause[];
 }

@@ -8,7 +8,9 @@ const warningsOf = (facts) => payslip(facts).warnings.map((warning) => describeW
 test('a negative net is an error', () => {
   const owing = (amount) => errorsOf({ salary: 5_000_000, entered: [{ componentId: 'cooperative', amount }] });
   expect(owing(5_000_000)).toEqual([]);
-  expect(owing(5_000_001)).toEqual(['Net pay is negative (-Rp1). Lower or postpone a deduction.']);
+  expect(owing(5_000_001)).toEqual([
+    'Net pay is negative (-Rp1). Lower a deduction, or collect the shortfall separately.',
+  ]);
 });
 
 test('a lapsed table is named, and stops only those who need it', () => {

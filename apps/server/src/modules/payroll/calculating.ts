@@ -9,7 +9,8 @@ import { isAnyOf, json } from '#platform/database';
 import { asCalculated, calculateBatch, FEW_PEOPLE, forEachBatch } from './batches';
 import { findProvisional, noteChangedFigures } from './figures';
 import { gatherOrders } from './gathering/orders';
-import { findPayees, findPopulation } from './gathering/population';
+import { findPayees } from './gathering/payees';
+import { findPopulation } from './gathering/population';
 import { readRunTerms, type RunTerms } from './gathering/terms';
 import { findLeaversOwed } from './leavers';
 import {
@@ -65,7 +66,8 @@ async function finish(scope: Scope, terms: RunTerms): Promise<void> {
     facts: json(terms.facts),
     totals: json(await sumRun(scope, id)),
     provisional: json(await findProvisional(scope, terms)),
-    leaversOwed: kind === 'regular' && !employeeId ? await findLeaversOwed(scope, terms) : [],
+    leaversOwed:
+      kind === 'correction' || (kind === 'regular' && !employeeId) ? await findLeaversOwed(scope, terms) : [],
   });
 }
 

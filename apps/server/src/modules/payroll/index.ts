@@ -1,8 +1,8 @@
 import { payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
 import { defineModule } from '#pipeline';
 import { calculationHandlers, calculationJob } from './calculating';
+import { dropPreviews, keepPaidExit, keepPayBasis } from './employee-guards';
 import { inputHandlers } from './inputs';
-import { dropPreviews, keepPaidExit } from './leavers';
 import { lockHandlers, lockOnApproval } from './locking';
 import { payslipHandlers } from './payslips';
 import { previewHandlers } from './preview';
@@ -11,6 +11,9 @@ import { thrHandlers } from './thr';
 
 export { trialPayslips } from './calculating';
 export * from './events';
+export { salaryMonths } from './gathering/history';
+export { paysSalaryOf } from './gathering/missed-months';
+export { readYearStarts } from './gathering/year-starts';
 export { describeInputs } from './input-sheet';
 export { setManualInputs } from './inputs';
 export { takePayrollTurn } from './run-records';
@@ -29,7 +32,7 @@ export const payrollModule = defineModule(
   },
   {
     jobs: [calculationJob],
-    listeners: [lockOnApproval, keepPaidExit, dropPreviews],
+    listeners: [lockOnApproval, keepPaidExit, keepPayBasis, dropPreviews],
     constraints: { payroll_run_locked: payrollRefusals.locked },
   },
 );

@@ -1,18 +1,17 @@
-import { payrollRefusals } from '@cloud-hr/contract/payroll';
 import { unique } from '@cloud-hr/rules/lists';
-import { FOREVER, periodOf } from '@cloud-hr/rules/time';
-import { sql } from 'kysely';
-import { employeeDeleting, exitWithdrawn } from '#modules/employees';
+import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
+import { FOREVER } from '@cloud-hr/rules/time';
 import { settlementsOwed } from '#modules/trips';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
+import { findMissedMonths } from './gathering/missed-months';
 import { clearDrift, readRechecks } from './gathering/rechecks';
 import type { RunTerms } from './gathering/terms';
-import { holdOpenRun, returnToDraft, takePayrollTurn } from './run-records';
 import { arrearsOf } from './slip-rows';
 
-/** Those who left before the month and have a changed payslip or an unpaid claim. No monthly run will reach them. */
-export async function findLeaversOwed(scope: Scope, terms: RunTerms): Promise<string[]> {
+/** Those who left before the month and have pay or a claim to settle. No monthly run will reach them. */
+export async function findLeaversOwed(scope: Scope, ofRun: RunTerms): Promise<string[]> {
+  // Monthly pay looks at every earlier month, whichever correction it belongs to.
+  const terms: RunTerms = { ...ofRun, run: { ...ofRun.run, kind: 'regular' } };
   const leavers = await scope.db.selectFrom('employees').select('id').where('endDate', '<', terms.month.from).execute();
   if (leavers.length === 0) return [];
   const ids = leavers.map(({ id }) => id);
@@ -23,34 +22,8 @@ export async function findLeaversOwed(scope: Scope, terms: RunTerms): Promise<st
   });
   const harmless = drift.filter(({ employeeId }) => !changed.includes(employeeId));
   await clearDrift(scope, harmless);
-  return unique([...changed, ...(await settlementsOwed(scope, ids, FOREVER)).keys()]);
+  const missed = [...(await findMissedMonths(scope, terms, ids)).values()].flat();
+  // Any other kind of recipient may have had no payslip because there was nothing to pay.
+  const unpaid = missed.filter(({ treatment }) => hasAnnualSlip(treatment)).map(({ employeeId }) => employeeId);
+  return unique([...changed, ...unpaid, ...(await settlementsOwed(scope, ids, FOREVER)).keys()]);
 }
-
-export const keepPaidExit = exitWithdrawn.listen(async ({ db }, { employeeId, lastDay }) => {
-  const period = periodOf(lastDay);
-  const lastPay = db
-    .selectFrom('lockedPayslips')
-    .select('id')
-    .where(({ and }) => and({ employeeId, period }))
-    .where('kind', 'in', ['regular', 'correction'])
-    .where(sql<string>`recipient ->> 'exitPeriod'`, '=', period);
-  if (await lastPay.executeTakeFirst()) throw payrollRefusals.lastPayLocked();
-});
-
-/** Only a locked payslip keeps someone who was entered by mistake from being deleted. */
-export const dropPreviews = employeeDeleting.listen(async (scope, { employeeId }) => {
-  const { db } = scope;
-  await takePayrollTurn(scope);
-  const open = await db.selectFrom('payrollRuns').select('id').where('status', '<>', 'locked').execute();
-  const previews = db
-    .deleteFrom('payslips')
-    .where('employeeId', '=', employeeId)
-    .where(
-      isAnyOf(
-        'runId',
-        open.map(({ id }) => id),
-      ),
-    );
-  for (const { runId } of await previews.returning('runId').execute())
-    await returnToDraft(scope, await holdOpenRun(scope, runId));
-});

@@ -1,21 +1,17 @@
-import { refusals } from '@cloud-hr/contract/core';
 import { nameOfRun, payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
-import type { PayLine } from '@cloud-hr/rules/payroll';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { recordLeavePayouts } from '#modules/leave';
-import { recordInstalments } from '#modules/loans';
 import { notify } from '#modules/notifications';
 import { draftRequest, findRequest, needsApproval, requestClosed, submitRequest } from '#modules/requests';
-import { markSettlementsPaid } from '#modules/trips';
 import { can, findOne, implement, type Scope } from '#pipeline';
-import { insertMany, isAnyOf, json } from '#platform/database';
+import { insertMany, json } from '#platform/database';
+import { postToAccounts } from './accounts';
 import { asCalculated, calculateBatch, forEachBatch } from './batches';
 import { runLocked } from './events';
 import { findProvisional, noteChangedFigures, rememberFigures } from './figures';
 import { gatherOrders } from './gathering/orders';
-import { findPayees } from './gathering/population';
+import { findPayees } from './gathering/payees';
 import { clearDrift, type Drift } from './gathering/rechecks';
 import { readRunTerms } from './gathering/terms';
 import { findEarlierOpenRun } from './notices';
@@ -73,32 +69,6 @@ async function verify(scope: Scope, run: Run) {
   });
   if (unmatched.size > 0) throw payrollRefusals.previewOutdated(await nameSome(scope, [...unmatched.keys()]));
   return { ...found, terms, paid: slips.map(({ employeeId }) => employeeId) };
-}
-
-/** Tells the loan, claim and leave accounts what the run has settled. */
-async function postToAccounts(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {
-  if (employeeIds.length === 0) return;
-  const { rows } = await sql<{ employeeId: string; line: PayLine }>`
-    select employee_id, line
-    from payslips, jsonb_path_query(lines, '$[*] ? (exists (@.refId) || @.working.kind == "leavePayout")') line
-    where run_id = ${run.id} and ${isAnyOf('employeeId', employeeIds)}`.execute(scope.db);
-  const instalments = rows.flatMap(({ line: { refId, componentId, amount } }) =>
-    refId && componentId === 'loan' ? [{ loanId: refId, amount }] : [],
-  );
-  const claimIds = rows.flatMap(({ line: { refId, componentId } }) => (refId && componentId !== 'loan' ? [refId] : []));
-  const payouts = rows.flatMap(({ employeeId, line: { working } }) =>
-    working.kind === 'leavePayout' ? [{ employeeId, days: working.days }] : [],
-  );
-  await recordInstalments(scope, run, instalments);
-  await markSettlementsPaid(scope, claimIds, run.period);
-  // Until it was marked just now, a claim could still be reversed.
-  const reversed = scope.db
-    .selectFrom('requests')
-    .select('id')
-    .where(isAnyOf('id', claimIds))
-    .where('status', '<>', 'approved');
-  if (await reversed.executeTakeFirst()) throw refusals.collided();
-  await recordLeavePayouts(scope, payouts);
 }
 
 function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {

@@ -23,8 +23,8 @@ const text = {
     en: `"${name.en}" is open too. Tax is on the month's total, so recalculate whichever is locked second.`,
   }),
   leaversOwed: (names: Phrase) => ({
-    id: `Ada selisih gaji atau klaim karyawan yang sudah keluar: ${names.id}. Buat koreksi untuk bulan keluarnya.`,
-    en: `Pay or a claim is unsettled for people who have left: ${names.en}. Make a correction for the month they left.`,
+    id: `Ada selisih gaji atau klaim karyawan yang sudah keluar: ${names.id}. Buat koreksi untuk bulan keluarnya, lalu untuk bulan sesudahnya yang masih berselisih.`,
+    en: `Pay or a claim is unsettled for people who have left: ${names.en}. Make a correction for the month they left, then for any later month that still differs.`,
   }),
   provisional: (titles: Phrase) => ({
     id: `Memakai angka sementara: ${titles.id}. Selisihnya diselesaikan setelah angka resminya diisi.`,

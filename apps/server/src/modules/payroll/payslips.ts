@@ -14,7 +14,7 @@ import { readLaw } from '#modules/law';
 import { can, findOne, findPage, implement, type Scope } from '#pipeline';
 import { renderPdf } from '#platform/pdf';
 import { readEntries } from './gathering/entries';
-import { summedTaxTotals } from './gathering/history';
+import { salaryMonths, summedTaxTotals } from './gathering/history';
 import { payslipDocument } from './payslip-pdf';
 import { showError, showWarning } from './problems';
 
@@ -40,10 +40,10 @@ function findSlip(scope: Scope, id: string) {
 
 type Slip = Awaited<ReturnType<typeof findSlip>>;
 
-async function sumYearTo(scope: Scope, { id, employeeId, period, lockOrder }: Slip): Promise<TaxTotals> {
+async function sumYearTo(scope: Scope, { id, employeeId, period, lockOrder, recipient }: Slip): Promise<TaxTotals> {
   const { rows } = await sql<TaxTotals>`
     select ${summedTaxTotals} from payslips
-    where employee_id = ${employeeId} and period between ${`${yearOf(period)}-01`} and ${period} and (id = ${id} or (
+    where employee_id = ${employeeId} and period between ${slipCoverage(yearOf(period), recipient).from} and ${period} and (id = ${id} or (
       select lock_order < coalesce(${lockOrder}, lock_order + 1) from payroll_runs where id = run_id))`.execute(
     scope.db,
   );
@@ -114,9 +114,10 @@ async function findPayslip(scope: Scope, id: string): Promise<Payslip> {
 async function isYearWhole({ db }: Scope, { employeeId, period, recipient }: Slip): Promise<boolean> {
   const { from } = slipCoverage(yearOf(period), recipient);
   const own = sql`employee_id = ${employeeId} and period between ${from} and ${period}`;
-  const { rows } = await sql`
-    select period from payslips where ${own} union select period from opening_months where ${own}`.execute(db);
-  return rows.length === periodsBetween(from, period).length;
+  const { rows } = await sql<{ months: string }>`
+    select ${salaryMonths} as months from payslips where ${own}
+    union all select period from opening_months where ${own}`.execute(db);
+  return periodsBetween(from, period).every((month) => rows.some(({ months }) => months.includes(month)));
 }
 
 export const payslipHandlers = implement(payroll, {

@@ -19,6 +19,7 @@ export const problemTitles: Record<Problem['code'], Phrase> = {
   yearAlreadySettled: { id: 'Pajak setahun sudah dihitung', en: 'Year already settled' },
   thrAlreadyPaid: { id: 'THR sudah dibayar', en: 'THR already paid' },
   earlierEmployerAwaited: { id: 'Menunggu perusahaan asal', en: 'Waiting for the earlier company' },
+  backPayIncomplete: { id: 'Rapel belum dapat dihitung', en: 'Back pay not calculated' },
   failed: { id: 'Gagal dihitung', en: 'Not calculated' },
   underMinimumWage: { id: 'Di bawah upah minimum', en: 'Under the minimum wage' },
   baseSalaryTooSmall: { id: 'Porsi gaji pokok terlalu kecil', en: 'Base salary too small a share' },
@@ -27,12 +28,14 @@ export const problemTitles: Record<Problem['code'], Phrase> = {
   deductionsOverCeiling: { id: 'Potongan melebihi batas', en: 'Deductions over the ceiling' },
   instalmentCut: { id: 'Cicilan tidak terpotong penuh', en: 'Instalment cut' },
   leavesWithLoan: { id: 'Keluar dengan sisa pinjaman', en: 'Leaves with a loan' },
+  leavesWithAdvance: { id: 'Keluar dengan sisa uang muka', en: 'Leaves with an advance' },
   noBankAccount: { id: 'Tanpa rekening bank', en: 'No bank account' },
   pendingRequests: { id: 'Pengajuan belum diputuskan', en: 'Pending requests' },
   unreviewedClocks: { id: 'Absensi belum ditinjau', en: 'Unreviewed clocks' },
   neverClocked: { id: 'Tanpa absensi', en: 'No clock records' },
   daysToCome: { id: 'Hari kerja belum dijalani', en: 'Days still to come' },
   unpaidMonths: { id: 'Ada bulan yang belum digaji', en: 'Unpaid months' },
+  paidLate: { id: 'Gaji bulan lalu dirapel', en: 'Earlier months paid now' },
   recheckIncomplete: { id: 'Koreksi belum lengkap', en: 'Incomplete correction' },
 };
 
@@ -46,6 +49,7 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
     case 'missingMinimumWage':
       return '/settings/locations?tab=wages';
     case 'missingMonths':
+    case 'paidLate':
       return `/payroll-setup/opening/${employeeId}?year=${yearOf(problem.periods[0] ?? '')}`;
     case 'laterMonthLocked':
       return `/payroll?new=correction&employeeId=${employeeId}`;
@@ -53,6 +57,10 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
       return `/payroll?new=correction&employeeId=${employeeId}&period=${problem.period}`;
     case 'unpaidMonths':
       return `/payroll?new=regular&employeeId=${employeeId}&period=${problem.periods[0]}`;
+    case 'backPayIncomplete':
+      return `/payroll?new=regular&employeeId=${employeeId}&period=${problem.period}`;
+    case 'leavesWithAdvance':
+      return '/approvals?tab=advances';
     case 'missingThrHoliday':
       return `/employees/${employeeId}?tab=personal`;
     case 'underMinimumWage':

@@ -3,11 +3,13 @@ import { payroll, payrollRefusals, runLabels } from '@cloud-hr/contract/payroll'
 import { payDateOf } from '@cloud-hr/rules/compensation';
 import { thrDueDate } from '@cloud-hr/rules/thr';
 import { covers, earlier, formatDate, later, type LocalDate } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { readOpenings } from '#modules/compensation';
 import { checkVisible } from '#modules/employees';
 import { changesBetween, findOne, findPage, implement, type Scope } from '#pipeline';
 import { refreshPeople } from './calculating';
+import { paysSalaryOf } from './gathering/missed-months';
 import { findPopulation } from './gathering/population';
 import { readRunTerms, type RunSpec, type RunTerms } from './gathering/terms';
 import { findNotices } from './notices';
@@ -46,7 +48,8 @@ async function checkPerson(scope: Scope, terms: RunTerms, employeeId: string): P
     const paidHere = scope.db
       .selectFrom('lockedPayslips')
       .select('id')
-      .where(({ and }) => and({ employeeId, period, kind }));
+      .where('employeeId', '=', employeeId)
+      .where(paysSalaryOf(sql.val(period)));
     const opening = (await readOpenings(scope, period, [employeeId])).get(employeeId);
     if (opening?.periods.includes(period) || (await paidHere.executeTakeFirst()))
       throw payrollRefusals.alreadyPaid({ period });

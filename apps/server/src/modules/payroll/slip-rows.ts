@@ -9,7 +9,6 @@ import {
   type PayLine,
   type Payslip,
   type PayslipInput,
-  type PayslipWarning,
 } from '@cloud-hr/rules/payroll';
 import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
 import type { DateRange } from '@cloud-hr/rules/time';
@@ -20,6 +19,7 @@ import type { StoredSlip } from './tables';
 export interface Recheck {
   locked: LockedSlip;
   input: PayslipInput;
+  hasDaysToCome: boolean;
 }
 
 type Known =
@@ -29,6 +29,8 @@ type Known =
 export interface SlipOrder extends Pick<StoredSlip, Known> {
   input: PayslipInput;
   rechecks: Recheck[];
+  /** One for each month of `basis.missed`, as a locked payslip that paid nothing. */
+  missed: Recheck[];
   waivesArrears: boolean;
   hasDaysToCome: boolean;
   /** The year that any THR on the payslip is for. */
@@ -43,7 +45,7 @@ export function payslipIdOf(runId: string, employeeId: string): string {
   return digestOf(runId + employeeId).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-5$3-8$4-$5');
 }
 
-export function arrearsOf(rechecks: readonly Recheck[], law: Law): { lines: PayLine[]; warnings: PayslipWarning[] } {
+export function arrearsOf(rechecks: readonly Recheck[], law: Law) {
   const redone = rechecks.map(({ locked, input }) => ({ locked, slip: calculatePayslip(input, law) }));
   return {
     lines: redone.flatMap(({ locked, slip }) => arrearsBetween(locked, slip)),
@@ -58,13 +60,18 @@ export function arrearsOf(rechecks: readonly Recheck[], law: Law): { lines: PayL
 /** Whatever goes wrong with one person becomes an error on their payslip, and the others go on. */
 export function payslipFor(order: SlipOrder, law: Law): { slip: Payslip; arrears: PayLine[]; failure?: unknown } {
   try {
-    const { lines: arrears, warnings } = arrearsOf(order.rechecks, law);
-    const slip = calculatePayslip(
-      order.waivesArrears || arrears.length === 0 ? order.input : { ...order.input, arrears },
-      law,
+    const [missed, corrections] = [arrearsOf(order.missed, law), arrearsOf(order.rechecks, law)];
+    const arrears = [...missed.lines, ...corrections.lines];
+    // A missed month counts as paid from here on, so it can be neither waived nor left incomplete.
+    const paid = order.waivesArrears ? missed.lines : arrears;
+    const slip = calculatePayslip(paid.length === 0 ? order.input : { ...order.input, arrears: paid }, law);
+    slip.errors.push(
+      ...order.errors,
+      ...missed.warnings.map((gap) => ({ ...gap, code: 'backPayIncomplete' as const })),
     );
-    slip.errors.push(...order.errors);
-    slip.warnings.push(...order.warnings, ...warnings);
+    slip.warnings.push(...order.warnings, ...corrections.warnings);
+    if (missed.lines.length > 0)
+      slip.warnings.push({ code: 'paidLate', periods: order.missed.map(({ locked }) => locked.period) });
     if (slip.net > 0 && !order.payee.bankAccount) slip.warnings.push({ code: 'noBankAccount' });
     return { slip, arrears };
   } catch (failure) {
@@ -120,6 +127,7 @@ function substanceOf(runId: string, order: SlipOrder, slip: Payslip, arrears: re
     reads_from: order.read.from,
     reads_to: order.read.to,
     attendance_to: order.basis.window?.to ?? null,
+    missed_months: order.basis.missed?.map((month) => month.period).join(' ') ?? null,
     filing: slip.filing,
     severance_filing: slip.severanceFiling,
     recipient: order.recipient,

@@ -41,6 +41,8 @@ export interface SlipBasis {
   window?: DateRange;
   thr?: ThrFacts;
   naturaGivenEarlier?: Partial<NaturaLimits>;
+  /** The runs that were locked without this person, whose pay comes with this payslip. */
+  missed?: { runId: string; period: Period; basis: SlipBasis }[];
 }
 
 /** Frozen with the run, so that editing a component or a setting never reaches back either. */
@@ -76,6 +78,8 @@ interface PayslipRow extends Owned, SlipTotals, Record<TaxLine | 'tax' | 'dtp' |
   readsFrom: LocalDate;
   readsTo: LocalDate;
   attendanceTo: LocalDate | null;
+  /** The months of `basis.missed`, separated by spaces. */
+  missedMonths: string | null;
   /** Describes the month so far, so the one to report is that of the highest `lockOrder`. */
   filing: Json<Filing> | null;
   severanceFiling: Json<Filing> | null;

@@ -1,10 +1,9 @@
+import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
 import type { Refusal } from '@cloud-hr/contract/core';
 import { slipRefusals } from '@cloud-hr/contract/tax';
 import { MissingRule, type Law } from '@cloud-hr/rules/law';
-import { indexBy } from '@cloud-hr/rules/lists';
-import type { Rupiah } from '@cloud-hr/rules/money';
 import { annualSlipLines, slipCoverage, type Recipient, type SlipInput } from '@cloud-hr/rules/tax';
-import { deductionLines, hasAnnualSlip, incomeLines } from '@cloud-hr/rules/taxpayer';
+import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
 import { periodOf, periodsBetween, rangeOfYear, yearOf } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { readEarlierEmployers } from '#modules/compensation';
@@ -14,46 +13,7 @@ import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import { readParties, type Parties } from './parties';
 import type { AnnualSlip } from './tables';
-
-const figures = [...incomeLines, ...deductionLines, 'tax'] as const;
-
-interface YearSums extends Record<(typeof figures)[number], Rupiah> {
-  employeeId: string;
-  paidMonths: string | null;
-  lastPeriodTax: Rupiah;
-  lastPeriodDtp: Rupiah;
-  /** As the last payslip taxed them. */
-  recipient: Recipient | null;
-}
-
-/** Locked payslips and opening figures alike. What is paid after the month of leaving belongs on a BP21. */
-async function readYearSums({ db }: Scope, year: number, employeeIds: readonly string[]) {
-  const columns = sql.join(figures.map((figure) => sql.ref(figure)));
-  const theirs = sql`employee_id = people.id and period between ${`${year}-01`} and last_period`;
-  // Salary that was locked before a backdated exit was known is taken back in the last period, so it counts too.
-  const paidOnPastExit = sql`employee_id = people.id and period > last_period and period <= ${`${year}-12`}
-    and filing ->> 'form' in ('BPMP', 'BPA1')`;
-  const { rows } = await sql<YearSums>`
-    select people.id as employee_id, sums.*,
-      (select recipient from locked_payslips where ${theirs} order by period desc, lock_order desc limit 1)
-    from (
-      select id, least(to_char(end_date, 'YYYY-MM'), ${`${year}-12`}) as last_period
-      from employees where ${isAnyOf('id', employeeIds)}
-    ) people, lateral (
-      select ${sql.join(figures.map((figure) => sql`coalesce(sum(${sql.ref(figure)}), 0) as ${sql.ref(figure)}`))},
-        string_agg(period, ' ') filter (where kind = 'regular') as paid_months,
-        coalesce(sum(tax) filter (where period = last_period), 0) as last_period_tax,
-        coalesce(sum(dtp) filter (where period = last_period), 0) as last_period_dtp
-      from (
-        select period, kind, dtp, ${columns} from locked_payslips where ${theirs}
-        union all select period, kind, dtp, ${columns} from locked_payslips where ${paidOnPastExit}
-        union all select period, 'regular', dtp, ${columns} from opening_months where ${theirs}
-      ) months
-    ) sums`.execute(db);
-  return indexBy(rows, (row) => row.employeeId);
-}
-
-type EarlierEmployer = { net: Rupiah; tax: Rupiah; months: number; slipNumber: string | null };
+import { readYearSums, type YearSums } from './year-sums';
 
 export interface TaxYear extends Parties {
   recipient: Recipient;
@@ -67,7 +27,7 @@ export interface TaxYear extends Parties {
 
 function recipientOf(
   { person, taxpayer }: Parties,
-  { recipient: taxed }: YearSums,
+  { recipient: taxed, firstPeriod }: YearSums,
   earlier?: EarlierEmployer,
 ): Recipient {
   return {
@@ -76,7 +36,7 @@ function recipientOf(
     annualised: taxed?.annualised,
     ptkpStatus: person.ptkpStatus,
     hasTaxId: taxpayer.tin !== null,
-    joinPeriod: periodOf(person.joinDate),
+    joinPeriod: firstPeriod,
     exitPeriod: person.endDate && periodOf(person.endDate),
     previousEmployer: earlier,
   };
@@ -116,7 +76,7 @@ function taxYearOf(
   };
   const known = { ...parties, recipient, earlier, heading };
 
-  const unpaid = periodsBetween(from, to).find((period) => !sums.paidMonths?.includes(period));
+  const unpaid = periodsBetween(from, to).find((period) => !sums.paidMonths.includes(period));
   if (unpaid) return { ...known, obstacle: () => slipRefusals.monthNotLocked({ period: unpaid }) };
 
   const { salary, taxAllowance, otherAllowances, honorarium, insurance, natura, bonus, oldAgeContributions, zakat } =

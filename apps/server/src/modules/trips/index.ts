@@ -3,7 +3,7 @@ import { defineModule } from '#pipeline';
 import { claimHandlers, keepPaidClaims } from './claims';
 import { keepSettledTrips, tripHandlers } from './trips';
 
-export { approvedTrips, markSettlementsPaid, settlementsOwed } from './readers';
+export { approvedTrips, markSettlementsPaid, openAdvances, settlementsOwed } from './readers';
 
 export const tripsModule = defineModule(
   trips,

@@ -1,6 +1,8 @@
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, sumBy } from '@cloud-hr/rules/lists';
+import type { Rupiah } from '@cloud-hr/rules/money';
 import type { Settlement } from '@cloud-hr/rules/payroll';
 import type { DateRange, LocalDate, Period } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { requestsOf } from '#modules/requests';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
@@ -42,6 +44,20 @@ export async function settlementsOwed(
     settlements.filter(({ amount }) => amount !== 0),
     ({ employeeId }) => employeeId,
   );
+}
+
+/** What each person was advanced for trips that have no approved settlement. */
+export async function openAdvances(scope: Scope, employeeIds: readonly string[]): Promise<Map<string, Rupiah>> {
+  const trips = await requestsOf(scope, { subject: 'trip', statuses: ['approved'], employeeIds })
+    .innerJoin('trips', 'trips.requestId', 'requests.id')
+    .select('advance')
+    .where(
+      sql<boolean>`not exists (select from claims join requests claim on claim.id = claims.request_id
+        where trip_id = requests.id and claim.status = 'approved')`,
+    )
+    .execute();
+  const byPerson = [...groupBy(trips, ({ employeeId }) => employeeId)];
+  return new Map(byPerson.map(([id, own]) => [id, sumBy(own, ({ advance }) => advance)]));
 }
 
 /** Call when a run is locked, with the ids of the settlements that it paid. They can then no longer be reversed. */

@@ -1,6 +1,6 @@
 import { loanInstalment } from '../../employment';
 import { ceilingUse } from '../ceiling';
-import { lineOf, type SlipContext } from '../context';
+import { lineOf, paysSalary, type SlipContext } from '../context';
 import type { LoanBalance } from '../input';
 import type { PayLine } from '../payslip';
 
@@ -20,9 +20,10 @@ export function loanLines(slip: SlipContext, otherLines: readonly PayLine[]): Pa
 
 export function loansDue(slip: SlipContext): readonly LoanBalance[] {
   const { loans = [] } = slip;
-  return loansFallDue(slip) ? loans.map((loan) => ({ ...loan, instalment: loan.remaining })) : loans;
+  if (loansFallDue(slip)) return loans.map((loan) => ({ ...loan, instalment: loan.remaining }));
+  return paysSalary(slip) ? loans : [];
 }
 
-export function loansFallDue({ leaving }: SlipContext): boolean {
-  return leaving ? leaving.reason !== 'groupTransfer' : false;
+export function loansFallDue({ run, leaving }: SlipContext): boolean {
+  return leaving ? leaving.reason !== 'groupTransfer' : run.kind === 'correction';
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../../lists';
 import type { Rupiah } from '../../money';
 import {
   qualifiesForDtp,
@@ -9,6 +10,7 @@ import {
   type Withholding,
 } from '../../tax';
 import { later, periodOf, rangeOfYear, yearOf } from '../../time';
+import { daysPaidBy } from '../arrears';
 import type { TaxLine } from '../components';
 import { lineOf, linesOf, paysSalary, type SlipContext } from '../context';
 import type { PayLine, Payslip, SlipTaxTotals } from '../payslip';
@@ -43,9 +45,11 @@ export function taxTotalsOf(lines: readonly PayLine[], withheld: TaxTotals): Sli
   return Object.assign(totalsByTaxLine(lines), withheld, { finalTax });
 }
 
+/** Back-paid days count too, or their pay would raise the average day's and so its tax. */
 export function daysWorked(slip: SlipContext): number {
   const attended = slip.attendance && paysSalary(slip) ? slip.attendance.attended : 0;
-  return slip.tax.daysWorked ?? (typeof attended === 'number' ? attended : attended.length);
+  const backPaid = sumBy(slip.arrears ?? [], (line) => (line.componentId === 'baseSalary' ? daysPaidBy(line) : 0));
+  return slip.tax.daysWorked ?? backPaid + (typeof attended === 'number' ? attended : attended.length);
 }
 
 // PPh 26 covers all of a non-resident's pay, severance too (PMK 168/2023 Pasal 14).

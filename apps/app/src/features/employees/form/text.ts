@@ -53,8 +53,8 @@ export const text = {
     en: 'A working day without a clock counts as an absence.',
   },
   payBasisHint: {
-    id: 'Angka gaji pokok tidak ikut dikonversi. Ubah hanya untuk memperbaiki salah input.',
-    en: 'The base salary is not converted with it. Change it only to correct a mistake.',
+    id: 'Angka gaji pokok tidak ikut dikonversi. Ubah hanya untuk memperbaiki salah input, sebelum gaji pertama dikunci.',
+    en: 'The base salary is not converted with it. Change it only to correct a mistake, before the first pay is locked.',
   },
   overtimeHint: {
     id: 'Untuk jabatan tinggi yang disebut dalam perjanjian kerja atau peraturan perusahaan.',

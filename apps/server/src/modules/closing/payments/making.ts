@@ -49,9 +49,7 @@ export const paymentMakingHandlers = implement(closing, {
     await takeTurnAtPaying(scope);
     const layout = bankLayouts[details.format];
     const isWanted = (slip: Unpaid) => !ownBankOnly || !layout.bic || slip.bic === layout.bic;
-    const slips = (await readUnpaid(scope, [details.runId])).filter(
-      (slip) => slip.amount > 0 && layout.reaches(slip) && isWanted(slip),
-    );
+    const slips = (await readUnpaid(scope, [details.runId])).filter((slip) => layout.reaches(slip) && isWanted(slip));
     if (slips.length === 0) throw paymentRefusals.nobodyToPay();
 
     const { last } = await findOne(

@@ -11,7 +11,6 @@ import { hasAccount } from '../banks/layout';
 const reasons = {
   noAccount: { id: 'Belum punya rekening bank.', en: 'No bank account.' },
   notInFile: { id: 'Belum ada di berkas mana pun.', en: 'Not in any file yet.' },
-  owes: { id: 'Gaji bersihnya negatif, jadi perlu ditagih.', en: 'Net pay is negative, so it has to be collected.' },
 } satisfies Texts;
 
 export const paymentFilesOf = ({ db }: Scope) =>
@@ -36,7 +35,7 @@ export function readUnpaid({ db }: Scope, runIds: readonly string[]) {
     .select(['slips.id as payslipId', 'runId', 'employeeId', 'net as amount', 'payee', 'fullName', 'bankHolder'])
     .select(['number as employeeNumber', 'bankBic as bic', 'bankAccount as account'])
     .where(isAnyOf('runId', runIds))
-    .where('net', '<>', 0)
+    .where('net', '>', 0)
     .where(sql<boolean>`not exists (select from payments where payslip_id = slips.id and withdrawn is null offset 0)`)
     .orderBy('searchText')
     .execute();
@@ -44,10 +43,7 @@ export function readUnpaid({ db }: Scope, runIds: readonly string[]) {
 
 export type Unpaid = Awaited<ReturnType<typeof readUnpaid>>[number];
 
-function reasonFor(slip: Unpaid) {
-  if (slip.amount < 0) return reasons.owes;
-  return hasAccount(slip) ? reasons.notInFile : reasons.noAccount;
-}
+const reasonFor = (slip: Unpaid) => (hasAccount(slip) ? reasons.notInFile : reasons.noAccount);
 
 async function readLastUsed({ db }: Scope) {
   const latest = db.selectFrom('paymentFiles').distinctOn('format').select(['format', 'debitAccount', 'number']);
@@ -66,7 +62,7 @@ export const paymentReadingHandlers = implement(closing, {
     const runIds = runs.map(({ id }) => id);
     const files = await paymentFilesOf(scope).where(isAnyOf('runId', runIds)).execute();
     const unpaid = await readUnpaid(scope, runIds);
-    const unpaidByRun = groupBy(unpaid, (slip) => slip.amount > 0 && slip.runId);
+    const unpaidByRun = groupBy(unpaid, (slip) => slip.runId);
     const begun = new Set(files.filter((file) => file.payments > 0).map((file) => file.runId));
     return {
       runs: runs.map((run) => ({

@@ -28,9 +28,10 @@ export interface Subject extends Entries {
 }
 
 /** The days whose facts a payslip rests on. */
-export function daysRead(month: DateRange, { window, thr }: SlipBasis): DateRange {
+export function daysRead(month: DateRange, { window, thr, missed: [first] = [] }: SlipBasis): DateRange {
+  const { from } = first ? daysRead(rangeOfPeriod(first.period), first.basis) : month;
   const holiday = thr?.holiday ?? month.to;
-  return { from: earlier(earlier(month.from, holiday), window?.from ?? month.from), to: later(month.to, holiday) };
+  return { from: earlier(earlier(from, holiday), window?.from ?? from), to: later(month.to, holiday) };
 }
 
 function wholeMonthsRead(month: DateRange, subjects: readonly Subject[]): DateRange {
@@ -89,6 +90,7 @@ export async function readEarnings(scope: Scope, terms: RunTerms, run: FrozenFac
     };
     const { attendance, tally } = attended.get(id) ?? {};
     const { endedTerm, leaving } = endingsOf?.(person, employee, choices) ?? {};
-    return { input: { run, employee, entered, attendance, thr: basis.thr, endedTerm, leaving }, tally };
+    const thr = basis.thr && { ...basis.thr, serviceGoesOn: person.leavingReason === 'groupTransfer' };
+    return { input: { run, employee, entered, attendance, thr, endedTerm, leaving }, tally };
   };
 }

@@ -2,12 +2,13 @@ import type { NaturaLimits } from '@cloud-hr/rules/law';
 import { groupBy, indexBy } from '@cloud-hr/rules/lists';
 import type { Rupiah } from '@cloud-hr/rules/money';
 import { addTaxTotals, noTaxTotals, subtractTaxTotals, type TaxTotals } from '@cloud-hr/rules/tax';
-import { addPeriods, yearOf, type LocalDate, type Period } from '@cloud-hr/rules/time';
+import { addPeriods, monthOf, yearOf, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { readOpenings } from '#modules/compensation';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
+import { isAnyOf, json } from '#platform/database';
 import type { RunTerms } from './terms';
+import { readYearStarts } from './year-starts';
 
 type Of<Row> = Row & { employeeId: string };
 
@@ -22,23 +23,42 @@ export const summedTaxTotals = sql`sum(taxable_gross) as gross, sum(old_age_cont
   sum(zakat) as zakat, sum(days_worked) as days_worked, sum(tax_allowance) as gross_up_allowance,
   sum(tax) as tax, sum(dtp) as dtp`;
 
+/** The months whose salary some payslips pay, separated by spaces. */
+export const salaryMonths = sql<string>`concat_ws(' ', string_agg(period, ' ') filter (where kind = 'regular'),
+  string_agg(missed_months, ' '))`;
+
 /** This tax year's locked pay: one row for the run's own month, and one for the others. */
-async function readLockedYear({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
+async function readLockedYear(
+  { db }: Scope,
+  { run }: RunTerms,
+  ids: readonly string[],
+  starts: Record<string, Period>,
+) {
   const year = yearOf(run.period);
   const through = run.isTrial ? addPeriods(run.period, -1) : `${year}-12`;
   // A later month is part of the year only if it was paid as salary, before a backdated exit was known.
   const counts = sql`(period <= ${run.period} or filing ->> 'form' in ('BPMP', 'BPA1'))`;
-  const { rows } = await sql<
-    Of<TaxTotals & { isThisMonth: boolean; months: string | null; annualised: boolean | null }>
-  >`
+  const { rows } = await sql<Of<TaxTotals & { isThisMonth: boolean; months: string; annualised: boolean | null }>>`
     select employee_id, period = ${run.period} as is_this_month, ${summedTaxTotals},
-      string_agg(period, ' ') filter (where kind in ('regular', 'correction')) as months,
+      ${salaryMonths} as months,
       bool_or((recipient -> 'annualised')::boolean) filter (where period = ${run.period}) as annualised
     from payslips
     where ${lockedSlipsOf(ids)} and reads_to >= ${`${year}-01-01`} and period between ${`${year}-01`} and ${through}
       and ${counts}
+      and period >= coalesce(${json(starts)}::jsonb ->> employee_id::text, '')
     group by 1, 2`.execute(db);
   return groupBy(rows, ({ employeeId }) => employeeId);
+}
+
+/** January follows on from last year's months, of which a correction may have paid some. */
+async function readMissedLastYear({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
+  const paying = db
+    .selectFrom('payslips')
+    .select(['employeeId', sql<string>`missed_months`.as('months')])
+    .where(lockedSlipsOf(ids))
+    .where('readsTo', '>=', `${yearOf(run.period) - 1}-01-01`)
+    .where('missedMonths', 'is not', null);
+  return groupBy(monthOf(run.period) === 1 ? await paying.execute() : [], ({ employeeId }) => employeeId);
 }
 
 async function readLatestSalary({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
@@ -50,6 +70,18 @@ async function readLatestSalary({ db }: Scope, { run }: RunTerms, ids: readonly 
       order by period desc limit 1
     ) latest`.execute(db);
   return indexBy(rows, ({ employeeId }) => employeeId);
+}
+
+/** A correction for everyone taxes each as its month did, so that a change of method since then does not reach back. */
+async function readTaxedAs({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
+  const latest = db
+    .selectFrom('lockedPayslips')
+    .select(['employeeId', 'recipient'])
+    .where(isAnyOf('employeeId', ids))
+    .where('period', '=', run.period)
+    .orderBy('lockOrder');
+  const slips = run.kind === 'correction' && !run.employeeId ? await latest.execute() : [];
+  return new Map(slips.map(({ employeeId, recipient }) => [employeeId, recipient]));
 }
 
 async function readEarlierSeverance({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
@@ -94,7 +126,10 @@ async function readNaturaGiven({ db }: Scope, { run, facts }: RunTerms, ids: rea
 export async function readHistory(scope: Scope, terms: RunTerms, ids: readonly string[]) {
   const { period, kind } = terms.run;
   const lastMonth = addPeriods(period, -1);
-  const locked = await readLockedYear(scope, terms, ids);
+  const starts = await readYearStarts(scope, period, ids);
+  const locked = await readLockedYear(scope, terms, ids, starts);
+  const missedLastYear = await readMissedLastYear(scope, terms, ids);
+  const taxedAs = await readTaxedAs(scope, terms, ids);
   const latest = await readLatestSalary(scope, terms, ids);
   const severance = await readEarlierSeverance(scope, terms, ids);
   const thr = await readThrYears(scope, terms, ids);
@@ -105,18 +140,23 @@ export async function readHistory(scope: Scope, terms: RunTerms, ids: readonly s
   return (id: string) => {
     const thisMonth = locked.get(id)?.find((row) => row.isThisMonth);
     const otherMonths = locked.get(id)?.find((row) => !row.isThisMonth);
+    const paidHere = [...(locked.get(id) ?? []), ...(missedLastYear.get(id) ?? [])].flatMap(({ months }) =>
+      months.split(' '),
+    );
     const [before, byNow] = [openedBefore.get(id), openedByNow?.get(id)];
     const opening = before && yearOf(lastMonth) === yearOf(period) ? before.totals : noTaxTotals;
     const openingNow = byNow ? subtractTaxTotals(byNow.totals, opening) : noTaxTotals;
     return {
       earlierRuns: addTaxTotals(thisMonth ?? noTaxTotals, openingNow),
       earlierMonths: addTaxTotals(otherMonths ?? noTaxTotals, opening),
-      paidMonths: [...(otherMonths?.months?.split(' ') ?? []), ...(before?.periods ?? [])],
-      isSalaryPaid: Boolean(thisMonth?.months) || Boolean(byNow?.periods.includes(period)),
+      paidMonths: [...paidHere, ...(before?.periods ?? [])],
+      yearStart: starts[id],
+      taxedAs: taxedAs.get(id),
+      isSalaryPaid: paidHere.includes(period) || Boolean(byNow?.periods.includes(period)),
       wasAnnualised: Boolean(thisMonth?.annualised),
       latest: latest.get(id),
       earlierSeverance: severance.get(id),
-      thrYears: (thr.get(id) ?? []).map(({ thrYear }) => thrYear),
+      thrYears: [...(thr.get(id) ?? []), ...(terms.earlierThr.get(id) ?? [])].map(({ thrYear }) => thrYear),
       naturaGivenEarlier: natura.get(id),
     };
   };

@@ -1,75 +1,33 @@
-import { attendanceWindowOf } from '@cloud-hr/rules/compensation';
+import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
 import { checkMonths, type PayslipError, type PayslipWarning, type TaxFacts } from '@cloud-hr/rules/payroll';
 import { isLastPeriod, type Recipient } from '@cloud-hr/rules/tax';
-import { addDays, addPeriods, periodOf, yearOf, type DateRange } from '@cloud-hr/rules/time';
+import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
+import { addPeriods, periodOf, yearOf } from '@cloud-hr/rules/time';
 import type { Tally } from '#modules/attendance';
 import { readEarlierEmployers } from '#modules/compensation';
 import type { Scope } from '#pipeline';
 import type { SlipOrder } from '../slip-rows';
 import type { SlipBasis } from '../tables';
 import { readDues } from './dues';
-import { daysRead, readEarnings, type Subject } from './earnings';
-import { readEntries } from './entries';
-import { readDailyEarnings, readHistory, type History } from './history';
-import { leavesIn } from './leaving';
-import { programmesIn, readPeople, type PaidPerson } from './people';
+import { daysRead, readEarnings } from './earnings';
+import { readPayables, type Payable } from './payables';
 import { thrHolidayOf } from './population';
-import { readRechecks } from './rechecks';
+import { readMissedPay, readRechecks } from './rechecks';
 import type { RunTerms } from './terms';
 
-type Payable = Subject & { history: History };
-type EarlierEmployer = NonNullable<Recipient['previousEmployer']> & { name: string; origin: string };
-
-/** It starts where the last payslip's ended, so that moving the cut-off neither skips a day nor counts one twice. */
-function windowOf({ run, month }: RunTerms, usual: DateRange, person: PaidPerson, { latest }: History): DateRange {
-  const counted = latest?.period === addPeriods(run.period, -1) ? latest.attendanceTo : null;
-  return {
-    from: counted ? addDays(counted, 1) : usual.from,
-    to: person.endDate && leavesIn(month, person) ? person.endDate : usual.to,
-  };
-}
-
-async function readPayables(scope: Scope, terms: RunTerms, ids: readonly string[]): Promise<Payable[]> {
-  const { run, month, settings } = terms;
-  const people = await readPeople(scope, ids, month);
-  const entriesOf = await readEntries(scope, run.id, ids);
-  const historyOf = await readHistory(scope, terms, ids);
-  const owedAverage = people.filter((person) => person.payBasis === 'daily' && thrHolidayOf(terms, person));
-  const dailyEarnings = await readDailyEarnings(
-    scope,
-    terms,
-    owedAverage.map(({ id }) => id),
-  );
-  const usual = run.kind === 'regular' && run.mode === 'auto' ? attendanceWindowOf(settings, run.period) : undefined;
-
-  return people.map((person) => {
-    const history = historyOf(person.id);
-    const holiday = thrHolidayOf(terms, person);
-    const isThrOwed = holiday !== null && !history.thrYears.includes(yearOf(holiday));
-    const basis: SlipBasis = {
-      payBasis: person.payBasis,
-      programmes: programmesIn(run.period, person),
-      extraHealthMembers: person.extraHealthMembers,
-      overtimeExempt: person.overtimeExempt,
-      mustClock: person.mustClock,
-      foreign: person.nationality !== 'IDN',
-      window: usual && windowOf(terms, usual, person, history),
-      thr: isThrOwed ? { holiday, monthlyEarnings: dailyEarnings.get(person.id) } : undefined,
-      naturaGivenEarlier: history.naturaGivenEarlier,
-    };
-    const { entered, choices } = entriesOf(person.id);
-    return { person, basis, history, entered, choices };
-  });
-}
-
 function recipientOf({ person, history, choices }: Payable, earlier: EarlierEmployer | undefined): Recipient {
+  const {
+    treatment = person.taxTreatment,
+    method = person.taxMethod,
+    treatyRate = person.treatyRate,
+  } = history.taxedAs ?? {};
   return {
-    treatment: person.taxTreatment,
+    treatment,
     ptkpStatus: person.ptkpStatus,
-    method: person.taxMethod,
+    method,
     hasTaxId: person.hasTaxId,
-    treatyRate: person.treatyRate,
-    joinPeriod: periodOf(person.joinDate),
+    treatyRate,
+    joinPeriod: history.yearStart && hasAnnualSlip(treatment) ? history.yearStart : periodOf(person.joinDate),
     exitPeriod: person.endDate && periodOf(person.endDate),
     annualised: person.leavingReason === 'death' || history.wasAnnualised || Boolean(choices?.annualised),
     previousEmployer: earlier ? { net: earlier.net, tax: earlier.tax, months: earlier.months } : null,
@@ -124,7 +82,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
     !basis.thr && entered.length === 0 && thrHolidayOf(terms, person);
   const payables = run.kind === 'thr' ? everyone.filter((payable) => !isPaidElsewhere(payable)) : everyone;
   const earningsOf = await readEarnings(scope, terms, terms.facts, payables);
-  const { loans, settlements, pending } = await readDues(
+  const { loans, settlements, pending, advances } = await readDues(
     scope,
     terms,
     payables.map(({ person }) => person),
@@ -138,10 +96,12 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
     const recipient = recipientOf(payable, earlierEmployers.get(id));
     const { latest, paidMonths } = history;
     const months = checkMonths(run, recipient, {
-      paid: paidMonths,
+      paid: [...paidMonths, ...(basis.missed ?? []).map(({ period }) => period)],
       latest: latest?.period ?? null,
       company: terms.lockedMonths,
     });
+    const advance = advances?.get(id);
+    if (advance) months.warnings.push({ code: 'leavesWithAdvance', unpaid: advance });
     const thrYear = yearOf(thrHolidayOf(terms, person) ?? run.period);
     return {
       employeeId: id,
@@ -151,6 +111,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
         settlements: settlements?.get(id),
       }),
       rechecks: rechecks.get(id) ?? [],
+      missed: [],
       waivesArrears: choices?.waiveArrears ?? false,
       errors: [...months.errors, ...errorsBeyondSlip(terms, payable, recipient, thrYear, earlierEmployers.get(id))],
       warnings: [...months.warnings, ...(tally ? attendanceWarnings(basis, tally, pending?.get(id)?.length ?? 0) : [])],
@@ -172,5 +133,10 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
       previousNet: run.kind === 'regular' && latest?.period === addPeriods(run.period, -1) ? latest.net : null,
     };
   });
+  const missed = await readMissedPay(scope, terms, orders);
+  for (const order of orders) {
+    order.missed = missed.get(order.employeeId) ?? [];
+    order.hasDaysToCome ||= order.missed.some((late) => late.hasDaysToCome);
+  }
   return { orders, drift };
 }

@@ -1,8 +1,7 @@
-import { addMonths, addPeriods, FOREVER, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
+import { addMonths, addPeriods, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
 import type { Religion } from '@cloud-hr/rules/worker';
 import { sql } from 'kysely';
 import { employedDuring } from '#modules/employees';
-import { settlementsOwed } from '#modules/trips';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import type { RunTerms } from './terms';
@@ -58,30 +57,4 @@ export async function findPopulation(scope: Scope, terms: RunTerms, among?: read
   const people = await (among ? query.where(isAnyOf('id', among)) : query).execute();
   const { kind, employeeId } = terms.run;
   return kind === 'thr' && !employeeId ? people.filter((person) => thrHolidayOf(terms, person)) : people;
-}
-
-/**
- * The ids to calculate. A bonus concerns only those with something entered. A correction adds those whose facts have
- * changed, leavers with a claim, and those whose year the month settled: its figures may since have been put right.
- */
-export async function findPayees(scope: Scope, terms: RunTerms): Promise<string[]> {
-  const people = await findPopulation(scope, terms);
-  const ids = people.map(({ id }) => id).sort();
-  const { id: runId, kind, period, employeeId: onlyOne } = terms.run;
-  if (kind === 'regular' || kind === 'thr' || onlyOne) return ids;
-  const { rows } = await sql<{ employeeId: string }>`
-    select employee_id from payroll_inputs where run_id = ${runId}
-    union select employee_id from payslip_drift where ${kind === 'correction'}
-    union select employee_id from locked_payslips
-    where ${kind === 'correction'} and period = ${period} and filing ->> 'form' = 'BPA1'
-      and (recipient ->> 'treatment', recipient ->> 'method') = (
-        select tax_treatment, tax_method from employees where employees.id = employee_id)`.execute(scope.db);
-  const concerned = new Set(rows.map(({ employeeId }) => employeeId));
-  const leavers = people.filter(({ endDate }) => kind === 'correction' && endDate && endDate <= terms.month.to);
-  const claimed = await settlementsOwed(
-    scope,
-    leavers.map(({ id }) => id),
-    FOREVER,
-  );
-  return ids.filter((id) => concerned.has(id) || claimed.has(id));
 }

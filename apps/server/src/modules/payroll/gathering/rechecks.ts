@@ -1,11 +1,12 @@
 import { groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
-import { noTaxTotals } from '@cloud-hr/rules/tax';
+import { settlesMonth } from '@cloud-hr/rules/payroll';
+import { noTaxTotals, type Recipient } from '@cloud-hr/rules/tax';
 import { rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
-import type { Recheck } from '../slip-rows';
-import type { Run } from '../tables';
+import { payslipIdOf, type Recheck } from '../slip-rows';
+import type { Run, StoredSlip } from '../tables';
 import { readEarnings } from './earnings';
 import { readEntries } from './entries';
 import { lockedSlipsOf } from './history';
@@ -13,31 +14,33 @@ import { leavesIn } from './leaving';
 import { programmesIn, readPeople } from './people';
 import type { RunTerms } from './terms';
 
-/** The drift of the locked payslips that this run settles: earlier months, and for a correction its own and a leaver's. */
-async function readDrift({ db }: Scope, { run, month }: RunTerms, ids: readonly string[]) {
-  const inReach =
-    run.kind === 'correction'
-      ? sql`period <= ${run.period} or (select end_date <= ${month.to} from employees where id = drifted.employee_id)`
-      : sql`period < ${run.period}`;
-  const { rows } = await sql<{ runId: string; employeeId: string; hasDrifted: boolean; ids: number[] }>`
-    select drifted.* from (
-      select run_id, employee_id, sum(drift) <> 0 as has_drifted, jsonb_agg(id) as ids
-      from payslip_drift where ${isAnyOf('employeeId', ids)} and run_id <> ${run.id} group by 1, 2
-    ) drifted join payroll_runs on payroll_runs.id = run_id
-    where status = 'locked' and (${inReach})`.execute(db);
-  return rows;
+type Settled = Pick<StoredSlip, 'id' | 'runId' | 'employeeId' | 'basis' | 'recipient' | 'lines'>;
+
+interface DriftRow
+  extends Pick<StoredSlip, 'runId' | 'employeeId' | 'period'>, Pick<Recipient, 'treatment' | 'exitPeriod'> {
+  hasDrifted: boolean;
+  ids: number[];
 }
 
-async function readRechecksOf(scope: Scope, terms: RunTerms, run: Run, ids: readonly string[]) {
+/** The drift of the locked payslips that this run settles. */
+export async function readDrift({ db }: Scope, { run, lockedMonths }: RunTerms, ids: readonly string[]) {
+  const { rows } = await sql<DriftRow>`
+    select drifted.*, period, person.* from (
+      select run_id, employee_id, sum(drift) <> 0 as has_drifted, jsonb_agg(id) as ids
+      from payslip_drift where ${isAnyOf('employeeId', ids)} and run_id <> ${run.id} group by 1, 2
+    ) drifted join payroll_runs on payroll_runs.id = run_id, lateral (
+      select tax_treatment as treatment, to_char(end_date, 'YYYY-MM') as exit_period
+      from employees where id = drifted.employee_id offset 0
+    ) person
+    where status = 'locked'`.execute(db);
+  return rows.filter((row) => settlesMonth(run, row.period, row, lockedMonths));
+}
+
+async function readInputsOf(scope: Scope, terms: RunTerms, run: Run, slips: readonly Settled[]) {
   const month = rangeOfPeriod(run.period);
+  const ids = slips.map(({ employeeId }) => employeeId);
   const people = indexBy(await readPeople(scope, ids, month), ({ id }) => id);
   const entriesOf = await readEntries(scope, run.id, ids);
-  const slips = await scope.db
-    .selectFrom('payslips')
-    .select(['id', 'employeeId', 'basis', 'recipient', 'lines'])
-    .where('runId', '=', run.id)
-    .where(isAnyOf('employeeId', ids))
-    .execute();
   const subjects = slips.flatMap((slip) => {
     const person = people.get(slip.employeeId);
     if (!person) return [];
@@ -62,45 +65,71 @@ async function readRechecksOf(scope: Scope, terms: RunTerms, run: Run, ids: read
       daysWorked: choices?.daysWorked ?? undefined,
       naturaGivenEarlier: basis.naturaGivenEarlier,
     };
-    return { slip, input: { ...earningsOf(subject).input, tax } };
+    const { input, tally } = earningsOf(subject);
+    return { slip, input: { ...input, tax }, hasDaysToCome: Boolean(tally?.daysToCome) };
   });
 }
 
-/** The locked payslips of these people whose facts have changed, each with its input as it now stands. */
-export async function readRechecks(scope: Scope, terms: RunTerms, ids: readonly string[]) {
-  const settles = terms.run.kind === 'regular' || terms.run.kind === 'correction';
-  const drift = settles ? await readDrift(scope, terms, ids) : [];
-  const drifted = drift.filter(({ hasDrifted }) => hasDrifted);
+/** Each of these locked payslips with its input as it now stands, by employee id. */
+async function readAgain(scope: Scope, terms: RunTerms, slips: readonly Settled[]): Promise<Map<string, Recheck[]>> {
+  if (slips.length === 0) return new Map();
+  const byRun = groupBy(slips, ({ runId }) => runId);
+  const runs = await scope.db
+    .selectFrom('payrollRuns')
+    .selectAll()
+    .where(isAnyOf('id', [...byRun.keys()]))
+    .orderBy('lockOrder')
+    .execute();
+  const settling = await scope.db
+    .selectFrom('payslips')
+    .select(['employeeId', 'arrears'])
+    .where(lockedSlipsOf(unique(slips.map(({ employeeId }) => employeeId))))
+    .where('arrears', 'is not', null)
+    .execute();
+  const settled = groupBy(settling, ({ employeeId }) => employeeId);
   const rechecks: (Recheck & { employeeId: string })[] = [];
-
-  if (drifted.length > 0) {
-    const byRun = groupBy(drifted, ({ runId }) => runId);
-    const runs = await scope.db
-      .selectFrom('payrollRuns')
-      .selectAll()
-      .where(isAnyOf('id', [...byRun.keys()]))
-      .orderBy('lockOrder')
-      .execute();
-    const settling = await scope.db
-      .selectFrom('payslips')
-      .select(['employeeId', 'arrears'])
-      .where(lockedSlipsOf(unique(drifted.map(({ employeeId }) => employeeId))))
-      .where('arrears', 'is not', null)
-      .execute();
-    const settled = groupBy(settling, ({ employeeId }) => employeeId);
-    for (const run of runs) {
-      const concerned = (byRun.get(run.id) ?? []).map(({ employeeId }) => employeeId);
-      for (const { slip, input } of await readRechecksOf(scope, terms, run, concerned)) {
-        const { id, employeeId, lines } = slip;
-        const laterArrears = (settled.get(employeeId) ?? []).flatMap(({ arrears }) => arrears ?? []);
-        rechecks.push({ employeeId, input, locked: { id, period: run.period, lines, laterArrears } });
-      }
+  for (const run of runs) {
+    for (const { slip, ...now } of await readInputsOf(scope, terms, run, byRun.get(run.id) ?? [])) {
+      const { id, employeeId, lines } = slip;
+      const laterArrears = (settled.get(employeeId) ?? []).flatMap(({ arrears }) => arrears ?? []);
+      rechecks.push({ ...now, employeeId, locked: { id, period: run.period, lines, laterArrears } });
     }
   }
-  return { rechecks: groupBy(rechecks, ({ employeeId }) => employeeId), drift };
+  return groupBy(rechecks, ({ employeeId }) => employeeId);
 }
 
-export type Drift = Awaited<ReturnType<typeof readDrift>>;
+type Payer = Pick<Settled, 'employeeId' | 'recipient' | 'basis'>;
+
+/** A missed month is treated as a locked payslip that paid nothing, so all of its pay is a difference. */
+function missedSlipsOf({ employeeId, recipient, basis: { missed = [] } }: Payer): Settled[] {
+  return missed.map(({ runId, basis }) => ({
+    id: payslipIdOf(runId, employeeId),
+    runId,
+    employeeId,
+    recipient,
+    basis,
+    lines: [],
+  }));
+}
+
+export const readMissedPay = (scope: Scope, terms: RunTerms, payers: readonly Payer[]) =>
+  readAgain(scope, terms, payers.flatMap(missedSlipsOf));
+
+/** The locked payslips of these people whose facts have changed, and the drift that paying the differences clears. */
+export async function readRechecks(scope: Scope, terms: RunTerms, ids: readonly string[]) {
+  const drift = await readDrift(scope, terms, ids);
+  const driftedIds = drift.filter((row) => row.hasDrifted).map((row) => payslipIdOf(row.runId, row.employeeId));
+  const drifted = scope.db
+    .selectFrom('payslips')
+    .select(['id', 'runId', 'employeeId', 'basis', 'recipient', 'lines'])
+    .where(isAnyOf('id', driftedIds));
+  const slips = driftedIds.length > 0 ? await drifted.execute() : [];
+  const rechecks = await readAgain(scope, terms, [...slips, ...slips.flatMap(missedSlipsOf)]);
+  const isOver = ({ employeeId }: DriftRow) => !rechecks.get(employeeId)?.some((recheck) => recheck.hasDaysToCome);
+  return { rechecks, drift: drift.filter(isOver) };
+}
+
+export type Drift = DriftRow[];
 
 /** Only the rows that were read go, so a change that came in the meantime is still noticed. */
 export async function clearDrift({ db }: Scope, drift: Drift): Promise<void> {

@@ -1,11 +1,13 @@
 import { takesDtp } from '@cloud-hr/rules/compensation';
-import { addPeriods, rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
+import { groupBy } from '@cloud-hr/rules/lists';
+import { addPeriods, rangeOfPeriod, yearOf, type Period } from '@cloud-hr/rules/time';
 import { findHolidays } from '#modules/calendar';
 import { findCompany, findMinimumWages } from '#modules/companies';
 import { readComponents, readPayrollSettings } from '#modules/compensation';
 import { readLaw } from '#modules/law';
 import type { Scope } from '#pipeline';
 import type { FrozenFacts, Run } from '../tables';
+import { readEarlierThr } from './earlier-thr';
 
 export interface RunSpec extends Pick<
   Run,
@@ -18,14 +20,14 @@ export interface RunSpec extends Pick<
 /** How far from the month of payment a THR holiday may lie, in months. */
 const THR_REACH = 3;
 
-export async function findThrHolidaysAround(scope: Scope, period: Period) {
+async function findThrHolidaysAround(scope: Scope, period: Period) {
   const [first, last] = [addPeriods(period, -THR_REACH), addPeriods(period, THR_REACH)];
   const holidays = await findHolidays(scope, { from: rangeOfPeriod(first).from, to: rangeOfPeriod(last).to });
   return holidays.filter(({ thrFor }) => thrFor.length > 0);
 }
 
 /** The months in which everyone's monthly pay is locked, in order. */
-export async function findLockedMonths({ db }: Scope): Promise<Period[]> {
+async function findLockedMonths({ db }: Scope): Promise<Period[]> {
   const runs = await db
     .selectFrom('payrollRuns')
     .select('period')
@@ -58,6 +60,7 @@ export async function readRunTerms(scope: Scope, run: RunSpec) {
     law: await readLaw(scope),
     minimumWages: await findMinimumWages(scope),
     thrHolidays: await findThrHolidaysAround(scope, period),
+    earlierThr: groupBy(await readEarlierThr(scope, yearOf(period)), ({ employeeId }) => employeeId),
     lockedMonths: await findLockedMonths(scope),
   };
 }

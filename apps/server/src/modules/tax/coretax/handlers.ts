@@ -14,9 +14,8 @@ export const coretaxHandlers = implement(tax, {
     const files = coretaxForms.flatMap((form) => {
       const own = reviewed.filter(({ paid }) => paid.form === form);
       const incomplete = own.filter(({ records }) => !records).length;
-      return own.length > 0
-        ? [{ form, people: own.length - incomplete, incomplete, tax: sumBy(own, (one) => one.tax) }]
-        : [];
+      const people = own.filter(({ records }) => records?.length).length;
+      return people + incomplete > 0 ? [{ form, people, incomplete, tax: sumBy(own, (one) => one.tax) }] : [];
     });
     return {
       withheld: sumBy(reviewed, ({ paid }) => paid.tax),

@@ -28,6 +28,10 @@ const text = {
     id: 'Bulan ini bukan lagi masa pajak terakhirnya. Buat penggajian koreksi.',
     en: 'This is no longer their last tax period. Make a correction run.',
   },
+  pastExit: {
+    id: 'Gaji ini dikunci sebelum tanggal keluarnya dicatat, jadi tidak masuk berkas. Buat koreksinya, dan batalkan bukti potong bulan ini di Coretax jika sudah diimpor.',
+    en: "This pay was locked before their exit was recorded, so it is left out. Make its correction, and cancel this month's record in Coretax if it was imported.",
+  },
   differs: (imported: Rupiah, withheld: Rupiah) => ({
     id: `Dari berkas ini Coretax menghitung ${formatRupiah(imported)}, sedangkan yang dipotong ${formatRupiah(withheld)}. Sesuaikan di Coretax, misalnya untuk pesangon yang dicicil.`,
     en: `From this file Coretax will work out ${formatRupiah(imported)}, but ${formatRupiah(withheld)} was withheld. Adjust it in Coretax, as for severance paid in instalments.`,
@@ -75,7 +79,13 @@ function monthOfPay(paid: Withholding, form: keyof typeof monthlyRecords, law: L
   return { records: Array.from({ length: records }, (_, n) => monthlyRecords[form](paid, grossEach, n + 1)), tax };
 }
 
+function isSalaryPastExit({ form, period, person: { endDate } }: Withholding): boolean {
+  return (form === 'BPMP' || form === 'BPA1') && endDate !== null && periodOf(endDate) < period;
+}
+
 function review(paid: Withholding, year: TaxYear | undefined, law: Law): Reviewed {
+  if (isSalaryPastExit(paid))
+    return { paid, records: [], tax: 0, finding: { reason: text.pastExit, fixAt: '/payroll' } };
   const missing = missingIdentity(paid);
   if (missing) return { paid, records: null, tax: 0, finding: atProfile(paid, missing) };
   const imported = paid.form === 'BPA1' ? lastPeriodOf(paid, year) : monthOfPay(paid, paid.form, law);

@@ -1,0 +1,56 @@
+import { indexBy } from '@cloud-hr/rules/lists';
+import type { Rupiah } from '@cloud-hr/rules/money';
+import type { Recipient } from '@cloud-hr/rules/tax';
+import { deductionLines, incomeLines } from '@cloud-hr/rules/taxpayer';
+import type { Period } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
+import { readYearStarts, salaryMonths } from '#modules/payroll';
+import type { Scope } from '#pipeline';
+import { isAnyOf, json } from '#platform/database';
+
+const figures = [...incomeLines, ...deductionLines, 'tax'] as const;
+
+export interface YearSums extends Record<(typeof figures)[number], Rupiah> {
+  employeeId: string;
+  firstPeriod: Period;
+  paidMonths: string;
+  lastPeriodTax: Rupiah;
+  lastPeriodDtp: Rupiah;
+  /** As the last payslip taxed them. */
+  recipient: Recipient | null;
+}
+
+/** Locked payslips and opening figures alike, by employee id. What is paid after the month of leaving belongs on a BP21. */
+export async function readYearSums(scope: Scope, year: number, employeeIds: readonly string[]) {
+  const [january, december] = [`${year}-01`, `${year}-12`];
+  const starts = json(await readYearStarts(scope, december, employeeIds));
+  const columns = sql.join(figures.map((figure) => sql.ref(figure)));
+  const sumOf = (figure: string, only = sql`true`) =>
+    sql`coalesce(sum(${sql.ref(figure)}) filter (where counts and ${only}), 0)`;
+  // Salary that was paid on past a backdated exit counts once the last period's correction has taken it back.
+  const wasTakenBack = sql`period > last_period and period <= ${december} and filing ->> 'form' in ('BPMP', 'BPA1')
+    and exists (select from locked_payslips where employee_id = people.id and period = last_period and kind = 'correction')`;
+  const { rows } = await sql<YearSums>`
+    select people.id as employee_id, first_period, sums.*, (
+      select recipient from locked_payslips where employee_id = people.id and period between ${january} and last_period
+      order by period desc, lock_order desc limit 1)
+    from (
+      select id, greatest(to_char(join_date, 'YYYY-MM'), ${starts}::jsonb ->> id::text, ${january}) as first_period,
+        least(to_char(end_date, 'YYYY-MM'), ${december}) as last_period,
+        coalesce(${starts}::jsonb ->> id::text, ${january}) as counted_from
+      from employees where ${isAnyOf('id', employeeIds)}
+    ) people, lateral (
+      select ${sql.join(figures.map((figure) => sql`${sumOf(figure)} as ${sql.ref(figure)}`))},
+        ${salaryMonths} as paid_months,
+        ${sumOf('tax', sql`period >= last_period`)} as last_period_tax,
+        ${sumOf('dtp', sql`period >= last_period`)} as last_period_dtp
+      from (
+        select period, kind, missed_months, dtp, ${columns},
+          period between counted_from and last_period or ${wasTakenBack} as counts
+        from locked_payslips where employee_id = people.id and period >= ${january}
+        union all select period, 'regular', null, dtp, ${columns}, true
+        from opening_months where employee_id = people.id and period between ${january} and last_period
+      ) months
+    ) sums`.execute(scope.db);
+  return indexBy(rows, (row) => row.employeeId);
+}
