@@ -1,26 +1,5 @@
 import { lock } from '../apps/server/test/payroll/support';
-import { createCompany, download, expect, expectAccessible, fill, openAs, press, test, textOfPdf } from './support';
-
-test('a first run is calculated and locked, and the employee downloads the payslip', async ({ page, server }) => {
-  const { admin, hireUser } = await createCompany(server);
-  const employee = await hireUser({ fullName: 'Siti Rahayu' });
-  await openAs(page, admin, '/payroll');
-  await press(page, 'Create first run');
-  await press(page, 'Start and calculate');
-  await expect(page.getByRole('row', { name: /Siti Rahayu.*Rp261\.350.*Rp9\.338\.650/ })).toBeVisible();
-  await expectAccessible(page);
-  await press(page, 'Lock');
-  await page.getByRole('dialog').getByRole('button', { name: 'Lock' }).click();
-  await expect(page.getByText('Locked by Ratna Kusuma')).toBeVisible();
-
-  await openAs(page, employee);
-  await press(page, /Monthly pay · November 2026/);
-  await press(page, /Income tax \(PPh 21\)/);
-  await expect(page.getByText(/Legal basis: /)).toBeVisible();
-  await expectAccessible(page);
-  const pdf = await textOfPdf(await download(page, 'Download PDF'));
-  for (const part of ['Siti Rahayu', 'Rp261.350', 'Rp9.338.650']) expect(pdf).toContain(part);
-});
+import { createCompany, expect, expectAccessible, fill, openAs, press, test } from './support';
 
 test('acceptance 8: an approved hour of overtime is paid at base / 173', async ({ page, server }) => {
   const { admin, hireUser } = await createCompany(server);

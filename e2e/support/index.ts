@@ -87,11 +87,16 @@ export async function whenLoaded(page: Page) {
   await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 }
 
-export async function expectAccessible(page: Page) {
+/** Checks the whole page, or all of it but what `skipped` selects. */
+export async function violationsOn(page: Page, skipped?: string) {
   await whenLoaded(page);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect(
-    violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' ')}`),
-    page.url(),
-  ).toEqual([]);
+  // Sending axe to the page costs more than running it.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({ page, axeSource }).options({ resultTypes: ['violations'] }).setLegacyMode();
+  const { violations } = await (skipped ? axe.exclude(skipped) : axe).analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' ')}`);
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await violationsOn(page), page.url()).toEqual([]);
 }

@@ -1,6 +1,7 @@
 import type { InputOf, Operation, OutputOf } from '@cloud-hr/contract/core';
 import type { Wording } from '@cloud-hr/rules/text';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import Printer from 'lucide-react-native/icons/printer';
 import { useServices } from '#services';
 import { commonText, useOverlays, type Question } from '#ui';
 import { failureOf } from './failures';
@@ -49,4 +50,12 @@ export function useAction<Op extends Operation>(op: Op, outcome?: Outcome<Op>) {
 export function useDownload<Op extends Operation>(op: Op) {
   const { files } = useServices();
   return useAction(op, { quiet: op.route.startsWith('GET'), onDone: (file) => files.save(file as File) });
+}
+
+/** Gives the action that prints an operation's PDF, on a device that can print. */
+export function usePrint<Op extends Operation>(op: Op) {
+  const { files } = useServices();
+  const { run, busy } = useAction(op, { quiet: true, onDone: (file) => files.print?.(file as File) });
+  return (input: InputOf<Op>) =>
+    files.print !== undefined && { label: commonText.print, icon: Printer, busy, onPress: () => run(input) };
 }

@@ -28,12 +28,24 @@ export const commonText = {
   to: { id: 'Sampai', en: 'To' },
   reason: { id: 'Alasan', en: 'Reason' },
   total: { id: 'Total', en: 'Total' },
+  amount: { id: 'Jumlah', en: 'Amount' },
+  note: { id: 'Catatan', en: 'Note' },
+  component: { id: 'Komponen', en: 'Component' },
+  print: { id: 'Cetak', en: 'Print' },
+  importFromExcel: { id: 'Impor dari Excel', en: 'Import from Excel' },
+  useStandardSet: { id: 'Pakai set standar Indonesia', en: 'Use the Indonesian standard set' },
+  people: (count: number) => ({
+    id: `${groupDigits(count)} orang`,
+    en: `${groupDigits(count)} ${count === 1 ? 'person' : 'people'}`,
+  }),
   seeAll: { id: 'Lihat semua', en: 'See all' },
   remove: (what: string) => ({ id: `Hapus ${what}`, en: `Remove ${what}` }),
 } satisfies Texts;
 
 export const uiText = {
   deleteNamed: (name: Phrase) => ({ id: `Hapus ${name.id}?`, en: `Delete ${name.en}?` }),
+  archive: { id: 'Arsipkan', en: 'Archive' },
+  restore: { id: 'Pulihkan', en: 'Restore' },
   optional: { id: 'opsional', en: 'optional' },
   loading: { id: 'Memuat', en: 'Loading' },
   loadFailed: { id: 'Data tidak dapat dimuat', en: 'This could not be loaded' },
@@ -48,6 +60,8 @@ export const uiText = {
   }),
   moveUp: (what: string) => ({ id: `Naikkan ${what}`, en: `Move ${what} up` }),
   moveDown: (what: string) => ({ id: `Turunkan ${what}`, en: `Move ${what} down` }),
+  showTyped: { id: 'Tampilkan ketikan', en: 'Show what is typed' },
+  hideTyped: { id: 'Sembunyikan ketikan', en: 'Hide what is typed' },
   export: { id: 'Ekspor', en: 'Export' },
   previousMonth: { id: 'Bulan sebelumnya', en: 'Previous month' },
   nextMonth: { id: 'Bulan berikutnya', en: 'Next month' },

@@ -101,7 +101,7 @@ export function AuditLogScreen() {
         isFiltered={Boolean(topic ?? employeeId ?? month)}
         filters={
           <>
-            <Select<AuditTopic>
+            <Select
               label={text.topic}
               blank={text.allTopics}
               options={optionsFrom(auditTopicLabels)}

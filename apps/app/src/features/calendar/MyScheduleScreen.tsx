@@ -1,12 +1,12 @@
 import type { RosterDay } from '@cloud-hr/contract/calendar';
 import { crossesMidnight, describeAllowances, describeShift, distinctShifts, shiftKey } from '@cloud-hr/rules/calendar';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { dayOf, formatDay, periodOf, rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
+import { dayOf, formatDay, rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
-import { api, useCompany, useRead } from '#data';
-import { Card, ListRow, Loaded, MonthGrid, MonthStepper, Screen, Text, useSay, useUrlParam } from '#ui';
+import { api, useCompany, useRead, useUrlPeriod } from '#data';
+import { Card, ListRow, Loaded, MonthGrid, MonthStepper, Screen, Text, useSay } from '#ui';
 import { DayTile, describeDay, ExceptionLegend } from './DayTile';
 import { shiftTone } from './shiftTone';
 import { text } from './text';
@@ -61,8 +61,7 @@ function Month({ period, days }: { period: Period; days: RosterDay[] }) {
 }
 
 export function MyScheduleScreen() {
-  const { today } = useCompany();
-  const [period = periodOf(today), setPeriod] = useUrlParam('month');
+  const [period, setPeriod] = useUrlPeriod();
   const days = useRead(api.calendar.listOwnDays, rangeOfPeriod(period));
   return (
     <Screen narrow title={text.mine}>

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import { api, useRead } from '#data';
-import { Button, IconButton, Screen, Tabs, useEditor, useIsWide, useTabs } from '#ui';
+import { Screen, Tabs, useEditor, useTabs } from '#ui';
 import { ComponentDialog } from './components/ComponentDialog';
 import { BuiltInComponents, OwnComponents } from './components/ComponentLists';
 import { text as componentText } from './components/text';
@@ -13,11 +13,10 @@ export function PayrollSetupScreen() {
   const tabs = useTabs(text.tabs);
   const components = useRead(api.compensation.listComponents, {});
   const editor = useEditor(components.data);
-  const Link = useIsWide() ? Button : IconButton;
   return (
     <Screen
       title={text.payrollSetup}
-      aside={<Link label={text.legalTables} icon={Scale} href="/settings/legal-tables" />}
+      otherAction={{ label: text.legalTables, icon: Scale, href: '/settings/legal-tables' }}
       action={tabs.current === 'components' && { label: componentText.add, icon: Plus, onPress: editor.add }}
     >
       <Tabs {...tabs} />

@@ -84,7 +84,7 @@ export function DeliveryList() {
               value={webhookId}
               onChange={setWebhookId}
             />
-            <Select<DeliveryStatus>
+            <Select
               label={commonText.status}
               blank={commonText.allStatuses}
               options={statusOptions}

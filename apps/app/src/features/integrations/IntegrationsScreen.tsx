@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { Button, Screen, Tabs, useTabs } from '#ui';
+import { Screen, Tabs, useTabs } from '#ui';
 import { serverLink } from '../../services/backend/serverLink';
 import { DeliveryList } from './DeliveryList';
 import { KeyList } from './KeyList';
@@ -26,7 +26,7 @@ export function IntegrationsScreen() {
       fill
       back="/settings"
       title={text.integrations}
-      aside={<Button variant="plain" icon={BookOpen} label={text.reference} onPress={openReference} />}
+      otherAction={{ label: text.reference, icon: BookOpen, onPress: openReference }}
       action={current !== 'deliveries' && { label: addLabels[current], icon: Plus, onPress: add }}
     >
       <Tabs {...tabs} />

@@ -32,7 +32,7 @@ export const text = {
     people: { id: 'Karyawan', en: 'People' },
     time: { id: 'Kehadiran dan cuti', en: 'Attendance and leave' },
     company: { id: 'Perusahaan', en: 'Company' },
-    payroll: { id: 'Payroll', en: 'Payroll' },
+    payroll: { id: 'Penggajian', en: 'Payroll' },
     talent: { id: 'Talenta', en: 'Talent' },
   },
   needsPayrollAdmin: {

@@ -71,7 +71,7 @@ export function ScheduleCard({ loan: { schedule } }: { loan: LoanDetail }) {
   return (
     <Card title={text.schedule} subtitle={text.scheduleHint}>
       <FigureTable
-        headings={[text.payFor, text.amount]}
+        headings={[text.payFor, commonText.amount]}
         rows={schedule.map(({ period, amount }) => ({ cells: [formatPeriod(period), formatRupiah(amount)] }))}
       />
     </Card>

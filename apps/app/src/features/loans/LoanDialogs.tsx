@@ -112,9 +112,9 @@ export function RepayDialog({ loan: { id, revision, remaining }, onClose }: Loan
         options={repaymentKinds}
         hint={form.watch('kind') === 'writeOff' ? text.writeOffHint : undefined}
       />
-      <MoneyField form={form} name="amount" label={text.amount} hint={text.leaves(remaining)} />
+      <MoneyField form={form} name="amount" label={commonText.amount} hint={text.leaves(remaining)} />
       <DateField form={form} name="date" label={commonText.date} />
-      <TextField form={form} name="note" label={text.note} hint={text.noteHint} optional />
+      <TextField form={form} name="note" label={commonText.note} hint={text.noteHint} optional />
     </FormDialog>
   );
 }

@@ -39,8 +39,6 @@ export const text = {
   },
   repay: { id: 'Catat pembayaran', en: 'Record a repayment' },
   kind: { id: 'Cara', en: 'How' },
-  amount: { id: 'Jumlah', en: 'Amount' },
-  note: { id: 'Catatan', en: 'Note' },
   noteHint: { id: 'Karyawan dapat melihatnya.', en: 'The employee can see it.' },
   writeOffHint: {
     id: 'Penghapusan tidak otomatis ditambahkan ke penghasilan kena pajak karyawan.',

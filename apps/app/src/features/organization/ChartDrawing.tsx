@@ -2,7 +2,7 @@ import type { ChartUnit } from '@cloud-hr/contract/organization';
 import type { Branch } from '@cloud-hr/rules/organization';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { ScrollView, View, type ViewStyle } from 'react-native';
-import { Avatar, Divider, radius, Row, space, Stack, Text, Touchable, useColors, useIsWide } from '#ui';
+import { Avatar, commonText, Divider, radius, Row, space, Stack, Text, Touchable, useColors, useIsWide } from '#ui';
 import { text } from './text';
 
 interface BranchProps {
@@ -37,7 +37,7 @@ function Box({ unit, onOpen }: BranchProps) {
             {unit.name}
           </Text>
           <Text variant="small" color="muted">
-            {text.people(unit.totalHeadcount)}
+            {commonText.people(unit.totalHeadcount)}
           </Text>
         </Stack>
         <Divider />

@@ -4,8 +4,8 @@ import { toBranches } from '@cloud-hr/rules/organization';
 import type { LocalDate } from '@cloud-hr/rules/time';
 import Network from 'lucide-react-native/icons/network';
 import { useState } from 'react';
-import { api, useCompany, useRead } from '#data';
-import { Button, DateInput, Loaded, Row, Text, TOUCH_SIZE, useUrlParam } from '#ui';
+import { api, useCompany, useRead, useUrlDate } from '#data';
+import { Button, DateInput, Loaded, Row, Text, TOUCH_SIZE } from '#ui';
 import { ChartDrawing } from './ChartDrawing';
 import { MembersDialog } from './MembersDialog';
 import { text } from './text';
@@ -32,7 +32,7 @@ function DayPicker({ date, onChange }: { date?: LocalDate; onChange(date: LocalD
 }
 
 export function OrgChart() {
-  const [date, setDate] = useUrlParam('date');
+  const [date, setDate] = useUrlDate();
   const chart = useRead(api.organization.getChart, { date });
   const [opened, setOpened] = useState<ChartUnit>();
   return (

@@ -24,17 +24,32 @@ const headField = {
 } as const;
 const parentField = { name: 'parentId', label: unitLabels.parentName, blank: text.topLevel } as const;
 
-export function NewUnitDialog({ parentId, onClose }: { parentId?: string; onClose(): void }) {
+interface NewUnitDialogProps {
+  parentId?: string;
+  onCreated?(id: string): void;
+  onClose(): void;
+}
+
+export function NewUnitDialog({ parentId, onCreated, onClose }: NewUnitDialogProps) {
+  const parents = useParentOptions();
   const form = useOperationForm(api.organization.createUnit, {
     values: { parentId },
     done: commonText.saved,
-    onDone: onClose,
+    onDone({ id }) {
+      onCreated?.(id);
+      onClose();
+    },
   });
   return (
     <FormDialog form={form} title={text.addUnit} onClose={onClose}>
-      <TextField form={form} name="name" kind="name" label={unitLabels.name} autoFocus />
-      <SearchSelectField form={form} {...parentField} options={useParentOptions()} />
-      <PersonField form={form} {...headField} />
+      <TextField form={form} name="name" kind="name" label={unitLabels.name} hint={text.unitHint} autoFocus />
+      {/* A company with no unit has no employee to head one either. */}
+      {parents.length > 0 && (
+        <>
+          <SearchSelectField form={form} {...parentField} options={parents} />
+          <PersonField form={form} {...headField} />
+        </>
+      )}
     </FormDialog>
   );
 }

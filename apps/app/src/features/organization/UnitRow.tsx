@@ -6,7 +6,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {
+  type Actions,
   Chip,
+  commonText,
   Icon,
   IconButton,
   ListRow,
@@ -16,7 +18,6 @@ import {
   TOUCH_SIZE,
   useColors,
   useIsWide,
-  type Actions,
 } from '#ui';
 import { canDrag } from './DragArea';
 import { text } from './text';
@@ -31,7 +32,7 @@ interface UnitRowProps {
 
 export function UnitRow({ unit, isOpen, actions, onToggle, onPress }: UnitRowProps) {
   const isWide = useIsWide();
-  const people = text.people(unit.totalHeadcount);
+  const people = commonText.people(unit.totalHeadcount);
   return (
     <Row gap={0} padding={1} style={{ borderTopWidth: 1, borderColor: useColors().line }}>
       {canDrag() && (

@@ -1,1 +1,2 @@
 export { OrganizationScreen } from './OrganizationScreen';
+export { PositionDialog } from './PositionDialog';

@@ -1,4 +1,3 @@
-import { groupDigits } from '@cloud-hr/rules/money';
 import type { Texts } from '@cloud-hr/rules/text';
 
 export const text = {
@@ -8,6 +7,8 @@ export const text = {
   positions: { id: 'Jabatan', en: 'Positions' },
 
   addUnit: { id: 'Tambah unit', en: 'Add unit' },
+  newUnit: { id: 'Unit baru', en: 'New unit' },
+  unitHint: { id: 'Misalnya Produksi, Keuangan, atau sebuah cabang.', en: 'Such as Production, Finance or a branch.' },
   addSubUnit: { id: 'Tambah subunit', en: 'Add sub-unit' },
   editUnit: { id: 'Ubah nama atau kepala', en: 'Rename or change head' },
   move: { id: 'Pindahkan', en: 'Move' },
@@ -32,10 +33,6 @@ export const text = {
     id: 'Kepala unit melihat kehadiran dan pengajuan semua orang di unit ini dan di bawahnya, tanpa gaji.',
     en: 'The head sees the attendance and requests of everyone in and under this unit, and no pay.',
   },
-  people: (count: number) => ({
-    id: `${groupDigits(count)} orang`,
-    en: `${groupDigits(count)} ${count === 1 ? 'person' : 'people'}`,
-  }),
   expand: (unit: string) => ({ id: `Buka subunit ${unit}`, en: `Show the units under ${unit}` }),
   collapse: (unit: string) => ({ id: `Tutup subunit ${unit}`, en: `Hide the units under ${unit}` }),
   noUnits: { id: 'Belum ada unit', en: 'No units yet' },
@@ -73,6 +70,8 @@ export const text = {
     en: 'Each employee holds one position in a unit.',
   },
   createFirstPosition: { id: 'Buat jabatan pertama', en: 'Create first position' },
+  nobodyYet: { id: 'Belum ada karyawan yang memegang jabatan.', en: 'Nobody holds a position yet.' },
+  addEmployees: { id: 'Tambah karyawan', en: 'Add employees' },
   deletePositionEffect: {
     id: 'Jabatan ini tidak dapat dipilih lagi. Riwayat orang yang pernah memegangnya tetap ada.',
     en: 'It can no longer be chosen. It stays in the history of anyone who has held it.',

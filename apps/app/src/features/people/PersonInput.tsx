@@ -26,7 +26,7 @@ function PersonDialog({ managed, ...dialog }: InputProps<string> & PersonOptions
 export function PersonInput(props: InputProps<string> & PersonOptions) {
   const [person] = usePeople(props.value ? [props.value] : []);
   return (
-    <Picker {...props} shown={person?.fullName} placeholder={props.blank}>
+    <Picker {...props} shown={props.value ? person?.fullName : props.blank}>
       {(close) => <PersonDialog {...props} onClose={close} />}
     </Picker>
   );

@@ -11,6 +11,8 @@ export function personColumns<Item>(personOf: (item: Item) => Person, sort?: str
       title: text.employee,
       value: (item) => personOf(item).fullName,
       detail: (item) => describePerson(personOf(item)),
+      avatar: (item) => personOf(item).fullName,
+      width: 2.4,
       sort,
     },
     { title: text.number, value: (item) => personOf(item).number, hidden: true },

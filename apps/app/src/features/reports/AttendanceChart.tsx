@@ -29,6 +29,7 @@ export function AttendanceChart({ input }: { input: InputOf<typeof api.reports.a
             bars={figures.map((day) => ({
               label: String(dayOf(day.date)),
               values: [day.attended, day.onLeave, day.absent],
+              caption: String(day.attended),
             }))}
           />
         )}

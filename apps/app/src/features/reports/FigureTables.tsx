@@ -2,7 +2,7 @@ import type { MonthFigures, UnitFigures } from '@cloud-hr/contract/reports';
 import { formatPeriod } from '@cloud-hr/rules/time';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { peopleText } from '#features/people';
-import { commonText, DataList, Section, Text } from '#ui';
+import { commonText, DataList, Text } from '#ui';
 import { text } from './text';
 
 const empty = { icon: ChartColumn, title: commonText.none };
@@ -19,45 +19,44 @@ export function FigureTables({ months, units, showsCost, isGroup }: FigureTables
     showsCost &&
     ({
       title: text.cost,
-      value: (row: MonthFigures | UnitFigures) => row.payrollCost,
+      value: (row: MonthFigures | UnitFigures) => row.payrollCost || null,
       kind: 'money',
       total: true,
     } as const);
   return (
     <>
-      <Section title={text.byUnit}>
-        <DataList<UnitFigures>
-          title={text.byUnit}
-          source={{ data: units }}
-          empty={empty}
-          columns={[
-            { title: peopleText.unit, value: ({ name }) => name },
-            isGroup && { title: text.company, value: ({ companyName }) => companyName, width: 2 },
-            { title: text.headcount, value: ({ headcount }) => headcount, kind: 'number', total: true },
-            cost,
-          ]}
-        />
-      </Section>
-      <Section title={text.byMonth}>
-        <DataList<MonthFigures>
-          title={text.byMonth}
-          source={{ data: [...months].reverse() }}
-          empty={empty}
-          columns={[
-            {
-              title: text.month,
-              value: ({ period }) => period,
-              render: ({ period }) => <Text strong>{formatPeriod(period)}</Text>,
-            },
-            { title: text.headcount, value: ({ headcount }) => headcount, kind: 'number' },
-            { title: text.joiners, value: ({ joiners }) => joiners, kind: 'number', total: true },
-            { title: text.leavers, value: ({ leavers }) => leavers, kind: 'number', total: true },
-            { title: text.overtime, value: ({ overtimeMinutes }) => overtimeMinutes / 60, kind: 'number', total: true },
-            { title: text.leave, value: ({ leaveDays }) => leaveDays, kind: 'number', total: true },
-            cost,
-          ]}
-        />
-      </Section>
+      <DataList<UnitFigures>
+        showsTitle
+        title={text.byUnit}
+        source={{ data: units }}
+        empty={empty}
+        columns={[
+          { title: peopleText.unit, value: ({ name }) => name },
+          isGroup && { title: text.company, value: ({ companyName }) => companyName, width: 2 },
+          { title: text.headcount, value: ({ headcount }) => headcount, kind: 'number', total: true },
+          cost,
+        ]}
+      />
+
+      <DataList<MonthFigures>
+        showsTitle
+        title={text.byMonth}
+        source={{ data: [...months].reverse() }}
+        empty={empty}
+        columns={[
+          {
+            title: text.month,
+            value: ({ period }) => period,
+            render: ({ period }) => <Text strong>{formatPeriod(period)}</Text>,
+          },
+          { title: text.headcount, value: ({ headcount }) => headcount, kind: 'number' },
+          { title: text.joiners, value: ({ joiners }) => joiners, kind: 'number', total: true },
+          { title: text.leavers, value: ({ leavers }) => leavers, kind: 'number', total: true },
+          { title: text.overtime, value: ({ overtimeMinutes }) => overtimeMinutes / 60, kind: 'number', total: true },
+          { title: text.leave, value: ({ leaveDays }) => leaveDays, kind: 'number', total: true },
+          cost,
+        ]}
+      />
     </>
   );
 }

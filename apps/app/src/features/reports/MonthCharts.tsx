@@ -2,7 +2,8 @@ import type { MonthFigures } from '@cloud-hr/contract/reports';
 import { formatDecimal, type Rupiah } from '@cloud-hr/rules/money';
 import type { Wording } from '@cloud-hr/rules/text';
 import { abbreviated, monthName, monthOf } from '@cloud-hr/rules/time';
-import { BarChart, Card, Columns, useIsWide, type Series } from '#ui';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { BarChart, Card, Columns, Empty, type Series, useIsWide } from '#ui';
 import { text } from './text';
 
 const inShort = (amount: Rupiah) =>
@@ -14,18 +15,28 @@ interface MonthChartProps {
   months: MonthFigures[];
   series: (Series & { of(month: MonthFigures): number })[];
   format?(value: number): Wording;
+  height?: number;
 }
 
-function MonthChart({ title, subtitle, months, series, format = (value) => formatDecimal(value, 1) }: MonthChartProps) {
-  const bars = months
-    .slice(useIsWide() ? 0 : -6)
-    .map((month) => ({
-      label: abbreviated(monthName(monthOf(month.period))),
-      values: series.map(({ of }) => of(month)),
-    }));
+function MonthChart({
+  title,
+  subtitle,
+  months,
+  series,
+  height,
+  format = (value) => formatDecimal(value, 1),
+}: MonthChartProps) {
+  const bars = months.slice(useIsWide() ? 0 : -6).map((month) => ({
+    label: abbreviated(monthName(monthOf(month.period))),
+    values: series.map(({ of }) => of(month)),
+  }));
   return (
     <Card title={title} subtitle={subtitle} style={{ flexGrow: 1 }}>
-      <BarChart series={series} bars={bars} format={format} layout={series.length > 1 ? 'pairs' : 'columns'} />
+      {bars.some(({ values }) => values.some(Boolean)) ? (
+        <BarChart {...{ series, bars, format, height }} layout={series.length > 1 ? 'pairs' : 'columns'} />
+      ) : (
+        <Empty icon={ChartColumn} tone="neutral" title={text.nothingYet} />
+      )}
     </Card>
   );
 }
@@ -37,6 +48,7 @@ export function CostChart({ months }: { months: MonthFigures[] }) {
       subtitle={text.costDetail}
       months={months}
       format={inShort}
+      height={useIsWide() ? 250 : undefined}
       series={[{ label: text.cost, tone: 'accent', of: ({ payrollCost }) => payrollCost ?? 0 }]}
     />
   );

@@ -1,31 +1,13 @@
-import { permissionsOf } from '@cloud-hr/contract/core';
-import type { MonthFigures } from '@cloud-hr/contract/reports';
-import { formatDecimal, formatRupiah, groupDigits } from '@cloud-hr/rules/money';
-import { periodOf } from '@cloud-hr/rules/time';
-import { api, useCompany, useRead, useSession } from '#data';
-import { Columns, Loaded, MonthStepper, NO_VALUE, Row, Screen, Stat, Tabs, useTabs, useUrlParam } from '#ui';
+import { type InputOf, type OutputOf, permissionsOf } from '@cloud-hr/contract/core';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { api, useCompany, useRead, useSession, useUrlPeriod } from '#data';
+import { Columns, EmptyCard, Loaded, MonthStepper, Screen, Tabs, useIsWide, useTabs } from '#ui';
 import { AttendanceChart } from './AttendanceChart';
 import { FigureTables } from './FigureTables';
+import { Headlines } from './Headlines';
 import { CostChart, PeopleCharts } from './MonthCharts';
 import { text } from './text';
 import { UnitChart } from './UnitChart';
-
-function Headlines({ headcount, joiners, leavers, overtimeMinutes, leaveDays, payrollCost }: MonthFigures) {
-  return (
-    <Columns minWidth={150}>
-      <Stat label={text.headcount} value={groupDigits(headcount)} detail={text.turnoverOf(joiners, leavers)} />
-      {payrollCost !== null && (
-        <Stat
-          label={text.cost}
-          value={payrollCost ? formatRupiah(payrollCost) : NO_VALUE}
-          detail={payrollCost ? undefined : text.notLocked}
-        />
-      )}
-      <Stat label={text.overtime} value={formatDecimal(overtimeMinutes / 60, 1)} detail={text.approved} />
-      <Stat label={text.leave} value={formatDecimal(leaveDays)} detail={text.approved} />
-    </Columns>
-  );
-}
 
 function useSisterIds(): string[] {
   const { companyId, groupId } = useCompany();
@@ -36,38 +18,47 @@ function useSisterIds(): string[] {
     .map((sister) => sister.companyId);
 }
 
+type Overview = typeof api.reports.overview;
+
+function Figures({
+  months,
+  units,
+  input,
+  isGroup,
+}: OutputOf<Overview> & { input: InputOf<Overview>; isGroup: boolean }) {
+  if (!months.some(({ headcount, leavers }) => headcount + leavers > 0)) {
+    const action = { label: text.openEmployees, href: '/employees' };
+    return <EmptyCard icon={ChartColumn} title={text.nobody} hint={text.nobodyHint} action={action} />;
+  }
+  const showsCost = months.every(({ payrollCost }) => payrollCost !== null);
+  return (
+    <>
+      <Headlines months={months} />
+      <Columns minWidth={480}>
+        {showsCost && <CostChart months={months} />}
+        {units.length > 0 && <UnitChart units={units} isGroup={isGroup} />}
+      </Columns>
+      <AttendanceChart input={input} />
+      <PeopleCharts months={months} />
+      <FigureTables months={months} units={units} showsCost={showsCost} isGroup={isGroup} />
+    </>
+  );
+}
+
 export function OverviewScreen() {
-  const { today } = useCompany();
-  const [period = periodOf(today), setPeriod] = useUrlParam('period');
+  const isWide = useIsWide();
+  const [period, setPeriod] = useUrlPeriod();
   const sisterIds = useSisterIds();
   const reach = useTabs({ company: text.reach.company, group: sisterIds.length > 0 && text.reach.group });
   const isGroup = reach.current === 'group';
   const input = { period, withCompanyIds: isGroup ? sisterIds : [] };
-  const overview = useRead(api.reports.overview, input);
-
+  const stepper = <MonthStepper value={period} onChange={setPeriod} />;
   return (
-    <Screen title={text.overview}>
+    <Screen title={text.overview} aside={isWide && stepper}>
       {sisterIds.length > 0 && <Tabs {...reach} />}
-      <Row>
-        <MonthStepper value={period} onChange={setPeriod} />
-      </Row>
-      <Loaded query={overview}>
-        {({ months, units }) => {
-          const latest = months.at(-1);
-          const showsCost = latest?.payrollCost !== null;
-          return (
-            <>
-              {latest && <Headlines {...latest} />}
-              <Columns minWidth={480}>
-                {showsCost && <CostChart months={months} />}
-                {units.length > 0 && <UnitChart units={units} isGroup={isGroup} />}
-              </Columns>
-              <AttendanceChart input={input} />
-              <PeopleCharts months={months} />
-              <FigureTables months={months} units={units} showsCost={showsCost} isGroup={isGroup} />
-            </>
-          );
-        }}
+      {!isWide && stepper}
+      <Loaded query={useRead(api.reports.overview, input)}>
+        {(figures) => <Figures {...figures} input={input} isGroup={isGroup} />}
       </Loaded>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { BarChart, Card } from '#ui';
 import { text } from './text';
 
-const LARGEST = 8;
+const LARGEST = 6;
 
 /** Cost once the month has any, and until then people. */
 export function UnitChart({ units, isGroup }: { units: UnitFigures[]; isGroup: boolean }) {

@@ -1,4 +1,4 @@
-import type { Phrase, Texts } from '@cloud-hr/rules/text';
+import { plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   overview: { id: 'Ringkasan', en: 'Overview' },
@@ -10,12 +10,19 @@ export const text = {
   leavers: { id: 'Keluar', en: 'Leavers' },
   turnover: { id: 'Karyawan masuk dan keluar', en: 'Joiners and leavers' },
   turnoverOf: (joiners: number, leavers: number) => ({
-    id: `${joiners} masuk, ${leavers} keluar`,
-    en: `${joiners} joined, ${leavers} left`,
+    id: `Setelah ${joiners} masuk, ${leavers} keluar`,
+    en: `After ${plural(joiners, 'joiner')}, ${plural(leavers, 'leaver')}`,
   }),
   overtime: { id: 'Lembur (jam)', en: 'Overtime (hours)' },
   leave: { id: 'Cuti (hari)', en: 'Leave (days)' },
-  approved: { id: 'Yang disetujui', en: 'As approved' },
+  monthBefore: (figure: Phrase) => ({ id: `Bulan sebelumnya ${figure.id}`, en: `${figure.en} the month before` }),
+  nothingYet: { id: 'Tidak ada pada bulan-bulan ini', en: 'None in these months' },
+  nobody: { id: 'Belum ada karyawan pada bulan ini', en: 'Nobody was employed by this month' },
+  nobodyHint: {
+    id: 'Jumlah karyawan, kehadiran, lembur, cuti, dan biaya gaji akan tampil di sini.',
+    en: 'Headcount, attendance, overtime, leave and payroll cost will show here.',
+  },
+  openEmployees: { id: 'Buka daftar karyawan', en: 'Open the employee list' },
   cost: { id: 'Biaya gaji', en: 'Payroll cost' },
   costDetail: { id: 'Penggajian terkunci, termasuk BPJS perusahaan', en: "Locked runs, with the employer's BPJS" },
   notLocked: { id: 'Belum dikunci', en: 'Not locked yet' },

@@ -1,4 +1,4 @@
-import { dueStatuses, dueStatusLabels, type DueSlip, type DueStatus, type SlipSet } from '@cloud-hr/contract/tax';
+import { dueStatuses, dueStatusLabels, type DueSlip, type DueStatus } from '@cloud-hr/contract/tax';
 import { groupDigits } from '@cloud-hr/rules/money';
 import { addMonths, monthOf, periodOf, yearOf } from '@cloud-hr/rules/time';
 import FileArchive from 'lucide-react-native/icons/file-archive';
@@ -8,23 +8,20 @@ import { useState } from 'react';
 import { api, useAction, useCompany, useDownload, usePagedList, useRead } from '#data';
 import { personColumns } from '#features/people';
 import {
-  Button,
   Card,
+  type Column,
   commonText,
   DataList,
-  IconButton,
   MonthStepper,
   ProgressBar,
   Screen,
   Select,
   Tabs,
   Text,
-  useIsWide,
+  type Tone,
   useTabs,
   useUrlParam,
   YearStepper,
-  type Column,
-  type Tone,
 } from '#ui';
 import { DueSlipDialog } from './DueSlipDialog';
 import { text } from './text';
@@ -62,12 +59,6 @@ function Progress({ issued, printed }: { issued: number; printed: number }) {
   );
 }
 
-function DownloadAll({ set }: { set: SlipSet }) {
-  const { run, busy } = useDownload(api.tax.downloadAll);
-  const Control = useIsWide() ? Button : IconButton;
-  return <Control label={text.downloadAll} icon={FileArchive} busy={busy} onPress={() => run(set)} />;
-}
-
 function useSlipSet(isAnnual: boolean) {
   const { today } = useCompany();
   const [chosenYear, chooseYear] = useUrlParam('year');
@@ -88,6 +79,8 @@ export function TaxSlipsScreen() {
   const due = usePagedList(api.tax.listDue, { ...set, status });
   const progress = useRead(api.tax.getProgress, set, { pollWhile: ({ issued, printed }) => printed < issued }).data;
   const issue = useAction(api.tax.issue, { done: text.issued });
+  const zip = useDownload(api.tax.downloadAll);
+  const isPrinted = progress && progress.issued > 0 && progress.printed === progress.issued;
   const [openKey, setOpenKey] = useState<string>();
   const opened = due.data?.find((one) => keyOf(one) === openKey);
   const counts = due.firstPage?.counts;
@@ -99,7 +92,9 @@ export function TaxSlipsScreen() {
       fill
       title={text.taxSlips}
       subtitle={text.subtitle}
-      aside={progress && progress.issued > 0 && progress.printed === progress.issued && <DownloadAll set={set} />}
+      otherAction={
+        isPrinted && { label: text.downloadAll, icon: FileArchive, busy: zip.busy, onPress: () => zip.run(set) }
+      }
       action={
         issuable > 0 && {
           label: question.title,
@@ -119,9 +114,9 @@ export function TaxSlipsScreen() {
         filters={
           <>
             {stepper}
-            <Select<DueStatus>
+            <Select
               label={commonText.status}
-              blank={text.anyStatus}
+              blank={commonText.allStatuses}
               value={status}
               onChange={setStatus}
               options={dueStatuses.map((value) => ({

@@ -11,7 +11,6 @@ export const text = {
     annual: { id: 'Tahunan (1721-A1)', en: 'Annual (1721-A1)' },
     monthly: { id: 'Bulanan (BP21, BP26)', en: 'Monthly (BP21, BP26)' },
   },
-  anyStatus: { id: 'Semua status', en: 'Any status' },
   kind: { id: 'Jenis', en: 'Kind' },
   gross: { id: 'Penghasilan bruto', en: 'Gross income' },
   tax: { id: 'Pajak', en: 'Tax' },

@@ -1,4 +1,5 @@
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
+import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { Question } from '../overlays/Overlays';
@@ -7,6 +8,11 @@ import type { Action } from './Touchable';
 
 export function editAction(onPress: () => void): Action {
   return { label: commonText.edit, icon: Pencil, onPress };
+}
+
+/** Archives a record, or restores one that is archived. */
+export function archiveAction(isArchived: boolean, save: (archived: boolean) => unknown): Action {
+  return { label: isArchived ? uiText.restore : uiText.archive, icon: Archive, onPress: () => save(!isArchived) };
 }
 
 /** `remove` is given the question to ask first, which names the record and says what will follow. */

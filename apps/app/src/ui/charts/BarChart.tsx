@@ -15,6 +15,8 @@ export interface Bar {
   label: Wording;
   /** One for each series. */
   values: number[];
+  /** Written over a column in place of its total. */
+  caption?: Wording;
 }
 
 interface BarChartProps {
@@ -23,9 +25,10 @@ interface BarChartProps {
   format?(value: number): Wording;
   /** Columns suit months and scores, and rows suit long names. Series are stacked, except in `pairs`. */
   layout?: 'columns' | 'pairs' | 'rows';
+  /** Of the tallest column. */
+  height?: number;
 }
 
-const COLUMN_HEIGHT = 140;
 const MIN_COLUMN_WIDTH = 34;
 
 export function Legend({ series }: { series: Series[] }) {
@@ -44,7 +47,7 @@ export function Legend({ series }: { series: Series[] }) {
   );
 }
 
-export function BarChart({ series, bars, format = String, layout = 'columns' }: BarChartProps) {
+export function BarChart({ series, bars, format = String, layout = 'columns', height = 140 }: BarChartProps) {
   const [colors, say] = [useColors(), useSay()];
   const stacksOf = ({ values }: Bar) => {
     const parts = series.map(({ tone }, n) => ({ tone, value: Math.max(0, values[n] ?? 0) }));
@@ -94,16 +97,16 @@ export function BarChart({ series, bars, format = String, layout = 'columns' }: 
         gap={0.5}
         align="flex-end"
         justify="center"
-        style={{ height: COLUMN_HEIGHT + space(5), borderBottomWidth: 1, borderColor: colors.line }}
+        style={{ height: height + space(5), borderBottomWidth: 1, borderColor: colors.line }}
       >
         {stacksOf(bar).map(({ total, fill }, place) => (
           <Stack key={place} gap={0} align="center">
-            {total > 0 && <Text variant="tiny">{format(total)}</Text>}
+            {total > 0 && <Text variant="tiny">{bar.caption ?? format(total)}</Text>}
             <View
               style={{
                 flexDirection: 'column-reverse',
                 width: space(layout === 'pairs' ? 4 : 7),
-                height: (total / longest) * COLUMN_HEIGHT,
+                height: (total / longest) * height,
                 borderTopLeftRadius: space(1),
                 borderTopRightRadius: space(1),
                 overflow: 'hidden',

@@ -18,19 +18,21 @@ interface NoticeProps {
   title?: Wording;
   children: Wording;
   action?: Action | false;
+  otherAction?: Action | false;
 }
 
-export function Notice({ tone = 'info', title, children, action }: NoticeProps) {
+export function Notice({ tone = 'info', title, children, action, otherAction }: NoticeProps) {
   const style = { backgroundColor: useColors().wash[tone], borderRadius: radius.control };
   return (
     <Row wrap padding={3} justify="flex-end" role={tone === 'danger' ? 'alert' : undefined} style={style}>
-      <Row align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 200 }}>
+      <Row align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: otherAction ? 400 : 200 }}>
         <Icon icon={icons[tone]} color={tone} />
         <Stack grow gap={0}>
           {title !== undefined && <Text strong>{title}</Text>}
           <Text>{children}</Text>
         </Stack>
       </Row>
+      {otherAction && <Button {...otherAction} />}
       {action && <Button {...action} />}
     </Row>
   );

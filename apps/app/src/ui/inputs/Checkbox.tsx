@@ -6,7 +6,7 @@ import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Row, Stack } from '../layout/Stack';
 import { useSay } from '../theme/Preferences';
-import { radius, TOUCH_SIZE } from '../theme/tokens';
+import { radius, space, TOUCH_SIZE } from '../theme/tokens';
 import type { InputProps, Option } from './input';
 
 interface CheckboxProps extends Pick<InputProps<boolean>, 'label' | 'value' | 'disabled'> {
@@ -30,7 +30,7 @@ export function Checkbox({ label, detail, bare, value, onChange, disabled }: Che
       <Row gap={3} justify="center" style={{ minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE }}>
         <Icon icon={value ? SquareCheck : Square} color={value ? 'accent' : 'muted'} size={24} />
         {!bare && (
-          <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
+          <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, paddingVertical: space(1.5) }}>
             <Text>{label}</Text>
             {detail !== undefined && (
               <Text variant="small" color="muted">

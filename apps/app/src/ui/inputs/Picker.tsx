@@ -109,11 +109,7 @@ function LocalPickerDialog<Value extends string>({
 /** A select for a list that is too long to read through. */
 export function SearchSelect<Value extends string>(props: InputProps<Value> & SelectOptions<Value>) {
   return (
-    <Picker
-      {...props}
-      shown={props.options.find(({ value }) => value === props.value)?.label}
-      placeholder={props.blank}
-    >
+    <Picker {...props} shown={props.options.find(({ value }) => value === props.value)?.label ?? props.blank}>
       {(close) => <LocalPickerDialog {...props} onClose={close} />}
     </Picker>
   );

@@ -13,7 +13,7 @@ export function Select<Value extends string>({ options, blank, ...input }: Input
   const say = useSay();
   const { style, ...frame } = useInputFrame(input);
   return (
-    <View style={{ justifyContent: 'center' }}>
+    <View style={{ justifyContent: 'center', maxWidth: '100%' }}>
       <select
         {...frame}
         ref={input.focusRef}

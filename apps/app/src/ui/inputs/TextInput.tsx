@@ -1,8 +1,12 @@
 import type { Wording } from '@cloud-hr/rules/text';
-import type { ReactNode } from 'react';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactNode } from 'react';
 import { TextInput as NativeTextInput, View, type TextInputProps as NativeProps } from 'react-native';
+import { IconButton } from '../actions/IconButton';
+import { uiText } from '../text';
 import { useColors, useSay } from '../theme/Preferences';
-import { space } from '../theme/tokens';
+import { space, TOUCH_SIZE } from '../theme/tokens';
 import { useInputFrame, type InputProps } from './input';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -41,11 +45,14 @@ export function TextInput({
 }: InputProps<string> & TextInputOptions) {
   const say = useSay();
   const { style, ...frame } = useInputFrame(input);
+  const isSecret = 'secureTextEntry' in kinds[kind];
+  const [isRevealed, setRevealed] = useState(false);
   return (
     <View style={{ justifyContent: 'center' }}>
       <NativeTextInput
         {...frame}
         {...kinds[kind]}
+        secureTextEntry={isSecret && !isRevealed}
         ref={input.focusRef}
         value={input.value ?? ''}
         onChangeText={(text) => input.onChange(text || null)}
@@ -60,6 +67,7 @@ export function TextInput({
           { paddingVertical: space(2) },
           kind === 'multiline' && { minHeight: space(22) },
           prefix ? { paddingLeft: space(10) } : null,
+          isSecret && { paddingRight: TOUCH_SIZE },
         ]}
       />
       {prefix ? (
@@ -67,6 +75,15 @@ export function TextInput({
           {prefix}
         </View>
       ) : null}
+      {isSecret && (
+        <View style={{ position: 'absolute', right: 0 }}>
+          <IconButton
+            icon={isRevealed ? EyeOff : Eye}
+            label={isRevealed ? uiText.hideTyped : uiText.showTyped}
+            onPress={() => setRevealed(!isRevealed)}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { radius, space, TOUCH_SIZE } from '../theme/tokens';
 export interface InputProps<Value> {
   label: Wording;
   value: Value | null | undefined;
-  onChange(value: Value | null): void;
+  onChange(value: NoInfer<Value> | null): void;
   onBlur?(): void;
   onSubmit?(): void;
   /** The id of the message that says what is wrong. */

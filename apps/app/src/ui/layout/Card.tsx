@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../actions/Button';
 import type { Action } from '../actions/Touchable';
 import { Text } from '../content/Text';
+import { space } from '../theme/tokens';
 import { Row, Stack } from './Stack';
 import { useCardStyle } from './useCardStyle';
 
@@ -20,7 +21,7 @@ export function Section({ title, subtitle, action, gap = 3, children }: SectionP
   return (
     <Stack gap={gap}>
       {title !== undefined && (
-        <Row>
+        <Row style={gap < 3 && { marginBottom: space(1) }}>
           <Stack grow gap={0}>
             <Text variant="heading" headingLevel={2}>
               {title}
@@ -31,7 +32,12 @@ export function Section({ title, subtitle, action, gap = 3, children }: SectionP
               </Text>
             )}
           </Stack>
-          {action && <Button variant="plain" {...action} />}
+          {action && (
+            // The button reaches into the padding, so that titles line up whether they have one or not.
+            <Stack style={{ marginVertical: -space(2.5), marginRight: -space(2) }}>
+              <Button variant="plain" {...action} />
+            </Stack>
+          )}
         </Row>
       )}
       {children}

@@ -1,7 +1,7 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { use, useReducer, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../content/Text';
 import { SearchInput } from '../inputs/SearchInput';
 import { Row, Stack } from '../layout/Stack';
@@ -21,6 +21,8 @@ import { Table } from './Table';
 interface DataListProps<Item> extends Omit<RowBehaviour<Item>, 'columns'> {
   /** Names the table for screen readers, and its export. */
   title: Wording;
+  /** For one of several lists on a screen: draws the title as its heading. */
+  showsTitle?: boolean;
   source: ListSource<Item>;
   columns: (Column<Item> | false)[];
   empty: EmptyProps;
@@ -36,6 +38,7 @@ const noMatch: EmptyProps = { icon: SearchX, tone: 'neutral', title: uiText.noMa
 /** The one list: a table on a wide screen and cards on a phone, with search, order, totals and export. */
 export function DataList<Item>({
   title,
+  showsTitle,
   source,
   columns: given,
   empty,
@@ -62,10 +65,15 @@ export function DataList<Item>({
 
   return (
     <Stack gap={3} grow={fill}>
-      {(searchable || hasExport || (isWide && filters)) && (
+      {(showsTitle || searchable || hasExport || (isWide && filters)) && (
         <Row wrap={isWide}>
+          {showsTitle && (
+            <Text variant="heading" headingLevel={2}>
+              {title}
+            </Text>
+          )}
           {searchable && (
-            <View style={isWide ? { width: 280 } : { flex: 1 }}>
+            <View style={isWide ? { flexBasis: 160, flexGrow: 1, maxWidth: 280 } : { flex: 1 }}>
               <SearchInput initial={search} onSearch={(typed) => changeView({ search: typed })} />
             </View>
           )}
@@ -82,13 +90,7 @@ export function DataList<Item>({
           )}
         </Row>
       )}
-      {!isWide && filters ? (
-        <View>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-            <Row>{filters}</Row>
-          </ScrollView>
-        </View>
-      ) : null}
+      {!isWide && filters ? <Row wrap>{filters}</Row> : null}
       <Loaded query={source}>
         {() => {
           if (items.length === 0) return <EmptyCard {...(isNarrowed ? noMatch : empty)} />;

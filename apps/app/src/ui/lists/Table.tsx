@@ -1,14 +1,14 @@
-import { sum } from '@cloud-hr/rules/lists';
 import type { Wording } from '@cloud-hr/rules/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { use } from 'react';
+import { use, useState } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { Menu } from '../actions/Menu';
 import { Touchable } from '../actions/Touchable';
+import { Avatar } from '../content/Avatar';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
-import { Row } from '../layout/Stack';
+import { Row, Stack } from '../layout/Stack';
 import { useCardStyle } from '../layout/useCardStyle';
 import { FillContext } from '../screen/FillContext';
 import { commonText, uiText } from '../text';
@@ -18,12 +18,7 @@ import { Cell } from './Cell';
 import { formatCell, isNumeric, totalOf, type Column, type RowBehaviour } from './columns';
 import { Rows } from './Rows';
 import type { ListViewState } from './source';
-
-/** Below this many pixels per unit of width, the table scrolls sideways. */
-const MIN_UNIT_WIDTH = 104;
-
-const widthOf = (column: Column<never>, place: number) =>
-  column.width ?? (place === 0 ? 2 : column.kind === 'money' ? 1.4 : 1);
+import { fitColumns, minWidthOf, widthOf } from './widths';
 
 const rowStyle: ViewStyle = {
   flexDirection: 'row',
@@ -32,17 +27,20 @@ const rowStyle: ViewStyle = {
   paddingHorizontal: space(2),
 };
 
-function cellStyle(column: Column<never>, place: number): ViewStyle {
-  return { flex: widthOf(column, place), padding: space(2), ...(isNumeric(column) && { alignItems: 'flex-end' }) };
+function cellStyle(column: Column<never>, place: number, columns: Column<never>[]): ViewStyle {
+  const box = { flex: widthOf(column, place), padding: space(2) };
+  if (isNumeric(column)) return { ...box, alignItems: 'flex-end' };
+  const before = columns[place - 1];
+  return before && isNumeric(before) ? { ...box, marginLeft: space(4) } : box;
 }
 
 function Heading({
   column,
-  place,
+  style,
   view: [view, changeView],
 }: {
   column: Column<never>;
-  place: number;
+  style: ViewStyle;
   view: ListViewState;
 }) {
   const order = column.sort !== undefined && column.sort === view.sort ? (view.order ?? 'asc') : undefined;
@@ -55,7 +53,7 @@ function Heading({
     </Row>
   );
   return (
-    <View role="columnheader" aria-sort={order && `${order}ending`} style={cellStyle(column, place)}>
+    <View role="columnheader" aria-sort={order && `${order}ending`} style={style}>
       {column.sort === undefined ? (
         title
       ) : (
@@ -70,14 +68,27 @@ function Heading({
   );
 }
 
+function TableCell<Item>({ column, item, strong }: { column: Column<Item>; item: Item; strong: boolean }) {
+  const cell = <Cell column={column} item={item} strong={strong} align={isNumeric(column) ? 'right' : undefined} />;
+  if (!column.avatar) return cell;
+  return (
+    <Row gap={3}>
+      <Avatar name={column.avatar(item)} size={space(9)} />
+      <Stack grow gap={0}>
+        {cell}
+      </Stack>
+    </Row>
+  );
+}
+
 function TableRow<Item>({ item, columns, onOpen, actions }: RowBehaviour<Item> & { item: Item }) {
   const say = useSay();
   const style = [rowStyle, { minHeight: space(13), borderTopWidth: 1, borderColor: useColors().line }];
   const cells = (
     <>
       {columns.map((column, place) => (
-        <View key={place} role="cell" style={cellStyle(column, place)}>
-          <Cell column={column} item={item} strong={place === 0} align={isNumeric(column) ? 'right' : undefined} />
+        <View key={place} role="cell" style={cellStyle(column, place, columns)}>
+          <TableCell column={column} item={item} strong={place === 0} />
         </View>
       ))}
       {actions && (
@@ -109,7 +120,10 @@ interface TableProps<Item> extends RowBehaviour<Item> {
 }
 
 export function Table<Item>({ title, items, view, loadMore, ...row }: TableProps<Item>) {
-  const { columns, actions } = row;
+  const { actions } = row;
+  const [width, setWidth] = useState(Infinity);
+  const margins = space(4) + (actions ? TOUCH_SIZE : 0);
+  const columns = fitColumns(row.columns, width - margins);
   const fill = use(FillContext) && { flex: 1 };
   const band = [
     rowStyle,
@@ -118,25 +132,25 @@ export function Table<Item>({ title, items, view, loadMore, ...row }: TableProps
   ];
   const totals = columns.map((column) => totalOf(column, items));
   return (
-    <View style={[useCardStyle(), fill]}>
+    <View style={[useCardStyle(), fill]} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView
         horizontal
         tabIndex={0}
-        contentContainerStyle={{ width: '100%', minWidth: sum(columns.map(widthOf)) * MIN_UNIT_WIDTH }}
+        contentContainerStyle={{ width: '100%', minWidth: minWidthOf(columns) + margins }}
       >
         <View role="table" aria-label={useSay()(title)} style={{ flex: 1 }}>
           <View role="row" style={band}>
             {columns.map((column, place) => (
-              <Heading key={place} column={column} place={place} view={view} />
+              <Heading key={place} column={column} style={cellStyle(column, place, columns)} view={view} />
             ))}
           </View>
           <Rows role="rowgroup" items={items} loadMore={loadMore}>
-            {(item) => <TableRow {...row} item={item} />}
+            {(item) => <TableRow {...row} columns={columns} item={item} />}
           </Rows>
           {totals.some((total) => total !== undefined) && (
             <View role="row" style={band}>
               {columns.map((column, place) => (
-                <View key={place} role="cell" style={cellStyle(column, place)}>
+                <View key={place} role="cell" style={cellStyle(column, place, columns)}>
                   {place === 0 && <Text strong>{commonText.total}</Text>}
                   {totals[place] !== undefined && <Text strong>{formatCell(totals[place], column.kind)}</Text>}
                 </View>

@@ -17,6 +17,8 @@ export interface Column<Item> {
   kind?: 'text' | 'number' | 'money' | 'date';
   /** A quieter second line. */
   detail?(item: Item): Wording | null | undefined;
+  /** A name whose initials stand before the value, in a table. */
+  avatar?(item: Item): string;
   /** Shows the value as a chip. */
   tone?(item: Item): Tone;
   render?(item: Item): ReactNode;
@@ -26,7 +28,10 @@ export interface Column<Item> {
   total?: true | number;
   /** Relative to the other columns. 1 unless stated, and 2 for the first. */
   width?: number;
-  /** On a phone the first column heads a card and the rest are lines on it, unless set aside or hidden. */
+  /**
+   * On a phone the first column heads a card and the rest are lines on it, unless set aside or hidden.
+   * A table that is short of room leaves out hidden ones too.
+   */
   onPhone?: 'aside' | 'hidden';
   /** Only in the export. */
   hidden?: boolean;

@@ -2,6 +2,7 @@ import type { Wording } from '@cloud-hr/rules/text';
 import Download from 'lucide-react-native/icons/download';
 import { createContext, use, useState } from 'react';
 import { Menu } from '../actions/Menu';
+import type { Action } from '../actions/Touchable';
 import { uiText } from '../text';
 import { useSay } from '../theme/Preferences';
 import type { CellValue, Column } from './columns';
@@ -15,6 +16,13 @@ export interface ExportedTable {
 
 /** Turns a table into a file for the user, and reports its own failures. The data layer provides it. */
 export const ExportContext = createContext<(table: ExportedTable) => Promise<unknown>>(() => Promise.resolve());
+
+export function sheetFormatActions(download: (format: ExportedTable['format']) => unknown): Action[] {
+  return [
+    { label: 'Excel (.xlsx)', onPress: () => download('xlsx') },
+    { label: 'CSV', onPress: () => download('csv') },
+  ];
+}
 
 export function ExportMenu<Item>({
   title,
@@ -41,15 +49,5 @@ export function ExportMenu<Item>({
     setBusy(false);
   }
 
-  return (
-    <Menu
-      label={uiText.export}
-      icon={Download}
-      busy={isBusy}
-      actions={[
-        { label: 'Excel (.xlsx)', onPress: () => exportAs('xlsx') },
-        { label: 'CSV', onPress: () => exportAs('csv') },
-      ]}
-    />
-  );
+  return <Menu label={uiText.export} icon={Download} busy={isBusy} actions={sheetFormatActions(exportAs)} />;
 }

@@ -6,6 +6,7 @@ import { Button } from '../actions/Button';
 import type { Action } from '../actions/Touchable';
 import { Notice } from '../content/Notice';
 import { Text } from '../content/Text';
+import { useIsWide } from '../layout/useIsWide';
 import { commonText } from '../text';
 import { radius, space } from '../theme/tokens';
 import { DialogFrame } from './DialogFrame';
@@ -100,8 +101,9 @@ export function OverlayHost() {
 }
 
 function Overlays() {
-  const { toast, question } = use(ShowingContext);
-  const bottom = useSafeAreaInsets().bottom + space(22);
+  const { toast, question, topHost } = use(ShowingContext);
+  // Clear of a dialog's buttons, and on a phone of the primary action above the tab bar.
+  const bottom = useSafeAreaInsets().bottom + space(useIsWide() || topHost ? 22 : 36);
   return (
     <>
       <View

@@ -7,6 +7,8 @@ import { Button } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
 import { Menu } from '../actions/Menu';
 import type { Action, Actions } from '../actions/Touchable';
+import { Avatar } from '../content/Avatar';
+import type { Glyph } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Row, Stack } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
@@ -21,10 +23,14 @@ import { usePageTitle } from './usePageTitle';
 interface ScreenProps {
   title: Wording;
   subtitle?: Wording;
+  /** For a screen about one person: their name, whose initials stand before the title. */
+  avatar?: string;
   /** Where Back leads when this screen was opened directly. */
   back?: string;
   /** The one primary action: beside the title on a wide screen, under the thumb on a phone. */
   action?: Action | false;
+  /** A second action that should be in view. A phone shows its icon only. */
+  otherAction?: (Action & { icon: Glyph }) | false;
   /** Further actions, in a menu. */
   more?: Actions;
   /** Sits beside the title: a status chip, a bell. */
@@ -44,8 +50,10 @@ export function goBack(fallback: string): void {
 export function Screen({
   title,
   subtitle,
+  avatar,
   back,
   action,
+  otherAction,
   more = [],
   aside,
   narrow,
@@ -73,6 +81,11 @@ export function Screen({
             <IconButton label={commonText.back} icon={ArrowLeft} onPress={() => goBack(back)} />
           </View>
         )}
+        {isWide && avatar !== undefined && (
+          <View style={{ marginRight: space(1) }}>
+            <Avatar name={avatar} size={52} />
+          </View>
+        )}
         <Stack grow gap={0}>
           <Text variant="title" headingLevel={1} lines={2}>
             {title}
@@ -84,6 +97,7 @@ export function Screen({
           )}
         </Stack>
         {aside}
+        {otherAction && (isWide ? <Button {...otherAction} /> : <IconButton {...otherAction} />)}
         <Menu actions={more} />
         {isWide && primary}
       </Row>

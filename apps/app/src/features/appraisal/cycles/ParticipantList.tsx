@@ -32,7 +32,7 @@ export function ParticipantList({ cycle }: { cycle: CycleRow }) {
         filters={
           <>
             <UnitFilter value={orgUnitId} onChange={setUnit} />
-            <Select<keyof typeof statuses>
+            <Select
               label={commonText.status}
               blank={commonText.allStatuses}
               options={optionsFrom(statuses)}

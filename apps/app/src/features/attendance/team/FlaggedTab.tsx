@@ -65,13 +65,8 @@ export function FlaggedTab() {
         empty={{ icon: CircleCheck, tone: 'success', title: words.none, hint: words.noneHint }}
         filters={
           <>
-            <Select<ReviewState>
-              label={commonText.status}
-              options={optionsFrom(reviewLabels)}
-              value={review}
-              onChange={setReview}
-            />
-            <Select<ClockFlag>
+            <Select label={commonText.status} options={optionsFrom(reviewLabels)} value={review} onChange={setReview} />
+            <Select
               label={words.flags}
               blank={words.allFlags}
               options={optionsFrom(clockFlagLabels)}

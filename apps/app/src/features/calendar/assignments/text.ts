@@ -5,8 +5,8 @@ export const text = {
   add: { id: 'Tetapkan jadwal', en: 'Assign schedule' },
   assignee: { id: 'Untuk', en: 'For' },
   precedence: {
-    id: 'Jadwal karyawan mengalahkan jadwal unitnya, dan jadwal unit mengalahkan jadwal perusahaan.',
-    en: "An employee's own schedule beats their unit's, and a unit's beats the company's.",
+    id: 'Jadwal karyawan didahulukan, lalu jadwal unitnya, lalu jadwal perusahaan.',
+    en: "An employee's own schedule comes first, then their unit's, then the company's.",
   },
   unitHint: { id: 'Berlaku juga untuk subunitnya.', en: 'It also applies to the units under it.' },
   toHint: { id: 'Setelah itu jadwal sebelumnya berlaku lagi.', en: 'Afterwards the earlier schedule applies again.' },

@@ -2,21 +2,18 @@ import { holidayLabels, type Holiday } from '@cloud-hr/contract/calendar';
 import type { WorkLocation } from '@cloud-hr/contract/companies';
 import { holidayKindLabels } from '@cloud-hr/rules/calendar';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { weekdayName, weekdayOf, yearOf } from '@cloud-hr/rules/time';
+import { weekdayName, weekdayOf } from '@cloud-hr/rules/time';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { api, useAction, useCompany, useRead } from '#data';
+import { api, useAction, useRead, useUrlYear } from '#data';
 import {
   Checkbox,
   commonText,
   DataList,
   deleteAction,
   editAction,
-  Row,
   Stack,
   useEditor,
-  useIsWide,
-  useUrlParam,
   YearStepper,
   type Column,
 } from '#ui';
@@ -56,10 +53,7 @@ const columnsFor = (places: WorkLocation[]): Column<Holiday>[] => [
 ];
 
 export function HolidayList({ onAdd }: { onAdd(): void }) {
-  const { today } = useCompany();
-  const isWide = useIsWide();
-  const [chosenYear, setYear] = useUrlParam('year');
-  const year = yearOf(chosenYear ?? today);
+  const [year, setYear] = useUrlYear();
   const calendar = useRead(api.calendar.listHolidays, { year });
   const holidays = { ...calendar, data: calendar.data?.holidays };
   const editor = useEditor(holidays.data);
@@ -79,8 +73,8 @@ export function HolidayList({ onAdd }: { onAdd(): void }) {
   }
 
   const controls = (
-    <Row wrap gap={3}>
-      <YearStepper value={year} onChange={(next) => setYear(String(next))} />
+    <>
+      <YearStepper value={year} onChange={setYear} />
       <Stack style={{ flexShrink: 1 }}>
         <Checkbox
           label={holidayLabels.observed}
@@ -90,16 +84,15 @@ export function HolidayList({ onAdd }: { onAdd(): void }) {
           onChange={(observed) => void choose.run({ year, observed })}
         />
       </Stack>
-    </Row>
+    </>
   );
 
   return (
     <>
-      {!isWide && controls}
       <DataList
         title={text.title(year)}
         source={holidays}
-        filters={isWide && controls}
+        filters={controls}
         columns={columnsFor(useRead(api.companies.listLocations, {}).data ?? [])}
         onOpen={(holiday) => holiday.origin !== 'removed' && editor.edit(holiday)}
         actions={actionsFor}

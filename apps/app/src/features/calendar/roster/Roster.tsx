@@ -2,7 +2,7 @@ import { addDays, formatDateRange, weekdayOf } from '@cloud-hr/rules/time';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { api, useAction, useCompany, usePagedList } from '#data';
+import { api, useAction, useCompany, usePagedList, useUrlDate } from '#data';
 import { UnitFilter } from '#features/people';
 import {
   Button,
@@ -48,7 +48,7 @@ function SelectionActions({ selection: { cells, clear }, onChange }: { selection
 
 export function Roster() {
   const { today } = useCompany();
-  const [day = today, setDay] = useUrlParam('week');
+  const [day = today, setDay] = useUrlDate();
   const [orgUnitId, setOrgUnitId] = useUrlParam('unit');
   const [search, setSearch] = useUrlParam('search');
   const monday = addDays(day, 1 - weekdayOf(day));

@@ -2,23 +2,21 @@ import { scheduleLabels, type Schedule } from '@cloud-hr/contract/calendar';
 import { formatShiftHours, isFixedWeek, runsOf, weeklyMinutes } from '@cloud-hr/rules/calendar';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate, formatDuration } from '@cloud-hr/rules/time';
-import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Copy from 'lucide-react-native/icons/copy';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { api, useAction, useRead } from '#data';
 import {
-  Chip,
+  archiveAction,
+  Chips,
+  type Column,
   commonText,
   DataList,
   deleteAction,
   editAction,
   Notice,
-  Row,
   useEditor,
-  useIsWide,
-  type Column,
 } from '#ui';
 import { AssignDialog } from '../assignments/AssignmentDialogs';
 import { shiftTone } from '../shiftTone';
@@ -29,16 +27,6 @@ const workedRuns = (schedule: Schedule) =>
   runsOf(schedule).flatMap(({ days, shift }) =>
     shift ? [{ label: joinWordings([days, formatShiftHours(shift)]), tone: shiftTone(shift) }] : [],
   );
-
-function Hours({ schedule }: { schedule: Schedule }) {
-  return (
-    <Row wrap gap={1} justify={useIsWide() ? 'flex-start' : 'flex-end'} style={{ maxWidth: '100%' }}>
-      {workedRuns(schedule).map((run) => (
-        <Chip key={run.label.en} {...run} />
-      ))}
-    </Row>
-  );
-}
 
 function describePattern(schedule: Schedule) {
   const { cycle, since } = schedule;
@@ -62,7 +50,7 @@ const columns: Column<Schedule>[] = [
         workedRuns(schedule).map(({ label }) => label),
         '; ',
       ),
-    render: (schedule) => <Hours schedule={schedule} />,
+    render: (schedule) => <Chips chips={workedRuns(schedule)} />,
     width: 4,
   },
   { title: text.weekly, value: ({ cycle }) => formatDuration(weeklyMinutes(cycle)), onPhone: 'hidden' },
@@ -90,11 +78,7 @@ export function ScheduleList({ onAdd }: { onAdd(): void }) {
       !archived && { label: text.assign, icon: UserCheck, onPress: () => assigner.edit(schedule) },
       editAction(() => editor.edit(schedule)),
       { label: text.duplicate, icon: Copy, onPress: () => setModel(schedule) },
-      {
-        label: archived ? text.restore : text.archive,
-        icon: Archive,
-        onPress: () => archive.run({ id, archived: !archived }),
-      },
+      archiveAction(archived, (next) => archive.run({ id, archived: next })),
       !isAssigned && deleteAction(name, text.deleteEffect, (question) => remove.run({ id }, question)),
     ];
   }
@@ -117,7 +101,7 @@ export function ScheduleList({ onAdd }: { onAdd(): void }) {
           title: text.none,
           hint: text.noneHint,
           action: { label: text.createFirst, onPress: onAdd },
-          otherAction: { label: text.useStandard, busy: addStandard.busy, onPress: () => addStandard.run({}) },
+          otherAction: { label: commonText.useStandardSet, busy: addStandard.busy, onPress: () => addStandard.run({}) },
         }}
       />
       {editor.item && <ScheduleDialog schedule={editor.item} onClose={editor.close} />}

@@ -3,11 +3,11 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { api, useAction, useOperationForm, useRead } from '#data';
-import { CheckboxField, commonText, DataList, editAction, FormDialog, TextField, type Column } from '#ui';
+import { CheckboxField, type Column, commonText, DataList, editAction, FormDialog, TextField } from '#ui';
 import { text } from './text';
 
 const columns: Column<AccountMapping>[] = [
-  { title: text.component, value: ({ label }) => label },
+  { title: commonText.component, value: ({ label }) => label },
   { title: text.side, value: ({ side }) => text.sides[side], tone: () => 'neutral', onPhone: 'aside' },
   { title: text.code, value: ({ code }) => code },
   { title: text.account, value: ({ name }) => name, width: 2 },

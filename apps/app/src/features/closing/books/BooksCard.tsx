@@ -3,16 +3,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { api, useDownload } from '#data';
-import { Card, ListRow, Menu, usePreferences } from '#ui';
+import { Card, ListRow, Menu, sheetFormatActions, usePreferences } from '#ui';
 import { text } from './text';
 
 export function BooksCard({ period }: { period: Period }) {
   const { language } = usePreferences();
   const { run, busy } = useDownload(api.closing.downloadRegister);
-  const formats = [
-    { label: 'Excel (XLSX)', onPress: () => run({ period, language, format: 'xlsx' }) },
-    { label: 'CSV', onPress: () => run({ period, language, format: 'csv' }) },
-  ];
+  const formats = sheetFormatActions((format) => run({ period, language, format }));
   return (
     <Card title={text.books} gap={1}>
       <ListRow

@@ -1,7 +1,7 @@
 import type { Texts } from '@cloud-hr/rules/text';
 
 export const text = {
-  books: { id: 'Pembukuan', en: 'The books' },
+  books: { id: 'Pembukuan', en: 'Accounting' },
   journal: { id: 'Jurnal gaji', en: 'Payroll journal' },
   journalHint: {
     id: 'Seimbang per unit, dengan akun per komponen',
@@ -16,7 +16,6 @@ export const text = {
   accounts: { id: 'Pemetaan akun', en: 'Accounts' },
   none: { id: 'Belum ada jurnal pada bulan ini', en: 'This month has no journal yet' },
   noneHint: { id: 'Jurnal dibuat dari penggajian yang sudah dikunci.', en: 'It is made from locked runs.' },
-  component: { id: 'Komponen', en: 'Component' },
   side: { id: 'Posisi', en: 'Side' },
   sides: { debit: { id: 'Debit', en: 'Debit' }, credit: { id: 'Kredit', en: 'Credit' } },
   code: { id: 'Kode akun', en: 'Account code' },

@@ -18,7 +18,7 @@ function FileRow({ period, form, people, incomplete, tax }: CoretaxCheck['files'
     <ListRow
       icon={FileCode}
       title={joinWordings([form, coretaxFormLabels[form]])}
-      detail={joinWordings([text.people(people), formatRupiah(tax)], ', ')}
+      detail={joinWordings([commonText.people(people), formatRupiah(tax)], ', ')}
       aside={
         <IconButton
           icon={Download}

@@ -18,7 +18,6 @@ export const text = {
     id: 'Bulan ini lebih setor. Kompensasikan ke masa pajak berikutnya.',
     en: 'This month is overpaid. Set it against later months.',
   },
-  people: (count: number) => ({ id: `${groupDigits(count)} orang`, en: plural(count, 'person', 'people') }),
   download: (form: string) => ({ id: `Unduh XML ${form}`, en: `Download the ${form} XML` }),
   leaveOut: {
     title: { id: 'Unduh berkas yang belum lengkap?', en: 'Download an incomplete file?' },

@@ -20,7 +20,7 @@ export function NewFileDialog({ payments: { runs, lastUsed }, onClose }: { payme
         form={form}
         name="runId"
         label={text.run}
-        options={unpaid.map((run) => ({ value: run.id, label: run.name, detail: text.unpaid(run.unpaid) }))}
+        options={unpaid.map((run) => ({ value: run.id, label: run.name, detail: commonText.people(run.unpaid) }))}
         onChanged={(runId) => form.setValue('transferDate', dateFor(runId))}
       />
       <SelectField

@@ -6,7 +6,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { api, useOperationForm, usePagedList } from '#data';
-import { commonText, DataList, FormDialog, Notice, Screen, TextField, type Column } from '#ui';
+import { type Column, commonText, DataList, FormDialog, Notice, Screen, TextField } from '#ui';
 import { Footnote } from '../Reconciliation';
 import { text } from './text';
 import { useFileDownload } from './useFileDownload';
@@ -15,6 +15,7 @@ const columnsWith = (total?: number): Column<Payment>[] => [
   {
     title: commonText.name,
     value: ({ name }) => name,
+    avatar: ({ name }) => name,
     detail: ({ employeeNumber, withdrawn }) =>
       withdrawn ? joinWordings([text.withdrawn, withdrawn], ': ') : employeeNumber,
   },
@@ -27,7 +28,7 @@ const columnsWith = (total?: number): Column<Payment>[] => [
   },
   { title: text.reference, value: ({ reference }) => reference, width: 1.4, onPhone: 'hidden' },
   {
-    title: text.amount,
+    title: commonText.amount,
     value: ({ amount, withdrawn }) => (withdrawn ? null : amount),
     kind: 'money',
     total,

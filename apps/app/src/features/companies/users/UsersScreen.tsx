@@ -5,19 +5,7 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { api, useAction, usePagedList, useSession } from '#data';
-import {
-  Chip,
-  commonText,
-  DataList,
-  Row,
-  Screen,
-  Select,
-  useEditor,
-  useIsWide,
-  useUrlParam,
-  type Column,
-  type Tone,
-} from '#ui';
+import { Chips, type Column, commonText, DataList, Screen, Select, type Tone, useEditor, useUrlParam } from '#ui';
 import { text } from './text';
 import { InviteDialog, RolesDialog } from './UserDialogs';
 
@@ -31,27 +19,20 @@ const roleTones: Record<Role, Tone> = {
 
 const rolesOf = ({ currentRoles }: CompanyUser) => roles.filter((role) => currentRoles.includes(role));
 
-function RoleChips({ user }: { user: CompanyUser }) {
-  return (
-    <Row wrap gap={1} justify={useIsWide() ? 'flex-start' : 'flex-end'} style={{ maxWidth: '100%' }}>
-      {rolesOf(user).map((role) => (
-        <Chip key={role} label={roleLabels[role]} tone={roleTones[role]} />
-      ))}
-    </Row>
-  );
-}
-
 const columns: Column<CompanyUser>[] = [
   {
     title: userLabels.name,
     value: ({ name, isCaller }) => (isCaller ? text.you(name) : name),
     detail: ({ address }) => address,
+    avatar: ({ name }) => name,
   },
   { title: userLabels.address, value: ({ address }) => address, hidden: true },
   {
     title: userLabels.roles,
     value: (user) => joinWordings(rolesOf(user).map((role) => roleLabels[role])),
-    render: (user) => <RoleChips user={user} />,
+    render: (user) => (
+      <Chips chips={rolesOf(user).map((role) => ({ label: roleLabels[role], tone: roleTones[role] }))} />
+    ),
     width: 3,
   },
 ];
@@ -87,7 +68,7 @@ export function UsersScreen() {
         source={users}
         columns={columns}
         filters={
-          <Select<GrantedRole>
+          <Select
             label={userLabels.roles}
             blank={text.allRoles}
             options={grantedRoles.map((value) => ({ value, label: roleLabels[value] }))}

@@ -7,7 +7,9 @@ import { api, useCompany, useOperationForm, type FormValues } from '#data';
 import {
   Choice,
   Columns,
+  commonText,
   DateField,
+  type Form,
   FormDialog,
   MoneyField,
   Notice,
@@ -15,7 +17,6 @@ import {
   RateField,
   SelectField,
   useOverlays,
-  type Form,
 } from '#ui';
 import { text } from './text';
 
@@ -71,7 +72,7 @@ export function AmountDialog({ title, components, componentId, employeeId, audie
         <SelectField
           form={form}
           name="componentId"
-          label={text.component}
+          label={commonText.component}
           options={recurring.map(({ id, name, kind }) => ({
             value: id,
             label: name,

@@ -8,7 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { api, usePagedList, useRead } from '#data';
 import { PeopleField, peopleText, personColumns, PositionField, UnitField, UnitFilter } from '#features/people';
-import { DataList, editAction, optionsFrom, Screen, SelectField, useUrlParam } from '#ui';
+import { commonText, DataList, editAction, optionsFrom, Screen, SelectField, useUrlParam } from '#ui';
 import { AmountDialog, type AmountForm } from './AmountDialog';
 import { HistoryDialog } from './HistoryDialog';
 import { text } from './text';
@@ -40,7 +40,7 @@ export function RecipientsScreen() {
   const [dialog, setDialog] = useState<{ person?: Person; isHistory?: boolean }>();
   const { person, isHistory } = dialog ?? {};
   const close = () => setDialog(undefined);
-  const title = component?.name ?? text.component;
+  const title = component?.name ?? commonText.component;
 
   return (
     <Screen

@@ -29,7 +29,6 @@ export const text = {
     id: `Tersimpan untuk ${people} orang`,
     en: `Saved for ${plural(people, 'person', 'people')}`,
   }),
-  component: { id: 'Komponen', en: 'Component' },
   audience: { id: 'Untuk siapa', en: 'For whom' },
   audienceHint: {
     id: 'Berlaku bagi karyawan yang ada sekarang. Karyawan baru perlu ditetapkan sendiri.',

@@ -9,16 +9,15 @@ import {
 } from '@cloud-hr/rules/compensation';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
 import { api, useAction } from '#data';
-import { commonText, DataList, editAction, Notice, type Column, type Loadable } from '#ui';
+import { archiveAction, type Column, commonText, DataList, editAction, type Loadable, Notice } from '#ui';
 import { text } from './text';
 
 const columns: Column<PayComponent & { name: Wording; archived?: boolean }>[] = [
   {
-    title: text.component,
+    title: commonText.component,
     value: ({ name }) => name,
     detail: ({ source, nonCash }) => joinWordings([componentSourceLabels[source], nonCash && text.paidByCompany]),
   },
@@ -66,18 +65,14 @@ export function OwnComponents({ components, onAdd, onEdit }: OwnComponentsProps)
       actions={(component) => [
         takesAmounts(component) && { label: text.amounts, icon: Users, onPress: () => openAmounts(component) },
         editAction(() => onEdit(component)),
-        {
-          label: component.archived ? text.restore : text.archive,
-          icon: Archive,
-          onPress: () => archive.run({ id: component.id, archived: !component.archived }),
-        },
+        archiveAction(component.archived, (archived) => archive.run({ id: component.id, archived })),
       ]}
       empty={{
         icon: SlidersHorizontal,
         title: text.none,
         hint: text.noneHint,
         action: { label: text.createFirst, onPress: onAdd },
-        otherAction: { label: text.useStandardSet, busy: addStandard.busy, onPress: () => addStandard.run({}) },
+        otherAction: { label: commonText.useStandardSet, busy: addStandard.busy, onPress: () => addStandard.run({}) },
       }}
     />
   );

@@ -2,7 +2,6 @@ import type { Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   components: { id: 'Komponen gaji', en: 'Pay components' },
-  component: { id: 'Komponen', en: 'Component' },
   add: { id: 'Tambah komponen', en: 'Add component' },
   edit: { id: 'Ubah komponen', en: 'Edit component' },
   none: { id: 'Belum ada tunjangan atau potongan', en: 'No allowances or deductions yet' },
@@ -11,7 +10,6 @@ export const text = {
     en: "Base salary, overtime, THR, BPJS, loans and PPh 21 are built in. Add your company's other components here.",
   },
   createFirst: { id: 'Buat komponen pertama', en: 'Create first component' },
-  useStandardSet: { id: 'Pakai set standar Indonesia', en: 'Use the Indonesian standard set' },
   builtInHint: {
     id: 'Setiap perusahaan memiliki komponen ini. Perlakuannya mengikuti peraturan, dan tarifnya ada di Tabel peraturan.',
     en: 'Every company has these. The law sets how they are treated, and their rates are under Legal tables.',
@@ -20,8 +18,6 @@ export const text = {
   amounts: { id: 'Jumlah per karyawan', en: 'Amounts by person' },
   notTaxed: { id: 'Tidak memengaruhi pajak', en: 'No effect on tax' },
   paidByCompany: { id: 'Ditanggung perusahaan', en: 'Paid by the company' },
-  archive: { id: 'Arsipkan', en: 'Archive' },
-  restore: { id: 'Pulihkan', en: 'Restore' },
   wageHint: {
     id: 'Upah pokok dan tunjangan tetap menjadi dasar lembur, BPJS, THR, dan pesangon.',
     en: 'Overtime, BPJS, THR and severance rest on base pay and fixed allowances.',

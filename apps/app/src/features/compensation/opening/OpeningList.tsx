@@ -3,11 +3,10 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { abbreviated, addPeriods, monthName, monthOf, type Period } from '@cloud-hr/rules/time';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { api, usePagedList } from '#data';
+import { api, usePagedList, useUrlYear } from '#data';
 import { personColumns } from '#features/people';
-import { DataList, Notice, YearStepper, type Column } from '#ui';
+import { type Column, commonText, DataList, Notice, YearStepper } from '#ui';
 import { text } from './text';
-import { useTaxYear } from './useTaxYear';
 
 /** `Jan–Mar, Mei`, so that a missing month shows. */
 function describeMonths(periods: Period[]) {
@@ -29,10 +28,10 @@ const columns: Column<OpeningSummary>[] = [
 ];
 
 export function OpeningList() {
-  const [year, setYear] = useTaxYear();
+  const [year, setYear] = useUrlYear();
   return (
     <>
-      <Notice action={{ label: text.import, href: '/imports/opening' }}>{text.intro}</Notice>
+      <Notice action={{ label: commonText.importFromExcel, href: '/imports/opening' }}>{text.intro}</Notice>
       <DataList
         searchable
         title={text.title}

@@ -6,23 +6,11 @@ import { useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { api, useAction, useRead } from '#data';
-import {
-  commonText,
-  DataList,
-  deleteAction,
-  editAction,
-  Loaded,
-  Row,
-  Screen,
-  Section,
-  YearStepper,
-  type Column,
-} from '#ui';
+import { api, useAction, useRead, useUrlYear } from '#data';
+import { commonText, DataList, deleteAction, editAction, Loaded, Row, Screen, YearStepper, type Column } from '#ui';
 import { EarlierEmployerCard } from './EarlierEmployerCard';
 import { OpeningDialog } from './OpeningDialog';
 import { text } from './text';
-import { useTaxYear } from './useTaxYear';
 
 const money = { kind: 'money', total: true } as const;
 
@@ -35,7 +23,7 @@ const columns: Column<OpeningMonth>[] = [
 
 export function OpeningScreen() {
   const { employeeId } = useLocalSearchParams<{ employeeId: string }>();
-  const [year, setYear] = useTaxYear();
+  const [year, setYear] = useUrlYear();
   const opening = useRead(api.compensation.getOpening, { employeeId, year });
   const remove = useAction(api.compensation.deleteOpening, { done: commonText.deleted });
   const [dialog, setDialog] = useState<{ month?: OpeningMonth }>();
@@ -61,21 +49,21 @@ export function OpeningScreen() {
           const proposed = { ...last, period: lacking ?? last?.period ?? first };
           return (
             <>
-              <Section title={text.paidElsewhere}>
-                <DataList
-                  title={text.paidElsewhere}
-                  source={{ data: months }}
-                  columns={columns}
-                  onOpen={(month) => setDialog({ month })}
-                  actions={(month) => [
-                    editAction(() => setDialog({ month })),
-                    deleteAction(formatPeriod(month.period), text.deleteEffect, (question) =>
-                      remove.run({ employeeId, period: month.period }, question),
-                    ),
-                  ]}
-                  empty={{ icon: History, title: text.noMonths, hint: text.noMonthsHint }}
-                />
-              </Section>
+              <DataList
+                showsTitle
+                title={text.paidElsewhere}
+                source={{ data: months }}
+                columns={columns}
+                onOpen={(month) => setDialog({ month })}
+                actions={(month) => [
+                  editAction(() => setDialog({ month })),
+                  deleteAction(formatPeriod(month.period), text.deleteEffect, (question) =>
+                    remove.run({ employeeId, period: month.period }, question),
+                  ),
+                ]}
+                empty={{ icon: History, title: text.noMonths, hint: text.noMonthsHint }}
+              />
+
               {(yearOf(employee.joinDate) === year || earlierEmployer) && (
                 <EarlierEmployerCard employeeId={employeeId} year={year} employer={earlierEmployer} />
               )}

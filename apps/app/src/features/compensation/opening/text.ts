@@ -6,7 +6,6 @@ export const text = {
     id: 'Mulai memakai Cloud HR di tengah tahun? Isi bulan yang dibayar di sistem lama agar pajak Desember dan 1721-A1 mencakup setahun penuh. Bulan itu tidak dibayar lagi.',
     en: "Moving in mid-year? Enter the months that your old system paid, so that December's tax and form 1721-A1 cover the whole year. They are not paid again.",
   },
-  import: { id: 'Impor dari Excel', en: 'Import from Excel' },
   nobody: { id: 'Tidak ada karyawan pada tahun ini', en: 'Nobody was employed in this year' },
   month: { id: 'Bulan', en: 'Month' },
   months: { id: 'Bulan yang diisi', en: 'Months entered' },

@@ -63,7 +63,7 @@ export function AssessmentList({
     <>
       {createActing && <Button {...createActing} />}
       {!personId && (
-        <Select<AssessmentType>
+        <Select
           label={text.type}
           blank={text.allTypes}
           options={optionsFrom(assessmentTypeLabels)}

@@ -65,7 +65,7 @@ export function EnrollmentList({
       ]}
       filters={
         !employeeId && (
-          <Select<EnrollmentStatus>
+          <Select
             label={commonText.status}
             blank={commonText.allStatuses}
             options={optionsFrom(enrollmentStatusLabels)}

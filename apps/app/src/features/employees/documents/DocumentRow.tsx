@@ -5,19 +5,17 @@ import { localDateAt } from '@cloud-hr/rules/time';
 import Download from 'lucide-react-native/icons/download';
 import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
 import { api, useAction, useCompany, useDownload } from '#data';
-import { PrivateImage } from '#features/files';
-import { Button, Chip, commonText, deleteAction, Dialog, editAction, ListRow, useIsWide } from '#ui';
+import { useFileOpener } from '#features/files';
+import { Chip, commonText, deleteAction, editAction, ListRow, useIsWide } from '#ui';
 import { urgencyOf } from '../standing';
 import { text } from './text';
 
-/** A picture opens in place. A PDF goes to the device's own viewer. */
 export function DocumentRow({ item, onEdit }: { item: EmployeeDocument; onEdit(): void }) {
   const { id, expiresOn, canChange } = item;
   const { today, timeZone } = useCompany();
   const isWide = useIsWide();
-  const [isViewing, setViewing] = useState(false);
+  const opener = useFileOpener(api.employees.downloadDocument);
   const file = useDownload(api.employees.downloadDocument);
   const remove = useAction(api.employees.deleteDocument, { done: commonText.deleted });
 
@@ -32,18 +30,14 @@ export function DocumentRow({ item, onEdit }: { item: EmployeeDocument; onEdit()
         title={name}
         detail={expiresOn ? text.validUntil(expiresOn) : text.uploadedOn(localDateAt(item.uploadedAt, timeZone))}
         aside={urgency && <Chip {...urgency} />}
-        onPress={isPicture ? () => setViewing(true) : download.onPress}
+        onPress={() => opener.open(item.fileName, { id })}
         actions={[
           download,
           canChange && editAction(onEdit),
           canChange && deleteAction(name, text.deleteEffect, (question) => remove.run({ id }, question)),
         ]}
       />
-      {isViewing && (
-        <Dialog wide title={name} onClose={() => setViewing(false)} footer={<Button {...download} />}>
-          <PrivateImage operation={api.employees.downloadDocument} input={{ id }} label={name} height={440} />
-        </Dialog>
-      )}
+      {opener.dialog}
     </>
   );
 }

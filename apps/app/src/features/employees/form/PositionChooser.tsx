@@ -1,65 +1,23 @@
 import { employeeLabels } from '@cloud-hr/contract/employees';
-import { positionLabels } from '@cloud-hr/contract/organization';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { api, useOperationForm, useRead } from '#data';
-import { PositionField, UnitField } from '#features/people';
-import { Button, FormDialog, Notice, NumberField, Row, Stack, TextField } from '#ui';
+import { api, useRead } from '#data';
+import { PositionDialog } from '#features/organization';
+import { PositionField } from '#features/people';
+import { Button, Notice, Row, Stack } from '#ui';
 import type { FieldGroup } from './EmployeeForm';
 import { text } from './text';
-
-interface Creating {
-  onCreated(id: string): void;
-  onClose(): void;
-}
-
-function NewUnitDialog({ onCreated, onClose }: Creating) {
-  const form = useOperationForm(api.organization.createUnit, { onDone: ({ id }) => onCreated(id) });
-  return (
-    <FormDialog form={form} title={text.newUnit} onClose={onClose}>
-      <TextField form={form} name="name" label={text.unitName} hint={text.unitHint} autoFocus />
-    </FormDialog>
-  );
-}
-
-function NewPositionDialog({ hasUnits, onCreated, onClose }: Creating & { hasUnits: boolean }) {
-  const [needsUnit, setNeedsUnit] = useState(!hasUnits);
-  const form = useOperationForm(api.organization.createPosition, {
-    values: { grade: 1 },
-    onDone: ({ id }) => onCreated(id),
-  });
-
-  function chooseUnit(id: string) {
-    form.setValue('orgUnitId', id);
-    setNeedsUnit(false);
-  }
-
-  if (needsUnit)
-    return <NewUnitDialog onCreated={chooseUnit} onClose={hasUnits ? () => setNeedsUnit(false) : onClose} />;
-  return (
-    <FormDialog form={form} title={text.newPosition} onClose={onClose}>
-      <TextField form={form} name="title" label={positionLabels.title} autoFocus />
-      <NumberField form={form} name="grade" label={positionLabels.grade} />
-      <Stack gap={0}>
-        <UnitField form={form} name="orgUnitId" label={positionLabels.orgUnitName} />
-        <Row>
-          <Button variant="plain" icon={Plus} label={text.newUnit} onPress={() => setNeedsUnit(true)} />
-        </Row>
-      </Stack>
-    </FormDialog>
-  );
-}
 
 /** Chooses a position, or makes it and its unit on the spot, so that a new company never has to leave the form. */
 export function PositionChooser({ form }: FieldGroup) {
   const hasNoPositions = useRead(api.organization.listPositions, {}).data?.length === 0;
-  const hasUnits = useRead(api.organization.listUnits, {}).data?.length !== 0;
+  // The dialog starts from the units, so it waits for them.
+  const units = useRead(api.organization.listUnits, {}).data;
   const [isCreating, setCreating] = useState(false);
   const create = () => setCreating(true);
 
   function choose(id: string) {
     form.setValue('positionId', id, { shouldDirty: true, shouldValidate: true });
-    setCreating(false);
   }
 
   return (
@@ -73,7 +31,7 @@ export function PositionChooser({ form }: FieldGroup) {
           </Row>
         )}
       </Stack>
-      {isCreating && <NewPositionDialog hasUnits={hasUnits} onCreated={choose} onClose={() => setCreating(false)} />}
+      {isCreating && units && <PositionDialog onCreated={choose} onClose={() => setCreating(false)} />}
     </>
   );
 }

@@ -32,12 +32,6 @@ export const text = {
   },
   firstPosition: { id: 'Buat jabatan pertama', en: 'Create first position' },
   newPosition: { id: 'Jabatan baru', en: 'New position' },
-  newUnit: { id: 'Unit baru', en: 'New unit' },
-  unitName: { id: 'Nama unit', en: 'Unit name' },
-  unitHint: {
-    id: 'Bagian tempat jabatan ini berada, misalnya Produksi atau Keuangan.',
-    en: 'The part of the company that the position is in, such as Production or Finance.',
-  },
   ptkpHint: { id: 'Menurut keadaan pada 1 Januari.', en: 'As things stood on 1 January.' },
   npwpHint: { id: 'Kosongkan jika NIK dipakai sebagai NPWP.', en: 'Leave it empty if the NIK serves as the NPWP.' },
   byWorkerType: { id: 'Ikuti status kerja', en: 'Follow the worker type' },

@@ -45,7 +45,7 @@ export function MovementDialog({ employee, type, draft, onClose }: MovementDialo
   return (
     <FormDialog form={form} title={title} submitLabel={submitLabel} danger={type === 'termination'} onClose={onClose}>
       <Fields form={form} employee={employee} />
-      <TextField form={form} name="note" label={text.note} hint={text.noteHint} optional />
+      <TextField form={form} name="note" label={commonText.note} hint={text.noteHint} optional />
       {type !== 'hire' && (
         <Button
           label={text.saveDraft}

@@ -18,6 +18,7 @@ import {
   Columns,
   commonText,
   DateField,
+  type Form,
   FormDialog,
   MoneyField,
   Notice,
@@ -25,7 +26,6 @@ import {
   SelectField,
   Text,
   TextField,
-  type Form,
 } from '#ui';
 import { ContractWarnings } from '../form/ContractWarnings';
 import { firstOfNextMonth } from './MovementDialog';
@@ -111,7 +111,7 @@ export function TransferDialog({ employee, sisters, onClose }: NextEmploymentPro
         </CompanyDataProvider>
       )}
       {reportsField && <PersonField form={form} {...reportsField} />}
-      <TextField form={form} name="note" label={text.note} hint={text.noteHint} optional />
+      <TextField form={form} name="note" label={commonText.note} hint={text.noteHint} optional />
     </FormDialog>
   );
 }

@@ -39,7 +39,6 @@ export const text = {
   newSalary: { id: 'Gaji pokok baru', en: 'New base salary' },
   unchanged: { id: 'Tidak berubah', en: 'No change' },
   now: (value: Wording) => joinWordings([{ id: 'Saat ini:', en: 'Now:' }, value], ' '),
-  note: { id: 'Catatan', en: 'Note' },
   noteHint: {
     id: 'Misalnya nomor SK. Hanya terlihat oleh admin.',
     en: 'Such as the number of the decision letter. Only admins see it.',

@@ -7,7 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { api, useCompany, usePagedList } from '#data';
 import { useEmployeeExport } from '#features/imports';
-import { DataList, Screen } from '#ui';
+import { commonText, DataList, Screen } from '#ui';
 import { NewEmployeeDialog } from '../form/NewEmployeeDialog';
 import { employeeColumns } from './columns';
 import { EmployeeFilters } from './EmployeeFilters';
@@ -23,7 +23,7 @@ export function EmployeesScreen() {
   const employees = usePagedList(api.employees.list, { ...filters, status: status === 'all' ? undefined : status });
   const [open, setOpen] = useState<'add' | 'invite'>();
   const close = () => setOpen(undefined);
-  const importing = canManage && { label: text.import, icon: FileUp, href: '/imports/employees' };
+  const importing = canManage && { label: commonText.importFromExcel, icon: FileUp, href: '/imports/employees' };
   const exporting = useEmployeeExport();
 
   return (

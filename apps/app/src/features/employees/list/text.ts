@@ -4,14 +4,13 @@ import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 export const text = {
   employees: { id: 'Karyawan', en: 'Employees' },
   add: { id: 'Tambah karyawan', en: 'Add employee' },
-  import: { id: 'Impor dari Excel', en: 'Import from Excel' },
-  reminders: { id: 'Akan berakhir', en: 'Running out' },
+  reminders: { id: 'Akan berakhir', en: 'Expiring soon' },
   none: { id: 'Belum ada karyawan', en: 'No employees yet' },
   noneHint: {
     id: 'Tambahkan satu per satu, atau impor semuanya sekaligus.',
     en: 'Add them one by one, or import them all at once.',
   },
-  createFirst: { id: 'Buat karyawan pertama', en: 'Create first employee' },
+  createFirst: { id: 'Tambah karyawan pertama', en: 'Create first employee' },
   statuses: {
     active: { id: 'Masih bekerja', en: 'Current' },
     inactive: { id: 'Sudah keluar', en: 'Former' },

@@ -35,6 +35,7 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
     <Screen
       title={fullName}
       subtitle={joinWordings([employee.number, employee.positionTitle, employee.orgUnitName])}
+      avatar={fullName}
       back={back}
       aside={<Chip {...employmentOn(today, employee)} />}
       action={isOwn ? { label: text.editContact, icon: Pencil, onPress: () => setEditingContact(true) } : moves.main}

@@ -1,12 +1,12 @@
 import type { LegalTableSummary } from '@cloud-hr/contract/law';
 import { yearOf } from '@cloud-hr/rules/time';
 import { api, useAction, useCompany, useRead } from '#data';
-import { Button, Card, commonText, Notice, Row, Stack } from '#ui';
+import { Card, commonText, Notice } from '#ui';
 import { text } from './text';
 
 export const LEGAL_TABLES = '/settings/legal-tables';
 
-export const needsFigure = (table: LegalTableSummary) => Boolean(table.lapsesOn ?? table.provisionalFrom);
+const needsFigure = (table: LegalTableSummary) => Boolean(table.lapsesOn ?? table.provisionalFrom);
 
 export function FigureNotice({ table, onEnter }: { table: LegalTableSummary; onEnter?(): void }) {
   const carryOn = useAction(api.law.carryOn, { done: commonText.saved });
@@ -15,17 +15,20 @@ export function FigureNotice({ table, onEnter }: { table: LegalTableSummary; onE
   if (!from) return null;
   const target = onEnter ? { onPress: onEnter } : { href: `${LEGAL_TABLES}/${table.table}?enter=yes` };
   return (
-    <Stack gap={2}>
-      <Notice tone={lapsesOn ? 'warning' : 'info'} title={table.title}>
-        {lapsesOn ? text.lapses(from) : text.carriedOn(from)}
-      </Notice>
-      <Row wrap>
-        <Button label={text.enterFigure} {...target} />
-        {lapsesOn !== null && (
-          <Button label={text.carryOn} busy={carryOn.busy} onPress={() => carryOn.run({ table: table.table })} />
-        )}
-      </Row>
-    </Stack>
+    <Notice
+      tone={lapsesOn ? 'warning' : 'info'}
+      title={table.title}
+      action={{ label: text.enterFigure, ...target }}
+      otherAction={
+        lapsesOn !== null && {
+          label: text.carryOn,
+          busy: carryOn.busy,
+          onPress: () => carryOn.run({ table: table.table }),
+        }
+      }
+    >
+      {lapsesOn ? text.lapses(from) : text.carriedOn(from)}
+    </Notice>
   );
 }
 

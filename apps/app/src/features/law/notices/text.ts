@@ -13,7 +13,7 @@ export const text = {
     en: `From ${formatDate(from).en} the old figure is carried on. Once you enter the new one, the next run settles the difference.`,
   }),
   enterFigure: { id: 'Isi angka baru', en: 'Enter the new figure' },
-  carryOn: { id: 'Pakai angka lama dahulu', en: 'Carry the last one on' },
+  carryOn: { id: 'Pakai angka lama dulu', en: 'Carry the last one on' },
   yearTitle: (year: number) => ({ id: `Tabel tahun pajak ${year}`, en: `Tables for tax year ${year}` }),
   yearBody: {
     id: 'Sebelum penggajian pertama tahun itu, pastikan TER, PTKP, iuran BPJS, dan upah minimum masih berlaku.',

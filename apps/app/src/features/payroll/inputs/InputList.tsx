@@ -1,9 +1,8 @@
 import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { LongList, Row, Select, space, Stack, Text, TextInput, useUrlParam } from '#ui';
+import { commonText, LongList, Row, Select, space, Stack, Text, TextInput, useUrlParam } from '#ui';
 import { cellOf, editOf, type SheetProps } from './cells';
-import { text } from './text';
 
 function AmountCell({ row, column, unsaved, readOnly, onEdit }: SheetProps & { row: InputRow; column: InputColumn }) {
   const [draft, setDraft] = useState<string>();
@@ -40,7 +39,7 @@ export function InputList(sheet: SheetProps) {
   const options = sheet.columns.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <Stack grow gap={2}>
-      <Select label={text.component} options={options} value={column.id} onChange={choose} />
+      <Select label={commonText.component} options={options} value={column.id} onChange={choose} />
       <LongList
         data={sheet.rows}
         extraData={[sheet.unsaved, column]}

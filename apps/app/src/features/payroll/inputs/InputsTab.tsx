@@ -5,10 +5,9 @@ import { useMemo } from 'react';
 import { api, useRead } from '#data';
 import {
   Button,
-  Card,
   Chip,
   commonText,
-  Empty,
+  EmptyCard,
   Loaded,
   matchesSearch,
   Notice,
@@ -57,11 +56,7 @@ function Sheet({ search, edits, ...sheet }: SheetSource) {
     [everyone, search],
   );
   if (rows.length > 0) return <Layout {...sheet} rows={rows} unsaved={edits.unsaved} onEdit={edits.edit} />;
-  return (
-    <Card padding={0}>
-      <Empty icon={SearchX} tone="neutral" title={text.nobody} />
-    </Card>
-  );
+  return <EmptyCard icon={SearchX} tone="neutral" title={text.nobody} />;
 }
 
 export function InputsTab({ run: { id, status, requestId }, edits }: { run: PayrollRun; edits: InputEdits }) {
@@ -73,12 +68,14 @@ export function InputsTab({ run: { id, status, requestId }, edits }: { run: Payr
   return (
     <Stack grow gap={3}>
       <Row wrap justify="space-between">
-        <Stack style={{ flexGrow: 1, flexBasis: 160, maxWidth: 280 }}>
+        <Stack style={{ flexGrow: 1, flexBasis: 160, maxWidth: isWide ? 280 : undefined }}>
           <SearchInput initial={search} onSearch={setSearch} />
         </Stack>
         <Row wrap>
           {(!readOnly || failure) && <SaveState {...edits} />}
-          {!readOnly && <Button icon={FileUp} label={text.import} href={`/imports/inputs?runId=${id}`} />}
+          {!readOnly && (
+            <Button icon={FileUp} label={commonText.importFromExcel} href={`/imports/inputs?runId=${id}`} />
+          )}
         </Row>
       </Row>
       {failure && (

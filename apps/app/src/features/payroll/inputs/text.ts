@@ -2,9 +2,7 @@ import { plural, type Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   inputs: { id: 'Input manual', en: 'Manual inputs' },
-  import: { id: 'Impor dari Excel', en: 'Import from Excel' },
   employee: { id: 'Karyawan', en: 'Employee' },
-  component: { id: 'Komponen', en: 'Component' },
   hint: {
     id: 'Angka yang diisi menggantikan hasil hitungan (abu-abu). Kosongkan sel untuk mengembalikannya. Tempel dari Excel: jika kolom pertamanya nomor karyawan, urutan baris bebas.',
     en: 'An amount replaces the calculated one (grey). Empty the cell to get that back. Paste from Excel: with employee numbers in the first column, rows can be in any order.',

@@ -24,8 +24,8 @@ export function AmountDialog({ slip: { runId, employeeId }, line, columns, onClo
   }));
   return (
     <FormDialog form={form} title={line?.name ?? text.enterAmount} onClose={onClose}>
-      {!line && <SelectField form={form} name="inputs.0.componentId" label={text.component} options={options} />}
-      <MoneyField form={form} name="inputs.0.amount" label={text.amount} hint={text.amountHint} signed />
+      {!line && <SelectField form={form} name="inputs.0.componentId" label={commonText.component} options={options} />}
+      <MoneyField form={form} name="inputs.0.amount" label={commonText.amount} hint={text.amountHint} signed />
       <TextField form={form} name="inputs.0.note" label={text.note} optional />
     </FormDialog>
   );

@@ -3,22 +3,20 @@ import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { api, useAction, useDownload, useRead } from '#data';
-import { useServices } from '#services';
-import { Chip, Loaded, Notice, Screen, usePreferences, type Action } from '#ui';
+import { api, useAction, useDownload, usePrint, useRead } from '#data';
+import { type Action, Chip, Loaded, Notice, Screen, usePreferences } from '#ui';
 import { AmountDialog } from './AmountDialog';
 import { ChoicesDialog } from './ChoicesDialog';
 import { PayslipBody } from './PayslipBody';
 import { text } from './text';
 
 function usePdfActions(id: string): { download: Action; print: Action | false } {
-  const [{ files }, { language }] = [useServices(), usePreferences()];
+  const { language } = usePreferences();
   const download = useDownload(api.payroll.downloadPayslip);
-  const print = useAction(api.payroll.downloadPayslip, { quiet: true, onDone: (file) => files.print?.(file as File) });
+  const printAction = usePrint(api.payroll.downloadPayslip);
   return {
     download: {
       label: text.downloadPdf,
@@ -26,11 +24,7 @@ function usePdfActions(id: string): { download: Action; print: Action | false } 
       busy: download.busy,
       onPress: () => download.run({ id, language }),
     },
-    print: files.print !== undefined && {
-      label: text.print,
-      icon: Printer,
-      onPress: () => print.run({ id, language }),
-    },
+    print: printAction({ id, language }),
   };
 }
 

@@ -8,7 +8,6 @@ export const text = {
     en: 'A payslip appears here as soon as its run is locked.',
   },
   downloadPdf: { id: 'Unduh PDF', en: 'Download PDF' },
-  print: { id: 'Cetak', en: 'Print' },
   preview: { id: 'Pratinjau', en: 'Preview' },
   tapHint: {
     id: 'Ketuk sebuah baris untuk melihat cara menghitungnya.',
@@ -26,8 +25,6 @@ export const text = {
   collect: { id: 'Tagih terpisah', en: 'Collect separately' },
   enterAmount: { id: 'Isi jumlah', en: 'Enter an amount' },
   changeAmount: { id: 'Ubah jumlah', en: 'Change the amount' },
-  component: { id: 'Komponen', en: 'Component' },
-  amount: { id: 'Jumlah', en: 'Amount' },
   amountHint: {
     id: 'Menggantikan hasil hitungan pada penggajian ini saja. Kosongkan untuk mengembalikannya.',
     en: 'Replaces the calculated amount in this run only. Leave it empty to get that back.',

@@ -1,7 +1,7 @@
 import { totalLabels, type ComponentTotal, type PayrollRun } from '@cloud-hr/contract/payroll';
 import { slipSectionLabels } from '@cloud-hr/rules/payslip';
 import { api, useRead } from '#data';
-import { DataList, Text, type Column } from '#ui';
+import { type Column, commonText, DataList, Text } from '#ui';
 import { emptyRun } from './emptyRun';
 import { formatChange } from './formatChange';
 import { text } from './text';
@@ -9,7 +9,7 @@ import { text } from './text';
 const changeOf = ({ amount, previous }: ComponentTotal) => amount - (previous ?? 0);
 
 const columns: Column<ComponentTotal>[] = [
-  { title: text.component, value: ({ name }) => name, detail: ({ section }) => slipSectionLabels[section] },
+  { title: commonText.component, value: ({ name }) => name, detail: ({ section }) => slipSectionLabels[section] },
   { title: totalLabels.people, value: ({ people }) => people, kind: 'number', onPhone: 'hidden' },
   { title: text.thisRun, value: ({ amount }) => amount, kind: 'money', onPhone: 'aside' },
 ];
@@ -29,6 +29,7 @@ export function ComponentsTab({ run }: { run: PayrollRun }) {
   const isCompared = totals.data?.some(({ previous }) => previous !== null);
   return (
     <DataList
+      searchable
       title={text.components}
       source={totals}
       columns={isCompared ? [...columns, ...comparison] : columns}

@@ -9,6 +9,7 @@ import { api, useAction, useCompany, useOperationForm, useRead } from '#data';
 import {
   CheckboxField,
   ChoiceField,
+  commonText,
   DateField,
   FormDialog,
   MonthField,
@@ -33,7 +34,7 @@ function useHolidayOptions(period: Period | null) {
     .filter(({ holiday }) => period && periodOf(holiday) <= addPeriods(period, 3))
     .map(({ holiday, name, unpaid }) => ({
       value: holiday,
-      label: joinWordings([name, formatDate(holiday), text.people(unpaid)]),
+      label: joinWordings([name, formatDate(holiday), commonText.people(unpaid)]),
     }));
 }
 

@@ -6,7 +6,7 @@ import Diff from 'lucide-react-native/icons/diff';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { api, useAction, usePagedList } from '#data';
 import { personColumns } from '#features/people';
-import { Chip, Columns, DataList, Dialog, Divider, Stack, Stat, Text, useEditor, type Column } from '#ui';
+import { Chip, type Column, Columns, commonText, DataList, Dialog, Divider, Stack, Stat, Text, useEditor } from '#ui';
 import { AmountRow } from '../payslips/AmountRow';
 import { emptyRun } from './emptyRun';
 import { formatChange } from './formatChange';
@@ -17,7 +17,7 @@ type Totals = NonNullable<PayrollRun['totals']>;
 function RunTotals({ net, people, pph21, taxableGross, bpjsEmployee, bpjsEmployer, employerCost, gross }: Totals) {
   return (
     <Columns minWidth={160} gap={3}>
-      <Stat label={totalLabels.net} value={formatRupiah(net)} detail={text.people(people)} color="accent" />
+      <Stat label={totalLabels.net} value={formatRupiah(net)} detail={commonText.people(people)} color="accent" />
       <Stat label={totalLabels.pph21} value={formatRupiah(pph21)} detail={text.taxedOn(formatRupiah(taxableGross))} />
       <Stat
         label={text.bpjs}
@@ -70,7 +70,7 @@ function columnsFor(totals: Totals | null): Column<PreviewRow>[] {
       kind: 'money',
       sort: 'change',
       render: Change,
-      width: 2,
+      width: 1.7,
     },
     {
       title: text.causes,

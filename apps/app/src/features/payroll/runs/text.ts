@@ -91,7 +91,6 @@ export const text = {
   checks: { id: 'Temuan', en: 'Checks' },
   inputs: { id: 'Input', en: 'Inputs' },
   components: { id: 'Komponen', en: 'Components' },
-  component: { id: 'Komponen', en: 'Component' },
   thisRun: { id: 'Penggajian ini', en: 'This run' },
   lastMonth: { id: 'Bulan lalu', en: 'Last month' },
   change: { id: 'Selisih', en: 'Change' },
@@ -100,10 +99,6 @@ export const text = {
   moreCauses: (count: number) => ({ id: `+${count} lainnya`, en: `+${count} more` }),
   bpjs: { id: 'Iuran BPJS', en: 'BPJS contributions' },
   bpjsShare: (amount: string) => ({ id: `Perusahaan ${amount}`, en: `Company ${amount}` }),
-  people: (count: number) => ({
-    id: `${groupDigits(count)} orang`,
-    en: `${groupDigits(count)} ${count === 1 ? 'person' : 'people'}`,
-  }),
   taxedOn: (amount: string) => ({ id: `Bruto pajak ${amount}`, en: `Taxable gross ${amount}` }),
   grossOf: (amount: string) => ({ id: `Bruto ${amount}`, en: `Gross ${amount}` }),
   notCalculated: { id: 'Belum dihitung', en: 'Not calculated yet' },

@@ -5,5 +5,4 @@ export const text = {
   hint: { id: 'Untuk SPT Tahunan Anda.', en: 'For your annual tax return.' },
   correction: (version: number) => ({ id: `Pembetulan ke-${version}`, en: `Correction ${version}` }),
   superseded: { id: 'Sudah diganti', en: 'Replaced' },
-  print: { id: 'Cetak', en: 'Print' },
 } satisfies Texts;

@@ -1,0 +1,3 @@
+import { onDemand } from '#ui';
+
+export const PositionDialog = onDemand(() => import('./screens'), 'PositionDialog');

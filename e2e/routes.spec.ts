@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+import { readdirSync } from 'node:fs';
+import { seedDemo } from '../apps/server/dev/demo';
+import type { DemoCompany } from '../apps/server/dev/demo/group';
+import { fromServerRoot } from '../apps/server/dev/source-layout';
+import { expect, openAs, test, TODAY, violationsOn, whenLoaded } from './support';
+
+const files = readdirSync(fromServerRoot('../app/src/app'), { recursive: true, encoding: 'utf8' })
+  .map((file) => file.replaceAll('\\', '/'))
+  .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'));
+
+const routeOf = (file: string) => `/${file}`.replace(/\/\(.*?\)|\/index\.tsx$|\.tsx$/g, '') || '/';
+
+/** What stands for the parameters of each route that has any. */
+async function parametersIn({ admin, idOf }: DemoCompany): Promise<Record<string, string[]>> {
+  const first = (list) => [(list.items ?? list)[0].id];
+  const runs = (await admin.payroll.listRuns()).items.filter(({ kind }) => kind === 'regular');
+  const [open, locked] = ['calculated', 'locked'].map((wanted) => runs.find(({ status }) => status === wanted));
+  const months = await Promise.all(runs.map(({ period }) => admin.closing.getPayments({ period })));
+  const employee = [idOf('Siti Rahayu')];
+  return {
+    '/appraisal-cycles/[id]': first(await admin.appraisal.listCycles()),
+    '/appraisals/[id]': first(await admin.appraisal.list()),
+    '/closing/payment-files/[id]': first(months.flatMap((month) => month.files)),
+    '/development-setup/programs/[id]': first(await admin.development.listPrograms()),
+    '/development/assessments/[id]': first(await admin.development.listAssessments()),
+    '/development/enrollments/[id]': first(await admin.development.listEnrollments()),
+    '/development/mentoring/[id]': first(await admin.development.listMentorships()),
+    '/employees/[id]': employee,
+    '/imports/[kind]': ['employees'],
+    '/loans/[id]': first(await admin.loans.list()),
+    '/payroll-setup/components/[id]': first(await admin.compensation.listComponents()),
+    '/payroll-setup/opening/[employeeId]': employee,
+    '/payroll/[id]': [open.id],
+    '/payroll/[id]/[payslipId]': [open.id, ...first(await admin.payroll.listRunPayslips({ id: open.id }))],
+    '/payslips/[payslipId]': first(await admin.payroll.listRunPayslips({ id: locked.id })),
+    '/requests/[id]': first(await admin.requests.list()),
+    '/settings/legal-tables/[table]': ['pasal17'],
+    '/team-development/[employeeId]': employee,
+  };
+}
+
+/** Moves within the app, which costs a fraction of loading it again. */
+function moveTo(page: Page, path: string) {
+  return page.evaluate(async (next) => {
+    history.pushState(null, '', next);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise(requestAnimationFrame);
+  }, path);
+}
+
+test('every route opens on the demo data, with no axe violation', async ({ page, server }) => {
+  test.slow();
+  const { factory } = await seedDemo(server, TODAY);
+  const parameters = await parametersIn(factory);
+  expect(
+    files
+      .map(routeOf)
+      .filter((route) => route.includes('['))
+      .sort(),
+  ).toEqual(Object.keys(parameters).sort());
+
+  async function check(routes: string[]) {
+    for (const route of routes) {
+      const values = [...(parameters[route] ?? [])];
+      const path = route.replace(/\[\w+\]/g, () => values.shift());
+      await whenLoaded(page);
+      if (new URL(page.url()).pathname !== path) {
+        const former = await page.locator('main').elementHandle();
+        await moveTo(page, path);
+        await former.waitForElementState('hidden');
+      }
+      // The sidebar is the same everywhere.
+      expect.soft(await violationsOn(page, route === '/' ? undefined : 'nav'), route).toEqual([]);
+      expect.soft(await page.locator('main').innerText(), route).not.toMatch(/could not be loaded|do not have access/);
+    }
+  }
+
+  const isSignedOut = (file: string) => file.startsWith('(signed-out)');
+  await page.goto(`${server.url}/sign-in`);
+  await check(files.filter(isSignedOut).map(routeOf));
+  await openAs(page, factory.admin);
+  await check(files.filter((file) => !isSignedOut(file)).map(routeOf));
+});
