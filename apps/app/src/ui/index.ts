@@ -26,6 +26,7 @@ export * from './forms/Form';
 export * from './forms/ItemTools';
 export * from './forms/MonthSelectField';
 export * from './forms/RateField';
+export * from './forms/useSavedValues';
 export * from './inputs/Checkbox';
 export * from './inputs/Choice';
 export * from './inputs/DateInput';

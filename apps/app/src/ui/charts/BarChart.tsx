@@ -31,7 +31,7 @@ interface BarChartProps {
 
 const MIN_COLUMN_WIDTH = 34;
 
-export function Legend({ series }: { series: Series[] }) {
+function Legend({ series }: { series: Series[] }) {
   const colors = useColors();
   return (
     <Row wrap style={{ columnGap: space(4) }}>

@@ -21,6 +21,21 @@ export interface FieldProps<Values extends FieldValues> {
   onChanged?(value: unknown): void;
 }
 
+export function FieldLabel({ label, optional }: { label: Wording; optional?: boolean }) {
+  return (
+    <Row>
+      <Text variant="small" strong>
+        {label}
+      </Text>
+      {optional && (
+        <Text variant="small" color="muted">
+          {uiText.optional}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
 /** Binds any input to a form, with its label above and its message below. */
 export function Field<Values extends FieldValues, Value>({
   form,
@@ -50,18 +65,7 @@ export function Field<Values extends FieldValues, Value>({
   const message = fieldState.error?.message ?? fieldState.error?.root?.message;
   return (
     <Stack gap={1}>
-      {!hideLabel && (
-        <Row>
-          <Text variant="small" strong>
-            {label}
-          </Text>
-          {optional && (
-            <Text variant="small" color="muted">
-              {uiText.optional}
-            </Text>
-          )}
-        </Row>
-      )}
+      {!hideLabel && <FieldLabel label={label} optional={optional} />}
       {children({ label, value, onChange, onBlur, focusRef, disabled, onSubmit: form.submit, errorId: message && id })}
       {hint !== undefined && !message && (
         <Text variant="small" color="muted">

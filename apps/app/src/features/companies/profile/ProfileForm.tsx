@@ -1,21 +1,14 @@
 import { companyLabels, type CompanyProfile } from '@cloud-hr/contract/companies';
 import { riskClassLabels } from '@cloud-hr/rules/worker';
-import { useEffect, useEffectEvent } from 'react';
 import { api, useOperationForm, useSession } from '#data';
-import { Card, Columns, commonText, FormFailure, optionsFrom, SelectField, TextField } from '#ui';
+import { Card, Columns, commonText, FormFailure, optionsFrom, SelectField, TextField, useSavedValues } from '#ui';
 import { LogoPicker } from './LogoPicker';
 import { text } from './text';
 
-/** Follows the saved profile as it loads or changes, until the user starts typing. */
 export function useProfileForm(profile: CompanyProfile | undefined) {
   const { refresh } = useSession();
   const form = useOperationForm(api.companies.update, { values: profile, done: commonText.saved, onDone: refresh });
-  const takeIn = useEffectEvent((saved: CompanyProfile) => {
-    if (!form.isChanged) form.reset(saved, { keepDirtyValues: false });
-  });
-  useEffect(() => {
-    if (profile) takeIn(profile);
-  }, [profile]);
+  useSavedValues(form, profile);
   return form;
 }
 

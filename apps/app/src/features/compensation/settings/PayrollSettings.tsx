@@ -13,6 +13,7 @@ import {
   Columns,
   commonText,
   fieldOf,
+  type Form,
   FormFailure,
   IconButton,
   Loaded,
@@ -23,7 +24,7 @@ import {
   Select,
   Stack,
   submitAction,
-  type Form,
+  useSavedValues,
 } from '#ui';
 import { text } from './text';
 
@@ -70,6 +71,7 @@ function UangPisahCard({ form }: { form: Form<Settings> }) {
 function SettingsForm({ settings }: { settings: Settings }) {
   const { today } = useCompany();
   const form = useOperationForm(api.compensation.saveSettings, { values: settings, done: commonText.saved });
+  useSavedValues(form, settings);
   const [cutOffDay, dtpFrom] = form.watch(['cutOffDay', 'dtpFrom']);
   const period = periodOf(today);
   const months = { form, first: `${yearOf(today) - 1}-01`, last: `${yearOf(today) + 1}-12` };

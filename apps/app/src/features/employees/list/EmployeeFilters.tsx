@@ -5,7 +5,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 import { LocationInput } from '#features/companies';
 import { PersonInput, PositionInput, UnitFilter } from '#features/people';
-import { Button, commonText, DateInput, Dialog, optionsFrom, Section, Select, Text } from '#ui';
+import { Button, commonText, DateInput, Dialog, FieldLabel, optionsFrom, Select, Stack, Text } from '#ui';
 import { text } from './text';
 import { useFilters } from './useFilters';
 
@@ -46,18 +46,22 @@ function FurtherDialog({ onClose }: { onClose(): void }) {
   );
   return (
     <Dialog title={text.moreFilters} onClose={onClose} footer={footer}>
-      <Section title={position} gap={1}>
+      <Stack gap={1}>
+        <FieldLabel label={position} />
         <PositionInput label={position} blank={blank} {...bind('positionId')} />
-      </Section>
-      <Section title={manager} gap={1}>
+      </Stack>
+      <Stack gap={1}>
+        <FieldLabel label={manager} />
         <PersonInput label={manager} blank={blank} {...bind('managerId')} />
-      </Section>
-      <Section title={location} gap={1}>
+      </Stack>
+      <Stack gap={1}>
+        <FieldLabel label={location} />
         <LocationInput label={location} blank={blank} {...bind('locationId')} />
-      </Section>
-      <Section title={workerType} gap={1}>
+      </Stack>
+      <Stack gap={1}>
+        <FieldLabel label={workerType} />
         <Select label={workerType} blank={blank} options={optionsFrom(workerTypeLabels)} {...bind('workerType')} />
-      </Section>
+      </Stack>
     </Dialog>
   );
 }
