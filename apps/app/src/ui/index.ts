@@ -44,6 +44,7 @@ export * from './layout/useIsWide';
 export * from './lists/columns';
 export * from './lists/DataList';
 export * from './lists/exporting';
+export * from './lists/Filters';
 export * from './lists/LongList';
 export * from './lists/ShowMore';
 export * from './lists/source';

@@ -50,7 +50,7 @@ function ChangeSummary({ changes }: AuditEntry) {
 }
 
 const subjectOf = ({ subject, employeeName }: AuditEntry) =>
-  joinWordings([subject, subject !== employeeName && employeeName]);
+  joinWordings([subject, employeeName && !joinWordings([subject]).en.includes(employeeName) && employeeName]);
 
 const columnsIn = (zone: TimeZone): Column<AuditEntry>[] => [
   { title: text.action, value: ({ action }) => action, detail: subjectOf, width: 2.4 },
@@ -108,7 +108,7 @@ export function AuditLogScreen() {
               value={topic}
               onChange={setTopic}
             />
-            <Stack style={{ width: 176 }}>
+            <Stack style={{ minWidth: 176 }}>
               <PersonInput
                 label={peopleText.employee}
                 blank={text.everyone}

@@ -10,6 +10,7 @@ import { FiguresToConfirmCard } from '#features/law';
 import { LeaveCard } from '#features/leave';
 import { NotificationBell } from '#features/notifications';
 import { LatestPayslipCard, ThrDeadlinesCard } from '#features/payroll';
+import { CurrentHeadlines } from '#features/reports';
 import { ApprovalsCard } from '#features/requests';
 import { ShortcutsCard, useHasSidebar } from '#features/shell';
 import { OpenTasksCard } from '#features/tasks';
@@ -63,15 +64,17 @@ function LeaverCards() {
 }
 
 export function HomeScreen() {
-  const { companyName, today, roles } = useCompany();
+  const { companyName, today, roles, can } = useCompany();
+  const hasSidebar = useHasSidebar();
   const hasLeft = roles.includes('leaver');
   return (
     <Screen
       title={text.greeting(useSession().account?.name ?? '')}
       subtitle={joinWordings([formatDay(today), companyName])}
-      aside={!useHasSidebar() && <NotificationBell />}
+      aside={!hasSidebar && <NotificationBell />}
       narrow={hasLeft}
     >
+      {hasSidebar && can('reports.read') && <CurrentHeadlines />}
       {hasLeft ? <LeaverCards /> : <MemberCards />}
     </Screen>
   );

@@ -51,6 +51,8 @@ export function LegalTablesScreen() {
         <MinimumWages />
       ) : (
         <DataList
+          searchable
+          key={tabs.current}
           title={legalTopicLabels[tabs.current]}
           source={{ ...tables, data: tables.data?.filter(({ topic }) => topic === tabs.current) }}
           columns={columns}

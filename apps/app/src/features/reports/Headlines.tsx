@@ -1,7 +1,8 @@
 import type { MonthFigures } from '@cloud-hr/contract/reports';
 import { formatDecimal, formatRupiah, groupDigits } from '@cloud-hr/rules/money';
 import type { Phrase } from '@cloud-hr/rules/text';
-import { formatPeriod } from '@cloud-hr/rules/time';
+import { formatPeriod, periodOf } from '@cloud-hr/rules/time';
+import { api, useCompany, useRead } from '#data';
 import { Columns, NO_VALUE, Stat } from '#ui';
 import { text } from './text';
 
@@ -35,4 +36,11 @@ export function Headlines({ months }: { months: MonthFigures[] }) {
       <Stat label={text.leave} {...compared(daysOf)} />
     </Columns>
   );
+}
+
+/** For an admin's Home. It draws nothing until the company has employees. */
+export function CurrentHeadlines() {
+  const input = { period: periodOf(useCompany().today), withCompanyIds: [] };
+  const months = useRead(api.reports.overview, input).data?.months;
+  return months?.at(-1)?.headcount ? <Headlines months={months} /> : null;
 }

@@ -6,6 +6,8 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { BarChart, Card, Columns, Empty, type Series, useIsWide } from '#ui';
 import { text } from './text';
 
+const FEWEST_MONTHS = 6;
+
 const inShort = (amount: Rupiah) =>
   amount < 1e9 ? text.millions(formatDecimal(amount / 1e6, 0)) : text.billions(formatDecimal(amount / 1e9, 1));
 
@@ -26,7 +28,7 @@ function MonthChart({
   height,
   format = (value) => formatDecimal(value, 1),
 }: MonthChartProps) {
-  const bars = months.slice(useIsWide() ? 0 : -6).map((month) => ({
+  const bars = months.slice(useIsWide() ? 0 : -FEWEST_MONTHS).map((month) => ({
     label: abbreviated(monthName(monthOf(month.period))),
     values: series.map(({ of }) => of(month)),
   }));
@@ -42,11 +44,16 @@ function MonthChart({
 }
 
 export function CostChart({ months }: { months: MonthFigures[] }) {
+  // The months before the company's first run here did not cost nothing: they are unknown.
+  const firstPaid = Math.max(
+    0,
+    months.findIndex(({ payrollCost }) => payrollCost),
+  );
   return (
     <MonthChart
       title={text.cost}
       subtitle={text.costDetail}
-      months={months}
+      months={months.slice(Math.min(firstPaid, months.length - FEWEST_MONTHS))}
       format={inShort}
       height={useIsWide() ? 250 : undefined}
       series={[{ label: text.cost, tone: 'accent', of: ({ payrollCost }) => payrollCost ?? 0 }]}

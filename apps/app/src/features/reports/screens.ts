@@ -1,1 +1,2 @@
+export { CurrentHeadlines } from './Headlines';
 export { OverviewScreen } from './OverviewScreen';

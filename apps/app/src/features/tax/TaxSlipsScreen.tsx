@@ -13,6 +13,7 @@ import {
   commonText,
   DataList,
   MonthStepper,
+  Notice,
   ProgressBar,
   Screen,
   Select,
@@ -56,6 +57,16 @@ function Progress({ issued, printed }: { issued: number; printed: number }) {
       <Text>{text.printing(printed, issued)}</Text>
       <ProgressBar label={text.printing(printed, issued)} value={printed} max={issued} />
     </Card>
+  );
+}
+
+function IncompleteProfileNotice() {
+  const profile = useRead(api.companies.get, useCompany().can('company.manage') ? {} : null).data;
+  if (!profile || (profile.npwp && profile.signerName)) return null;
+  return (
+    <Notice tone="warning" action={{ label: text.completeProfile, href: '/settings/company' }}>
+      {text.incompleteProfile}
+    </Notice>
   );
 }
 
@@ -105,6 +116,7 @@ export function TaxSlipsScreen() {
       }
     >
       <Tabs {...tabs} />
+      {issuable > 0 && <IncompleteProfileNotice />}
       {progress && <Progress {...progress} />}
       <DataList
         searchable

@@ -25,6 +25,11 @@ export const text = {
       en: 'Non-employees, casual workers and severance get a BP21 once their run is locked.',
     },
   },
+  incompleteProfile: {
+    id: 'Bukti potong memuat NPWP perusahaan dan penanda tangannya. Isi keduanya sebelum menerbitkan.',
+    en: "A slip carries the company's NPWP and its signer. Enter both before you issue any.",
+  },
+  completeProfile: { id: 'Lengkapi profil', en: 'Complete the profile' },
   issue: { id: 'Terbitkan', en: 'Issue' },
   issueCorrection: { id: 'Terbitkan pembetulan', en: 'Issue a correction' },
   issueAll: (count: number) => ({

@@ -2,6 +2,7 @@ import type { Wording } from '@cloud-hr/rules/text';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from '../actions/Button';
+import type { Action } from '../actions/Touchable';
 import { Notice } from '../content/Notice';
 import { Stack } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
@@ -40,6 +41,8 @@ interface FormDialogProps<Values extends FieldValues> {
   submitLabel?: Wording;
   danger?: boolean;
   wide?: boolean;
+  /** Another way to finish, such as saving a draft. */
+  otherAction?: Action | false;
   onClose(): void;
   children: ReactNode;
 }
@@ -48,6 +51,7 @@ export function FormDialog<Values extends FieldValues>({
   form,
   submitLabel,
   danger,
+  otherAction,
   onClose,
   ...dialog
 }: FormDialogProps<Values>) {
@@ -71,6 +75,7 @@ export function FormDialog<Values extends FieldValues>({
       footer={
         <>
           {useIsWide() && <Button label={commonText.cancel} onPress={close} />}
+          {otherAction && <Button {...otherAction} />}
           <Button variant="primary" danger={danger} {...submitAction(form, submitLabel)} />
         </>
       }

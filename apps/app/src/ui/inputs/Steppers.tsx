@@ -13,15 +13,17 @@ interface StepperProps {
   shown: Wording;
   previous: Wording;
   next: Wording;
+  /** Enough for the longest value, so that the arrows stay where they are. */
+  minWidth?: number;
   onStep(by: number): void;
 }
 
-export function Stepper({ shown, previous, next, onStep }: StepperProps) {
+export function Stepper({ shown, previous, next, minWidth = 224, onStep }: StepperProps) {
   return (
     <Row
       justify="space-between"
       aria-live="polite"
-      style={[useCardStyle(), { borderRadius: radius.control, minWidth: 224 }]}
+      style={[useCardStyle(), { borderRadius: radius.control, minWidth }]}
     >
       <IconButton label={previous} icon={ChevronLeft} onPress={() => onStep(-1)} />
       <Text strong>{shown}</Text>
@@ -45,6 +47,7 @@ export function YearStepper({ value, onChange }: { value: number; onChange(year:
   return (
     <Stepper
       shown={String(value)}
+      minWidth={150}
       previous={uiText.previousYear}
       next={uiText.nextYear}
       onStep={(by) => onChange(value + by)}

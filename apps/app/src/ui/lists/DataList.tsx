@@ -15,6 +15,7 @@ import { arrange } from './arrange';
 import { Cards } from './Cards';
 import type { Column, RowBehaviour } from './columns';
 import { ExportMenu } from './exporting';
+import { Filters } from './Filters';
 import { useUrlListView, type ListSource, type ListView } from './source';
 import { Table } from './Table';
 
@@ -90,7 +91,7 @@ export function DataList<Item>({
           )}
         </Row>
       )}
-      {!isWide && filters ? <Row wrap>{filters}</Row> : null}
+      {!isWide && filters ? <Filters>{filters}</Filters> : null}
       <Loaded query={source}>
         {() => {
           if (items.length === 0) return <EmptyCard {...(isNarrowed ? noMatch : empty)} />;

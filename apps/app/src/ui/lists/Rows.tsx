@@ -1,5 +1,5 @@
 import { Fragment, use, useState, type ReactElement } from 'react';
-import { View, type Role } from 'react-native';
+import { RefreshControl, ScrollView, View, type Role } from 'react-native';
 import { Button } from '../actions/Button';
 import { FillContext } from '../screen/FillContext';
 import { usePullToRefresh } from '../screen/refreshing';
@@ -11,16 +11,33 @@ const ROWS_AT_A_TIME = 50;
 interface RowsProps<Item> {
   role: Extract<Role, 'rowgroup' | 'group'>;
   items: readonly Item[];
+  /** Takes no more height than its rows need, which a list that draws only some of them cannot know. */
+  isShort?: boolean;
   loadMore?(): void;
   children(item: Item): ReactElement;
 }
 
 /** On a filled screen only the rows in view are drawn. On a scrolling one they come fifty at a time. */
-export function Rows<Item>({ role, items, loadMore, children }: RowsProps<Item>) {
+export function Rows<Item>({ role, items, isShort, loadMore, children }: RowsProps<Item>) {
   const pullToRefresh = usePullToRefresh();
   const [count, setCount] = useState(ROWS_AT_A_TIME);
+  const fill = use(FillContext);
+  const rowsUpTo = (end: number) => items.slice(0, end).map((item, n) => <Fragment key={n}>{children(item)}</Fragment>);
 
-  if (use(FillContext)) {
+  if (fill && isShort) {
+    return (
+      <ScrollView
+        role={role}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<RefreshControl {...pullToRefresh} />}
+      >
+        {rowsUpTo(items.length)}
+      </ScrollView>
+    );
+  }
+
+  if (fill) {
     return (
       <LongList
         {...pullToRefresh}
@@ -44,9 +61,7 @@ export function Rows<Item>({ role, items, loadMore, children }: RowsProps<Item>)
   const isTable = role === 'rowgroup';
   return (
     <View role={role}>
-      {items.slice(0, count).map((item, n) => (
-        <Fragment key={n}>{children(item)}</Fragment>
-      ))}
+      {rowsUpTo(count)}
       {(items.length > count || loadMore) && (
         <View role={isTable ? 'row' : undefined}>
           <View role={isTable ? 'cell' : undefined}>

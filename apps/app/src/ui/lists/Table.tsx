@@ -20,6 +20,8 @@ import { Rows } from './Rows';
 import type { ListViewState } from './source';
 import { fitColumns, minWidthOf, widthOf } from './widths';
 
+const FEW_ROWS = 15;
+
 const rowStyle: ViewStyle = {
   flexDirection: 'row',
   alignItems: 'center',
@@ -124,7 +126,8 @@ export function Table<Item>({ title, items, view, loadMore, ...row }: TableProps
   const [width, setWidth] = useState(Infinity);
   const margins = space(4) + (actions ? TOUCH_SIZE : 0);
   const columns = fitColumns(row.columns, width - margins);
-  const fill = use(FillContext) && { flex: 1 };
+  const isShort = items.length <= FEW_ROWS && !loadMore;
+  const fill = use(FillContext) && (isShort ? { flexShrink: 1 } : { flex: 1 });
   const band = [
     rowStyle,
     { backgroundColor: useColors().wash.neutral },
@@ -144,7 +147,7 @@ export function Table<Item>({ title, items, view, loadMore, ...row }: TableProps
               <Heading key={place} column={column} style={cellStyle(column, place, columns)} view={view} />
             ))}
           </View>
-          <Rows role="rowgroup" items={items} loadMore={loadMore}>
+          <Rows role="rowgroup" items={items} isShort={isShort} loadMore={loadMore}>
             {(item) => <TableRow {...row} columns={columns} item={item} />}
           </Rows>
           {totals.some((total) => total !== undefined) && (

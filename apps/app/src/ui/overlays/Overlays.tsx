@@ -69,6 +69,8 @@ export function OverlaysProvider({ children }: { children: ReactNode }) {
           setQuestion({ ...asked, answer });
         }),
       addHost(id) {
+        // "Saved" over a fresh form would seem to be about it.
+        setToast((shown) => (shown?.tone === 'danger' ? shown : undefined));
         setHosts((ids) => [...ids, id]);
         return () => setHosts((ids) => ids.filter((other) => other !== id));
       },

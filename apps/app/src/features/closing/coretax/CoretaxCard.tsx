@@ -5,7 +5,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { yearOf, type Period } from '@cloud-hr/rules/time';
 import Download from 'lucide-react-native/icons/download';
 import FileCode from 'lucide-react-native/icons/file-code';
-import { api, useDownload, useRead } from '#data';
+import { api, useCompany, useDownload, useRead } from '#data';
 import { commonText, IconButton, ListRow, Loaded, Notice } from '#ui';
 import { Footnote, Reconciliation } from '../Reconciliation';
 import { text } from './text';
@@ -32,6 +32,7 @@ function FileRow({ period, form, people, incomplete, tax }: CoretaxCheck['files'
 }
 
 export function CoretaxCard({ period }: { period: Period }) {
+  const { can } = useCompany();
   const due = useRead(api.closing.getDueDates, { period }).data;
   return (
     <Loaded query={useRead(api.tax.checkCoretax, { period })}>
@@ -43,7 +44,14 @@ export function CoretaxCard({ period }: { period: Period }) {
           theirs={hasNpwp ? [text.inFiles, sumBy(files, (file) => file.tax)] : null}
           differences={differences}
         >
-          {!hasNpwp && <Notice tone="warning">{text.noNpwp}</Notice>}
+          {!hasNpwp && (
+            <Notice
+              tone="warning"
+              action={can('company.manage') && { label: text.enterNpwp, href: '/settings/company' }}
+            >
+              {text.noNpwp}
+            </Notice>
+          )}
           {dtp !== 0 && <Notice>{text.dtp(dtp, withheld - dtp)}</Notice>}
           {withheld < dtp && <Notice>{text.overpaid}</Notice>}
           {files.map((file) => (

@@ -30,6 +30,7 @@ export const text = {
     id: 'NPWP perusahaan belum diisi. Admin HR dapat mengisinya di profil perusahaan.',
     en: 'The company has no NPWP yet. An HR Admin can enter it in the company profile.',
   },
+  enterNpwp: { id: 'Isi NPWP', en: 'Enter the NPWP' },
   slipsDue: (date: LocalDate) => ({
     id: `Berikan 1721-A1 paling lambat ${formatDate(date).id}.`,
     en: `Hand out form 1721-A1 by ${formatDate(date).en}.`,

@@ -1,5 +1,5 @@
 import type { MonthPayments, PaymentFile } from '@cloud-hr/contract/closing';
-import { sumBy, unique } from '@cloud-hr/rules/lists';
+import { groupBy, sumBy, unique } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -33,6 +33,18 @@ function FileRow({ file }: { file: PaymentFile }) {
   );
 }
 
+/** Someone who is left out of several runs' files for one reason is named once. */
+function byPerson(differences: MonthPayments['differences']) {
+  const groups = groupBy(differences, ({ employeeId, reason }) => employeeId + reason.en);
+  return [...groups.values()].flatMap((group) =>
+    group.slice(0, 1).map((first) => ({
+      ...first,
+      amount: sumBy(group, ({ amount }) => amount),
+      fixAt: `/employees/${first.employeeId}?tab=bank`,
+    })),
+  );
+}
+
 export function PaymentsCard({ payments }: { payments: MonthPayments }) {
   const [isMaking, setMaking] = useState(false);
   const { files, differences } = payments;
@@ -53,7 +65,7 @@ export function PaymentsCard({ payments }: { payments: MonthPayments }) {
       parts={runs.length > 1 ? runs.map((run) => amountRow(run.name, run.net)) : []}
       ours={[text.net, net]}
       theirs={inFiles === 0 && net > 0 ? null : [text.inFiles, inFiles]}
-      differences={differences.map((one) => ({ ...one, fixAt: `/employees/${one.employeeId}?tab=bank` }))}
+      differences={byPerson(differences)}
     >
       {changedAccounts > 0 && <Notice tone="warning">{text.changedAccounts(changedAccounts)}</Notice>}
       {files.map((file) => (

@@ -55,6 +55,7 @@ export function OwnComponents({ components, onAdd, onEdit }: OwnComponentsProps)
   const addStandard = useAction(api.compensation.addStandardComponents, { done: commonText.saved });
   return (
     <DataList<Component>
+      searchable
       title={text.components}
       source={components}
       columns={[
@@ -83,6 +84,7 @@ export function BuiltInComponents() {
     <>
       <Notice>{text.builtInHint}</Notice>
       <DataList
+        searchable
         title={text.components}
         source={{ data: Object.values(standardComponents) }}
         columns={columns}

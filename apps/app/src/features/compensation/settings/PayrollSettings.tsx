@@ -16,6 +16,7 @@ import {
   type Form,
   FormFailure,
   IconButton,
+  type Loadable,
   Loaded,
   MonthSelectField,
   NumberField,
@@ -23,7 +24,6 @@ import {
   Row,
   Select,
   Stack,
-  submitAction,
   useSavedValues,
 } from '#ui';
 import { text } from './text';
@@ -68,15 +68,13 @@ function UangPisahCard({ form }: { form: Form<Settings> }) {
   );
 }
 
-function SettingsForm({ settings }: { settings: Settings }) {
+function SettingsForm({ form }: { form: Form<Settings> }) {
   const { today } = useCompany();
-  const form = useOperationForm(api.compensation.saveSettings, { values: settings, done: commonText.saved });
-  useSavedValues(form, settings);
   const [cutOffDay, dtpFrom] = form.watch(['cutOffDay', 'dtpFrom']);
   const period = periodOf(today);
   const months = { form, first: `${yearOf(today) - 1}-01`, last: `${yearOf(today) + 1}-12` };
   return (
-    <Stack style={{ maxWidth: 712 }}>
+    <Columns minWidth={420}>
       <Card title={text.month} gap={4}>
         <Columns>
           <DayField
@@ -96,34 +94,46 @@ function SettingsForm({ settings }: { settings: Settings }) {
         />
         <CheckboxField form={form} name="capsOvertime" label={labels.capsOvertime} hint={text.capsOvertimeHint} />
       </Card>
-      <Card title={text.dtp} subtitle={text.dtpHint}>
-        <Columns>
-          <MonthSelectField
-            {...months}
-            name="dtpFrom"
-            label={labels.dtpFrom}
-            blank={text.noDtp}
-            onChanged={(from) => from ?? form.setValue('dtpTo', null)}
-          />
-          {dtpFrom !== null && <MonthSelectField {...months} name="dtpTo" label={labels.dtpTo} blank={text.noEnd} />}
-        </Columns>
-        <Row>
-          <Button variant="plain" label={text.seeDtpTable} href="/settings/legal-tables/dtpLimits" />
-        </Row>
-      </Card>
-      <UangPisahCard form={form} />
-      <FormFailure form={form} />
-      <Row justify="flex-end">
-        <Button variant="primary" {...submitAction(form)} />
-      </Row>
-    </Stack>
+      <Stack>
+        <Card title={text.dtp} subtitle={text.dtpHint}>
+          <Columns>
+            <MonthSelectField
+              {...months}
+              name="dtpFrom"
+              label={labels.dtpFrom}
+              blank={text.noDtp}
+              onChanged={(from) => from ?? form.setValue('dtpTo', null)}
+            />
+            {dtpFrom !== null && <MonthSelectField {...months} name="dtpTo" label={labels.dtpTo} blank={text.noEnd} />}
+          </Columns>
+          <Row>
+            <Button variant="plain" label={text.seeDtpTable} href="/settings/legal-tables/dtpLimits" />
+          </Row>
+        </Card>
+        <UangPisahCard form={form} />
+      </Stack>
+    </Columns>
   );
 }
 
-export function PayrollSettings() {
+/** The screen holds the form, so that Save can stand beside its title. */
+export function usePayrollSettings() {
+  const saved = useRead(api.compensation.getSettings, {});
+  const form = useOperationForm(api.compensation.saveSettings, { values: saved.data, done: commonText.saved });
+  useSavedValues(form, saved.data);
+  // The form takes the settings in a moment after they have loaded.
+  return { ...saved, data: saved.data && form.watch('revision') !== undefined ? form : undefined };
+}
+
+export function PayrollSettings({ settings }: { settings: Loadable<Form<Settings>> }) {
   return (
-    <Loaded query={useRead(api.compensation.getSettings, {})}>
-      {(settings) => <SettingsForm settings={settings} />}
+    <Loaded query={settings}>
+      {(form) => (
+        <>
+          <FormFailure form={form} />
+          <SettingsForm form={form} />
+        </>
+      )}
     </Loaded>
   );
 }

@@ -2,7 +2,7 @@ import type { Employee } from '@cloud-hr/contract/employees';
 import type { MovementDraft, MovementType } from '@cloud-hr/contract/movements';
 import { addDays, later, periodOf, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
 import { api, useAction, useCompany, useOperationForm } from '#data';
-import { Button, commonText, FormDialog, TextField, useOverlays } from '#ui';
+import { commonText, FormDialog, TextField, useOverlays } from '#ui';
 import { HireFields, JobMovementFields, TerminationFields } from './MovementFields';
 import { text } from './text';
 import { useRecording } from './useRecording';
@@ -43,16 +43,22 @@ export function MovementDialog({ employee, type, draft, onClose }: MovementDialo
 
   const form = { ...unguarded, submit };
   return (
-    <FormDialog form={form} title={title} submitLabel={submitLabel} danger={type === 'termination'} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={title}
+      submitLabel={submitLabel}
+      danger={type === 'termination'}
+      otherAction={
+        type !== 'hire' && {
+          label: text.saveDraft,
+          busy: saveDraft.busy,
+          onPress: form.handleSubmit((values) => saveDraft.run(values)),
+        }
+      }
+      onClose={onClose}
+    >
       <Fields form={form} employee={employee} />
       <TextField form={form} name="note" label={commonText.note} hint={text.noteHint} optional />
-      {type !== 'hire' && (
-        <Button
-          label={text.saveDraft}
-          busy={saveDraft.busy}
-          onPress={form.handleSubmit((values) => saveDraft.run(values))}
-        />
-      )}
     </FormDialog>
   );
 }

@@ -109,6 +109,7 @@ export function HireFields({ form, employee }: MovementFieldsProps) {
 }
 
 export function TerminationFields({ form, employee }: MovementFieldsProps) {
+  const hasTerm = employee.workerType !== 'permanent' || employee.probationEnd !== null;
   const { today } = useCompany();
   const reportsField = useReportsField(employee.id);
   const hasLeft = useWatch({ control: form.control, name: 'effectiveDate' }) < today;
@@ -120,7 +121,7 @@ export function TerminationFields({ form, employee }: MovementFieldsProps) {
         name="leavingReason"
         label={employeeLabels.leavingReason}
         hint={text.reasonHint}
-        options={reasons}
+        options={reasons.filter(({ value }) => hasTerm || value !== 'contractEnd')}
       />
       {reportsField && <PersonField form={form} {...reportsField} />}
       <Notice tone={hasLeft ? 'warning' : 'info'}>{hasLeft ? text.leftEffect : text.leavingEffect}</Notice>

@@ -5,7 +5,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 import { LocationInput } from '#features/companies';
 import { PersonInput, PositionInput, UnitFilter } from '#features/people';
-import { Button, commonText, DateInput, Dialog, FieldLabel, optionsFrom, Select, Stack, Text } from '#ui';
+import { Button, commonText, DateInput, Dialog, FieldLabel, Filters, optionsFrom, Select, Stack, Text } from '#ui';
 import { text } from './text';
 import { useFilters } from './useFilters';
 
@@ -73,18 +73,20 @@ export function EmployeeFilters() {
   const furtherCount = further.filter((name) => filters[name]).length;
   return (
     <>
-      <Select label={commonText.status} options={optionsFrom(text.statuses)} {...bind('status')} />
-      <Button
-        icon={CalendarDays}
-        label={filters.asOf ? text.asOfDay(filters.asOf) : text.asOfToday}
-        onPress={() => setOpen('asOf')}
-      />
-      <UnitFilter {...bind('orgUnitId')} />
-      <Button
-        icon={ListFilter}
-        label={furtherCount > 0 ? text.filtersOn(furtherCount) : text.moreFilters}
-        onPress={() => setOpen('further')}
-      />
+      <Filters>
+        <Select label={commonText.status} options={optionsFrom(text.statuses)} {...bind('status')} />
+        <Button
+          icon={CalendarDays}
+          label={filters.asOf ? text.asOfDay(filters.asOf) : text.asOfToday}
+          onPress={() => setOpen('asOf')}
+        />
+        <UnitFilter {...bind('orgUnitId')} />
+        <Button
+          icon={ListFilter}
+          label={furtherCount > 0 ? text.filtersOn(furtherCount) : text.moreFilters}
+          onPress={() => setOpen('further')}
+        />
+      </Filters>
       {open === 'asOf' && <AsOfDialog onClose={close} />}
       {open === 'further' && <FurtherDialog onClose={close} />}
     </>

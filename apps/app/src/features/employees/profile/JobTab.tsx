@@ -51,9 +51,6 @@ export function JobTab({ employee }: { employee: Employee }) {
             ]}
           />
         </Card>
-        <ContractsCard employee={employee} />
-      </Stack>
-      <Stack>
         <EditableCard
           title={text.employment}
           employee={employee}
@@ -73,6 +70,9 @@ export function JobTab({ employee }: { employee: Employee }) {
             ]}
           />
         </EditableCard>
+      </Stack>
+      <Stack>
+        <ContractsCard employee={employee} />
         {employee.otherEmployments.length > 0 && <OtherEmployments employee={employee} />}
         <LinksCard employee={employee} />
       </Stack>

@@ -20,7 +20,7 @@ function NetPay({ net, gross, deductions, pph21 }: Payslip) {
       <Divider />
       <AmountRow label={slipSectionLabels.earning} amount={formatRupiah(gross)} />
       <AmountRow label={slipSectionLabels.deduction} amount={formatRupiah(0 - deductions)} />
-      <AmountRow label={slipSectionLabels.tax} amount={formatRupiah(0 - pph21)} />
+      <AmountRow label={pph21 < 0 ? text.taxRefund : slipSectionLabels.tax} amount={formatRupiah(0 - pph21)} />
     </Card>
   );
 }

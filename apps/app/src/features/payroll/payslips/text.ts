@@ -15,6 +15,7 @@ export const text = {
   },
   source: (article: string) => ({ id: `Dasar hukum: ${article}`, en: `Legal basis: ${article}` }),
   details: { id: 'Keterangan', en: 'Details' },
+  taxRefund: { id: 'Pengembalian pajak', en: 'Tax refund' },
   decemberTax: { id: 'Perkiraan PPh 21 Desember', en: "Estimate of December's PPh 21" },
   decemberRefund: { id: 'Perkiraan pajak yang dikembalikan pada Desember', en: "Estimate of December's tax refund" },
   decemberHint: (yearTax: string) => ({

@@ -1,0 +1,3 @@
+import { onDemand } from '#ui';
+
+export const CurrentHeadlines = onDemand(() => import('./screens'), 'CurrentHeadlines');

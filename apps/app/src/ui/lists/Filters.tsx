@@ -1,0 +1,16 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Row } from '../layout/Stack';
+import { useIsWide } from '../layout/useIsWide';
+
+/** A list's filters. On a phone they wrap, and share the width of each line. */
+export function Filters({ children }: PropsWithChildren) {
+  if (useIsWide()) return children;
+  const each =
+    isValidElement<PropsWithChildren>(children) && children.type === Fragment ? children.props.children : children;
+  return (
+    <Row wrap>
+      {Children.map(each, (filter) => filter && <View style={{ flexGrow: 1, maxWidth: '100%' }}>{filter}</View>)}
+    </Row>
+  );
+}
