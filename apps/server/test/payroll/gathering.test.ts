@@ -108,3 +108,26 @@ test("DTP goes by January's pay, whatever the raise since", async () => {
   // 5% of 12.544.800.
   expect((await slipOf(admin, run, under)).net - (await slipOf(admin, run, over)).net).toBe(627_240);
 });
+
+test('an allowance that stayed behind in a transfer is pointed out until the new company sets its own', async () => {
+  const old = await createCompany(server);
+  const sister = await old.createSister();
+  async function giveAllowance({ admin: { compensation } }) {
+    const { id } = await compensation.createComponent({ name: 'Tunjangan jabatan', kind: 'earning', source: 'fixed' });
+    await compensation.setAmounts({ componentId: id, audience: 'everyone', from: '2026-10-01', amount: 500_000 });
+  }
+  const employeeId = await old.hire({ fullName: 'Yusuf' });
+  await giveAllowance(old);
+  await old.admin.movements.transfer({
+    employeeId,
+    toCompanyId: sister.id,
+    toPositionId: sister.positionId,
+    effectiveDate: '2026-11-01',
+  });
+  const run = await sister.admin.payroll.createRun({ period: '2026-11' });
+  const warning = async () =>
+    (await sister.admin.payroll.getRun(run)).notices.find(({ code }) => code === 'arrivalsShort');
+  expect((await warning()).message.en).toContain('Yusuf');
+  await giveAllowance(sister);
+  expect(await warning()).toBeUndefined();
+});

@@ -58,7 +58,7 @@ export function explainLines(lines: readonly PayLine[], ownNameOf?: (id: Compone
 }
 
 /** The article behind a line, or null where the amount is the company's own choice. */
-export function sourceOf(working: Working): string | null {
+function sourceOf(working: Working): string | null {
   if (working.kind === 'arrears') return working.causes.map(sourceOf).find(Boolean) ?? null;
   return 'source' in working ? working.source : null;
 }
@@ -105,7 +105,7 @@ export function explainWorking(working: Working): Phrase[] {
   }
 }
 
-function explainPerDay({ parts, dates = [] }: PerDayWorking): Phrase[] {
+function explainPerDay({ parts, dates }: PerDayWorking): Phrase[] {
   const sums = parts.map(({ days, daily }) => ({
     id: `${days} hari hadir × ${formatRupiah(daily)}`,
     en: `${plural(days, 'day')} attended × ${formatRupiah(daily)}`,

@@ -100,8 +100,7 @@ export interface PaySchedule {
 export interface GatheredAttendance {
   /** From the day after the last cut-off to this one, or to a leaver's last day. */
   window: DateRange;
-  /** A count is paid at the window's latest daily amounts. If one starts, changes or ends inside it, give the dates. */
-  attended: number | readonly LocalDate[];
+  attended: readonly LocalDate[];
   /** Scheduled days with no attendance, leave or trip. */
   absentDates: readonly LocalDate[];
   /** Half the day was leave, and the person did not come for the rest. Not among `absentDates`. */

@@ -19,7 +19,8 @@ type Employment = Pick<Recipient, 'treatment' | 'joinPeriod' | 'exitPeriod'>;
 type RunMonth = Pick<RunFacts, 'kind' | 'period'>;
 type Findings = Pick<Payslip, 'errors' | 'warnings'>;
 
-const paidEveryMonth: TaxTreatment[] = [
+/** Any other kind of recipient can lack a payslip because there was nothing to pay. */
+export const paidEveryMonth: TaxTreatment[] = [
   'permanent',
   'pensioner',
   'nonPermanentMonthly',

@@ -8,7 +8,7 @@ export interface WholeMonthWorking {
 export interface PerDayWorking {
   kind: 'perDay';
   parts: { days: number; daily: Rupiah }[];
-  dates?: readonly LocalDate[];
+  dates: readonly LocalDate[];
 }
 
 /** Days that are deducted alike. */

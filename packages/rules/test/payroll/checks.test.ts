@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { describeError, describeWarning } from '../../src/payroll';
-import { allBpjs, always, payslip } from './slips';
+import { allBpjs, always, payslip, someDays } from './slips';
 
 const errorsOf = (facts) => payslip(facts).errors.map((error) => describeError(error).en);
 const warningsOf = (facts) => payslip(facts).warnings.map((warning) => describeWarning(warning).en);
@@ -26,7 +26,7 @@ test('an unknown minimum wage or holiday is asked for, never guessed', () => {
 
 test('variable allowances do not count toward the minimum wage (UU 27/2026 Pasal 140)', () => {
   const employee = { minimumWage: 6_136_941, recurring: [always('position', 500_000), always('meal', 50_000)] };
-  expect(warningsOf({ salary: 5_500_000, employee, attendance: { attended: 21 } })).toEqual([
+  expect(warningsOf({ salary: 5_500_000, employee, attendance: { attended: someDays(21) } })).toEqual([
     'The wage of Rp6.000.000 is under the minimum wage of Rp6.136.941.',
   ]);
 });

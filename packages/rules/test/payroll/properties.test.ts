@@ -6,7 +6,7 @@ import { sumBy } from '../../src/lists';
 import { arrearsBetween, calculatePayslip, explainWorking } from '../../src/payroll';
 import { incomeLines, taxMethods, taxTreatments } from '../../src/taxpayer';
 import { leavingReasons } from '../../src/worker';
-import { allBpjs, always, inputFor } from './slips';
+import { allBpjs, always, inputFor, someDays } from './slips';
 
 const rupiah = (max, min = 0) => fc.integer({ min, max });
 const workday = fc.constantFrom('2026-11-16', '2026-11-17', '2026-11-18', '2026-11-19', '2026-11-20');
@@ -32,7 +32,7 @@ const inputs = fc
     }),
     recipient: fc.record({ treatment: fc.constantFrom(...taxTreatments), method: fc.constantFrom(...taxMethods) }),
     attendance: fc.record({
-      attended: fc.nat(21),
+      attended: fc.nat(21).map(someDays),
       absentDates: fc.uniqueArray(workday),
       overtime: some({ date: workday, kind: fc.constantFrom('workday', 'holiday'), minutes: fc.nat(800) }),
     }),

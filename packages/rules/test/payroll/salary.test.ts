@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { allBpjs, always, amountOf, payslip, since, workingOf } from './slips';
+import { allBpjs, always, amountOf, payslip, since, someDays, workingOf } from './slips';
 
 const raisedOnThe18th = [since('2020-01-01', 8_400_000, '2026-11-17'), since('2026-11-18', 10_500_000)];
 
@@ -88,12 +88,12 @@ describe('pay that follows attendance', () => {
 
   test('a meal allowance is paid for each day attended and bears no BPJS', () => {
     const employee = { recurring: [always('meal', 30_000)], bpjs: allBpjs };
-    const slip = payslip({ employee, attendance: { attended: 19 } });
+    const slip = payslip({ employee, attendance: { attended: someDays(19) } });
     expect([amountOf(slip, 'meal'), amountOf(slip, 'jhtEmployee')]).toEqual([570_000, 168_000]);
   });
 
   test('a daily wage counts 21 times for overtime and 25 times for BPJS', () => {
-    const attendance = { attended: 10, absentDates: ['2026-11-03'], overtime };
+    const attendance = { attended: someDays(10), absentDates: ['2026-11-03'], overtime };
     const slip = payslip({ salary: 173_000, employee: { payBasis: 'daily', bpjs: allBpjs }, attendance });
     const amounts = ['baseSalary', 'absence', 'overtime', 'jhtEmployee'].map((id) => amountOf(slip, id));
     expect(amounts).toEqual([1_730_000, 0, 1.5 * 21_000, 86_500]);

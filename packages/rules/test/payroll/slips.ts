@@ -3,7 +3,7 @@ import { shippedLaw } from '../../src/law';
 import { sumBy } from '../../src/lists';
 import { calculatePayslip, explainWorking, payScheduleOf } from '../../src/payroll';
 import { addTaxTotals, noTaxTotals } from '../../src/tax';
-import { addPeriods, periodsBetween, rangeOfPeriod } from '../../src/time';
+import { addPeriods, datesIn, periodsBetween, rangeOfPeriod } from '../../src/time';
 
 const allowance = { kind: 'earning', taxLine: 'otherAllowances' };
 const inKind = { kind: 'earning', source: 'fixed', wageClass: 'nonWage', taxLine: 'natura', nonCash: true };
@@ -64,7 +64,7 @@ export function inputFor({
       bpjs: {},
       ...employee,
     },
-    attendance: attendance && { window: month, attended: 0, absentDates: [], leave: [], overtime: [], ...attendance },
+    attendance: attendance && { window: month, attended: [], absentDates: [], leave: [], overtime: [], ...attendance },
     tax: {
       recipient: { treatment: 'permanent', ptkpStatus: 'TK0', method: 'gross', hasTaxId: true, ...recipient },
       earlierRuns: noTaxTotals,
@@ -91,3 +91,5 @@ export const linesOf = (slip, id) => slip.lines.filter((line) => line.componentI
 export const amountOf = (slip, id) => sumBy(linesOf(slip, id), (line) => line.amount);
 export const workingOf = (slip, id) =>
   linesOf(slip, id).flatMap((line) => explainWorking(line.working).map((step) => step.en));
+
+export const someDays = (count) => datesIn(rangeOfPeriod('2026-11')).slice(0, count);

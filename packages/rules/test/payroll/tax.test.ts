@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { allBpjs, always, amountOf, payMonths, payslip, since } from './slips';
+import { allBpjs, always, amountOf, payMonths, payslip, since, someDays } from './slips';
 
 test('a year on Rp10.000.000 with every BPJS programme (PMK 168/2023 Pasal 5, 10, 15)', () => {
   const year = payMonths('2026-01', '2026-12', { salary: 10_000_000, employee: { bpjs: allBpjs } });
@@ -77,7 +77,7 @@ test('a non-employee pays 5% on half of a fee, and has no minimum wage (PMK 168/
 test('a worker paid by the day is taxed by the day, at 0.5% of Rp500.000 (Pasal 16(2))', () => {
   const daily = { salary: 500_000, employee: { payBasis: 'daily' }, recipient: { treatment: 'nonPermanentDaily' } };
   const entered = [{ componentId: 'baseSalary', amount: 5_000_000 }];
-  expect(payslip({ ...daily, attendance: { attended: 10 } }).pph21).toBe(25_000);
+  expect(payslip({ ...daily, attendance: { attended: someDays(10) } }).pph21).toBe(25_000);
   expect(payslip({ ...daily, entered, tax: { daysWorked: 10 } }).pph21).toBe(25_000);
   expect(payslip({ ...daily, entered }).errors).toEqual([{ code: 'missingDaysWorked' }]);
 });

@@ -1,5 +1,5 @@
 import { unique } from '@cloud-hr/rules/lists';
-import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
+import { paidEveryMonth } from '@cloud-hr/rules/payroll';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { settlementsOwed } from '#modules/trips';
 import type { Scope } from '#pipeline';
@@ -23,7 +23,8 @@ export async function findLeaversOwed(scope: Scope, ofRun: RunTerms): Promise<st
   const harmless = drift.filter(({ employeeId }) => !changed.includes(employeeId));
   await clearDrift(scope, harmless);
   const missed = [...(await findMissedMonths(scope, terms, ids)).values()].flat();
-  // Any other kind of recipient may have had no payslip because there was nothing to pay.
-  const unpaid = missed.filter(({ treatment }) => hasAnnualSlip(treatment)).map(({ employeeId }) => employeeId);
+  const unpaid = missed
+    .filter(({ treatment }) => paidEveryMonth.includes(treatment))
+    .map(({ employeeId }) => employeeId);
   return unique([...changed, ...unpaid, ...(await settlementsOwed(scope, ids, FOREVER)).keys()]);
 }

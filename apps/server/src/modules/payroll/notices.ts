@@ -10,6 +10,7 @@ import { employedDuring } from '#modules/employees';
 import { isYearConfirmed } from '#modules/law';
 import type { Scope } from '#pipeline';
 import { asCalculated } from './batches';
+import { findArrivalsShortOfPay } from './gathering/arrivals';
 import { nameSome } from './run-records';
 import type { Run } from './tables';
 
@@ -25,6 +26,10 @@ const text = {
   leaversOwed: (names: Phrase) => ({
     id: `Ada selisih gaji atau klaim karyawan yang sudah keluar: ${names.id}. Buat koreksi untuk bulan keluarnya, lalu untuk bulan sesudahnya yang masih berselisih.`,
     en: `Pay or a claim is unsettled for people who have left: ${names.en}. Make a correction for the month they left, then for any later month that still differs.`,
+  }),
+  arrivalsShort: (names: Phrase) => ({
+    id: `Tunjangan dan potongan tidak ikut pindah dari perusahaan asal. Periksa dan isi untuk: ${names.id}.`,
+    en: `Allowances and deductions do not follow a transfer. Check and set them for: ${names.en}.`,
   }),
   provisional: (titles: Phrase) => ({
     id: `Memakai angka sementara: ${titles.id}. Selisihnya diselesaikan setelah angka resminya diisi.`,
@@ -96,6 +101,18 @@ const leaversOwed: Finder = async (scope, { leaversOwed: ids }) =>
   ids.length > 0 &&
   notice('leaversOwed', 'warning', text.leaversOwed(listNames(await nameSome(scope, ids))), '/payroll?new=correction');
 
+const arrivalsShort: Finder = async (scope, { kind, period, employeeId }) => {
+  const all = kind === 'regular' ? await findArrivalsShortOfPay(scope, rangeOfPeriod(period)) : [];
+  const ids = all.filter((id) => id === (employeeId ?? id));
+  if (ids.length === 0) return false;
+  return notice(
+    'arrivalsShort',
+    'warning',
+    text.arrivalsShort(listNames(await nameSome(scope, ids))),
+    `/employees/${ids[0]}?tab=pay`,
+  );
+};
+
 const yearUnconfirmed: Finder = async (scope, { period }) =>
   !(await isYearConfirmed(scope, yearOf(period))) &&
   notice('yearUnconfirmed', 'warning', text.yearUnconfirmed(yearOf(period)), '/settings/legal-tables');
@@ -126,7 +143,17 @@ const noReligion: Finder = async (scope, run) => {
   );
 };
 
-const finders = [earlierRun, leaversOwed, noReligion, yearUnconfirmed, noHolidays, ownRuns, sharedMonth, beforeCutOff];
+const finders = [
+  earlierRun,
+  leaversOwed,
+  arrivalsShort,
+  noReligion,
+  yearUnconfirmed,
+  noHolidays,
+  ownRuns,
+  sharedMonth,
+  beforeCutOff,
+];
 
 /** What the admin should know about the run as a whole, the gravest first. */
 export async function findNotices(scope: Scope, run: Run): Promise<RunNotice[]> {

@@ -7,19 +7,20 @@ import { findHolidays } from '#modules/calendar';
 import { readLaw } from '#modules/law';
 import { implement } from '#pipeline';
 import { json } from '#platform/database';
-import { readEarlierThr } from './gathering/earlier-thr';
+import { readEarlierThr } from './gathering/arrivals';
 
 export const thrHandlers = implement(payroll, {
   async listThrDeadlines(scope, { from = scope.today }) {
     const all = await findHolidays(scope, { from, to: addMonths(from, 12) });
     const holidays = all.filter(({ thrFor }) => thrFor.length > 0);
     const observers = holidays.flatMap(({ date, thrFor }) => thrFor.map((religion) => ({ date, religion })));
-    const paidEarlier = json(await readEarlierThr(scope, yearOf(from)));
+    const earlier = [...(await readEarlierThr(scope, yearOf(from)))];
+    const paidEarlier = json(earlier.flatMap(([id, paid]) => paid.map(({ thrYear: year }) => ({ id, year }))));
     const { rows } = await sql<{ date: string; people: number; unpaid: number }>`
       select date, count(*) as people, count(*) filter (where not exists (
         select from locked_payslips where employee_id = employees.id and thr_year = extract(year from date)::int
       ) and (employees.id, extract(year from date)::int) not in (
-        select * from jsonb_to_recordset(${paidEarlier}) paid ("employeeId" uuid, "thrYear" int)
+        select * from jsonb_to_recordset(${paidEarlier}) paid (id uuid, year int)
       )) as unpaid
       from jsonb_to_recordset(${json(observers)}) holiday (date date, religion text) join employees using (religion)
       where service_date + interval '1 month' <= date + 1 and coalesce(end_date >= date, true) and (

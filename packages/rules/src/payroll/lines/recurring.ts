@@ -33,12 +33,11 @@ function payByDay({ attendance }: SlipContext, amounts: readonly DatedAmount[]):
   if (!attendance) return null;
   const { attended, window } = attendance;
   const spans = within(window, amounts);
-  const parts =
-    typeof attended === 'number'
-      ? spans.slice(-1).map((span) => ({ days: attended, daily: span.amount }))
-      : spans.map((span) => ({ days: attended.filter((date) => covers(span, date)).length, daily: span.amount }));
-  const dates =
-    typeof attended === 'number' ? undefined : attended.filter((date) => spans.some((span) => covers(span, date)));
+  const parts = spans.map((span) => ({
+    days: attended.filter((date) => covers(span, date)).length,
+    daily: span.amount,
+  }));
+  const dates = attended.filter((date) => spans.some((span) => covers(span, date)));
   return { amount: sumBy(parts, ({ days, daily }) => days * daily), working: { kind: 'perDay', parts, dates } };
 }
 

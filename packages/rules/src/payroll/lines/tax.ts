@@ -47,9 +47,9 @@ export function taxTotalsOf(lines: readonly PayLine[], withheld: TaxTotals): Sli
 
 /** Back-paid days count too, or their pay would raise the average day's and so its tax. */
 export function daysWorked(slip: SlipContext): number {
-  const attended = slip.attendance && paysSalary(slip) ? slip.attendance.attended : 0;
+  const attended = slip.attendance && paysSalary(slip) ? slip.attendance.attended.length : 0;
   const backPaid = sumBy(slip.arrears ?? [], (line) => (line.componentId === 'baseSalary' ? daysPaidBy(line) : 0));
-  return slip.tax.daysWorked ?? backPaid + (typeof attended === 'number' ? attended : attended.length);
+  return slip.tax.daysWorked ?? attended + backPaid;
 }
 
 // PPh 26 covers all of a non-resident's pay, severance too (PMK 168/2023 Pasal 14).

@@ -21,7 +21,7 @@ export interface Contributed {
   programmes: ByProgramme;
 }
 
-export function byProgramme(share: (programme: BpjsProgramme, payer: 'employer' | 'employee') => Rupiah): ByProgramme {
+function byProgramme(share: (programme: BpjsProgramme, payer: 'employer' | 'employee') => Rupiah): ByProgramme {
   const shares = bpjsProgrammes.map((programme) => [
     programme,
     { employer: share(programme, 'employer'), employee: share(programme, 'employee') },

@@ -1,4 +1,4 @@
-import { idsOf } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, idsOf } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { settlementsOwed } from '#modules/trips';
@@ -22,7 +22,7 @@ async function findCorrected(scope: Scope, terms: RunTerms, people: Awaited<Retu
   const missed = await findMissedMonths(scope, terms, idsOf(people));
   const leavers = people.filter(({ endDate }) => endDate && endDate <= month.to);
   const claimed = await settlementsOwed(scope, idsOf(leavers), FOREVER);
-  return [...[...settled, ...drifted].map(({ employeeId }) => employeeId), ...missed.keys(), ...claimed.keys()];
+  return [...employeeIdsOf([...settled, ...drifted]), ...missed.keys(), ...claimed.keys()];
 }
 
 /** The ids to calculate. A bonus concerns only those with something entered, and a correction adds those it corrects. */
@@ -38,6 +38,6 @@ export async function findPayees(scope: Scope, terms: RunTerms): Promise<string[
     .where('runId', '=', runId)
     .execute();
   const corrected = kind === 'correction' ? await findCorrected(scope, terms, people) : [];
-  const concerned = new Set([...entered.map(({ employeeId }) => employeeId), ...corrected]);
+  const concerned = new Set([...employeeIdsOf(entered), ...corrected]);
   return ids.filter((id) => concerned.has(id));
 }

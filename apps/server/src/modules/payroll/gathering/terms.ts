@@ -1,5 +1,4 @@
 import { takesDtp } from '@cloud-hr/rules/compensation';
-import { groupBy } from '@cloud-hr/rules/lists';
 import { addPeriods, rangeOfPeriod, yearOf, type Period } from '@cloud-hr/rules/time';
 import { findHolidays } from '#modules/calendar';
 import { findCompany, findMinimumWages } from '#modules/companies';
@@ -7,7 +6,7 @@ import { readComponents, readPayrollSettings } from '#modules/compensation';
 import { readLaw } from '#modules/law';
 import type { Scope } from '#pipeline';
 import type { FrozenFacts, Run } from '../tables';
-import { readEarlierThr } from './earlier-thr';
+import { readEarlierThr } from './arrivals';
 
 export interface RunSpec extends Pick<
   Run,
@@ -60,7 +59,7 @@ export async function readRunTerms(scope: Scope, run: RunSpec) {
     law: await readLaw(scope),
     minimumWages: await findMinimumWages(scope),
     thrHolidays: await findThrHolidaysAround(scope, period),
-    earlierThr: groupBy(await readEarlierThr(scope, yearOf(period)), ({ employeeId }) => employeeId),
+    earlierThr: await readEarlierThr(scope, yearOf(period)),
     lockedMonths: await findLockedMonths(scope),
   };
 }
