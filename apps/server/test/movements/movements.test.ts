@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lockRun } from '../payroll/support';
+import { lockRun, slipOf } from '../payroll/support';
 import { addAnnualLeave } from '../requests/support';
 import { createCompany, expectRefusal, problemsOf, setUpServer, TODAY } from '../support';
 
@@ -242,4 +242,15 @@ test("a manager's reports go to the one of them who steps up, and come back if t
   expect(await managersOn('2026-12-01')).toMatchObject({ Agus: 'Budi', Citra: 'Agus' });
   await admin.movements.withdraw(exit);
   expect(await managersOn('2026-12-01')).toMatchObject({ Agus: 'Siti', Citra: 'Siti' });
+});
+
+test('a month that was locked without someone whose termination is then withdrawn is paid in a run of their own', async () => {
+  const { admin, siti, move } = await companyWithSiti();
+  await admin.law.confirmYear({ year: 2026 });
+  await lockRun(admin, '2026-01');
+  const termination = await move('termination', '2026-01-31', resigns);
+  await lockRun(admin, '2026-02');
+  await admin.movements.withdraw(termination);
+  const own = await lockRun(admin, '2026-02', { employeeId: siti.id });
+  expect((await slipOf(admin, own, siti.id)).gross).toBe(6_000_000);
 });
