@@ -1,6 +1,14 @@
 import type { Wording } from '@cloud-hr/rules/text';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCardStyle } from '../layout/useCardStyle';
 import { useIsWide } from '../layout/useIsWide';
@@ -37,9 +45,24 @@ function usePlacement(width: number, anchor?: Anchor | null): ViewStyle {
   return { position: 'absolute', width, left: Math.max(space(2), anchor.right - width), ...side };
 }
 
+const CoverContext = createContext<(isCovered: boolean) => void>(() => undefined);
+
+/** A browser's covered dialog loses its role but stays readable. A phone hides it by itself. */
+function useCovering(visible: boolean) {
+  const coverParent = use(CoverContext);
+  const [isCovered, cover] = useState(false);
+  useEffect(() => {
+    if (!visible) return;
+    coverParent(true);
+    return () => coverParent(false);
+  }, [visible, coverParent]);
+  return { isHidden: isCovered && Platform.OS === 'web', cover };
+}
+
 /** What floats over the screen: a bottom sheet on a phone, and otherwise a centred box or a popover. */
 export function Surface({ label, visible = true, width = 260, anchor, onClose, onDismiss, children }: SurfaceProps) {
   const { scrim } = useColors();
+  const { isHidden, cover } = useCovering(visible);
   const isPopover = useIsWide() && anchor !== undefined;
   return (
     <Modal
@@ -47,6 +70,7 @@ export function Surface({ label, visible = true, width = 260, anchor, onClose, o
       statusBarTranslucent
       visible={visible}
       aria-label={useSay()(label)}
+      aria-hidden={isHidden}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
@@ -59,7 +83,7 @@ export function Surface({ label, visible = true, width = 260, anchor, onClose, o
         <View
           style={[useCardStyle(), { flexShrink: 1, boxShadow: '0 12px 40px #00000033' }, usePlacement(width, anchor)]}
         >
-          {children}
+          <CoverContext value={cover}>{children}</CoverContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

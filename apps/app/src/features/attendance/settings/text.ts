@@ -54,8 +54,8 @@ export const text = {
     lngHint: { id: 'Contoh: 106,8272', en: 'Like 106.8272' },
     paste: { id: 'Atau tempel dari Google Maps', en: 'Or paste from Google Maps' },
     pasteHint: {
-      id: 'Klik kanan titiknya di sana, lalu salin kedua angkanya.',
-      en: 'Right-click the spot there, and copy its two numbers.',
+      id: 'Klik kanan titiknya di Google Maps, lalu salin kedua angkanya.',
+      en: 'Right-click the spot in Google Maps, and copy its two numbers.',
     },
     useMine: { id: 'Pakai lokasi saya sekarang', en: 'Use my current location' },
     notFound: {

@@ -26,7 +26,7 @@ export const describeType = ({ type, positionTitle }: AssessmentRow) =>
 
 const teamColumns: Column<AssessmentRow>[] = [
   ...personColumns<AssessmentRow>(({ employee }) => employee),
-  { title: text.type, value: describeType, width: 2 },
+  { title: text.type, value: describeType, width: 1.5 },
 ];
 
 /** A person's list holds their own assessments and those they give. Only the latter need a name. */
@@ -37,7 +37,7 @@ const headingFor = (personId: string): Column<AssessmentRow> => ({
 });
 
 const columns: Column<AssessmentRow>[] = [
-  { title: assessmentLabels.assessor, value: ({ assessor }) => assessor.fullName, width: 1.3 },
+  { title: assessmentLabels.assessor, value: ({ assessor }) => assessor.fullName, width: 1.2 },
   { title: assessmentLabels.dueDate, value: ({ dueDate, decidedOn }) => (decidedOn ? null : dueDate), kind: 'date' },
   { title: text.assessedOn, value: ({ decidedOn }) => decidedOn, kind: 'date' },
   {
