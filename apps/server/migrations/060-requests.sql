@@ -35,6 +35,7 @@ create table requests (
 create unique index on requests (id);
 create index on requests (employee_id, to_date);
 create index on requests (subject, company_id, to_date);
+create index on requests (company_id, created_at, sequence);
 create index on requests (status, company_id) where status = 'pending';
 
 create table request_files (

@@ -110,11 +110,13 @@ create table clock_records (
   primary key (employee_id, date, company_id, id),
   foreign key (company_id, employee_id) references employees
 );
--- All but the last are partial, so that a machine's log of half a million lines has little to keep up.
+-- Most are partial, so that a machine's log of half a million lines has little to keep up.
 create unique index clock_records_id_key on clock_records (id, company_id) where source = 'app';
 create index on clock_records (company_id, review, at) where review is not null;
 create index on clock_records (company_id, at) where selfie_file_id is not null;
 create index on clock_records (updated_at, company_id);
+-- Records arrive in date order, so a few pages are enough to find everyone's day or month.
+create index on clock_records using brin (date) with (pages_per_range = 32, autosummarize = on);
 
 create table correction_requests (
   company_id uuid,

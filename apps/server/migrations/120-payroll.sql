@@ -137,9 +137,10 @@ end $$;
 
 call own_by_company('payroll_runs', 'payroll_inputs', 'payroll_choices', 'payslips');
 
+-- With the period in the join, one month's payslips are found through its runs.
 create view locked_payslips with (security_invoker) as
   select payslips.*, payroll_runs.pay_date, payroll_runs.lock_order
-  from payslips join payroll_runs on payroll_runs.id = payslips.run_id
+  from payslips join payroll_runs on payroll_runs.id = payslips.run_id and payroll_runs.period = payslips.period
   where payroll_runs.status = 'locked';
 
 create function refuse_change_to_locked_run() returns trigger language plpgsql as $$

@@ -112,6 +112,22 @@ describe('when', () => {
     },
   );
 
+  test('the night schedule of the unit above holds, also for the night before the unit moves away', async () => {
+    const { admin, company, clockAt } = await createWorkplace(server);
+    const cycle = [...Array(5).fill(shift('23:00', '07:00')), null, null];
+    const { id: scheduleId } = await admin.calendar.createSchedule({ name: 'Malam', daysPerWeek: 5, cycle });
+    const plant = await admin.organization.createUnit({ name: 'Pabrik' });
+    const unit = { id: company.unitId, name: 'Produksi' };
+    await admin.organization.updateUnit({ ...unit, parentId: plant.id, revision: 0 });
+    await admin.calendar.assignSchedule({ scheduleId, from: '2026-11-02', orgUnitId: plant.id });
+    expect((await clockAt('2026-11-10', '00:20', 'in')).date).toBe('2026-11-09');
+
+    server.clock.set('2026-11-18', '00:10');
+    await admin.organization.updateUnit({ ...unit, parentId: null, revision: 1 });
+    expect((await clockAt('2026-11-18', '00:20', 'in')).date).toBe('2026-11-17');
+    expect((await clockAt('2026-11-25', '00:20', 'in')).date).toBe('2026-11-25');
+  });
+
   test('07.45 in Jayapura on 1 December is dated, counted and shown there, for an admin in Jakarta too', async () => {
     const { admin, company } = await createWorkplace(server);
     const shop = await admin.companies.createLocation({ name: 'Toko Jayapura', regionCode: '91', timeZone: 'WIT' });

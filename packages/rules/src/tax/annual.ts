@@ -51,7 +51,8 @@ export function annualSlipLines({ income, ...taxYear }: SlipInput, law: Law): Sl
   const { year, recipient } = taxYear;
   const terms = taxTerms(slipCoverage(year, recipient).to, recipient.hasTaxId, law);
   const gross = sumBy(incomeLines, (line) => income[line]);
-  return { ...income, ...yearSettlement(taxYear, terms)(gross).working.lines };
+  // On Node 20, spreading one object onto another takes longer than the whole calculation.
+  return Object.assign(yearSettlement(taxYear, terms)(gross).working.lines, income);
 }
 
 /** The last period's tax as a function of the year's gross, so a gross-up can try several with one look-up. */

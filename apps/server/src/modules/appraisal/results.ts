@@ -1,10 +1,11 @@
 import { appraisal, type AppraisalRow, type Sheet } from '@cloud-hr/contract/appraisal';
 import type { Person } from '@cloud-hr/contract/employees';
 import { isDisclosed } from '@cloud-hr/rules/appraisal';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { sql, type InferResult, type Selectable } from 'kysely';
 import { visibleTo } from '#modules/employees';
 import { findOne, findPage, implement, type Scope } from '#pipeline';
-import { containsWords, type Tables } from '#platform/database';
+import { containsWords, isAnyOf, type Tables } from '#platform/database';
 
 export const hasLeft = ({ today }: Scope, column: string) =>
   sql<boolean>`(${sql.ref(column)} in (select id from employees where end_date < ${today}))`;
@@ -23,17 +24,20 @@ const raterConcern = ({ today }: Scope) => sql<AppraisalRow['raterConcern']>`
     when rater.end_date < ${today} then 'left'
     when rater.id <> person.manager_id then 'notManager' end`;
 
-type Appraised = Omit<Person, 'id'> & { searchText: string; managerId: string | null; orgUnitId: string };
+type Appraised = Omit<Person, 'id'> & { managerId: string | null; orgUnitId: string };
 
 // Each `limit 1` holds its look-up to an index. As plain joins they turn quadratic on a cycle that has just opened.
 const personAppraised = ({ today }: Scope) => sql<Appraised>`(
-  select number, full_name, search_text, manager_id, title as position_title, org_unit_id, org_units.name as org_unit_name
+  select number, full_name, manager_id, title as position_title, org_unit_id, org_units.name as org_unit_name
   from employees
   join employee_terms on employee_id = employees.id
   join positions on positions.id = position_id
   join org_units on org_units.id = org_unit_id
   where employees.id = appraisals.employee_id and coalesce(cycle.closed_on, ${today}) between valid_from and valid_to
   limit 1)`;
+
+const named = sql<{ searchText: string }>`(
+  select (select search_text from employees where id = appraisals.employee_id))`;
 
 const rater = sql<{ fullName: string }>`(
   select id, full_name, end_date from employees where id = appraisals.rater_id limit 1)`;
@@ -42,11 +46,18 @@ const selfAppraisal = sql<Pick<AppraisalRow, 'status' | 'autoScore'>>`(
   select status, auto_score from appraisals own
   where (cycle_id, employee_id, kind) = (appraisals.cycle_id, appraisals.employee_id, 'self') limit 1)`;
 
-/** Managers' appraisals, each with the person as they are today, or as they were when the cycle closed. */
-const visibleResults = (scope: Scope) =>
+const visibleAppraisals = (scope: Scope) =>
   scope.db
     .selectFrom('appraisals')
     .innerJoin('appraisalCycles as cycle', 'cycle.id', 'appraisals.cycleId')
+    .where('appraisals.kind', '=', 'manager')
+    .where(
+      sql<boolean>`(appraisals.rater_id = ${scope.actor.employeeId} or ${visibleTo(scope, 'talent', 'appraisals.employeeId')})`,
+    );
+
+/** Managers' appraisals, each with the person as they are today, or as they were when the cycle closed. */
+const visibleResults = (scope: Scope) =>
+  visibleAppraisals(scope)
     .crossJoinLateral(personAppraised(scope).as('person'))
     .leftJoinLateral(rater.as('rater'), (join) => join.onTrue())
     .leftJoinLateral(selfAppraisal.as('self'), (join) => join.onTrue())
@@ -60,11 +71,7 @@ const visibleResults = (scope: Scope) =>
       'self.autoScore as selfScore',
     ])
     .select(['number', 'person.fullName', 'positionTitle', 'orgUnitName', 'orgUnitId'])
-    .select(['rater.fullName as raterName', raterConcern(scope).as('raterConcern'), scoreShown(scope).as('score')])
-    .where('appraisals.kind', '=', 'manager')
-    .where(
-      sql<boolean>`(appraisals.rater_id = ${scope.actor.employeeId} or ${visibleTo(scope, 'talent', 'appraisals.employeeId')})`,
-    );
+    .select(['rater.fullName as raterName', raterConcern(scope).as('raterConcern'), scoreShown(scope).as('score')]);
 
 const undisclosed = { autoScore: null, adjustedScore: null, adjustReason: null, adjustedBy: null };
 
@@ -81,16 +88,18 @@ const toSheet = ({ actor }: Scope, sheet: Selectable<Tables['appraisals']>): She
 
 export const resultHandlers = implement(appraisal, {
   async list(scope, { cycleId, employeeId, raterId, orgUnitId, status, search, sort, order, ...paging }) {
-    let query = visibleResults(scope)
+    let query = visibleAppraisals(scope)
+      .leftJoinLateral(named.as('named'), (join) => join.onTrue())
+      .select('appraisals.id')
       .where(({ and }) =>
         and({
           'appraisals.cycleId': cycleId,
           'appraisals.employeeId': employeeId,
           'appraisals.raterId': raterId,
-          orgUnitId,
         }),
       )
       .where(containsWords('searchText', search));
+    if (orgUnitId) query = query.where(sql`(select org_unit_id from ${personAppraised(scope)} person)`, '=', orgUnitId);
     if (status)
       query =
         status === 'withoutRater' ? query.where(lacksRater(scope)) : query.where('appraisals.status', '=', status);
@@ -100,10 +109,13 @@ export const resultHandlers = implement(appraisal, {
         .orderBy('dueDate', 'desc')
         .orderBy(sql`appraisals.status <> 'draft'`),
       fullName: query.orderBy('searchText', order),
-      score: query.orderBy('score', (by) => by[order]().nullsLast()),
+      score: query.orderBy(scoreShown(scope), (by) => by[order]().nullsLast()),
     }[sort];
     const page = await findPage(sorted.orderBy('searchText').orderBy('appraisals.id'), paging);
-    return { ...page, items: page.items.map((result) => toRow(scope, result)) };
+    const ids = idsOf(page.items);
+    const results = visibleResults(scope).where(isAnyOf('appraisals.id', ids));
+    const inOrder = await results.orderBy(sql`array_position(${ids}::uuid[], appraisals.id)`).execute();
+    return { ...page, items: inOrder.map((result) => toRow(scope, result)) };
   },
 
   async get(scope, { id }) {

@@ -36,11 +36,12 @@ export const teamHandlers = implement(attendance, {
     const range = { from: date, to: date };
     const people = await peopleDuring(scope, range, { search, orgUnitId }).execute();
     const attendanceOf = await attendanceDaysOf(scope, idsOf(people), range);
-    const days = people.flatMap((person) => personDay(person, attendanceOf(person.id), date));
-    const byStatus = groupBy(days, (day) => day.status);
+    const byStatus = groupBy(people, ({ id }) => attendanceOf(id).days[0]?.status);
     const counts = dayStatuses.map((status) => ({ status, people: byStatus.get(status)?.length ?? 0 }));
+    const page = pageFrom(status ? (byStatus.get(status) ?? []) : people, paging);
     return {
-      ...pageFrom(status ? (byStatus.get(status) ?? []) : days, paging),
+      ...page,
+      items: page.items.flatMap((person) => personDay(person, attendanceOf(person.id), date)),
       counts: counts.filter(({ people }) => people > 0),
     };
   },

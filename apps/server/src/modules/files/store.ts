@@ -2,7 +2,7 @@ import type { StoredFile } from '@cloud-hr/contract/files';
 import { inBatches } from '@cloud-hr/rules/lists';
 import { randomUUID } from 'node:crypto';
 import { defineTask, findOne, type Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
+import { isAnyOf, prepared } from '#platform/database';
 
 const MAX_NAME_LENGTH = 150;
 
@@ -14,10 +14,7 @@ export async function storeFile(scope: Scope, file: File, heldFor: string | null
   const name = file.name.slice(-MAX_NAME_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, '');
   const stored = { id: randomUUID(), name, type: file.type, size: file.size };
   await scope.services.storage.write(keyOf(scope, stored.id), new Uint8Array(await file.arrayBuffer()));
-  await scope.db
-    .insertInto('files')
-    .values({ ...stored, heldFor, createdAt: scope.now })
-    .execute();
+  await prepared(scope.db, scope.db.insertInto('files').values({ ...stored, heldFor, createdAt: scope.now }));
   return stored;
 }
 

@@ -1,4 +1,5 @@
 import { slipFormNames, slipRefusals, tax } from '@cloud-hr/contract/tax';
+import { inBatches } from '@cloud-hr/rules/lists';
 import { Zip, ZipPassThrough } from 'fflate';
 import { visibleTo } from '#modules/employees';
 import { readFile, readFiles, storeFile } from '#modules/files';
@@ -38,13 +39,14 @@ async function keepPrinted(scope: Scope, files: Map<string, File>): Promise<void
   await notify(scope, slips.map(announcementOf));
 }
 
-/** Draws one at a time and outside any transaction, so a request for a payslip waits for one slip at most. */
+/** Draws two at a time and outside any transaction, so a request for a payslip never waits behind many. */
 export const printSlips = defineTask(
   'tax.printSlips',
   async (services, { companyId, ids }: { companyId: string; ids: string[] }) => {
     const files = new Map<string, File>();
-    for (const slip of await inCompany(services, companyId, (scope) => unprinted(scope, ids).execute()))
-      files.set(slip.id, await renderPdf(services.workers, slipDocument(slip)));
+    const draw = async (slip: IssuedSlip) => files.set(slip.id, await renderPdf(services.workers, slipDocument(slip)));
+    const slips = await inCompany(services, companyId, (scope) => unprinted(scope, ids).execute());
+    for (const pair of inBatches(slips, 2)) await Promise.all(pair.map(draw));
     await inCompany(services, companyId, (scope) => keepPrinted(scope, files));
   },
   'bulk',

@@ -6,8 +6,12 @@ export function diskStorage(root: string): Storage {
   return {
     async write(key, bytes) {
       const path = join(root, key);
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(path, bytes, { mode: 0o600, flush: true });
+      const write = () => writeFile(path, bytes, { mode: 0o600, flush: true });
+      await write().catch(async (error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ENOENT') throw error;
+        await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+        await write();
+      });
     },
     read: (key) => readFile(join(root, key)),
     remove: (key) => rm(join(root, key), { force: true }),

@@ -53,10 +53,12 @@ export async function readContributions(scope: Scope, period: Period): Promise<M
   const wageIds = idsWhere(({ wageClass }) => wageClass === 'base' || wageClass === 'fixedAllowance');
   const { rows } = await sql<{ employeeId: string; lines: Line[] | null }>`
     select employee_id, (
-      select json_agg(json_build_object('id', line -> 'componentId', 'amount', line -> 'amount', 'wage', line #> '{working,wage}'))
-      from jsonb_array_elements(lines) line
-      where line ->> 'componentId' = any(${idsWhere(({ source }) => source === 'bpjs')})
-        or (line ->> 'componentId' = any(${wageIds}) and line #>> '{working,kind}' = 'arrears')
+      select json_agg(line) from (
+        select "componentId" as id, amount, (working ->> 'wage')::bigint as wage
+        from jsonb_to_recordset(lines) as ("componentId" text, amount bigint, working jsonb)
+        where "componentId" = any(${idsWhere(({ source }) => source === 'bpjs')})
+          or ("componentId" = any(${wageIds}) and working ->> 'kind' = 'arrears')
+      ) line
     ) as lines
     from locked_payslips where period = ${period}`.execute(scope.db);
 

@@ -26,9 +26,8 @@ export async function readMembers(scope: Scope, period: Period) {
         .flatMap((programme) => person.bpjsEnrolment[programme] ?? [])
         .map(({ from, to }) => ({ from: from && from > joined ? from : joined, to: to && to < left ? to : left }));
       if (!spans.some(({ from, to }) => from <= period && period <= to)) return [];
-      return [
-        { ...person, joins: spans.every(({ from }) => from >= period), leaves: spans.every(({ to }) => to <= period) },
-      ];
+      const [joins, leaves] = [spans.every(({ from }) => from >= period), spans.every(({ to }) => to <= period)];
+      return [{ joins, leaves, ...person }];
     });
 }
 
