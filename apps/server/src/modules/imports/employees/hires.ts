@@ -36,7 +36,7 @@ export function planHire(context: Context, row: Row, person: Identity): HireEntr
   colleagues.claim(row, person, values);
 
   const employee = row.isSound
-    ? row.parse(NewEmployee, { ...values, ...terms, ...links, number: person.number })
+    ? row.parse(NewEmployee, { number: person.number, ...values, ...terms, ...links })
     : null;
   if (!employee || !position) return null;
   row.check(() => checkDates(employee));
