@@ -22,7 +22,7 @@ export async function handOverReports(scope: Scope, leaverId: string, exitId: st
     const report = await lockEmployee(scope, employeeId);
     const toManagerId = employeeId === heirId ? above?.id : heirId;
     const effectiveDate = later(from, report.joinDate);
-    const move = NewMovement.parse({
+    const movement = NewMovement.parse({
       employeeId,
       type: 'mutation',
       effectiveDate,
@@ -30,6 +30,6 @@ export async function handOverReports(scope: Scope, leaverId: string, exitId: st
       clearsManager: !toManagerId,
     });
     const identity = { id: randomUUID(), requestId: null, causeId: exitId };
-    auditMovement(scope, report, await recordMovement(scope, report, move, identity));
+    auditMovement(scope, report, await recordMovement(scope, { employee: report, movement, identity }));
   }
 }

@@ -18,7 +18,7 @@ async function record(scope: Scope, employee: EmployeeRecord, proposal: Proposal
   const isTransfer = 'toCompanyId' in proposal;
   const recorded = isTransfer
     ? await recordTransfer(scope, employee, proposal, identity)
-    : { summary: await recordMovement(scope, employee, proposal, identity), sides: null };
+    : { summary: await recordMovement(scope, { employee, movement: proposal, identity }), sides: null };
   if (proposal.reportsGoToId && (isTransfer || proposal.type === 'termination'))
     await handOverReports(scope, employee.id, identity.id, proposal.reportsGoToId);
   return recorded;

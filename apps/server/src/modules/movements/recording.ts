@@ -1,11 +1,14 @@
+import { Refusal, refusals } from '@cloud-hr/contract/core';
 import { employeeLabels } from '@cloud-hr/contract/employees';
 import { movementRefusals, type NewMovement } from '@cloud-hr/contract/movements';
+import { unique } from '@cloud-hr/rules/lists';
 import type { Phrase } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import { moveJoinDate, type EmployeeRecord } from '#modules/employees';
 import { changesBetween, type Scope } from '#pipeline';
-import { findEntry, isHire, standingFields, type Entry } from './history';
-import { checkManager, settle } from './settling';
+import { insertMany } from '#platform/database';
+import { findEntry, historiesOf, isHire, standingFields, type Entry } from './history';
+import { managerChecker, settleAll } from './settling';
 import type { Summary } from './tables';
 
 export interface Identity {
@@ -14,9 +17,27 @@ export interface Identity {
   causeId?: string;
 }
 
+interface Move {
+  /** As locked before the movement. */
+  employee: EmployeeRecord;
+  movement: NewMovement;
+  identity: Identity;
+}
+
 const hireCorrected: Phrase = { id: 'Koreksi data awal kerja', en: 'Correction of the hire' };
 
-async function correctHire(scope: Scope, employee: EmployeeRecord, movement: NewMovement): Promise<Summary> {
+/** Gives a refusal instead of throwing it. */
+export async function attempt<Result>(work: () => Result | Promise<Result>): Promise<Result | Refusal> {
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+/** Gives the hire as it was. */
+async function correctHire(scope: Scope, { employee, movement }: Move): Promise<Entry> {
   const { effectiveDate, note } = movement;
   const before = await findEntry(scope, employee.id, isHire);
   if (effectiveDate !== employee.joinDate) {
@@ -36,9 +57,10 @@ async function correctHire(scope: Scope, employee: EmployeeRecord, movement: New
     })
     .where('id', '=', before.id)
     .execute();
-  await settle(scope, employee);
+  return before;
+}
 
-  const after = await findEntry(scope, employee.id, isHire);
+function summariseCorrection({ effectiveDate, note }: NewMovement, before: Entry, after: Entry): Summary {
   const changes = [
     ...changesBetween(before, after, { effectiveDate: { label: employeeLabels.joinDate, show: formatDate } }),
     ...changesBetween(before.after, after.after, standingFields),
@@ -46,13 +68,13 @@ async function correctHire(scope: Scope, employee: EmployeeRecord, movement: New
   return { title: hireCorrected, effectiveDate, changes, note };
 }
 
-export function checkTiming({ joinDate, endDate }: EmployeeRecord, { type, effectiveDate }: NewMovement): void {
+function checkTiming({ joinDate, endDate }: EmployeeRecord, { type, effectiveDate }: NewMovement): void {
   if (endDate && (type === 'termination' || effectiveDate > endDate))
     throw movementRefusals.alreadyLeaving({ date: endDate });
   if (type !== 'hire' && effectiveDate < joinDate) throw movementRefusals.tooEarly({ date: joinDate });
 }
 
-export function checkSense({ probationEnd }: EmployeeRecord, { type, effectiveDate, before, after }: Entry): void {
+function checkSense({ probationEnd }: EmployeeRecord, { type, effectiveDate, before, after }: Entry): void {
   const { grade: from = 0 } = before;
   const { grade: to = 0 } = after;
   if ((type === 'promotion' && to < from) || (type === 'demotion' && to > from))
@@ -64,38 +86,66 @@ export function checkSense({ probationEnd }: EmployeeRecord, { type, effectiveDa
     throw movementRefusals.noContractToEnd();
 }
 
-async function addMovement(
-  scope: Scope,
-  employee: EmployeeRecord,
-  { reportsGoToId, ...movement }: NewMovement,
-  identity: Identity,
-): Promise<Summary> {
+function rowOf({ now }: Scope, { movement: { reportsGoToId, ...movement }, identity }: Move) {
   const { employeeId, type, effectiveDate, leavingReason, note } = movement;
-  const facts = type === 'termination' ? { employeeId, type, effectiveDate, leavingReason, note } : movement;
-  await scope.db
-    .insertInto('movements')
-    .values({ ...facts, ...identity, recordedAt: scope.now })
-    .execute();
-  await settle(scope, employee);
-  const entry = await findEntry(scope, employeeId, ({ id }) => id === identity.id);
-  checkSense(employee, entry);
-  return { title: entry.title, effectiveDate, changes: entry.changes, note };
+  const exit = { employeeId, type, effectiveDate, leavingReason, note, clearsManager: false };
+  return { ...(type === 'termination' ? exit : movement), ...identity, recordedAt: now };
 }
 
-/** Puts a movement within one company on record, or refuses it. */
-export async function recordMovement(
-  scope: Scope,
-  employee: EmployeeRecord,
-  movement: NewMovement,
-  identity: Identity,
-): Promise<Summary> {
-  const { type, effectiveDate, toManagerId } = movement;
-  checkTiming(employee, movement);
-  await checkManager(scope, toManagerId, effectiveDate);
-  const summary =
-    type === 'hire'
-      ? await correctHire(scope, employee, movement)
-      : await addMovement(scope, employee, movement, identity);
-  if (summary.changes.length === 0) throw movementRefusals.nothingChanges();
+function summarise({ employee, movement, identity }: Move, history: Entry[], oldHire: Entry | null): Summary {
+  const entry = history.find(({ id }) => id === (oldHire ?? identity).id);
+  if (!entry) throw refusals.notFound();
+  if (!oldHire) checkSense(employee, entry);
+  const { effectiveDate, note } = movement;
+  const summary = oldHire
+    ? summariseCorrection(movement, oldHire, entry)
+    : { title: entry.title, effectiveDate, changes: entry.changes, note };
+  // Changes go by name, and two branches can each have a `Gudang` with the same titles.
+  const keepsPosition = (oldHire?.after ?? entry.before).positionId === entry.after.positionId;
+  if (summary.changes.length === 0 && keepsPosition) throw movementRefusals.nothingChanges();
   return summary;
+}
+
+/**
+ * Puts any number of movements within one company on record, and gives each its summary or its refusal.
+ * After a refusal the caller must roll back.
+ */
+export async function recordMoves(scope: Scope, moves: readonly Move[]): Promise<Map<Move, Summary | Refusal>> {
+  const outcomes = new Map<Move, Summary | Refusal>();
+  const timely: { move: Move; oldHire: Entry | null }[] = [];
+  const checkManager = await managerChecker(
+    scope,
+    moves.map(({ movement }) => movement.toManagerId),
+  );
+  for (const move of moves) {
+    const { employee, movement } = move;
+    const oldHire = await attempt(() => {
+      checkTiming(employee, movement);
+      checkManager(movement.toManagerId, movement.effectiveDate);
+      return movement.type === 'hire' ? correctHire(scope, move) : null;
+    });
+    if (oldHire instanceof Refusal) outcomes.set(move, oldHire);
+    else timely.push({ move, oldHire });
+  }
+  if (timely.length === 0) return outcomes;
+
+  const rows = timely.flatMap(({ move, oldHire }) => (oldHire ? [] : rowOf(scope, move)));
+  await insertMany(scope.db, 'movements', rows);
+  const ids = unique(timely.map(({ move }) => move.employee.id));
+  const [checkHistory, histories] = [await settleAll(scope, ids), await historiesOf(scope, ids)];
+  for (const { move, oldHire } of timely) {
+    const outcome = await attempt(() => {
+      checkHistory(move.employee);
+      return summarise(move, histories.get(move.employee.id) ?? [], oldHire);
+    });
+    outcomes.set(move, outcome);
+  }
+  return outcomes;
+}
+
+/** Records one, and throws its refusal. */
+export async function recordMovement(scope: Scope, move: Move): Promise<Summary> {
+  const outcome = (await recordMoves(scope, [move])).get(move) ?? refusals.notFound();
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

@@ -1,12 +1,14 @@
+import { refusals } from '@cloud-hr/contract/core';
 import { hiringRefusals } from '@cloud-hr/contract/employees';
 import { movementRefusals } from '@cloud-hr/contract/movements';
+import { indexBy, unique } from '@cloud-hr/rules/lists';
 import type { LocalDate } from '@cloud-hr/rules/time';
 import { loopFinder, type ReportingLine } from '@cloud-hr/rules/worker';
 import { sql } from 'kysely';
 import { checkHrAdminRemains } from '#modules/companies';
 import { applyMovements, lockEmployee, type EmployeeRecord } from '#modules/employees';
-import { findOne, type Scope } from '#pipeline';
-import { takeTurn } from '#platform/database';
+import type { Scope } from '#pipeline';
+import { isAnyOf, takeTurn } from '#platform/database';
 
 /** A company's movements take turns, since two that are each sound can close a reporting loop together. */
 export const takeMovementsTurn = ({ db, companyId }: Scope) => takeTurn(db, 'movements', companyId);
@@ -16,16 +18,30 @@ export async function lockForMovement(scope: Scope, employeeId: string): Promise
   return lockEmployee(scope, employeeId);
 }
 
-export async function checkManager({ db }: Scope, managerId: string | null, day: LocalDate): Promise<void> {
-  if (!managerId) return;
-  const { endDate } = await findOne(db.selectFrom('employees').select('endDate').where('id', '=', managerId));
-  if (endDate && endDate < day) throw movementRefusals.managerLeft();
+const lastDaysOf = ({ db }: Scope, ids: readonly string[]) =>
+  db.selectFrom('employees').select(['id', 'endDate']).where(isAnyOf('id', ids)).execute();
+
+/** Gives the check that one of these managers has not left by a day. */
+export async function managerChecker(scope: Scope, managerIds: readonly (string | null)[]) {
+  const named = unique(managerIds).filter((id) => id !== null);
+  const managers = indexBy(named.length > 0 ? await lastDaysOf(scope, named) : [], ({ id }) => id);
+  return (managerId: string | null, day: LocalDate): void => {
+    if (!managerId) return;
+    const manager = managers.get(managerId);
+    if (!manager) throw refusals.notFound();
+    if (manager.endDate && manager.endDate < day) throw movementRefusals.managerLeft();
+  };
 }
 
-async function linesAbove({ db }: Scope, employeeId: string): Promise<ReportingLine[]> {
+export async function checkManager(scope: Scope, managerId: string | null, day: LocalDate): Promise<void> {
+  (await managerChecker(scope, [managerId]))(managerId, day);
+}
+
+async function linesAbove({ db }: Scope, employeeIds: readonly string[]): Promise<ReportingLine[]> {
   const { rows } = await sql<ReportingLine>`
     with recursive lines as (
-      select employee_id, manager_id, valid_from, valid_to from employee_terms where employee_id = ${employeeId}
+      select employee_id, manager_id, valid_from, valid_to from employee_terms
+      where ${isAnyOf('employeeId', employeeIds)}
       union
       select above.* from lines, lateral (select employee_id, manager_id, valid_from, valid_to from employee_terms
         where employee_id = lines.manager_id offset 0) above
@@ -34,17 +50,32 @@ async function linesAbove({ db }: Scope, employeeId: string): Promise<ReportingL
   return rows;
 }
 
-/** Call after any change to someone's movements. Derives their terms, and refuses a history that cannot stand. */
-export async function settle(scope: Scope, { id, fullName }: EmployeeRecord): Promise<void> {
-  await applyMovements(scope, [id]);
-  const { joinDate, endDate } = await lockEmployee(scope, id);
-  const stranded = await scope.db
+/** Movements dated outside their employment. */
+function findStranded({ db }: Scope, employeeIds: readonly string[]) {
+  return db
     .selectFrom('movements')
-    .select('effectiveDate as date')
-    .where('employeeId', '=', id)
-    .where(sql<boolean>`(effective_date < ${joinDate} or effective_date > ${endDate})`)
-    .executeTakeFirst();
-  if (stranded) throw movementRefusals.strandsMovement(stranded);
-  if (loopFinder(await linesAbove(scope, id))(id)) throw hiringRefusals.reportingLoop({ name: fullName });
-  if (endDate) await checkHrAdminRemains(scope);
+    .select(['employeeId', 'effectiveDate'])
+    .where(isAnyOf('employeeId', employeeIds))
+    .where(
+      sql<boolean>`(select effective_date < join_date or effective_date > end_date
+        from employees where employees.id = movements.employee_id)`,
+    )
+    .execute();
+}
+
+/** Call after any change to people's movements. Derives their terms, and gives the check that a history can stand. */
+export async function settleAll(scope: Scope, employeeIds: readonly string[]) {
+  await applyMovements(scope, employeeIds);
+  if ((await lastDaysOf(scope, employeeIds)).some(({ endDate }) => endDate)) await checkHrAdminRemains(scope);
+  const stranded = indexBy(await findStranded(scope, employeeIds), ({ employeeId }) => employeeId);
+  const isInLoop = loopFinder(await linesAbove(scope, employeeIds));
+  return ({ id, fullName }: EmployeeRecord): void => {
+    const date = stranded.get(id)?.effectiveDate;
+    if (date) throw movementRefusals.strandsMovement({ date });
+    if (isInLoop(id)) throw hiringRefusals.reportingLoop({ name: fullName });
+  };
+}
+
+export async function settle(scope: Scope, employee: EmployeeRecord): Promise<void> {
+  (await settleAll(scope, [employee.id]))(employee);
 }
