@@ -2,18 +2,30 @@ import type { StoredFile } from '@cloud-hr/contract/files';
 import { inBatches } from '@cloud-hr/rules/lists';
 import { randomUUID } from 'node:crypto';
 import { defineTask, findOne, type Scope } from '#pipeline';
-import { isAnyOf, prepared } from '#platform/database';
+import { afterRollback, isAnyOf, prepared } from '#platform/database';
 
 const MAX_NAME_LENGTH = 150;
 
 // The middle part spreads a company's selfies over 256 folders.
 const keyOf = ({ companyId }: Scope, id: string) => `${companyId}/${id.slice(0, 2)}/${id}`;
 
+export const eraseBytes = defineTask('files.eraseBytes', async ({ storage }, { keys }: { keys: string[] }) => {
+  for (const key of keys) await storage.remove(key);
+});
+
+async function writeBytes({ services, db, now }: Scope, key: string, bytes: Uint8Array): Promise<void> {
+  const { storage, database } = services;
+  const eraseLater = () => eraseBytes.enqueue({ services, db: database.db, now }, [{ keys: [key] }]);
+  // Before the write, since one that fails can still leave part of the file.
+  afterRollback(db, () => storage.remove(key).catch(eraseLater));
+  await storage.write(key, bytes);
+}
+
 /** The bytes are written first, so that no row ever names a file that is not there. */
 export async function storeFile(scope: Scope, file: File, heldFor: string | null = null): Promise<StoredFile> {
   const name = file.name.slice(-MAX_NAME_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, '');
   const stored = { id: randomUUID(), name, type: file.type, size: file.size };
-  await scope.services.storage.write(keyOf(scope, stored.id), new Uint8Array(await file.arrayBuffer()));
+  await writeBytes(scope, keyOf(scope, stored.id), new Uint8Array(await file.arrayBuffer()));
   await prepared(scope.db, scope.db.insertInto('files').values({ ...stored, heldFor, createdAt: scope.now }));
   return stored;
 }
@@ -37,10 +49,6 @@ export async function* readFiles(scope: Scope, ids: readonly string[]): AsyncGen
   for (const batch of inBatches(await storedFiles(scope).where(isAnyOf('id', ids)).orderBy('name').execute(), 16))
     yield* await Promise.all(batch.map((file) => loadFile(scope, file)));
 }
-
-export const eraseBytes = defineTask('files.eraseBytes', async ({ storage }, { keys }: { keys: string[] }) => {
-  for (const key of keys) await storage.remove(key);
-});
 
 /** The bytes go only once the transaction has committed. */
 export async function discardFiles(scope: Scope, ids: readonly string[]): Promise<void> {

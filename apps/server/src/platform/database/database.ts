@@ -8,6 +8,7 @@ import { migrate } from './migrate';
 import { withPreparedStatements } from './prepared';
 import { prepareRequestRole } from './request-role';
 import type { Db, Tables } from './tables';
+import { inTransaction } from './transactions';
 
 export interface Database {
   /** Outside a transaction no company is open, so this sees no company's rows. */
@@ -68,5 +69,5 @@ export async function openDatabase(settings: Settings, migrationsFolder: string,
     dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  return { db, transaction: (work) => db.transaction().execute(work), close: () => db.destroy() };
+  return { db, transaction: (work) => inTransaction(db, log, work), close: () => db.destroy() };
 }

@@ -3,3 +3,4 @@ export * from './database';
 export { prepared } from './prepared';
 export * from './queries';
 export type * from './tables';
+export { afterRollback } from './transactions';

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import pg from 'pg';
+import { afterEach, expect, test, vi } from 'vitest';
+import { readBytes, readFile, storeFile } from '#modules/files';
+import { inCompany } from '#pipeline';
+import { createCompany, pdfFile, setUpServer } from '../support';
+
+const server = setUpServer();
+
+afterEach(() => void vi.restoreAllMocks());
+
+/** Stores a file in a transaction that `spoil` then makes fail. */
+async function storeAndFail(spoil) {
+  const company = await createCompany(server);
+  const inOurs = (work) => inCompany(server.services, company.id, work);
+  let id;
+  const storing = inOurs(async (scope) => {
+    ({ id } = await storeFile(scope, pdfFile()));
+    await spoil(scope.db);
+  });
+  await expect(storing).rejects.toThrow(/division by zero|duplicate key|Connection terminated/);
+  return { bytes: () => inOurs((scope) => readBytes(scope, id)), file: () => inOurs((scope) => readFile(scope, id)) };
+}
+
+const divideByZero = (db) => sql`select 1 / 0`.execute(db);
+
+test('a file is erased when the work that stored it fails', async () => {
+  const { bytes } = await storeAndFail(divideByZero);
+  await expect(bytes()).rejects.toThrow();
+});
+
+test('a file is erased when the database refuses the commit', async () => {
+  const { bytes } = await storeAndFail(async (db) => {
+    await sql`create temporary table twins (n int unique deferrable initially deferred)`.execute(db);
+    await sql`insert into twins values (1), (1)`.execute(db);
+  });
+  await expect(bytes()).rejects.toThrow();
+});
+
+test('a job erases the file if the storage is away at the rollback', async () => {
+  const remove = vi.spyOn(server.services.storage, 'remove').mockRejectedValueOnce(new Error('away'));
+  const { bytes } = await storeAndFail(divideByZero);
+  await server.jobs.drain();
+  expect(remove).toHaveBeenCalledTimes(2);
+  await expect(bytes()).rejects.toThrow();
+});
+
+test('a file is kept when the answer to its commit is lost', async () => {
+  const { query } = pg.Client.prototype;
+  const { file } = await storeAndFail(() => {
+    const losing = vi.spyOn(pg.Client.prototype, 'query').mockImplementation(async function (statement, ...rest) {
+      const result = await query.call(this, statement, ...rest);
+      if (statement.text !== 'commit') return result;
+      losing.mockRestore();
+      throw new Error('Connection terminated unexpectedly');
+    });
+  });
+  expect(await (await file()).text()).toBe(await pdfFile().text());
+});
