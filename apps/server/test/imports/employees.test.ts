@@ -170,6 +170,33 @@ describe('employees on record', () => {
     );
   });
 
+  test('are not taken for a namesake, though a name can be shortened and a name or a NIK corrected', async () => {
+    const { admin, hire } = await createCompany(server);
+    const [own, other] = ['3171000101900011', '3171000101900012'];
+    await hire({ number: '7', fullName: 'Siti Rahayu', nik: own });
+    const fits = async (name, nik) => (await preview(admin, 'employees', `NIP,Nama,No KTP\n7,${name},${nik}`)).isReady;
+    expect([await fits('Siti Aminah', ''), await fits('Siti Rohmah', other)]).toEqual([false, false]);
+    for (const [name, nik] of [
+      ['Siti R.', ''],
+      ['Siti Rahaju', ''],
+      ['Siti Aminah', own],
+      ['SITI RAHAYU', other],
+    ])
+      expect(await fits(name, nik), name).toBe(true);
+  });
+
+  test('move between two positions of one name, by a sheet and by the form', async () => {
+    const { admin } = await createCompany(server);
+    await load(admin, 'employees', `${HEADER},Departemen\n${person(1)},Bekasi > Gudang`);
+    const [{ id, positionId }] = (await admin.employees.list({})).items;
+    await load(admin, 'employees', 'NIP,Departemen\nA1,Cikarang > Gudang', { date: '2026-10-01' });
+    expect((await admin.employees.get({ id })).positionId).not.toBe(positionId);
+    const back = { employeeId: id, type: 'mutation', effectiveDate: '2026-11-01', toPositionId: positionId };
+    await admin.movements.record(back);
+    expect(await admin.employees.get({ id })).toMatchObject({ positionId });
+    await expectRefusal(admin.movements.record(back), 'movements.nothingChanges');
+  });
+
   test('have a mistyped join date corrected', async () => {
     const { admin, budi } = await createSampleCompany(server);
     await load(admin, 'employees', 'NIP,Tgl Masuk,Agama\n001,04/03/2023,Islam');

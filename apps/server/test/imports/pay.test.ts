@@ -38,7 +38,15 @@ test('a Payroll Admin loads allowances but cannot change a base salary, and an H
   await load(payrollAdmin, 'pay', sample('pay.csv'), { columns: [{ letter: 'C', field: null }] });
   await load(payrollAdmin, 'loans', sample('loans.csv'));
   expect(JSON.stringify(await payrollAdmin.audit.list({}))).toContain('Renovasi rumah');
-  expect(JSON.stringify(await hrAdmin.audit.list({}))).not.toMatch(/Renovasi rumah|Amount lent/);
+  expect(JSON.stringify(await hrAdmin.audit.list({}))).not.toMatch(/Renovasi rumah|Amount lent|Loans/);
+});
+
+test('a new loan listed above one on record for the same amount is the one that is added', async () => {
+  const { admin, siti } = await createSampleCompany(server);
+  const [header, running] = ['NIP,Pokok Pinjaman,Sisa,Cicilan', '002,3000000,500000,500000'];
+  await load(admin, 'loans', `${header}\n${running}`);
+  await load(admin, 'loans', `${header}\n002,3000000,3000000,250000\n${running}`);
+  expect((await admin.loans.list({ employeeId: siti })).remaining).toBe(3_500_000);
 });
 
 test('a payroll sheet with two header rows is asked about and checked against its totals', async () => {

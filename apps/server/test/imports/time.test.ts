@@ -2,6 +2,7 @@ import { localTimeAt } from '@cloud-hr/rules/time';
 import { describe, expect, test } from 'vitest';
 import { inCompany } from '#pipeline';
 import { setUpServer } from '../support';
+import { createKeyHolder } from '../support/keys';
 import { changesIn, createSampleCompany, load, preview, problemsIn, sample, workbook } from './support';
 
 const server = setUpServer();
@@ -28,6 +29,16 @@ describe('a roster', () => {
     expect(await load(admin, 'roster', sample('roster.csv'))).toMatchObject({ added: 0, changed: 0 });
     expect(await load(admin, 'roster', 'NIP,Tanggal,Shift\n002,13 Nov 2026,07.00-15.00')).toMatchObject({ changed: 1 });
     expect(await shiftsOf(admin, '2026-11-12', '2026-11-15')).toEqual(['Malam', 'Pagi', 'off', 'Pagi']);
+  });
+
+  test('tells a key whose a NIK is only if it may read personal data', async () => {
+    const { admin } = await createSampleCompany(server);
+    const seenWith = async (...scopes) => {
+      const key = await createKeyHolder(admin, ['imports.run', 'calendar.manage', ...scopes]);
+      return JSON.stringify(await preview(key, 'roster', 'No KTP,Tanggal,Shift\n3171004708680002,13 Nov 2026,Pagi'));
+    };
+    expect(await seenWith()).not.toMatch(/siti/i);
+    expect(await seenWith('pay.read')).toMatch(/siti/i);
   });
 
   test('of day numbers runs over a month end, and its codes are asked about', async () => {

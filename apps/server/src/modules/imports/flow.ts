@@ -1,4 +1,11 @@
-import { importKindLabels, importRefusals, imports, rowOutcomeLabels, rowOutcomes } from '@cloud-hr/contract/imports';
+import {
+  importKindLabels,
+  importNeeds,
+  importRefusals,
+  imports,
+  rowOutcomeLabels,
+  rowOutcomes,
+} from '@cloud-hr/contract/imports';
 import { groupDigits } from '@cloud-hr/rules/money';
 import { isDeepStrictEqual } from 'node:util';
 import { openUpload, storeFile } from '#modules/files';
@@ -31,7 +38,8 @@ export const flowHandlers = implement(imports, {
       from: null,
       to: groupDigits(counts[one]),
     }));
-    audit(scope, { subject: importKindLabels[request.kind], changes });
+    const needs = importNeeds[request.kind].find((permission) => permission === 'payroll.read');
+    audit(scope, { subject: importKindLabels[request.kind], changes, needs });
     return counts;
   },
 

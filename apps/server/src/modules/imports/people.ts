@@ -2,7 +2,7 @@ import { employeeLabels } from '@cloud-hr/contract/employees';
 import type { Severity } from '@cloud-hr/contract/imports';
 import { readNationalId, textOf } from '@cloud-hr/rules/cells';
 import { groupBy } from '@cloud-hr/rules/lists';
-import { visibleTo, type EmployeeRecord } from '#modules/employees';
+import { seesPersonal, visibleTo, type EmployeeRecord } from '#modules/employees';
 import type { Scope } from '#pipeline';
 import { asText, defineFields, type Row, type Table } from './table';
 import { text } from './text';
@@ -59,23 +59,36 @@ export function nameFinder<Person extends { fullName: string }>(people: readonly
   return (name: string): Person[] => alike.get(withoutDegrees(name).toLowerCase()) ?? [];
 }
 
-const wordsOf = (name: string) =>
+const wordsOf = (name: string): string[] =>
   withoutDegrees(name)
     .toLowerCase()
-    .match(/[\p{L}\d]{2,}/gu) ?? [name];
+    .match(/[\p{L}\d]+/gu) ?? [name];
 
-/** Lists shorten and misspell names, so one word in common is enough. */
+const initialsBeyond = (words: string[], others: string[]) =>
+  words.filter((word) => !others.includes(word)).map((word) => word.charAt(0));
+
+export const isSameName = (name: string, other: string) => wordsOf(name).join('') === wordsOf(other).join('');
+
+/**
+ * Lists shorten and misspell names, so a word in common can be enough. But many share a `Siti` or a `Muhammad`:
+ * where both names have other words too, some of those must start alike.
+ */
 export function areAlike(name: string, other: string): boolean {
-  const words = new Set<string>(wordsOf(name));
-  return wordsOf(other).some((word) => words.has(word));
+  const [words, others] = [wordsOf(name), wordsOf(other)];
+  if (!words.some((word) => others.includes(word) && (word.length > 1 || words.length === 1))) return false;
+  const [initials, otherInitials] = [initialsBeyond(words, others), initialsBeyond(others, words)];
+  return initials.length === 0 || otherInitials.length === 0 || initials.some((one) => otherInitials.includes(one));
 }
 
-export const listPeople = (scope: Scope): Promise<Known[]> =>
-  scope.db
+/** A NIK is left out for a caller who may not read it, or a preview would tell them whose it is. */
+export async function listPeople(scope: Scope): Promise<Known[]> {
+  const people = await scope.db
     .selectFrom('employees')
     .select(['id', 'number', 'fullName', 'nik', 'joinDate', 'endDate', 'machinePin'])
     .where(visibleTo(scope, 'job', 'id'))
     .execute();
+  return people.map((person) => (seesPersonal(scope, person.id) ? person : { ...person, nik: null }));
+}
 
 /** Gives the employee that a row is about: by number, or else by NIK, or else by name. */
 export function personFinder(people: readonly Known[], whenUnknown: Severity = 'error') {

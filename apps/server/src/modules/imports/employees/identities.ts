@@ -5,7 +5,7 @@ import { nextEmployeeNumber } from '@cloud-hr/rules/worker';
 import { randomUUID } from 'node:crypto';
 import { suggestNumber } from '#modules/employees';
 import type { Scope } from '#pipeline';
-import { areAlike, codeFinder, nameFinder, nameOf, repeatGuard } from '../people';
+import { areAlike, codeFinder, isSameName, nameFinder, nameOf, repeatGuard } from '../people';
 import type { Row, Table } from '../table';
 import { text as common } from '../text';
 import { job, profile } from './fields';
@@ -26,6 +26,12 @@ const nikIn = (row: Row) => textOf(row.cell(profile.nik)).replace(/[ .-]/g, '');
 export const fullNameIn = (row: Row) =>
   [profile.fullName, job.lastName].flatMap((field) => (row.has(field) ? textOf(row.cell(field)) : [])).join(' ');
 
+/** A row can correct a name or a NIK. One that changes both is about another person. */
+function isSomeoneElse(record: OnRecord, name: string, document: string): boolean {
+  if (!name || [record.nik, record.passportNumber].includes(document)) return false;
+  return !(document ? isSameName : areAlike)(record.fullName, name);
+}
+
 /** Knows people by number. A row without one goes by its NIK or passport, and someone new then gets the next number. */
 export async function identify(scope: Scope, table: Table, records: OnRecord[]): Promise<Map<Row, Identity>> {
   const numbered = codeFinder(records, ({ number }) => number);
@@ -45,9 +51,7 @@ export async function identify(scope: Scope, table: Table, records: OnRecord[]):
   function recordOf(row: Row, number: string | null, document: string): OnRecord | null {
     const [record = null, another] = number === null ? (documented.get(document) ?? []).slice(0, 1) : numbered(number);
     if (another) row.refuse(job.number, common.severalPeople);
-    const name = fullNameIn(row);
-    const isOther =
-      record && name && document !== (record.nik ?? record.passportNumber) && !areAlike(record.fullName, name);
+    const isOther = record && isSomeoneElse(record, fullNameIn(row), document);
     return isOther ? row.refuse(job.number, text.someoneElse(record.fullName)) : record;
   }
 

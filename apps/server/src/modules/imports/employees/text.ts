@@ -43,8 +43,8 @@ export const text = {
     en: 'Several units have this position. Give the unit.',
   },
   someoneElse: (name: string) => ({
-    id: `Nomor ini milik ${name}. Beri nomor lain; jika orangnya sama, sertakan NIK-nya.`,
-    en: `This number belongs to ${name}. Use another; if it is the same person, include their NIK.`,
+    id: `Nomor ini milik ${name}. Beri nomor lain; jika orangnya sama, sertakan NIK atau nama seperti yang tercatat.`,
+    en: `This number belongs to ${name}. Use another; if it is the same person, give their NIK or name as it is on record.`,
   }),
   nikTaken: (name: string) => ({
     id: `NIK ini juga dipakai ${name}. Perbaiki NIK-nya, atau pakai nomor karyawan yang sama.`,

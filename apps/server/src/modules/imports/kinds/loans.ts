@@ -3,6 +3,7 @@ import { groupBy } from '@cloud-hr/rules/lists';
 import { formatPeriod, periodOf, type Period } from '@cloud-hr/rules/time';
 import { randomUUID } from 'node:crypto';
 import { checkLength, grantLoans, loansOf } from '#modules/loans';
+import type { Scope } from '#pipeline';
 import { differenceIn, nothingPlanned, savingAs, type Difference, type Kind } from '../kind';
 import { listPeople, nameOf, namesPeople, personFields, personFinder } from '../people';
 import { asDate, asMoney, asNumber, asText, defineFields, type Row } from '../table';
@@ -89,37 +90,55 @@ const describe = (loan: NewLoan): Difference[] => [
   { field: labels.firstPeriod, from: null, to: formatPeriod(loan.firstPeriod) },
 ];
 
+interface Line {
+  row: Row;
+  loan: NewLoan;
+}
+
+/** A loan has no number, so it is known by its amount and any date. Each on record answers for one row. */
+async function findNew(scope: Scope, lines: readonly Line[]): Promise<Set<Line>> {
+  const unmatched = groupBy(await loansOf(scope).orderBy('sequence').execute(), ({ employeeId }) => employeeId);
+
+  function take(loan: NewLoan, match: 'exact' | 'alike'): boolean {
+    const own = unmatched.get(loan.employeeId) ?? [];
+    const place = own.findIndex(
+      ({ principal, grantedOn, remaining, installment }) =>
+        principal === loan.principal &&
+        grantedOn === (loan.grantedOn ?? grantedOn) &&
+        (match === 'alike' || (remaining === remainingOf(loan) && installment === loan.installment)),
+    );
+    if (place >= 0) own.splice(place, 1);
+    return place >= 0;
+  }
+
+  // Exact matches go first, or a new loan of the same amount would take the place of the row below it.
+  const inexact = lines.filter(({ loan }) => !take(loan, 'exact'));
+  const added = new Set<Line>();
+  for (const line of inexact) {
+    if (take(line.loan, 'alike')) line.row.warn(null, text.loans.onRecord);
+    else added.add(line);
+  }
+  for (const { row, loan } of added)
+    if (unmatched.get(loan.employeeId)?.some(({ remaining }) => remaining > 0)) row.warn(null, text.loans.another);
+  return added;
+}
+
 export const importLoans: Kind = (scope, { period = periodOf(scope.today) }) => ({
   fields: [...personFields, ...Object.values(fields)],
   asksAboutAmounts: true,
   async plan(table) {
     if (!namesPeople(table) || !table.needs(fields.principal, fields.remaining)) return nothingPlanned;
     const findPerson = personFinder(await listPeople(scope));
-    const unmatched = groupBy(await loansOf(scope).orderBy('sequence').execute(), ({ employeeId }) => employeeId);
-
-    /** A loan has no number, so it is known by its amount and any date. Each on record answers for one row. */
-    function isOnRecord(row: Row, loan: NewLoan): boolean {
-      const own = unmatched.get(loan.employeeId) ?? [];
-      const alike = own.filter(
-        ({ principal, grantedOn }) => principal === loan.principal && grantedOn === (loan.grantedOn ?? grantedOn),
-      );
-      const same = alike.find(
-        ({ remaining, installment }) => remaining === remainingOf(loan) && installment === loan.installment,
-      );
-      const match = same ?? alike[0];
-      if (match) own.splice(own.indexOf(match), 1);
-      if (match && !same) row.warn(null, text.loans.onRecord);
-      if (!match && own.some(({ remaining }) => remaining > 0)) row.warn(null, text.loans.another);
-      return match !== undefined;
-    }
-
-    const entries = await table.read((row) => {
+    const lines = await table.read((row) => {
       const person = Object.values(fields).some((field) => row.has(field)) ? findPerson(row) : null;
       const loan = person && loanIn(row, person.id, period);
-      if (!loan) return null;
-      const outcome = isOnRecord(row, loan) ? 'unchanged' : 'added';
-      const changes = () => (outcome === 'added' ? describe(loan) : []);
-      return { row: row.number, subject: nameOf(person), loan, outcome, changes } as const;
+      return loan && { row, loan, subject: nameOf(person) };
+    });
+    const added = await findNew(scope, lines);
+    const entries = lines.map((line) => {
+      const { row, loan, subject } = line;
+      const changes = () => (added.has(line) ? describe(loan) : []);
+      return { row: row.number, subject, loan, outcome: added.has(line) ? 'added' : 'unchanged', changes } as const;
     });
     const granted = entries.flatMap(({ loan, outcome }) => (outcome === 'added' ? { ...loan, id: randomUUID() } : []));
     return { entries, save: savingAs(scope, loans.create, granted, (batch) => grantLoans(scope, batch)) };
