@@ -72,7 +72,9 @@ test('every route opens on the demo data, with no axe violation', async ({ page,
       }
       // The sidebar is the same everywhere.
       expect.soft(await violationsOn(page, route === '/' ? undefined : 'nav'), route).toEqual([]);
-      expect.soft(await page.locator('main').innerText(), route).not.toMatch(/could not be loaded|do not have access/);
+      const shown = await page.locator('main').innerText();
+      expect.soft(shown.includes('Page not found'), route).toBe(route === '/+not-found');
+      expect.soft(shown, route).not.toMatch(/could not be loaded|do not have access/);
     }
   }
 

@@ -1,4 +1,5 @@
 import type { InputOf, Operation } from '@cloud-hr/contract/core';
+import type { Wording } from '@cloud-hr/rules/text';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useDownload } from '#data';
@@ -9,20 +10,21 @@ const isPicture = (name: string) => /\.(jpe?g|png)$/i.test(name);
 
 /** A picture opens in place, in the `dialog`. Any other file is downloaded or shared. */
 export function useFileOpener<Op extends Operation>(operation: Op) {
-  const [picture, setPicture] = useState<{ name: string; input: InputOf<Op> }>();
+  const [picture, setPicture] = useState<{ title: Wording; input: InputOf<Op> }>();
   const { run: download, busy } = useDownload(operation);
   return {
     busy,
-    open: (name: string, input: InputOf<Op>) => (isPicture(name) ? setPicture({ name, input }) : download(input)),
+    open: (name: string, input: InputOf<Op>, title: Wording = name) =>
+      isPicture(name) ? setPicture({ title, input }) : download(input),
     dialog: picture && (
       <Dialog
-        title={picture.name}
+        title={picture.title}
         onClose={() => setPicture(undefined)}
         footer={
           <Button label={commonText.download} icon={Download} busy={busy} onPress={() => download(picture.input)} />
         }
       >
-        <PrivateImage operation={operation} input={picture.input} label={picture.name} height={460} />
+        <PrivateImage operation={operation} input={picture.input} label={picture.title} height={460} />
       </Dialog>
     ),
   };

@@ -17,7 +17,7 @@ export const text = {
   leave: { id: 'Cuti (hari)', en: 'Leave (days)' },
   monthBefore: (figure: Phrase) => ({ id: `Bulan sebelumnya ${figure.id}`, en: `${figure.en} the month before` }),
   nothingYet: { id: 'Tidak ada pada bulan-bulan ini', en: 'None in these months' },
-  nobody: { id: 'Belum ada karyawan pada bulan ini', en: 'Nobody was employed by this month' },
+  nobody: { id: 'Belum ada karyawan pada bulan ini', en: 'No employees yet in this month' },
   nobodyHint: {
     id: 'Jumlah karyawan, kehadiran, lembur, cuti, dan biaya gaji akan tampil di sini.',
     en: 'Headcount, attendance, overtime, leave and payroll cost will show here.',

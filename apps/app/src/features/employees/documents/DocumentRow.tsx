@@ -30,7 +30,7 @@ export function DocumentRow({ item, onEdit }: { item: EmployeeDocument; onEdit()
         title={name}
         detail={expiresOn ? text.validUntil(expiresOn) : text.uploadedOn(localDateAt(item.uploadedAt, timeZone))}
         aside={urgency && <Chip {...urgency} />}
-        onPress={() => opener.open(item.fileName, { id })}
+        onPress={() => opener.open(item.fileName, { id }, name)}
         actions={[
           download,
           canChange && editAction(onEdit),

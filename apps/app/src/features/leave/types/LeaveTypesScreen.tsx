@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { api, useAction, useRead } from '#data';
-import { commonText, DataList, deleteAction, editAction, Screen, useEditor, useIsWide, type Column } from '#ui';
+import { type Column, commonText, DataList, deleteAction, editAction, Screen, useEditor, useIsWide } from '#ui';
 import { LeaveTypeDialog } from './LeaveTypeDialog';
 import { text } from './text';
 
@@ -35,7 +35,12 @@ export function LeaveTypesScreen() {
   const editor = useEditor(types.data);
   const remove = useAction(api.leave.deleteType, { done: commonText.deleted });
   const standard = useAction(api.leave.addStandardTypes, { done: commonText.saved });
-  const addStandard = { label: text.useStandard, icon: Scale, busy: standard.busy, onPress: () => standard.run({}) };
+  const addStandard = {
+    label: commonText.useStandardSet,
+    icon: Scale,
+    busy: standard.busy,
+    onPress: () => standard.run({}),
+  };
   return (
     <Screen
       fill

@@ -10,7 +10,6 @@ export const text = {
     en: 'The standard set has annual, sick, maternity and the other leave that the law gives. You can edit each one.',
   },
   createFirst: { id: 'Buat jenis cuti pertama', en: 'Create first leave type' },
-  useStandard: { id: 'Pakai set standar Indonesia', en: 'Use the Indonesian standard set' },
   deleteEffect: {
     id: 'Saldonya ikut terhapus. Jenis yang pernah dipakai hanya dapat diarsipkan.',
     en: 'Its balances go with it. A type that has been used can only be archived.',
