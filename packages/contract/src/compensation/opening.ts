@@ -24,7 +24,7 @@ export const OpeningMonth = z.object({ period: shown.period, ...eachFigure(shown
 export type OpeningMonth = z.infer<typeof OpeningMonth>;
 
 /** `awaited` until the group company that was left locks the person's last month there, and then `group`. */
-export const earlierEmployerOrigins = ['entered', 'awaited', 'group'] as const;
+const earlierEmployerOrigins = ['entered', 'awaited', 'group'] as const;
 
 export const EarlierEmployer = z.object({
   origin: z.enum(earlierEmployerOrigins),

@@ -50,7 +50,7 @@ export type AssessmentRow = z.infer<typeof AssessmentRow>;
 export const Criterion = Scale.extend({ target: z.int(), actual: z.int().nullable() });
 export type Criterion = z.infer<typeof Criterion>;
 
-export const Extension = z.object({ date: shown.date, by: z.string(), to: shown.date, reason: z.string() });
+const Extension = z.object({ date: shown.date, by: z.string(), to: shown.date, reason: z.string() });
 export type Extension = z.infer<typeof Extension>;
 
 export const Assessment = AssessmentRow.extend({

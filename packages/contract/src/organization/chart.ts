@@ -13,7 +13,6 @@ export const ChartUnit = OrgUnit.extend({
 export type ChartUnit = z.infer<typeof ChartUnit>;
 
 const UnitMember = Colleague.extend({ managerName: z.string().nullable() });
-export type UnitMember = z.infer<typeof UnitMember>;
 
 /** Today unless stated. Another day shows people's past and planned moves, so it needs `pay.read`. */
 const date = field.date.optional();

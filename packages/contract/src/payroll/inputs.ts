@@ -29,7 +29,7 @@ export const ManualInput = z.object({
 });
 export type ManualInput = z.infer<typeof ManualInput>;
 
-export const pkwtTaxes = ['severance', 'irregular'] as const;
+const pkwtTaxes = ['severance', 'irregular'] as const;
 
 export const pkwtTaxLabels: Record<(typeof pkwtTaxes)[number], Phrase> = {
   severance: { id: 'Final, seperti pesangon', en: 'Final, as severance' },

@@ -92,7 +92,7 @@ export const RunNotice = z.object({
 });
 export type RunNotice = z.infer<typeof RunNotice>;
 
-export const ThrDeadline = z.object({
+const ThrDeadline = z.object({
   holiday: shown.date,
   name: shown.phrase,
   dueDate: shown.date,

@@ -30,7 +30,7 @@ export const Receipt = z.object({
 });
 export type Receipt = z.infer<typeof Receipt>;
 
-export const Claim = z.object({
+const Claim = z.object({
   tripId: shown.id.nullable(),
   receipts: z.array(Receipt),
   spent: shown.rupiah,

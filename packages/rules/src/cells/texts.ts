@@ -34,10 +34,6 @@ export const refusals = {
     id: 'Isi sel ini bukan jam antara 00:00 dan 23:59. Tulis seperti 07:38.',
     en: 'This is not a time from 00:00 to 23:59. Write it like 07:38.',
   },
-  notDuration: {
-    id: 'Isi sel ini tidak terbaca sebagai durasi. Tulis seperti 7:45 atau 7 jam 45 menit.',
-    en: 'This cannot be read as a duration. Write it like 7:45 or 7 h 45 min.',
-  },
   notIdentifier: {
     id: 'Excel mengubah nomor ini menjadi nilai lain. Ubah format kolom menjadi Teks, lalu ketik ulang.',
     en: 'Excel turned this number into another kind of value. Format the column as Text, then retype it.',

@@ -1,13 +1,8 @@
-import { MINUTES_PER_DAY, type LocalTime, type Minutes } from '../time';
+import type { LocalTime, Minutes } from '../time';
 import { accept, ask, refuse, textOf, type Cell, type Reading } from './cell';
 import { minutesSinceEpoch } from './excel';
 
 const clockTime = /^([01]?\d|2[0-3])[:.]([0-5]\d)(?:[:.][0-5]\d(?:\.\d+)?)?(?: ?([ap])m)?$/;
-const clockDuration = /^(\d+):([0-5]\d)(?::[0-5]\d)?$/;
-const wordedDuration =
-  /^(?:(\d+(?:[.,]\d+)?) ?(?:jam|j|hours?|hrs?|h|$))? ?(?:(\d+) ?(?:menit|mnt|minutes?|mins?|m))?$/;
-
-const LONGEST_DURATION: Minutes = 366 * MINUTES_PER_DAY;
 
 /** `07:38`, `07.38`, `7:38 PM` or Excel's fraction of a day. Seconds are dropped. */
 export function readTime(cell: Cell): Reading<LocalTime> {
@@ -16,16 +11,6 @@ export function readTime(cell: Cell): Reading<LocalTime> {
   if (minutes === null || Number.isNaN(minutes) || minutes < 0) return refuse(cell, 'notTime');
   const parts = [Math.floor(minutes / 60) % 24, minutes % 60];
   return accept(parts.map((part) => String(part).padStart(2, '0')).join(':'));
-}
-
-/** `7:45`, `7 jam 45 menit` or `7,75 jam`, to the nearest minute. A bare number counts hours. */
-export function readDuration(cell: Cell): Reading<Minutes> {
-  // `7.30` is 7 h 30 min to an Indonesian, and 7 h 18 min to a program.
-  if (typeof cell === 'string' && /^\d+\.(?!00)[0-5]\d$/.test(textOf(cell))) return ask('timeOrNumber');
-  const minutes = cell instanceof Date ? minutesSinceEpoch(cell) : writtenDuration(textOf(cell).toLowerCase());
-  return minutes !== null && minutes >= 0 && minutes <= LONGEST_DURATION
-    ? accept(minutes)
-    : refuse(cell, 'notDuration');
 }
 
 /** An English Excel stores a typed `07.30` as 7.3, and the text `0.25` is either 00:25 or a quarter of a day. */
@@ -42,9 +27,4 @@ function minutesOnClock(cell: Cell): Minutes | null {
   if (!hour || (halfOfDay && Number(hour) > 12)) return null;
   const hours = halfOfDay ? (Number(hour) % 12) + (halfOfDay === 'p' ? 12 : 0) : Number(hour);
   return hours * 60 + Number(minute);
-}
-
-function writtenDuration(text: string): Minutes | null {
-  const [matched, hours = '0', minutes = '0'] = clockDuration.exec(text) ?? wordedDuration.exec(text) ?? [];
-  return matched ? Math.round(Number(hours.replace(',', '.')) * 60) + Number(minutes) : null;
 }

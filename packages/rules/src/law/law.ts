@@ -1,5 +1,5 @@
 import { covers, type LocalDate } from '../time';
-import { overlay, type Dated, type LegalTable } from './dated';
+import type { Dated, LegalTable } from './dated';
 import * as labourTables from './tables/labour';
 import * as taxTables from './tables/tax';
 
@@ -32,8 +32,4 @@ export function ruleOn<Name extends TableName>(law: Law, table: Name, date: Loca
   const row = findRule(law, table, date);
   if (!row) throw new MissingRule(table, date);
   return row;
-}
-
-export function withRow<Name extends TableName>(law: Law, table: Name, row: Dated<ValueOf<Name>>): Law {
-  return { ...law, [table]: { ...law[table], rows: overlay(law[table].rows, row) } };
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { MissingRule, ruleOn, shippedLaw, withRow } from '../../src/law';
+import { MissingRule, ruleOn, shippedLaw } from '../../src/law';
+import { withRow } from './with-row';
 
 test('a lapsed figure is an error, never zero', () => {
   expect(ruleOn(shippedLaw, 'jpWageCap', '2027-02-28').value).toBe(11_086_300);

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { shippedLaw, withRow } from '../../src/law';
+import { shippedLaw } from '../../src/law';
 import { arrearsBetween, nameOfLine } from '../../src/payroll';
+import { withRow } from '../law/with-row';
 import { allBpjs, payMonths, payslip, since } from './slips';
 
 const lock = (period, slip, laterArrears = []) => ({ id: `slip-${period}`, period, lines: slip.lines, laterArrears });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { MissingRule, shippedLaw, withRow } from '../../src/law';
+import { MissingRule, shippedLaw } from '../../src/law';
 import { ptkpStatuses } from '../../src/taxpayer';
+import { withRow } from '../law/with-row';
 import { payOnce, payRuns } from './payroll';
 
 // PP 58/2023 Lampiran: each ceiling in thousands of rupiah, with its rate in percent. Above the last is 34%.

@@ -4,7 +4,7 @@ import type { Settings } from '../settings';
 
 export type Http = FastifyInstance;
 
-export const MAX_JSON_BYTES = 10 * 1024 * 1024;
+const MAX_JSON_BYTES = 10 * 1024 * 1024;
 export const MAX_MULTIPART_BYTES = 32 * 1024 * 1024;
 
 /** Long enough for the largest upload on a weak signal. */
