@@ -62,9 +62,9 @@ function problemsOf(scope: Scope, run: Run) {
 
 async function sumComponents({ db }: Scope, runs: RawBuilder<boolean>) {
   const { rows } = await sql<{ componentId: string; section: SlipSection; people: number; amount: number }>`
-    select line ->> 'componentId' as component_id, min(line ->> 'section') as section,
-      count(distinct employee_id) as people, sum((line -> 'amount')::bigint) as amount
-    from payslips, jsonb_array_elements(lines) line
+    select "componentId" collate "C", min(section collate "C") as section,
+      count(distinct employee_id) as people, sum(amount) as amount
+    from payslips, jsonb_to_recordset(lines) as line ("componentId" text, section text, amount bigint)
     where run_id in (select id from payroll_runs where ${runs}) group by 1`.execute(db);
   return indexBy(rows, ({ componentId }) => componentId);
 }

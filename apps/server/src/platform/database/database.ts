@@ -28,10 +28,11 @@ types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
-// With the usual 4 MB of working memory, summing a large company's month spills to disk.
+// PostgreSQL's usual page cost and working memory make it scan whole tables, and spill to disk, for a large payroll.
 // The keepalives free, within a minute, the locks of a machine that vanished without closing its connections.
 const SESSION_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set app.all_companies = 'off';
-  set work_mem = '32MB'; set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3;`;
+  set random_page_cost = 1.1; set work_mem = '32MB';
+  set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3;`;
 
 /** Brings the schema up to date, one process at a time, and says which role requests must take. */
 function prepare(url: string, migrationsFolder: string, log: Log): Promise<string | null> {

@@ -1,5 +1,5 @@
 import type { BpjsAgency, ByProgramme } from '@cloud-hr/contract/closing';
-import { groupBy, sumBy } from '@cloud-hr/rules/lists';
+import { sumBy } from '@cloud-hr/rules/lists';
 import type { Rupiah } from '@cloud-hr/rules/money';
 import { standardComponents, type PayComponent } from '@cloud-hr/rules/payroll';
 import type { Period } from '@cloud-hr/rules/time';
@@ -37,12 +37,6 @@ export const totalFor = (agency: BpjsAgency, programmes?: ByProgramme): Rupiah =
     ? sumBy(programmesOf[agency], (programme) => programmes[programme].employer + programmes[programme].employee)
     : 0;
 
-interface Line {
-  id: string;
-  amount: Rupiah;
-  wage: Rupiah | null;
-}
-
 const payers = { employer: 'Employer', employee: 'Employee' };
 
 /** What each person's locked payslips of a month hold for BPJS, corrections to earlier months included. */
@@ -51,27 +45,20 @@ export async function readContributions(scope: Scope, period: Period): Promise<M
   const idsWhere = (matches: (component: PayComponent) => boolean) =>
     components.filter(([, one]) => matches(one)).map(([id]) => id);
   const wageIds = idsWhere(({ wageClass }) => wageClass === 'base' || wageClass === 'fixedAllowance');
-  const { rows } = await sql<{ employeeId: string; lines: Line[] | null }>`
-    select employee_id, (
-      select json_agg(line) from (
-        select "componentId" as id, amount, (working ->> 'wage')::bigint as wage
-        from jsonb_to_recordset(lines) as ("componentId" text, amount bigint, working jsonb)
-        where "componentId" = any(${idsWhere(({ source }) => source === 'bpjs')})
-          or ("componentId" = any(${wageIds}) and working ->> 'kind' = 'arrears')
-      ) line
-    ) as lines
-    from locked_payslips where period = ${period}`.execute(scope.db);
+  const shareIds = idsWhere(({ source }) => source === 'bpjs');
+  const totalOf = (ids: string[]) => sql`coalesce(sum(amount) filter (where "componentId" = any(${ids})), 0)`;
+  const { rows } = await sql<{ employeeId: string; wage: Rupiah; backPay: Rupiah; shares: Rupiah[] }>`
+    select employee_id, coalesce(max((working ->> 'wage')::bigint), 0) as wage, ${totalOf(wageIds)} as back_pay,
+      json_build_array(${sql.join(shareIds.map((id) => totalOf([id])))}) as shares
+    from locked_payslips, jsonb_to_recordset(lines) as line ("componentId" text, amount bigint, working jsonb)
+    where period = ${period}
+      and ("componentId" = any(${shareIds}) or "componentId" = any(${wageIds}) and working ->> 'kind' = 'arrears')
+    group by employee_id having bool_or("componentId" = any(${shareIds}))`.execute(scope.db);
 
-  const contributions = new Map<string, Contributed>();
-  for (const [employeeId, slips] of groupBy(rows, (row) => row.employeeId)) {
-    const lines = slips.flatMap((slip) => slip.lines ?? []);
-    if (lines.every(({ id }) => wageIds.includes(id))) continue;
-    const total = (...ids: string[]) => sumBy(lines, ({ id, amount }) => (ids.includes(id) ? amount : 0));
-    contributions.set(employeeId, {
-      wage: Math.max(...lines.map(({ wage }) => wage ?? 0)),
-      backPay: total(...wageIds),
-      programmes: byProgramme((programme, payer) => total(programme + payers[payer])),
-    });
-  }
-  return contributions;
+  return new Map(
+    rows.map(({ employeeId, wage, backPay, shares }) => {
+      const programmes = byProgramme((programme, payer) => shares[shareIds.indexOf(programme + payers[payer])] ?? 0);
+      return [employeeId, { wage, backPay, programmes }];
+    }),
+  );
 }
