@@ -8,12 +8,11 @@ const undosOf = new WeakMap<Db, Undo[]>();
 
 /**
  * Undoes something outside the database, once the transaction `db` is known not to have committed.
- * If the outcome is unknown, as when the answer to a commit is lost, it does not run. Nor does it for a savepoint.
+ * If the outcome is unknown, as when the answer to a commit is lost, it does not run.
+ * Nor does it for a savepoint, or for a transaction that `inTransaction` did not begin.
  */
 export function afterRollback(db: Db, undo: Undo): void {
-  const undos = undosOf.get(db);
-  if (!undos) throw new Error('There is no transaction to roll back');
-  undos.push(undo);
+  undosOf.get(db)?.push(undo);
 }
 
 /** A deferred constraint, a serialization failure or a deadlock. Any other error can come after the commit took hold. */
