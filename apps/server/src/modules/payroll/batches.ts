@@ -4,10 +4,10 @@ import type { Scope, Services } from '#pipeline';
 import { makeSlipRows, type SlipTask } from './slip-rows';
 import type { Run } from './tables';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 
-/** While one batch is calculated, the next is read and the last is stored. */
-const BATCHES_AT_ONCE = 3;
+/** While two batches are calculated, the next is read and the last is stored. */
+const BATCHES_AT_ONCE = 4;
 
 /** Up to this many payslips take less time than starting a thread would. */
 export const FEW_PEOPLE = 300;
