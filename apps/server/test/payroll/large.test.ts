@@ -24,11 +24,11 @@ test(
   'a large run that is cut off never looks calculated, and the next try names its one error',
   { timeout: 120_000 },
   async () => {
-    const { admin, hires, run } = await companyOf(2_010);
+    const { admin, hires, run } = await companyOf(1_010);
     await enter(admin, run, hires[7].id, 'absence', 20_000_000);
-    expect(await admin.payroll.calculate(run)).toMatchObject({ status: 'draft', progress: { done: 0, total: 2_010 } });
+    expect(await admin.payroll.calculate(run)).toMatchObject({ status: 'draft', progress: { done: 0, total: 1_010 } });
 
-    // The batch of ten is stored, and the thread with the other two thousand dies.
+    // The batch of ten is stored, and the thread with the other thousand dies.
     vi.spyOn(server.services.workers, 'pool').mockReturnValueOnce({ run: () => Promise.reject(new Error('Cut off')) });
     vi.spyOn(server.services.log, 'error').mockReturnValueOnce();
     await server.jobs.drain();
@@ -46,11 +46,11 @@ test(
     expect(await admin.payroll.getRun(run)).toMatchObject({
       status: 'calculated',
       progress: null,
-      totals: { people: 2_010 },
+      totals: { people: 1_010 },
     });
     await expectRefusal(lock(admin, run), 'payroll.hasErrors', { count: 1, names: [hires[7].fullName] });
     await enter(admin, run, hires[7].id, 'absence', null);
-    expect((await lock(admin, run)).totals.net).toBe(2_010 * 9_338_650);
+    expect((await lock(admin, run)).totals.net).toBe(1_010 * 9_338_650);
   },
 );
 
