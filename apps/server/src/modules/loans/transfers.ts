@@ -4,7 +4,7 @@ import { findCompany } from '#modules/companies';
 import { transferInEffect } from '#modules/employees';
 import type { Scope } from '#pipeline';
 import { lockLoan, postEntry } from './lending';
-import { appendEntries, remaining } from './ledger';
+import { appendEntries } from './ledger';
 import { loansOf, type StoredLoan } from './viewing';
 
 /** The new company starts after the last month that the old one took, so no month's pay bears two instalments. */
