@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 3),
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
