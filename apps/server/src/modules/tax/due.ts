@@ -21,10 +21,9 @@ interface Draft {
   obstacle?: () => Refusal;
 }
 
-export const isSuperseded = sql<boolean>`exists (
-  select from tax_slips later
-  where (later.employee_id, later.year, later.object_code) = (tax_slips.employee_id, tax_slips.year, tax_slips.object_code)
-    and later.month is not distinct from tax_slips.month and later.version > tax_slips.version offset 0)`;
+// A hashed set of the few corrections. A look-up for each slip is quadratic just after a year's are issued.
+export const isSuperseded = sql<boolean>`((tax_slips.employee_id, year, coalesce(month, 0), object_code, version + 1) in (
+  select employee_id, year, coalesce(month, 0), object_code, version from tax_slips where version > 0))`;
 
 export const latestSlips = ({ db }: Scope, { year, month }: SlipSet) =>
   db
