@@ -14,7 +14,10 @@ const USUAL_UNIT = 'Umum';
 
 type Unit = Pick<NewUnit, 'id' | 'name'>;
 
-const keyOf = (...names: string[]) => textOf(names.join('>')).replace(/\.? ?(>|$) ?/g, '$1').toLowerCase();
+const keyOf = (...names: string[]) =>
+  textOf(names.join('>'))
+    .replace(/\.? ?(>|$) ?/g, '$1')
+    .toLowerCase();
 const endsWith = (path: string[], tail: string[]) => `>${keyOf(...path)}`.endsWith(`>${keyOf(...tail)}`);
 
 /** Every position, deleted ones too, with the names of its unit and of those above it, from the top. */
