@@ -29,7 +29,7 @@ import { colleagues, company, newId, type Colleague } from './people';
 
 const zone = company.timeZone;
 
-const site = { id: newId(), name: 'Pabrik Cakung', lat: -6.1996, lng: 106.9137, radiusM: 100 };
+export const site = { id: newId(), name: 'Pabrik Cakung', lat: -6.1996, lng: 106.9137, radiusM: 100 };
 
 const workplaces = { sites: [site], home: null, homeWeekdays: [], exceptions: [] };
 const holidays = observedHolidays(shippedHolidays, { observesCutiBersama: false });
