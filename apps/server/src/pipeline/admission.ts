@@ -1,8 +1,8 @@
 import { authRefusals } from '@cloud-hr/contract/auth';
 import { permissionsOf, refusals, type Permission, type Role } from '@cloud-hr/contract/core';
-import type { TimeZone } from '@cloud-hr/rules/time';
+import type { Instant, TimeZone } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { prepared } from '#platform/database';
+import { prepared, statement, type Slots } from '#platform/database';
 import { hashToken } from '#platform/secrets';
 import { openCompany } from './companies';
 import { companyIdOf, tokenOf } from './credentials';
@@ -26,34 +26,44 @@ function memberScope(base: BaseScope, userId: string, companyId: string, member:
   return companyScope(base, companyId, timeZone, { id: userId, kind: 'user', name, employeeId, roles, permissions });
 }
 
-function tokenHashOf(scope: PublicScope): Buffer {
-  const token = tokenOf(scope);
-  if (!token) throw refusals.unauthorized();
-  return hashToken(token);
+interface Presented {
+  tokenHash: Buffer;
+  now: Instant;
 }
 
-const isLiveSession = (scope: PublicScope) => sql`token_hash = ${tokenHashOf(scope)} and expires_at > ${scope.now}`;
+function presentedBy(scope: PublicScope): Presented {
+  const token = tokenOf(scope);
+  if (!token) throw refusals.unauthorized();
+  return { tokenHash: hashToken(token), now: scope.now };
+}
+
+const isLiveSession = ({ tokenHash, now }: Slots<Presented>) => sql`token_hash = ${tokenHash} and expires_at > ${now}`;
+
+const findSession = statement(
+  (_db, presented: Slots<Presented>) => sql<{ sessionId: string; userId: string }>`
+    select id as session_id, user_id from sessions where ${isLiveSession(presented)}`,
+);
+
+/** Finds the session and the membership, and opens the company, in one query. */
+const enterBySession = statement(
+  (_db, presented: Slots<Presented & { companyId: string | null }>) => sql<
+    { userId: string } & (Member | { roles: null })
+  >`
+    select user_id, member.* from sessions
+    left join enter_as_member(user_id, ${presented.companyId}, ${presented.now}) member on true
+    where ${isLiveSession(presented)}`,
+);
 
 export async function admitToAccount(scope: PublicScope): Promise<AccountScope> {
-  const [session] = await prepared(
-    scope.db,
-    sql<{ sessionId: string; userId: string }>`
-      select id as session_id, user_id from sessions where ${isLiveSession(scope)}`,
-  );
+  const [session] = await findSession(scope.db, presentedBy(scope));
   if (!session) throw refusals.unauthorized();
   return { ...scope, ...session };
 }
 
-/** Finds the session and the membership, and opens the company, in one query. `scope.db` is a transaction. */
+/** `scope.db` is a transaction. */
 export async function admitToCompany(scope: PublicScope): Promise<Scope> {
   const companyId = companyIdOf(scope.caller);
-  const [row] = await prepared(
-    scope.db,
-    sql<{ userId: string } & (Member | { roles: null })>`
-      select user_id, member.* from sessions
-      left join enter_as_member(user_id, ${companyId}, ${scope.now}) member on true
-      where ${isLiveSession(scope)}`,
-  );
+  const [row] = await enterBySession(scope.db, { ...presentedBy(scope), companyId });
   if (!row) throw refusals.unauthorized();
   if (!companyId || !row.roles) throw refusals.forbidden();
   return memberScope(scope, row.userId, companyId, row);

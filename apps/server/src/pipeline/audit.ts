@@ -2,9 +2,9 @@ import type { Permission } from '@cloud-hr/contract/core';
 import { keysOf } from '@cloud-hr/rules/lists';
 import type { Phrase, Wording } from '@cloud-hr/rules/text';
 import type { Instant } from '@cloud-hr/rules/time';
-import { sql, type Generated } from 'kysely';
+import type { Generated } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
-import { insertMany, json, prepared, type Json, type Owned } from '#platform/database';
+import { insertMany, insertStatement, json, type Json, type OptionalJson, type Owned } from '#platform/database';
 import type { Scope } from './scope';
 
 export interface Change {
@@ -32,7 +32,7 @@ declare module '#platform/database' {
       actorId: string;
       actorName: string;
       operation: string;
-      subject: Json<Wording | null>;
+      subject: OptionalJson<Wording | null>;
       employeeId: string | null;
       changes: Json<Change[]>;
       needs: Permission | null;
@@ -52,6 +52,8 @@ export function auditNothing({ auditNotes }: Scope): void {
   auditNotes.push(NO_ENTRY);
 }
 
+const insertEntry = insertStatement('auditEntries');
+
 export async function writeAudit({ db, now, actor, auditNotes }: Scope, operation: string): Promise<void> {
   const notes: AuditNote[] = auditNotes.length > 0 ? auditNotes.splice(0).filter((note) => note !== NO_ENTRY) : [{}];
   const entries = notes.map(({ subject = null, employeeId = null, changes = [], needs = null }) => ({
@@ -67,8 +69,8 @@ export async function writeAudit({ db, now, actor, auditNotes }: Scope, operatio
   const [entry] = entries;
   if (!entry || entries.length > 1) return insertMany(db, 'auditEntries', entries);
   // Nearly every write leaves exactly one, so that case has a statement of its own.
-  const subject = entry.subject === null ? sql<never>`null` : json(entry.subject);
-  await prepared(db, db.insertInto('auditEntries').values({ ...entry, subject, changes: json(entry.changes) }));
+  const subject = entry.subject === null ? undefined : json(entry.subject);
+  await insertEntry(db, { ...entry, subject, changes: json(entry.changes) });
 }
 
 /** A label is enough for text, a count or a yes or no. Money, dates and enums also say how they are shown. */

@@ -15,8 +15,12 @@ export const FOREVER: LocalDate = '9999-12-31';
 
 const DAY_MS = 86_400_000;
 
+const twoDigits = (count: number) => (count < 10 ? `0${count}` : `${count}`);
+
 /** A month or day out of range rolls over, so day 0 is the last of the month before. */
 export function dateOf(year: number, month: number, day: number): LocalDate {
+  const isInEveryYear = month >= 1 && month <= 12 && day >= 1 && day <= 28;
+  if (isInEveryYear && year >= 1000) return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
   return new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
 }
 

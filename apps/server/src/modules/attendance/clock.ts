@@ -13,15 +13,15 @@ import {
 } from '@cloud-hr/rules/attendance';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { covers, formatInstant, localDateAt, type DateRange, type Instant } from '@cloud-hr/rules/time';
-import { storeFile } from '#modules/files';
+import { storeBytes, type FileBytes } from '#modules/files';
 import { audit, auditNothing, defineSlowWork, implement, ownEmployeeId, type Scope } from '#pipeline';
-import { json, prepared } from '#platform/database';
+import { insertStatement, json } from '#platform/database';
 import { FACE_MODEL, faceDistance, readFacesInPool, type FaceReading } from '#platform/faces';
 import { findClocker, type Clocker } from './clocker';
 import { takePersonsTurn } from './consent';
 import { deliveryOf, resendTicketFor } from './delivery';
 import { clocksRecorded } from './events';
-import { inspectPhoto, oneFaceOf, type Photo } from './photos';
+import { inspectPhoto, oneFaceOf } from './photos';
 import { toRecord, type RecordRow } from './records';
 import { shiftsOf } from './shifts';
 import { widened } from './times';
@@ -82,7 +82,7 @@ async function locate(scope: Scope, { clock, clocker, at, around }: Attempt) {
 
 const awayFromDatabase = defineSlowWork<File, FaceReading | null>();
 
-async function checkFace(scope: Scope, { clock, clocker, delivery }: Attempt, { bytes }: Photo) {
+async function checkFace(scope: Scope, { clock, clocker, delivery }: Attempt, { bytes }: FileBytes) {
   if (!clocker.rules.faceCheckRequired) return { faceCount: null, faceDistance: null, faceModel: null };
   const reference = await scope.db
     .selectFrom('faceReferences')
@@ -127,9 +127,11 @@ async function accept(scope: Scope, attempt: Attempt): Promise<RecordRow> {
     review: flags.length > 0 ? 'pending' : null,
     reviewedBy: null,
     reviewNote: null,
-    selfieFileId: (await storeFile(scope, photo.file)).id,
+    selfieFileId: (await storeBytes(scope, photo)).id,
   };
 }
+
+const insertRecord = insertStatement('clockRecords');
 
 export const clockHandlers = implement(attendance, {
   async clock(scope, clock) {
@@ -141,8 +143,7 @@ export const clockHandlers = implement(attendance, {
     }
 
     const row = await accept(scope, attempt);
-    const values = { ...row, position: json(row.position), fence: json(row.fence) };
-    await prepared(scope.db, scope.db.insertInto('clockRecords').values(values));
+    await insertRecord(scope.db, { ...row, position: json(row.position), fence: json(row.fence) });
     const { id, employeeId, date, kind, at, source, flags, zone } = row;
     await clocksRecorded.emit(scope, { records: [{ id, employeeId, date, kind, at, source, flags }] });
     const subject = joinWordings([attempt.clocker.fullName, clockKindLabels[kind], formatInstant(at, zone)]);

@@ -1,21 +1,16 @@
 import { faceRefusals } from '@cloud-hr/contract/attendance';
 import { checkFaceCount } from '@cloud-hr/rules/attendance';
+import type { FileBytes } from '#modules/files';
 import { inspectImage, type FaceEmbedding, type FaceReading } from '#platform/faces';
 
 const RETRY_AFTER_SECONDS = 2;
 
-export interface Photo {
-  /** Typed by its content, whatever it claimed to be. */
-  file: File;
-  bytes: Uint8Array;
-}
-
-export async function inspectPhoto(upload: File): Promise<Photo> {
+/** The photo is typed by its content, whatever it claimed to be. */
+export async function inspectPhoto(upload: File): Promise<FileBytes> {
   const bytes = new Uint8Array(await upload.arrayBuffer());
   const image = await inspectImage(bytes);
   if (image.kind === 'unreadable') throw faceRefusals.unreadablePhoto({ cause: image.cause });
-  const file = upload.type === image.type ? upload : new File([bytes], upload.name, { type: image.type });
-  return { file, bytes };
+  return { name: upload.name, type: image.type, bytes };
 }
 
 /** Refuses anything but exactly one face. A null reading is one that the workers were too busy to make. */

@@ -1,7 +1,7 @@
 import { attendance, faceRefusals } from '@cloud-hr/contract/attendance';
 import { sql } from 'kysely';
 import { auditEmployee } from '#modules/employees';
-import { readFile, storeFile } from '#modules/files';
+import { readFile, storeBytes } from '#modules/files';
 import { findOne, findPage, implement, type Scope } from '#pipeline';
 import { json } from '#platform/database';
 import { FACE_MODEL, readFacesInPool } from '#platform/faces';
@@ -23,11 +23,11 @@ async function setReference(scope: Scope, employeeId: string, upload: File): Pro
   const { answer } = await findOne(db.selectFrom('employees').select(latestAnswer).where('id', '=', employeeId));
   if (!answer?.given) throw faceRefusals.noConsent();
 
-  const { file, bytes } = await inspectPhoto(upload);
-  const embedding = oneFaceOf(await readFacesInPool(services, { image: bytes, embed: true }));
+  const photo = await inspectPhoto(upload);
+  const embedding = oneFaceOf(await readFacesInPool(services, { image: photo.bytes, embed: true }));
   if (!embedding) throw faceRefusals.faceNotDetected();
   await eraseReferences(scope, sql`employee_id = ${employeeId}`);
-  const { id: fileId } = await storeFile(scope, file);
+  const { id: fileId } = await storeBytes(scope, photo);
   await db
     .insertInto('faceReferences')
     .values({ employeeId, fileId, embedding: json(embedding), model: FACE_MODEL, setBy: actor.name, setAt: now })

@@ -4,6 +4,7 @@ import { covers, type DateRange, type LocalDate, type TimeZone } from '@cloud-hr
 import { sql, type RawBuilder } from 'kysely';
 import { findCalendars } from '#modules/calendar';
 import type { Scope } from '#pipeline';
+import type { Slots } from '#platform/database';
 
 type Rota = Pick<Roster, 'assignments' | 'exceptions'> & {
   postings: (Placement & { zone: TimeZone })[];
@@ -17,7 +18,7 @@ const unitsUpward = sql`array(
   ) select unit_id from line where unit_id is not null)`;
 
 /** A column for a query on `employees`. A whole calendar takes five queries, too many for every clock. */
-export function rotaDuring({ from, to }: DateRange): RawBuilder<Rota> {
+export function rotaDuring({ from, to }: Slots<DateRange>): RawBuilder<Rota> {
   return sql`jsonb_build_object(
     'postings', array(
       select jsonb_build_object('from', valid_from, 'to', valid_to, 'zone', time_zone, 'orgUnitIds', ${unitsUpward})

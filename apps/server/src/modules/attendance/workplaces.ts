@@ -1,6 +1,7 @@
 import type { WorkPlan } from '@cloud-hr/contract/attendance';
 import type { DateRange } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
+import type { Slots } from '#platform/database';
 
 const allowed = sql`(select site_id from allowed_sites where employee_id = employees.id)`;
 
@@ -11,7 +12,7 @@ const siteFilters = {
 
 /** A column for a query on `employees`. Someone who is assigned no site can use them all. */
 export function workplacesDuring(
-  { from, to }: DateRange,
+  { from, to }: DateRange | Slots<DateRange>,
   sites: keyof typeof siteFilters,
 ): RawBuilder<Omit<WorkPlan, 'employee'>> {
   return sql`jsonb_build_object(

@@ -3,7 +3,7 @@ import { defineModule } from '#pipeline';
 import { eraseBytes } from './store';
 import { discardUnclaimed, uploadHandlers } from './uploads';
 
-export { discardFiles, readBytes, readFile, readFiles, storeFile } from './store';
+export { discardFiles, readBytes, readFile, readFiles, storeBytes, storeFile, type FileBytes } from './store';
 export { claimUpload, openUpload } from './uploads';
 
 export const filesModule = defineModule(files, uploadHandlers, { jobs: [eraseBytes, discardUnclaimed] });

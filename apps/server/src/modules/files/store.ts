@@ -2,7 +2,7 @@ import type { StoredFile } from '@cloud-hr/contract/files';
 import { inBatches } from '@cloud-hr/rules/lists';
 import { randomUUID } from 'node:crypto';
 import { defineTask, findOne, type Scope } from '#pipeline';
-import { afterRollback, isAnyOf, prepared } from '#platform/database';
+import { afterRollback, insertStatement, isAnyOf } from '#platform/database';
 
 const MAX_NAME_LENGTH = 150;
 
@@ -21,13 +21,26 @@ async function writeBytes({ services, db, now }: Scope, key: string, bytes: Uint
   await storage.write(key, bytes);
 }
 
+export interface FileBytes {
+  name: string;
+  type: string;
+  bytes: Uint8Array;
+}
+
+const insertFile = insertStatement('files');
+
 /** The bytes are written first, so that no row ever names a file that is not there. */
-export async function storeFile(scope: Scope, file: File, heldFor: string | null = null): Promise<StoredFile> {
+export async function storeBytes(scope: Scope, file: FileBytes, heldFor: string | null = null): Promise<StoredFile> {
   const name = file.name.slice(-MAX_NAME_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, '');
-  const stored = { id: randomUUID(), name, type: file.type, size: file.size };
-  await writeBytes(scope, keyOf(scope, stored.id), new Uint8Array(await file.arrayBuffer()));
-  await prepared(scope.db, scope.db.insertInto('files').values({ ...stored, heldFor, createdAt: scope.now }));
+  const stored = { id: randomUUID(), name, type: file.type, size: file.bytes.length };
+  await writeBytes(scope, keyOf(scope, stored.id), file.bytes);
+  await insertFile(scope.db, { ...stored, heldFor, createdAt: scope.now });
   return stored;
+}
+
+export async function storeFile(scope: Scope, file: File, heldFor: string | null = null): Promise<StoredFile> {
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  return storeBytes(scope, { name: file.name, type: file.type, bytes }, heldFor);
 }
 
 export const storedFiles = ({ db }: Scope) => db.selectFrom('files').select(['id', 'name', 'type']);

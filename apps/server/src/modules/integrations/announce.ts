@@ -2,7 +2,7 @@ import type { SentEvent, WebhookData, WebhookEvent } from '@cloud-hr/contract/in
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Scope } from '#pipeline';
-import { insertMany, prepared } from '#platform/database';
+import { insertMany, statement, type Slots } from '#platform/database';
 import { scheduleAttempts } from './delivery';
 
 /** The deliveries commit with what they tell of: none is lost, and none tells of something that was rolled back. */
@@ -19,12 +19,16 @@ export async function queueDeliveries<Event extends SentEvent>(
   await scheduleAttempts(scope, deliveries);
 }
 
+const findListening = statement(
+  (_db, { event }: Slots<{ event: WebhookEvent }>) =>
+    sql<{ id: string }>`select id from webhooks where active and ${event} = any(events)`,
+);
+
 /** Tells every webhook that has asked for this event. */
 export async function announce<Event extends WebhookEvent>(
   scope: Scope,
   event: Event,
   messages: readonly WebhookData<Event>[],
 ): Promise<void> {
-  const listening = sql<{ id: string }>`select id from webhooks where active and ${event} = any(events)`;
-  await queueDeliveries(scope, await prepared(scope.db, listening), event, messages);
+  await queueDeliveries(scope, await findListening(scope.db, { event }), event, messages);
 }

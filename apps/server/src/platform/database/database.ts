@@ -1,13 +1,12 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { migrateJobQueue } from '../jobs';
 import type { Log } from '../log';
 import { StartupError, type Settings } from '../settings';
 import { withConnection } from './connect';
 import { migrate } from './migrate';
-import { withPreparedStatements } from './prepared';
+import { queryBuilderOn } from './query-builder';
 import { prepareRequestRole } from './request-role';
-import type { Db, Tables } from './tables';
+import type { Db } from './tables';
 import { inTransaction } from './transactions';
 
 export interface Database {
@@ -66,9 +65,6 @@ export async function openDatabase(settings: Settings, migrationsFolder: string,
     },
   });
   pool.on('error', () => undefined);
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const db = queryBuilderOn(pool);
   return { db, transaction: (work) => inTransaction(db, log, work), close: () => db.destroy() };
 }

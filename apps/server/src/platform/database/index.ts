@@ -1,6 +1,6 @@
 export * from './connect';
 export * from './database';
-export { prepared } from './prepared';
+export { prepared, statement, type Slots } from './prepared';
 export * from './queries';
 export type * from './tables';
 export { afterRollback } from './transactions';

@@ -1,5 +1,6 @@
 import { inBatches } from '@cloud-hr/rules/lists';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { statement, type Slots } from './prepared';
 import type { Db, JsonText, Tables } from './tables';
 
 export function json<Value>(value: Value): JsonText<Value> {
@@ -55,7 +56,16 @@ export async function insertMany<Table extends keyof Tables>(
   }
 }
 
+/** Gives the function that inserts one row into a table that is written all the time. */
+export function insertStatement<Table extends keyof Tables>(table: Table) {
+  return statement((db, row: Slots<Insertable<Tables[Table]>>) => db.insertInto(table).values(row as never));
+}
+
+const lockName = statement(
+  (_db, { name }: Slots<{ name: string }>) => sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
+);
+
 /** Makes transactions that name the same thing take turns. Held until the transaction ends. */
 export async function takeTurn(db: Db, ...name: string[]): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${name.join(':')}, 0))`.execute(db);
+  await lockName(db, { name: name.join(':') });
 }

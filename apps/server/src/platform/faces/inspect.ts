@@ -1,5 +1,5 @@
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
+import { imageDimensionsFromData } from 'image-dimensions';
 import type { UnreadableImage } from './reading';
 
 // Just above a 50-megapixel phone camera.
@@ -21,8 +21,9 @@ export async function inspectImage(image: Uint8Array): Promise<{ kind: 'whole'; 
     // Checked first so that uploads never reach sharp's other decoders, such as SVG and TIFF.
     const type = (await fileTypeFromBuffer(image))?.mime ?? '';
     const isWhole = hasItsEnd[type]?.(Buffer.from(image.buffer, image.byteOffset, image.length));
-    if (!isWhole) return { kind: 'unreadable', cause: isWhole === undefined ? 'unsupported' : 'damaged' };
-    const { width, height } = await sharp(image, { limitInputPixels: false, failOn: 'error' }).metadata();
+    if (isWhole === undefined) return { kind: 'unreadable', cause: 'unsupported' };
+    const { width = 0, height = 0 } = imageDimensionsFromData(image) ?? {};
+    if (!isWhole || width * height === 0) return { kind: 'unreadable', cause: 'damaged' };
     return width * height > MAX_PIXELS ? { kind: 'unreadable', cause: 'tooLarge' } : { kind: 'whole', type };
   } catch {
     return { kind: 'unreadable', cause: 'damaged' };

@@ -1,6 +1,11 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import fs from 'node:fs';
+import { mkdir, readFile, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 import type { Storage } from './storage';
+
+// Lighter than the one in `fs/promises`, which shows when everyone clocks in.
+const writeFile = promisify(fs.writeFile);
 
 export function diskStorage(root: string): Storage {
   return {

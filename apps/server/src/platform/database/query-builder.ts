@@ -1,0 +1,38 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PluginTransformResultArgs, type PostgresPool } from 'kysely';
+import type pg from 'pg';
+import { statementNameOf } from './prepared';
+import type { Db, Tables } from './tables';
+
+/** Names a result's columns once, where the plugin itself would copy and rename every row. */
+class CamelCaseColumns extends CamelCasePlugin {
+  override async transformResult({ result }: PluginTransformResultArgs) {
+    return result;
+  }
+
+  rowsOf({ fields, rows }: pg.QueryArrayResult): Record<string, unknown>[] {
+    const names = fields.map(({ name }) => this.camelCase(name));
+    const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+    return rows.map((values) => {
+      const row = { ...blank };
+      names.forEach((name, column) => (row[name] = values[column]));
+      return row;
+    });
+  }
+}
+
+export function queryBuilderOn(pool: pg.Pool): Db {
+  const columns = new CamelCaseColumns();
+  async function connect() {
+    const client = await pool.connect();
+    return {
+      release: client.release,
+      async query(text: string, values: unknown[]) {
+        // Kysely cannot name a statement itself.
+        const result = await client.query({ name: statementNameOf(text), text, values, rowMode: 'array' });
+        return { command: result.command, rowCount: result.rowCount, rows: columns.rowsOf(result) };
+      },
+    };
+  }
+  const dialect = new PostgresDialect({ pool: { connect, end: () => pool.end() } as unknown as PostgresPool });
+  return new Kysely<Tables>({ dialect, plugins: [columns] });
+}
