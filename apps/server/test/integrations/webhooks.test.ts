@@ -176,3 +176,22 @@ test('a raise recorded ahead is told again on the day that it takes effect', asy
   await server.runDailyJobs();
   expect(receiver.received).toHaveLength(3);
 });
+
+test('what took effect on missed nights is told on the next, and only once', async () => {
+  const { company, receiver } = await companyWithWebhook();
+  const { record } = company.admin.movements;
+  const [raised, leaving, later] = [await company.hire(), await company.hire(), await company.hire()];
+  const joining = await company.hire({ joinDate: '2026-11-17' });
+  await record({ employeeId: raised, type: 'salaryChange', effectiveDate: '2026-11-16', newSalary: 11_000_000 });
+  await record({ employeeId: leaving, type: 'termination', effectiveDate: '2026-11-15', leavingReason: 'resignation' });
+  await record({ employeeId: later, type: 'termination', effectiveDate: '2026-11-18', leavingReason: 'resignation' });
+  server.clock.set('2026-11-15');
+  await server.runDailyJobs();
+  const toldBefore = receiver.received.length;
+
+  server.clock.set('2026-11-18');
+  await server.runDailyJobs();
+  await server.runDailyJobs();
+  const told = receiver.received.slice(toldBefore).flatMap(({ data }) => data.employeeIds);
+  expect(told.sort()).toEqual([raised, leaving, joining].sort());
+});

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { addDocument } from '../employees/support';
-import { createCompany, expectRefusal, setUpServer } from '../support';
+import { createCompany, expectRefusal, newAddress, setUpServer } from '../support';
 
 const server = setUpServer();
 
@@ -144,4 +144,61 @@ test('a new bank account or PTKP status reaches the new company until the day of
     bankAccount: '0099999999',
     ptkpYears: [{ fromYear: 2026, status: 'K1' }],
   });
+});
+
+test('documents added, changed or deleted before the day of a transfer follow the person; later ones do not', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  const { employees } = from.admin;
+  const misfiled = await addDocument(from.admin, siti.id, { title: 'Milik orang lain' });
+  const renamed = await addDocument(from.admin, siti.id, { kind: 'certificate', title: 'K3' });
+  await from.admin.movements.transfer(transfer);
+  const [{ id: employeeId }] = (await to.admin.employees.list()).items;
+
+  await addDocument(to.admin, employeeId, { title: 'Arsip Surabaya' });
+  const diploma = await addDocument(siti, siti.id, { kind: 'diploma', title: 'S1' });
+  await employees.updateDocument({ ...renamed, revision: 0, kind: 'certificate', title: 'Ahli K3' });
+  await employees.deleteDocument(misfiled);
+  server.clock.set('2026-12-01');
+  await addDocument(from.admin, siti.id, { title: 'Paklaring' });
+  await employees.deleteDocument(diploma);
+  await server.jobs.drain();
+
+  const arrived = await to.admin.employees.listDocuments({ employeeId });
+  expect(arrived.map(({ title }) => title).sort()).toEqual(['Ahli K3', 'Arsip Surabaya', 'S1']);
+  for (const { id } of arrived)
+    expect(await (await to.admin.employees.downloadDocument({ id })).text()).toContain('%PDF');
+});
+
+test('a new name, child and home address follow a coming transfer', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  await from.admin.movements.transfer(transfer);
+  const { details, ...record } = await from.admin.employees.get({ id: siti.id });
+  const dependants = [...details.dependants, { name: 'Bayu', relation: 'child' }];
+  await from.admin.employees.updatePersonal({ ...record, ...details, fullName: 'Siti Aminah' });
+  await from.admin.employees.updateFamily({ id: siti.id, revision: 1, dependants });
+  await siti.employees.updateOwnContact({ revision: 2, address: 'Jl. Darmo 5' });
+
+  const [{ id }] = (await to.admin.employees.list()).items;
+  expect(await to.admin.employees.get({ id })).toMatchObject({
+    fullName: 'Siti Aminah',
+    details: { address: 'Jl. Darmo 5', dependants: [{ name: 'Ani' }, { name: 'Bayu' }] },
+  });
+});
+
+test('a sign-in that is corrected or first given before a transfer opens the new company, and the wrong one does not', async () => {
+  const { from, siti, transfer } = await groupWithSiti();
+  const [right, late] = [newAddress(), newAddress()];
+  const uninvited = await from.hire({ email: late, invite: false });
+  await from.admin.movements.transfer(transfer);
+  await from.admin.movements.transfer({ ...transfer, employeeId: uninvited });
+  await from.admin.employees.setSignInAddress({ id: siti.id, address: right });
+  await from.admin.employees.invite({});
+
+  server.clock.set('2026-12-01');
+  expect(await rolesOf(siti)).toEqual({});
+  for (const address of [right, late])
+    expect(await rolesOf(await server.signIn(address))).toEqual({
+      'PT Maju Jaya': ['leaver'],
+      'PT Adik Usaha': ['employee'],
+    });
 });

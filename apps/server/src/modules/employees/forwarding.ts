@@ -1,10 +1,10 @@
-import { movements } from '@cloud-hr/contract/movements';
 import { keysOf } from '@cloud-hr/rules/lists';
 import { addDays, yearOf, type LocalDate } from '@cloud-hr/rules/time';
 import { isDeepStrictEqual } from 'node:util';
-import { findOne, inSisterCompany, writeAudit, type Scope } from '#pipeline';
+import { findOne, type Scope } from '#pipeline';
 import { auditedFields } from './audited';
 import { editEmployees } from './bulk-edits';
+import { inComingEmployment, isAboutToTransfer } from './coming-transfer';
 import { profilesEdited, type ProfileEdit } from './events';
 import { ptkpStatusIn } from './people';
 import type { EmployeeRecord } from './tables';
@@ -42,27 +42,15 @@ async function ptkpOf({ db }: Scope, id: string, year: number) {
 async function forward(scope: Scope, edit: ProfileEdit, lastDay: LocalDate): Promise<void> {
   const values = personalChanges(edit);
   if (keysOf(values).length === 0 && !edit.ptkpYear) return;
-  const { id, companyId } = await findOne(
-    scope.db
-      .selectFrom('movements')
-      .select(['otherEmployeeId as id', 'otherCompanyId as companyId'])
-      .where(({ and }) => and({ employeeId: edit.after.id, leavingReason: 'groupTransfer' }))
-      .$narrowType<{ id: string; companyId: string }>(),
-  );
   const fromYear = Math.max(edit.ptkpYear ?? 0, yearOf(addDays(lastDay, 1)));
   const status = edit.ptkpYear ? await ptkpOf(scope, edit.after.id, fromYear) : undefined;
-  await inSisterCompany(scope, companyId, async (sister) => {
-    const there = { ...sister, actor: { ...sister.actor, id: scope.actor.id, name: scope.actor.name } };
+  await inComingEmployment(scope, edit.after, async (there, id) => {
     const ptkp = status && { fromYear, status, before: await ptkpOf(there, id, fromYear) };
     await editEmployees(there, [{ id, values, ptkp }]);
-    await writeAudit(there, movements.transfer.name);
   });
 }
 
-/** The new employment is a copy from when the transfer was recorded. Until its day, edits here keep it current. */
 export const forwardEdits = profilesEdited.listen(async (scope, edits) => {
-  for (const edit of edits) {
-    const { leavingReason, endDate } = edit.after;
-    if (leavingReason === 'groupTransfer' && endDate && endDate >= scope.today) await forward(scope, edit, endDate);
-  }
+  for (const edit of edits)
+    if (edit.after.endDate && isAboutToTransfer(scope, edit.after)) await forward(scope, edit, edit.after.endDate);
 });

@@ -4,6 +4,8 @@ import { FOREVER } from '@cloud-hr/rules/time';
 import { isEmail } from '#modules/auth';
 import { checkHrAdminRemains, dropMember, invite, relinkMember } from '#modules/companies';
 import { audit, changesBetween, implement, pageFrom, type Scope } from '#pipeline';
+import { inComingEmployment, type Leaving } from './coming-transfer';
+import { profilesEdited } from './events';
 import { employedDuring, lockEmployee } from './people';
 import type { EmployeeRecord } from './tables';
 import { checkVisible } from './visibility';
@@ -40,7 +42,7 @@ async function findInvitees(scope: Scope) {
   ];
   const current = await scope.db
     .selectFrom('employees')
-    .select(['id', 'fullName', 'email', 'phone'])
+    .select(['id', 'fullName', 'email', 'phone', 'endDate', 'leavingReason'])
     .where(employedDuring({ from: scope.today, to: FOREVER }))
     .orderBy('searchText')
     .execute();
@@ -62,6 +64,22 @@ async function findInvitees(scope: Scope) {
   });
 }
 
+function auditAddress(scope: Scope, { id, fullName }: Contact, before: string | null, address: string): void {
+  const changes = changesBetween({ address: before }, { address }, { address: employeeLabels.signInAddress });
+  audit(scope, { subject: fullName, employeeId: id, changes });
+}
+
+/** A mistyped address must not keep the employment that is coming. An address that the new company chose stays. */
+function forwardAddress(scope: Scope, employee: Contact & Leaving, before: string | null, address: string) {
+  return inComingEmployment(scope, employee, async (there, id) => {
+    if ((await signInAddressOf(there, id)) !== before) return;
+    await relinkMember(there, id, null);
+    await invite(there, [invitationTo(address, { ...employee, id })]);
+    await checkHrAdminRemains(there);
+    auditAddress(there, { ...employee, id }, before, address);
+  });
+}
+
 /** Invites those named, or else all who are not yet invited. Whoever cannot be reached is skipped, not refused. */
 async function inviteEmployees(scope: Scope, employeeIds?: readonly string[]) {
   const named = employeeIds && new Set(employeeIds);
@@ -76,18 +94,21 @@ async function inviteEmployees(scope: Scope, employeeIds?: readonly string[]) {
       employeeId,
       changes: [{ field: employeeLabels.signInAddress, from: null, to: address }],
     });
+  for (const { address, obstacle, isInvited, ...employee } of chosen)
+    if (address && !obstacle && !isInvited) await forwardAddress(scope, employee, null, address);
   return { invited: invitations.length, skipped: (named?.size ?? chosen.length) - invitations.length };
 }
 
 /** An address that was mistyped for the sign-in was mistyped among the contact details too. */
-async function correctContact({ db, now }: Scope, employee: EmployeeRecord, wrong: string | null, right: string) {
+async function correctContact(scope: Scope, employee: EmployeeRecord, wrong: string | null, right: string) {
   const column = isEmail(right) ? 'email' : 'phone';
   if (employee[column] !== null && employee[column] !== wrong) return;
-  await db
+  await scope.db
     .updateTable('employees')
-    .set({ [column]: right, revision: employee.revision + 1, updatedAt: now })
+    .set({ [column]: right, revision: employee.revision + 1, updatedAt: scope.now })
     .where('id', '=', employee.id)
     .execute();
+  await profilesEdited.emit(scope, [{ before: employee, after: { ...employee, [column]: right } }]);
 }
 
 export const signInHandlers = implement(employees, {
@@ -110,10 +131,10 @@ export const signInHandlers = implement(employees, {
       // Roles left on the old address would outlast the employment. Only an admin who typed their own keeps them.
       await (id === scope.actor.employeeId ? relinkMember(scope, id, null) : dropMember(scope, id));
       await correctContact(scope, employee, before, address);
+      await forwardAddress(scope, employee, before, address);
     }
     await invite(scope, [invitationTo(address, employee)]);
     await checkHrAdminRemains(scope);
-    const changes = changesBetween({ address: before }, { address }, { address: employeeLabels.signInAddress });
-    audit(scope, { subject: employee.fullName, employeeId: id, changes });
+    auditAddress(scope, employee, before, address);
   },
 });

@@ -2,10 +2,10 @@ import { NewEmployee } from '@cloud-hr/contract/employees';
 import { yearOf, type LocalDate } from '@cloud-hr/rules/time';
 import { randomUUID } from 'node:crypto';
 import { dropMember, invite } from '#modules/companies';
-import { readFile, storeFile } from '#modules/files';
+import { readFile } from '#modules/files';
 import { findOne, type Scope } from '#pipeline';
 import { insertMany } from '#platform/database';
-import { documentsOf } from './documents';
+import { documentsOf, storeCopy } from './documents';
 import { hireEmployees } from './hiring';
 import { employeesOn, ptkpStatusIn } from './people';
 import { ptkpYearsOf } from './ptkp';
@@ -60,21 +60,14 @@ export async function hireSuccessor(scope: Scope, before: Predecessor, job: Part
   return id;
 }
 
-/** Each employment keeps files of its own, so that deleting one never takes the other's. */
 export async function copyDocuments(
   scope: Scope,
   fromEmployeeId: string,
   employeeId: string,
   inNewCompany: (work: (scope: Scope) => Promise<void>) => Promise<void> = (work) => work(scope),
 ): Promise<void> {
-  for (const { kind, title, expiresOn, uploadedAt, uploadedBy, fileId } of await documentsOf(scope, fromEmployeeId)) {
-    const file = await readFile(scope, fileId);
-    await inNewCompany(async (there) => {
-      const copy = await storeFile(there, file);
-      await there.db
-        .insertInto('documents')
-        .values({ employeeId, kind, title, expiresOn, uploadedAt, uploadedBy, fileId: copy.id })
-        .execute();
-    });
+  for (const document of await documentsOf(scope, fromEmployeeId)) {
+    const file = await readFile(scope, document.fileId);
+    await inNewCompany((there) => storeCopy(there, employeeId, document, file));
   }
 }

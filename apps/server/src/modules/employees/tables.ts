@@ -82,6 +82,8 @@ declare module '#platform/database' {
       expiresOn: LocalDate | null;
       uploadedAt: Instant;
       uploadedBy: string;
+      /** The earlier employment's document that this is a copy of. */
+      originalId: string | null;
     };
     sentReminders: Owned & { employeeId: string; recordId: string; dueOn: LocalDate; daysAhead: number };
     ptkpStatuses: Owned & { employeeId: string; fromYear: number; status: PtkpStatus };

@@ -3,11 +3,11 @@ import { defineModule, forgetIdempotentCalls } from '#pipeline';
 import { deliver } from './delivery';
 import { deliveryHandlers, trimDeliveryLog } from './delivery-log';
 import { keyHandlers } from './keys';
-import { announceTodaysMovements, listeners } from './listeners';
+import { announceMovementsInEffect, listeners } from './listeners';
 import { webhookHandlers } from './webhooks';
 
 export const integrationsModule = defineModule(
   integrations,
   { ...keyHandlers, ...webhookHandlers, ...deliveryHandlers },
-  { listeners, jobs: [deliver, announceTodaysMovements, trimDeliveryLog, forgetIdempotentCalls] },
+  { listeners, jobs: [deliver, announceMovementsInEffect, trimDeliveryLog, forgetIdempotentCalls] },
 );

@@ -1,22 +1,19 @@
 import { idsOf, inBatches } from '@cloud-hr/rules/lists';
-import { addDays } from '@cloud-hr/rules/time';
+import { addDays, type DateRange } from '@cloud-hr/rules/time';
 import { clocksRecorded } from '#modules/attendance';
 import { employeeDeleting, employeesChanged } from '#modules/employees';
 import { runLocked } from '#modules/payroll';
 import { requestClosed } from '#modules/requests';
 import { defineDailyJob, type Scope } from '#pipeline';
-import { announce } from './announce';
+import { announce, queueDeliveries } from './announce';
 
 /** An import of ten thousand people is twenty deliveries, each small enough for any receiver. */
 const PER_DELIVERY = 500;
 
-function announceEmployees(scope: Scope, ids: readonly string[]): Promise<void> {
-  const messages = inBatches(ids, PER_DELIVERY).map((employeeIds) => ({ employeeIds }));
-  return announce(scope, 'employee.changed', messages);
-}
+const messagesAbout = (ids: readonly string[]) => inBatches(ids, PER_DELIVERY).map((employeeIds) => ({ employeeIds }));
 
 export const listeners = [
-  employeesChanged.listen((scope, { employeeIds }) => announceEmployees(scope, employeeIds)),
+  employeesChanged.listen((scope, { employeeIds }) => announce(scope, 'employee.changed', messagesAbout(employeeIds))),
 
   employeeDeleting.listen((scope, { employeeId }) => announce(scope, 'employee.deleted', [{ employeeId }])),
 
@@ -33,14 +30,32 @@ export const listeners = [
   runLocked.listen((scope, { runId, period }) => announce(scope, 'payroll.locked', [{ runId, period }])),
 ];
 
-/** A movement recorded ahead takes effect with no write to tell of it. */
-export const announceTodaysMovements = defineDailyJob('integrations.announceTodaysMovements', async (scope) => {
-  const { db, today } = scope;
-  const moved = await db
+function movedDuring({ db }: Scope, { from, to }: DateRange) {
+  const cameOrWent = db
+    .selectFrom('employees')
+    .select('id')
+    .where(({ or, between }) =>
+      or([between('joinDate', from, to), between('endDate', addDays(from, -1), addDays(to, -1))]),
+    );
+  return db
     .selectFrom('employeeTerms')
     .select('employeeId as id')
-    .where('validFrom', '=', today)
-    .union(db.selectFrom('employees').select('id').where('endDate', '=', addDays(today, -1)))
+    .where(({ between }) => between('validFrom', from, to))
+    .union(cameOrWent)
     .execute();
-  await announceEmployees(scope, idsOf(moved));
+}
+
+/** A movement recorded ahead takes effect with no write to tell of it. */
+export const announceMovementsInEffect = defineDailyJob('integrations.announceTodaysMovements', async (scope) => {
+  const { db, today } = scope;
+  const behind = db
+    .selectFrom('webhooks')
+    .select(['id', 'active', 'events', 'toldThrough'])
+    .where('toldThrough', '<', today);
+  for (const webhook of await behind.orderBy('id').forNoKeyUpdate().execute()) {
+    if (!webhook.active || !webhook.events.includes('employee.changed')) continue;
+    const moved = await movedDuring(scope, { from: addDays(webhook.toldThrough, 1), to: today });
+    await queueDeliveries(scope, [webhook], 'employee.changed', messagesAbout(idsOf(moved)));
+  }
+  await db.updateTable('webhooks').set({ toldThrough: today }).execute();
 });

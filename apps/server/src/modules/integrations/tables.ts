@@ -1,6 +1,6 @@
 import type { KeyScope } from '@cloud-hr/contract/core';
 import type { DeliveryProblem, DeliveryStatus, SentEvent, WebhookEvent } from '@cloud-hr/contract/integrations';
-import type { Instant } from '@cloud-hr/rules/time';
+import type { Instant, LocalDate } from '@cloud-hr/rules/time';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Json, Owned, OwnedRecord, RevisedRecord } from '#platform/database';
 
@@ -23,6 +23,8 @@ declare module '#platform/database' {
       events: WebhookEvent[];
       active: boolean;
       sealedSecret: Buffer;
+      /** The last day whose movements the nightly job has dealt with. */
+      toldThrough: LocalDate;
     };
     webhookDeliveries: Owned & {
       id: string;

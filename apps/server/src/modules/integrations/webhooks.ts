@@ -63,7 +63,7 @@ export const webhookHandlers = implement(integrations, {
     const { id } = await findOne(
       scope.db
         .insertInto('webhooks')
-        .values({ ...details, sealedSecret })
+        .values({ ...details, sealedSecret, toldThrough: scope.today })
         .returning('id'),
     );
     auditWebhook(scope, null, details);
