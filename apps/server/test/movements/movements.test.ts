@@ -254,3 +254,21 @@ test('a month that was locked without someone whose termination is then withdraw
   const own = await lockRun(admin, '2026-02', { employeeId: siti.id });
   expect((await slipOf(admin, own, siti.id)).gross).toBe(6_000_000);
 });
+
+test('the history names positions and units as they were on the day of each movement', async () => {
+  const { admin, siti, move, positionId, foremanId, unitId } = await companyWithSiti();
+  const { updatePosition, updateUnit } = admin.organization;
+  server.clock.set('2026-11-10');
+  await updatePosition({ id: positionId, revision: 0, title: 'Operator Mesin', grade: 2, orgUnitId: unitId });
+  await updateUnit({ id: unitId, revision: 0, name: 'Manufaktur' });
+  await move('salaryChange', '2026-11-10', { newSalary: 7_000_000 });
+  await move('promotion', '2026-12-01', { toPositionId: foremanId });
+  server.clock.set('2026-12-02');
+  await updatePosition({ id: foremanId, revision: 0, title: 'Kepala Regu', grade: 4, orgUnitId: unitId });
+
+  expect((await admin.movements.list({ employeeId: siti.id })).movements).toMatchObject([
+    { type: 'promotion', changes: [{ from: 'Operator Mesin', to: 'Mandor' }] },
+    { type: 'salaryChange', changes: [{ to: 'Rp7.000.000' }] },
+    { type: 'hire', changes: [{ to: 'Operator' }, { to: 'Produksi' }, {}, {}, {}, {}] },
+  ]);
+});

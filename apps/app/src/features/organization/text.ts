@@ -61,8 +61,8 @@ export const text = {
   holders: { id: 'Karyawan', en: 'Employees' },
   gradeHint: { id: '1 sampai 99. Makin besar, makin senior.', en: 'From 1 to 99. Higher is more senior.' },
   movingPositionHint: {
-    id: 'Mengganti unit di sini juga mengoreksi riwayat pemegangnya. Untuk memindahkan orang mulai tanggal tertentu, catat mutasi.',
-    en: "Changing the unit here also corrects its holders' history. To move people from a date, record a movement.",
+    id: 'Jika unitnya diganti, semua pemegangnya ikut pindah mulai hari ini. Untuk tanggal lain, catat mutasi.',
+    en: 'If the unit changes, all its holders move from today. For another date, record a movement.',
   },
   noPositions: { id: 'Belum ada jabatan', en: 'No positions yet' },
   noPositionsHint: {

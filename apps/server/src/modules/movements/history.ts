@@ -8,11 +8,13 @@ import {
 } from '@cloud-hr/contract/employees';
 import { effectiveDateLabel, movementTypeLabels } from '@cloud-hr/contract/movements';
 import { positionLabels } from '@cloud-hr/contract/organization';
+import { unique } from '@cloud-hr/rules/lists';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import { joinWordings, type Phrase, type Texts } from '@cloud-hr/rules/text';
 import { addDays, formatDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { confidential, type EmployeeRecord } from '#modules/employees';
+import { positionNamer, type PositionNamer } from '#modules/organization';
 import { audit, changesBetween, type AuditedFields, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import type { Summary } from './tables';
@@ -52,8 +54,7 @@ function movementsOf({ db }: Scope, employeeIds: readonly string[]) {
     .selectAll('movements')
     .select([
       'positions.grade',
-      'positions.title as position',
-      sql<string | null>`(select name from org_units where id = positions.org_unit_id)`.as('unit'),
+
       // Two managers can share a name, and a move between them is still a change.
       sql<string | null>`(select full_name || ' (' || number || ')' from employees where id = to_manager_id)`.as(
         'manager',
@@ -72,8 +73,6 @@ type Row = Awaited<ReturnType<typeof movementsOf>>[number];
 function standingAfter(before: Standing, movement: Row): Standing {
   return {
     positionId: movement.toPositionId ?? before.positionId,
-    position: movement.position ?? before.position,
-    unit: movement.unit ?? before.unit,
     grade: movement.grade ?? before.grade,
     manager: movement.clearsManager ? null : (movement.manager ?? before.manager),
     location: movement.location ?? before.location,
@@ -88,8 +87,11 @@ function titleOf({ type, otherCompanyName }: Row): Phrase {
   return type === 'hire' ? text.transferFrom(otherCompanyName) : text.transferTo(otherCompanyName);
 }
 
-function entryOf({ today }: Scope, movement: Row, before: Standing) {
-  const after = standingAfter(before, movement);
+function entryOf({ today }: Scope, movement: Row, held: Standing, namesOn: PositionNamer) {
+  // Both sides take the names of one day, so that a renaming never reads as a move.
+  const named = (standing: Standing): Standing =>
+    standing.positionId ? { ...standing, ...namesOn(standing.positionId, movement.effectiveDate) } : standing;
+  const [before, after] = [named(held), named(standingAfter(held, movement))];
   // An exit is stored on the last day, and takes effect when that day is over.
   const takesEffect = movement.leavingReason ? addDays(movement.effectiveDate, 1) : movement.effectiveDate;
   return {
@@ -108,9 +110,11 @@ export type Entry = ReturnType<typeof entryOf>;
 /** Each employee's movements, oldest first, each with what it changed. Checks no access. */
 export async function historiesOf(scope: Scope, employeeIds: readonly string[]): Promise<Map<string, Entry[]>> {
   const histories = new Map(employeeIds.map((id): [string, Entry[]] => [id, []]));
-  for (const movement of await movementsOf(scope, employeeIds)) {
+  const movements = await movementsOf(scope, employeeIds);
+  const namesOn = await positionNamer(scope, unique(movements.flatMap(({ toPositionId }) => toPositionId ?? [])));
+  for (const movement of movements) {
     const entries = histories.get(movement.employeeId);
-    entries?.push(entryOf(scope, movement, entries.at(-1)?.after ?? {}));
+    entries?.push(entryOf(scope, movement, entries.at(-1)?.after ?? {}, namesOn));
   }
   return histories;
 }

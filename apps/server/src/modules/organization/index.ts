@@ -6,6 +6,7 @@ import { unitHandlers } from './units';
 
 export { extendTree, type NewPosition, type NewUnit } from './extending';
 export { findTreeHistory, positionsOn, unitsOn } from './history';
+export { positionNamer, type PositionNamer } from './naming';
 export { findUnit, inOrBelowUnit, listUnits } from './tree';
 
 export const organizationModule = defineModule(
