@@ -81,8 +81,8 @@ async function seedDecided(
     ...of('Siti Rahayu'),
     ...kind('annual'),
     year,
-    days: -4,
-    reason: 'Diambil sebelum memakai Cloud HR',
+    days: 2,
+    reason: 'Penghargaan masa kerja',
   });
 
   goTo(-35, '07:40');

@@ -1,21 +1,30 @@
 import { yearOf, type LocalDate } from '../time';
 import { carryOverDue, expiryDue } from './carry-over';
+import { cutiBersamaDue } from './cuti-bersama';
+import type { LeaveCharge } from './days';
 import { firstEntitledOn, missingGrants } from './grants';
 import { balanceWhere, countsInYear, leaveBalance, withEntries, type LeaveAccount, type LeaveEntry } from './ledger';
 import type { LeaveDays } from './types';
 
 /**
- * The grants, expiries and carry-overs that the ledger lacks by today. Append them before reading a balance; asking
- * again then gives none. To book leave in a year that has not begun, name it in `throughYear`. For a leaver, today is
- * their last day.
+ * The grants, cuti bersama, expiries and carry-overs that the ledger lacks by today. Append them before reading a
+ * balance; asking again then gives none. To book leave in a year that has not begun, name it in `throughYear`. For a
+ * leaver, today is their last day. Charges about to be made are held back from a carry-over or an expiry.
  */
-export function entriesDue(account: LeaveAccount, today: LocalDate, throughYear = yearOf(today)): LeaveEntry[] {
+export function entriesDue(
+  account: LeaveAccount,
+  today: LocalDate,
+  throughYear = yearOf(today),
+  charges: readonly LeaveCharge[] = [],
+): LeaveEntry[] {
   const firstYear = Math.min(account.keptFromYear ?? yearOf(today), ...account.entries.map(({ date }) => yearOf(date)));
+  const pending = [...account.pending, ...charges];
   let current = account;
   for (let year = firstYear; year <= throughYear; year++) {
     current = withEntries(current, missingGrants(current, year));
-    current = withEntries(current, expiryDue(current, year, today));
-    current = withEntries(current, carryOverDue(current, year, today));
+    current = withEntries(current, cutiBersamaDue(current, year));
+    current = withEntries(current, expiryDue({ ...current, pending }, year, today));
+    current = withEntries(current, carryOverDue({ ...current, pending }, year, today));
   }
   return current.entries.slice(account.entries.length);
 }

@@ -1,8 +1,7 @@
-import type { Calendar, CalendarDay } from '../calendar';
+import type { Calendar } from '../calendar';
 import { groupBy, sumBy } from '../lists';
 import type { Phrase } from '../text';
 import { covers, daysBetween, earlier, yearOf, type DateRange, type LocalDate } from '../time';
-import { cutiBersamaCostsAnnualLeave } from './cuti-bersama';
 import type { LeaveDays, LeavePolicy } from './types';
 
 /** Halves of the shift rather than morning and afternoon, so that they suit a night shift too. */
@@ -35,13 +34,17 @@ export interface LeaveCharge {
   days: LeaveDays;
 }
 
-type Counting = Pick<LeavePolicy, 'counting' | 'isAnnual'>;
-
 /** The dates of a span that count as leave, by the person's own calendar. */
-export function leaveDaysIn(span: LeaveSpan, calendar: Calendar, policy: Counting): LeaveDay[] {
+export function leaveDaysIn(
+  span: LeaveSpan,
+  calendar: Calendar,
+  { counting }: Pick<LeavePolicy, 'counting'>,
+): LeaveDay[] {
   const days = calendar.filter(({ date }) => covers(span, date));
   if (days.length <= daysBetween(span.from, span.to)) throw new RangeError('The calendar does not cover the leave');
-  return days.filter((day) => countsAsLeave(day, policy)).map(({ date }) => ({ date, part: partOn(span, date) }));
+  return days
+    .filter(({ scheduled }) => scheduled || counting === 'calendarDays')
+    .map(({ date }) => ({ date, part: partOn(span, date) }));
 }
 
 export function partOn({ halfDays }: LeaveSpan, date: LocalDate): DayPart {
@@ -57,10 +60,4 @@ export function chargesByYear(days: readonly LeaveDay[]): LeaveCharge[] {
     date: daysOfYear.map(({ date }) => date).reduce(earlier),
     days: countLeaveDays(daysOfYear),
   }));
-}
-
-function countsAsLeave({ date, shift, holiday, scheduled }: CalendarDay, { counting, isAnnual }: Counting): boolean {
-  if (scheduled || counting === 'calendarDays') return true;
-  const offForCutiBersama = shift !== null && holiday?.kind === 'cutiBersama';
-  return isAnnual && offForCutiBersama && cutiBersamaCostsAnnualLeave(date);
 }

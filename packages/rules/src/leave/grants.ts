@@ -1,6 +1,6 @@
 import { unique } from '../lists';
 import { addMonths, DAWN, later, monthOf, rangeOfYear, yearOf, type LocalDate } from '../time';
-import { grantedIn, leaveBalance, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
+import { bearable, grantedIn, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
 import type { LeaveDays, LongServiceQuota, YearlyQuota } from './types';
 
 /** The grants that a year's balance lacks. Each is dated on the day it can first be used, which may lie ahead. */
@@ -13,15 +13,11 @@ export function regrantsDue(account: LeaveAccount, year: number): LeaveEntry[] {
   const given = grantedIn(account, year);
   const owed = grantsBy(account, year).filter(({ date }) => yearOf(date) === year);
   const on = (entries: LeaveEntry[], day: LocalDate) => sumDays(entries.filter(({ date }) => date === day));
-  const changes = unique([...owed, ...given].map(({ date }) => date))
-    .map((date) => ({ date, days: on(owed, date) - on(given, date) }))
-    .sort((a, b) => b.days - a.days);
-  let { available } = leaveBalance(account, year);
-  return changes.flatMap(({ date, days: change }) => {
-    const days = Math.max(change, -available);
-    available += days;
-    return days === 0 ? [] : [{ kind: 'regranted', date, days }];
-  });
+  const changes = unique([...owed, ...given].map(({ date }) => date)).map((date) => ({
+    date,
+    days: on(owed, date) - on(given, date),
+  }));
+  return bearable(account, year, 'regranted', changes);
 }
 
 function grantsBy({ quota, serviceFrom, keptFromYear = 0, grantedThrough }: LeaveAccount, year: number): LeaveEntry[] {

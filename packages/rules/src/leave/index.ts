@@ -1,6 +1,7 @@
 export * from './accrual';
 export { unspentCarried } from './carry-over';
 export * from './check';
+export * from './cuti-bersama';
 export * from './days';
 export * from './describe';
 export { regrantsDue } from './grants';

@@ -13,6 +13,7 @@ export const leaveEntryKinds = [
   'expired',
   'taken',
   'reversed',
+  'cutiBersama',
   'adjusted',
   'replacedByLongRest',
   'transferred',
@@ -29,6 +30,7 @@ export const leaveEntryKindLabels: Record<LeaveEntryKind, Phrase> = {
   expired: { id: 'Hangus', en: 'Expired' },
   taken: { id: 'Diambil', en: 'Taken' },
   reversed: { id: 'Cuti dibatalkan', en: 'Leave reversed' },
+  cutiBersama: { id: 'Cuti bersama', en: 'Collective leave' },
   adjusted: { id: 'Penyesuaian', en: 'Adjustment' },
   replacedByLongRest: { id: 'Diganti istirahat panjang', en: 'Replaced by long rest' },
   transferred: { id: 'Mutasi antarperusahaan', en: 'Transfer within the group' },
@@ -55,6 +57,8 @@ export interface LeaveAccount {
   keptFromYear?: number;
   /** The last day before a rehire. The earlier employment had the grants up to it, even where service runs on. */
   grantedThrough?: LocalDate | null;
+  /** The cuti bersama that cost this person a day each. Only annual leave has any. */
+  cutiBersama?: readonly LocalDate[];
   /** The whole ledger, of every year. */
   entries: readonly LeaveEntry[];
   /** The charges of requests that await a decision. */
@@ -62,7 +66,7 @@ export interface LeaveAccount {
 }
 
 export interface LeaveBalance {
-  /** Everything but leave taken: the grant, what was carried or expired, and adjustments. */
+  /** Everything but leave and cuti bersama taken: the grant, what was carried or expired, and adjustments. */
   quota: LeaveDays;
   used: LeaveDays;
   /** `quota` less `used`. */
@@ -81,9 +85,11 @@ export function countsInYear(quota: BalanceQuota, date: LocalDate, year: number)
   return quota.kind === 'longService' || yearOf(date) === year;
 }
 
+const usingKinds: readonly LeaveEntryKind[] = ['taken', 'reversed', 'cutiBersama'];
+
 export function balanceWhere(account: LeaveAccount, counts: (date: LocalDate) => boolean): LeaveBalance {
   const entries = account.entries.filter(({ date }) => counts(date));
-  const quota = sumDays(entries.filter(({ kind }) => kind !== 'taken' && kind !== 'reversed'));
+  const quota = sumDays(entries.filter(({ kind }) => !usingKinds.includes(kind)));
   const remaining = sumDays(entries);
   const pending = sumDays(account.pending.filter(({ date }) => counts(date)));
   return { quota, used: quota - remaining, remaining, pending, available: remaining - pending };
@@ -95,6 +101,23 @@ export function entriesOf(account: LeaveAccount, kind: LeaveEntryKind, year: num
 
 export function grantedIn(account: LeaveAccount, year: number): LeaveEntry[] {
   return [...entriesOf(account, 'granted', year), ...entriesOf(account, 'regranted', year)];
+}
+
+/** Entries for these changes to a year: those that add days first, then as much of the rest as its balance bears. */
+export function bearable(
+  account: LeaveAccount,
+  year: number,
+  kind: LeaveEntryKind,
+  changes: readonly Pick<LeaveEntry, 'date' | 'days'>[],
+): LeaveEntry[] {
+  let { available } = leaveBalance(account, year);
+  return [...changes]
+    .sort((a, b) => b.days - a.days)
+    .flatMap(({ date, days: change }) => {
+      const days = Math.max(change, -available);
+      available += days;
+      return days === 0 ? [] : [{ kind, date, days }];
+    });
 }
 
 export function withEntries(account: LeaveAccount, added: readonly LeaveEntry[]): LeaveAccount {

@@ -1,6 +1,7 @@
 import { leaveRefusals } from '@cloud-hr/contract/leave';
 import {
   chargesByYear,
+  cutiBersamaDue,
   entriesDue,
   keepsBalance,
   regrantsDue,
@@ -15,6 +16,7 @@ import { takeApplicantsTurn } from '#modules/requests';
 import type { Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
 import { leaveOf } from './booked';
+import { findCutiBersamaTaken } from './cuti-bersama';
 import type { LeaveTypeRow } from './tables';
 
 export interface LedgerLine extends LeaveEntry {
@@ -64,6 +66,8 @@ export async function loadAccounts(
     .orderBy('id')
     .execute();
   const pending = await leaveOf(scope, { statuses: ['pending'], employeeIds }).execute();
+  const annual = types.find(({ isAnnual }) => isAnnual);
+  const cutiBersama = annual && (await findCutiBersamaTaken(scope, employees, annual.keptFromYear));
   const keyOf = (row: { employeeId: string; leaveTypeId: string }) => row.employeeId + row.leaveTypeId;
   const [entriesByKey, pendingByKey] = [groupBy(entries, keyOf), groupBy(pending, keyOf)];
 
@@ -79,6 +83,7 @@ export async function loadAccounts(
         serviceFrom: serviceDate,
         keptFromYear: Math.max(type.keptFromYear, yearOf(joinDate)),
         grantedThrough,
+        cutiBersama: type === annual ? cutiBersama?.get(employeeId) : undefined,
         lastDay: endDate,
         entries: saved,
         saved: saved.length,
@@ -92,22 +97,22 @@ export function adding(account: Account, lines: readonly LedgerLine[]): Account 
   return { ...account, entries: [...account.entries, ...lines] };
 }
 
-/**
- * Adds the grants, carry-overs and expiries that are due by a day, so that no balance waits on a nightly job. Charges
- * about to be made are held back from a carry-over or an expiry that is not saved yet.
- */
+/** Adds the entries that are due by a day, so that no balance waits on a nightly job. */
 export function asOf(
   account: Account,
   day: LocalDate,
   throughYear = yearOf(day),
   charges: readonly LeaveCharge[] = [],
 ): Account {
-  const { lastDay, pending } = account;
+  const { lastDay } = account;
   const until = lastDay ? earlier(day, lastDay) : day;
   const lastYear = Math.min(Math.max(throughYear, yearOf(until)), lastDay ? yearOf(lastDay) : Infinity);
-  let current = adding(account, entriesDue({ ...account, pending: [...pending, ...charges] }, until, lastYear));
+  let current = adding(account, entriesDue(account, until, lastYear, charges));
   if (until < day) return current;
-  for (let year = yearOf(day); year <= lastYear; year++) current = adding(current, regrantsDue(current, year));
+  for (let year = yearOf(day); year <= lastYear; year++) {
+    current = adding(current, regrantsDue(current, year));
+    current = adding(current, cutiBersamaDue(current, year));
+  }
   return current;
 }
 

@@ -46,6 +46,11 @@ function enter(scope: Scope, account: Account, line: LedgerLine): Account {
   return adding(account, [{ ...line, authorName: scope.actor.name }]);
 }
 
+/** An opening balance is the figure on its date, so later cuti bersama are charged on top of it. */
+function beforeOpening({ today }: Scope, saved: Account, date: LocalDate): Account {
+  return asOf({ ...saved, cutiBersama: saved.cutiBersama?.filter((day) => day <= date) }, today, yearOf(date));
+}
+
 /** Gives the days that a person can use on a date: the figure that an opening balance replaces. */
 export async function usableDaysFinder(scope: Scope, date: LocalDate) {
   checkBookable(scope, yearOf(date));
@@ -53,7 +58,7 @@ export async function usableDaysFinder(scope: Scope, date: LocalDate) {
   const byOwner = indexBy(accounts, ({ employeeId, leaveTypeId }) => employeeId + leaveTypeId);
   return (employeeId: string, leaveTypeId: string): LeaveDays => {
     const saved = byOwner.get(employeeId + leaveTypeId);
-    return saved ? daysUsableOn({ ...asOf(saved, scope.today, yearOf(date)), pending: [] }, date) : 0;
+    return saved ? daysUsableOn({ ...beforeOpening(scope, saved, date), pending: [] }, date) : 0;
   };
 }
 
@@ -73,10 +78,10 @@ export async function setOpeningBalances(
   const opened = accounts.flatMap((saved) => {
     const opening = wanted.get(saved.employeeId + saved.leaveTypeId);
     if (!opening) return [];
-    const account = asOf(saved, scope.today, yearOf(date));
+    const account = beforeOpening(scope, saved, date);
     const entry = entryToReach(account, opening.days, { kind: 'opening', date });
     checkBearable(account, entry);
-    return entry.days === 0 ? account : enter(scope, account, entry);
+    return entry.days === 0 ? saved : enter(scope, account, entry);
   });
   if (opened.length < wanted.size) throw refusals.notFound();
   await saveAccounts(scope, opened);

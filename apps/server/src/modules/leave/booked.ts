@@ -21,7 +21,7 @@ export function leaveOf(scope: Scope, filter: Omit<RequestFilter, 'subject'>) {
 function approvedWithPolicy(scope: Scope, employeeIds: readonly string[], range: DateRange) {
   return leaveOf(scope, { statuses: ['approved'], employeeIds, range })
     .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
-    .select(['pay', 'counting', 'isAnnual']);
+    .select(['pay', 'counting']);
 }
 
 /**

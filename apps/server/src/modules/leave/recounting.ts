@@ -16,7 +16,7 @@ async function findMiscounted(scope: Scope, employeeIds: readonly string[] | nul
   const standing = await leaveOf(scope, { statuses: STANDING, employeeIds, range: { from: since, to: FOREVER } })
     .innerJoin('employees', 'employees.id', 'requests.employeeId')
     .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
-    .select(['endDate', 'counting', 'isAnnual'])
+    .select(['endDate', 'counting'])
     .execute();
   if (standing.length === 0) return [];
   const range = {

@@ -40,7 +40,9 @@ function moveBalance(left: Account, joined: Account, date: LocalDate): [Account,
   const days = Math.max(daysUsableOn(from, date), 0);
   if (!isFirst && days === 0) return null;
   const to = asOf(joined, date);
-  const granted = isFirst ? daysUsableOn(asOf({ ...joined, entries: [], pending: [] }, date), date) : 0;
+  const granted = isFirst
+    ? daysUsableOn(asOf({ ...joined, entries: [], pending: [], cutiBersama: [] }, date), date)
+    : 0;
   const gained = Math.max(days - granted, -daysUsableOn(to, date));
   const carried = carriedAmong(days, from, to, date);
   return [
