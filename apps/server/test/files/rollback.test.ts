@@ -1,8 +1,12 @@
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { readdir, utimes } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import pg from 'pg';
 import { afterEach, expect, test, vi } from 'vitest';
 import { readBytes, readFile, storeFile } from '#modules/files';
 import { inCompany } from '#pipeline';
+import { eraseStrays } from '../../src/modules/files/strays';
 import { createCompany, pdfFile, setUpServer } from '../support';
 
 const server = setUpServer();
@@ -56,4 +60,34 @@ test('a file is kept when the answer to its commit is lost', async () => {
     });
   });
   expect(await (await file()).text()).toBe(await pdfFile().text());
+});
+
+test('within sixteen nights, what a killed process left is erased, and nothing else is', async () => {
+  const { storage, settings } = server.services;
+  const company = await createCompany(server);
+  const stored = await inCompany(server.services, company.id, (scope) => storeFile(scope, pdfFile()));
+  async function leave(name, writtenAt) {
+    const key = `${company.id}/${name.slice(0, 2)}/${name}`;
+    await storage.write(key, Buffer.from('selfie'));
+    await utimes(join(settings.FILES_DIR, key), new Date(writtenAt), new Date(writtenAt));
+    return name;
+  }
+  const beforeWork = '2026-11-02T01:00Z';
+  for (const start of ['00', '7a', 'ff']) await leave(start + randomUUID().slice(2), beforeWork);
+  const kept = {
+    withItsRow: await leave(stored.id, beforeWork),
+    notOurs: await leave('00-notes.txt', beforeWork),
+    newerThanARestoredBackup: await leave(randomUUID(), '2026-11-03T01:00Z'),
+    perhapsUnderWay: await leave(randomUUID(), '2026-11-21T01:00Z'),
+  };
+  server.clock.set('2026-11-21');
+  await company.admin.attendance.createSite({ name: 'Gudang', lat: -6.2, lng: 106.8 });
+
+  for (let day = 6; day < 22; day++) {
+    server.clock.set(`2026-11-${String(day).padStart(2, '0')}`);
+    await eraseStrays.run(server.services, { companyId: company.id });
+  }
+  const paths = await readdir(join(settings.FILES_DIR, company.id), { recursive: true });
+  const names = paths.map((path) => basename(path)).filter((name) => name.length > 2);
+  expect(names.sort()).toEqual(Object.values(kept).sort());
 });

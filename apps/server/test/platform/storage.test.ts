@@ -1,6 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
@@ -15,9 +15,24 @@ async function newFolder() {
   return folder;
 }
 
+/** One more than a page of an S3 listing holds. */
+const earlierFiles = Array.from({ length: 1001 }, (_, n) => ({
+  name: `${1000 + n}`,
+  writtenAt: '2026-11-02T01:00:00.000Z',
+}));
+
+async function withEarlierFiles(root) {
+  await mkdir(join(root, 'company/ff'), { recursive: true });
+  for (const { name, writtenAt } of earlierFiles) {
+    await writeFile(join(root, 'company/ff', name), 'x');
+    await utimes(join(root, 'company/ff', name), new Date(writtenAt), new Date(writtenAt));
+  }
+  return root;
+}
+
 async function startBucket() {
   const [folder, address] = [await newFolder(), `127.0.0.1:${await findFreePort()}`];
-  await mkdir(join(folder, 'bucket'));
+  await withEarlierFiles(join(folder, 'bucket'));
   const rclone = spawn('rclone', ['serve', 's3', folder, '--addr', address, '--auth-key', 'test-key,test-secret'], {
     stdio: 'ignore',
   });
@@ -38,10 +53,13 @@ async function expectToKeepAndRemove(storage) {
   await storage.remove(key);
   await storage.remove(key);
   await expect(storage.read(key)).rejects.toThrow();
+  expect(await storage.list('company/0a')).toEqual([]);
+  expect(await storage.list('company/0b')).toEqual([]);
+  expect(await storage.list('company/ff')).toEqual(earlierFiles);
 }
 
-test('a folder keeps and removes bytes', async () => {
-  await expectToKeepAndRemove(openStorage({ FILES_DIR: await newFolder() }));
+test('a folder keeps, lists and removes bytes', async () => {
+  await expectToKeepAndRemove(openStorage({ FILES_DIR: await withEarlierFiles(await newFolder()) }));
 });
 
 test.runIf(hasS3Server)(

@@ -1,9 +1,10 @@
 import { files } from '@cloud-hr/contract/files';
 import { defineModule } from '#pipeline';
 import { eraseBytes } from './store';
+import { eraseStrays } from './strays';
 import { discardUnclaimed, uploadHandlers } from './uploads';
 
 export { discardFiles, readBytes, readFile, readFiles, storeBytes, storeFile, type FileBytes } from './store';
 export { claimUpload, openUpload } from './uploads';
 
-export const filesModule = defineModule(files, uploadHandlers, { jobs: [eraseBytes, discardUnclaimed] });
+export const filesModule = defineModule(files, uploadHandlers, { jobs: [eraseBytes, eraseStrays, discardUnclaimed] });

@@ -6,8 +6,9 @@ import { afterRollback, insertStatement, isAnyOf } from '#platform/database';
 
 const MAX_NAME_LENGTH = 150;
 
-// The middle part spreads a company's selfies over 256 folders.
-const keyOf = ({ companyId }: Scope, id: string) => `${companyId}/${id.slice(0, 2)}/${id}`;
+/** The start of the id spreads a company's selfies over 256 folders. */
+export const folderOf = ({ companyId }: Scope, id: string) => `${companyId}/${id.slice(0, 2)}`;
+export const keyOf = (scope: Scope, id: string) => `${folderOf(scope, id)}/${id}`;
 
 export const eraseBytes = defineTask('files.eraseBytes', async ({ storage }, { keys }: { keys: string[] }) => {
   for (const key of keys) await storage.remove(key);
