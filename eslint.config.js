@@ -36,11 +36,13 @@ const zones = [
 ];
 
 /** Metro would put the whole of these in the web's first screen. */
-const tooLarge = {
-  'lucide-react-native': 'Import each icon by its own path.',
-  '@shopify/flash-list': 'Use LongList.',
-  zod: 'Declare the schema in the contract.',
-};
+const tooLarge = [
+  { name: 'lucide-react-native', message: 'Import each icon by its own path.' },
+  { name: '@shopify/flash-list', message: 'Use LongList.' },
+  { name: 'zod', message: 'Declare the schema in the contract.' },
+  { name: '@cloud-hr/contract', message: 'Use api from #data.' },
+  { name: '@cloud-hr/contract/core', importNames: ['field'], message: 'Use asDate, asPeriod or useValidInput.' },
+];
 
 export default defineConfig(
   { ignores: ['**/dist', '**/.expo', '**/public', '.data', 'test-results'] },
@@ -88,7 +90,7 @@ export default defineConfig(
       ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { paths: Object.entries(tooLarge).map(([name, message]) => ({ name, message, allowTypeImports: true })) },
+        { paths: tooLarge.map((path) => ({ ...path, allowTypeImports: true })) },
       ],
     },
   },

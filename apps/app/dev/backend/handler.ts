@@ -9,13 +9,13 @@ export interface Visit {
   today: LocalDate;
 }
 
-export type Handler = [name: string, handle: (input: never, visit: Visit) => unknown];
+export type Handler = [name: string, { op: Operation; handle(input: never, visit: Visit): unknown }];
 
 export function on<Op extends Operation>(
   op: Op,
   handle: (input: z.output<Op['input']>, visit: Visit) => OutputOf<Op>,
 ): Handler {
-  return [op.name, handle];
+  return [op.name, { op, handle }];
 }
 
 export const wholePage = <Item>(items: Item[]) => ({ items, total: items.length, nextOffset: null });

@@ -40,9 +40,10 @@ export function createMemoryBackend(): Backend {
   return {
     sessionIn: 'token',
     keepToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token ?? ''),
-    async call(op, input) {
-      const handle = handlers.get(op.name);
-      if (!handle) throw needsServer();
+    async call(endpoint, input) {
+      const handler = handlers.get(endpoint.name);
+      if (!handler) throw needsServer();
+      const { op, handle } = handler;
       const token = await AsyncStorage.getItem(TOKEN_KEY);
       const me = colleagues.find(({ address }) => address === token);
       if (!me && op.access !== 'public') throw refusals.unauthorized();
@@ -50,7 +51,7 @@ export function createMemoryBackend(): Backend {
       if (error) throw refuseIssues(error.issues);
       const now = new Date().toISOString();
       const visit = { me: me ?? employee, now, today: localDateAt(now, company.timeZone) };
-      return op.output.parse(handle(data as never, visit)) as OutputOf<typeof op>;
+      return op.output.parse(handle(data as never, visit)) as OutputOf<typeof endpoint>;
     },
   };
 }

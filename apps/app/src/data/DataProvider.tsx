@@ -1,5 +1,5 @@
 import type { Membership } from '@cloud-hr/contract/auth';
-import { reports } from '@cloud-hr/contract/reports';
+import { endpoints } from '@cloud-hr/contract/endpoints';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, QueryClientProvider, useQueryClient, type Query } from '@tanstack/react-query';
@@ -53,7 +53,7 @@ function UiServices({ children }: { children: ReactNode }) {
 
   async function exportTable({ loadRows, ...table }: ExportedTable) {
     try {
-      await files.save(await call(reports.exportTable, { ...table, rows: await loadRows() }));
+      await files.save(await call(endpoints.reports.exportTable, { ...table, rows: await loadRows() }));
     } catch (error) {
       toast({ tone: 'danger', message: failureOf(error).message });
     }

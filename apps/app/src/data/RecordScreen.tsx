@@ -1,10 +1,10 @@
-import type { Access, byId, InputOf, Operation, OutputOf } from '@cloud-hr/contract/core';
+import type { Access, byId, Endpoint, InputOf, OutputOf } from '@cloud-hr/contract/core';
 import type { Wording } from '@cloud-hr/rules/text';
 import type { ReactNode } from 'react';
 import { Loaded, Screen, useUrlParam } from '#ui';
 import { useRead } from './reading';
 
-interface RecordScreenProps<Op extends Operation> {
+interface RecordScreenProps<Op extends Endpoint> {
   read: Op;
   title: Wording;
   back: string;
@@ -12,7 +12,7 @@ interface RecordScreenProps<Op extends Operation> {
 }
 
 /** Reads the record that the address names, and stands in for its screen until it has loaded. */
-export function RecordScreen<Op extends Operation<Access, typeof byId>>({
+export function RecordScreen<Op extends Endpoint<Access, typeof byId>>({
   read,
   children,
   ...screen

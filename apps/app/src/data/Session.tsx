@@ -1,5 +1,6 @@
-import { auth, type Account, type Membership, type Session as OpenedSession } from '@cloud-hr/contract/auth';
+import type { Account, Membership, Session as OpenedSession } from '@cloud-hr/contract/auth';
 import { Refusal, refusals } from '@cloud-hr/contract/core';
+import { endpoints } from '@cloud-hr/contract/endpoints';
 import NetInfo from '@react-native-community/netinfo';
 import { getLinkingURL } from 'expo-linking';
 import { createContext, use, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -40,7 +41,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   }, []);
 
   const loadAccount = useCallback(async () => {
-    const account = await backend.call(auth.me, {});
+    const account = await backend.call(endpoints.auth.me, {});
     setStored((before) => ({ ...before, account }));
     noteOutcome();
   }, [backend, noteOutcome]);
@@ -92,7 +93,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
       },
       async signOut() {
         // Only the server can remove a cookie, so a browser is not signed out until it has answered.
-        await backend.call(auth.signOut, {}).catch((error: unknown) => {
+        await backend.call(endpoints.auth.signOut, {}).catch((error: unknown) => {
           if (backend.sessionIn === 'cookie' && !refusals.unauthorized.matches(error)) throw error;
         });
         await backend.keepToken(null);

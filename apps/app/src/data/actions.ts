@@ -1,4 +1,4 @@
-import type { InputOf, Operation, OutputOf } from '@cloud-hr/contract/core';
+import type { Endpoint, InputOf, OutputOf } from '@cloud-hr/contract/core';
 import type { Wording } from '@cloud-hr/rules/text';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
@@ -7,7 +7,7 @@ import { commonText, useOverlays, type Question } from '#ui';
 import { failureOf } from './failures';
 import { useCall } from './useCall';
 
-export interface Outcome<Op extends Operation> {
+export interface Outcome<Op extends Endpoint> {
   /** Shown as a toast on success. */
   done?: Wording;
   onDone?(output: OutputOf<Op>, input: InputOf<Op>): unknown;
@@ -15,7 +15,7 @@ export interface Outcome<Op extends Operation> {
   quiet?: boolean;
 }
 
-export function useWrite<Op extends Operation>(op: Op, { done, onDone, quiet }: Outcome<Op> = {}) {
+export function useWrite<Op extends Endpoint>(op: Op, { done, onDone, quiet }: Outcome<Op> = {}) {
   const [call, client, { toast }] = [useCall(), useQueryClient(), useOverlays()];
   return useMutation({
     mutationKey: [op.name],
@@ -30,7 +30,7 @@ export function useWrite<Op extends Operation>(op: Op, { done, onDone, quiet }: 
 }
 
 /** An operation behind a button. A failure is shown as a toast, with Retry where that can help. */
-export function useAction<Op extends Operation>(op: Op, outcome?: Outcome<Op>) {
+export function useAction<Op extends Endpoint>(op: Op, outcome?: Outcome<Op>) {
   const { toast, confirm } = useOverlays();
   const write = useWrite(op, outcome);
 
@@ -47,13 +47,13 @@ export function useAction<Op extends Operation>(op: Op, outcome?: Outcome<Op>) {
 }
 
 /** An operation that gives a file, which is then downloaded or shared. */
-export function useDownload<Op extends Operation>(op: Op) {
+export function useDownload<Op extends Endpoint>(op: Op) {
   const { files } = useServices();
   return useAction(op, { quiet: op.route.startsWith('GET'), onDone: (file) => files.save(file as File) });
 }
 
 /** Gives the action that prints an operation's PDF, on a device that can print. */
-export function usePrint<Op extends Operation>(op: Op) {
+export function usePrint<Op extends Endpoint>(op: Op) {
   const { files } = useServices();
   const { run, busy } = useAction(op, { quiet: true, onDone: (file) => files.print?.(file as File) });
   return (input: InputOf<Op>) =>

@@ -1,10 +1,11 @@
-export { contract as api } from '@cloud-hr/contract';
+export { endpoints as api } from '@cloud-hr/contract/endpoints';
 export * from './actions';
 export * from './company';
 export * from './DataProvider';
 export * from './failures';
 export * from './reading';
 export * from './RecordScreen';
+export { checkInput, useValidInput, withFormSchema, type Schemas } from './schemas';
 export * from './Session';
 export * from './urlDates';
 export * from './useCall';

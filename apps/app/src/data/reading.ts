@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE, type InputOf, type Operation, type OutputOf, type Page } from '@cloud-hr/contract/core';
+import { MAX_PAGE_SIZE, type Endpoint, type InputOf, type OutputOf, type Page } from '@cloud-hr/contract/core';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useUrlListView, type ListSource, type Loadable } from '#ui';
 import { failureOf } from './failures';
@@ -24,7 +24,7 @@ interface ReadOptions<Output> {
 }
 
 /** Reads an operation. A null input waits. Every save refreshes whatever is being read. */
-export function useRead<Op extends Operation>(
+export function useRead<Op extends Endpoint>(
   op: Op,
   input: InputOf<Op> | null,
   { live, pollWhile }: ReadOptions<OutputOf<Op>> = {},
@@ -41,10 +41,10 @@ export function useRead<Op extends Operation>(
   return toLoadable(query.data, query);
 }
 
-type ItemOf<Op extends Operation> = OutputOf<Op> extends Page<infer Item> ? Item : never;
+type ItemOf<Op extends Endpoint> = OutputOf<Op> extends Page<infer Item> ? Item : never;
 
 /** Feeds a `DataList` from a paged operation, adding the search and order that are in the address. */
-export function usePagedList<Op extends Operation>(
+export function usePagedList<Op extends Endpoint>(
   op: Op,
   filters: InputOf<Op> & object,
 ): ListSource<ItemOf<Op>> & { firstPage?: OutputOf<Op> } {

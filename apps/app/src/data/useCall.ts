@@ -1,5 +1,5 @@
 import { authRefusals } from '@cloud-hr/contract/auth';
-import { refusals, type InputOf, type Operation, type OutputOf } from '@cloud-hr/contract/core';
+import { refusals, type Endpoint, type InputOf, type OutputOf } from '@cloud-hr/contract/core';
 import { use, useCallback } from 'react';
 import { useServices } from '#services';
 import { MembershipContext } from './company';
@@ -11,7 +11,7 @@ export function useCall() {
   const { noteOutcome, refresh } = useSession();
   const companyId = use(MembershipContext)?.companyId;
   return useCallback(
-    async <Op extends Operation>(op: Op, input: InputOf<Op>, signal?: AbortSignal): Promise<OutputOf<Op>> => {
+    async <Op extends Endpoint>(op: Op, input: InputOf<Op>, signal?: AbortSignal): Promise<OutputOf<Op>> => {
       try {
         const output = await backend.call(op, input, { companyId, signal });
         noteOutcome();

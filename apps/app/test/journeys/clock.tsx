@@ -84,8 +84,8 @@ test('clocks that meet a busy server and then no signal are sent in order, the f
   const [call, accepted] = [backend.call, []];
   let failure = faceRefusals.busy({ retryAfterSeconds: 2, resendTicket: 'ticket' });
   backend.call = async (op, input) => {
-    if (op === attendance.clock && failure) throw failure;
-    if (op === attendance.clock) accepted.push(input);
+    if (op.name === attendance.clock.name && failure) throw failure;
+    if (op.name === attendance.clock.name) accepted.push(input);
     return call(op, input);
   };
   await report(fixAt(40));

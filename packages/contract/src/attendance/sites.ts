@@ -3,7 +3,12 @@ import type { Texts } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 import { byId, field, noInput, operation, refusal, saying, shown } from '../core';
 
-export const coordinates = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
+const [MAX_LAT, MAX_LNG] = [90, 180];
+
+export const coordinates = { lat: z.number().min(-MAX_LAT).max(MAX_LAT), lng: z.number().min(-MAX_LNG).max(MAX_LNG) };
+
+export const isOnEarth = (lat: unknown, lng: unknown): boolean =>
+  typeof lat === 'number' && typeof lng === 'number' && Math.abs(lat) <= MAX_LAT && Math.abs(lng) <= MAX_LNG;
 
 /** A device with no fix reports 0, 0, which is in the Atlantic. */
 export const isRealPlace = [

@@ -1,14 +1,15 @@
 import { ORPCError } from '@orpc/client';
+import { oc } from '@orpc/contract';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import {
   API_PREFIX,
   COMPANY_HEADER,
   Refusal,
-  RefusalBody,
-  toProcedure,
+  routeOf,
+  type Endpoint,
   type InputOf,
-  type Operation,
   type OutputOf,
+  type RefusalBody,
 } from '../core';
 
 export interface Connection {
@@ -19,13 +20,19 @@ export interface Connection {
   signal?: AbortSignal;
 }
 
+/** Any other error body is a proxy's. */
+const isRefusal = (body: unknown): body is RefusalBody =>
+  typeof body === 'object' &&
+  body !== null &&
+  ['code', 'status', 'message', 'facts', 'problems'].every((key) => key in body);
+
 /** Calls an operation over HTTP. Throws a `Refusal` if the server answered no, and another error if it never did. */
-export async function callServer<Op extends Operation>(
+export async function callServer<Op extends Endpoint>(
   op: Op,
   input: InputOf<Op>,
   { serverUrl, token, companyId, signal }: Connection,
 ): Promise<OutputOf<Op>> {
-  const link = new OpenAPILink(toProcedure(op), {
+  const link = new OpenAPILink(oc.route(routeOf(op)), {
     url: `${serverUrl}${API_PREFIX}`,
     headers: { authorization: token ? `Bearer ${token}` : undefined, [COMPANY_HEADER]: companyId ?? undefined },
     customErrorResponseBodyDecoder: (body, { status }) => new ORPCError('REFUSED', { status, data: body }),
@@ -33,7 +40,6 @@ export async function callServer<Op extends Operation>(
   try {
     return (await link.call([], input, { context: {}, signal })) as OutputOf<Op>;
   } catch (error) {
-    const body = error instanceof ORPCError ? RefusalBody.safeParse(error.data).data : undefined;
-    throw body ? new Refusal(body) : error;
+    throw error instanceof ORPCError && isRefusal(error.data) ? new Refusal(error.data) : error;
   }
 }

@@ -1,14 +1,11 @@
 import { timeZones } from '@cloud-hr/rules/time';
 import { z } from 'zod';
 import { saying } from './problems';
+import { hasPlausibleYear, MAX_AMOUNT, PERIOD_FORMAT, YEARS } from './values';
 
 const MEGABYTE = 1024 * 1024;
 
-/** Ten thousand amounts of this size still add up to a safe integer. */
-const MAX_AMOUNT = 100_000_000_000;
-
 const plausibleYear = saying({ id: 'Tahun harus antara 1900 dan 2099.', en: 'The year must be from 1900 to 2099.' });
-const hasPlausibleYear = (value: string) => value >= '1900' && value < '2100';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const storable = (text: string) => !text.includes('\0') && !/\p{Cs}/u.test(text);
@@ -80,11 +77,8 @@ export const field = {
     .max(MAX_CODE_LENGTH)
     .refine(hasPlausibleYear, plausibleYear)
     .overwrite((value) => new Date(value).toISOString()),
-  period: z
-    .string()
-    .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
-    .refine(hasPlausibleYear, plausibleYear),
-  year: z.int().min(2000).max(2099),
+  period: z.string().regex(PERIOD_FORMAT).refine(hasPlausibleYear, plausibleYear),
+  year: z.int().min(YEARS.first).max(YEARS.last),
   timeZone: z.enum(timeZones),
   record,
   /** May be left out or null, and is then null. */

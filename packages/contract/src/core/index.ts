@@ -6,3 +6,4 @@ export * from './problems';
 export * from './refusal';
 export * from './refusals';
 export * from './scopes';
+export { asDate, asPeriod, asYear, MAX_AMOUNT } from './values';

@@ -21,18 +21,28 @@ interface Definition<Needs extends Access, Input extends z.ZodType, Output exten
   audited?: false;
 }
 
+/** What it takes to call an operation. It has the types of the schemas, without their weight. */
+export interface Endpoint<
+  Needs extends Access = Access,
+  Input extends z.ZodType = z.ZodType,
+  Output extends z.ZodType = z.ZodType,
+> extends Pick<Definition<Needs, Input, Output>, 'route' | 'access'> {
+  /** `attendance.clock` */
+  name: string;
+  /** Only for the type check, and never set. */
+  '~types'?: { input: Input; output: Output };
+}
+
 export interface Operation<
   Needs extends Access = Access,
   Input extends z.ZodType = z.ZodType,
   Output extends z.ZodType = z.ZodType,
-> extends Definition<Needs, Input, Output> {
-  /** `attendance.clock` */
-  name: string;
-}
+>
+  extends Definition<Needs, Input, Output>, Endpoint<Needs, Input, Output> {}
 
 export type Operations = Record<string, Operation>;
-export type InputOf<Op extends Operation> = z.input<Op['input']>;
-export type OutputOf<Op extends Operation> = z.output<Op['output']>;
+export type InputOf<Op extends Endpoint> = z.input<NonNullable<Op['~types']>['input']>;
+export type OutputOf<Op extends Endpoint> = z.output<NonNullable<Op['~types']>['output']>;
 
 export function operation<Needs extends Access, Input extends z.ZodType, Output extends z.ZodType>(
   definition: Definition<Needs, Input, Output>,
@@ -46,7 +56,7 @@ export function area<Ops extends Operations>(areaName: string, operations: Ops):
   return Object.fromEntries(named) as Ops;
 }
 
-export function routeOf({ route }: Operation): { method: Method; path: `/${string}` } {
+export function routeOf({ route }: Endpoint): { method: Method; path: `/${string}` } {
   const [method, path] = route.split(' ') as [Method, `/${string}`];
   return { method, path };
 }

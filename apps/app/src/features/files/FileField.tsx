@@ -1,11 +1,10 @@
-import { refuseIssues } from '@cloud-hr/contract/core';
 import { imageTypes, uploadTypes, type StoredFile } from '@cloud-hr/contract/files';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { api, failureOf, useWrite } from '#data';
+import { api, checkInput, failureOf, useWrite } from '#data';
 import { useServices, type FileSource } from '#services';
 import {
   Button,
@@ -43,8 +42,7 @@ function FileInput({ label, value, onChange, imagesOnly }: InputProps<string> & 
     const file = await files.pick(source, imagesOnly ? imageTypes : uploadTypes);
     setProblem(file === 'denied' ? text.cameraDenied : undefined);
     if (!file || file === 'denied') return;
-    const { error } = api.files.upload.input.safeParse({ file }, { reportInput: true });
-    if (error) throw refuseIssues(error.issues);
+    await checkInput(api.files.upload, { file });
     await upload.mutateAsync({ file });
   }
 

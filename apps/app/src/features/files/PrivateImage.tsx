@@ -1,4 +1,4 @@
-import type { InputOf, Operation } from '@cloud-hr/contract/core';
+import type { Endpoint, InputOf } from '@cloud-hr/contract/core';
 import type { Wording } from '@cloud-hr/rules/text';
 import { useQuery } from '@tanstack/react-query';
 import { Image, type DimensionValue } from 'react-native';
@@ -6,7 +6,7 @@ import { toLoadable, useCall } from '#data';
 import { toDataUri } from '#services';
 import { Loaded, radius, Stack, useColors, useSay } from '#ui';
 
-interface PrivateImageProps<Op extends Operation> {
+interface PrivateImageProps<Op extends Endpoint> {
   /** An operation that gives an image file. */
   operation: Op;
   input: InputOf<Op>;
@@ -16,7 +16,7 @@ interface PrivateImageProps<Op extends Operation> {
 }
 
 /** A picture that only the API's access check can hand out. It is never saved on the device. */
-export function PrivateImage<Op extends Operation>({
+export function PrivateImage<Op extends Endpoint>({
   operation,
   input,
   label,

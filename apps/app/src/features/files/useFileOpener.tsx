@@ -1,4 +1,4 @@
-import type { InputOf, Operation } from '@cloud-hr/contract/core';
+import type { Endpoint, InputOf } from '@cloud-hr/contract/core';
 import type { Wording } from '@cloud-hr/rules/text';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
@@ -9,7 +9,7 @@ import { PrivateImage } from './PrivateImage';
 const isPicture = (name: string) => /\.(jpe?g|png)$/i.test(name);
 
 /** A picture opens in place, in the `dialog`. Any other file is downloaded or shared. */
-export function useFileOpener<Op extends Operation>(operation: Op) {
+export function useFileOpener<Op extends Endpoint>(operation: Op) {
   const [picture, setPicture] = useState<{ title: Wording; input: InputOf<Op> }>();
   const { run: download, busy } = useDownload(operation);
   return {

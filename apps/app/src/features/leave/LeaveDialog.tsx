@@ -3,7 +3,7 @@ import { describeQuota, type DayHalf, type DayPart } from '@cloud-hr/rules/leave
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { useEffect } from 'react';
-import { api, useCompany, useRead } from '#data';
+import { api, useCompany, useRead, useValidInput } from '#data';
 import { FileField } from '#features/files';
 import { RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
 import {
@@ -79,7 +79,7 @@ export function LeaveDialog(dialog: RequestDialogProps) {
   const balance = balances?.find(({ leaveTypeId }) => leaveTypeId === values.leaveTypeId);
   const open = types.data?.filter(({ archived }) => !archived) ?? [];
   const type = open.find(({ id }) => id === values.leaveTypeId);
-  const dates = api.leave.preview.input.safeParse(values).data;
+  const dates = useValidInput(api.leave.preview, values);
   const setHalfDays = (halfDays: HalfDays) => form.setValue('halfDays', halfDays);
 
   const { setValue } = form;

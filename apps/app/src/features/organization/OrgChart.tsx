@@ -1,4 +1,4 @@
-import { field } from '@cloud-hr/contract/core';
+import { asDate } from '@cloud-hr/contract/core';
 import type { ChartUnit } from '@cloud-hr/contract/organization';
 import { toBranches } from '@cloud-hr/rules/organization';
 import type { LocalDate } from '@cloud-hr/rules/time';
@@ -17,7 +17,7 @@ function DayPicker({ date, onChange }: { date?: LocalDate; onChange(date: LocalD
 
   function change(next: LocalDate | null) {
     setTyped(next);
-    if (field.date.safeParse(next).success) onChange(next === today ? null : next);
+    if (asDate(next)) onChange(next === today ? null : next);
   }
 
   return (

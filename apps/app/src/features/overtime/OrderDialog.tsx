@@ -1,5 +1,5 @@
 import { joinWordings } from '@cloud-hr/rules/text';
-import { api, useCompany, useOperationForm, useRead } from '#data';
+import { api, useCompany, useOperationForm, useRead, useValidInput } from '#data';
 import { PeopleField } from '#features/people';
 import { FormDialog, Notice } from '#ui';
 import { HoursFields } from './HoursFields';
@@ -11,7 +11,7 @@ export function OrderDialog({ onClose }: { onClose(): void }) {
     done: text.ordered,
     onDone: onClose,
   });
-  const crew = api.overtime.previewOrder.input.safeParse(form.watch()).data ?? null;
+  const crew = useValidInput(api.overtime.previewOrder, form.watch());
   const warned = useRead(api.overtime.previewOrder, crew, { live: true }).data ?? [];
   return (
     <FormDialog form={form} title={text.order} submitLabel={text.sendOrder} onClose={onClose}>

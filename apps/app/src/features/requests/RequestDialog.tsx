@@ -1,4 +1,4 @@
-import type { InputOf, Operation } from '@cloud-hr/contract/core';
+import type { Endpoint, InputOf } from '@cloud-hr/contract/core';
 import type { Submitted } from '@cloud-hr/contract/requests';
 import type { Wording } from '@cloud-hr/rules/text';
 import type { ReactNode } from 'react';
@@ -19,7 +19,7 @@ export interface RequestDialogProps {
 
 type RequestForm<Values extends FieldValues> = Form<Values> & RequestDialogProps & { saveDraft: Action };
 
-export function useRequestForm<Op extends Operation>(
+export function useRequestForm<Op extends Endpoint>(
   op: Op,
   dialog: RequestDialogProps,
   defaults: Partial<FormValues<Op>> = {},

@@ -1,11 +1,11 @@
 import type { SessionCarrier } from '@cloud-hr/contract/auth';
 import { callServer } from '@cloud-hr/contract/client';
-import type { InputOf, Operation, OutputOf } from '@cloud-hr/contract/core';
+import type { Endpoint, InputOf, OutputOf } from '@cloud-hr/contract/core';
 import { serverLink } from './serverLink';
 
 export interface Backend {
   /** Throws a `Refusal` if the answer is no, and any other error if no answer came. */
-  call<Op extends Operation>(
+  call<Op extends Endpoint>(
     op: Op,
     input: InputOf<Op>,
     options?: { companyId?: string; signal?: AbortSignal },

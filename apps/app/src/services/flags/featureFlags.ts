@@ -1,4 +1,5 @@
-import { attendance, type Flags } from '@cloud-hr/contract/attendance';
+import type { Flags } from '@cloud-hr/contract/attendance';
+import { endpoints } from '@cloud-hr/contract/endpoints';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Backend } from '../backend/backend';
 
@@ -20,7 +21,7 @@ export function backendFlags(backend: Backend): FeatureFlags {
       const storageKey = `flags:${companyId}`;
       const saved = await AsyncStorage.getItem(storageKey);
       if (saved) known.set(companyId, JSON.parse(saved) as Flags);
-      const sent = await backend.call(attendance.getFlags, {}, { companyId }).catch(() => null);
+      const sent = await backend.call(endpoints.attendance.getFlags, {}, { companyId }).catch(() => null);
       if (!sent) return;
       known.set(companyId, sent);
       await AsyncStorage.setItem(storageKey, JSON.stringify(sent));

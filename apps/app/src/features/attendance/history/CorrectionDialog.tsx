@@ -1,5 +1,5 @@
 import { correctionLabels } from '@cloud-hr/contract/attendance';
-import { field } from '@cloud-hr/contract/core';
+import { asDate } from '@cloud-hr/contract/core';
 import { type Instant, type LocalDate, periodOf } from '@cloud-hr/rules/time';
 import { api, useCompany, useOperationForm, useRead } from '#data';
 import { Columns, commonText, DateField, FormDialog, Text, TextField, TimeField } from '#ui';
@@ -18,7 +18,7 @@ interface CorrectionDialogProps {
 
 /** What the chosen day holds now, in words, so that it is plain which time is missing. */
 function useRecordedTimes(chosen: string, employeeId?: string) {
-  const date = field.date.safeParse(chosen).data;
+  const date = asDate(chosen);
   const month = useRead(api.attendance.listMonth, date ? { period: periodOf(date), employeeId } : null).data;
   const day = month?.days.find((other) => other.date === date);
   if (!month || !day) return undefined;

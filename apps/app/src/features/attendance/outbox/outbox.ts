@@ -1,6 +1,6 @@
-import { attendance, faceRefusals, type AttendanceRecord } from '@cloud-hr/contract/attendance';
+import { faceRefusals, type AttendanceRecord } from '@cloud-hr/contract/attendance';
 import { Refusal } from '@cloud-hr/contract/core';
-import { failureOf } from '#data';
+import { api, failureOf } from '#data';
 import type { KeptClock, Services } from '#services';
 
 export interface OutboxState {
@@ -50,7 +50,7 @@ export function createOutbox({ backend, clockStore }: Pick<Services, 'backend' |
     const patience = new AbortController();
     const timer = setTimeout(() => patience.abort(), PATIENCE_MS[isLive ? 'live' : 'queued']);
     return backend
-      .call(attendance.clock, input, { companyId, signal: patience.signal })
+      .call(api.attendance.clock, input, { companyId, signal: patience.signal })
       .finally(() => clearTimeout(timer));
   }
 

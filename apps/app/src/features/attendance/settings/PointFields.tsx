@@ -1,4 +1,4 @@
-import { coordinates, siteLabels } from '@cloud-hr/contract/attendance';
+import { isOnEarth, siteLabels } from '@cloud-hr/contract/attendance';
 import { type GeoPoint, type Metres, readPastedPoint } from '@cloud-hr/rules/attendance';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -85,7 +85,7 @@ export function PointFields<Values extends GeoPoint>({
   // The form's types cannot find field names in a type parameter.
   const form = props.form as unknown as Form<GeoPoint>;
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
-  const isPlaced = coordinates.lat.safeParse(lat).success && coordinates.lng.safeParse(lng).success;
+  const isPlaced = isOnEarth(lat, lng);
 
   function place(point: GeoPoint) {
     for (const axis of ['lat', 'lng'] as const)

@@ -1,11 +1,10 @@
-import { OneShift } from '@cloud-hr/contract/calendar';
 import { describeAllowances, describeShift, distinctShifts, shiftKey, type Shift } from '@cloud-hr/rules/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { api, useAction, useOperationForm, useRead } from '#data';
+import { api, useAction, useOperationForm, useRead, withFormSchema } from '#data';
 import { commonText, Dialog, Divider, FormDialog, ListRow, Stack, Text } from '#ui';
 import { ShiftFields } from '../schedules/ShiftFields';
 import { shiftTone } from '../shiftTone';
@@ -23,15 +22,14 @@ const allOn = (cells: Cell[], shift: Shift | null) => ({
 });
 
 function OtherHoursDialog({ cells, onDone, onClose }: PickerProps) {
-  const input = OneShift.transform(({ shift }) => allOn(cells, shift));
-  const form = useOperationForm(
-    { ...api.calendar.setRoster, input },
-    {
-      values: { shift: cells[0]?.shift ?? { breakMinutes: 60, lateToleranceMinutes: 0 } },
-      done: commonText.saved,
-      onDone,
-    },
+  const setAll = withFormSchema(api.calendar.setRoster, ({ OneShift }) =>
+    OneShift.transform(({ shift }) => allOn(cells, shift)),
   );
+  const form = useOperationForm(setAll, {
+    values: { shift: cells[0]?.shift ?? { breakMinutes: 60, lateToleranceMinutes: 0 } },
+    done: commonText.saved,
+    onDone,
+  });
   return (
     <FormDialog wide form={form} title={text.otherHours} onClose={onClose}>
       <ShiftFields form={form} name="shift" />

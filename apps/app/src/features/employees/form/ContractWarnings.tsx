@@ -1,5 +1,5 @@
 import type { LocalDate } from '@cloud-hr/rules/time';
-import { api, useRead } from '#data';
+import { api, useRead, useValidInput } from '#data';
 import { Warnings } from '../Warnings';
 
 /** Tests a PKWT term against the law while its dates are being typed. */
@@ -9,6 +9,6 @@ export function ContractWarnings(term: {
   endDate?: LocalDate | null;
 }) {
   const { checkContract } = api.employees;
-  const warnings = useRead(checkContract, checkContract.input.safeParse(term).data ?? null, { live: true });
+  const warnings = useRead(checkContract, useValidInput(checkContract, term), { live: true });
   return <Warnings warnings={warnings.data} />;
 }

@@ -1,8 +1,7 @@
-import { field } from '@cloud-hr/contract/core';
 import { INDONESIA, maritalStatusLabels, sexLabels } from '@cloud-hr/contract/employees';
 import { nikWarnings, religionLabels } from '@cloud-hr/rules/worker';
 import { useWatch } from 'react-hook-form';
-import { api, useRead } from '#data';
+import { api, useRead, useValidInput } from '#data';
 import { Columns, DateField, optionsFrom, SearchSelectField, SelectField, TextField } from '#ui';
 import { Warnings } from '../Warnings';
 import { countryOptions } from './countries';
@@ -11,7 +10,7 @@ import { text } from './text';
 
 function NikWarnings({ form }: FieldGroup) {
   const [typed, birthDate, sex] = useWatch({ control: form.control, name: ['nik', 'birthDate', 'sex'] });
-  const nik = field.nik.safeParse(typed).data;
+  const nik = useValidInput(api.employees.findByNik, { nik: typed })?.nik;
   const isNew = nik !== undefined && nik !== form.formState.defaultValues?.nik;
   const [holder] = useRead(api.employees.findByNik, isNew ? { nik } : null, { live: true }).data ?? [];
   const held = holder

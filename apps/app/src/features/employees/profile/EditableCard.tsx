@@ -1,4 +1,4 @@
-import type { Operation, Permission } from '@cloud-hr/contract/core';
+import type { Endpoint, Permission } from '@cloud-hr/contract/core';
 import type { Employee, PrivateDetails } from '@cloud-hr/contract/employees';
 import type { Wording } from '@cloud-hr/rules/text';
 import { useState, type ComponentType, type ReactNode } from 'react';
@@ -16,7 +16,7 @@ interface Part {
   title: Wording;
   employee: Employee;
   /** Saves some of the fields that `employees.create` takes. */
-  operation: Operation<Permission>;
+  operation: Endpoint<Permission>;
   Fields: ComponentType<FieldGroup>;
 }
 

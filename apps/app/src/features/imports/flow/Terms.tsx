@@ -1,4 +1,5 @@
-import { ImportTerms, type ImportKind } from '@cloud-hr/contract/imports';
+import { asDate, asPeriod } from '@cloud-hr/contract/core';
+import type { ImportKind, ImportTerms } from '@cloud-hr/contract/imports';
 import { nameOfRun } from '@cloud-hr/contract/payroll';
 import type { Phrase } from '@cloud-hr/rules/text';
 import { addPeriods, periodOf, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
@@ -32,7 +33,7 @@ export function useTerms(kind: ImportKind) {
   const term = terms[kind];
   const name = term?.name ?? 'date';
   const [given, set] = useUrlParam(name);
-  const value = ImportTerms.shape[name].safeParse(given).data ?? term?.usual?.(today);
+  const value = { date: asDate(given), period: asPeriod(given), runId: given }[name] ?? term?.usual?.(today);
   return { term, value, set, isSettled: !term || value !== undefined, terms: { [name]: value } as ImportTerms };
 }
 

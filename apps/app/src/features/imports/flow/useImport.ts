@@ -1,8 +1,7 @@
-import { refuseIssues } from '@cloud-hr/contract/core';
 import type { ImportKind, ImportPreview, ImportRequest, ImportTerms } from '@cloud-hr/contract/imports';
 import { hashKey, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api, failureOf, useCall, useWrite } from '#data';
+import { api, checkInput, failureOf, useCall, useWrite } from '#data';
 import { useServices } from '#services';
 import { noChoices, type Choices } from './choices';
 
@@ -41,8 +40,7 @@ export function useImport(kind: ImportKind, terms: ImportTerms) {
 
   const uploading = useMutation({
     async mutationFn(file: File) {
-      const { error } = api.imports.upload.input.safeParse({ file }, { reportInput: true });
-      if (error) throw refuseIssues(error.issues);
+      await checkInput(api.imports.upload, { file });
       const uploaded = await call(api.imports.upload, { file });
       setChoices(await choicesFor(uploaded.fileId));
       setFileId(uploaded.fileId);

@@ -1,4 +1,4 @@
-import { field } from '@cloud-hr/contract/core';
+import { MAX_AMOUNT } from '@cloud-hr/contract/core';
 import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
 import { readMoney } from '@cloud-hr/rules/cells';
 import { groupBy, unique } from '@cloud-hr/rules/lists';
@@ -33,7 +33,7 @@ export function editOf({ employeeId }: InputRow, { id: componentId }: InputColum
     employeeId,
     componentId,
     text,
-    amount: reading.ok ? field.signedRupiah.safeParse(reading.value).data : undefined,
+    amount: reading.ok && Math.abs(reading.value) <= MAX_AMOUNT ? reading.value : undefined,
   };
 }
 

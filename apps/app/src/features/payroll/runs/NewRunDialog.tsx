@@ -1,4 +1,4 @@
-import { field } from '@cloud-hr/contract/core';
+import { asPeriod } from '@cloud-hr/contract/core';
 import { runLabels, runModeLabels, type PayrollRun } from '@cloud-hr/contract/payroll';
 import { runKindLabels, type RunKind } from '@cloud-hr/rules/payslip';
 import { joinWordings } from '@cloud-hr/rules/text';
@@ -54,7 +54,7 @@ export function NewRunDialog({
     values: {
       kind: start.kind,
       mode: 'auto',
-      period: field.period.safeParse(month).data ?? likelyPeriod(start.kind, runs, today),
+      period: asPeriod(month) ?? likelyPeriod(start.kind, runs, today),
       thrHoliday: holiday,
       employeeId,
     },

@@ -1,0 +1,9 @@
+// What the app's forms check with. A browser fetches this, and zod with it, when a form is first filled in.
+import { allOperations } from '..';
+import type { Endpoint } from '../core';
+
+export { OneShift, SchedulePattern } from '../calendar';
+
+const inputs = Object.fromEntries(allOperations.map(({ name, input }) => [name, input]));
+
+export const inputOf = <Op extends Endpoint>({ name }: Op) => inputs[name] as NonNullable<Op['~types']>['input'];
