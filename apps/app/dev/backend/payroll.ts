@@ -56,6 +56,7 @@ function runOf(slips: ReturnType<typeof payslipOf>[]): PayrollRun {
     scope: 'all',
     employeeId: null,
     employeeName: null,
+    thrHoliday: null,
     note: null,
     status: 'locked',
     revision: 0,

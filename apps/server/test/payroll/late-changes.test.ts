@@ -153,7 +153,10 @@ test("a leaver's late overtime is pointed out, and a correction run settles thei
   await lockRun(admin, '2026-10');
   await admin.overtime.request({ employeeId, date: '2026-09-08', start: '17:00', end: '18:00', reason: 'Audit' });
   const { notices } = await admin.payroll.getRun({ id: (await calculateRun(admin, '2026-11')).id });
-  expect(notices.find(({ code }) => code === 'leaversOwed').message.en).toContain('Sari');
+  expect(notices.find(({ code }) => code === 'leaversOwed')).toMatchObject({
+    message: { en: expect.stringContaining('Sari') },
+    link: '/payroll?new=correction&period=2026-10',
+  });
 
   const wrongMonth = await calculateRun(admin, '2026-09', { kind: 'correction' });
   expect(findingsOf(await slipOf(admin, wrongMonth, employeeId))).toEqual(['yearAlreadySettled']);

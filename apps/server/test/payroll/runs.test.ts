@@ -64,6 +64,10 @@ test('someone with a run of their own is paid once when two admins start the run
   ]);
 
   const [all] = (await admin.payroll.listRuns()).items;
+  const listed = async (filters) => (await admin.payroll.listRuns(filters)).items.map(({ id }) => id);
+  expect(await listed({ kind: 'regular', scope: 'all' })).toEqual([all.id]);
+  expect(await listed({ scope: 'one' })).toEqual([single.id]);
+  expect(await listed({ kind: 'bonus' })).toEqual([]);
   expect(await admin.payroll.calculate({ id: all.id })).toMatchObject({ totals: { people: 1 } });
   const { notices } = await admin.payroll.getRun({ id: all.id });
   expect(notices.find(({ code }) => code === 'ownRuns').message.en).toContain('Sari');

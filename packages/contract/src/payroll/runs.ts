@@ -51,14 +51,18 @@ export const slipTotals = {
   net: shown.rupiah,
 };
 
+const runScopes = ['all', 'one'] as const;
+
 export const PayrollRun = z.object({
   id: shown.id,
   period: shown.period,
   kind: z.enum(runKinds),
   mode: z.enum(runModes),
-  scope: z.enum(['all', 'one']),
+  scope: z.enum(runScopes),
   employeeId: shown.id.nullable(),
   employeeName: z.string().nullable(),
+  /** The holiday that a THR run names, if it names one. */
+  thrHoliday: shown.date.nullable(),
   note: z.string().nullable(),
   payDate: shown.date,
   status: z.enum(runStatuses),
@@ -112,6 +116,8 @@ export const runOperations = {
     input: z.object({
       ...paging,
       period: field.period.optional(),
+      kind: z.enum(runKinds).optional(),
+      scope: z.enum(runScopes).optional(),
       status: z.enum(runStatuses).optional(),
       changedSince: field.instant.optional(),
     }),

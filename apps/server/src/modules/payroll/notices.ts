@@ -1,7 +1,7 @@
 import { listNames, nameOfRun, payrollRefusals, type RunNotice } from '@cloud-hr/contract/payroll';
 import { attendanceWindowOf } from '@cloud-hr/rules/compensation';
 import { joinWordings, type Phrase, type Texts } from '@cloud-hr/rules/text';
-import { formatDate, rangeOfPeriod, rangeOfYear, yearOf } from '@cloud-hr/rules/time';
+import { formatDate, periodOf, rangeOfPeriod, rangeOfYear, yearOf } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findHolidays } from '#modules/calendar';
 import { findCompany } from '#modules/companies';
@@ -9,6 +9,7 @@ import { readPayrollSettings } from '#modules/compensation';
 import { employedDuring } from '#modules/employees';
 import { isYearConfirmed } from '#modules/law';
 import type { Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
 import { asCalculated } from './batches';
 import { findArrivalsShortOfPay } from './gathering/arrivals';
 import { nameSome } from './run-records';
@@ -97,9 +98,13 @@ const ownRuns: Finder = async (scope, { kind, period, employeeId }) => {
   return ids.length > 0 && notice('ownRuns', 'info', text.ownRuns(listNames(await nameSome(scope, ids))), '/payroll');
 };
 
-const leaversOwed: Finder = async (scope, { leaversOwed: ids }) =>
-  ids.length > 0 &&
-  notice('leaversOwed', 'warning', text.leaversOwed(listNames(await nameSome(scope, ids))), '/payroll?new=correction');
+const leaversOwed: Finder = async (scope, { leaversOwed: ids }) => {
+  if (ids.length === 0) return false;
+  const leavers = scope.db.selectFrom('employees').select('endDate').where(isAnyOf('id', ids));
+  const firstExit = (await leavers.orderBy('endDate').limit(1).executeTakeFirst())?.endDate;
+  const link = `/payroll?new=correction${firstExit ? `&period=${periodOf(firstExit)}` : ''}`;
+  return notice('leaversOwed', 'warning', text.leaversOwed(listNames(await nameSome(scope, ids))), link);
+};
 
 const arrivalsShort: Finder = async (scope, { kind, period, employeeId }) => {
   const all = kind === 'regular' ? await findArrivalsShortOfPay(scope, rangeOfPeriod(period)) : [];

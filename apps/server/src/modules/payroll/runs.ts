@@ -81,9 +81,11 @@ function usualPayDate({ today }: Scope, { run, month, settings, law, thrHolidays
 }
 
 export const runHandlers = implement(payroll, {
-  async listRuns(scope, { period, status, changedSince, ...paging }) {
+  async listRuns(scope, { period, kind, scope: reach, status, changedSince, ...paging }) {
     let query = namedRuns(scope).orderBy('period', 'desc').orderBy('sequence', 'desc');
     if (period) query = query.where('period', '=', period);
+    if (kind) query = query.where('kind', '=', kind);
+    if (reach) query = query.where('employeeId', reach === 'all' ? 'is' : 'is not', null);
     if (status) query = query.where('status', '=', status);
     if (changedSince) query = query.where('updatedAt', '>=', changedSince);
     const page = await findPage(query, paging);
