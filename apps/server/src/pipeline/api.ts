@@ -2,8 +2,9 @@ import { API_PREFIX, refusals, routeOf, type Refusal } from '@cloud-hr/contract/
 import compress from '@fastify/compress';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { ORPCError, os } from '@orpc/server';
+import { generateContentDisposition } from '@orpc/standard-server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { MAX_MULTIPART_BYTES, type Http } from '#platform/http';
+import { MAX_MULTIPART_BYTES, StreamedFile, type Http } from '#platform/http';
 import type { Metrics } from '#platform/metrics';
 import { toRefusal } from './failures';
 import type { Endpoint } from './module';
@@ -25,17 +26,25 @@ const COMPRESS_FROM_BYTES = 32 * 1024;
 
 const REPLY_HEADERS = { 'cache-control': 'no-store', 'content-security-policy': "default-src 'none'" };
 
+/** oRPC states the length of any file, and passes a bare stream on as it comes. */
+function toStream(file: StreamedFile, caller: Caller) {
+  caller.setHeader('content-type', file.type);
+  caller.setHeader('content-disposition', generateContentDisposition(file.name));
+  return file.stream();
+}
+
 function routeTo(services: Services, endpoint: Endpoint) {
   const { operation } = endpoint;
   const fromText = textReader(operation.input);
   return os
     .$context<{ call: Call }>()
     .route(routeOf(operation))
-    .handler(({ context: { call }, input }) => {
+    .handler(async ({ context: { call }, input }) => {
       call.operation = operation.name;
       // A query string and a multipart body hold only text, and so does a path.
       const isTyped = call.isJson && !operation.route.includes('{');
-      return perform(services, endpoint, call.caller, isTyped ? input : fromText(input));
+      const output = await perform(services, endpoint, call.caller, isTyped ? input : fromText(input));
+      return output instanceof StreamedFile ? toStream(output, call.caller) : output;
     });
 }
 

@@ -1,4 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
+import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { expect, test, vi } from 'vitest';
 import { inCompany } from '#pipeline';
@@ -21,23 +22,59 @@ async function attach(admin, employeeId: string, name: string) {
 test("the archive holds the company's records and files, and no secret or sister's data", async () => {
   const { admin, hire, createSister } = await createCompany(server);
   await (await createSister()).hire({ fullName: 'Orang Sebelah' });
-  const path = await attach(admin, await hire({ fullName: 'Siti Rahayu', phone: '081234567890' }), 'kontrak.pdf');
+  const path = await attach(
+    admin,
+    await hire({ fullName: 'Siti Rahayu', phone: '081234567890', address: '=1+1, "Blok"\nC' }),
+    'kontrak.pdf',
+  );
   await lockRun(admin, '2026-10');
   await admin.integrations.createKey({ label: 'Akuntansi', scopes: ['payroll.read'] });
 
-  const files = await contentsOf(admin.imports.downloadArchive({}));
+  const archive = admin.imports.downloadArchive({});
+  expect(await archive).toMatchObject({ name: expect.stringMatching(/ 2026-11-\d\d\.zip$/), type: 'application/zip' });
+  const files = await contentsOf(archive);
   const rowsOf = (table) => Papa.parse(files[`data/${table}.csv`].trim(), { header: true }).data;
   expect(rowsOf('employees')).toMatchObject([
-    { full_name: 'Siti Rahayu', phone: '+6281234567890', join_date: '2024-01-01' },
+    {
+      full_name: 'Siti Rahayu',
+      phone: '+6281234567890',
+      join_date: '2024-01-01',
+      must_clock: 'true',
+      address: '\'=1+1, "Blok"\nC',
+    },
   ]);
   expect(rowsOf('payslips')).toMatchObject([{ gross: '10000000' }]);
   expect(['companies', 'memberships', 'users', 'api_keys'].map((table) => rowsOf(table).length)).toEqual([1, 2, 2, 1]);
   expect(files[path]).toBe(await pdfFile().text());
 
-  const headers = Object.entries(files).flatMap(([name, csv]) => (name.endsWith('.csv') ? csv.split('\r\n', 1) : []));
+  const headers = Object.entries(files).flatMap(([name, csv]) => (name.endsWith('.csv') ? csv.split('\n', 1) : []));
   expect(headers.filter((header) => /hash|secret|sealed|token|password|embedding/.test(header))).toEqual([]);
   expect(Object.values(files).join()).not.toMatch(/Orang Sebelah|\$argon2|chr_/);
   expect(JSON.stringify((await admin.audit.list({})).items[0])).toContain('Download all');
+});
+
+test('the download starts before the archive is whole, and a failure on the way never passes for its end', async () => {
+  const { admin, hire } = await createCompany(server);
+  await attach(admin, await hire(), 'kontrak.pdf');
+  const { serverUrl, token, companyId } = admin.connection;
+  const headers = { authorization: `Bearer ${token}`, 'x-company-id': companyId, 'content-type': 'application/json' };
+  const download = () => fetch(`${serverUrl}/api/v1/data-exports`, { method: 'POST', headers, body: '{}' });
+
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  vi.spyOn(server.services.storage, 'read').mockReturnValueOnce(held);
+  const reader = (await download()).body.getReader();
+  expect(strFromU8((await reader.read()).value.subarray(0, 2))).toBe('PK');
+  release(Buffer.from('late'));
+  while (!(await reader.read()).done);
+
+  const { snapshot } = server.services.database;
+  vi.spyOn(server.services.database, 'snapshot').mockImplementationOnce((work) =>
+    snapshot(({ db, csvOf }) => work({ db, csvOf: () => csvOf(sql`select 1 / 0`) })),
+  );
+  const logged = vi.spyOn(server.services.log, 'error').mockReturnValueOnce();
+  await expect(download().then((reply) => reply.arrayBuffer())).rejects.toThrow();
+  expect(logged).toHaveBeenCalledOnce();
 });
 
 test('it takes both admin roles', async () => {

@@ -6,6 +6,7 @@ import { withConnection } from './connect';
 import { migrate } from './migrate';
 import { queryBuilderOn } from './query-builder';
 import { prepareRequestRole } from './request-role';
+import { inSnapshot, type Snapshot } from './snapshot';
 import type { Db } from './tables';
 import { inTransaction } from './transactions';
 
@@ -13,6 +14,7 @@ export interface Database {
   /** Outside a transaction no company is open, so this sees no company's rows. */
   db: Db;
   transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  snapshot<Result>(work: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -66,5 +68,10 @@ export async function openDatabase(settings: Settings, migrationsFolder: string,
   });
   pool.on('error', () => undefined);
   const db = queryBuilderOn(pool);
-  return { db, transaction: (work) => inTransaction(db, log, work), close: () => db.destroy() };
+  return {
+    db,
+    transaction: (work) => inTransaction(db, log, work),
+    snapshot: (work) => inSnapshot(pool, work),
+    close: () => db.destroy(),
+  };
 }

@@ -20,7 +20,12 @@ class CamelCaseColumns extends CamelCasePlugin {
   }
 }
 
-export function queryBuilderOn(pool: pg.Pool): Db {
+interface Pool {
+  connect(): Promise<Pick<pg.PoolClient, 'query' | 'release'>>;
+  end(): Promise<void>;
+}
+
+export function queryBuilderOn(pool: Pool): Db {
   const columns = new CamelCaseColumns();
   async function connect() {
     const client = await pool.connect();

@@ -3,8 +3,10 @@ import type { Instant } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findCompany } from '#modules/companies';
 import { readBytes } from '#modules/files';
-import { defineSlowWork, demand, enterAs, implement, type Scope } from '#pipeline';
-import { spoolZip, type ArchiveEntry } from '#platform/archives';
+import { demand, enterAs, implement, type Scope } from '#pipeline';
+import { spool, writeZip, type ArchiveEntry } from '#platform/archives';
+import type { Snapshot } from '#platform/database';
+import { StreamedFile } from '#platform/http';
 import { tableEntries } from './tables';
 
 type Span = Pick<ArchivePart, 'from' | 'to'>;
@@ -27,9 +29,9 @@ const safeName = (name: string) => name.replace(/[^\p{L}\d .()-]/gu, '_');
 
 const attachedFiles = ({ db }: Scope) => db.selectFrom('files').where('heldFor', 'is', null);
 
-async function* entriesOf(scope: Scope, { from, to }: Span): AsyncGenerator<ArchiveEntry> {
+async function* entriesOf(scope: Scope, snapshot: Snapshot, { from, to }: Span): AsyncGenerator<ArchiveEntry> {
   yield { path: 'README.txt', content: Buffer.from(READ_ME), compress: true };
-  if (!from) yield* tableEntries(scope);
+  if (!from) yield* tableEntries(snapshot, scope.companyId);
 
   let files = attachedFiles(scope).select(['id', 'name']).orderBy('createdAt');
   if (from) files = files.where('createdAt', '>=', from);
@@ -48,17 +50,20 @@ async function* entriesOf(scope: Scope, { from, to }: Span): AsyncGenerator<Arch
     yield { path: 'UNREADABLE-FILES.txt', content: Buffer.from(unreadable.join('')), compress: true };
 }
 
-/** In a transaction of its own, so that every table is read as of one moment. */
-function buildArchive({ services, now, companyId, actor }: Scope, span: Span): Promise<File> {
-  return services.database.transaction(async (db) => {
-    await sql`set transaction isolation level repeatable read, read only`.execute(db);
-    const scope = await enterAs({ services, db, now }, companyId, actor);
-    const name = [(await findCompany(scope)).name, scope.today, span.from && `(${span.from.slice(0, 16)})`];
-    return spoolZip(`${safeName(name.filter(Boolean).join(' '))}.zip`, entriesOf(scope, span));
-  });
+/** Begins when it is first read, which is after the download's audit row has been committed. */
+async function* archiveOf({ services, now, companyId, actor }: Scope, span: Span): AsyncGenerator<Uint8Array> {
+  try {
+    yield* spool((write) =>
+      services.database.snapshot(async (snapshot) => {
+        const scope = await enterAs({ services, db: snapshot.db, now }, companyId, actor);
+        await writeZip(entriesOf(scope, snapshot, span), write);
+      }),
+    );
+  } catch (err) {
+    services.log.error({ err }, 'archive cut short');
+    throw err;
+  }
 }
-
-const whenBuilt = defineSlowWork<Span, File>();
 
 export const archiveHandlers = implement(imports, {
   async listArchiveParts(scope) {
@@ -76,8 +81,13 @@ export const archiveHandlers = implement(imports, {
     return parts.length > 0 ? parts : [{ from: null, to: null, files: 0, bytes: 0 }];
   },
 
-  downloadArchive(scope, span) {
+  async downloadArchive(scope, span) {
     demand(scope, 'payroll.read');
-    return whenBuilt(span, () => buildArchive(scope, span));
+    const name = [(await findCompany(scope)).name, scope.today, span.from && `(${span.from.slice(0, 16)})`];
+    return new StreamedFile(
+      archiveOf(scope, span),
+      `${safeName(name.filter(Boolean).join(' '))}.zip`,
+      'application/zip',
+    );
   },
 });

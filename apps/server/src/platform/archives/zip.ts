@@ -1,0 +1,37 @@
+import { PassThrough, Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
+import type { Write } from './spool';
+
+export interface ArchiveEntry {
+  path: string;
+  content: Uint8Array | AsyncIterable<Uint8Array>;
+  /** False for what is compressed already, such as a photo. */
+  compress: boolean;
+}
+
+/** The usual level takes three times as long over a year of records, to save a sixth of the size. */
+const FASTEST = 1;
+
+async function addEach(zip: ZipFile, entries: AsyncIterable<ArchiveEntry>): Promise<void> {
+  for await (const { path, content, compress } of entries) {
+    // yazl keeps every entry's stream to the end, so a stream must not keep what it was made from.
+    const stream =
+      content instanceof Uint8Array ? new PassThrough().end(content) : Readable.from(content, { objectMode: false });
+    zip.addReadStream(stream, path, { compressionLevel: compress ? FASTEST : 0 });
+    await finished(stream);
+  }
+  zip.end();
+}
+
+async function writeEach(output: AsyncIterable<Uint8Array>, write: Write): Promise<void> {
+  for await (const bytes of output) await write(bytes);
+}
+
+/** Zips one entry at a time, so that memory does not grow with the archive. */
+export async function writeZip(entries: AsyncIterable<ArchiveEntry>, write: Write): Promise<void> {
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  zip.on('error', (error: Error) => output.destroy(error));
+  await Promise.all([writeEach(output, write), addEach(zip, entries)]);
+}
