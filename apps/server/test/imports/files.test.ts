@@ -38,6 +38,9 @@ async function withSheetXml(file: File, change: (xml: string) => string) {
 test.each(
   Object.entries({
     'a BOM, semicolons and CRLF': () => `\ufeff${withSemicolons.replaceAll('\n', '\r\n')}`,
+    "Excel's Unicode Text": () =>
+      Buffer.from(`\ufeff${clean.replaceAll(',', '\t').replaceAll('\n', '\r\n')}`, 'utf16le'),
+    'big-endian UTF-16': () => Buffer.from(`\ufeff${clean}`, 'utf16le').swap16(),
     'tabs and a header in capitals': () =>
       clean.replace(/.*/, (header) => header.toUpperCase().replaceAll(' ', '_')).replaceAll(',', '\t'),
     'titles, blank rows, a total and signatures': () =>
@@ -64,7 +67,8 @@ test.each(
 
 test.each([
   ['Windows-1252', Buffer.from('NIP,Nama\n001,José', 'latin1'), 'imports.notUtf8'],
-  ['UTF-16', Buffer.from(clean, 'utf16le'), 'imports.notUtf8'],
+  ['UTF-16 with no byte order mark', Buffer.from(clean, 'utf16le'), 'imports.notUtf8'],
+  ['UTF-16 cut inside a letter', Buffer.from(`\ufeff${clean}`, 'utf16le').subarray(0, -3), 'imports.notUtf8'],
   ['an old .xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'imports.oldFormat'],
   ['a web page named .xls', '<html><table><tr><td>NIP', 'imports.oldFormat'],
   ['an archive that is no workbook', zipSync({ 'a.xml': strToU8('<a/>') }), 'imports.notASheet'],
@@ -73,6 +77,13 @@ test.each([
   ['too many rows', `NIP,Sisa\n${'1,1\n'.repeat(50_001)}`, 'imports.tooManyRows'],
   ['too many columns', 'a,'.repeat(300), 'imports.tooLarge'],
 ])('%s is refused with its cause', (_, content, code) => expectRefusal(preview(admin, 'loans', content), code));
+
+test('rows keep their numbers through a long file with gaps, and a stray quotation mark is placed', async () => {
+  const long = `NIP,Sisa,Cicilan\n${'001,5000,1000\n\n'.repeat(4000)}`;
+  const { problems } = await preview(admin, 'loans', `${long}001,banyak,1000`);
+  expect(problems).toMatchObject([{ examples: [{ row: 8002, value: 'banyak' }] }]);
+  await expectRefusal(preview(admin, 'loans', `${long}001,"5000,1000`), 'imports.strayQuote', { row: 8002 });
+});
 
 test('a workbook is refused by the unpacked size that it states', async () => {
   const bytes = Buffer.from(zipSync({ 'xl/sharedStrings.xml': randomBytes(300_000) }));

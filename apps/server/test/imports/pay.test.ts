@@ -41,6 +41,16 @@ test('a Payroll Admin loads allowances but cannot change a base salary, and an H
   expect(JSON.stringify(await hrAdmin.audit.list({}))).not.toMatch(/Renovasi rumah|Amount lent|Loans/);
 });
 
+test('a raise for someone who has left by then is refused in the preview as it is on saving', async () => {
+  const { admin, siti } = await createSampleCompany(server);
+  const exit = { type: 'termination', effectiveDate: '2026-11-20', leavingReason: 'resignation' };
+  await admin.movements.record({ employeeId: siti, ...exit });
+  const raises = await upload(admin, 'pay', 'NIP,Gaji Pokok\n001,20000000\n002,7000000', { date: '2026-11-21' });
+  expect(problemsIn(await admin.imports.preview(raises))).toEqual([expect.stringMatching(/Gaji Pokok] 3: .*20 Nov/)]);
+  await expectRefusal(admin.imports.save(raises), 'imports.hasProblems');
+  expect(await admin.imports.save({ ...raises, date: '2026-11-20' })).toMatchObject({ changed: 2 });
+});
+
 test('a new loan listed above one on record for the same amount is the one that is added', async () => {
   const { admin, siti } = await createSampleCompany(server);
   const [header, running] = ['NIP,Pokok Pinjaman,Sisa,Cicilan', '002,3000000,500000,500000'];

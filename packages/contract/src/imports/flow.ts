@@ -41,7 +41,8 @@ export type SheetReading = z.infer<typeof SheetReading>;
 export const ImportRequest = SheetReading.extend({ kind: z.enum(importKinds), ...ImportTerms.shape });
 export type ImportRequest = z.infer<typeof ImportRequest>;
 
-export const importStages = ['reading', 'checking', 'saving'] as const;
+/** The last stage of a preview is `matching`, and that of a save is `saving`. */
+export const importStages = ['reading', 'checking', 'matching', 'saving'] as const;
 export type ImportStage = (typeof importStages)[number];
 
 export const flowOperations = {

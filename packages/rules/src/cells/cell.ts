@@ -33,8 +33,8 @@ export function refuse(cell: Cell, reason: keyof typeof refusals): CellProblem {
 /** Without stray spaces, the invisible marks that pasting leaves, or the `'` or `="…"` that makes Excel keep text. */
 export function textOf(cell: Cell): string {
   const text = String(cell ?? '');
-  // Nearly every cell is clean already, and a large file has millions.
-  if (/^\w[!-~]*( [!-~]+)*$/.test(text)) return text;
+  // Nearly every cell is clean already, or only padded, and a large file has millions.
+  if (/^ *(?:\w[!-~]*(?: [!-~]+)* *)?$/.test(text)) return text.trim();
   return text
     .normalize()
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')

@@ -1,5 +1,6 @@
+import { remembering } from '../lists';
 import { addDays, dateOf, dayOf, MINUTES_PER_DAY, monthOf, yearOf, type LocalDate, type LocalTime } from '../time';
-import { accept, refuse, textOf, type Cell, type Reading } from './cell';
+import { accept, refuse, textOf, type Cell, type Reader, type Reading } from './cell';
 import { isWeekday, monthNamed } from './date-words';
 import { EXCEL_EPOCH, minutesSinceEpoch } from './excel';
 import { readTime } from './times';
@@ -17,28 +18,39 @@ const YEARS_AHEAD = 10;
 const numericDate = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(?:\d\d){1,2}$/;
 const dateThenTime = /^(.+?\d)(?:T|,? )(\d\d?[:.]\d\d[\d:.]*(?: ?[ap]m)?)$/i;
 
-/** Give it every date cell of a file. Month first wins only when some date needs it and none needs day first. */
-export function dateOrderOf(cells: readonly Cell[]): DateOrder {
-  const proven = new Set(cells.map(orderProvenBy));
-  return proven.has('monthFirst') && !proven.has('dayFirst') ? 'monthFirst' : 'dayFirst';
+/** Weigh every date cell of a file. Month first wins only when some date needs it and none needs day first. */
+export function dateOrderFinder() {
+  const proven = new Set<DateOrder | null>();
+  return {
+    weigh: (cell: Cell): void => void proven.add(orderProvenBy(cell)),
+    order: (): DateOrder => (proven.has('monthFirst') && !proven.has('dayFirst') ? 'monthFirst' : 'dayFirst'),
+  };
 }
 
 /** `02/11/26`, `2026-11-02`, `2 Nopember 2026` or an Excel serial. A time after the date is ignored. */
 export function readDate(cell: Cell, context: DateContext): Reading<LocalDate> {
   const serial = serialIn(cell);
   const date = serial === null ? writtenDate(splitTime(cell).date, context) : serialDate(serial);
-  if (date) return accept(date);
-  const proven = orderProvenBy(cell);
-  return refuse(cell, proven && proven !== context.order ? 'otherDateOrder' : 'notDate');
+  return date ? accept(date) : refuseDate(cell, context);
 }
 
-/** A date and time in one cell, as attendance machines write them: `2026-11-02 07:38:12`. */
-export function readDateTime(cell: Cell, context: DateContext): Reading<{ date: LocalDate; time: LocalTime }> {
-  const date = readDate(cell, context);
-  if (!date.ok) return date;
-  const serial = serialIn(cell);
-  const time = readTime(typeof serial === 'number' ? serial % 1 : (serial ?? splitTime(cell).time));
-  return time.ok ? accept({ date: date.value, time: time.value }) : refuse(cell, 'notDateTime');
+/** Reads a date and time in one cell, as attendance machines write them: `2026-11-02 07:38:12`. */
+export function dateTimeReader(context: DateContext): Reader<{ date: LocalDate; time: LocalTime }> {
+  // A log of half a million lines has a few dozen days.
+  const [dateIn, timeIn] = [remembering((text: string) => writtenDate(text, context)), remembering(readTime)];
+  return (cell) => {
+    const given = serialIn(cell) ?? splitTime(cell);
+    const isSerial = typeof given === 'number' || given instanceof Date;
+    const date = isSerial ? serialDate(given) : dateIn(given.date);
+    if (!date) return refuseDate(cell, context);
+    const time = isSerial ? readTime(typeof given === 'number' ? given % 1 : given) : timeIn(given.time);
+    return time.ok ? accept({ date, time: time.value }) : refuse(cell, 'notDateTime');
+  };
+}
+
+function refuseDate(cell: Cell, { order }: DateContext) {
+  const proven = orderProvenBy(cell);
+  return refuse(cell, proven && proven !== order ? 'otherDateOrder' : 'notDate');
 }
 
 function splitTime(cell: Cell): { date: string; time: string } {
@@ -48,6 +60,7 @@ function splitTime(cell: Cell): { date: string; time: string } {
 }
 
 function orderProvenBy(cell: Cell): DateOrder | null {
+  if (typeof cell !== 'string' || /^\d{4}/.test(cell)) return null;
   const [, first, second] = numericDate.exec(splitTime(cell).date) ?? [];
   const [firstIsDay, secondIsDay] = [Number(first) > 12, Number(second) > 12];
   if (firstIsDay === secondIsDay) return null;

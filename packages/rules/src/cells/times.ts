@@ -15,6 +15,7 @@ export function readTime(cell: Cell): Reading<LocalTime> {
 
 /** An English Excel stores a typed `07.30` as 7.3, and the text `0.25` is either 00:25 or a quarter of a day. */
 function isTimeOrNumber(cell: Cell): boolean {
+  if (cell instanceof Date) return false;
   return typeof cell === 'number' ? cell >= 1 && cell <= 24 : /^0[.,]\d\d?$/.test(textOf(cell));
 }
 

@@ -42,3 +42,15 @@ export function inBatches<Item>(items: readonly Item[], size: number): Item[][] 
 export function keysOf<Key extends string>(record: Partial<Record<Key, unknown>>): Key[] {
   return Object.keys(record) as Key[];
 }
+
+/** Computes each key's value once, for the first `most` keys. */
+export function remembering<Key, Value>(compute: (key: Key) => Value, most = Infinity): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value !== undefined) return value;
+    value = compute(key);
+    if (known.size < most) known.set(key, value);
+    return value;
+  };
+}

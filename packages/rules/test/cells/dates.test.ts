@@ -1,11 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dateOrderOf, readDate, readDateTime } from '../../src/cells';
+import { dateOrderFinder, dateTimeReader, readDate } from '../../src/cells';
 import { outcome } from './outcome';
 
 const today = '2027-01-08';
-const readFile = (cells, read = readDate) =>
-  cells.map((cell) => outcome(read(cell, { order: dateOrderOf(cells), today })));
+const readDateTime = (cell, context) => dateTimeReader(context)(cell);
+
+function readFile(cells, read = readDate) {
+  const { weigh, order } = dateOrderFinder();
+  cells.forEach(weigh);
+  return cells.map((cell) => outcome(read(cell, { order: order(), today })));
+}
 
 test.each([
   ['2026-11-02', ['2026-11-02', '2026/11/2', '02/11/2026', '02/11/26', '02-11-2026', '2/11/2026', '2.11.2026']],

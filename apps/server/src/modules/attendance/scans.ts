@@ -1,6 +1,6 @@
 import { attendance, OLDEST_SCAN_YEARS, type ScanSkip } from '@cloud-hr/contract/attendance';
 import { clocksFromScans, type ClockRecord, type ZonedCalendar } from '@cloud-hr/rules/attendance';
-import { employeeIdsOf, groupBy, idsOf, inBatches, indexBy, unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, idsOf, inBatches, indexBy, sum, unique } from '@cloud-hr/rules/lists';
 import {
   addDays,
   addMinutes,
@@ -18,6 +18,7 @@ import { findCalendars, type Calendars } from '#modules/calendar';
 import { checkManages } from '#modules/employees';
 import { audit, implement, type Scope } from '#pipeline';
 import { isAnyOf, takeTurn } from '#platform/database';
+import { mapYielding } from '#platform/yielding';
 import { clocksRecorded, type RecordedClock } from './events';
 import { ofPeopleDuring, widened } from './times';
 
@@ -28,7 +29,8 @@ export interface Scan {
 }
 
 interface Outcome {
-  added: number;
+  /** How many clock records are new, for each employee who has a scan that counts. */
+  addedFor: Map<string, number>;
   /** By their place among the scans given. */
   skipped: { index: number; cause: ScanSkip }[];
 }
@@ -40,7 +42,6 @@ interface NumberedScan extends Scan {
 
 type Batch = [employeeId: string, scans: NumberedScan[]][];
 
-/** Small enough that working out one batch never holds up other requests. */
 const PEOPLE_PER_BATCH = 100;
 
 const MACHINE_DRIFT_MINUTES = 15;
@@ -103,7 +104,7 @@ async function reconcileBatch(scope: Scope, batch: Batch, outcome: Outcome) {
   );
 
   const latest = addMinutes(now, MACHINE_DRIFT_MINUTES);
-  const changes = batch.map(([employeeId, scans]) => {
+  const changes = await mapYielding(batch, ([employeeId, scans]) => {
     const instants = scans.flatMap((scan) => {
       const at = instantOf(scan, calendars);
       if (at > latest) outcome.skipped.push({ index: scan.index, cause: 'inTheFuture' });
@@ -115,6 +116,7 @@ async function reconcileBatch(scope: Scope, batch: Batch, outcome: Outcome) {
     };
     return { employeeId, ...reconcile(instants, stored.get(employeeId) ?? [], person) };
   });
+  for (const { employeeId, added } of changes) outcome.addedFor.set(employeeId, added.length);
   return { changes, calendars, ofBatch };
 }
 
@@ -138,7 +140,6 @@ async function recordBatch(scope: Scope, batch: Batch, outcome: Outcome): Promis
   if (records.length === 0) return;
   await insertMachineRecords(scope, records, calendars);
   await clocksRecorded.emit(scope, { records });
-  outcome.added += records.length;
 }
 
 /** One joined text a column, which the driver and the database both take several times faster than JSON. */
@@ -163,20 +164,17 @@ async function batchesOf(scope: Scope, scans: readonly Scan[], outcome: Outcome)
   return inBatches([...byEmployee], PEOPLE_PER_BATCH);
 }
 
-/** How many clock records `recordScans` would add for each employee. Stores nothing. */
-export async function previewScans(scope: Scope, scans: readonly Scan[]) {
-  const outcome: Outcome = { added: 0, skipped: [] };
-  const addedFor = new Map<string, number>();
-  for (const batch of await batchesOf(scope, scans, outcome))
-    for (const { employeeId, added } of (await reconcileBatch(scope, batch, outcome)).changes)
-      addedFor.set(employeeId, added.length);
-  return { addedFor, skipped: outcome.skipped };
+/** What `recordScans` would give. Stores nothing. */
+export async function previewScans(scope: Scope, scans: readonly Scan[]): Promise<Outcome> {
+  const outcome: Outcome = { addedFor: new Map(), skipped: [] };
+  for (const batch of await batchesOf(scope, scans, outcome)) await reconcileBatch(scope, batch, outcome);
+  return outcome;
 }
 
 /** Turns any number of machine scans into clock records. Scans already known add nothing. Checks no access. */
 export async function recordScans(scope: Scope, scans: readonly Scan[]): Promise<Outcome> {
   await takeTurn(scope.db, 'scans', scope.companyId);
-  const outcome: Outcome = { added: 0, skipped: [] };
+  const outcome: Outcome = { addedFor: new Map(), skipped: [] };
   for (const batch of await batchesOf(scope, scans, outcome)) await recordBatch(scope, batch, outcome);
   outcome.skipped.sort((a, b) => a.index - b.index);
   return outcome;
@@ -193,7 +191,8 @@ export const scanHandlers = implement(attendance, {
     const known = scans.flatMap(({ pin = null, employeeId = owners.get(pin)?.id, at }, index) =>
       employeeId ? { employeeId, at, index } : [],
     );
-    const { added, skipped } = await recordScans(scope, known);
+    const { addedFor, skipped } = await recordScans(scope, known);
+    const added = sum([...addedFor.values()]);
     audit(scope, {
       changes: [{ field: { id: 'Catatan absen baru', en: 'New clock records' }, from: null, to: `${added}` }],
     });

@@ -8,7 +8,7 @@ import {
   type Roster,
   type ScheduleAssignment,
 } from '@cloud-hr/rules/calendar';
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, remembering } from '@cloud-hr/rules/lists';
 import { lineageFinder } from '@cloud-hr/rules/organization';
 import { covers, overlapOf, type DateRange, type LocalDate, type TimeZone } from '@cloud-hr/rules/time';
 import { findTreeHistory } from '#modules/organization';
@@ -21,15 +21,6 @@ export interface Calendars {
   daysOf(employeeId: string): Calendar;
   /** The zone of the employee's work location on a day of the range. */
   timeZoneOf(employeeId: string, date: LocalDate): TimeZone;
-}
-
-function remembering<Value>(compute: (key: string) => Value): (key: string) => Value {
-  const known = new Map<string, Value>();
-  return (key) => {
-    const value = known.get(key) ?? compute(key);
-    known.set(key, value);
-    return value;
-  };
 }
 
 /** Each employee's unit and location over the range, as consecutive spans. */

@@ -13,7 +13,7 @@ import { employeesHired } from './events';
 import { holdersOfNik } from './people';
 import { inviteNewEmployee } from './sign-in';
 import type { EmployeeRecord } from './tables';
-import { deriveTerms } from './terms';
+import { applyHires } from './terms';
 
 type Link = Pick<EmployeeRecord, 'personId' | 'previousEmployeeId' | 'previousCompanyId'>;
 
@@ -37,15 +37,15 @@ function employeeRow({ now }: Scope, hire: Hire): NewRow<'employees'> {
   const { workerType, positionId, managerId, locationId, baseSalary, ptkpStatus, contractEnd, ...person } = hire;
   const isStaff = workerType !== 'nonEmployee';
   const usualTreatment = person.payBasis === 'daily' ? 'nonPermanentDaily' : 'permanent';
-  return {
-    ...person,
+  // Spreading forty fields again would take a tenth of a large import's time.
+  return Object.assign(person, {
     personId: person.personId ?? person.id,
     serviceDate: person.serviceDate ?? person.joinDate,
     taxTreatment: person.taxTreatment ?? (isStaff ? usualTreatment : 'nonEmployee'),
     bpjsEnrolment: person.bpjsEnrolment ?? (isStaff ? usualEnrolment(hire) : {}),
     mustClock: person.mustClock ?? isStaff,
     updatedAt: now,
-  };
+  });
 }
 
 function movementRow({ now }: Scope, hire: Hire, headOfficeId: string): NewRow<'movements'> {
@@ -94,12 +94,9 @@ export async function hireEmployees(scope: Scope, hires: readonly Hire[]): Promi
   );
   await insertMany(db, 'ptkpStatuses', hires.map(ptkpRow));
   await insertMany(db, 'contracts', hires.flatMap(contractRows));
-  await insertMany(
-    db,
-    'movements',
-    hires.map((hire) => movementRow(scope, hire, headOffice.id)),
-  );
-  await deriveTerms(scope, idsOf(hires));
+  const movements = hires.map((hire) => movementRow(scope, hire, headOffice.id));
+  await insertMany(db, 'movements', movements);
+  await applyHires(scope, movements);
   await employeesHired.emit(scope, { employeeIds: idsOf(hires) });
   for (const hire of hires)
     audit(scope, { subject: hire.fullName, employeeId: hire.id, changes: changesBetween(null, hire, auditedFields) });

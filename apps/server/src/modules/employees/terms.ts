@@ -1,11 +1,22 @@
-import { groupBy } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy } from '@cloud-hr/rules/lists';
 import { addDays, DAWN, FOREVER } from '@cloud-hr/rules/time';
-import { sql, type Selectable } from 'kysely';
+import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
-import { insertMany, isAnyOf, type NewRow, type Tables } from '#platform/database';
+import { insertMany, isAnyOf, type NewRow } from '#platform/database';
 import { employeesChanged } from './events';
 
-type Movement = Selectable<Tables['movements']>;
+const termColumns = [
+  'employeeId',
+  'effectiveDate',
+  'toPositionId',
+  'toManagerId',
+  'clearsManager',
+  'toLocationId',
+  'toWorkerType',
+  'newSalary',
+] as const;
+
+type Movement = Pick<NewRow<'movements'>, (typeof termColumns)[number]>;
 type Terms = NewRow<'employeeTerms'>;
 
 function termsAfter(before: Terms | undefined, movement: Movement): Terms {
@@ -40,15 +51,9 @@ export async function applyMovements(scope: Scope, employeeIds: readonly string[
     update employees set updated_at = ${now}, (end_date, leaving_reason) =
       (select effective_date, leaving_reason from movements where employee_id = employees.id and leaving_reason is not null)
     where ${isAnyOf('id', employeeIds)}`.execute(db);
-  await deriveTerms(scope, employeeIds);
-}
-
-/** Enough for new hires, who have no exit. */
-export async function deriveTerms(scope: Scope, employeeIds: readonly string[]): Promise<void> {
-  const { db } = scope;
   const movements = await db
     .selectFrom('movements')
-    .selectAll()
+    .select(termColumns)
     .where(isAnyOf('employeeId', employeeIds))
     .where('leavingReason', 'is', null)
     .orderBy(sql`type <> 'hire'`)
@@ -62,4 +67,14 @@ export async function deriveTerms(scope: Scope, employeeIds: readonly string[]):
     [...groupBy(movements, ({ employeeId }) => employeeId).values()].flatMap(termsFrom),
   );
   await employeesChanged.emit(scope, { employeeIds });
+}
+
+/** For people whose only movement is this hire. */
+export async function applyHires(scope: Scope, hires: readonly Movement[]): Promise<void> {
+  await insertMany(
+    scope.db,
+    'employeeTerms',
+    hires.flatMap((hire) => termsFrom([hire])),
+  );
+  await employeesChanged.emit(scope, { employeeIds: employeeIdsOf(hires) });
 }

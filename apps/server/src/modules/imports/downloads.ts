@@ -10,6 +10,7 @@ import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { employedDuring, visibleTo } from '#modules/employees';
 import { implement, type Scope } from '#pipeline';
+import { mapYielding } from '#platform/yielding';
 import { admitTo, rehearseImport, type Planned } from './planning';
 import { bySeverity } from './preview';
 import { text } from './text';
@@ -18,29 +19,31 @@ import { writeWorded, type WordedSheet } from './worded-sheet';
 /** Past this a report is CSV, which takes a fraction of the memory. */
 const MOST_XLSX_ROWS = 100_000;
 
+/** Blank, but set as text, or Excel would cut the NIK and drop the zeros that are typed into them. */
+const ROWS_TO_FILL = 500;
+
 const reportColumns = (...others: Phrase[]): WordedSheet['columns'] => [
   { label: labels.row, kind: 'number' },
   ...others.map((label) => ({ label, kind: 'text' as const })),
 ];
 
 const reports = {
-  problems: ({ table }: Planned) => ({
+  problems: async ({ table }: Planned) => ({
     columns: reportColumns(labels.column, labels.value, labels.outcome, labels.problem),
-    rows: table.findings.all
-      .toSorted(bySeverity)
-      .map(({ row, column, value, severity, message }) => [row, column, value, severityLabels[severity], message]),
+    rows: await mapYielding(table.findings.all.toSorted(bySeverity), ({ row, column, value, severity, message }) => [
+      row,
+      column,
+      value,
+      severityLabels[severity],
+      message,
+    ]),
   }),
-  changes: ({ entries }: Planned) => ({
+  changes: async ({ entries }: Planned) => ({
     columns: reportColumns(labels.subject, labels.outcome, labels.changes),
-    rows: [...entries.values()]
-      .flat()
-      .sort((a, b) => a.row - b.row)
-      .map(({ row, subject, outcome, changes }) => [
-        row,
-        subject,
-        rowOutcomeLabels[outcome],
-        describeChanges(changes()),
-      ]),
+    rows: await mapYielding(
+      [...entries.values()].flat().sort((a, b) => a.row - b.row),
+      ({ row, subject, outcome, changes }) => [row, subject, rowOutcomeLabels[outcome], describeChanges(changes())],
+    ),
   }),
 };
 
@@ -59,9 +62,12 @@ export const downloadHandlers = implement(imports, {
   async downloadTemplate(scope, { kind, language, ...terms }) {
     const { fields, templateFields = fields } = await admitTo(scope, kind)(scope, terms);
     const columns = templateFields.filter(({ example }) => example !== undefined);
+    const forNewPeople = Array.from({ length: kind === 'employees' ? ROWS_TO_FILL : 0 }, () =>
+      columns.map((column) => (column.kind === 'text' ? '' : null)),
+    );
     const rows = [
       columns.map(({ example = null }) => example),
-      ...(kind === 'employees' || kind === 'scans' ? [] : await currentPeople(scope)),
+      ...(kind === 'employees' || kind === 'scans' ? forNewPeople : await currentPeople(scope)),
     ];
     return writeWorded(scope, language, {
       title: joinWordings([text.template, importKindLabels[kind]], ' - '),
@@ -73,7 +79,7 @@ export const downloadHandlers = implement(imports, {
 
   async downloadReport(scope, request) {
     const { kind, report, language } = request;
-    const sheet = reports[report](await rehearseImport(scope, request));
+    const sheet = await reports[report](await rehearseImport(scope, request));
     const title = joinWordings([text.reports[report], importKindLabels[kind]], ' - ');
     return writeWorded(scope, language, {
       ...sheet,

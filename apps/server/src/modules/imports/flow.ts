@@ -11,9 +11,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { openUpload, storeFile } from '#modules/files';
 import { audit, implement } from '#pipeline';
 import { takeTurn } from '#platform/database';
-import { isReady, planImport, rehearseImport } from './planning';
+import { runSteps } from './kind';
+import { planImport, rehearseImport } from './planning';
 import { previewOf } from './preview';
-import { progressOf, readProgress } from './progress';
+import { readProgress } from './progress';
 
 export const flowHandlers = implement(imports, {
   async upload(scope, { file }) {
@@ -27,11 +28,11 @@ export const flowHandlers = implement(imports, {
   async save(scope, request) {
     // Or two saves of one file would both find its rows new.
     await takeTurn(scope.db, 'imports', scope.companyId);
-    const { table, plan, counts } = await planImport(scope, request);
-    if (!isReady(table)) throw importRefusals.hasProblems();
+    const { table, plan, counts, progress } = await planImport(scope, request, { isSave: true });
+    if (!table.isReady) throw importRefusals.hasProblems();
     if (request.expected && !isDeepStrictEqual(request.expected, counts)) throw importRefusals.outdated();
-    await plan.save?.(progressOf(scope, request.fileId, 'saving'));
-    if (!isReady(table)) throw importRefusals.hasProblems();
+    await runSteps(plan.steps ?? [], progress);
+    if (!table.isReady) throw importRefusals.hasProblems();
 
     const changes = rowOutcomes.map((one) => ({
       field: rowOutcomeLabels[one],

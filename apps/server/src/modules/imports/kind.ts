@@ -16,19 +16,31 @@ export interface Entry {
   changes(): Difference[];
 }
 
+/** One batch of a save. Progress is counted in these. */
+export type Step = () => Promise<unknown>;
+
 export interface Plan {
   entries: Entry[];
   notices?: Phrase[];
-  /** Some of its checks can only be made by saving, so a preview saves and rolls back. */
-  needsRehearsal?: boolean;
-  save?(progress: Progress): Promise<void>;
+  steps?: Step[];
+  /** What a preview runs and rolls back, to meet the refusals that only saving would. */
+  rehearsal?: Step[];
+}
+
+/** What a plan is for, and where it tells of long work that follows the reading of its rows. */
+export interface Purpose {
+  isSave: boolean;
+  progress: Progress;
 }
 
 export interface Importer extends Shape {
   /** The template's columns, where they are not the fields that have an example. */
   templateFields?: readonly Field[];
-  /** Writes nothing. Whatever is wrong goes into the table's findings. */
-  plan(table: Table): Promise<Plan>;
+  /**
+   * Whatever is wrong goes into the table's findings. For a preview it writes nothing. For a save it may write as it
+   * goes, since a save that is refused rolls back.
+   */
+  plan(table: Table, purpose: Purpose): Promise<Plan>;
 }
 
 /** A kind of import, given the company whose components, shifts or leave types are its columns. */
@@ -46,21 +58,29 @@ export function outcomeOf(changes: readonly { before: unknown }[]): RowOutcome {
   return changes.every(({ before }) => before === null) ? 'added' : 'changed';
 }
 
-const SAVED_AT_ONCE = 2500;
+const SAVED_AT_ONCE = 1000;
 
-/** Saves in batches. The audit rows go under the form's own operation, which also decides who may read them. */
+/** Writes the notes so far under the form's own operation, which also decides who may read them. */
+export async function auditAs(scope: Scope, form: Operation): Promise<void> {
+  if (scope.auditNotes.length > 0) await writeAudit(scope, form.name);
+}
+
 export function savingAs<Item>(
   scope: Scope,
   form: Operation,
   items: readonly Item[],
   saveBatch: (batch: Item[]) => Promise<unknown>,
   size = SAVED_AT_ONCE,
-) {
-  return async (progress: Progress): Promise<void> => {
-    for (const [n, batch] of inBatches(items, size).entries()) {
-      await progress(n * size, items.length);
-      await saveBatch(batch);
-      if (scope.auditNotes.length > 0) await writeAudit(scope, form.name);
-    }
-  };
+): Step[] {
+  return inBatches(items, size).map((batch) => async () => {
+    await saveBatch(batch);
+    await auditAs(scope, form);
+  });
+}
+
+export async function runSteps(steps: readonly Step[], progress: Progress): Promise<void> {
+  for (const [n, step] of steps.entries()) {
+    await progress(n, steps.length);
+    await step();
+  }
 }

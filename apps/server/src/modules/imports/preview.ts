@@ -1,7 +1,7 @@
 import { rowOutcomes, severities, type ImportPreview, type ImportProblem } from '@cloud-hr/contract/imports';
 import { groupBy, unique } from '@cloud-hr/rules/lists';
 import { say } from '@cloud-hr/rules/text';
-import { isReady, type Planned } from './planning';
+import type { Planned } from './planning';
 import { quote, type Finding } from './table';
 
 const most = { samples: 3, questions: 30, problems: 50, examples: 5, rowsOfAnOutcome: 30 };
@@ -44,6 +44,6 @@ export function previewOf({ fileName, sheets, table, plan, entries, counts }: Pl
     rows: rowOutcomes
       .flatMap((outcome) => entries.get(outcome)?.slice(0, most.rowsOfAnOutcome) ?? [])
       .map(({ row, subject, outcome, changes }) => ({ row, subject, outcome, changes: changes() })),
-    isReady: isReady(table),
+    isReady: table.isReady,
   };
 }

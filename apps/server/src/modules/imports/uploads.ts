@@ -3,7 +3,7 @@ import { openUpload } from '#modules/files';
 import { defineSlowWork, type Scope } from '#pipeline';
 import { readSheets, sheetLimits, type Grid, type SheetFault } from '#platform/sheets';
 import { progressOf } from './progress';
-import { Table, type Shape } from './table';
+import { openTable, type Shape, type Table } from './table';
 
 const whenDecoded = defineSlowWork<SheetReading, Grid[]>();
 
@@ -21,11 +21,11 @@ export async function openFile(scope: Scope, kind: ImportKind, reading: SheetRea
     // Titles, totals and blank rows do not count toward the limit, but are not yet told apart.
     const decoded = await readSheets(scope.services.workers, await upload.read(), 2 * rows);
     if ('fault' in decoded) throw refusalFor(decoded, rows);
-    return decoded.grids;
+    return decoded;
   });
 
-  function tableFor(shape: Shape): Table {
-    const table = new Table(grids, shape, reading, scope.today, progressOf(scope, reading.fileId, 'checking'));
+  async function tableFor(shape: Shape): Promise<Table> {
+    const table = await openTable(grids, shape, reading, scope.today, progressOf(scope, reading.fileId, 'checking'));
     if (table.rows.length > rows) throw importRefusals.tooManyRows({ rows });
     return table;
   }

@@ -1,13 +1,13 @@
 import { Refusal, refusals } from '@cloud-hr/contract/core';
 import type { NewMovement } from '@cloud-hr/contract/movements';
-import { indexBy } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, inBatches, indexBy } from '@cloud-hr/rules/lists';
 import { randomUUID } from 'node:crypto';
 import { needsApproval } from '#modules/requests';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import { auditMovement } from './history';
 import { propose } from './proposing';
-import { attempt, recordMoves } from './recording';
+import { attempt, checkTiming, recordMoves } from './recording';
 import { takeMovementsTurn } from './settling';
 
 async function lockMoves({ db }: Scope, movements: readonly NewMovement[]) {
@@ -46,5 +46,37 @@ export async function recordMovements(
     if (outcome instanceof Refusal) refused.set(movement, outcome);
     else auditMovement(scope, employee, outcome);
   }
+  return refused;
+}
+
+const PEOPLE_AT_ONCE = 500;
+
+const touchesOthers = ({ type, toManagerId, clearsManager }: NewMovement) =>
+  type === 'termination' || toManagerId !== null || clearsManager;
+
+/** Batches to record in turn. Exits and changes of manager stay in one, since some are only sound together. */
+export function inMovementBatches(movements: readonly NewMovement[]): NewMovement[][] {
+  const byPerson = groupBy(movements, ({ employeeId }) => employeeId);
+  const byReach = groupBy(byPerson.values(), (own) => own.some(touchesOthers));
+  const batches = [byReach.get(true) ?? [], ...inBatches(byReach.get(false) ?? [], PEOPLE_AT_ONCE)];
+  return batches.map((batch) => batch.flat()).filter((batch) => batch.length > 0);
+}
+
+/** The refusals that recording would give for changes to another salary and to nothing else. Stores nothing. */
+export async function checkSalaryChanges(
+  { db }: Scope,
+  changes: readonly NewMovement[],
+): Promise<Map<NewMovement, Refusal>> {
+  const employments = await db
+    .selectFrom('employees')
+    .select(['id', 'joinDate', 'endDate'])
+    .where(isAnyOf('id', employeeIdsOf(changes)))
+    .execute();
+  const [byPerson, refused] = [groupBy(changes, ({ employeeId }) => employeeId), new Map<NewMovement, Refusal>()];
+  for (const employment of employments)
+    for (const change of byPerson.get(employment.id) ?? []) {
+      const outcome = await attempt(() => checkTiming(employment, change));
+      if (outcome instanceof Refusal) refused.set(change, outcome);
+    }
   return refused;
 }

@@ -7,7 +7,7 @@ import { readingHandlers } from './reading';
 import { followTransfers } from './transfers';
 import { withdrawingHandlers } from './withdrawing';
 
-export { recordMovements } from './bulk';
+export { checkSalaryChanges, inMovementBatches, recordMovements } from './bulk';
 export { draftPromotion } from './drafts';
 
 export const movementsModule = defineModule(

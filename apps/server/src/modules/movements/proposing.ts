@@ -37,6 +37,8 @@ async function rehearse(scope: Scope, proposal: Proposal, id: string): Promise<S
   await sql`savepoint rehearsal`.execute(scope.db);
   const { summary } = await record({ ...scope, auditNotes: [] }, employee, proposal, { id, requestId: null });
   await sql`rollback to savepoint rehearsal`.execute(scope.db);
+  // Or each of an import's thousands would nest in the one before, and hold a lock.
+  await sql`release savepoint rehearsal`.execute(scope.db);
   return summary;
 }
 

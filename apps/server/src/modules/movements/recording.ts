@@ -68,7 +68,10 @@ function summariseCorrection({ effectiveDate, note }: NewMovement, before: Entry
   return { title: hireCorrected, effectiveDate, changes, note };
 }
 
-function checkTiming({ joinDate, endDate }: EmployeeRecord, { type, effectiveDate }: NewMovement): void {
+export function checkTiming(
+  { joinDate, endDate }: Pick<EmployeeRecord, 'joinDate' | 'endDate'>,
+  { type, effectiveDate }: NewMovement,
+): void {
   if (endDate && (type === 'termination' || effectiveDate > endDate))
     throw movementRefusals.alreadyLeaving({ date: endDate });
   if (type !== 'hire' && effectiveDate < joinDate) throw movementRefusals.tooEarly({ date: joinDate });

@@ -44,14 +44,16 @@ export async function insertMany<Table extends keyof Tables>(
     for (const row of batch) for (const key in row) keys.add(key);
     const names = [...keys].map((key) => [key, toSnakeCase(key)] as const);
     const columns = sql.join(names.map(([key]) => sql.ref(key)));
+    // Copies of one blank record share a shape, which makes them several times faster to fill and to serialise.
+    const blank = Object.fromEntries<unknown>(names.map(([, column]) => [column, undefined]));
     const records = batch.map((row: Record<string, unknown>) => {
-      const record: Record<string, unknown> = {};
-      for (const [key, column] of names) if (row[key] !== null) record[column] = row[key];
+      const record = { ...blank };
+      for (const [key, column] of names) record[column] = row[key] ?? undefined;
       return record;
     });
     await sql`
       insert into ${sql.table(table)} (${columns})
-      select ${columns} from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+      select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
       ${onConflict}`.execute(db);
   }
 }

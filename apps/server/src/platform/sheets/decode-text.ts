@@ -1,5 +1,7 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import type { Decoded } from './grid';
+import { RowPacker } from './packing';
 
 // The comma comes last, since it also stands in names and amounts.
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -16,23 +18,27 @@ function separatorOf(text: string): string {
   return trials.filter(({ rows }) => rows > most / 2).sort((a, b) => b.width - a.width)[0]?.delimiter ?? ',';
 }
 
-function textOf(bytes: Uint8Array): string | null {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return null;
-  }
-}
+/** The decoder marks what it cannot read with the replacement character, and no text holds a NUL. */
+const isGarbled = (text: string) => text.includes('\ufffd') || text.includes('\0');
 
-export function decodeText(bytes: Uint8Array): Decoded {
-  const text = textOf(bytes)?.replace(/\r\n?/g, '\n');
-  if (text === undefined || text.includes('\0')) return { fault: 'notUtf8' };
+export function decodeText(bytes: Uint8Array, maxRows: number): Decoded {
+  // The Encoding Standard's "decode": UTF-8, or the UTF-16 that a byte order mark announces.
+  const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
   // Many programs write a web page or XML, and name it .xls.
   if (/^\s*<(!doctype|\?xml|html|head|meta|style|table)/i.test(text.slice(0, 200))) return { fault: 'oldFormat' };
+  if (isGarbled(text)) return { fault: 'notUtf8' };
 
-  const { data, errors } = Papa.parse<string[]>(text.trimEnd(), { delimiter: separatorOf(text), newline: '\n' });
-  const stray = errors.find(({ type }) => type === 'Quotes');
-  return stray
-    ? { fault: 'strayQuote', row: (stray.row ?? 0) + 1 }
-    : { grids: [{ name: '', rows: data, isText: true }] };
+  const packer = new RowPacker(maxRows);
+  let row = 0;
+  Papa.parse<string[]>(text.trimEnd(), {
+    delimiter: separatorOf(text),
+    newline: '\n',
+    step({ data, errors }, parser) {
+      row++;
+      if (errors.some(({ type }) => type === 'Quotes')) packer.fault = { fault: 'strayQuote', row };
+      else packer.add(data);
+      if (packer.fault) parser.abort();
+    },
+  });
+  return packer.fault ?? { grids: [{ name: '', batches: packer.packed(), isText: true }] };
 }

@@ -1,7 +1,8 @@
 import type { Cell } from '@cloud-hr/rules/cells';
 import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { sheetLimits, type Decoded } from './grid';
+import { sheetLimits, type Decoded, type PackedGrid } from './grid';
+import { RowPacker } from './packing';
 
 const isXml = ({ name }: UnzipFileInfo) => /\.(xml|rels)$/.test(name);
 
@@ -27,7 +28,7 @@ const lacksResults = (xml: Buffer) => xml.includes('</f>') && formulaWithoutResu
 const withErrorsAsText = (xml: Buffer) =>
   xml.includes(' t="e"') ? Buffer.from(xml.toString().replace(/(<(?:\w+:)?c\b[^>]*) t="e"/g, '$1 t="str"')) : xml;
 
-export async function decodeWorkbook(bytes: Uint8Array): Promise<Decoded> {
+export async function decodeWorkbook(bytes: Uint8Array, maxRows: number): Promise<Decoded> {
   if (unpackedSize(bytes) > sheetLimits.megabytes * 2 ** 20) return { fault: 'tooLarge' };
   const parts = Object.entries(unzipSync(bytes, { filter: isXml })).map(([name, part]) => ({
     name,
@@ -36,6 +37,12 @@ export async function decodeWorkbook(bytes: Uint8Array): Promise<Decoded> {
   if (parts.some(({ xml }) => lacksResults(xml))) return { fault: 'uncalculated' };
 
   const stored = zipSync(Object.fromEntries(parts.map(({ name, xml }) => [name, withErrorsAsText(xml)])), { level: 0 });
-  const sheets = await readExcelFile(stored.buffer as ArrayBuffer);
-  return { grids: sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][], isText: false })) };
+  const grids: PackedGrid[] = [];
+  for (const { sheet, data } of await readExcelFile(stored.buffer as ArrayBuffer)) {
+    const packer = new RowPacker(maxRows);
+    for (const row of data) packer.add(row as Cell[]);
+    if (packer.fault) return packer.fault;
+    grids.push({ name: sheet, batches: packer.packed(), isText: false });
+  }
+  return { grids };
 }

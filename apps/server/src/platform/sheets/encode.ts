@@ -40,7 +40,8 @@ function toCell(value: SheetValue, kind: SheetColumn['kind'] | 'bare'): Cell {
   if (typeof value === 'number') return { type: Number, value, ...numberFormats[kind] };
   if (kind === 'date' && !Number.isNaN(Date.parse(value)))
     return { type: Date, value: new Date(value), format: 'dd/mm/yyyy' };
-  return { type: String, value, format: '@' };
+  // A format on every cell slows a large sheet, and Excel takes plain words for nothing but text.
+  return kind === 'text' && /^\p{L}\D*$/u.test(value) ? value : { type: String, value, format: '@' };
 }
 
 function widthFor(values: (SheetValue | undefined)[]): number {

@@ -14,4 +14,6 @@ export type SheetFault =
   | { fault: 'oldFormat' | 'notASheet' | 'notUtf8' | 'uncalculated' | 'tooLarge' | 'tooManyRows' }
   | { fault: 'strayQuote'; row: number };
 
-export type Decoded = { grids: Grid[] } | SheetFault;
+export type PackedGrid = Omit<Grid, 'rows'> & { batches: string[] };
+
+export type Decoded = { grids: PackedGrid[] } | SheetFault;

@@ -72,6 +72,7 @@ export const text = {
   stages: {
     reading: { id: 'Membaca berkas…', en: 'Reading the file…' },
     checking: { id: 'Memeriksa baris…', en: 'Checking the rows…' },
+    matching: { id: 'Mencocokkan dengan data perusahaan…', en: "Matching with the company's records…" },
     saving: { id: 'Menyimpan…', en: 'Saving…' },
   } satisfies Record<ImportStage, Phrase>,
   rows,

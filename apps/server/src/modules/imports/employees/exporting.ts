@@ -5,6 +5,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { later, yearOf } from '@cloud-hr/rules/time';
 import { listLocations } from '#modules/companies';
 import { audit, implement } from '#pipeline';
+import { mapYielding } from '#platform/yielding';
 import { termsFinder } from '../moves';
 import { asChoice, type Field } from '../table';
 import { writeWorded } from '../worded-sheet';
@@ -25,12 +26,11 @@ export const exportHandlers = implement(imports, {
     const [{ positions }, termsOn] = [await readStructure(scope), await termsFinder(scope)];
     const byId = indexBy(records, ({ id }) => id);
 
-    function valuesOf(record: OnRecord): Record<string, unknown> {
+    /** The first of these that has a field gives its value. */
+    function sourcesOf(record: OnRecord): Record<string, unknown>[] {
       const terms = termsOn(record.id, later(today, record.joinDate));
       const position = positions.get(terms?.positionId ?? '');
-      return {
-        ...record,
-        ...terms,
+      const worded = {
         unit: position?.path.join(' > '),
         position: position?.title,
         grade: position?.grade.toString(),
@@ -38,6 +38,7 @@ export const exportHandlers = implement(imports, {
         // Left blank, it follows a corrected join date.
         serviceDate: record.serviceDate === record.joinDate ? null : record.serviceDate,
       };
+      return [worded, terms ?? {}, record];
     }
 
     const { lastName, division, section, leavingReason, ...written } = job;
@@ -50,7 +51,10 @@ export const exportHandlers = implement(imports, {
       locationField(await listLocations(scope)),
       ...Object.values(profile),
     ]);
-    const rows = records.map(valuesOf).map((values) => columns.map((field) => cellOf(field, values[field.key])));
+    const rows = await mapYielding(records, (record) => {
+      const sources = sourcesOf(record);
+      return columns.map((field) => cellOf(field, sources.find((source) => field.key in source)?.[field.key]));
+    });
     audit(scope, { subject: text.exportTitle });
     return writeWorded(scope, language, { title: joinWordings([text.exportTitle, today], ' '), format, columns, rows });
   },

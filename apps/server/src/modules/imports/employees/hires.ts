@@ -57,7 +57,7 @@ export function planHire(context: Context, row: Row, person: Identity): HireEntr
     subject: nameOf(person),
     outcome: 'added',
     changes,
-    hire: { ...employee, id: person.id },
+    hire: Object.assign(employee, { id: person.id }),
     source: row,
   };
 }

@@ -1,5 +1,5 @@
 import { employees } from '@cloud-hr/contract/employees';
-import { unique } from '@cloud-hr/rules/lists';
+import { indexBy, unique } from '@cloud-hr/rules/lists';
 import type { Phrase } from '@cloud-hr/rules/text';
 import { yearOf } from '@cloud-hr/rules/time';
 import { listLocations } from '#modules/companies';
@@ -10,7 +10,7 @@ import { gatherMoves } from '../moves';
 import { job, locationField, profile } from './fields';
 import { managersFirst, planHire } from './hires';
 import { colleaguesAmong, identify } from './identities';
-import { readRecords } from './records';
+import { readRecords, readRegister } from './records';
 import { planStructure } from './structure';
 import { text } from './text';
 import { planUpdate } from './updates';
@@ -36,24 +36,33 @@ export const importEmployees: Kind = async (scope, { date = scope.today }) => {
     ]),
     async plan(table) {
       if (!table.needs(job.number, profile.nik)) return nothingPlanned;
-      const records = await readRecords(scope, yearOf(date));
-      const identities = await identify(scope, table, records);
-      const [structure, moves] = [await planStructure(scope), await gatherMoves(scope)];
-      const context = { date, location, structure, moves, colleagues: colleaguesAmong(records, identities.values()) };
+      const register = await readRegister(scope);
+      const identities = await identify(scope, table, register);
+      const knownIds = [...identities.values()].flatMap(({ id, isNew }) => (isNew ? [] : id));
+      const records = indexBy(await readRecords(scope, yearOf(date), knownIds), ({ id }) => id);
+      const [structure, moves] = [await planStructure(scope), await gatherMoves(scope, knownIds)];
+      const context = { date, location, structure, moves, colleagues: colleaguesAmong(register, identities.values()) };
 
       const entries = await table.read((row) => {
         const person = identities.get(row);
         if (!person) return null;
-        return person.record ? planUpdate(context, row, person, person.record) : planHire(context, row, person);
+        const record = records.get(person.id);
+        return record ? planUpdate(context, row, person, record) : planHire(context, row, person);
       });
       const hires = managersFirst(entries.filter((entry) => 'hire' in entry));
       const edits = entries.flatMap((entry) => ('edit' in entry && entry.edit) || []);
 
       const { newUnits, newPositions } = structure;
-      const { needsRehearsal, notices } = moves.planned();
+      const { notices, ...saving } = moves.planned(
+        [
+          () => extendTree(scope, newUnits, newPositions),
+          ...savingAs(scope, employees.create, hires, (batch) => hireEmployees(scope, batch)),
+        ],
+        savingAs(scope, employees.updatePersonal, edits, (batch) => editEmployees(scope, batch)),
+      );
       return {
         entries,
-        needsRehearsal,
+        ...saving,
         notices: [
           ...noticeOf(
             text.newUnits,
@@ -65,12 +74,6 @@ export const importEmployees: Kind = async (scope, { date = scope.today }) => {
           ),
           ...notices,
         ],
-        async save(progress) {
-          await extendTree(scope, newUnits, newPositions);
-          await savingAs(scope, employees.create, hires, (batch) => hireEmployees(scope, batch))(progress);
-          await moves.save();
-          await savingAs(scope, employees.updatePersonal, edits, (batch) => editEmployees(scope, batch))(progress);
-        },
       };
     },
   };

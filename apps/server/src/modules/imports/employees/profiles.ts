@@ -11,6 +11,8 @@ import { text } from './text';
 
 export type Profile = Partial<Pick<OnRecord, keyof typeof profile>>;
 
+const profileKeys = keysOf(profile);
+
 /** How many digits an account has at the four banks that pay most salaries. */
 const usualDigits: Record<string, number> = { CENAIDJA: 10, BNINIDJA: 10, BMRIIDJA: 13, BRINIDJA: 15 };
 
@@ -42,7 +44,7 @@ function checkBankAccount(row: Row, values: Profile, record: OnRecord | null): v
 /** The row's values that differ from the record. A blank cell changes nothing. */
 export function profileIn(row: Row, record: OnRecord | null): Profile {
   const values: Profile = {};
-  for (const key of keysOf(profile)) {
+  for (const key of profileKeys) {
     const read = valueIn(row, profile[key], record?.[key]);
     const value = read && key === 'bpjsEnrolment' ? keepingMonths(read, record?.bpjsEnrolment) : read;
     if (value !== null && !(record && isDeepStrictEqual(value, record[key]))) Object.assign(values, { [key]: value });

@@ -1,18 +1,28 @@
 import { sql } from 'kysely';
 import { ptkpStatusIn, visibleTo } from '#modules/employees';
 import type { Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
 
-/** Every employee, past and future too, with their PTKP status in a year. */
-export function readRecords(scope: Scope, year: number) {
-  return scope.db
-    .selectFrom('employees')
+const everyone = (scope: Scope) => scope.db.selectFrom('employees').where(visibleTo(scope, 'personal', 'id'));
+
+/** What tells every employee apart, past and future too. The latest to join come first. */
+export function readRegister(scope: Scope) {
+  return everyone(scope)
+    .select(['id', 'number', 'fullName', 'nik', 'passportNumber', 'machinePin', 'endDate'])
+    .orderBy('joinDate', 'desc')
+    .execute();
+}
+
+export type Registered = Awaited<ReturnType<typeof readRegister>>[number];
+
+/** Whole records, with the PTKP status in a year. For everyone, unless the people are named. */
+export function readRecords(scope: Scope, year: number, ids?: readonly string[]) {
+  return (ids ? everyone(scope).where(isAnyOf('id', ids)) : everyone(scope).orderBy('number'))
     .selectAll()
     .select([
       ptkpStatusIn(year).as('ptkpStatus'),
       sql<string | null>`(select max(end_date) from contracts where employee_id = employees.id)`.as('contractEnd'),
     ])
-    .where(visibleTo(scope, 'personal', 'id'))
-    .orderBy('number')
     .execute();
 }
 

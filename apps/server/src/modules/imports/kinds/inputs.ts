@@ -42,14 +42,14 @@ export const importInputs: Kind = async (scope, { runId }) => {
         return { inputs, outcome: outcomeOf(inputs), changes };
       });
       const changed = entries.filter(({ inputs }) => inputs.length > 0);
-      const save = savingAs(scope, payroll.setInputs, changed, (batch) =>
+      const steps = savingAs(scope, payroll.setInputs, changed, (batch) =>
         setManualInputs(
           scope,
           runId,
           batch.flatMap(({ inputs }) => inputs),
         ),
       );
-      return { entries, save };
+      return { entries, steps };
     },
   };
 };

@@ -77,7 +77,7 @@ export const importLeave: Kind = async (scope, { date = scope.today }) => {
         return { openings, outcome: outcomeOf(openings), changes };
       });
       const all = entries.flatMap(({ openings }) => openings);
-      return { entries, save: savingAs(scope, leave.adjust, all, (batch) => setOpeningBalances(scope, batch, date)) };
+      return { entries, steps: savingAs(scope, leave.adjust, all, (batch) => setOpeningBalances(scope, batch, date)) };
     },
   };
 };

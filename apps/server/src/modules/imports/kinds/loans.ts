@@ -141,6 +141,6 @@ export const importLoans: Kind = (scope, { period = periodOf(scope.today) }) => 
       return { row: row.number, subject, loan, outcome: added.has(line) ? 'added' : 'unchanged', changes } as const;
     });
     const granted = entries.flatMap(({ loan, outcome }) => (outcome === 'added' ? { ...loan, id: randomUUID() } : []));
-    return { entries, save: savingAs(scope, loans.create, granted, (batch) => grantLoans(scope, batch)) };
+    return { entries, steps: savingAs(scope, loans.create, granted, (batch) => grantLoans(scope, batch)) };
   },
 });

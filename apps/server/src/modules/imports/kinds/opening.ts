@@ -13,6 +13,7 @@ import { formatPeriod, yearOf, type Period } from '@cloud-hr/rules/time';
 import { auditMonth, checkOpeningMonth, saveOpeningMonths, type NewOpeningMonth } from '#modules/compensation';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
+import { mapYielding } from '#platform/yielding';
 import { differenceIn, nothingPlanned, savingAs, type Kind } from '../kind';
 import { checkTotal, otherNamesOf, totals } from '../pay-columns';
 import { listPeople, nameOf, namesPeople, personFields, personFinder, repeatGuard, type Known } from '../people';
@@ -129,7 +130,7 @@ export const importOpening: Kind = (scope, { period: usual }) => ({
     });
 
     const { opened, paidHere } = await readRecords(scope, unique(read.map(({ month }) => month.period)));
-    const entries = read.map(({ row, person, month }) => {
+    const entries = await mapYielding(read, ({ row, person, month }) => {
       const { period } = month;
       if (paidHere.has(keyOf(month)))
         row.refuseAs(openingRefusals.paidHere({ name: person.fullName, period }), when.month);
@@ -147,13 +148,13 @@ export const importOpening: Kind = (scope, { period: usual }) => ({
     });
 
     const changed = entries.filter(({ outcome }) => outcome !== 'unchanged');
-    const save = savingAs(scope, compensation.saveOpening, changed, (batch) => {
+    const steps = savingAs(scope, compensation.saveOpening, changed, (batch) => {
       for (const { month, before } of batch) auditMonth(scope, month, before, month);
       return saveOpeningMonths(
         scope,
         batch.map(({ month }) => month),
       );
     });
-    return { entries, save };
+    return { entries, steps };
   },
 });

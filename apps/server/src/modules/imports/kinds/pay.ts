@@ -82,7 +82,7 @@ export const importPay: Kind = async (scope, { date = scope.today }) => {
         return { own, outcome: outcomeOf(all), changes };
       });
 
-      const saveAmounts = savingAs(
+      const amountSteps = savingAs(
         scope,
         compensation.setAmounts,
         entries.flatMap(({ own }) => own),
@@ -94,7 +94,7 @@ export const importPay: Kind = async (scope, { date = scope.today }) => {
           return setRecurringAmounts(scope, batch);
         },
       );
-      return { entries, ...moves.planned(), save: (progress) => saveAmounts(progress).then(moves.save) };
+      return { entries, ...moves.planned(amountSteps) };
     },
   };
 };

@@ -21,6 +21,7 @@ import {
 } from '@cloud-hr/rules/time';
 import { changeRoster, findRosterDays } from '#modules/calendar';
 import type { Scope } from '#pipeline';
+import { mapYielding } from '#platform/yielding';
 import { nothingPlanned, outcomeOf, savingAs, type Kind } from '../kind';
 import { listPeople, nameOf, namesPeople, personFields, personFinder, repeatGuard, type Known } from '../people';
 import { asChoice, asDate, defineFields, type Column, type Row } from '../table';
@@ -57,7 +58,7 @@ async function entriesOf(scope: Scope, lines: Line[]) {
   const range = { from: dates.reduce(earlier, scope.today), to: dates.reduce(later, scope.today) };
   const held = await findRosterDays(scope, unique(lines.map(({ person }) => person.id)), range);
   const heldBy = groupBy(held, ({ employeeId }) => employeeId);
-  return lines.map(({ row, person, days }) => {
+  return mapYielding(lines, ({ row, person, days }) => {
     const changed = days.flatMap((day) => {
       const before = heldBy.get(person.id)?.find(({ date }) => date === day.date) ?? null;
       return before && shiftKey(before.shift) === shiftKey(day.shift) ? [] : { day, before };
@@ -143,7 +144,7 @@ export const importRoster: Kind = async (scope, { period = periodOf(scope.today)
         ({ employeeId }) => employeeId,
       );
       const saveBatch = (batch: RosterException[][]) => changeRoster(scope, { days: batch.flat() });
-      return { entries, save: savingAs(scope, calendar.setRoster, [...byPerson.values()], saveBatch, PEOPLE_AT_ONCE) };
+      return { entries, steps: savingAs(scope, calendar.setRoster, [...byPerson.values()], saveBatch, PEOPLE_AT_ONCE) };
     },
   };
 };

@@ -1,5 +1,5 @@
 import { employeeLabels } from '@cloud-hr/contract/employees';
-import { accept, isBlank, readDate, readDateTime, readTime, textOf, type Cell } from '@cloud-hr/rules/cells';
+import { accept, dateTimeReader, isBlank, readDate, readTime, textOf, type Cell } from '@cloud-hr/rules/cells';
 import { formatDate, formatTime, periodOf, type LocalDate, type LocalTime } from '@cloud-hr/rules/time';
 import { personFields } from '../people';
 import { asDate, asText, defineFields, type Format, type Shape } from '../table';
@@ -8,7 +8,7 @@ import { text } from './text';
 
 const asMoment: Format<{ date: LocalDate; time: LocalTime }> = {
   kind: 'date',
-  reader: (dates) => (cell) => readDateTime(cell, dates),
+  reader: dateTimeReader,
   show: ({ date }) => formatDate(date),
 };
 
@@ -30,7 +30,7 @@ const asTimes: Format<LocalTime[]> = {
 
 const holdsMoment = (cell: Cell, today: LocalDate) =>
   (['dayFirst', 'monthFirst'] as const).some((order) => {
-    const moment = readDateTime(cell, { order, today });
+    const moment = dateTimeReader({ order, today })(cell);
     return moment.ok && (moment.value.time !== '00:00' || typeof cell === 'string');
   });
 

@@ -1,5 +1,5 @@
 import { attendance, OLDEST_SCAN_YEARS, scanSkipLabels } from '@cloud-hr/contract/attendance';
-import { groupBy, inBatches, unique } from '@cloud-hr/rules/lists';
+import { remembering, sum, sumBy, unique } from '@cloud-hr/rules/lists';
 import { groupDigits } from '@cloud-hr/rules/money';
 import {
   addDays,
@@ -15,7 +15,7 @@ import {
 import { previewScans, recordScans } from '#modules/attendance';
 import { findCalendars } from '#modules/calendar';
 import { audit, type Scope } from '#pipeline';
-import { nothingPlanned, savingAs, type Entry, type Kind } from '../kind';
+import { nothingPlanned, runSteps, savingAs, type Entry, type Kind } from '../kind';
 import { codeFinder, listPeople, nameOf, personFields, personFinder, type Known } from '../people';
 import type { Row, Table } from '../table';
 import { text as common } from '../text';
@@ -30,10 +30,10 @@ interface Moment {
   isLoneOut?: boolean;
 }
 
-type Line = Moment & { row: Row; owner: Known | string };
+type Line = Moment & { row: Row };
 type OwnLines = [Known, Line[]];
 
-const PEOPLE_AT_ONCE = 200;
+const atOnce = { people: 500, scans: 10_000 };
 
 function inAndOut(row: Row, fields: ScanFields): Moment[] {
   const [start, end] = [row.get(fields.clockIn), row.get(fields.clockOut)];
@@ -105,18 +105,21 @@ function entryOf(subject: string, lines: Line[], records: number | null): Entry 
   return { row: lines[0]?.row.number ?? 0, subject, outcome, changes };
 }
 
-async function previewBatch(scope: Scope, batch: OwnLines[]): Promise<Entry[]> {
+/** Working out what is new is most of the work of saving it, so a save does both at once. */
+async function entriesOf(scope: Scope, batch: OwnLines[], stores: boolean): Promise<Entry[]> {
   await placeLoneOuts(scope, batch);
   const scans = scansOf(batch);
-  const { addedFor, skipped } = await previewScans(scope, scans);
+  const { addedFor, skipped } = await (stores ? recordScans : previewScans)(scope, scans);
   for (const { index, cause } of skipped) scans[index]?.row.warn(null, scanSkipLabels[cause]);
+  const stored = stores ? sum([...addedFor.values()]) : 0;
+  if (stored > 0) audit(scope, { changes: [{ field: text.scans.records, from: null, to: groupDigits(stored) }] });
   return batch.map(([person, lines]) => entryOf(nameOf(person), lines, addedFor.get(person.id) ?? null));
 }
 
 /** Gives the employee who made a row's scans, or the PIN if nobody has it. */
 function ownerFinder(people: Known[], table: Table, fields: ScanFields): (row: Row) => Known | string | null {
   if (!table.has(fields.pin)) return personFinder(people);
-  const holdersOf = codeFinder(people, ({ machinePin }) => machinePin);
+  const holdersOf = remembering(codeFinder(people, ({ machinePin }) => machinePin));
   return (row) => {
     const pin = row.need(fields.pin);
     const [holder, another] = pin === null ? [] : holdersOf(pin);
@@ -124,37 +127,44 @@ function ownerFinder(people: Known[], table: Table, fields: ScanFields): (row: R
   };
 }
 
+async function linesByOwner(scope: Scope, table: Table, fields: ScanFields) {
+  const [ownerOf, momentsIn] = [ownerFinder(await listPeople(scope), table, fields), momentReader(table, fields)];
+  const byOwner = new Map<Known | string, Line[]>();
+  await table.read((row) => {
+    const owner = ownerOf(row);
+    if (owner === null) return null;
+    const lines = byOwner.get(owner) ?? [];
+    for (const moment of momentsIn(row))
+      if (moment && row.isSound) lines.push({ row, date: moment.date, time: moment.time, isLoneOut: moment.isLoneOut });
+    if (lines.length > 0) byOwner.set(owner, lines);
+    return null;
+  });
+  return byOwner;
+}
+
 export const importScans: Kind = (scope) => {
   const fields = scanFields(scope.today);
   return {
     ...scanShape(fields, scope.today),
     templateFields: [fields.pin, { ...fields.at, kind: 'text' }],
-    async plan(table) {
+    async plan(table, { isSave, progress }) {
       const { pin, at, time, clockIn, clockOut, day } = fields;
       if (!table.needs(pin, ...personFields) || !table.needs(at, time, clockIn, clockOut, day)) return nothingPlanned;
-      const [ownerOf, momentsIn] = [ownerFinder(await listPeople(scope), table, fields), momentReader(table, fields)];
-      const read = await table.read((row) => {
-        const owner = ownerOf(row);
-        return owner === null
-          ? null
-          : momentsIn(row).flatMap((moment): Line[] => (moment ? [{ row, owner, ...moment }] : []));
-      });
-
       const [known, entries]: [OwnLines[], Entry[]] = [[], []];
-      for (const [owner, lines] of groupBy(read.flat(), (line) => line.owner)) {
+      for (const [owner, lines] of await linesByOwner(scope, table, fields)) {
         if (typeof owner === 'string') {
           lines[0]?.row.warn(pin, text.scans.unknownPin);
           entries.push(entryOf(`PIN ${owner}`, lines, null));
         } else known.push([owner, lines]);
       }
       const notices = entries.length > 0 ? [text.scans.noOwner(entries.length)] : [];
-      for (const batch of inBatches(known, PEOPLE_AT_ONCE)) entries.push(...(await previewBatch(scope, batch)));
 
-      async function saveBatch(batch: OwnLines[]) {
-        const { added } = await recordScans(scope, scansOf(batch));
-        if (added > 0) audit(scope, { changes: [{ field: text.scans.records, from: null, to: groupDigits(added) }] });
-      }
-      return { entries, notices, save: savingAs(scope, attendance.sendScans, known, saveBatch, PEOPLE_AT_ONCE) };
+      const stores = isSave && table.isReady;
+      const scansEach = sumBy(known, ([, lines]) => lines.length) / known.length || 1;
+      const people = Math.min(atOnce.people, Math.ceil(atOnce.scans / scansEach));
+      const work = async (batch: OwnLines[]) => entries.push(...(await entriesOf(scope, batch, stores)));
+      await runSteps(savingAs(scope, attendance.sendScans, known, work, people), progress);
+      return { entries, notices };
     },
   };
 };

@@ -14,7 +14,6 @@ import { readComponents, type OwnComponent } from '#modules/compensation';
 import { employedDuring, visibleTo } from '#modules/employees';
 import { trialPayslips } from '#modules/payroll';
 import { implement, pageFrom, type Scope } from '#pipeline';
-import { isReady } from '../planning';
 import { openFile } from '../uploads';
 import { amountOf, linesOf, type Measure } from './measures';
 import { parallelShape, readTheirs, type TheirSlip } from './reading';
@@ -94,9 +93,9 @@ export const comparingHandlers = implement(imports, {
     const { period, borrowsVariablePay, tolerance, search = '' } = input;
     const { tableFor } = await openFile(scope, 'parallel', input);
     const shape = await parallelShape(scope);
-    const table = tableFor(shape);
+    const table = await tableFor(shape);
     const theirs = await readTheirs(scope, table, shape.measures);
-    if (!isReady(table)) throw importRefusals.hasProblems();
+    if (!table.isReady) throw importRefusals.hasProblems();
 
     const staff = await employedIn(scope, period);
     const borrowed = new Map(theirs.map((one) => [one.employeeId ?? '', borrowsVariablePay ? variablePayOf(one) : []]));

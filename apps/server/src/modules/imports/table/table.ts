@@ -1,9 +1,10 @@
 import { importRefusals, type SheetReading } from '@cloud-hr/contract/imports';
-import { dateOrderOf, isBlank, type Cell, type DateContext } from '@cloud-hr/rules/cells';
-import { groupBy, inBatches } from '@cloud-hr/rules/lists';
+import { dateOrderFinder, isBlank, type Cell, type DateContext, type DateOrder } from '@cloud-hr/rules/cells';
+import { groupBy, inBatches, remembering } from '@cloud-hr/rules/lists';
 import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Grid } from '#platform/sheets';
-import { sortOut } from './clutter';
+import { forEachYielding } from '#platform/yielding';
+import { sortOut, type Clutter } from './clutter';
 import { matchColumns, type Column } from './columns';
 import type { Field, Reading } from './fields';
 import { Findings } from './findings';
@@ -23,8 +24,10 @@ export interface Shape {
 
 export type Progress = (done: number, total: number) => Promise<void>;
 
-/** Other requests are served between two batches. */
-const ROWS_AT_ONCE = 2000;
+const ROWS_BETWEEN_REPORTS = 2000;
+
+/** Most columns repeat a few values, each of which is then read and checked only once. */
+const READINGS_KEPT = 10_000;
 
 function headerOf(rows: Cell[][], { fields, headless }: Shape, given?: number): Header {
   const known = given ? null : headless?.(rows.find((row) => row.filter((cell) => !isBlank(cell)).length > 1) ?? []);
@@ -47,42 +50,26 @@ function chooseSheet(grids: Grid[], shape: Shape, { sheet, headerRow, lastRow }:
 
 /** A file's rows of data, with its columns matched to the fields of one kind of import. */
 export class Table {
-  readonly sheet;
-  readonly columns: Column[];
-  readonly rows: Row[];
-  readonly skipped;
-  readonly dates: DateContext;
+  readonly rows: Row[] = [];
   readonly findings: Findings;
   private readonly matched: Map<string | undefined, Column[]>;
   private readonly readers = new Map<Column, (cell: Cell) => Reading<unknown>>();
 
   constructor(
-    grids: Grid[],
     readonly shape: Shape,
-    reading: SheetReading,
-    today: LocalDate,
+    readonly sheet: { index: number; header: Header; rivals: string[]; skipped: Clutter[] },
+    readonly columns: Column[],
+    readonly dates: DateContext,
+    answers: SheetReading['answers'],
     private readonly progress: Progress,
   ) {
-    const { fields, asksAboutAmounts = false } = shape;
-    this.sheet = chooseSheet(grids, shape, reading);
-    const { rows, header, isText } = this.sheet;
-    const { data, skipped } = sortOut(rows, header);
-    const cells = data.map((line) => line.cells);
+    this.findings = new Findings(answers);
+    this.matched = groupBy(columns, ({ field }) => field?.key);
+  }
 
-    this.skipped = skipped;
-    this.findings = new Findings(reading.answers);
-    this.columns = matchColumns(header.headings, cells, { fields, chosen: reading.columns, asksAboutAmounts });
-    this.matched = groupBy(this.columns, ({ field }) => field?.key);
-    this.rows = data.map((line) => new Row(this, line.number, line.cells));
-
-    const dateCells = () =>
-      this.columns.filter(({ field }) => field?.kind === 'date').flatMap((one) => this.cellsOf(one));
-    const order = reading.dateOrder ?? dateOrderOf([...this.columns.map(({ cell }) => cell), ...dateCells()]);
-    this.dates = { order, today };
-
-    if (!isText || header.row === 0) return;
-    for (const [n, own] of cells.entries())
-      if (!own.slice(header.headings.length).every(isBlank)) this.rows[n]?.refuse(null, text.shifted);
+  /** Nothing is wrong, and nothing is left to ask. */
+  get isReady(): boolean {
+    return !this.findings.blocksSaving && !this.columns.some(({ doubt }) => doubt);
   }
 
   columnsOf({ key }: Field): Column[] {
@@ -105,7 +92,10 @@ export class Table {
     if (!this.readers.has(column))
       this.readers.set(
         column,
-        field.reader(this.dates, () => this.cellsOf(column)),
+        remembering(
+          field.reader(this.dates, () => this.cellsOf(column)),
+          READINGS_KEPT,
+        ),
       );
     return this.readers.get(column) as (cell: Cell) => Reading<Value>;
   }
@@ -120,13 +110,46 @@ export class Table {
   /** Reads every row, and keeps what the sound ones give. */
   async read<Result>(readRow: (row: Row) => Result | null): Promise<Result[]> {
     const results: Result[] = [];
-    for (const [n, batch] of inBatches(this.rows, ROWS_AT_ONCE).entries()) {
-      await this.progress(n * ROWS_AT_ONCE, this.rows.length);
-      for (const row of batch) {
+    for (const [n, batch] of inBatches(this.rows, ROWS_BETWEEN_REPORTS).entries()) {
+      await this.progress(n * ROWS_BETWEEN_REPORTS, this.rows.length);
+      await forEachYielding(batch, (row) => {
         const result = row.isSound ? readRow(row) : null;
         if (result !== null && row.isSound) results.push(result);
-      }
+      });
     }
     return results;
   }
+}
+
+async function dateOrderIn(columns: Column[], data: Cell[][]): Promise<DateOrder> {
+  const finder = dateOrderFinder();
+  for (const { cell, field, index } of columns) {
+    finder.weigh(cell);
+    if (field?.kind === 'date') await forEachYielding(data, (cells) => finder.weigh(cells[index] ?? null));
+  }
+  return finder.order();
+}
+
+export async function openTable(
+  grids: Grid[],
+  shape: Shape,
+  reading: SheetReading,
+  today: LocalDate,
+  progress: Progress,
+) {
+  const { fields, asksAboutAmounts = false } = shape;
+  const { rows, isText, ...sheet } = chooseSheet(grids, shape, reading);
+  const { headings, row: headerRow } = sheet.header;
+  const { data, numbers, skipped } = await sortOut(rows, sheet.header);
+  const columns = matchColumns(headings, data, { fields, chosen: reading.columns, asksAboutAmounts });
+  const dates = { order: reading.dateOrder ?? (await dateOrderIn(columns, data)), today };
+
+  const table = new Table(shape, { ...sheet, skipped }, columns, dates, reading.answers, progress);
+  await forEachYielding(numbers, (number, n) => {
+    const cells = data[n] ?? [];
+    const row = new Row(table, number, cells);
+    if (isText && headerRow > 0 && !cells.slice(headings.length).every(isBlank)) row.refuse(null, text.shifted);
+    table.rows.push(row);
+  });
+  return table;
 }
