@@ -45,7 +45,15 @@ export const tripAndOvertimeHandlers = (desk: Desk): Handler[] => [
   on(api.trips.get, ({ id }) => {
     const { payload, employee } = desk.find(id);
     const trip = api.trips.request.input.parse(payload);
-    return { ...trip, id, employeeId: employee.id, advance: trip.advance ?? 0, settlement: null, canSettle: false };
+    return {
+      ...trip,
+      id,
+      employeeId: employee.id,
+      advance: trip.advance ?? 0,
+      recovered: 0,
+      settlement: null,
+      canSettle: false,
+    };
   }),
   on(api.trips.listUnsettled, () => wholePage([])),
   on(api.trips.claim, (form, visit) =>

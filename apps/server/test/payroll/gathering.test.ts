@@ -33,7 +33,7 @@ test('an automatic run gathers absence, unpaid leave, overtime and a claim, and 
   await approve(manager, await employee.trips.claim({ description: 'Taksi', receipts }));
 
   const manual = await calculateRun(admin, '2026-11', { employeeId, mode: 'manual' });
-  expect(manual.totals.gross).toBe(5_173_000);
+  expect(manual.totals.gross).toBe(5_173_000 + 180_000);
   await admin.payroll.deleteRun({ id: manual.id });
 
   const run = await calculateRun(admin, '2026-11');
@@ -109,25 +109,59 @@ test("DTP goes by January's pay, whatever the raise since", async () => {
   expect((await slipOf(admin, run, under)).net - (await slipOf(admin, run, over)).net).toBe(627_240);
 });
 
-test('an allowance that stayed behind in a transfer is pointed out until the new company sets its own', async () => {
+test('a manual run takes the instalment and pays the claim, which cannot be entered, unless the loan is paused', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ baseSalary: 5_000_000, bpjsEnrolment: {} });
+  const terms = { purpose: 'Motor', principal: 1_200_000, installment: 500_000, firstPeriod: '2026-10' };
+  const loan = await admin.loans.create({ employeeId, ...terms });
+  const receipts = [{ date: '2026-10-12', description: 'Taksi', amount: 180_000 }];
+  await admin.trips.claim({ employeeId, description: 'Taksi', receipts });
+  expect((await lockRun(admin, '2026-10', { mode: 'manual' })).totals.net).toBe(5_000_000 + 180_000 - 500_000);
+  await admin.loans.pause({ ...loan, from: '2026-11', to: '2026-11' });
+  expect((await lockRun(admin, '2026-11', { mode: 'manual' })).totals.net).toBe(5_000_000);
+  expect((await admin.loans.get(loan)).remaining).toBe(700_000);
+});
+
+test('allowances follow a transfer, and so do the deductions that the new company has too', async () => {
   const old = await createCompany(server);
   const sister = await old.createSister();
-  async function giveAllowance({ admin: { compensation } }) {
-    const { id } = await compensation.createComponent({ name: 'Tunjangan jabatan', kind: 'earning', source: 'fixed' });
-    await compensation.setAmounts({ componentId: id, audience: 'everyone', from: '2026-10-01', amount: 500_000 });
-  }
   const employeeId = await old.hire({ fullName: 'Yusuf' });
-  await giveAllowance(old);
+  const add = ({ admin }, name, source = 'fixed', kind = 'earning') =>
+    admin.compensation.createComponent({ name, kind, source });
+  const give = ({ id: componentId }, pay) =>
+    old.admin.compensation.setAmounts({ componentId, employeeIds: [employeeId], from: '2026-01-01', ...pay });
+  const transport = await add(old, 'Transport');
+  await give(transport, { amount: 300_000 });
+  await give(transport, { from: '2026-11-01', amount: 400_000 });
+  await give(await add(old, 'Jabatan'), { rate: 1000 });
+  await give(await add(old, 'Makan', 'attendance'), { amount: 20_000 });
+  await give(await add(old, 'Proyek'), { amount: 900_000, to: '2026-08-31' });
+  await give(await add(old, 'Koperasi', 'fixed', 'deduction'), { amount: 50_000 });
+  await give(await add(old, 'Serikat', 'fixed', 'deduction'), { amount: 25_000 });
+  const [position] = [
+    await add(sister, 'JABATAN'),
+    await add(sister, 'Makan'),
+    await add(sister, 'Koperasi', 'fixed', 'deduction'),
+  ];
+
   await old.admin.movements.transfer({
     employeeId,
     toCompanyId: sister.id,
     toPositionId: sister.positionId,
-    effectiveDate: '2026-11-01',
+    effectiveDate: '2026-10-01',
+    newSalary: 12_000_000,
   });
-  const run = await sister.admin.payroll.createRun({ period: '2026-11' });
-  const warning = async () =>
-    (await sister.admin.payroll.getRun(run)).notices.find(({ code }) => code === 'arrivalsShort');
-  expect((await warning()).message.en).toContain('Yusuf');
-  await giveAllowance(sister);
-  expect(await warning()).toBeUndefined();
+  const meal = `Makan (${(await old.admin.companies.get()).name})`;
+  const components = await sister.admin.compensation.listComponents();
+  expect(components.map(({ name }) => name).sort()).toEqual(['JABATAN', 'Koperasi', 'Makan', meal, 'Transport']);
+  expect(components.find(({ id }) => id === position.id).recipients).toBe(1);
+
+  const october = await calculateRun(sister.admin, '2026-10');
+  expect(october.totals.gross).toBe(12_000_000 + 1_200_000 + 300_000 + 22 * 20_000);
+  const { notices } = await sister.admin.payroll.getRun(october);
+  expect(notices.find(({ code }) => code === 'arrivalsShort').message.en).toContain('Yusuf');
+  await lock(sister.admin, october);
+  const [{ id }] = (await sister.admin.employees.list()).items;
+  const { amounts } = await slipOf(sister.admin, await calculateRun(sister.admin, '2026-11'), id);
+  expect(amounts).toMatchObject({ JABATAN: 1_200_000, Transport: 400_000, [meal]: 21 * 20_000, Koperasi: 50_000 });
 });

@@ -168,6 +168,17 @@ test("a leaver's late overtime is pointed out, and a correction run settles thei
   });
 });
 
+test('a salary that was locked too high is taken back over as many months as the ceiling needs', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ joinDate: '2026-06-01', baseSalary: 11_000_000, bpjsEnrolment: {} });
+  await lockRun(admin, '2026-07');
+  await raise(admin, employeeId, '2026-07-01', 5_000_000);
+  const nets = [];
+  for (const period of ['2026-08', '2026-09', '2026-10', '2026-11'])
+    nets.push((await lockRun(admin, period)).totals.net);
+  expect(nets).toEqual([2_500_000, 2_500_000, 4_000_000, 5_000_000]);
+});
+
 test('a lapsed figure blocks the run, is carried on as provisional, and is settled once known', async () => {
   server.clock.set('2027-03-25');
   const { admin, hire } = await createCompany(server);

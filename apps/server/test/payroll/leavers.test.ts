@@ -173,23 +173,59 @@ test("salary paid into the next year is taken back in that year, and last year's
   expect((await admin.tax.listDue({ year: 2026 })).items).toMatchObject([{ status: 'ready', gross: 10_000_000 }]);
 });
 
-test("a leaver's trip advance is pointed out until it is settled, and then comes out of the last pay", async () => {
+/** On Rp5.000.000 with no BPJS, tax or exit pay, so that the ceiling on deductions is Rp2.500.000. */
+async function leaverWithAdvance(advance: number) {
   const { admin, hire } = await createCompany(server);
-  const employeeId = await hire({ joinDate: '2026-11-01' });
+  const employeeId = await hire({ joinDate: '2026-11-01', baseSalary: 5_000_000, bpjsEnrolment: {} });
   const days = { from: '2026-11-09', to: '2026-11-10' };
-  const trip = await admin.trips.request({
-    employeeId,
-    ...days,
-    destination: 'Medan',
-    purpose: 'Audit',
-    advance: 2_000_000,
-  });
+  const { id } = await admin.trips.request({ employeeId, ...days, destination: 'Medan', purpose: 'Audit', advance });
   await terminate(admin, employeeId, '2026-11-30');
-  const { id } = await calculateRun(admin, '2026-11');
-  expect(findingsOf(await slipOf(admin, { id }, employeeId))).toEqual(['leavesWithAdvance']);
-  await admin.trips.claim({ employeeId, tripId: trip.id, description: 'Medan', receipts: [] });
-  const slip = await slipOf(admin, await admin.payroll.calculate({ id }), employeeId);
-  expect([slip.amounts['Advance returned'], findingsOf(slip)]).toEqual([2_000_000, []]);
+  const run = await calculateRun(admin, '2026-11');
+  await enter(admin, run, employeeId, 'uangPisah', 0);
+  const settle = (amount: number) =>
+    admin.trips.claim({
+      employeeId,
+      tripId: id,
+      description: 'Medan',
+      receipts: [{ date: days.from, description: 'Hotel', amount }],
+    });
+  return { admin, employeeId, trip: { id }, run, settle };
+}
+
+test("a leaver's open advance comes out of the last pay, and receipts that come later are paid back once", async () => {
+  const { admin, employeeId, trip, run, settle } = await leaverWithAdvance(2_000_000);
+  expect(findingsOf(await slipOf(admin, run, employeeId))).toContain('advanceUnsettled');
+  expect((await lock(admin, run)).totals.net).toBe(3_000_000);
+  expect((await admin.trips.listUnsettled()).total).toBe(0);
+  await expectRefusal(admin.requests.reverse({ ...trip, reason: 'Batal' }), 'trips.recovered', {
+    recovered: 2_000_000,
+  });
+
+  await settle(1_400_000);
+  const december = await admin.payroll.getRun(await calculateRun(admin, '2026-12'));
+  expect(december.notices.map(({ code }) => code)).toContain('leaversOwed');
+  expect((await lockRun(admin, '2026-11', { kind: 'correction' })).totals).toMatchObject({ net: 1_400_000, pph21: 0 });
+  expect((await admin.trips.get(trip)).recovered).toBe(600_000);
+  expect(await admin.closing.getJournal({ period: '2026-11' })).toContainEqual(
+    expect.objectContaining({ account: 'Uang muka dinas', credit: 600_000 }),
+  );
+  expect((await calculateRun(admin, '2026-11', { kind: 'correction' })).totals.people).toBe(0);
+});
+
+test('receipts approved before the lock leave only the rest of the advance to deduct', async () => {
+  const { admin, run, settle } = await leaverWithAdvance(2_000_000);
+  await settle(1_400_000);
+  await expectRefusal(lock(admin, run), 'payroll.previewOutdated');
+  expect((await lock(admin, await admin.payroll.calculate({ id: run.id }))).totals.net).toBe(4_400_000);
+});
+
+test('an advance takes at most half of the last pay, and what is left is set against later receipts', async () => {
+  const { admin, employeeId, run, settle } = await leaverWithAdvance(4_000_000);
+  expect(findingsOf(await slipOf(admin, run, employeeId))).toContain('leavesWithAdvance');
+  expect((await lock(admin, run)).totals.net).toBe(2_500_000);
+  expect((await admin.trips.listUnsettled()).items).toMatchObject([{ advance: 4_000_000, recovered: 2_500_000 }]);
+  await settle(4_300_000);
+  expect((await lockRun(admin, '2026-11', { kind: 'correction' })).totals.net).toBe(2_500_000 + 300_000);
 });
 
 test('someone entered by mistake can be deleted while in a preview, but not once paid', async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { lockRun, slipOf } from '../payroll/support';
 import { approve } from '../requests/support';
-import { createCompany, setUpServer } from '../support';
+import { createCompany, expectRefusal, setUpServer } from '../support';
 
 const server = setUpServer();
 
@@ -34,4 +34,20 @@ test("a trip's days are present, and what is owed either way is on one payslip o
 
   const december = await slipOf(admin, await lockRun(admin, '2026-12'), employee.id);
   for (const line of ['Advance returned', 'Expense claim']) expect(december.amounts).not.toHaveProperty(line);
+});
+
+test('an advance waits for its settlement, and what is unspent comes back at half of pay a month', async () => {
+  server.clock.set('2026-12-28');
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ joinDate: '2026-08-01', baseSalary: 5_000_000, bpjsEnrolment: {} });
+  const trip = { employeeId, destination: 'Medan', from: '2026-08-03', to: '2026-08-04', purpose: 'Audit' };
+  const { id: tripId } = await admin.trips.request({ ...trip, advance: 4_000_000 });
+  const netIn = async (period) => (await lockRun(admin, period)).totals.net;
+  expect(await netIn('2026-08')).toBe(5_000_000);
+
+  const settlement = await admin.trips.claim({ employeeId, tripId, description: 'Medan', receipts: [] });
+  expect(await netIn('2026-09')).toBe(2_500_000);
+  await expectRefusal(admin.requests.reverse({ id: settlement.id, reason: 'Salah' }), 'trips.paid');
+  expect(await netIn('2026-10')).toBe(3_500_000);
+  expect(await netIn('2026-11')).toBe(5_000_000);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { approvedTrips, markSettlementsPaid, settlementsOwed } from '#modules/trips';
+import { advancesOwed, approvedTrips, markSettlementsPaid, settlementsOwed } from '#modules/trips';
 import { inCompany } from '#pipeline';
 import { approve, createTeam, race, reject } from '../requests/support';
 import { expectRefusal, pdfFile, problemsOf, setUpServer } from '../support';
@@ -63,23 +63,29 @@ test('a trip is settled once, after it is approved and has begun', async () => {
 });
 
 test.each([
-  { spent: [1_500_000, 900_000], amount: 400_000 },
-  { spent: [1_250_000], amount: -750_000 },
-])('receipts of $spent against an advance of two million leave $amount for payroll', async ({ spent, amount }) => {
-  const { manager, trip, settle, owed } = await travelling();
-  await approve(manager, trip);
-  server.clock.set('2026-11-12');
-  const settlement = await settle(
-    spent.map((cost) => receipt(cost)),
-    450_000,
-  );
-  expect(await owed()).toBeUndefined();
-  await approve(manager, settlement);
-  expect(await owed()).toMatchObject([
-    { id: settlement.id, kind: 'tripCosts', amount },
-    { kind: 'perDiem', amount: 450_000 },
-  ]);
-});
+  { spent: [1_500_000, 900_000], amount: 400_000, left: undefined },
+  { spent: [1_800_000], amount: -200_000, left: undefined },
+  { spent: [1_250_000], amount: -450_000, left: 300_000 },
+])(
+  'an advance of two million is set against receipts of $spent and then the per diem',
+  async ({ spent, amount, left }) => {
+    const { manager, employee, trip, settle, owed, within } = await travelling();
+    await approve(manager, trip);
+    server.clock.set('2026-11-12');
+    const settlement = await settle(
+      spent.map((cost) => receipt(cost)),
+      450_000,
+    );
+    expect(await owed()).toBeUndefined();
+    await approve(manager, settlement);
+    expect(await owed()).toMatchObject([
+      { id: settlement.id, kind: 'tripCosts', amount },
+      { kind: 'perDiem', amount: 450_000 },
+    ]);
+    const advances = await within((scope) => advancesOwed(scope, [employee.id], '2026-11-30'));
+    expect(advances.get(employee.id)?.[0].remaining).toBe(left);
+  },
+);
 
 test('a claim needs a receipt, is paid once, and cannot be reversed afterwards', async () => {
   const { admin, manager, employee, owed, within } = await travelling();

@@ -1,3 +1,4 @@
+import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import { formatDate, formatPeriod, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import { z } from 'zod';
 import { area, byId, endsAfterStart, field, operation, pageOf, paging, refusal, saying, shown } from '../core';
@@ -13,6 +14,8 @@ export const Trip = z.object({
   from: shown.date,
   to: shown.date,
   advance: shown.rupiah,
+  /** What payroll has deducted of the advance. */
+  recovered: shown.rupiah,
   /** The one that is pending or approved. */
   settlement: Submitted.nullable(),
   canSettle: z.boolean(),
@@ -56,6 +59,14 @@ export const tripRefusals = {
       id: 'Dinas ini sudah punya penyelesaian biaya. Batalkan penyelesaian itu lebih dulu.',
       en: 'This trip already has a settlement. Cancel or reverse that first.',
     },
+    { status: 409 },
+  ),
+  recovered: refusal(
+    'trips.recovered',
+    ({ recovered }: { recovered: Rupiah }) => ({
+      id: `Uang mukanya sudah dipotong ${formatRupiah(recovered)} dari gaji. Untuk mengembalikannya, selesaikan biaya dinas ini.`,
+      en: `Payroll has deducted ${formatRupiah(recovered)} of its advance. To pay that back, settle the trip.`,
+    }),
     { status: 409 },
   ),
   paid: refusal(

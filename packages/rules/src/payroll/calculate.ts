@@ -4,15 +4,17 @@ import { noTaxTotals } from '../tax';
 import { errorsOf, warningsOf } from './checks';
 import { contextOf, paysSalary, type SlipContext } from './context';
 import type { PayslipInput } from './input';
+import { advanceLines } from './lines/advances';
 import { bpjsLines } from './lines/bpjs';
 import { withEntered } from './lines/entered';
 import { leavingLines } from './lines/leaving';
 import { loanLines } from './lines/loans';
 import { withNaturaLimits } from './lines/natura';
+import { deferredBy, withArrearsAndTax } from './lines/overpayments';
 import { overtimeLines } from './lines/overtime';
 import { recurringLines, salaryLines } from './lines/recurring';
 import { settlementLines } from './lines/settlements';
-import { taxTotalsOf, withTax } from './lines/tax';
+import { taxTotalsOf } from './lines/tax';
 import { thrLines } from './lines/thr';
 import { unpaidDayLines } from './lines/unpaid-days';
 import type { PayLine, Payslip } from './payslip';
@@ -31,9 +33,10 @@ export function calculatePayslip(input: PayslipInput, law: Law): Payslip {
 
 function calculate(slip: SlipContext): Payslip {
   const calculated = [...(paysSalary(slip) ? monthlyLines(slip) : settlementLines(slip)), ...thrLines(slip)];
-  const untaxed = [...withNaturaLimits(slip, withEntered(slip, calculated)), ...(slip.arrears ?? [])];
-  const { lines: taxed, taxTotals, filing, severanceFiling } = withTax(slip, untaxed);
-  const lines = inSlipOrder([...taxed, ...loanLines(slip, taxed)]);
+  const own = withNaturaLimits(slip, withEntered(slip, calculated));
+  const { lines: taxed, taxTotals, filing, severanceFiling } = withArrearsAndTax(slip, own);
+  const beforeLoans = [...taxed, ...advanceLines(slip, taxed)];
+  const lines = inSlipOrder([...beforeLoans, ...loanLines(slip, beforeLoans)]);
   const totals = totalsOf(slip, lines);
   const [errors, warnings] = [errorsOf(slip, totals), warningsOf(slip, lines)];
   return { lines, taxTotals, filing, severanceFiling, errors, warnings, ...totals };
@@ -52,10 +55,10 @@ function monthlyLines(slip: SlipContext): PayLine[] {
   ];
 }
 
-// A nil tax keeps its line, because people ask why nothing was withheld.
+// A nil tax keeps its line, because people ask why nothing was withheld. So does a debt that must wait.
 function inSlipOrder(lines: readonly PayLine[]): PayLine[] {
   return lines
-    .filter((line) => line.amount !== 0 || line.section === 'tax')
+    .filter((line) => line.amount !== 0 || line.section === 'tax' || deferredBy(line) > 0)
     .sort((a, b) => slipSections.indexOf(a.section) - slipSections.indexOf(b.section));
 }
 

@@ -4,9 +4,12 @@ import { overtimeBreaches } from '../overtime';
 import { severancePay } from '../severance';
 import { ceilingUse } from './ceiling';
 import { isEmployee, paysSalary, type SlipContext } from './context';
+import type { TripAdvance } from './input';
+import { advancesDue, isForTripAfterExit } from './lines/advances';
 import { isEntered } from './lines/entered';
 import { terminationOf } from './lines/leaving';
 import { loansDue, loansFallDue } from './lines/loans';
+import { deferredBy } from './lines/overpayments';
 import { payableOvertime } from './lines/overtime';
 import { daysWorked } from './lines/tax';
 import type { PayLine, SlipTotals } from './payslip';
@@ -37,13 +40,14 @@ function salaryErrors(slip: SlipContext, { taxableGross }: SlipTotals): PayslipE
 }
 
 export function warningsOf(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {
-  if (!isEmployee(slip)) return [];
-  if (!paysSalary(slip)) return [...ceilingWarnings(slip, lines), ...loanWarnings(slip, lines)];
+  const debts = [...overpaymentWarnings(lines), ...advanceWarnings(slip, lines), ...loanWarnings(slip, lines)];
+  if (!isEmployee(slip)) return debts;
+  if (!paysSalary(slip)) return [...ceilingWarnings(slip, lines), ...debts];
   return [
     ...lowWageWarnings(slip),
     ...overtimeBreaches(payableOvertime(slip), slip.employee.schedule.daysPerWeek, slip.law),
     ...ceilingWarnings(slip, lines),
-    ...loanWarnings(slip, lines),
+    ...debts,
   ];
 }
 
@@ -53,10 +57,30 @@ function lowWageWarnings(slip: SlipContext): PayslipWarning[] {
   return wageWarnings({ baseSalary: basePayOn(slip, date), wage: wageOn(slip, date), minimumWage }, date, slip.law);
 }
 
-// Only a loan has a ledger to carry the excess forward, so other deductions are left for the admin to spread.
+// A deduction that the admin sets has no balance to carry the excess forward, so it is theirs to spread.
 function ceilingWarnings(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {
   const { ceiling, used } = ceilingUse(slip, lines);
   return used > ceiling.amount ? [{ code: 'deductionsOverCeiling', deducted: used, ceiling: ceiling.amount }] : [];
+}
+
+function overpaymentWarnings(lines: readonly PayLine[]): PayslipWarning[] {
+  const unpaid = sumBy(lines, deferredBy);
+  return unpaid > 0 ? [{ code: 'overpaymentCut', unpaid }] : [];
+}
+
+function advanceWarnings(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {
+  const { advances, employee, month } = slip;
+  if (!advances) return [];
+  const owedFor = (some: readonly TripAdvance[]) => sumBy(some, ({ remaining }) => remaining);
+  const taken = totalWhere(lines, ({ working }) => working.kind === 'advance');
+  const unproven = totalWhere(lines, ({ working }) => working.kind === 'advance' && working.accountedFor === null);
+  const hasLeft = employee.lastDay !== null && employee.lastDay <= month.to;
+  const warnings = [
+    { code: 'advanceUnsettled', unpaid: unproven },
+    { code: hasLeft ? 'leavesWithAdvance' : 'advanceCut', unpaid: owedFor(advancesDue(slip)) - taken },
+    { code: 'tripAfterExit', unpaid: owedFor(advances.filter((advance) => isForTripAfterExit(slip, advance))) },
+  ] as const;
+  return warnings.filter(({ unpaid }) => unpaid > 0);
 }
 
 function loanWarnings(slip: SlipContext, lines: readonly PayLine[]): PayslipWarning[] {

@@ -1,7 +1,7 @@
 import { explainBpjs } from '../bpjs';
 import { explainInstalment, explainPkwtCompensation, explainProration } from '../employment';
 import { groupBy, unique } from '../lists';
-import { formatDecimal, formatRate, formatRupiah, HUNDRED_PERCENT } from '../money';
+import { formatDecimal, formatRate, formatRupiah, HUNDRED_PERCENT, type Rupiah } from '../money';
 import { explainOvertime } from '../overtime';
 import { explainLeavePayout, explainPensionOffset, explainServiceScale, explainUangPisah } from '../severance';
 import { explainTax } from '../tax';
@@ -10,7 +10,7 @@ import { explainThr } from '../thr';
 import { dayOf, formatDate, formatPeriod, periodOf, periodsBetween, type Period } from '../time';
 import type { PayLine, Working } from './payslip';
 import { isStandardComponent, standardComponents, type ComponentId } from './standard-components';
-import type { ArrearsWorking, NaturaWorking, PerDayWorking, UnpaidDays } from './workings';
+import type { AdvanceWorking, ArrearsWorking, NaturaWorking, PerDayWorking, UnpaidDays } from './workings';
 
 /** `ownName` is the name of a component that the company made itself. */
 export function nameOfComponent(id: ComponentId, ownName = ''): Phrase {
@@ -78,6 +78,8 @@ export function explainWorking(working: Working): Phrase[] {
       return explainOvertime(working);
     case 'settlement':
       return [joinWordings([{ id: 'Sesuai pengajuan yang disetujui', en: 'As approved' }, working.description])];
+    case 'advance':
+      return explainAdvance(working);
     case 'entered':
       return [joinWordings([{ id: 'Diisi oleh admin penggajian', en: 'Entered by the payroll admin' }, working.note])];
     case 'natura':
@@ -127,6 +129,32 @@ function explainUnpaidDays({ dates, half, monthly, daysInMonth, unpaidRate }: Un
   return [joinWordings([days, share, dayPay], ' × '), joinWordings(dates.map(formatDate), ', ')];
 }
 
+function explainAdvance({ destination, advance, accountedFor, recovered, remaining, room }: AdvanceWorking): Phrase[] {
+  const [given, proven, taken] = [advance, accountedFor ?? 0, recovered].map((amount) => formatRupiah(amount));
+  const unsettled = {
+    id: `Uang muka ${given} untuk dinas ke ${destination} belum dipertanggungjawabkan.`,
+    en: `The advance of ${given} for the trip to ${destination} has not been accounted for.`,
+  };
+  const settled = {
+    id: `Uang muka untuk dinas ke ${destination} ${given}, dan biaya yang disetujui ${proven}.`,
+    en: `The advance for the trip to ${destination} was ${given}, and its approved costs are ${proven}.`,
+  };
+  const before = { id: `Slip sebelumnya sudah memotong ${taken}.`, en: `Earlier payslips deducted ${taken}.` };
+  return [
+    accountedFor === null ? unsettled : settled,
+    ...(recovered > 0 ? [before] : []),
+    ...explainLeftOver(remaining - room),
+  ];
+}
+
+function explainLeftOver(amount: Rupiah): Phrase[] {
+  const leftOver = {
+    id: `${formatRupiah(amount)} tidak dipotong karena batas potongan upah, dan tetap terutang.`,
+    en: `${formatRupiah(amount)} did not fit under the ceiling on deductions, and stays owed.`,
+  };
+  return amount > 0 ? [leftOver] : [];
+}
+
 function explainNatura(working: NaturaWorking): Phrase[] {
   const [value, taxable] = [formatRupiah(working.value), formatRupiah(working.taxable)];
   return [
@@ -137,11 +165,12 @@ function explainNatura(working: NaturaWorking): Phrase[] {
   ];
 }
 
-function explainArrears({ period, owed, paid, causes }: ArrearsWorking<Working>): Phrase[] {
+function explainArrears({ period, owed, paid, deferred = 0, causes }: ArrearsWorking<Working>): Phrase[] {
   const [month, now, before] = [formatPeriod(period), formatRupiah(owed), formatRupiah(paid)];
   const difference = {
     id: `Setelah dihitung ulang, jumlah untuk ${month.id} menjadi ${now}; sebelumnya ${before}.`,
     en: `Recalculated, the amount for ${month.en} is ${now}; it was ${before}.`,
   };
-  return [difference, ...causes.filter(({ kind }) => kind !== 'wholeMonth').flatMap(explainWorking)];
+  const reasons = causes.filter(({ kind }) => kind !== 'wholeMonth').flatMap(explainWorking);
+  return [difference, ...reasons, ...explainLeftOver(deferred)];
 }

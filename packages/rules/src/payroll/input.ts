@@ -10,6 +10,7 @@ import type { BpjsProgramme, LeavingReason, RiskClass } from '../worker';
 import type { PayComponent } from './components';
 import type { PayLine } from './payslip';
 import type { ComponentId } from './standard-components';
+import type { AdvanceBalance } from './workings';
 
 /** Everything that one payslip depends on. Leave out what does not apply. */
 export interface PayslipInput {
@@ -21,13 +22,15 @@ export interface PayslipInput {
   /** The grid and one-off inputs, at most one for each component. */
   entered?: readonly EnteredAmount[];
   settlements?: readonly Settlement[];
+  /** Oldest first. Give one that has no approved settlement only for a leaver. */
+  advances?: readonly TripAdvance[];
   /** From `arrearsBetween`. */
   arrears?: readonly PayLine[];
   /** Needed in a THR run. Give it in a regular run to add THR to a leaver's last pay. */
   thr?: ThrFacts | null;
 
   // Read in a regular run only.
-  /** Left out in manual mode, where nothing is gathered and the salary is paid in full. */
+  /** Left out in manual mode, where the salary is paid in full. */
   attendance?: GatheredAttendance | null;
   /** Those that are not paused, oldest first. A correction reads them too, and is given only a leaver's, all due. */
   loans?: readonly LoanBalance[];
@@ -122,10 +125,17 @@ export interface Settlement {
   /** The trip or claim. It comes back as the line's `refId`. */
   id: string;
   kind: 'tripCosts' | 'perDiem' | 'claim';
-  /** Negative when the employee owes it, as with an unspent advance. */
+  /** Negative for the part of an advance that paid the same trip's per diem. */
   amount: Rupiah;
   /** The destination or purpose, as the employee wrote it. */
   description: string;
+}
+
+export interface TripAdvance extends AdvanceBalance {
+  /** The approved settlement, or else the trip. It comes back as the line's `refId`. */
+  id: string;
+  /** The trip's first day. */
+  from: LocalDate;
 }
 
 export interface LoanBalance extends Repayment {

@@ -10,6 +10,7 @@ import type { TaxLine } from './components';
 import type { PayslipError, PayslipWarning } from './problems';
 import type { ComponentId } from './standard-components';
 import type {
+  AdvanceWorking,
   ArrearsWorking,
   EnteredWorking,
   NaturaWorking,
@@ -26,6 +27,7 @@ export type Working =
   | UnpaidDaysWorking
   | OvertimeWorking
   | SettlementWorking
+  | AdvanceWorking
   | EnteredWorking
   | NaturaWorking
   | ArrearsWorking<Working>

@@ -25,7 +25,8 @@ export type PayslipWarning =
   | WageWarning
   | OvertimeBreach
   | { code: 'deductionsOverCeiling'; deducted: Rupiah; ceiling: Rupiah }
-  | { code: 'instalmentCut' | 'leavesWithLoan' | 'leavesWithAdvance'; unpaid: Rupiah }
+  | { code: 'instalmentCut' | 'leavesWithLoan' | 'overpaymentCut'; unpaid: Rupiah }
+  | { code: 'advanceUnsettled' | 'advanceCut' | 'leavesWithAdvance' | 'tripAfterExit'; unpaid: Rupiah }
   | { code: 'noBankAccount' }
   | { code: 'pendingRequests' | 'unreviewedClocks' | 'neverClocked' | 'daysToCome'; count: number }
   | { code: 'unpaidMonths' | 'paidLate'; periods: Period[] }
@@ -149,10 +150,30 @@ export function describeWarning(warning: PayslipWarning): Phrase {
         id: `Pinjaman masih tersisa ${formatRupiah(warning.unpaid)} setelah gaji terakhir.`,
         en: `${formatRupiah(warning.unpaid)} of loans is still owed after the last pay.`,
       };
+    case 'overpaymentCut':
+      return {
+        id: `Kelebihan bayar ${formatRupiah(warning.unpaid)} belum dipotong karena batas potongan upah, dan dipotong dari gaji berikutnya.`,
+        en: `${formatRupiah(warning.unpaid)} of overpaid wages did not fit under the ceiling on deductions, and comes out of later pay.`,
+      };
+    case 'advanceUnsettled':
+      return {
+        id: `Uang muka dinas ${formatRupiah(warning.unpaid)} dipotong karena belum dipertanggungjawabkan. Jika ada kuitansinya, selesaikan biaya dinas itu sebelum mengunci.`,
+        en: `${formatRupiah(warning.unpaid)} of trip advances is deducted, as it is not accounted for. If there are receipts, settle the trip before the lock.`,
+      };
+    case 'advanceCut':
+      return {
+        id: `Sisa uang muka dinas ${formatRupiah(warning.unpaid)} belum dipotong karena batas potongan upah, dan dipotong dari gaji berikutnya.`,
+        en: `${formatRupiah(warning.unpaid)} of trip advances did not fit under the ceiling on deductions, and comes out of later pay.`,
+      };
     case 'leavesWithAdvance':
       return {
-        id: `Uang muka dinas ${formatRupiah(warning.unpaid)} belum dipertanggungjawabkan. Selesaikan sebelum mengunci, agar sisanya dipotong dari gaji terakhir.`,
-        en: `${formatRupiah(warning.unpaid)} of trip advances is not accounted for. Settle it before the lock, and what is left comes out of the last pay.`,
+        id: `Uang muka dinas masih tersisa ${formatRupiah(warning.unpaid)} setelah gaji terakhir.`,
+        en: `${formatRupiah(warning.unpaid)} of trip advances is still owed after the last pay.`,
+      };
+    case 'tripAfterExit':
+      return {
+        id: `Uang muka ${formatRupiah(warning.unpaid)} tidak dipotong karena dinasnya baru mulai setelah hari terakhir. Jika sudah diserahkan, isi sebagai potongan.`,
+        en: `An advance of ${formatRupiah(warning.unpaid)} is not deducted, as its trip starts after the last day. If it was handed over, enter it as a deduction.`,
       };
     case 'paidLate': {
       const months = listMonths(warning.periods);

@@ -32,6 +32,24 @@ export interface SettlementWorking {
   description: string;
 }
 
+export interface AdvanceBalance {
+  destination: string;
+  advance: Rupiah;
+  /** The receipts and per diem of the approved settlement. Null without one. */
+  accountedFor: Rupiah | null;
+  /** What earlier payslips have deducted. */
+  recovered: Rupiah;
+  /** Negative when receipts came in after the advance was deducted. */
+  remaining: Rupiah;
+}
+
+export interface AdvanceWorking extends AdvanceBalance {
+  kind: 'advance';
+  /** What the ceiling left for it. */
+  room: Rupiah;
+  source: string;
+}
+
 export interface EnteredWorking {
   kind: 'entered';
   note?: string;
@@ -53,6 +71,8 @@ export interface ArrearsWorking<Cause> {
   paid: Rupiah;
   /** The days attended that the difference pays for, or takes back. */
   days?: number;
+  /** The part of an overpayment that the ceiling leaves for later payslips. */
+  deferred?: Rupiah;
   /** How `owed` comes about. */
   causes: Cause[];
 }

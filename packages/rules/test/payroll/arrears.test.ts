@@ -54,3 +54,31 @@ test('a correction run on a closed December pays the difference and settles the 
     net: 850_000,
   });
 });
+
+test('overpaid wages are taken back within half of each payment, until all is back (PP 36/2021 Pasal 63, 65)', () => {
+  const salary = 12_000_000;
+  const overpaid = payslip({ period: '2026-10', salary: 20_000_000 });
+  const owedAfter = (later) => arrearsBetween(lock('2026-10', overpaid, later), payslip({ period: '2026-10', salary }));
+
+  // What is left, 6,022,585, bears 0.75%: 45,169. Half of 12,000,000 less that tax is 5,977,415.
+  const november = payslip({ salary, arrears: owedAfter([]) });
+  expect(november).toMatchObject({
+    gross: salary - 5_977_415,
+    pph21: 45_169,
+    warnings: [{ code: 'overpaymentCut', unpaid: 2_022_585 }],
+  });
+  const january = payslip({ period: '2027-01', salary, arrears: owedAfter(november.lines) });
+  expect(january).toMatchObject({ gross: salary - 2_022_585, warnings: [] });
+  expect(owedAfter([...november.lines, ...january.lines])).toEqual([]);
+});
+
+test('absence that turns out to be unpaid leave is no overpayment, so the instalment is not cut', () => {
+  const dates = ['2026-10-05', '2026-10-06', '2026-10-07', '2026-10-08', '2026-10-09'];
+  const october = (attendance) => payslip({ period: '2026-10', salary: 5_000_000, attendance });
+  const arrears = arrearsBetween(
+    lock('2026-10', october({ absentDates: dates })),
+    october({ leave: [{ from: dates[0], to: dates[4], pay: 'unpaid' }] }),
+  );
+  const loans = [{ id: 'loan', instalment: 2_500_000, remaining: 9_000_000 }];
+  expect(payslip({ salary: 5_000_000, arrears, loans })).toMatchObject({ net: 2_500_000, warnings: [] });
+});

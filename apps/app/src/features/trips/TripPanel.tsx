@@ -11,9 +11,14 @@ export function TripPanel({ requestId: id }: { requestId: string }) {
   const [isSettling, setSettling] = useState(false);
   return (
     <Loaded query={useRead(api.trips.get, { id })}>
-      {({ advance, settlement, canSettle, ...trip }) => (
+      {({ advance, recovered, settlement, canSettle, ...trip }) => (
         <>
-          <Facts facts={[[text.advance, advance > 0 ? formatRupiah(advance) : commonText.none]]} />
+          <Facts
+            facts={[
+              [text.advance, advance > 0 ? formatRupiah(advance) : commonText.none],
+              recovered > 0 && [text.recovered, formatRupiah(recovered)],
+            ]}
+          />
           {settlement && (
             <ListRow
               icon={subjectIcons.claim}

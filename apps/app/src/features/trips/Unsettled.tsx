@@ -28,7 +28,7 @@ const columns: Column<UnsettledTrip>[] = [
   ...personColumns<UnsettledTrip>(({ employee }) => employee),
   { title: text.destination, value: ({ destination }) => destination },
   { title: text.dates, value: formatDateRange },
-  { title: text.advance, value: ({ advance }) => advance, kind: 'money', onPhone: 'aside' },
+  { title: text.outstanding, value: ({ advance, recovered }) => advance - recovered, kind: 'money', onPhone: 'aside' },
 ];
 
 export function UnsettledList() {

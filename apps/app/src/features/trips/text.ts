@@ -7,6 +7,8 @@ export const text = {
   purpose: { id: 'Keperluan', en: 'Purpose' },
   dates: { id: 'Tanggal', en: 'Dates' },
   advance: { id: 'Uang muka', en: 'Advance' },
+  recovered: { id: 'Sudah dipotong dari gaji', en: 'Deducted from pay so far' },
+  outstanding: { id: 'Sisa uang muka', en: 'Outstanding' },
   advanceOf: (advance: Rupiah) => ({
     id: `Uang muka ${formatRupiah(advance)}`,
     en: `Advance of ${formatRupiah(advance)}`,

@@ -18,7 +18,7 @@ import { standardSet } from './standard-set';
 
 type Details = Partial<OwnComponent>;
 
-function auditComponent(scope: Scope, before: Details | null, after: Details): void {
+export function auditComponent(scope: Scope, before: Details | null, after: Details): void {
   const changes = changesBetween(before, after, {
     ...labels,
     kind: { label: labels.kind, show: (kind) => componentKindLabels[kind] },

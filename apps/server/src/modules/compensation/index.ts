@@ -6,6 +6,7 @@ import { componentHandlers } from './components';
 import { earlierEmployerHandlers } from './earlier-employers';
 import { openingHandlers } from './opening';
 import { settingsHandlers } from './settings';
+import { carryPay } from './transfers';
 
 export { auditPay, setRecurringAmounts, type NewAmount } from './amounts';
 export { setEarlierEmployer } from './earlier-employers';
@@ -23,5 +24,5 @@ export const compensationModule = defineModule(
     ...openingHandlers,
     ...earlierEmployerHandlers,
   },
-  { constraints: { pay_components_name_key: componentRefusals.nameTaken } },
+  { listeners: [carryPay], constraints: { pay_components_name_key: componentRefusals.nameTaken } },
 );

@@ -3,12 +3,12 @@ import type { PayLine } from '@cloud-hr/rules/payroll';
 import { sql } from 'kysely';
 import { recordLeavePayouts } from '#modules/leave';
 import { recordInstalments } from '#modules/loans';
-import { markSettlementsPaid } from '#modules/trips';
+import { markSettlementsPaid, recordRecoveries } from '#modules/trips';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import type { Run } from './tables';
 
-/** Tells the loan, claim and leave accounts what the run has settled. */
+/** Tells the loan, claim, advance and leave accounts what the run has settled. */
 export async function postToAccounts(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {
   if (employeeIds.length === 0) return;
   const { rows } = await sql<{ employeeId: string; line: PayLine }>`
@@ -18,19 +18,25 @@ export async function postToAccounts(scope: Scope, run: Run, employeeIds: readon
   const instalments = rows.flatMap(({ line: { refId, componentId, amount } }) =>
     refId && componentId === 'loan' ? [{ loanId: refId, amount }] : [],
   );
-  const claimIds = rows.flatMap(({ line: { refId, componentId } }) => (refId && componentId !== 'loan' ? [refId] : []));
+  const requestIds = rows.flatMap(({ line: { refId, componentId } }) =>
+    refId && componentId !== 'loan' ? [refId] : [],
+  );
+  const recoveries = rows.flatMap(({ line: { refId, working, amount } }) =>
+    refId && working.kind === 'advance' ? [{ id: refId, amount }] : [],
+  );
   const payouts = rows.flatMap(({ employeeId, line: { working } }) =>
     (working.kind === 'arrears' ? working.causes : [working]).flatMap((cause) =>
       cause.kind === 'leavePayout' ? [{ employeeId, days: cause.days }] : [],
     ),
   );
   await recordInstalments(scope, run, instalments);
-  await markSettlementsPaid(scope, claimIds, run.period);
-  // Until it was marked just now, a claim could still be reversed.
+  await markSettlementsPaid(scope, requestIds, run.period);
+  await recordRecoveries(scope, recoveries);
+  // Until it was marked just now, a claim or a trip could still be reversed.
   const reversed = scope.db
     .selectFrom('requests')
     .select('id')
-    .where(isAnyOf('id', claimIds))
+    .where(isAnyOf('id', requestIds))
     .where('status', '<>', 'approved');
   if (await reversed.executeTakeFirst()) throw refusals.collided();
   await recordLeavePayouts(scope, payouts);

@@ -1,7 +1,6 @@
 import { unique } from '@cloud-hr/rules/lists';
 import { paidEveryMonth } from '@cloud-hr/rules/payroll';
-import { FOREVER } from '@cloud-hr/rules/time';
-import { settlementsOwed } from '#modules/trips';
+import { findClaimants } from '#modules/trips';
 import type { Scope } from '#pipeline';
 import { findMissedMonths } from './gathering/missed-months';
 import { clearDrift, readRechecks } from './gathering/rechecks';
@@ -26,5 +25,5 @@ export async function findLeaversOwed(scope: Scope, ofRun: RunTerms): Promise<st
   const unpaid = missed
     .filter(({ treatment }) => paidEveryMonth.includes(treatment))
     .map(({ employeeId }) => employeeId);
-  return unique([...changed, ...unpaid, ...(await settlementsOwed(scope, ids, FOREVER)).keys()]);
+  return unique([...changed, ...unpaid, ...(await findClaimants(scope, ids))]);
 }

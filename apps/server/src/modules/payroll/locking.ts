@@ -39,6 +39,9 @@ async function checkLockable(scope: Scope, run: Run): Promise<void> {
   );
 }
 
+const leavesCorrectionsOpen = sql<boolean>`
+  warnings @> '[{"code": "recheckIncomplete"}]' or warnings @> '[{"code": "overpaymentCut"}]'`;
+
 /** Works the whole run out again and refuses if any payslip differs. So no change is missed, and no other counts. */
 async function verify(scope: Scope, run: Run) {
   await checkLockable(scope, run);
@@ -47,13 +50,13 @@ async function verify(scope: Scope, run: Run) {
   await scope.db.deleteFrom('payslipDrift').where('runId', '=', run.id).execute();
   const slips = await scope.db
     .selectFrom('payslips')
-    .select(['employeeId', 'digest', sql<boolean>`warnings @> '[{"code": "recheckIncomplete"}]'`.as('isIncomplete')])
+    .select(['employeeId', 'digest', leavesCorrectionsOpen.as('isIncomplete')])
     .where('runId', '=', run.id)
     .execute();
 
   const unmatched = new Map(slips.map(({ employeeId, digest }) => [employeeId, digest]));
   const incomplete = new Set(slips.filter((slip) => slip.isIncomplete).map(({ employeeId }) => employeeId));
-  const found = { settledDrift: [] as Drift, withDaysToCome: [] as string[], withAccounts: [] as string[] };
+  const found = { settledDrift: [] as Drift, toLookAtAgain: [] as string[], withAccounts: [] as string[] };
   await forEachBatch(await findPayees(scope, terms), async (batch) => {
     const { orders, drift } = await gatherOrders(asCalculated(scope, run), terms, batch);
     const task = { companyId: scope.companyId, runId: run.id, orders, law: terms.law, withRows: false };
@@ -63,8 +66,8 @@ async function verify(scope: Scope, run: Run) {
     }
     found.settledDrift = found.settledDrift.concat(drift.filter(({ employeeId }) => !incomplete.has(employeeId)));
     for (const { employeeId, hasDaysToCome, input } of orders) {
-      if (hasDaysToCome) found.withDaysToCome.push(employeeId);
-      if (input.loans ?? input.settlements ?? input.leaving) found.withAccounts.push(employeeId);
+      if (hasDaysToCome || incomplete.has(employeeId)) found.toLookAtAgain.push(employeeId);
+      if (input.loans ?? input.settlements ?? input.advances ?? input.leaving) found.withAccounts.push(employeeId);
     }
   });
   if (unmatched.size > 0) throw payrollRefusals.previewOutdated(await nameSome(scope, [...unmatched.keys()]));
@@ -87,7 +90,7 @@ function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promis
 
 async function lockRun(scope: Scope, run: Run): Promise<void> {
   const { db, actor, now } = scope;
-  const { terms, paid, settledDrift, withDaysToCome, withAccounts } = await verify(scope, run);
+  const { terms, paid, settledDrift, toLookAtAgain, withAccounts } = await verify(scope, run);
   const { last } = await findOne(
     db.selectFrom('payrollRuns').select(sql<number>`coalesce(max(lock_order), 0)`.as('last')),
   );
@@ -101,11 +104,11 @@ async function lockRun(scope: Scope, run: Run): Promise<void> {
     provisional: json(await findProvisional(scope, terms)),
   });
   await clearDrift(scope, settledDrift);
-  // An absence leaves no row to notice, so days that were still to come are always looked at again.
+  // Neither an absence on a day still to come nor a debt left for later changes a row that could be noticed.
   await insertMany(
     db,
     'payslipDrift',
-    withDaysToCome.map((employeeId) => ({ runId: run.id, employeeId, drift: 1 })),
+    toLookAtAgain.map((employeeId) => ({ runId: run.id, employeeId, drift: 1 })),
   );
   await rememberFigures(scope, terms);
   await postToAccounts(scope, run, withAccounts);

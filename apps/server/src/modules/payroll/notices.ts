@@ -29,8 +29,8 @@ const text = {
     en: `Pay or a claim is unsettled for people who have left: ${names.en}. Make a correction for the month they left, then for any later month that still differs.`,
   }),
   arrivalsShort: (names: Phrase) => ({
-    id: `Tunjangan dan potongan tidak ikut pindah dari perusahaan asal. Periksa dan isi untuk: ${names.id}.`,
-    en: `Allowances and deductions do not follow a transfer. Check and set them for: ${names.en}.`,
+    id: `Tunjangan atau potongannya lebih sedikit daripada di perusahaan asal: ${names.id}. Potongan hanya ikut pindah jika di sini ada yang bernama sama.`,
+    en: `Fewer allowances or deductions than at their earlier company: ${names.en}. A deduction follows a transfer only if one here has the same name.`,
   }),
   provisional: (titles: Phrase) => ({
     id: `Memakai angka sementara: ${titles.id}. Selisihnya diselesaikan setelah angka resminya diisi.`,

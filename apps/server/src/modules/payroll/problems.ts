@@ -28,6 +28,10 @@ export const problemTitles: Record<Problem['code'], Phrase> = {
   deductionsOverCeiling: { id: 'Potongan melebihi batas', en: 'Deductions over the ceiling' },
   instalmentCut: { id: 'Cicilan tidak terpotong penuh', en: 'Instalment cut' },
   leavesWithLoan: { id: 'Keluar dengan sisa pinjaman', en: 'Leaves with a loan' },
+  overpaymentCut: { id: 'Kelebihan bayar dipotong bertahap', en: 'Overpayment taken back in parts' },
+  advanceUnsettled: { id: 'Uang muka dipotong tanpa kuitansi', en: 'Advance deducted without receipts' },
+  advanceCut: { id: 'Uang muka dipotong bertahap', en: 'Advance taken back in parts' },
+  tripAfterExit: { id: 'Dinas setelah hari terakhir', en: 'Trip after the last day' },
   leavesWithAdvance: { id: 'Keluar dengan sisa uang muka', en: 'Leaves with an advance' },
   noBankAccount: { id: 'Tanpa rekening bank', en: 'No bank account' },
   pendingRequests: { id: 'Pengajuan belum diputuskan', en: 'Pending requests' },
@@ -59,8 +63,10 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
       return `/payroll?new=regular&employeeId=${employeeId}&period=${problem.periods[0]}`;
     case 'backPayIncomplete':
       return `/payroll?new=regular&employeeId=${employeeId}&period=${problem.period}`;
+    case 'advanceUnsettled':
     case 'leavesWithAdvance':
-      return '/approvals?tab=advances';
+    case 'tripAfterExit':
+      return `/approvals?tab=all&employeeId=${employeeId}`;
     case 'missingThrHoliday':
       return `/employees/${employeeId}?tab=personal`;
     case 'underMinimumWage':

@@ -61,9 +61,8 @@ export function arrearsOf(rechecks: readonly Recheck[], law: Law) {
 export function payslipFor(order: SlipOrder, law: Law): { slip: Payslip; arrears: PayLine[]; failure?: unknown } {
   try {
     const [missed, corrections] = [arrearsOf(order.missed, law), arrearsOf(order.rechecks, law)];
-    const arrears = [...missed.lines, ...corrections.lines];
     // A missed month counts as paid from here on, so it can be neither waived nor left incomplete.
-    const paid = order.waivesArrears ? missed.lines : arrears;
+    const paid = order.waivesArrears ? missed.lines : [...missed.lines, ...corrections.lines];
     const slip = calculatePayslip(paid.length === 0 ? order.input : { ...order.input, arrears: paid }, law);
     slip.errors.push(
       ...order.errors,
@@ -73,7 +72,8 @@ export function payslipFor(order: SlipOrder, law: Law): { slip: Payslip; arrears
     if (missed.lines.length > 0)
       slip.warnings.push({ code: 'paidLate', periods: order.missed.map(({ locked }) => locked.period) });
     if (slip.net > 0 && !order.payee.bankAccount) slip.warnings.push({ code: 'noBankAccount' });
-    return { slip, arrears };
+    const settled = slip.lines.filter(({ working }) => working.kind === 'arrears');
+    return { slip, arrears: order.waivesArrears ? [...settled, ...corrections.lines] : settled };
   } catch (failure) {
     return { slip: stoppedPayslip({ code: 'failed' }), arrears: [], failure };
   }

@@ -3,7 +3,8 @@ import { defineModule } from '#pipeline';
 import { claimHandlers, keepPaidClaims } from './claims';
 import { keepSettledTrips, tripHandlers } from './trips';
 
-export { approvedTrips, markSettlementsPaid, openAdvances, settlementsOwed } from './readers';
+export { advancesOwed, findClaimants, recordRecoveries } from './advances';
+export { approvedTrips, markSettlementsPaid, settlementsOwed } from './readers';
 
 export const tripsModule = defineModule(
   trips,

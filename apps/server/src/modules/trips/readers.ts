@@ -1,8 +1,6 @@
-import { groupBy, sumBy } from '@cloud-hr/rules/lists';
-import type { Rupiah } from '@cloud-hr/rules/money';
+import { groupBy } from '@cloud-hr/rules/lists';
 import type { Settlement } from '@cloud-hr/rules/payroll';
 import type { DateRange, LocalDate, Period } from '@cloud-hr/rules/time';
-import { sql } from 'kysely';
 import { requestsOf } from '#modules/requests';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
@@ -17,17 +15,21 @@ export async function approvedTrips(
   return groupBy(trips, ({ employeeId }) => employeeId);
 }
 
-/** What approved claims and trip settlements leave owing, either way, for costs up to a date that no locked run has paid. */
+/**
+ * The approved claims and trip settlements that no locked run has paid: those for costs up to a date, and all of a
+ * leaver's. An advance is set against them, and whatever is left of it is in `advancesOwed`.
+ */
 export async function settlementsOwed(
   scope: Scope,
   employeeIds: readonly string[] | null,
   through: LocalDate,
+  leaverIds: readonly string[] = [],
 ): Promise<Map<string, Settlement[]>> {
   const claims = await requestsOf(scope, { subject: 'claim', statuses: ['approved'], employeeIds })
     .innerJoin('claims', 'claims.requestId', 'requests.id')
     .select(['tripId', 'description', 'spent', 'perDiem', 'advance'])
     .where('paidPeriod', 'is', null)
-    .where('toDate', '<=', through)
+    .where(({ eb, or }) => or([eb('toDate', '<=', through), isAnyOf('employeeId', leaverIds)]))
     .orderBy('sequence')
     .execute();
   const settlements = claims.flatMap(({ requestId: id, employeeId, tripId, description, spent, perDiem, advance }) => [
@@ -36,7 +38,7 @@ export async function settlementsOwed(
       employeeId,
       description,
       kind: tripId ? ('tripCosts' as const) : ('claim' as const),
-      amount: spent - advance,
+      amount: Math.max(spent - advance, -perDiem),
     },
     { id, employeeId, description, kind: 'perDiem' as const, amount: perDiem },
   ]);
@@ -44,20 +46,6 @@ export async function settlementsOwed(
     settlements.filter(({ amount }) => amount !== 0),
     ({ employeeId }) => employeeId,
   );
-}
-
-/** What each person was advanced for trips that have no approved settlement. */
-export async function openAdvances(scope: Scope, employeeIds: readonly string[]): Promise<Map<string, Rupiah>> {
-  const trips = await requestsOf(scope, { subject: 'trip', statuses: ['approved'], employeeIds })
-    .innerJoin('trips', 'trips.requestId', 'requests.id')
-    .select('advance')
-    .where(
-      sql<boolean>`not exists (select from claims join requests claim on claim.id = claims.request_id
-        where trip_id = requests.id and claim.status = 'approved')`,
-    )
-    .execute();
-  const byPerson = [...groupBy(trips, ({ employeeId }) => employeeId)];
-  return new Map(byPerson.map(([id, own]) => [id, sumBy(own, ({ advance }) => advance)]));
 }
 
 /** Call when a run is locked, with the ids of the settlements that it paid. They can then no longer be reversed. */

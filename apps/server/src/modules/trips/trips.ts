@@ -17,7 +17,7 @@ import { isAnyOf } from '#platform/database';
 export function tripsOf(scope: Scope, employeeId: string | null, statuses: readonly RequestStatus[] = requestStatuses) {
   return requestsOf(scope, { subject: 'trip', statuses, employeeIds: employeeId ? [employeeId] : null })
     .innerJoin('trips', 'trips.requestId', 'requests.id')
-    .select(['requests.id', 'destination', 'advance']);
+    .select(['requests.id', 'destination', 'advance', 'recovered']);
 }
 
 const standingSettlements = ({ db }: Scope) =>
@@ -66,7 +66,7 @@ export const tripHandlers = implement(trips, {
   async listUnsettled(scope, { employeeId, ...paging }) {
     const unsettled = tripsOf(scope, employeeId ?? null, ['approved'])
       .where(visibleTo(scope, 'job', 'requests.employeeId'))
-      .where('advance', '>', 0)
+      .whereRef('advance', '>', 'recovered')
       .where('fromDate', '<=', scope.today)
       .where('requests.id', 'not in', standingSettlements(scope).select('tripId'));
     const page = await findPage(unsettled.orderBy('sequence'), paging);
@@ -78,4 +78,6 @@ export const keepSettledTrips = requestClosed.listen(async (scope, { id, subject
   if (subject !== 'trip' || outcome !== 'reversed' || !employeeId) return;
   await takeApplicantsTurn(scope, employeeId);
   if (await settlementOf(scope, id)) throw tripRefusals.settled();
+  const trip = await findOne(scope.db.selectFrom('trips').select('recovered').where('requestId', '=', id).forUpdate());
+  if (trip.recovered > 0) throw tripRefusals.recovered(trip);
 });

@@ -71,8 +71,8 @@ export const text = {
   headOffice: { id: 'Di kantor pusat', en: 'At the head office' },
   numberHint: { id: 'Kosongkan untuk memakai nomor berikutnya.', en: 'Leave it empty to take the next number.' },
   transferEffect: {
-    id: 'Masa kerja di sini berakhir sehari sebelumnya. Akses masuk, data pribadi, dokumen, masa kerja, saldo cuti, dan pinjaman ikut pindah.',
-    en: 'The employment here ends the day before. Sign-in, personal data, documents, service date, leave and loans go along.',
+    id: 'Masa kerja di sini berakhir sehari sebelumnya. Akses masuk, data pribadi, dokumen, masa kerja, tunjangan, saldo cuti, dan pinjaman ikut pindah.',
+    en: 'The employment here ends the day before. Sign-in, personal data, documents, service date, allowances, leave and loans go along.',
   },
   rehireEffect: {
     id: 'Ini membuka masa kerja baru dengan akses masuk, data pribadi, dan dokumen yang sama.',

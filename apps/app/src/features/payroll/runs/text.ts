@@ -35,8 +35,8 @@ export const text = {
       en: 'Gathers attendance, leave, overtime, claims and loans.',
     },
     manual: {
-      id: 'Gaji dibayar penuh dan sisanya Anda isi di tabel. BPJS dan pajak tetap dihitung, tetapi cicilan pinjaman bulanan tidak dipotong.',
-      en: 'Pays salary in full, and you enter the rest in a grid. BPJS and tax are still calculated, but no monthly loan instalment is taken.',
+      id: 'Gaji dibayar penuh; lembur, ketidakhadiran, dan tunjangan harian Anda isi di tabel. BPJS, pajak, pinjaman, dan klaim tetap dihitung.',
+      en: 'Pays salary in full, and you enter overtime, absence and daily pay in a grid. BPJS, tax, loans and claims are still calculated.',
     },
   },
   holiday: { id: 'Hari raya', en: 'Holiday' },

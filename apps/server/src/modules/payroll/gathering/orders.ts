@@ -100,8 +100,6 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
       latest: latest?.period ?? null,
       company: terms.lockedMonths,
     });
-    const advance = advances?.get(id);
-    if (advance) months.warnings.push({ code: 'leavesWithAdvance', unpaid: advance });
     const thrYear = yearOf(thrHolidayOf(terms, person) ?? run.period);
     return {
       employeeId: id,
@@ -109,6 +107,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
         tax: taxFactsOf(terms, payable, recipient),
         loans: loans?.get(id),
         settlements: settlements?.get(id),
+        advances: advances?.get(id),
       }),
       rechecks: rechecks.get(id) ?? [],
       missed: [],

@@ -1,7 +1,6 @@
 import { employeeIdsOf, idsOf } from '@cloud-hr/rules/lists';
-import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { settlementsOwed } from '#modules/trips';
+import { findClaimants } from '#modules/trips';
 import type { Scope } from '#pipeline';
 import { findMissedMonths } from './missed-months';
 import { findPopulation } from './population';
@@ -21,8 +20,8 @@ async function findCorrected(scope: Scope, terms: RunTerms, people: Awaited<Retu
   const drifted = (await readDrift(scope, terms, idsOf(people))).filter(({ hasDrifted }) => hasDrifted);
   const missed = await findMissedMonths(scope, terms, idsOf(people));
   const leavers = people.filter(({ endDate }) => endDate && endDate <= month.to);
-  const claimed = await settlementsOwed(scope, idsOf(leavers), FOREVER);
-  return [...employeeIdsOf([...settled, ...drifted]), ...missed.keys(), ...claimed.keys()];
+  const claimants = await findClaimants(scope, idsOf(leavers));
+  return [...employeeIdsOf([...settled, ...drifted]), ...missed.keys(), ...claimants];
 }
 
 /** The ids to calculate. A bonus concerns only those with something entered, and a correction adds those it corrects. */
