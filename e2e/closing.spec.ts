@@ -42,7 +42,7 @@ test('an officer closes the month until all four figures agree', async ({ page, 
   await expect(page.getByText('Rp9.338.650 · Downloaded')).toBeVisible();
   await press(page, /^Download #1/);
   await expect(page.getByText('pays these people twice')).toBeVisible();
-  await press(page, 'Cancel');
+  await press(page, 'Go back');
 
   expect(await (await download(page, 'Download the BPMP XML')).text()).toContain('<Gross>10454000</Gross>');
   for (const [n, bill] of ['924.000', '500.000'].entries()) {

@@ -26,6 +26,10 @@
         outline: 2px solid #1a9488;
         outline-offset: -2px;
       }
+      /* A filled button is the colour of its outline. */
+      :is(a, button):focus-visible {
+        box-shadow: inset 0 0 0 4px Canvas;
+      }
     </style>
   </head>
   <body>

@@ -1,4 +1,4 @@
-import { typedMoney, typedTime } from '../src/ui/inputs/typing';
+import { NO_SUCH_DATE, typedDate, typedMoney, typedTime } from '../src/ui/inputs/typing';
 
 const typeKeys = (keys) => [...keys].reduce(({ text }, key) => typedMoney(text + key, text), { text: '' });
 
@@ -16,4 +16,13 @@ test('deleting a digit regroups the rest', () => {
 
 test.each(['830', '8.30', '08:30'])('%s is half past eight', (keys) => {
   expect(typedTime(keys).value).toBe('08:30');
+});
+
+test.each(['3/8/90', '03-08-1990', '03081990', '030890', '3 Agustus 1990', '3 Aug 1990', '1990-08-03'])(
+  '%s is the third of August',
+  (keys) => expect(typedDate(keys, '2026-11-02')).toBe('1990-08-03'),
+);
+
+test.each(['31/2/2026', '11/18/2026', '46000', '3/8', 'besok'])('%s is never guessed at or taken for blank', (keys) => {
+  expect(typedDate(keys, '2026-11-02')).toBe(NO_SUCH_DATE);
 });

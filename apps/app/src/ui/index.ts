@@ -50,6 +50,7 @@ export * from './lists/ShowMore';
 export * from './lists/source';
 export * from './overlays/Dialog';
 export * from './overlays/Overlays';
+export type { Question } from './overlays/QuestionBox';
 export * from './overlays/useEditor';
 export * from './screen/Doorway';
 export * from './screen/Empty';

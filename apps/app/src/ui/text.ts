@@ -44,6 +44,7 @@ export const commonText = {
 
 export const uiText = {
   deleteNamed: (name: Phrase) => ({ id: `Hapus ${name.id}?`, en: `Delete ${name.en}?` }),
+  goBack: { id: 'Tidak jadi', en: 'Go back' },
   archive: { id: 'Arsipkan', en: 'Archive' },
   restore: { id: 'Pulihkan', en: 'Restore' },
   optional: { id: 'opsional', en: 'optional' },

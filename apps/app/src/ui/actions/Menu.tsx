@@ -4,9 +4,12 @@ import { useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Icon, type Glyph } from '../content/Icon';
 import { Text } from '../content/Text';
+import { arrowKeys } from '../desktop';
 import { Row, Stack } from '../layout/Stack';
+import { useIsWide } from '../layout/useIsWide';
 import { Surface, type Anchor } from '../overlays/Surface';
 import { uiText } from '../text';
+import { useSay } from '../theme/Preferences';
 import { radius, TOUCH_SIZE } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Touchable, type Action, type Actions } from './Touchable';
@@ -14,11 +17,21 @@ import { Touchable, type Action, type Actions } from './Touchable';
 interface MenuProps {
   actions: Actions;
   label?: Wording;
+  /** What the actions are for. A phone's sheet says so, since it covers the row. */
+  subject?: Wording;
   icon?: Glyph;
   busy?: boolean;
 }
 
-export function Menu({ actions, label = uiText.moreActions, icon = EllipsisVertical, busy }: MenuProps) {
+export function Menu({
+  actions,
+  subject,
+  label: given = uiText.moreActions,
+  icon = EllipsisVertical,
+  busy,
+}: MenuProps) {
+  const [say, isWide] = [useSay(), useIsWide()];
+  const label = subject === undefined ? given : uiText.actionsFor(say(subject));
   const button = useRef<View>(null);
   const afterClosing = useRef<Action['onPress']>(undefined);
   const [isOpen, setOpen] = useState<boolean>();
@@ -52,7 +65,14 @@ export function Menu({ actions, label = uiText.moreActions, icon = EllipsisVerti
           onClose={() => setOpen(false)}
           onDismiss={() => afterClosing.current?.()}
         >
-          <Stack role="menu" gap={0} padding={2}>
+          {!isWide && subject !== undefined && (
+            <Stack padding={4} style={{ paddingBottom: 0 }}>
+              <Text variant="small" strong color="muted" lines={1}>
+                {subject}
+              </Text>
+            </Stack>
+          )}
+          <Stack {...arrowKeys} role="menu" gap={0} padding={2}>
             {items.map((item, n) => (
               <Touchable
                 key={n}

@@ -1,7 +1,15 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { Link } from 'expo-router';
-import { useState } from 'react';
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type Ref } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import type { Glyph } from '../content/Icon';
 import { useColors } from '../theme/Preferences';
 
@@ -23,6 +31,7 @@ export interface Action extends Target {
 export type Actions = readonly (Action | false | null | undefined)[];
 
 interface TouchableProps extends Target, Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   /** Returns to the screen if it is further back, so that tabs do not pile screens up. */
   backIfOpen?: boolean;

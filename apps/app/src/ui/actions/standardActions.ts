@@ -2,7 +2,7 @@ import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { Question } from '../overlays/Overlays';
+import type { Question } from '../overlays/QuestionBox';
 import { commonText, uiText } from '../text';
 import type { Action } from './Touchable';
 

@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { Menu } from '../actions/Menu';
 import { Touchable, type Actions, type Target } from '../actions/Touchable';
 import { Row, Stack } from '../layout/Stack';
-import { uiText } from '../text';
-import { useSay } from '../theme/Preferences';
 import { radius, space, TOUCH_SIZE, type Tone } from '../theme/tokens';
 import { Avatar } from './Avatar';
 import { Icon, type Glyph } from './Icon';
@@ -25,7 +23,6 @@ interface ListRowProps extends Target {
 
 /** One line of a short list in a card. */
 export function ListRow({ title, detail, icon, avatar, tone, aside, actions, ...target }: ListRowProps) {
-  const say = useSay();
   const isPressable = Boolean(target.href ?? target.onPress);
   const content = (
     <Row gap={3} style={{ minHeight: TOUCH_SIZE, paddingVertical: space(1) }}>
@@ -56,7 +53,7 @@ export function ListRow({ title, detail, icon, avatar, tone, aside, actions, ...
           content
         )}
       </Stack>
-      {actions && <Menu label={uiText.actionsFor(say(title))} actions={actions} />}
+      {actions && <Menu subject={title} actions={actions} />}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import type { Wording } from '@cloud-hr/rules/text';
+import { DAWN } from '@cloud-hr/rules/time';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { Columns } from '../layout/Stack';
 import { commonText } from '../text';
@@ -26,7 +27,7 @@ export function DateRangeFields<Values extends FieldValues & Dates>({
   function followStart() {
     const from = form.getValues('from');
     // Moving a single day earlier must not stretch it into a range.
-    if (from && (!to || to < from || to === formerFrom))
+    if (from >= DAWN && (!to || to < from || to === formerFrom))
       form.setValue('to', from, { shouldValidate: form.formState.isSubmitted });
     onChanged?.();
   }

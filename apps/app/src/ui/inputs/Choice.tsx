@@ -1,5 +1,6 @@
 import { Touchable } from '../actions/Touchable';
 import { Text } from '../content/Text';
+import { arrowKeys } from '../desktop';
 import { Row } from '../layout/Stack';
 import { useColors } from '../theme/Preferences';
 import { TOUCH_SIZE } from '../theme/tokens';
@@ -13,12 +14,13 @@ export function Choice<Value extends string | number>({
   const { accent, wash } = useColors();
   const { style, ...frame } = useInputFrame(input);
   return (
-    <Row {...frame} role="radiogroup" wrap>
-      {options.map(({ value, label }) => {
+    <Row {...frame} {...arrowKeys} role="radiogroup" wrap>
+      {options.map(({ value, label }, place) => {
         const isChosen = value === input.value;
         return (
           <Touchable
             key={value}
+            ref={place === 0 ? input.focusRef : undefined}
             role="radio"
             aria-checked={isChosen}
             disabled={input.disabled}

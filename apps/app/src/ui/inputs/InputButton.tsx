@@ -6,7 +6,7 @@ import { commonText } from '../text';
 import { space } from '../theme/tokens';
 import { useInputFrame, type InputProps } from './input';
 
-interface InputButtonProps extends Pick<InputProps<unknown>, 'label' | 'errorId' | 'disabled'> {
+interface InputButtonProps extends Pick<InputProps<unknown>, 'label' | 'errorId' | 'disabled' | 'focusRef'> {
   shown: Wording | undefined;
   placeholder?: Wording;
   icon: Glyph;
@@ -18,6 +18,7 @@ export function InputButton({
   label,
   errorId,
   disabled,
+  focusRef,
   shown,
   placeholder = commonText.choose,
   icon,
@@ -31,6 +32,8 @@ export function InputButton({
   return (
     <Touchable
       {...frame}
+      ref={focusRef}
+      aria-haspopup="dialog"
       disabled={disabled}
       onPress={onPress}
       style={[style, { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space(2) }]}

@@ -3,9 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Touchable } from '../actions/Touchable';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { arrowKeys } from '../desktop';
 import { Row, Stack } from '../layout/Stack';
 import { Dialog } from '../overlays/Dialog';
 import { Loaded, type Loadable } from '../screen/Loaded';
@@ -29,6 +31,9 @@ interface PickerDialogProps<Value extends string> extends Pick<InputProps<Value>
   onClose(): void;
 }
 
+/** Fixed, so that the search box stays where it is while the matches come and go. */
+const LIST_HEIGHT = 420;
+
 export function PickerDialog<Value extends string>({
   label,
   value,
@@ -38,6 +43,14 @@ export function PickerDialog<Value extends string>({
   onSearch,
   onClose,
 }: PickerDialogProps<Value>) {
+  const { height } = useWindowDimensions();
+  const [isSearching, setSearching] = useState(false);
+
+  function search(typed: string) {
+    setSearching(typed !== '');
+    onSearch?.(typed);
+  }
+
   const row = (option: Omit<Option, 'value'> & { value: Value | null }) => (
     <Touchable
       key={option.value}
@@ -64,18 +77,24 @@ export function PickerDialog<Value extends string>({
   );
   return (
     <Dialog title={label} onClose={onClose}>
-      {onSearch && <SearchInput autoFocus onSearch={onSearch} />}
-      <Stack gap={0} style={onSearch && { minHeight: 320 }}>
-        {blank !== undefined && row({ value: null, label: blank })}
-        <Loaded query={options} empty={{ icon: SearchX, title: uiText.noMatch }}>
-          {(found) => found.map(row)}
-        </Loaded>
+      <Stack {...arrowKeys} gap={2}>
+        {onSearch && <SearchInput autoFocus onSearch={search} />}
+        <ScrollView
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          style={onSearch && { height: Math.min(LIST_HEIGHT, height / 2) }}
+        >
+          {blank !== undefined && !isSearching && row({ value: null, label: blank })}
+          <Loaded query={options} empty={{ icon: SearchX, tone: 'neutral', title: uiText.noMatch }}>
+            {(found) => found.map(row)}
+          </Loaded>
+        </ScrollView>
       </Stack>
     </Dialog>
   );
 }
 
-interface PickerProps extends Pick<InputProps<unknown>, 'label' | 'errorId' | 'disabled'> {
+interface PickerProps extends Pick<InputProps<unknown>, 'label' | 'errorId' | 'disabled' | 'focusRef'> {
   shown: Wording | undefined;
   placeholder?: Wording;
   /** Draws the `PickerDialog` while it is open. */

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Icon } from '../content/Icon';
 import { commonText } from '../text';
+import { ToolbarContext } from './input';
 import { TextInput } from './TextInput';
 
 const PAUSE_MS = 200;
@@ -26,14 +27,16 @@ export function SearchInput({ label = commonText.search, initial = '', autoFocus
   }, [typed]);
 
   return (
-    <TextInput
-      label={label}
-      placeholder={label}
-      prefix={<Icon icon={Search} size={18} />}
-      autoFocus={autoFocus}
-      value={typed ?? initial}
-      onChange={(text) => setTyped(text ?? '')}
-    />
+    <ToolbarContext value>
+      <TextInput
+        label={label}
+        placeholder={label}
+        prefix={<Icon icon={Search} size={18} />}
+        autoFocus={autoFocus}
+        value={typed ?? initial}
+        onChange={(text) => setTyped(text ?? '')}
+      />
+    </ToolbarContext>
   );
 }
 

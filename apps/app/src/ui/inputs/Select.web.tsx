@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { View } from 'react-native';
 import { Icon } from '../content/Icon';
 import { commonText } from '../text';
-import { useSay } from '../theme/Preferences';
+import { useColors, useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
 import { useInputFrame, type InputProps } from './input';
 import type { SelectOptions } from './Picker';
@@ -12,6 +12,7 @@ import { fontFamily } from './webFont';
 export function Select<Value extends string>({ options, blank, ...input }: InputProps<Value> & SelectOptions<Value>) {
   const say = useSay();
   const { style, ...frame } = useInputFrame(input);
+  const { ink, muted } = useColors();
   return (
     <View style={{ justifyContent: 'center', maxWidth: '100%' }}>
       <select
@@ -24,6 +25,7 @@ export function Select<Value extends string>({ options, blank, ...input }: Input
         style={{
           ...style,
           fontFamily,
+          color: input.value || blank !== undefined ? ink : muted,
           width: '100%',
           appearance: 'none',
           paddingRight: space(9),
@@ -34,7 +36,7 @@ export function Select<Value extends string>({ options, blank, ...input }: Input
           {say(blank ?? commonText.choose)}
         </option>
         {options.map(({ value, label, detail }) => (
-          <option key={value} value={value}>
+          <option key={value} value={value} style={{ color: ink }}>
             {say(joinWordings([label, detail]))}
           </option>
         ))}

@@ -2,7 +2,7 @@ import type { Wording } from '@cloud-hr/rules/text';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
-import { TextInput as NativeTextInput, View, type TextInputProps as NativeProps } from 'react-native';
+import { Platform, TextInput as NativeTextInput, View, type TextInputProps as NativeProps } from 'react-native';
 import { IconButton } from '../actions/IconButton';
 import { uiText } from '../text';
 import { useColors, useSay } from '../theme/Preferences';
@@ -58,6 +58,8 @@ export function TextInput({
         onChangeText={(text) => input.onChange(text || null)}
         onBlur={input.onBlur}
         onSubmitEditing={kind === 'multiline' ? undefined : input.onSubmit}
+        // A browser would drop the focus on Enter, and a refused form would have to be tabbed through again.
+        blurOnSubmit={Platform.OS === 'web' ? false : undefined}
         readOnly={input.disabled}
         autoFocus={autoFocus}
         placeholder={placeholder && say(placeholder)}

@@ -1,7 +1,9 @@
 import { keysOf } from '@cloud-hr/rules/lists';
 import type { Wording } from '@cloud-hr/rules/text';
+import { createContext, use } from 'react';
+import { useIsWide } from '../layout/useIsWide';
 import { useColors, useSay } from '../theme/Preferences';
-import { radius, space, TOUCH_SIZE } from '../theme/tokens';
+import { radius, space, TOUCH_SIZE, typeScale } from '../theme/tokens';
 
 /** What every input takes. Blank is null. `label` is for screen readers; a `Field` also shows it. */
 export interface InputProps<Value> {
@@ -26,6 +28,9 @@ export function optionsFrom<Value extends string>(labels: Record<Value, Wording>
   return keysOf(labels).map((value) => ({ value, label: labels[value] }));
 }
 
+/** True for a search or a filter, which has the light outline of the buttons beside it. */
+export const ToolbarContext = createContext(false);
+
 /** The box and the accessibility attributes that inputs share. The style suits both React Native and the DOM. */
 export function useInputFrame({
   label,
@@ -33,6 +38,7 @@ export function useInputFrame({
   disabled,
 }: Pick<InputProps<unknown>, 'label' | 'errorId' | 'disabled'>) {
   const colors = useColors();
+  const outline = use(ToolbarContext) ? colors.line : colors.fieldLine;
   return {
     'aria-label': useSay()(label),
     'aria-invalid': errorId !== undefined,
@@ -46,11 +52,11 @@ export function useInputFrame({
       borderWidth: 1,
       borderStyle: 'solid',
       borderRadius: radius.control,
-      borderColor: errorId ? colors.danger : colors.fieldLine,
+      borderColor: errorId ? colors.danger : outline,
       backgroundColor: disabled ? colors.wash.neutral : colors.card,
       color: colors.ink,
       // Safari on a phone zooms in on anything smaller.
-      fontSize: 16,
+      fontSize: useIsWide() ? typeScale.body.fontSize : 16,
     } as const,
   };
 }

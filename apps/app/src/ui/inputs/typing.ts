@@ -1,6 +1,6 @@
-import { readMoney } from '@cloud-hr/rules/cells';
+import { readDate, readMoney } from '@cloud-hr/rules/cells';
 import { groupDigits, type Rupiah } from '@cloud-hr/rules/money';
-import type { LocalTime } from '@cloud-hr/rules/time';
+import type { LocalDate, LocalTime } from '@cloud-hr/rules/time';
 
 /** What stays in the box, and what it stands for. Text that cannot be read gives a value that no schema accepts. */
 export interface Typed<Value> {
@@ -33,4 +33,15 @@ export function typedDecimal(text: string): Typed<number> {
 export function typedTime(text: string): Typed<LocalTime> {
   const [, hour, minute = '00'] = /^(\d\d?)[.:,]?(\d\d)?$/.exec(text.trim()) ?? [];
   return { text, value: hour ? `${hour.padStart(2, '0')}:${minute}` : text || null };
+}
+
+/** Shaped like a date, so that screens can compare it, and earlier than any that is accepted. */
+export const NO_SUCH_DATE = '0000-00-00';
+
+/** `17/8/45`, `17081945`, `17 Agustus 1945` and `1945-08-17` are all read. The day comes before the month. */
+export function typedDate(text: string, today: LocalDate): LocalDate | null {
+  if (!text.trim()) return null;
+  const parted = text.trim().replace(/^(\d\d)(\d\d)(\d+)$/, '$1/$2/$3');
+  const reading = readDate(parted, { order: 'dayFirst', today });
+  return reading.ok ? reading.value : NO_SUCH_DATE;
 }

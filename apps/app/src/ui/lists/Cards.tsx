@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import { Menu } from '../actions/Menu';
 import { Touchable } from '../actions/Touchable';
+import { Avatar } from '../content/Avatar';
 import { Text } from '../content/Text';
 import { Row, Stack } from '../layout/Stack';
 import { useCardStyle } from '../layout/useCardStyle';
-import { uiText } from '../text';
-import { useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
 import { Cell } from './Cell';
 import { formatCell, type RowBehaviour } from './columns';
@@ -17,15 +16,16 @@ function ItemCard<Item>({
   onOpen,
   actions,
 }: RowBehaviour<Item> & { item: Item }) {
-  const say = useSay();
   const filled = columns.filter(({ value }) => (value(item) ?? null) !== null);
+  const offered = actions?.(item).filter(Boolean) ?? [];
   const content = (
     <Stack gap={1} padding={3}>
-      <Row align="flex-start">
+      <Row gap={3} align="flex-start" style={offered.length > 0 && { paddingRight: space(8) }}>
+        {heading?.avatar && <Avatar name={heading.avatar(item)} />}
         <Stack grow gap={0}>
           {heading && <Cell column={heading} item={item} strong />}
         </Stack>
-        <Stack gap={1} align="flex-end" style={{ maxWidth: '55%' }}>
+        <Stack gap={1} align="flex-end" style={{ maxWidth: '50%' }}>
           {filled.map(
             (column, n) =>
               column.onPhone === 'aside' && <Cell key={n} column={column} item={item} strong align="right" />,
@@ -35,7 +35,7 @@ function ItemCard<Item>({
       {filled.map(
         (column, n) =>
           !column.onPhone && (
-            <Row key={n} gap={3}>
+            <Row key={n} gap={3} align="baseline">
               <Text variant="small" color="muted">
                 {column.title}
               </Text>
@@ -48,14 +48,12 @@ function ItemCard<Item>({
     </Stack>
   );
   return (
-    <Row gap={0} align="flex-start" style={[useCardStyle(), { marginBottom: space(2) }]}>
-      <View style={{ flex: 1 }}>
-        {onOpen ? <Touchable onPress={() => onOpen(item)}>{content}</Touchable> : content}
+    <View style={[useCardStyle(), { marginBottom: space(2) }]}>
+      {onOpen ? <Touchable onPress={() => onOpen(item)}>{content}</Touchable> : content}
+      <View style={{ position: 'absolute', top: 0, right: 0 }}>
+        <Menu subject={formatCell(heading?.value(item), heading?.kind)} actions={offered} />
       </View>
-      {actions && (
-        <Menu label={uiText.actionsFor(say(formatCell(heading?.value(item), heading?.kind)))} actions={actions(item)} />
-      )}
-    </Row>
+    </View>
   );
 }
 

@@ -63,10 +63,21 @@ export function DataList<Item>({
   const list = { ...row, items, columns: all.filter(({ hidden }) => !hidden), loadMore: paged?.loadMore };
   const isNarrowed = Boolean(search) || isFiltered;
   const hasExport = items.length > 0 && (isWide || searchable);
+  const hasToolbar = showsTitle || searchable || (isWide && Boolean(filters));
+  const exporting = hasExport && (
+    <Row style={{ marginLeft: 'auto' }}>
+      {isWide && (
+        <Text variant="small" color="muted">
+          {uiText.rowCount(paged?.total ?? items.length)}
+        </Text>
+      )}
+      <ExportMenu title={title} columns={all} loadAll={paged?.loadAll ?? (() => Promise.resolve(items))} />
+    </Row>
+  );
 
   return (
-    <Stack gap={3} grow={fill}>
-      {(showsTitle || searchable || hasExport || (isWide && filters)) && (
+    <Stack gap={hasToolbar || !isWide ? 3 : 0} grow={fill}>
+      {hasToolbar && (
         <Row wrap={isWide}>
           {showsTitle && (
             <Text variant="heading" headingLevel={2}>
@@ -78,17 +89,8 @@ export function DataList<Item>({
               <SearchInput initial={search} onSearch={(typed) => changeView({ search: typed })} />
             </View>
           )}
-          {isWide && filters}
-          {hasExport && (
-            <Row style={{ marginLeft: 'auto' }}>
-              {isWide && (
-                <Text variant="small" color="muted">
-                  {uiText.rowCount(paged?.total ?? items.length)}
-                </Text>
-              )}
-              <ExportMenu title={title} columns={all} loadAll={paged?.loadAll ?? (() => Promise.resolve(items))} />
-            </Row>
-          )}
+          {isWide && <Filters>{filters}</Filters>}
+          {exporting}
         </Row>
       )}
       {!isWide && filters ? <Filters>{filters}</Filters> : null}
@@ -98,6 +100,7 @@ export function DataList<Item>({
           return isWide ? <Table {...list} title={title} view={view} /> : <Cards {...list} />;
         }}
       </Loaded>
+      {!hasToolbar && exporting}
     </Stack>
   );
 }

@@ -1,16 +1,19 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { ToolbarContext } from '../inputs/input';
 import { Row } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
 
 /** A list's filters. On a phone they wrap, and share the width of each line. */
 export function Filters({ children }: PropsWithChildren) {
-  if (useIsWide()) return children;
+  if (useIsWide()) return <ToolbarContext value>{children}</ToolbarContext>;
   const each =
     isValidElement<PropsWithChildren>(children) && children.type === Fragment ? children.props.children : children;
   return (
-    <Row wrap>
-      {Children.map(each, (filter) => filter && <View style={{ flexGrow: 1, maxWidth: '100%' }}>{filter}</View>)}
-    </Row>
+    <ToolbarContext value>
+      <Row wrap>
+        {Children.map(each, (filter) => filter && <View style={{ flexGrow: 1, maxWidth: '100%' }}>{filter}</View>)}
+      </Row>
+    </ToolbarContext>
   );
 }

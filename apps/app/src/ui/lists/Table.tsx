@@ -11,7 +11,7 @@ import { Text } from '../content/Text';
 import { Row, Stack } from '../layout/Stack';
 import { useCardStyle } from '../layout/useCardStyle';
 import { FillContext } from '../screen/FillContext';
-import { commonText, uiText } from '../text';
+import { commonText } from '../text';
 import { useColors, useSay } from '../theme/Preferences';
 import { space, TOUCH_SIZE } from '../theme/tokens';
 import { Cell } from './Cell';
@@ -84,7 +84,6 @@ function TableCell<Item>({ column, item, strong }: { column: Column<Item>; item:
 }
 
 function TableRow<Item>({ item, columns, onOpen, actions }: RowBehaviour<Item> & { item: Item }) {
-  const say = useSay();
   const style = [rowStyle, { minHeight: space(13), borderTopWidth: 1, borderColor: useColors().line }];
   const cells = (
     <>
@@ -95,10 +94,7 @@ function TableRow<Item>({ item, columns, onOpen, actions }: RowBehaviour<Item> &
       ))}
       {actions && (
         <View role="cell" style={{ width: TOUCH_SIZE }}>
-          <Menu
-            label={uiText.actionsFor(say(formatCell(columns[0]?.value(item), columns[0]?.kind)))}
-            actions={actions(item)}
-          />
+          <Menu subject={formatCell(columns[0]?.value(item), columns[0]?.kind)} actions={actions(item)} />
         </View>
       )}
     </>

@@ -20,8 +20,16 @@ export interface DialogProps {
   children: ReactNode;
 }
 
+export function DialogButtons({ children }: { children: ReactNode }) {
+  const flexDirection = useIsWide() ? 'row' : 'column-reverse';
+  return (
+    <Stack gap={2} padding={4} justify="flex-end" style={{ flexDirection, paddingHorizontal: space(5) }}>
+      {children}
+    </Stack>
+  );
+}
+
 export function DialogFrame({ title, onClose, wide, footer, notice, children }: DialogProps & { notice?: ReactNode }) {
-  const buttonFlow = useIsWide() ? 'row' : 'column-reverse';
   return (
     <Surface label={title} width={wide ? 880 : 540} onClose={onClose}>
       <Row justify="space-between" padding={2} style={{ paddingLeft: space(5) }}>
@@ -42,9 +50,7 @@ export function DialogFrame({ title, onClose, wide, footer, notice, children }: 
       {footer ? (
         <>
           <Divider />
-          <Stack gap={2} padding={4} justify="flex-end" style={{ flexDirection: buttonFlow }}>
-            {footer}
-          </Stack>
+          <DialogButtons>{footer}</DialogButtons>
         </>
       ) : null}
     </Surface>

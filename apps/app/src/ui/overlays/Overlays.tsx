@@ -2,22 +2,11 @@ import type { Wording } from '@cloud-hr/rules/text';
 import { createContext, use, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../actions/Button';
 import type { Action } from '../actions/Touchable';
 import { Notice } from '../content/Notice';
-import { Text } from '../content/Text';
 import { useIsWide } from '../layout/useIsWide';
-import { commonText } from '../text';
 import { radius, space } from '../theme/tokens';
-import { DialogFrame } from './DialogFrame';
-
-export interface Question {
-  title: Wording;
-  /** What will follow. */
-  body: Wording;
-  action: Wording;
-  danger?: boolean;
-}
+import { QuestionBox, type OpenQuestion, type Question } from './QuestionBox';
 
 interface Toast {
   message: Wording;
@@ -33,11 +22,12 @@ interface Commands {
 
 interface Showing {
   toast?: Toast;
-  question?: Question & { answer(yes: boolean): void };
+  question?: OpenQuestion;
   topHost?: string;
 }
 
-const TOAST_MS = { success: 3000, danger: 10_000 };
+/** Longer where there is a failure to read or a button to reach. */
+const lifeOf = ({ tone, action }: Toast) => (tone === 'danger' || action ? 10_000 : 3000);
 
 // Told to close a dialog that still shows a question, iOS closes only the question, and the dialog blocks the app.
 const IOS_DISMISSAL_MS = 200;
@@ -47,18 +37,24 @@ const ShowingContext = createContext<Showing>({});
 
 export function OverlaysProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast>();
-  const [question, setQuestion] = useState<Showing['question']>();
+  const [question, setQuestion] = useState<OpenQuestion>();
   const [hosts, setHosts] = useState<string[]>([]);
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(undefined), TOAST_MS[toast.tone ?? 'success']);
+    const timer = setTimeout(() => setToast(undefined), lifeOf(toast));
     return () => clearTimeout(timer);
   }, [toast]);
 
   const commands = useMemo(
     (): Commands => ({
-      toast: setToast,
+      toast({ action, ...shown }) {
+        function onPress() {
+          setToast(undefined);
+          return action && action.onPress?.();
+        }
+        setToast({ ...shown, action: action && { ...action, onPress } });
+      },
       confirm: (asked) =>
         new Promise((resolve) => {
           function answer(yes: boolean) {
@@ -124,25 +120,7 @@ function Overlays() {
           </View>
         )}
       </View>
-      {question && (
-        <DialogFrame
-          title={question.title}
-          onClose={() => question.answer(false)}
-          footer={
-            <>
-              <Button label={commonText.cancel} onPress={() => question.answer(false)} />
-              <Button
-                variant="primary"
-                label={question.action}
-                danger={question.danger}
-                onPress={() => question.answer(true)}
-              />
-            </>
-          }
-        >
-          <Text>{question.body}</Text>
-        </DialogFrame>
-      )}
+      {question && <QuestionBox {...question} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { Wording } from '@cloud-hr/rules/text';
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusFirstField, useFocusReturn } from '../desktop';
 import { useCardStyle } from '../layout/useCardStyle';
 import { useIsWide } from '../layout/useIsWide';
 import { useColors, useSay } from '../theme/Preferences';
@@ -63,7 +64,10 @@ function useCovering(visible: boolean) {
 export function Surface({ label, visible = true, width = 260, anchor, onClose, onDismiss, children }: SurfaceProps) {
   const { scrim } = useColors();
   const { isHidden, cover } = useCovering(visible);
-  const isPopover = useIsWide() && anchor !== undefined;
+  const isWide = useIsWide();
+  const isPopover = isWide && anchor !== undefined;
+  const box = useRef<View>(null);
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -73,6 +77,8 @@ export function Surface({ label, visible = true, width = 260, anchor, onClose, o
       aria-hidden={isHidden}
       onRequestClose={onClose}
       onDismiss={onDismiss}
+      // On a phone the keyboard would cover the form before it has been read.
+      onShow={() => isWide && focusFirstField(box.current)}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: useSafeAreaInsets().top + space(4) }}>
         <View
@@ -81,6 +87,7 @@ export function Surface({ label, visible = true, width = 260, anchor, onClose, o
           onResponderRelease={onClose}
         />
         <View
+          ref={box}
           style={[useCardStyle(), { flexShrink: 1, boxShadow: '0 12px 40px #00000033' }, usePlacement(width, anchor)]}
         >
           <CoverContext value={cover}>{children}</CoverContext>

@@ -61,6 +61,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const isWide = useIsWide();
+  const { ground, line } = useColors();
   const pullToRefresh = usePullToRefresh();
   usePageTitle(useSay()(title));
   const margin = space(isWide ? 6 : 4);
@@ -74,7 +75,7 @@ export function Screen({
   const primary = action && <Button variant="primary" {...action} />;
 
   return (
-    <AboveKeyboard role="main" style={{ flex: 1, backgroundColor: useColors().ground }}>
+    <AboveKeyboard role="main" style={{ flex: 1, backgroundColor: ground }}>
       <Row style={[column, { minHeight: space(isWide ? 22 : 16), paddingVertical: space(2) }]}>
         {back !== undefined && (
           <View style={{ marginLeft: -space(3), marginRight: -space(1) }}>
@@ -91,7 +92,7 @@ export function Screen({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="small" color="muted">
+            <Text variant="small" color="muted" lines={3}>
               {subtitle}
             </Text>
           )}
@@ -115,7 +116,9 @@ export function Screen({
           </ScrollView>
         )}
       </FillContext>
-      {!isWide && primary && <View style={[column, { paddingVertical: space(3) }]}>{primary}</View>}
+      {!isWide && primary && (
+        <View style={[column, { paddingVertical: space(2), borderTopWidth: 1, borderColor: line }]}>{primary}</View>
+      )}
     </AboveKeyboard>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Touchable } from '../actions/Touchable';
 import { Text } from '../content/Text';
+import { arrowKeys } from '../desktop';
 import { Divider, Row } from '../layout/Stack';
 import { useColors } from '../theme/Preferences';
 import { space, TOUCH_SIZE } from '../theme/tokens';
@@ -32,7 +33,7 @@ export function Tabs<Key extends string>({ tabs, current }: TabState<Key>) {
   return (
     <View>
       <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
-        <Row role="tablist" gap={0}>
+        <Row {...arrowKeys} role="tablist" gap={0}>
           {tabs.map(([key, label]) => (
             <Touchable
               key={key}

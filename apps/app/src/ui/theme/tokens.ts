@@ -25,6 +25,8 @@ const light = {
     danger: '#fce9e7',
     info: '#e6effb',
   },
+  /** Behind people's initials. They mean nothing. */
+  tints: ['#cfe9e4', '#d6e4f7', '#e4ddf5', '#f6dde4', '#f6e4c8', '#dfeacb'],
 };
 
 const dark: Colors = {
@@ -50,6 +52,7 @@ const dark: Colors = {
     danger: '#3d1c19',
     info: '#172a44',
   },
+  tints: ['#1f4a44', '#263f5e', '#40375f', '#573340', '#544122', '#384826'],
 };
 
 export type Colors = typeof light;
