@@ -36,7 +36,12 @@ export const sendCode = defineTask(
       .values({ address, ...stored })
       .onConflict((conflict) => conflict.column('address').doUpdateSet(stored))
       .execute();
-    await sendMessage(services, { to: address, subject: text.subject[language], text: text.body(code)[language] });
+    await sendMessage(services, {
+      to: address,
+      subject: text.subject[language],
+      text: text.body(code)[language],
+      code,
+    });
   },
   'urgent',
 );

@@ -11,9 +11,10 @@ import { findCompany } from './company';
 const text = {
   subject: (company: string) => ({ id: `Undangan dari ${company}`, en: `An invitation from ${company}` }),
   body: (company: string, link: string) => ({
-    id: `${company} mengundang Anda ke Cloud HR. Masuk tanpa kata sandi di ${link}`,
-    en: `${company} invites you to Cloud HR. Sign in, with no password, at ${link}`,
+    id: `${company} mengundang Anda ke Cloud HR. Anda dapat masuk tanpa kata sandi. ${link}`,
+    en: `${company} invites you to Cloud HR. You can sign in with no password. ${link}`,
   }),
+  signIn: { id: 'Masuk ke Cloud HR', en: 'Sign in to Cloud HR' },
 } satisfies Texts;
 
 export interface Invitation {
@@ -72,6 +73,8 @@ export async function invite(scope: Scope, invitations: readonly Invitation[]): 
   const company = await findCompany(scope);
   const messages = users.map(({ address, language }) => ({
     to: address,
+    sender: company.name,
+    button: text.signIn[language],
     subject: text.subject(company.name)[language],
     text: text.body(company.name, `${services.settings.APP_URL}/sign-in-with-code#${encodeURIComponent(address)}`)[
       language

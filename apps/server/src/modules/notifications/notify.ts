@@ -14,6 +14,8 @@ interface Content {
   link: string;
 }
 
+const open: Phrase = { id: 'Buka di Cloud HR', en: 'Open in Cloud HR' };
+
 type AdminRole = Exclude<GrantedRole, 'manager'>;
 
 export interface Notification extends Content {
@@ -24,7 +26,7 @@ export interface Notification extends Content {
 export const notified = defineEvent<(Content & { userId: string })[]>();
 
 /** Everyone whom the notifications name, under each of the user id, employee id and roles that reach them. */
-async function findRecipients({ db, today }: Scope, notifications: readonly Notification[]) {
+async function findRecipients({ db, today, companyId }: Scope, notifications: readonly Notification[]) {
   const userIds = notifications.flatMap(({ to }) => ('userId' in to ? [to.userId] : []));
   const employeeIds = notifications.flatMap(({ to }) => ('employeeId' in to ? [to.employeeId] : []));
   const roles = notifications.flatMap(({ to }) => ('role' in to ? [to.role] : []));
@@ -33,6 +35,7 @@ async function findRecipients({ db, today }: Scope, notifications: readonly Noti
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'employeeId', 'roles', 'address', 'language', holdsRole.as('holdsRole')])
+    .select(sql<string>`(select name from companies where id = ${companyId})`.as('companyName'))
     .where(({ or }) =>
       or([isAnyOf('userId', userIds), isAnyOf('employeeId', employeeIds), ...(roles.length > 0 ? [holdsRole] : [])]),
     )
@@ -55,8 +58,10 @@ export async function notify(scope: Scope, notifications: readonly Notification[
   const rows = deliveries.map(({ reader, content }) => ({ ...content, userId: reader.userId, createdAt: scope.now }));
   const mails = deliveries
     .filter(({ reader }) => isEmail(reader.address))
-    .map(({ reader: { address, language }, content: { title, body, link } }) => ({
+    .map(({ reader: { address, language, companyName }, content: { title, body, link } }) => ({
       to: address,
+      sender: companyName,
+      button: open[language],
       subject: title[language],
       text: `${body[language]}\n\n${new URL(`${link}#company=${scope.companyId}`, scope.services.settings.APP_URL)}`,
     }));

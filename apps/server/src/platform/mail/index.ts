@@ -1,11 +1,7 @@
 import { createTransport } from 'nodemailer';
+import { letterOf, type Mail } from './letter';
 
-export interface Mail {
-  to: string;
-  subject: string;
-  /** Plain text only, so nothing that a user typed can become markup. */
-  text: string;
-}
+export { letterOf, type Mail };
 
 export interface Mailer {
   send(mail: Mail): Promise<void>;
@@ -19,7 +15,7 @@ export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(address.href, { from });
   return {
     async send(mail) {
-      await transport.sendMail(mail);
+      await transport.sendMail({ to: mail.to, subject: mail.subject, text: mail.text, html: letterOf(mail) });
     },
   };
 }
