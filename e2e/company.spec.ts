@@ -109,6 +109,7 @@ test('the checklist leads to the company profile, whose edit shows in the audit 
   await expect(page.getByText('1 of 8 steps done')).toBeVisible();
   await press(page, /Complete the company profile/);
   await fill(page, { Address: 'Jl. Merdeka 1', NPWP: '0012345678901000', "Signer's name": 'Ratna' });
+  await press(page, 'Save');
 
   await press(page, 'Upload a logo');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
@@ -120,7 +121,6 @@ test('the checklist leads to the company profile, whose edit shows in the audit 
   await expect(page.getByText('logo.jpg')).toBeVisible();
   await press(page, 'Save');
   await expect(page.getByRole('button', { name: 'Change the logo' })).toBeVisible();
-  await press(page, 'Save');
   await press(page, 'Home');
   await expect(page.getByText('2 of 8 steps done')).toBeVisible();
 

@@ -91,8 +91,8 @@ test('HR reorganizes the tree, promotes someone from next month and transfers so
   await expect(page.getByRole('row', { name: /Siti Rahayu.*Mandor.*Rp12\.000\.000/ })).toBeVisible();
   await expect(page.getByText('Wulandari')).toBeHidden();
 
-  await press(page, 'As of today');
-  await fill(page, { Date: '2026-06-30' });
+  await press(page, 'More filters');
+  await fill(page, { 'View as of': '30/6/2026' });
   await press(page, 'Show');
   await expect(page.getByRole('row', { name: /Siti Rahayu.*Operator.*Rp10\.000\.000/ })).toBeVisible();
   await expect(page.getByText('Wulandari')).toBeVisible();

@@ -78,8 +78,12 @@ export function employeeHandlers(): Handler[] {
   }
 
   return [
-    on(api.employees.list, ({ search = '' }, { me }) =>
-      wholePage(profilesFor(me).filter(({ fullName }) => fullName.toLowerCase().includes(search.toLowerCase()))),
+    on(api.employees.list, ({ search = '', managerId }, { me }) =>
+      wholePage(
+        profilesFor(me)
+          .filter((profile) => !managerId || profile.managerId === managerId)
+          .filter(({ fullName }) => fullName.toLowerCase().includes(search.toLowerCase())),
+      ),
     ),
     on(api.employees.get, ({ id }, { me }) => find(me, id)),
     on(api.employees.updateOwnContact, (contact, { me }) => void contacts.set(me.id, contact)),

@@ -10,6 +10,8 @@ export const ContractTerm = z.object({
   reference: z.string().nullable(),
   /** Where it goes beyond the law of its first day. */
   warnings: z.array(shown.phrase),
+  /** It has been neither extended nor followed by another worker type. */
+  hasNoSequel: z.boolean(),
   revision: z.int(),
 });
 export type ContractTerm = z.infer<typeof ContractTerm>;

@@ -5,11 +5,11 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { useSession } from '#data';
 import { SignOutButton } from '#features/auth';
-import { Button, Doorway, Empty, ListRow } from '#ui';
+import { Button, Chip, Doorway, Empty, ListRow } from '#ui';
 import { text } from './text';
 
 export function CompanyPickerScreen() {
-  const { account, chooseCompany } = useSession();
+  const { account, membership, chooseCompany } = useSession();
   const memberships = account?.memberships ?? [];
   const isFirst = memberships.length === 0;
 
@@ -27,6 +27,7 @@ export function CompanyPickerScreen() {
           icon={Building2}
           title={companyName}
           detail={joinWordings(roles.map((role) => roleLabels[role]))}
+          aside={companyId === membership?.companyId && <Chip label={text.current} tone="accent" />}
           onPress={() => open(companyId)}
         />
       ))}

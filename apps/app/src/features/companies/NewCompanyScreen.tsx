@@ -17,10 +17,11 @@ import {
 } from '#ui';
 import { RegionField } from './RegionField';
 import { text } from './text';
+import { useOwnCompanies } from './useOwnCompanies';
 
 export function NewCompanyScreen() {
-  const { account, refresh, chooseCompany } = useSession();
-  const sisters = account?.memberships.filter(({ roles }) => roles.includes('hrAdmin')) ?? [];
+  const { refresh, chooseCompany } = useSession();
+  const sisters = useOwnCompanies();
   const [sisterCompanyId] = useUrlParam('sister');
   const form = useOperationForm(api.companies.create, {
     values: { sisterCompanyId },
@@ -43,7 +44,9 @@ export function NewCompanyScreen() {
         form={form}
         name="regionCode"
         label={text.region}
-        onRegion={(region) => form.setValue('minimumWage', region.minimumWage as number)}
+        onRegion={(region) =>
+          form.setValue('minimumWage', region.minimumWage as number, { shouldValidate: form.formState.isSubmitted })
+        }
       />
       <MoneyField form={form} name="minimumWage" label={text.minimumWage} hint={text.minimumWageHint} />
       <SelectField
@@ -59,7 +62,7 @@ export function NewCompanyScreen() {
           name="sisterCompanyId"
           label={text.sister}
           blank={text.standsAlone}
-          options={sisters.map(({ companyId, companyName }) => ({ value: companyId, label: companyName }))}
+          options={sisters}
         />
       )}
       <FormFailure form={form} />

@@ -2,6 +2,7 @@ import type { Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   choose: { id: 'Pilih perusahaan', en: 'Choose a company' },
+  current: { id: 'Saat ini', en: 'Current' },
   noneYet: { id: 'Belum ada perusahaan', en: 'No company yet' },
   noneYetHint: {
     id: 'Buat perusahaan Anda, atau minta HR Anda mengundang alamat ini.',

@@ -1,4 +1,4 @@
-import { REMINDER_DAYS, type EmployeeRow } from '@cloud-hr/contract/employees';
+import { REMINDER_DAYS, type Employee, type EmployeeRow } from '@cloud-hr/contract/employees';
 import { plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
 import { daysBetween, type LocalDate } from '@cloud-hr/rules/time';
 import type { Tone } from '#ui';
@@ -37,3 +37,6 @@ export function urgencyOf(dueOn: LocalDate, today: LocalDate): Standing | undefi
   if (days <= 0) return { label: days < 0 ? text.expired : text.today, tone: 'danger' };
   return days <= REMINDER_DAYS ? { label: text.inDays(days), tone: 'warning' } : undefined;
 }
+
+export const isLatestEmployment = ({ joinDate, otherEmployments }: Employee): boolean =>
+  otherEmployments.every((other) => other.joinDate < joinDate);

@@ -14,5 +14,5 @@ export function MovementChanges({ movement: { changes, note } }: { movement: Mov
       )}
     </Stack>,
   ]);
-  return <Facts facts={[...facts, note !== null && [text.note, note]]} />;
+  return <Facts facts={[...facts, note !== null && [commonText.note, note]]} />;
 }

@@ -1,7 +1,6 @@
 import { say, type Texts, type Wording } from '@cloud-hr/rules/text';
 
 export const text = {
-  note: { id: 'Catatan', en: 'Note' },
   was: (value: Wording) => ({ id: `Sebelumnya ${say(value, 'id')}`, en: `Was ${say(value, 'en')}` }),
   hidden: {
     id: 'Gaji dan alasan berhenti hanya terlihat oleh Admin HR dan Admin Payroll.',

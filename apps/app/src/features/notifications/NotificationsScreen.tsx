@@ -34,17 +34,17 @@ function NotificationRow({ id, title, body, link, createdAt, readAt }: Notificat
     <Touchable href={link} onPress={() => readAt ?? markRead.run({ id })}>
       <Row gap={3} padding={3} align="flex-start">
         <Avatar icon={iconOf(link)} tone={readAt ? 'neutral' : 'accent'} />
-        <Stack grow gap={1}>
+        <Stack grow gap={0}>
           <Text strong={!readAt}>{title}</Text>
           <Text variant="small" color="muted" lines={3}>
             {say(body).replace(/\n+/g, '\n')}
           </Text>
-          <Row justify="space-between">
-            <Text variant="tiny" color="muted">
-              {formatClockTime(createdAt, timeZone)}
-            </Text>
-            {!readAt && <Chip label={text.isNew} tone="accent" />}
-          </Row>
+        </Stack>
+        <Stack gap={1} align="flex-end">
+          <Text variant="tiny" color="muted">
+            {formatClockTime(createdAt, timeZone)}
+          </Text>
+          {!readAt && <Chip label={text.isNew} tone="accent" />}
         </Stack>
       </Row>
     </Touchable>
@@ -79,7 +79,7 @@ export function NotificationsScreen() {
       narrow
       title={text.title}
       back="/"
-      action={
+      otherAction={
         hasUnread && { label: text.markAllRead, icon: CheckCheck, busy: markAll.busy, onPress: () => markAll.run({}) }
       }
     >

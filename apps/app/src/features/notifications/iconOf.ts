@@ -7,6 +7,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Send from 'lucide-react-native/icons/send';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { Glyph } from '#ui';
 
 const byArea: Partial<Record<string, Glyph>> = {
@@ -14,6 +15,8 @@ const byArea: Partial<Record<string, Glyph>> = {
   appraisals: Star,
   attendance: CalendarCheck,
   development: Sprout,
+  employees: UserRound,
+  profile: UserRound,
   loans: HandCoins,
   'my-schedule': CalendarClock,
   payslips: ReceiptText,

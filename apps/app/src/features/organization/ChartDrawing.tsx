@@ -2,7 +2,19 @@ import type { ChartUnit } from '@cloud-hr/contract/organization';
 import type { Branch } from '@cloud-hr/rules/organization';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { ScrollView, View, type ViewStyle } from 'react-native';
-import { Avatar, commonText, Divider, radius, Row, space, Stack, Text, Touchable, useColors, useIsWide } from '#ui';
+import {
+  Avatar,
+  commonText,
+  Divider,
+  Row,
+  space,
+  Stack,
+  Text,
+  Touchable,
+  useCardStyle,
+  useColors,
+  useIsWide,
+} from '#ui';
 import { text } from './text';
 
 interface BranchProps {
@@ -18,18 +30,12 @@ function Line(place: ViewStyle) {
 }
 
 function Box({ unit, onOpen }: BranchProps) {
-  const { card, line, accent } = useColors();
+  const { accent } = useColors();
   const { head } = unit;
   return (
     <Touchable
       onPress={() => onOpen(unit)}
-      style={{
-        width: useIsWide() ? 186 : 280,
-        backgroundColor: card,
-        borderRadius: radius.card,
-        borderWidth: 1,
-        borderColor: unit.depth === 0 ? accent : line,
-      }}
+      style={[useCardStyle(), useIsWide() && { width: 200 }, unit.depth === 0 && { borderColor: accent }]}
     >
       <Stack gap={2} padding={3}>
         <Stack gap={0}>
@@ -62,13 +68,14 @@ function Box({ unit, onOpen }: BranchProps) {
 /** Sub-units hang one below another, which keeps a deep tree narrow. */
 function Hanging({ unit, onOpen }: BranchProps) {
   const elbow = REACH * 2;
+  const indent = useIsWide() ? REACH : space(3);
   return (
     <View>
       <Box unit={unit} onOpen={onOpen} />
       {unit.children.map((child) => (
-        <View key={child.id} style={{ marginLeft: REACH, paddingLeft: REACH, paddingTop: space(3) }}>
+        <View key={child.id} style={{ marginLeft: indent, paddingLeft: indent, paddingTop: space(3) }}>
           <Line left={0} top={0} width={1} {...(child === unit.children.at(-1) ? { height: elbow } : { bottom: 0 })} />
-          <Line left={0} top={elbow} width={REACH} height={1} />
+          <Line left={0} top={elbow} width={indent} height={1} />
           <Hanging unit={child} onOpen={onOpen} />
         </View>
       ))}
@@ -102,13 +109,13 @@ function Spread({ unit, onOpen }: BranchProps) {
 }
 
 export function ChartDrawing({ tops, onOpen }: { tops: Branch<ChartUnit>[] } & Pick<BranchProps, 'onOpen'>) {
-  const Top = useIsWide() ? Spread : Hanging;
+  if (!useIsWide()) return tops.map((unit) => <Hanging key={unit.id} unit={unit} onOpen={onOpen} />);
   return (
     <Row wrap gap={6} align="flex-start" justify="center">
       {tops.map((unit) => (
         <View key={unit.id} style={{ maxWidth: '100%' }}>
           <ScrollView horizontal contentContainerStyle={{ paddingBottom: space(2) }}>
-            <Top unit={unit} onOpen={onOpen} />
+            <Spread unit={unit} onOpen={onOpen} />
           </ScrollView>
         </View>
       ))}

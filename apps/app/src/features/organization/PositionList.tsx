@@ -1,14 +1,21 @@
 import { positionLabels, type Position } from '@cloud-hr/contract/organization';
+import { joinWordings } from '@cloud-hr/rules/text';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import Users from 'lucide-react-native/icons/users';
 import { api, useAction, useCompany, useRead } from '#data';
-import { commonText, DataList, deleteAction, editAction, useEditor, type Column } from '#ui';
+import { commonText, DataList, deleteAction, editAction, useEditor, useIsWide, type Column } from '#ui';
 import { PositionDialog } from './PositionDialog';
 import { text } from './text';
 
-const columns: Column<Position>[] = [
-  { title: positionLabels.title, value: ({ title }) => title },
-  { title: positionLabels.orgUnitName, value: ({ orgUnitName }) => orgUnitName, width: 2 },
-  { title: positionLabels.grade, value: ({ grade }) => grade, kind: 'number' },
+const columnsFor = (isWide: boolean): Column<Position>[] => [
+  {
+    title: positionLabels.title,
+    value: ({ title }) => title,
+    detail: ({ orgUnitName, grade, headcount }) =>
+      isWide ? null : joinWordings([orgUnitName, text.gradeNumber(grade), commonText.people(headcount)]),
+  },
+  { title: positionLabels.orgUnitName, value: ({ orgUnitName }) => orgUnitName, width: 2, onPhone: 'hidden' },
+  { title: positionLabels.grade, value: ({ grade }) => grade, kind: 'number', onPhone: 'hidden' },
   { title: text.holders, value: ({ headcount }) => headcount, kind: 'number', onPhone: 'hidden' },
 ];
 
@@ -20,6 +27,7 @@ export function PositionList({ onAdd }: { onAdd(): void }) {
 
   const actionsFor = (position: Position) => [
     editAction(() => editor.edit(position)),
+    position.headcount > 0 && { label: text.seeHolders, icon: Users, href: `/employees?positionId=${position.id}` },
     deleteAction(position.title, text.deletePositionEffect, (question) => remove.run({ id: position.id }, question)),
   ];
 
@@ -29,7 +37,7 @@ export function PositionList({ onAdd }: { onAdd(): void }) {
         searchable
         title={text.positions}
         source={positions}
-        columns={columns}
+        columns={columnsFor(useIsWide())}
         {...(canManage && { onOpen: editor.edit, actions: actionsFor })}
         empty={{
           icon: Briefcase,

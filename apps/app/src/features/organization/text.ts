@@ -59,6 +59,8 @@ export const text = {
   addPosition: { id: 'Tambah jabatan', en: 'Add position' },
   editPosition: { id: 'Ubah jabatan', en: 'Edit position' },
   holders: { id: 'Karyawan', en: 'Employees' },
+  seeHolders: { id: 'Lihat pemegangnya', en: 'See who holds it' },
+  gradeNumber: (grade: number) => ({ id: `Golongan ${grade}`, en: `Grade ${grade}` }),
   gradeHint: { id: '1 sampai 99. Makin besar, makin senior.', en: 'From 1 to 99. Higher is more senior.' },
   movingPositionHint: {
     id: 'Jika unitnya diganti, semua pemegangnya ikut pindah mulai hari ini. Untuk tanggal lain, catat mutasi.',

@@ -1,3 +1,4 @@
+import { groupBy, indexBy } from '@cloud-hr/rules/lists';
 import type { Wording } from '@cloud-hr/rules/text';
 import { api, useRead } from '#data';
 import { fieldOf, SearchSelect, Select, type InputProps } from '#ui';
@@ -9,7 +10,14 @@ interface Blank {
 
 function UnitInput(input: InputProps<string> & Blank) {
   const units = useRead(api.organization.listUnits, {}).data ?? [];
-  return <Select {...input} options={units.map(({ id, name }) => ({ value: id, label: name }))} />;
+  const [byId, byName] = [indexBy(units, ({ id }) => id), groupBy(units, ({ name }) => name)];
+  // Two branches can each have a `Gudang`.
+  const options = units.map(({ id, name, parentId }) => ({
+    value: id,
+    label: name,
+    detail: parentId && byName.get(name)?.length !== 1 ? byId.get(parentId)?.name : undefined,
+  }));
+  return <Select {...input} options={options} />;
 }
 
 export function PositionInput(input: InputProps<string> & Blank) {

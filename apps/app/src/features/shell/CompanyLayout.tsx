@@ -1,4 +1,4 @@
-import { Redirect, usePathname } from 'expo-router';
+import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -27,8 +27,9 @@ export function CompanyLayout() {
   const { account, membership, isServerAway } = useSession();
   const hasSidebar = useHasSidebar();
   const path = usePathname();
+  const { tab } = useGlobalSearchParams<{ tab?: string }>();
   // Someone who arrives by a link goes on to it after signing in. Someone who signs out starts afresh.
-  const [params] = useState(account || path === '/' ? {} : { next: path });
+  const [params] = useState(account || path === '/' ? {} : { next: tab ? `${path}?tab=${tab}` : path });
   if (!account) return <Redirect href={{ pathname: '/sign-in', params }} />;
   if (!membership) return <Redirect href="/companies" />;
   if (membership.lacksTwoStep) return <Redirect href="/companies/two-step" />;

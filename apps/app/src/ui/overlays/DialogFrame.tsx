@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../content/Text';
+import { ToolbarContext } from '../inputs/input';
 import { Divider, Row, Stack } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
 import { FillContext } from '../screen/FillContext';
@@ -44,7 +45,9 @@ export function DialogFrame({ title, onClose, wide, footer, notice, children }: 
         tabIndex={0}
         contentContainerStyle={{ padding: space(5), gap: space(4) }}
       >
-        <FillContext value={false}>{children}</FillContext>
+        <FillContext value={false}>
+          <ToolbarContext value={false}>{children}</ToolbarContext>
+        </FillContext>
       </ScrollView>
       {notice}
       {footer ? (

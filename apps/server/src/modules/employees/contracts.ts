@@ -27,13 +27,19 @@ const outlastsContractWork: Phrase = {
   en: 'The worker type changes before this term ends. Shorten the term, so that its compensation is right.',
 };
 
+/** True of a term that has been neither extended nor followed by another worker type. */
+export const hasNoSequel = sql<boolean>`not exists (
+    select from contracts next where next.employee_id = contracts.employee_id and next.start_date > contracts.start_date offset 0
+  ) and 'contract' = (
+    select worker_type from employee_terms where employee_id = contracts.employee_id order by valid_from desc limit 1)`;
+
 export function termsOf({ db }: Scope, employeeId: string) {
   const isCutShort = sql<boolean>`exists (select from employee_terms
     where employee_id = contracts.employee_id and end_date between valid_from and valid_to and worker_type <> 'contract')`;
   return db
     .selectFrom('contracts')
     .selectAll()
-    .select(isCutShort.as('isCutShort'))
+    .select([isCutShort.as('isCutShort'), hasNoSequel.as('hasNoSequel')])
     .where('employeeId', '=', employeeId)
     .orderBy('startDate')
     .execute();

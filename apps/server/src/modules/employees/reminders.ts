@@ -12,6 +12,7 @@ import { sql } from 'kysely';
 import { notify, type Notification } from '#modules/notifications';
 import { defineDailyJob, findPage, implement, type Scope } from '#pipeline';
 import { insertMany, takeTurn } from '#platform/database';
+import { hasNoSequel } from './contracts';
 import { rowsOn } from './lists';
 import { withPeople } from './people';
 import { managedBy, visibleTo } from './visibility';
@@ -57,10 +58,7 @@ function deadlines({ db, today }: Scope) {
         and newer.title is not distinct from documents.title and newer.expires_on > documents.expires_on offset 0)
     union all
     select 'contract', employee_id, id, end_date, null, null
-    from contracts where end_date <= ${horizon} and not exists (
-      select from contracts next where next.employee_id = contracts.employee_id and next.start_date > contracts.start_date offset 0
-    ) and 'contract' = (
-      select worker_type from employee_terms where employee_id = contracts.employee_id order by valid_from desc limit 1)
+    from contracts where end_date <= ${horizon} and ${hasNoSequel}
     union all
     select 'probation', id, id, probation_end, null, null
     from employees where probation_end between ${today} and ${horizon})`;

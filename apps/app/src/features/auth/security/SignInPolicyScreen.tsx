@@ -5,10 +5,12 @@ import { api, useAction, useRead } from '#data';
 import { Card, Checkbox, commonText, ListRow, Loaded, Notice, Screen } from '#ui';
 import { text } from './text';
 import { TwoStepChip } from './TwoStepChip';
+import { useTwoStepSetup } from './useTwoStepSetup';
 
 export function SignInPolicyScreen() {
   const policy = useRead(api.auth.getSignInPolicy, {});
   const lacksOwn = useRead(api.auth.getTwoStep, {}).data?.isOn === false;
+  const setup = useTwoStepSetup();
   const save = useAction(api.auth.setSignInPolicy, { done: commonText.saved });
   return (
     <Screen narrow back="/settings" title={text.policy}>
@@ -24,7 +26,7 @@ export function SignInPolicyScreen() {
                 onChange={(isOn) => save.run({ adminsNeedTwoStep: isOn })}
               />
               {lacksOwn && (
-                <Notice action={{ label: text.openAccount, href: '/account' }}>
+                <Notice action={{ label: text.setUp, busy: setup.busy, onPress: setup.start }}>
                   {authRefusals.ownTwoStepFirst().body.message}
                 </Notice>
               )}
@@ -43,6 +45,7 @@ export function SignInPolicyScreen() {
           </>
         )}
       </Loaded>
+      {setup.dialog}
     </Screen>
   );
 }

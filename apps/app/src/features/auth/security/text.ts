@@ -68,5 +68,4 @@ export const text = {
     en: 'An HR Admin or Payroll Admin who lacks it must set it up before opening this company.',
   },
   admins: { id: 'Verifikasi dua langkah para admin', en: "Admins' two-step sign-in" },
-  openAccount: { id: 'Buka Akun', en: 'Open Account' },
 } satisfies Texts;

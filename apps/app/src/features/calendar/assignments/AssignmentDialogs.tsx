@@ -2,7 +2,7 @@ import { assignmentLabels, type ScheduleAssignment } from '@cloud-hr/contract/ca
 import { assignmentScopeLabels, type AssignmentScope } from '@cloud-hr/rules/calendar';
 import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { api, useCompany, useOperationForm, useRead } from '#data';
+import { api, useAction, useCompany, useOperationForm, useRead } from '#data';
 import { PeopleField, UnitField } from '#features/people';
 import {
   Choice,
@@ -10,6 +10,7 @@ import {
   commonText,
   DateField,
   FormDialog,
+  Notice,
   optionsFrom,
   SelectField,
   Stack,
@@ -20,15 +21,23 @@ import { text } from './text';
 
 function TermFields<Values extends FieldValues>({ form, keptId }: { form: Form<Values>; keptId?: string }) {
   const at = (name: 'scheduleId' | 'from' | 'to') => ({ form, name: name as FieldPath<Values> });
+  const addStandard = useAction(api.calendar.addStandardSchedules);
   const options = useRead(api.calendar.listSchedules, {})
     .data?.filter(({ id, archived }) => !archived || id === keptId)
     .map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
+      {options?.length === 0 && (
+        <Notice
+          action={{ label: commonText.useStandardSet, busy: addStandard.busy, onPress: () => addStandard.run({}) }}
+        >
+          {text.noSchedules}
+        </Notice>
+      )}
       <SelectField
         {...at('scheduleId')}
         label={assignmentLabels.scheduleName}
-        hint={options?.length === 0 ? text.noSchedules : undefined}
+
         options={options ?? []}
       />
       <Columns minWidth={160}>

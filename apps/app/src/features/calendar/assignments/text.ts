@@ -10,7 +10,10 @@ export const text = {
   },
   unitHint: { id: 'Berlaku juga untuk subunitnya.', en: 'It also applies to the units under it.' },
   toHint: { id: 'Setelah itu jadwal sebelumnya berlaku lagi.', en: 'Afterwards the earlier schedule applies again.' },
-  noSchedules: { id: 'Buat jadwalnya dulu di tab Jadwal.', en: 'First create one on the Schedules tab.' },
+  noSchedules: {
+    id: 'Belum ada jadwal. Pakai set standar, atau buat sendiri di tab Jadwal.',
+    en: 'There is no schedule yet. Take the standard ones, or draw up your own on the Schedules tab.',
+  },
   none: { id: 'Belum ada penugasan', en: 'No assignments yet' },
   createFirst: { id: 'Buat penugasan pertama', en: 'Create first assignment' },
   deleteEffect: {

@@ -14,17 +14,19 @@ import {
   editAction,
   Stack,
   useEditor,
+  useIsWide,
   YearStepper,
   type Column,
 } from '#ui';
 import { HolidayDialog } from './HolidayDialog';
 import { text } from './text';
 
-const tones = { shipped: 'success', edited: 'info', own: 'info', removed: 'danger', open: 'neutral' } as const;
+const tones = { shipped: 'neutral', edited: 'info', own: 'info', removed: 'danger', open: 'warning' } as const;
 
 const statusOf = ({ origin, observed }: Holiday) => (observed || origin === 'removed' ? origin : 'open');
 
-const columnsFor = (places: WorkLocation[]): Column<Holiday>[] => [
+/** Nearly every holiday is as decreed, so a phone's card says only what is not. */
+const columnsFor = (places: WorkLocation[], isWide: boolean): Column<Holiday>[] => [
   {
     title: holidayLabels.name,
     value: ({ name }) => name,
@@ -46,7 +48,7 @@ const columnsFor = (places: WorkLocation[]): Column<Holiday>[] => [
   },
   {
     title: commonText.status,
-    value: (holiday) => text.statuses[statusOf(holiday)],
+    value: (holiday) => (isWide || statusOf(holiday) !== 'shipped' ? text.statuses[statusOf(holiday)] : null),
     tone: (holiday) => tones[statusOf(holiday)],
     onPhone: 'aside',
   },
@@ -93,7 +95,7 @@ export function HolidayList({ onAdd }: { onAdd(): void }) {
         title={text.title(year)}
         source={holidays}
         filters={controls}
-        columns={columnsFor(useRead(api.companies.listLocations, {}).data ?? [])}
+        columns={columnsFor(useRead(api.companies.listLocations, {}).data ?? [], useIsWide())}
         onOpen={(holiday) => holiday.origin !== 'removed' && editor.edit(holiday)}
         actions={actionsFor}
         empty={{

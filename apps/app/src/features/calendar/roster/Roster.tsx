@@ -1,4 +1,4 @@
-import { addDays, formatDateRange, weekdayOf } from '@cloud-hr/rules/time';
+import { addDays, covers, formatDateRange, weekdayOf } from '@cloud-hr/rules/time';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -8,6 +8,7 @@ import {
   Button,
   Columns,
   commonText,
+  Filters,
   Loaded,
   Row,
   SearchInput,
@@ -65,15 +66,22 @@ export function Roster() {
   return (
     <Stack grow gap={2} style={!useIsWide() && { paddingBottom: space(2) }}>
       <Columns minWidth={300} gap={2}>
-        <Stepper
-          shown={formatDateRange(week)}
-          previous={text.previousWeek}
-          next={text.nextWeek}
-          onStep={(by) => setDay(addDays(monday, 7 * by))}
-        />
+        <Row>
+          <Stack grow>
+            <Stepper
+              shown={formatDateRange(week)}
+              previous={text.previousWeek}
+              next={text.nextWeek}
+              onStep={(by) => setDay(addDays(monday, 7 * by))}
+            />
+          </Stack>
+          {!covers(week, today) && <Button label={text.thisWeek} onPress={() => setDay(null)} />}
+        </Row>
         <Columns minWidth={140} gap={2}>
           <SearchInput initial={search} onSearch={setSearch} />
-          <UnitFilter value={orgUnitId} onChange={setOrgUnitId} />
+          <Filters>
+            <UnitFilter value={orgUnitId} onChange={setOrgUnitId} />
+          </Filters>
         </Columns>
       </Columns>
       <Stack grow>

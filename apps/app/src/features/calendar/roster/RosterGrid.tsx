@@ -12,6 +12,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useCardStyle,
   useColors,
   useIsWide,
   usePullToRefresh,
@@ -103,18 +104,8 @@ export function RosterGrid({
   selection: Selection;
   loadMore?(): void;
 }) {
-  const { card, line } = useColors();
   return (
-    <View
-      style={{
-        flex: 1,
-        overflow: 'hidden',
-        backgroundColor: card,
-        borderColor: line,
-        borderWidth: 1,
-        borderRadius: radius.card,
-      }}
-    >
+    <View style={[useCardStyle(), { flex: 1 }]}>
       <Dates dates={rows[0]?.days.map(({ date }) => date) ?? []} />
       <LongList
         {...usePullToRefresh()}

@@ -3,6 +3,7 @@ import { plural, type Texts } from '@cloud-hr/rules/text';
 export const text = {
   previousWeek: { id: 'Minggu sebelumnya', en: 'Previous week' },
   nextWeek: { id: 'Minggu berikutnya', en: 'Next week' },
+  thisWeek: { id: 'Minggu ini', en: 'This week' },
   hint: { id: 'Pilih hari untuk mengubah sifnya.', en: 'Choose days to change their shift.' },
   wholeWeek: (name: string) => ({ id: `Pilih seluruh minggu ${name}`, en: `Choose ${name}'s whole week` }),
   change: (days: number) => ({ id: `Ubah ${days} hari`, en: `Change ${plural(days, 'day')}` }),

@@ -22,6 +22,8 @@ import {
   type Column,
   type Option,
 } from '#ui';
+import { text as companyText } from '../text';
+import { useOwnCompanies } from '../useOwnCompanies';
 import { text } from './text';
 
 const columns: Column<CompanySummary>[] = [
@@ -40,17 +42,15 @@ function JoinDialog({ sisters, onClose }: { sisters: Option[]; onClose(): void }
   const form = useOperationForm(api.companies.joinGroup, { done: commonText.saved, onDone: refresh });
   return (
     <FormDialog form={form} title={text.joinGroup} onClose={onClose}>
-      <SelectField form={form} name="sisterCompanyId" label={text.sister} options={sisters} />
+      <SelectField form={form} name="sisterCompanyId" label={companyText.sister} options={sisters} />
     </FormDialog>
   );
 }
 
 function NoGroup() {
   const [isJoining, setJoining] = useState(false);
-  const own = useCompany();
-  const sisters = (useSession().account?.memberships ?? [])
-    .filter(({ companyId, roles }) => companyId !== own.companyId && roles.includes('hrAdmin'))
-    .map(({ companyId, companyName }) => ({ value: companyId, label: companyName }));
+  const { companyId } = useCompany();
+  const sisters = useOwnCompanies().filter(({ value }) => value !== companyId);
   return (
     <Card>
       <Empty

@@ -3,6 +3,7 @@ import type { Texts } from '@cloud-hr/rules/text';
 export const text = {
   title: { id: 'Profil perusahaan', en: 'Company profile' },
   profile: { id: 'Profil', en: 'Profile' },
+  edit: { id: 'Ubah profil', en: 'Edit profile' },
   group: { id: 'Grup', en: 'Group' },
   identity: { id: 'Identitas', en: 'Identity' },
   identityHint: { id: 'Tercetak di kepala slip gaji.', en: 'Printed at the head of each payslip.' },
@@ -37,7 +38,6 @@ export const text = {
   },
   addCompany: { id: 'Tambah perusahaan', en: 'Add a company' },
   joinGroup: { id: 'Gabung ke grup', en: 'Join a group' },
-  sister: { id: 'Satu grup dengan', en: 'In one group with' },
   leaveGroup: {
     title: { id: 'Keluar dari grup?', en: 'Leave the group?' },
     body: {

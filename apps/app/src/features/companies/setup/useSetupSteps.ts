@@ -35,7 +35,12 @@ export function useSetupSteps({ address, npwp, signerName, attendanceFrom }: Com
   const { steps } = text;
   const organizationHref = units.length > 0 ? '/organization?tab=positions' : '/organization';
   const forHr: SetupStep[] = [
-    { ...steps.profile, icon: Building2, href: '/settings/company', isDone: Boolean(address && npwp && signerName) },
+    {
+      ...steps.profile,
+      icon: Building2,
+      href: '/settings/company?edit=profile',
+      isDone: Boolean(address && npwp && signerName),
+    },
     { ...steps.organization, icon: Network, href: organizationHref, isDone: positions.length > 0 },
     { ...steps.employees, icon: Users, href: '/employees', isDone: employees.total > 0 },
     { ...steps.schedule, icon: CalendarClock, href: '/schedules', isDone: assignments.total > 0, isOptional: true },

@@ -2,7 +2,7 @@ import { userLabels, type CompanyUser } from '@cloud-hr/contract/companies';
 import { grantedRoles, roleLabels } from '@cloud-hr/contract/core';
 import { router } from 'expo-router';
 import { api, useOperationForm, useSession } from '#data';
-import { CheckboxGroupField, commonText, FormDialog, Notice, TextField } from '#ui';
+import { CheckboxGroupField, commonText, FormDialog, Notice, Text, TextField } from '#ui';
 import { text } from './text';
 
 const roleOptions = grantedRoles.map((role) => ({
@@ -12,10 +12,11 @@ const roleOptions = grantedRoles.map((role) => ({
 }));
 
 export function InviteDialog({ onClose }: { onClose(): void }) {
-  const form = useOperationForm(api.companies.inviteUser, { done: commonText.saved, onDone: onClose });
+  const form = useOperationForm(api.companies.inviteUser, { done: text.invited, onDone: onClose });
   return (
     <FormDialog form={form} title={text.invite} submitLabel={text.send} onClose={onClose}>
-      <TextField form={form} name="name" kind="name" label={userLabels.name} hint={text.inviteHint} autoFocus />
+      <Text color="muted">{text.inviteHint}</Text>
+      <TextField form={form} name="name" kind="name" label={userLabels.name} autoFocus />
       <TextField form={form} name="address" kind="email" label={userLabels.address} />
       <CheckboxGroupField form={form} name="roles" label={userLabels.roles} options={roleOptions} />
     </FormDialog>

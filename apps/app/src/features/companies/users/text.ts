@@ -5,6 +5,7 @@ export const text = {
   subtitle: { id: 'Perubahan langsung berlaku.', en: 'Changes take effect at once.' },
   invite: { id: 'Undang pengguna', en: 'Invite user' },
   send: { id: 'Kirim undangan', en: 'Send invitation' },
+  invited: { id: 'Undangan dikirim', en: 'Invitation sent' },
   inviteHint: {
     id: 'Karyawan diundang dari data karyawannya, lalu diberi peran di daftar ini.',
     en: 'Employees are invited from their own record, and then given roles in this list.',

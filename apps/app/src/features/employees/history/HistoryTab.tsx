@@ -8,9 +8,11 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { api, useAction, useCompany, useRead } from '#data';
@@ -22,12 +24,12 @@ import {
   deleteAction,
   Loaded,
   Row,
-  Stack,
   Timeline,
   useEditor,
   type Glyph,
   type TimelineStep,
 } from '#ui';
+import { isLatestEmployment } from '../standing';
 import { MovementDialog } from './MovementDialog';
 import { text } from './text';
 
@@ -43,12 +45,14 @@ const icons: Record<MovementType, Glyph> = {
   termination: LogOut,
 };
 
-function WithdrawButton({ movement: { id, title, toCompanyId } }: { movement: Movement }) {
-  const withdraw = useAction(api.movements.withdraw, { done: text.withdrawn });
-  const body = toCompanyId ? text.withdrawTransferEffect : text.withdrawEffect;
-  const question = { title: text.withdrawNamed(title), body, action: text.withdraw, danger: true };
-  return <Button danger label={text.withdraw} busy={withdraw.busy} onPress={() => withdraw.run({ id }, question)} />;
-}
+const seeRequest = (requestId: string) => ({ label: text.seeRequest, icon: Send, href: `/requests/${requestId}` });
+
+const withdrawalOf = ({ title, toCompanyId }: Movement) => ({
+  title: text.withdrawNamed(title),
+  body: toCompanyId ? text.withdrawTransferEffect : text.withdrawEffect,
+  action: text.withdraw,
+  danger: true,
+});
 
 function pendingStep(pending: Pending): TimelineStep {
   return {
@@ -56,14 +60,8 @@ function pendingStep(pending: Pending): TimelineStep {
     tone: 'warning',
     title: pending.title,
     detail: joinWordings([formatDate(pending.effectiveDate), text.pending]),
-    content: (
-      <Stack gap={3}>
-        <MovementChanges movement={pending} />
-        <Row>
-          <Button label={text.seeRequest} href={`/requests/${pending.requestId}`} />
-        </Row>
-      </Stack>
-    ),
+    content: <MovementChanges movement={pending} />,
+    actions: [seeRequest(pending.requestId)],
   };
 }
 
@@ -72,6 +70,7 @@ export function HistoryTab({ employee }: { employee: Employee }) {
   const history = useRead(api.movements.list, { employeeId: employee.id });
   const drafts = useEditor(history.data?.drafts);
   const [isCorrecting, setCorrecting] = useState(false);
+  const withdraw = useAction(api.movements.withdraw, { done: text.withdrawn });
   const removeDraft = useAction(api.movements.deleteDraft, { done: commonText.deleted });
 
   function draftStep(draft: MovementDraft): TimelineStep {
@@ -81,36 +80,39 @@ export function HistoryTab({ employee }: { employee: Employee }) {
       title,
       detail: joinWordings([formatDate(draft.movement.effectiveDate), text.draftBy(draft.proposedBy)]),
       content: (
-        <Row wrap>
+        <Row>
           <Button label={text.reviewDraft} onPress={() => drafts.edit(draft)} />
-          <Button
-            {...deleteAction(title, text.deleteDraftEffect, (question) => removeDraft.run({ id: draft.id }, question))}
-          />
         </Row>
       ),
+      actions: [
+        deleteAction(text.draftOf(title), text.deleteDraftEffect, (question) =>
+          removeDraft.run({ id: draft.id }, question),
+        ),
+      ],
     };
   }
 
   function movementStep(movement: Movement): TimelineStep {
-    const { type, title, effectiveDate, isUpcoming, requestId } = movement;
-    const isLatest = employee.otherEmployments.every(({ joinDate }) => joinDate < employee.joinDate);
-    const canWithdraw = type === 'termination' ? isLatest : type !== 'hire' && isUpcoming;
+    const { id, type, title, effectiveDate, isUpcoming, requestId } = movement;
+    const canWithdraw = type === 'termination' ? isLatestEmployment(employee) : type !== 'hire' && isUpcoming;
     const date = type === 'termination' ? text.lastDay(effectiveDate) : formatDate(effectiveDate);
     return {
       icon: icons[type],
       tone: isUpcoming ? 'info' : 'accent',
       title,
       detail: joinWordings([date, isUpcoming && text.upcoming]),
-      content: (
-        <Stack gap={3}>
-          <MovementChanges movement={movement} />
-          <Row wrap>
-            {canManage && type === 'hire' && <Button label={text.correctHire} onPress={() => setCorrecting(true)} />}
-            {canManage && canWithdraw && <WithdrawButton movement={movement} />}
-            {requestId !== null && <Button label={text.seeRequest} href={`/requests/${requestId}`} />}
-          </Row>
-        </Stack>
-      ),
+      content: <MovementChanges movement={movement} />,
+      actions: [
+        requestId !== null && seeRequest(requestId),
+        canManage && type === 'hire' && { label: text.correctHire, icon: Pencil, onPress: () => setCorrecting(true) },
+        canManage &&
+          canWithdraw && {
+            label: text.withdraw,
+            icon: Undo2,
+            danger: true,
+            onPress: () => withdraw.run({ id }, withdrawalOf(movement)),
+          },
+      ],
     };
   }
 
@@ -124,14 +126,11 @@ export function HistoryTab({ employee }: { employee: Employee }) {
         )}
       </Loaded>
       {drafts.item && (
-        <MovementDialog
-          employee={employee}
-          type={drafts.item.movement.type}
-          draft={drafts.item}
-          onClose={drafts.close}
-        />
+        <MovementDialog employee={employee} start={drafts.item.movement} draft={drafts.item} onClose={drafts.close} />
       )}
-      {isCorrecting && <MovementDialog employee={employee} type="hire" onClose={() => setCorrecting(false)} />}
+      {isCorrecting && (
+        <MovementDialog employee={employee} start={{ type: 'hire' }} onClose={() => setCorrecting(false)} />
+      )}
     </Card>
   );
 }

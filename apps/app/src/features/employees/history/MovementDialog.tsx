@@ -1,5 +1,5 @@
 import type { Employee } from '@cloud-hr/contract/employees';
-import type { MovementDraft, MovementType } from '@cloud-hr/contract/movements';
+import type { MovementDraft, MovementType, NewMovement } from '@cloud-hr/contract/movements';
 import { addDays, later, periodOf, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
 import { api, useAction, useCompany, useOperationForm } from '#data';
 import { commonText, FormDialog, TextField, useOverlays } from '#ui';
@@ -7,9 +7,11 @@ import { HireFields, JobMovementFields, TerminationFields } from './MovementFiel
 import { text } from './text';
 import { useRecording } from './useRecording';
 
+export type MovementStart = Pick<NewMovement, 'type'> & Partial<NewMovement>;
+
 interface MovementDialogProps {
   employee: Employee;
-  type: MovementType;
+  start: MovementStart;
   draft?: MovementDraft;
   onClose(): void;
 }
@@ -24,13 +26,14 @@ function variantFor(type: MovementType, { joinDate }: Employee, today: LocalDate
   return { title: text.recordMovement, Fields: JobMovementFields, effectiveDate: nextMonth };
 }
 
-export function MovementDialog({ employee, type, draft, onClose }: MovementDialogProps) {
+export function MovementDialog({ employee, start, draft, onClose }: MovementDialogProps) {
+  const { type } = start;
   const { today } = useCompany();
   const { title, Fields, effectiveDate } = variantFor(type, employee, today);
   const { submitLabel, needsApproval, onDone, showHistory } = useRecording(employee.id, onClose);
   const { confirm } = useOverlays();
   const unguarded = useOperationForm(api.movements.record, {
-    values: draft ? { ...draft.movement, draft } : { employeeId: employee.id, type, effectiveDate },
+    values: { employeeId: employee.id, effectiveDate, ...start, draft },
     onDone,
   });
   const saveDraft = useAction(api.movements.saveDraft, { done: commonText.saved, onDone: showHistory });

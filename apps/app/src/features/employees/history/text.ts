@@ -15,6 +15,7 @@ export const text = {
   saveDraft: { id: 'Simpan sebagai draf', en: 'Save as draft' },
   reviewDraft: { id: 'Tinjau draf', en: 'Review draft' },
   deleteDraftEffect: { id: 'Draf ini tidak akan pernah berlaku.', en: 'This draft will never take effect.' },
+  draftOf: (title: Phrase) => ({ id: `draf "${title.id}"`, en: `the draft "${title.en}"` }),
   draftBy: (name: string) => ({ id: `Draf oleh ${name}`, en: `Drafted by ${name}` }),
   pending: { id: 'Menunggu persetujuan', en: 'Awaiting approval' },
   upcoming: { id: 'Belum berlaku', en: 'Upcoming' },

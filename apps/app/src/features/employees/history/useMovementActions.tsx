@@ -5,6 +5,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useCompany, useSession } from '#data';
+import { isLatestEmployment } from '../standing';
 import { MovementDialog } from './MovementDialog';
 import { RehireDialog, TransferDialog } from './NextEmploymentDialogs';
 import { text } from './text';
@@ -28,18 +29,17 @@ export function useMovementActions(employee: Employee) {
 
   const canMove = canManage && employee.status === 'active';
   const canEnd = canManage && !employee.endDate;
-  const isLatest = employee.otherEmployments.every(({ joinDate }) => joinDate < employee.joinDate);
 
   function dialog() {
     if (open === 'sister') return <TransferDialog {...shared} sisters={sisters} />;
     if (open === 'rehire') return <RehireDialog {...shared} />;
-    return open && <MovementDialog {...shared} type={open} />;
+    return open && <MovementDialog {...shared} start={{ type: open }} />;
   }
 
   return {
     main: canMove
       ? { label: text.recordMovement, icon: TrendingUp, onPress: opening('promotion') }
-      : canManage && isLatest && { label: text.rehire, icon: UserPlus, onPress: opening('rehire') },
+      : canManage && isLatestEmployment(employee) && { label: text.rehire, icon: UserPlus, onPress: opening('rehire') },
     further: [
       canEnd && sisters.length > 0 && { label: text.transfer, icon: ArrowLeftRight, onPress: opening('sister') },
       canEnd && { label: text.end, icon: LogOut, onPress: opening('termination') },

@@ -1,94 +1,86 @@
-import { employeeLabels, workerTypeLabels } from '@cloud-hr/contract/employees';
-import { DAWN } from '@cloud-hr/rules/time';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { employeeLabels as labels, workerTypeLabels } from '@cloud-hr/contract/employees';
+import type { Wording } from '@cloud-hr/rules/text';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LocationInput } from '#features/companies';
-import { PersonInput, PositionInput, UnitFilter } from '#features/people';
-import { Button, commonText, DateInput, Dialog, FieldLabel, Filters, optionsFrom, Select, Stack, Text } from '#ui';
+import { peopleText, PersonInput, PositionInput, UnitFilter } from '#features/people';
+import {
+  Button,
+  commonText,
+  DateFilter,
+  Dialog,
+  FieldLabel,
+  Filters,
+  optionsFrom,
+  Select,
+  Stack,
+  Text,
+  useIsWide,
+} from '#ui';
 import { text } from './text';
-import { useFilters } from './useFilters';
+import { useFilters, type FilterName } from './useFilters';
 
-const further = ['positionId', 'managerId', 'locationId', 'workerType'] as const;
+const further: FilterName[] = ['positionId', 'managerId', 'locationId', 'workerType', 'asOf'];
 
-function AsOfDialog({ onClose }: { onClose(): void }) {
-  const asOf = useFilters().bind('asOf');
-  const [day, setDay] = useState(asOf.value ?? null);
+const labelled = (label: Wording, input: ReactElement) => (
+  <Stack gap={1}>
+    <FieldLabel label={label} />
+    {input}
+  </Stack>
+);
 
-  function show(chosen: string | null) {
-    asOf.onChange(chosen);
-    onClose();
-  }
-
+function FiltersDialog({ names, onClose }: { names: FilterName[]; onClose(): void }) {
+  const { bind, clear } = useFilters();
+  const any = <Name extends FilterName>(name: Name, label: Wording) => ({
+    ...bind(name),
+    label,
+    blank: commonText.all,
+  });
   const footer = (
     <>
-      <Button label={text.asOfToday} onPress={() => show(null)} />
-      <Button variant="primary" label={text.show} disabled={!day || day < DAWN} onPress={() => show(day)} />
-    </>
-  );
-  return (
-    <Dialog title={text.asOf} onClose={onClose} footer={footer}>
-      <Text color="muted">{text.asOfHint}</Text>
-      <DateInput label={commonText.date} value={day} onChange={setDay} />
-    </Dialog>
-  );
-}
-
-function FurtherDialog({ onClose }: { onClose(): void }) {
-  const { bind } = useFilters();
-  const { position, manager, location, workerType } = employeeLabels;
-  const blank = commonText.all;
-  const footer = (
-    <>
-      <Button label={text.clear} onPress={() => further.forEach((name) => bind(name).onChange(null))} />
+      <Button label={text.clear} onPress={() => clear(names)} />
       <Button variant="primary" label={text.show} onPress={onClose} />
     </>
   );
   return (
     <Dialog title={text.moreFilters} onClose={onClose} footer={footer}>
+      {names.includes('orgUnitId') && labelled(peopleText.unit, <UnitFilter {...bind('orgUnitId')} />)}
+      {labelled(labels.position, <PositionInput {...any('positionId', labels.position)} />)}
+      {labelled(labels.manager, <PersonInput {...any('managerId', labels.manager)} />)}
+      {labelled(labels.location, <LocationInput {...any('locationId', labels.location)} />)}
+      {labelled(
+        labels.workerType,
+        <Select {...any('workerType', labels.workerType)} options={optionsFrom(workerTypeLabels)} />,
+      )}
       <Stack gap={1}>
-        <FieldLabel label={position} />
-        <PositionInput label={position} blank={blank} {...bind('positionId')} />
-      </Stack>
-      <Stack gap={1}>
-        <FieldLabel label={manager} />
-        <PersonInput label={manager} blank={blank} {...bind('managerId')} />
-      </Stack>
-      <Stack gap={1}>
-        <FieldLabel label={location} />
-        <LocationInput label={location} blank={blank} {...bind('locationId')} />
-      </Stack>
-      <Stack gap={1}>
-        <FieldLabel label={workerType} />
-        <Select label={workerType} blank={blank} options={optionsFrom(workerTypeLabels)} {...bind('workerType')} />
+        {labelled(text.asOf, <DateFilter label={text.asOf} {...bind('asOf')} />)}
+        <Text variant="small" color="muted">
+          {text.asOfHint}
+        </Text>
       </Stack>
     </Dialog>
   );
 }
 
+/** A phone has room for one line of filters, so there the unit is in the dialog too. */
 export function EmployeeFilters() {
   const { filters, bind } = useFilters();
-  const [open, setOpen] = useState<'asOf' | 'further'>();
-  const close = () => setOpen(undefined);
-  const furtherCount = further.filter((name) => filters[name]).length;
+  const isWide = useIsWide();
+  const [isOpen, setOpen] = useState(false);
+  const inDialog: FilterName[] = isWide ? further : ['orgUnitId', ...further];
+  const count = inDialog.filter((name) => filters[name]).length;
   return (
     <>
       <Filters>
         <Select label={commonText.status} options={optionsFrom(text.statuses)} {...bind('status')} />
-        <Button
-          icon={CalendarDays}
-          label={filters.asOf ? text.asOfDay(filters.asOf) : text.asOfToday}
-          onPress={() => setOpen('asOf')}
-        />
-        <UnitFilter {...bind('orgUnitId')} />
+        {isWide && <UnitFilter {...bind('orgUnitId')} />}
         <Button
           icon={ListFilter}
-          label={furtherCount > 0 ? text.filtersOn(furtherCount) : text.moreFilters}
-          onPress={() => setOpen('further')}
+          label={count > 0 ? text.filtersOn(count) : text.moreFilters}
+          onPress={() => setOpen(true)}
         />
       </Filters>
-      {open === 'asOf' && <AsOfDialog onClose={close} />}
-      {open === 'further' && <FurtherDialog onClose={close} />}
+      {isOpen && <FiltersDialog names={inDialog} onClose={() => setOpen(false)} />}
     </>
   );
 }

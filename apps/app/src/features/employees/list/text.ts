@@ -17,7 +17,6 @@ export const text = {
     all: { id: 'Semua', en: 'Everyone' },
   },
   asOf: { id: 'Lihat per tanggal', en: 'View as of' },
-  asOfToday: { id: 'Per hari ini', en: 'As of today' },
   asOfDay: (day: LocalDate) => ({ id: `Per ${formatDate(day).id}`, en: `As of ${formatDate(day).en}` }),
   asOfHint: {
     id: 'Tampilkan siapa memegang jabatan apa, di bawah siapa, dan dengan gaji berapa pada hari itu.',
@@ -25,7 +24,7 @@ export const text = {
   },
   show: { id: 'Tampilkan', en: 'Show' },
   moreFilters: { id: 'Filter lain', en: 'More filters' },
-  filtersOn: (count: number) => ({ id: `${count} filter lain`, en: plural(count, 'more filter') }),
+  filtersOn: (count: number) => ({ id: `${count} filter aktif`, en: `${plural(count, 'filter')} on` }),
   clear: { id: 'Hapus filter', en: 'Clear' },
   invite: { id: 'Undang karyawan', en: 'Invite employees' },
   inviteHint: {

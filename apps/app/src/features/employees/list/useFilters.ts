@@ -11,6 +11,8 @@ type Filters = {
   workerType?: WorkerType;
 };
 
+export type FilterName = keyof Filters;
+
 /** The list's filters, which live in the address. */
 export function useFilters() {
   const {
@@ -26,7 +28,8 @@ export function useFilters() {
   return {
     filters,
     isFiltered: Object.values(filters).some((value) => value && value !== 'active'),
-    bind: <Name extends keyof Filters>(name: Name) => ({
+    clear: (names: FilterName[]) => router.setParams(Object.fromEntries(names.map((name) => [name, undefined]))),
+    bind: <Name extends FilterName>(name: Name) => ({
       value: filters[name],
       onChange: (value: string | null) => router.setParams({ [name]: value ?? undefined }),
     }),

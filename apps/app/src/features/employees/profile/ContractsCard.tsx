@@ -1,50 +1,32 @@
-import { employeeLabels, type ContractTerm, type Employee } from '@cloud-hr/contract/employees';
+import type { ContractTerm, Employee } from '@cloud-hr/contract/employees';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { addDays, formatDateRange, type LocalDate } from '@cloud-hr/rules/time';
 import Plus from 'lucide-react-native/icons/plus';
-import { useWatch } from 'react-hook-form';
-import { api, useAction, useCompany, useOperationForm, useRead } from '#data';
-import {
-  Card,
-  Chip,
-  commonText,
-  DateField,
-  deleteAction,
-  editAction,
-  FormDialog,
-  ListRow,
-  Loaded,
-  Stack,
-  Text,
-  TextField,
-  useEditor,
-} from '#ui';
-import { ContractWarnings } from '../form/ContractWarnings';
+import { useState } from 'react';
+import { api, useAction, useCompany, useRead } from '#data';
+import { Card, Chip, commonText, deleteAction, editAction, ListRow, Loaded, Notice, Stack, Text, useEditor } from '#ui';
+import { MovementDialog, type MovementStart } from '../history/MovementDialog';
 import { urgencyOf } from '../standing';
 import { Warnings } from '../Warnings';
+import { TermDialog } from './TermDialog';
 import { text } from './text';
 
-interface TermDialogProps {
-  employeeId: string;
-  term?: ContractTerm;
-  nextStart: LocalDate;
-  onClose(): void;
-}
-
-function TermDialog({ employeeId, term, nextStart, onClose }: TermDialogProps) {
-  const form = useOperationForm(term ? api.employees.updateContract : api.employees.addContract, {
-    values: term ?? { employeeId, startDate: nextStart },
-    done: commonText.saved,
-    onDone: onClose,
-  });
-  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
+/** The two ways out of a term that is not extended, each as a movement that is already filled in. */
+function TermEnding({ employee, lastDay }: { employee: Employee; lastDay: LocalDate }) {
+  const [start, setStart] = useState<MovementStart>();
+  const keep = () => setStart({ type: 'mutation', effectiveDate: addDays(lastDay, 1), toWorkerType: 'permanent' });
+  const end = () => setStart({ type: 'termination', effectiveDate: lastDay, leavingReason: 'contractEnd' });
   return (
-    <FormDialog form={form} title={text.contract} onClose={onClose}>
-      <DateField form={form} name="startDate" label={employeeLabels.contractStart} />
-      <DateField form={form} name="endDate" label={employeeLabels.contractEnd} hint={text.compensationHint} />
-      <ContractWarnings employeeId={employeeId} startDate={startDate} endDate={endDate} />
-      <TextField form={form} name="reference" label={employeeLabels.contractReference} optional />
-    </FormDialog>
+    <>
+      <Notice
+        tone="warning"
+        action={{ label: text.makePermanent, onPress: keep }}
+        otherAction={{ label: text.letEnd, onPress: end }}
+      >
+        {text.needsDecision}
+      </Notice>
+      {start && <MovementDialog employee={employee} start={start} onClose={() => setStart(undefined)} />}
+    </>
   );
 }
 
@@ -60,7 +42,7 @@ export function ContractsCard({ employee }: { employee: Employee }) {
 
   function rowFor(term: ContractTerm, place: number) {
     const dates = formatDateRange({ from: term.startDate, to: term.endDate });
-    const urgency = term === last && isOnContract && !employee.endDate && urgencyOf(term.endDate, today);
+    const urgency = term.hasNoSequel && !employee.endDate && urgencyOf(term.endDate, today);
     const actions = [
       editAction(() => editor.edit(term)),
       deleteAction(dates, text.deleteTermEffect, (question) => remove.run({ id: term.id }, question)),
@@ -74,6 +56,7 @@ export function ContractsCard({ employee }: { employee: Employee }) {
           actions={canManage ? actions : undefined}
         />
         {canManage && <Warnings warnings={term.warnings} />}
+        {canManage && urgency && <TermEnding employee={employee} lastDay={term.endDate} />}
       </Stack>
     );
   }
@@ -88,6 +71,7 @@ export function ContractsCard({ employee }: { employee: Employee }) {
       <Loaded query={terms}>{(all) => (last ? all.map(rowFor) : <Text color="muted">{text.noTerms}</Text>)}</Loaded>
       {editor.isOpen && (
         <TermDialog
+          title={last && !editor.item ? text.extendContract : text.contract}
           employeeId={employee.id}
           term={editor.item}
           nextStart={last ? addDays(last.endDate, 1) : employee.joinDate}

@@ -7,13 +7,14 @@ import {
 import { positionLabels } from '@cloud-hr/contract/organization';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
+import { router } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import { api } from '#data';
-import { Card, Columns, Facts, ListRow, Stack } from '#ui';
+import type { ReactNode } from 'react';
+import { api, useRead } from '#data';
+import { Card, Columns, Facts, ListRow, Notice, Stack } from '#ui';
 import { EmploymentFields } from '../form/JobFields';
 import { ContractsCard } from './ContractsCard';
 import { EditableCard, yesOrNo } from './EditableCard';
-import { LinksCard } from './LinksCard';
 import { text } from './text';
 
 function OtherEmployments({ employee }: { employee: Employee }) {
@@ -32,11 +33,25 @@ function OtherEmployments({ employee }: { employee: Employee }) {
   );
 }
 
-export function JobTab({ employee }: { employee: Employee }) {
+function ComingMovements({ employeeId }: { employeeId: string }) {
+  const movements = useRead(api.movements.list, { employeeId }).data?.movements ?? [];
+  const coming = movements.filter(({ isUpcoming }) => isUpcoming).reverse();
+  if (coming.length === 0) return null;
+  const lines = coming.map(({ title, effectiveDate }) => joinWordings([title, formatDate(effectiveDate)]));
+  return (
+    <Notice action={{ label: text.seeHistory, onPress: () => router.setParams({ tab: 'history' }) }}>
+      {joinWordings(lines, '\n')}
+    </Notice>
+  );
+}
+
+/** `children` close the second column. */
+export function JobTab({ employee, children }: { employee: Employee; children?: ReactNode }) {
   const { details, probationEnd, endDate } = employee;
   return (
     <Columns minWidth={380}>
       <Stack>
+        <ComingMovements employeeId={employee.id} />
         <Card title={employee.status === 'active' ? text.job : text.lastJob}>
           <Facts
             facts={[
@@ -51,6 +66,9 @@ export function JobTab({ employee }: { employee: Employee }) {
             ]}
           />
         </Card>
+        <ContractsCard employee={employee} />
+      </Stack>
+      <Stack>
         <EditableCard
           title={text.employment}
           employee={employee}
@@ -70,11 +88,9 @@ export function JobTab({ employee }: { employee: Employee }) {
             ]}
           />
         </EditableCard>
-      </Stack>
-      <Stack>
-        <ContractsCard employee={employee} />
+
         {employee.otherEmployments.length > 0 && <OtherEmployments employee={employee} />}
-        <LinksCard employee={employee} />
+        {children}
       </Stack>
     </Columns>
   );

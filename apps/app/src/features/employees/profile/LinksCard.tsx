@@ -5,7 +5,6 @@ import Send from 'lucide-react-native/icons/send';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import Users from 'lucide-react-native/icons/users';
 import { useCompany } from '#data';
 import { Card, ListRow } from '#ui';
 import { text } from './text';
@@ -30,7 +29,6 @@ export function LinksCard({ employee: { id, number } }: { employee: Person }) {
           href={`/appraisals?tab=team&search=${encodeURIComponent(number)}`}
         />
       )}
-      <ListRow icon={Users} title={links.reports} href={`/employees?managerId=${id}`} />
     </Card>
   );
 }

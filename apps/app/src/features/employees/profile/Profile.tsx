@@ -3,14 +3,16 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { api, useAction, useCompany } from '#data';
-import { Chip, commonText, deleteAction, goBack, Screen, Tabs, useTabs } from '#ui';
+import { Chip, commonText, deleteAction, goBack, Row, Screen, Stack, Tabs, useTabs } from '#ui';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { ContactFields } from '../form/ContactFields';
 import { HistoryTab } from '../history/HistoryTab';
 import { useMovementActions } from '../history/useMovementActions';
 import { employmentOn } from '../standing';
 import { Warnings } from '../Warnings';
+import { AtAGlance } from './AtAGlance';
 import { BankTab } from './BankTab';
 import { EditDialog } from './EditableCard';
 import { JobTab } from './JobTab';
@@ -18,6 +20,9 @@ import { PayTab } from './PayTab';
 import { PersonalTab } from './PersonalTab';
 import { TaxTab } from './TaxTab';
 import { text } from './text';
+
+/** In a narrower window its cards go on the Job tab. */
+const SIDE_COLUMN = { width: 264, fromWindowWidth: 1260 };
 
 const managersTabs = { ...text.tabs, personal: false, pay: false, bank: false, tax: false, documents: false } as const;
 
@@ -29,6 +34,7 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
   const moves = useMovementActions(employee);
   const [isEditingContact, setEditingContact] = useState(false);
   const remove = useAction(api.employees.delete, { done: commonText.deleted, onDone: () => goBack('/employees') });
+  const hasSideColumn = useWindowDimensions().width >= SIDE_COLUMN.fromWindowWidth;
   const isOwn = id === employeeId;
 
   return (
@@ -48,14 +54,25 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
       ]}
     >
       <Tabs {...tabs} />
-      {(tab === 'personal' || tab === 'job') && <Warnings warnings={employee.warnings} />}
-      {tab === 'personal' && details && <PersonalTab employee={employee} details={details} />}
-      {tab === 'job' && <JobTab employee={employee} />}
-      {tab === 'pay' && details && <PayTab employee={employee} details={details} onChangeSalary={moves.changeSalary} />}
-      {tab === 'bank' && details && <BankTab employee={employee} details={details} />}
-      {tab === 'tax' && details && <TaxTab employee={employee} details={details} />}
-      {tab === 'documents' && <DocumentsTab employeeId={id} />}
-      {tab === 'history' && <HistoryTab employee={employee} />}
+      <Row gap={4} align="flex-start">
+        <Stack grow>
+          {(tab === 'personal' || tab === 'job') && <Warnings warnings={employee.warnings} />}
+          {tab === 'personal' && details && <PersonalTab employee={employee} details={details} />}
+          {tab === 'job' && <JobTab employee={employee}>{!hasSideColumn && <AtAGlance employee={employee} />}</JobTab>}
+          {tab === 'pay' && details && (
+            <PayTab employee={employee} details={details} onChangeSalary={moves.changeSalary} />
+          )}
+          {tab === 'bank' && details && <BankTab employee={employee} details={details} />}
+          {tab === 'tax' && details && <TaxTab employee={employee} details={details} />}
+          {tab === 'documents' && <DocumentsTab employeeId={id} />}
+          {tab === 'history' && <HistoryTab employee={employee} />}
+        </Stack>
+        {hasSideColumn && (
+          <Stack style={{ width: SIDE_COLUMN.width }}>
+            <AtAGlance employee={employee} />
+          </Stack>
+        )}
+      </Row>
       {moves.dialog}
       {isEditingContact && (
         <EditDialog

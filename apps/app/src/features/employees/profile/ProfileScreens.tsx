@@ -1,24 +1,23 @@
-import { useLocalSearchParams } from 'expo-router';
-import UserRound from 'lucide-react-native/icons/user-round';
-import { api, useCompany, useRead } from '#data';
-import { Empty, Loaded, Screen } from '#ui';
+import { api, RecordScreen, useCompany, useRead } from '#data';
+import { Loaded, Screen } from '#ui';
 import { Profile } from './Profile';
 import { text } from './text';
 
-function LoadedProfile({ id, back }: { id: string | null; back?: string }) {
-  const employee = useRead(api.employees.get, id ? { id } : null);
-  if (employee.data) return <Profile key={id} employee={employee.data} back={back} />;
+export function EmployeeScreen() {
   return (
-    <Screen title={text.profile} back={back}>
-      {id ? <Loaded query={employee}>{() => null}</Loaded> : <Empty icon={UserRound} title={text.noOwnRecord} />}
-    </Screen>
+    <RecordScreen read={api.employees.get} title={text.profile} back="/employees">
+      {(employee) => <Profile key={employee.id} employee={employee} back="/employees" />}
+    </RecordScreen>
   );
 }
 
-export function EmployeeScreen() {
-  return <LoadedProfile id={useLocalSearchParams<{ id: string }>().id} back="/employees" />;
-}
-
 export function OwnProfileScreen() {
-  return <LoadedProfile id={useCompany().employeeId} />;
+  const { employeeId: id } = useCompany();
+  const own = useRead(api.employees.get, id ? { id } : null);
+  if (own.data) return <Profile employee={own.data} />;
+  return (
+    <Screen title={text.profile}>
+      <Loaded query={own}>{() => null}</Loaded>
+    </Screen>
+  );
 }

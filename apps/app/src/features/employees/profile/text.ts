@@ -1,11 +1,7 @@
-import type { Texts } from '@cloud-hr/rules/text';
+import { joinWordings, plural, type Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   profile: { id: 'Profil', en: 'Profile' },
-  noOwnRecord: {
-    id: 'Anda tidak tercatat sebagai karyawan di perusahaan ini',
-    en: 'You are not on record as an employee of this company',
-  },
   tabs: {
     personal: { id: 'Pribadi', en: 'Personal' },
     job: { id: 'Pekerjaan', en: 'Job' },
@@ -48,6 +44,21 @@ export const text = {
   lastJob: { id: 'Jabatan terakhir', en: 'Last job' },
   employment: { id: 'Kepegawaian', en: 'Employment' },
   otherEmployments: { id: 'Masa kerja lain di sini', en: 'Other employments here' },
+  service: { id: 'Masa kerja', en: 'Length of service' },
+  lengthOfService(total: number) {
+    const [years, months] = [Math.floor(total / 12), total % 12];
+    if (total === 0) return { id: 'Belum sebulan', en: 'Under a month' };
+    return joinWordings(
+      [
+        years > 0 && { id: `${years} tahun`, en: plural(years, 'year') },
+        months > 0 && { id: `${months} bulan`, en: plural(months, 'month') },
+      ],
+      ' ',
+    );
+  },
+  writeTo: (address: string) => ({ id: `Kirim e-mail ke ${address}`, en: `Write to ${address}` }),
+  call: (number: string) => ({ id: `Telepon ${number}`, en: `Call ${number}` }),
+  seeHistory: { id: 'Lihat riwayat', en: 'See history' },
   elsewhere: { id: 'Catatan lainnya', en: 'Other records' },
   links: {
     attendance: { id: 'Kehadiran', en: 'Attendance' },
@@ -61,6 +72,13 @@ export const text = {
   contract: { id: 'Kontrak (PKWT)', en: 'Contract (PKWT)' },
   noTerms: { id: 'Masa kontrak belum dicatat.', en: 'No term is recorded.' },
   addTerm: { id: 'Catat kontrak', en: 'Add term' },
+  extendContract: { id: 'Perpanjang kontrak', en: 'Extend the contract' },
+  makePermanent: { id: 'Angkat jadi karyawan tetap', en: 'Make permanent' },
+  letEnd: { id: 'Akhiri sesuai kontrak', en: 'End with the term' },
+  needsDecision: {
+    id: 'Masa kerja tidak berakhir sendiri bersama kontrak. Perpanjang, angkat jadi karyawan tetap, atau akhiri.',
+    en: 'The employment does not end by itself with the term. Extend it, make it permanent or end it.',
+  },
   extend: { id: 'Perpanjang', en: 'Extend' },
   termName: (place: number) =>
     place === 0
