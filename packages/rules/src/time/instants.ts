@@ -1,4 +1,4 @@
-import type { LocalDate } from './dates';
+import { dateOf, type LocalDate } from './dates';
 
 /** A moment, as `Date.toISOString` writes it. Compare with `<` and `===`. */
 export type Instant = string & { readonly unit?: 'instant' };
@@ -28,7 +28,8 @@ export function minutesBetween(from: Instant, to: Instant): Minutes {
 }
 
 export function localDateAt(instant: Instant, zone: TimeZone): LocalDate {
-  return addMinutes(instant, utcOffsets[zone]).slice(0, 10);
+  const wall = new Date(Date.parse(instant) + utcOffsets[zone] * MINUTE_MS);
+  return dateOf(wall.getUTCFullYear(), wall.getUTCMonth() + 1, wall.getUTCDate());
 }
 
 export function localTimeAt(instant: Instant, zone: TimeZone): LocalTime {
