@@ -1,0 +1,30 @@
+import { allOperations } from '@cloud-hr/contract';
+import { callServer } from '@cloud-hr/contract/client';
+import { readdirSync, readFileSync } from 'node:fs';
+import { brotliDecompressSync } from 'node:zlib';
+import { expect, test } from 'vitest';
+import { withConnection } from '#platform/database';
+import { createThrowawayStore } from '../dev/databases';
+import { startRehearsal } from '../dev/rehearsal';
+
+const folder = new URL('releases/', import.meta.url);
+
+test.for(readdirSync(folder))(
+  'the database in %s upgrades, and reads as it did in that release',
+  { timeout: 300_000 },
+  async (name, { onTestFinished }) => {
+    const { today, connection, sql, calls } = JSON.parse(brotliDecompressSync(readFileSync(new URL(name, folder))));
+    const store = await createThrowawayStore();
+    onTestFinished(store.remove);
+    await withConnection(store.environment.DATABASE_URL, (client) => client.query(sql));
+    const server = await startRehearsal({ today, environment: store.environment });
+    onTestFinished(server.stop);
+
+    expect(calls.length).toBeGreaterThan(100);
+    for (const { operation, input, reply } of calls) {
+      const op = allOperations.find((one) => one.name === operation);
+      const now = await callServer(op, input, { ...connection, serverUrl: server.url });
+      expect.soft(now, `${operation} ${JSON.stringify(input)}`).toMatchObject(reply);
+    }
+  },
+);
