@@ -113,7 +113,7 @@ test('a delegate sees and decides requests only on the dates given', async () =>
   const { company, manager, askLeave } = await createTeam(server);
   const delegate = await company.hireUser({ fullName: 'Eko Nugroho' });
   const dates = { delegateId: delegate.id, from: '2026-11-04', to: '2026-11-05' };
-  await manager.requests.createDelegation(dates);
+  const delegation = await manager.requests.createDelegation(dates);
   await expectRefusal(manager.requests.createDelegation(dates), 'requests.delegationOverlap');
   await expectRefusal(
     manager.requests.createDelegation({ ...dates, delegateId: manager.id }),
@@ -138,6 +138,13 @@ test('a delegate sees and decides requests only on the dates given', async () =>
   });
   await expectRefusal(delegate.requests.get(second), 'notFound');
   expect([await inboxOf(delegate), await inboxOf(manager)]).toEqual([[], [second.id]]);
+
+  server.clock.set('2026-11-05');
+  const extended = { ...delegation, from: dates.from, to: '2026-11-06' };
+  await expectRefusal(delegate.requests.redateDelegation(extended), 'forbidden');
+  await manager.requests.redateDelegation(extended);
+  server.clock.set('2026-11-06');
+  expect(await inboxOf(delegate)).toEqual([second.id]);
 });
 
 test('of two approvers on one step, one decides and the leave is charged once', async () => {

@@ -7,6 +7,8 @@ export const Delegation = z.object({
   delegateName: z.string(),
   from: shown.date,
   to: shown.date,
+  /** A stand-in can end it, but not change its dates. */
+  mayEdit: z.boolean(),
 });
 export type Delegation = z.infer<typeof Delegation>;
 
@@ -57,6 +59,13 @@ export const delegationOperations = {
       })
       .refine(...endsAfterStart),
     output: shown.created,
+  }),
+  redateDelegation: operation({
+    route: 'PUT /delegations/{id}',
+    summary: { id: 'Ubah tanggal delegasi', en: "Change a delegation's dates" },
+    access: 'requests.decide',
+    input: z.object({ id: field.id, from: field.date, to: field.date }).refine(...endsAfterStart),
+    output: shown.nothing,
   }),
   deleteDelegation: operation({
     route: 'DELETE /delegations/{id}',

@@ -13,6 +13,8 @@ function delegationsOf(scope: Scope) {
     .innerJoin('memberships as delegate', 'delegate.userId', 'toUserId')
     .select([
       'delegations.id',
+      'fromUserId',
+      'toUserId',
       'approver.name as approverName',
       'delegate.name as delegateName',
       'fromDate as from',
@@ -45,13 +47,33 @@ async function approverOf(scope: Scope, employeeId: string | null): Promise<stri
   return scope.actor.id;
 }
 
-const describe = (delegation: Delegation) =>
+const findDelegation = (scope: Scope, id: string) => findOne(delegationsOf(scope).where('delegations.id', '=', id));
+
+const mayEdit = (scope: Scope, { fromUserId }: { fromUserId: string }) =>
+  fromUserId === scope.actor.id || can(scope, 'requests.manage');
+
+const describe = (delegation: Omit<Delegation, 'mayEdit'>) =>
   joinWordings([`${delegation.approverName} → ${delegation.delegateName}`, formatDateRange(delegation)]);
 
 const delegated = { id: 'Persetujuan didelegasikan', en: 'Approvals have been delegated' };
 
+/** Tells whichever of the two did not make the change, and notes it for the audit log. */
+async function announce(scope: Scope, id: string): Promise<void> {
+  const delegation = await findDelegation(scope, id);
+  const body = describe(delegation);
+  const told = [delegation.fromUserId, delegation.toUserId].filter((userId) => userId !== scope.actor.id);
+  await notify(
+    scope,
+    told.map((userId) => ({ to: { userId }, title: delegated, body, link: '/approvals?tab=delegations' })),
+  );
+  audit(scope, { subject: body });
+}
+
 export const delegationHandlers = implement(requests, {
-  listDelegations: (scope) => delegationsOf(scope).orderBy('fromDate').orderBy('approver.name').execute(),
+  async listDelegations(scope) {
+    const all = await delegationsOf(scope).orderBy('fromDate').orderBy('approver.name').execute();
+    return all.map((delegation) => ({ ...delegation, mayEdit: mayEdit(scope, delegation) }));
+  },
 
   async createDelegation(scope, { approverId, delegateId, from, to }) {
     const fromUserId = await approverOf(scope, approverId);
@@ -61,18 +83,19 @@ export const delegationHandlers = implement(requests, {
     const { id } = await findOne(
       scope.db.insertInto('delegations').values({ fromUserId, toUserId, fromDate: from, toDate: to }).returning('id'),
     );
-    const body = describe(await findOne(delegationsOf(scope).where('delegations.id', '=', id)));
-    const told = [fromUserId, toUserId].filter((userId) => userId !== scope.actor.id);
-    await notify(
-      scope,
-      told.map((userId) => ({ to: { userId }, title: delegated, body, link: '/approvals?tab=delegations' })),
-    );
-    audit(scope, { subject: body });
+    await announce(scope, id);
     return { id };
   },
 
+  async redateDelegation(scope, { id, from, to }) {
+    if (!mayEdit(scope, await findDelegation(scope, id))) throw refusals.forbidden();
+    if (to < scope.today) throw delegationRefusals.past();
+    await scope.db.updateTable('delegations').set({ fromDate: from, toDate: to }).where('id', '=', id).execute();
+    await announce(scope, id);
+  },
+
   async deleteDelegation(scope, { id }) {
-    audit(scope, { subject: describe(await findOne(delegationsOf(scope).where('delegations.id', '=', id))) });
+    audit(scope, { subject: describe(await findDelegation(scope, id)) });
     await scope.db.deleteFrom('delegations').where('id', '=', id).execute();
   },
 });

@@ -32,6 +32,11 @@ export default async ({ company, employee, manager }: World) => {
       key: ['requests.manage'],
       input: { approverId: manager.id, delegateId, from: '2026-12-14', to: '2026-12-18' },
     },
+    redateDelegation: {
+      allowed: ['manager', 'hrAdmin'],
+      key: ['requests.manage'],
+      input: { ...delegation, from: '2026-12-01', to: '2026-12-07' },
+    },
     deleteDelegation: { allowed: ['manager', 'hrAdmin'], key: ['requests.manage'], input: delegation },
   };
 };

@@ -2,16 +2,17 @@ import { keysOf } from '@cloud-hr/rules/lists';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
-import { api, useCompany, usePagedList } from '#data';
+import { api, useCompany, usePagedList, useRead } from '#data';
 import { peopleText, PersonInput } from '#features/people';
 import { UnsettledList } from '#features/trips';
-import { commonText, IconButton, Screen, Stack, Tabs, usePullToRefresh, useTabs, useUrlParam } from '#ui';
+import { commonText, IconButton, Screen, Stack, Tabs, useEditor, usePullToRefresh, useTabs, useUrlParam } from '#ui';
 import { subjectIcons } from '../looks';
 import { RequestList } from '../RequestList';
 import { text as requestText } from '../text';
 import { useDeciding } from '../useDeciding';
 import { useRequestForms } from '../useRequestForms';
-import { DelegationDialog, Delegations } from './Delegations';
+import { DelegationDialog } from './DelegationDialog';
+import { Delegations } from './Delegations';
 import { Inbox } from './Inbox';
 import { text } from './text';
 
@@ -21,7 +22,7 @@ const CARDS_AT_A_TIME = 12;
 function AllRequests() {
   const [employeeId, setEmployeeId] = useUrlParam('employeeId');
   const person = (
-    <Stack style={{ width: 200 }}>
+    <Stack style={{ minWidth: 200 }}>
       <PersonInput
         managed
         label={peopleText.employee}
@@ -46,14 +47,14 @@ export function ApprovalsScreen() {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   // A browser has no pull to refresh.
   const { onRefresh, refreshing } = usePullToRefresh();
-  const [isDelegating, setDelegating] = useState(false);
+  const delegations = useRead(api.requests.listDelegations, tabs.current === 'delegations' ? {} : null);
+  const delegating = useEditor(delegations.data);
 
   const selected = inbox.data?.filter(({ id }) => selectedIds.includes(id)) ?? [];
-  const delegate = () => setDelegating(true);
   const actions = {
     inbox: selected.length > 0 && deciding.button('approve', selected),
     all: forms.order,
-    delegations: { label: text.delegate, icon: UserRoundPlus, onPress: delegate },
+    delegations: { label: text.delegate, icon: UserRoundPlus, onPress: delegating.add },
     advances: undefined,
   };
   const entering = keysOf(requestText.enter).map(
@@ -82,11 +83,13 @@ export function ApprovalsScreen() {
         <Inbox source={inbox} selected={selected} onSelect={setSelectedIds} button={deciding.button} />
       )}
       {tabs.current === 'all' && <AllRequests />}
-      {tabs.current === 'delegations' && <Delegations onAdd={delegate} />}
+      {tabs.current === 'delegations' && (
+        <Delegations source={delegations} onAdd={delegating.add} onEdit={delegating.edit} />
+      )}
       {tabs.current === 'advances' && <UnsettledList />}
       {deciding.dialog}
       {forms.dialog}
-      {isDelegating && <DelegationDialog onClose={() => setDelegating(false)} />}
+      {delegating.isOpen && <DelegationDialog delegation={delegating.item} onClose={delegating.close} />}
     </Screen>
   );
 }

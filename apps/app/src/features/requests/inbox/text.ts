@@ -17,6 +17,7 @@ export const text = {
   waitingCount: (count: number) => ({ id: `Menunggu (${count})`, en: `Waiting (${count})` }),
 
   delegate: { id: 'Delegasikan persetujuan', en: 'Delegate approvals' },
+  redate: { id: 'Ubah tanggal delegasi', en: 'Change the dates' },
   approver: { id: 'Penyetuju', en: 'Approver' },
   myself: { id: 'Saya sendiri', en: 'Myself' },
   standIn: { id: 'Pengganti', en: 'Stand-in' },
