@@ -42,6 +42,7 @@ test('an employee clocks in from a mock location, and their manager accepts it',
   await expectText('40 m from Pabrik Cakung');
   await press('Clock in');
   await expectText('You are clocked in');
+  await expectText('On time');
   expect(ImagePicker.launchCameraAsync).toHaveBeenCalledWith({ cameraType: 'front' });
 
   for (const name of ['Menu', /Account and language/, 'Sign out']) await press(name);
@@ -99,6 +100,8 @@ test('clocks that meet a busy server and then no signal are sent in order, the f
   await screen.findByText('Waiting to send');
   await report(fixAt(40));
   await press('Clock out');
+  await expectText(/Your shift has 9 h 5 min to go/);
+  await press('Yes, I am leaving');
   await expectText('Saved on this device');
 
   failure = undefined;

@@ -14,4 +14,4 @@ export * from './tally';
 export * from './work-modes';
 export type { AttendanceFacts } from './presence';
 export type { ZonedCalendar } from './shift-edges';
-export { minutesClockedWithin } from './timekeeping';
+export { minutesClockedWithin, punctualityOf } from './timekeeping';

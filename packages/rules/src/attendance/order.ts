@@ -21,6 +21,7 @@ export interface ClockTap {
 const DOUBLE_TAP: Minutes = 5 / 60;
 // Of two clocks that arrive together, the later can be stored first.
 const OVERTAKING: Minutes = 1;
+const GOING_HOME: Minutes = 2 * 60;
 const LONGEST_OVERSTAY: Minutes = 12 * 60;
 const DAY_WITHOUT_SHIFT: Minutes = 8 * 60;
 
@@ -39,11 +40,16 @@ export function workDateOf(kind: ClockKind, at: Instant, context: ClockContext):
   return openClockIn(at, context)?.date ?? shiftDate ?? dateOfLeaving(at, context.zone);
 }
 
-/** What the Clock button offers. A forgotten clock-out gives way once a later shift is the nearest. */
+/**
+ * What the Clock button offers. A forgotten clock-out gives way once a later shift is the nearest, and a forgotten
+ * clock-in once its shift has just ended.
+ */
 export function nextClockKind(now: Instant, context: ClockContext): ClockKind {
   const open = openClockIn(now, context);
-  const [nearest] = edgesNear(now, context);
-  return !open || (nearest && nearest.date > open.date) ? 'in' : 'out';
+  const [nearest, ...others] = edgesNear(now, context);
+  if (open) return nearest && nearest.date > open.date ? 'in' : 'out';
+  const isGoingHome = nearest?.kind === 'out' && nearest.away <= GOING_HOME;
+  return isGoingHome && ![...others, ...context.records].some(({ date }) => date === nearest.date) ? 'out' : 'in';
 }
 
 /** A second clock-in on one work date waits for a clock-out. A clock-out always passes, so that no evidence is lost. */

@@ -17,6 +17,12 @@ test('a night shift followed by an afternoon shift makes two present days', () =
   expect(records.filter((record, n) => checkClockOrder(record, records.slice(0, n)))).toEqual([]);
 });
 
+test('whoever forgot to clock in is offered a clock-out just after the shift, and a clock-in at any other time', () => {
+  const firstTapAt = (time) => placed(taps(person(), `09 ${time}`))[0];
+  expect(['13:00', '16:30', '17:05', '20:00'].map(firstTapAt)).toEqual(['in 09', 'in 09', 'out 09', 'in 09']);
+  expect(placed(taps(person(), '09 07:55', '09 17:05', '09 17:30'))).toEqual(['in 09', 'out 09', 'in 09']);
+});
+
 test('07.45 in Jayapura is on time on 1 December, though it is still November in UTC', () => {
   const at = '2026-11-30T22:45:00.000Z';
   const calendar = scheduleCalendar(defaultSchedule, { from: '2026-11-30', to: '2026-12-02' }, []);

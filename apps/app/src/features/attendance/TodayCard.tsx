@@ -1,9 +1,23 @@
 import type { ClockState } from '@cloud-hr/contract/attendance';
 import { clockKindLabels, dayStatusLabels, workModeLabels } from '@cloud-hr/rules/attendance';
-import { joinWordings, type Wording } from '@cloud-hr/rules/text';
+import type { Wording } from '@cloud-hr/rules/text';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { api, useCompany, useRead } from '#data';
-import { Button, Card, Chip, Loaded, Notice, Row, Stack, Text, type Tone } from '#ui';
+import {
+  Button,
+  Card,
+  Chip,
+  Loaded,
+  NO_VALUE,
+  Notice,
+  radius,
+  Row,
+  space,
+  Stack,
+  Text,
+  useColors,
+  type Tone,
+} from '#ui';
 import { describeShift, statusTones, wallTime } from './describe';
 import { useKeptClocks } from './outbox/useOutbox';
 import { text } from './text';
@@ -16,13 +30,14 @@ function statusOf({ day, clocks }: Workday): { label: Wording; tone: Tone } {
 }
 
 function Time({ label, time }: { label: Wording; time?: string | null }) {
+  const tile = { backgroundColor: useColors().ground, borderRadius: radius.control, paddingHorizontal: space(3) };
   return (
-    <Stack gap={0}>
+    <Stack grow gap={0} padding={2} style={tile}>
       <Text variant="small" color="muted">
         {label}
       </Text>
       <Text variant="title" color={time ? 'ink' : 'muted'}>
-        {time ?? '––.––'}
+        {time ?? NO_VALUE}
       </Text>
     </Stack>
   );
@@ -34,13 +49,20 @@ function Today({ state }: { state: ClockState }) {
   const { day, clocks, kind, mode } = workday;
   return (
     <>
-      {day && <Text color="muted">{joinWordings([describeShift(day), day.scheduled && workModeLabels[mode]])}</Text>}
-      <Row wrap gap={4}>
+      <Row justify="space-between" align="flex-start">
+        <Stack grow gap={0}>
+          {day && <Text>{describeShift(day)}</Text>}
+          {day?.scheduled && (
+            <Text variant="small" color="muted">
+              {workModeLabels[mode]}
+            </Text>
+          )}
+        </Stack>
+        <Chip {...statusOf(workday)} />
+      </Row>
+      <Row>
         <Time label={text.in} time={clocks?.firstIn && wallTime(clocks.firstIn, state.zone)} />
         <Time label={text.out} time={clocks?.lastOut && wallTime(clocks.lastOut, state.zone)} />
-        <Row style={{ marginLeft: 'auto' }}>
-          <Chip {...statusOf(workday)} />
-        </Row>
       </Row>
       {waiting.length > 0 && <Notice>{text.waiting(waiting.length)}</Notice>}
       {refused.length > 0 && <Notice tone="warning">{text.refused(refused.length)}</Notice>}

@@ -1,5 +1,11 @@
 import type { Day } from '@cloud-hr/contract/attendance';
-import type { DayStatus, GeoPoint, Metres } from '@cloud-hr/rules/attendance';
+import {
+  clockFlagLabels,
+  type ClockFlag,
+  type DayStatus,
+  type GeoPoint,
+  type Metres,
+} from '@cloud-hr/rules/attendance';
 import { formatDecimal } from '@cloud-hr/rules/money';
 import { joinWordings, type Phrase, type Wording } from '@cloud-hr/rules/text';
 import { formatTime, localTimeAt, type Instant, type TimeZone } from '@cloud-hr/rules/time';
@@ -43,7 +49,18 @@ export function describeDistance(distance: Metres, siteName?: string | null): Ph
   return siteName ? text.fromSite(formatDistance(distance), siteName) : text.fromHome(formatDistance(distance));
 }
 
-/** `07.55 – 17.02`, with dots for an end that is missing. */
-export function describeStay({ firstIn, lastOut }: Day, zone: TimeZone): string | null {
-  return firstIn || lastOut ? [firstIn, lastOut].map((at) => (at ? wallTime(at, zone) : '…')).join(' – ') : null;
+/** `07.55 – 17.02`, or in words the one end that there is. */
+export function describeStay({ firstIn, lastOut }: Pick<Day, 'firstIn' | 'lastOut'>, zone: TimeZone): Wording | null {
+  const [from, to] = [firstIn, lastOut].map((at) => at && wallTime(at, zone));
+  if (!from) return to ? text.outAt(to) : null;
+  return to ? `${from} – ${to}` : text.inAt(from);
+}
+
+export function describeFlags(flags: readonly ClockFlag[]): Phrase | null {
+  return flags.length > 0
+    ? joinWordings(
+        flags.map((flag) => clockFlagLabels[flag]),
+        ', ',
+      )
+    : null;
 }

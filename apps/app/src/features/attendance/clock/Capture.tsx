@@ -4,25 +4,26 @@ import { formatDay, localDateAt, type TimeZone } from '@cloud-hr/rules/time';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useSession } from '#data';
 import type { KeptClock } from '#services';
-import { Button, Card, Chip, Columns, Notice, Row, Screen, Stack, Text } from '#ui';
+import { Button, Card, Chip, Columns, Notice, Row, Screen, Stack, Text, useOverlays } from '#ui';
 import { describeShift, wallTime } from '../describe';
-import { CorrectionDialog } from '../history/CorrectionDialog';
+import { useCorrecting } from '../history/useCorrecting';
+import { text as sharedText } from '../text';
 import { useFeatureFlags } from '../useFeatureFlags';
 import { useWorkday, type Workday } from '../useWorkday';
 import { CameraBlocker, LocationBlocker } from './Blockers';
-import { PrivacyDialog } from './ConsentStep';
 import { KeptClocks } from './KeptClocks';
+import { PrivacyDialog } from './PrivacyDialog';
+import { questionBefore } from './questionBefore';
 import { SelfieFrame } from './SelfieFrame';
 import { text } from './text';
 import { useCameraAccess } from './useCameraAccess';
 import { useClocking } from './useClocking';
 import { usePosition } from './usePosition';
-import { Whereabouts } from './Whereabouts';
+import { AreaCard, Standing } from './Whereabouts';
 
 function TimeAndShift({ workday: { now, day, mode, clocks }, zone }: { workday: Workday; zone: TimeZone }) {
   return (
@@ -43,8 +44,8 @@ function TimeAndShift({ workday: { now, day, mode, clocks }, zone }: { workday: 
       </Row>
       {clocks && (
         <Row>
-          {clocks.firstIn ? <Chip tone="success" label={text.inAt(wallTime(clocks.firstIn, zone))} /> : null}
-          {clocks.lastOut ? <Chip tone="success" label={text.outAt(wallTime(clocks.lastOut, zone))} /> : null}
+          {clocks.firstIn ? <Chip tone="success" label={sharedText.inAt(wallTime(clocks.firstIn, zone))} /> : null}
+          {clocks.lastOut ? <Chip tone="success" label={sharedText.outAt(wallTime(clocks.lastOut, zone))} /> : null}
         </Row>
       )}
     </Stack>
@@ -53,7 +54,8 @@ function TimeAndShift({ workday: { now, day, mode, clocks }, zone }: { workday: 
 
 export function Capture({ state, onKept }: { state: ClockState; onKept(clock: KeptClock): void }) {
   const [chosenKind, chooseKind] = useState<ClockKind>();
-  const [dialog, setDialog] = useState<'correction' | 'privacy'>();
+  const [showsPrivacy, setShowsPrivacy] = useState(false);
+  const { confirm } = useOverlays();
   const [workday, flags, position] = [useWorkday(state, chosenKind), useFeatureFlags(), usePosition()];
   const camera = useCameraAccess(Boolean(position.fix ?? position.problem));
   const { clock, isBusy, mishap } = useClocking(state, position, onKept);
@@ -63,19 +65,27 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
   const otherKind = kind === 'in' ? 'out' : 'in';
   const isAtWork = Boolean(clocks?.firstIn && !clocks.lastOut);
   const today = localDateAt(workday.now, state.zone);
-  const close = () => setDialog(undefined);
+  const correcting = useCorrecting(today);
+  const hasCamera = (camera.access ?? 'ready') === 'ready';
+  const isBlocked = isCutOff || !hasCamera || position.problem !== undefined;
+
+  async function clockIfMeant() {
+    const question = questionBefore(workday, state.zone);
+    if (!question || (await confirm(question))) await clock(kind);
+  }
+
   const action = {
     large: true,
     label: clockKindLabels[kind],
     icon: kind === 'in' ? LogIn : LogOut,
     busy: isBusy,
     disabled: !position.fix || camera.access !== 'ready' || isCutOff,
-    onPress: () => clock(kind),
+    onPress: clockIfMeant,
   };
   const more = [
     { label: text.history, icon: CalendarCheck, href: '/attendance' },
-    { label: text.askCorrection, icon: Pencil, onPress: () => setDialog('correction') },
-    { label: text.consent.title, icon: ShieldCheck, onPress: () => setDialog('privacy') },
+    correcting.action,
+    { label: text.consent.title, icon: ShieldCheck, onPress: () => setShowsPrivacy(true) },
   ];
 
   return (
@@ -90,19 +100,23 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
       <CameraBlocker {...camera} />
       <KeptClocks />
       <Columns minWidth={300} gap={3}>
-        <Card>
+        <Card gap={2}>
           <TimeAndShift workday={workday} zone={state.zone} />
-          {(camera.access ?? 'ready') === 'ready' && (
+          {!position.problem && <Standing fix={position.fix} workday={workday} />}
+          {hasCamera && (
             <SelfieFrame isReady={camera.access === 'ready'} checksFace={flags.isEnabled('face_check_required')} />
           )}
         </Card>
-        {!position.problem && <Whereabouts fix={position.fix} workday={workday} />}
+        {position.fix && workday.places.length > 0 && <AreaCard fix={position.fix} workday={workday} />}
       </Columns>
-      {(!isAtWork || chosenKind) && (
+      {isBlocked && !isCutOff && (
+        <Button variant="plain" label={text.cannotClock} onPress={correcting.action.onPress} />
+      )}
+      {!isBlocked && (!isAtWork || chosenKind) && (
         <Button variant="plain" label={text.instead[otherKind]} onPress={() => chooseKind(otherKind)} />
       )}
-      {dialog === 'correction' && <CorrectionDialog date={today} onClose={close} />}
-      {dialog === 'privacy' && <PrivacyDialog state={state} onClose={close} />}
+      {correcting.dialog}
+      {showsPrivacy && <PrivacyDialog state={state} onClose={() => setShowsPrivacy(false)} />}
     </Screen>
   );
 }

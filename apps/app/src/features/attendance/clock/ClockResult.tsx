@@ -1,21 +1,39 @@
 import { faceRefusals, type AttendanceRecord } from '@cloud-hr/contract/attendance';
 import type { Wording } from '@cloud-hr/rules/text';
-import { formatClockTime, formatDay } from '@cloud-hr/rules/time';
+import { formatClockTime, formatDay, formatDuration } from '@cloud-hr/rules/time';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { api, useRead } from '#data';
 import type { KeptClock } from '#services';
-import { Avatar, Card, commonText, goBack, Loading, Screen, Stack, Text, type Glyph, type Tone } from '#ui';
+import {
+  Avatar,
+  Card,
+  Chip,
+  commonText,
+  goBack,
+  Loading,
+  Notice,
+  Screen,
+  Stack,
+  Text,
+  type Glyph,
+  type Tone,
+} from '#ui';
 import { describeDistance } from '../describe';
 import { FlagChips } from '../FlagChips';
+import { useCorrecting } from '../history/useCorrecting';
 import { useKeptClocks, useOutbox } from '../outbox/useOutbox';
+import { text as sharedText } from '../text';
 import { useFeatureFlags } from '../useFeatureFlags';
 import { AsCorrectionButton } from './KeptClocks';
 import { text } from './text';
 
 const words = text.result;
 
+const SHORT_SCREEN = 700;
 const SHOWN_FOR_MS = 5 * 60_000;
 
 const ABOUT_THE_FACE = [faceRefusals.faceNotDetected().code, faceRefusals.multipleFaces().code];
@@ -23,7 +41,7 @@ const ABOUT_THE_FACE = [faceRefusals.faceNotDetected().code, faceRefusals.multip
 function Verdict({ icon, tone, title, children }: { icon: Glyph; tone: Tone; title: Wording; children: ReactNode }) {
   return (
     <>
-      <Avatar icon={icon} tone={tone} size={112} />
+      <Avatar icon={icon} tone={tone} size={useWindowDimensions().height < SHORT_SCREEN ? 56 : 112} />
       <Text variant="title" align="center" headingLevel={2}>
         {title}
       </Text>
@@ -38,7 +56,32 @@ const Remark = ({ children }: { children: Wording }) => (
   </Text>
 );
 
-function Accepted({ kind, at, zone, date, distanceM, siteName, flags }: AttendanceRecord) {
+/** What the server made of the day, once it has been read again with this clock in it. */
+function Punctuality({ at, date }: AttendanceRecord) {
+  const day = useRead(api.attendance.getClockState, {}).data?.days.find((other) => other.date === date);
+  const correcting = useCorrecting(date);
+  if (!day || (day.firstIn !== at && day.lastOut !== at)) return null;
+  if (!day.firstIn)
+    return (
+      <>
+        <Notice tone="warning" action={correcting.action}>
+          {words.noClockIn}
+        </Notice>
+        {correcting.dialog}
+      </>
+    );
+  if (!day.scheduled) return null;
+  const [minutes, describe] =
+    day.firstIn === at ? [day.lateMinutes, sharedText.lateBy] : [day.leftEarlyMinutes, sharedText.earlyBy];
+  return minutes > 0 ? (
+    <Chip tone="warning" label={describe(formatDuration(minutes))} />
+  ) : (
+    <Chip tone="success" label={words.onTime} />
+  );
+}
+
+function Accepted(record: AttendanceRecord) {
+  const { kind, at, zone, date, distanceM, siteName, flags } = record;
   return (
     <Verdict icon={Check} tone="success" title={words.accepted[kind]}>
       <Text variant="display">{formatClockTime(at, zone)}</Text>
@@ -46,6 +89,7 @@ function Accepted({ kind, at, zone, date, distanceM, siteName, flags }: Attendan
         <Remark>{formatDay(date)}</Remark>
         {distanceM !== null && <Remark>{describeDistance(distanceM, siteName)}</Remark>}
       </Stack>
+      <Punctuality {...record} />
       <FlagChips flags={flags} justify="center" />
       {flags.length > 0 && <Remark>{words.flagged}</Remark>}
     </Verdict>
@@ -118,8 +162,8 @@ export function ClockResult({ clock, onLeave }: { clock: KeptClock; onLeave(): v
   };
   return (
     <Screen narrow title={text.title} action={!isSending && action}>
-      <Card padding={8}>
-        <Stack role="status" aria-live="polite" align="center">
+      <Card padding={6}>
+        <Stack gap={3} role="status" aria-live="polite" align="center">
           {outcome()}
         </Stack>
       </Card>

@@ -5,6 +5,7 @@ import { api, useAction } from '#data';
 import type { KeptClock } from '#services';
 import { Button, Card, Chip, ListRow, Row, Stack, Text, useOverlays, useSay, type Tone } from '#ui';
 import { useKeptClocks, useOutbox } from '../outbox/useOutbox';
+import { text as sharedText } from '../text';
 import { text } from './text';
 
 const words = text.kept;
@@ -13,7 +14,7 @@ const words = text.kept;
 export function AsCorrectionButton({ clock, onDone }: { clock: KeptClock; onDone?(): void }) {
   const [outbox, say] = [useOutbox(), useSay()];
   const { run, busy } = useAction(api.attendance.requestCorrection, {
-    done: words.requested,
+    done: sharedText.correctionSent,
     async onDone() {
       onDone?.();
       await outbox.dismiss(clock);

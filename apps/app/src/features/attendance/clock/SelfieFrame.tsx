@@ -5,10 +5,13 @@ import { useServices } from '#services';
 import { Avatar, palettes, radius, Stack, Text, useColors } from '#ui';
 import { text } from './text';
 
+/** What the title, the time, the place, the button and the tab bar take of a phone. */
+const AROUND_FRAME = 424;
+
 export function SelfieFrame({ isReady, checksFace }: { isReady: boolean; checksFace: boolean }) {
   const { Viewfinder } = useServices().camera;
   const { wash } = useColors();
-  const height = Math.min(320, useWindowDimensions().height * 0.27);
+  const height = Math.min(280, Math.max(140, useWindowDimensions().height - AROUND_FRAME));
   const guide = {
     width: height * 0.6,
     height: height * 0.8,
@@ -31,11 +34,15 @@ export function SelfieFrame({ isReady, checksFace }: { isReady: boolean; checksF
           }}
         >
           <Suspense>{isReady && <Viewfinder />}</Suspense>
-          {checksFace && (
-            <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
-              <View style={guide} />
-            </Stack>
-          )}
+          <Stack align="center" justify="center" padding={3} style={StyleSheet.absoluteFill}>
+            {isReady ? (
+              checksFace && <View style={guide} />
+            ) : (
+              <Text color="muted" align="center">
+                {text.camera.starting}
+              </Text>
+            )}
+          </Stack>
         </View>
       ) : (
         <>

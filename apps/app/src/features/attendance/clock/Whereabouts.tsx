@@ -28,18 +28,13 @@ function SetHomeButton({ lat, lng }: Fix) {
 }
 
 /** The live distance is only a preview: the server measures it again. */
-export function Whereabouts({ fix, workday: { mode, places } }: { fix?: Fix; workday: Workday }) {
-  if (!fix)
-    return (
-      <Card>
-        <ListRow icon={LocateFixed} tone="neutral" title={words.searching} />
-      </Card>
-    );
+export function Standing({ fix, workday: { mode, places } }: { fix?: Fix; workday: Workday }) {
+  if (!fix) return <ListRow icon={LocateFixed} tone="neutral" title={words.searching} />;
   const match = matchGeofence(fix, places);
   const isRough = isLowAccuracy(fix.accuracyM);
   const roughness = isRough && fix.accuracyM !== null && words.rough(formatDistance(fix.accuracyM));
   return (
-    <Card gap={2}>
+    <>
       {match ? (
         <ListRow
           {...standings[match.withinArea ? 'inside' : 'outside']}
@@ -53,8 +48,15 @@ export function Whereabouts({ fix, workday: { mode, places } }: { fix?: Fix; wor
           {joinWordings([roughness, words.willBeReviewed], ' ')}
         </Text>
       )}
-      {match && <SiteMap fence={match.fence} position={fix} />}
       {!match && mode === 'WFH' && !isRough && <SetHomeButton {...fix} />}
+    </>
+  );
+}
+
+export function AreaCard({ fix, workday }: { fix: Fix; workday: Workday }) {
+  return (
+    <Card padding={2}>
+      <SiteMap fence={matchGeofence(fix, workday.places)?.fence ?? null} position={fix} />
     </Card>
   );
 }

@@ -3,14 +3,28 @@ import type { Phrase, Texts } from '@cloud-hr/rules/text';
 export const text = {
   title: { id: 'Absen', en: 'Clock' },
   history: { id: 'Riwayat kehadiran', en: 'Attendance history' },
-  askCorrection: { id: 'Ajukan koreksi', en: 'Ask for a correction' },
   openSettings: { id: 'Buka pengaturan', en: 'Open settings' },
   instead: {
     in: { id: 'Saya mau absen masuk', en: 'Clock in instead' },
     out: { id: 'Saya mau absen pulang', en: 'Clock out instead' },
   },
-  inAt: (time: string) => ({ id: `Masuk ${time}`, en: `In at ${time}` }),
-  outAt: (time: string) => ({ id: `Pulang ${time}`, en: `Out at ${time}` }),
+  leavingEarly: {
+    title: { id: 'Absen pulang sekarang?', en: 'Clock out now?' },
+    body: (early: Phrase) => ({
+      id: `Jam kerja Anda masih ${early.id} lagi. Absen ini akan tercatat sebagai pulang lebih awal.`,
+      en: `Your shift has ${early.en} to go. This will be recorded as leaving early.`,
+    }),
+    action: { id: 'Ya, saya pulang', en: 'Yes, I am leaving' },
+  },
+  returning: {
+    title: { id: 'Absen masuk lagi?', en: 'Clock in again?' },
+    body: (outAt: string) => ({
+      id: `Absen pulang Anda pukul ${outAt} sudah tersimpan. Jika masuk lagi, nanti Anda harus absen pulang lagi.`,
+      en: `You already clocked out at ${outAt}. If you clock in again, you must also clock out again.`,
+    }),
+    action: { id: 'Ya, saya bekerja lagi', en: 'Yes, I am back at work' },
+  },
+  cannotClock: { id: 'Tetap tidak bisa? Ajukan koreksi', en: 'Still stuck? Ask for a correction' },
   offlineOff: {
     id: 'Perusahaan Anda tidak menerima absen tanpa sinyal. Cari sinyal atau Wi-Fi dulu.',
     en: 'Your company does not accept clocks made with no signal. Find a signal or Wi-Fi first.',
@@ -33,6 +47,10 @@ export const text = {
   },
   camera: {
     faceHint: { id: 'Hadapkan wajah ke kamera, sendirian.', en: 'Face the camera, with nobody else in view.' },
+    starting: {
+      id: 'Menyalakan kamera… Pilih Izinkan jika diminta.',
+      en: 'Starting the camera… Choose Allow if you are asked.',
+    },
     opensHint: { id: 'Tekan tombol di bawah, lalu ambil selfie.', en: 'Press the button below, then take a selfie.' },
     denied: { id: 'Izin kamera ditolak', en: 'Camera access is denied' },
     deniedWhy: {
@@ -96,6 +114,8 @@ export const text = {
       id: 'Absen sudah tercatat dan akan ditinjau atasan Anda.',
       en: 'It is recorded, and your manager will review it.',
     },
+    onTime: { id: 'Tepat waktu', en: 'On time' },
+    noClockIn: { id: 'Absen masuk Anda belum tercatat.', en: 'Your clock-in is not recorded yet.' },
     kept: { id: 'Absen tersimpan di perangkat', en: 'Saved on this device' },
     keptOffline: {
       id: 'Tidak perlu absen lagi. Absen ini dikirim otomatis saat ada sinyal. Buka aplikasi dalam 24 jam.',
@@ -120,7 +140,6 @@ export const text = {
     waiting: { id: 'Menunggu dikirim', en: 'Waiting to send' },
     refused: { id: 'Ditolak', en: 'Refused' },
     asCorrection: { id: 'Ajukan sebagai koreksi', en: 'Send as a correction' },
-    requested: { id: 'Pengajuan koreksi terkirim', en: 'Your correction request was sent' },
     reason: (why: string) => ({
       id: `Absen dari aplikasi tidak diterima: ${why}`,
       en: `The clock from the app was not accepted: ${why}`,

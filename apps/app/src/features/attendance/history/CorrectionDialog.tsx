@@ -1,20 +1,15 @@
 import { correctionLabels } from '@cloud-hr/contract/attendance';
 import { asDate } from '@cloud-hr/contract/core';
-import { type Instant, type LocalDate, periodOf } from '@cloud-hr/rules/time';
+import type { Submitted } from '@cloud-hr/contract/requests';
+import { periodOf, type Instant } from '@cloud-hr/rules/time';
 import { api, useCompany, useOperationForm, useRead } from '#data';
+import type { RequestDialogProps } from '#features/requests';
 import { Columns, commonText, DateField, FormDialog, Text, TextField, TimeField } from '#ui';
 import { wallTime } from '../describe';
+import { text as sharedText } from '../text';
 import { text } from './text';
 
 const words = text.correction;
-
-interface CorrectionDialogProps {
-  /** Today unless stated. */
-  date?: LocalDate;
-  /** Given when HR corrects someone's day outright. Otherwise it is a request about one's own. */
-  employeeId?: string;
-  onClose(): void;
-}
 
 /** What the chosen day holds now, in words, so that it is plain which time is missing. */
 function useRecordedTimes(chosen: string, employeeId?: string) {
@@ -26,19 +21,22 @@ function useRecordedTimes(chosen: string, employeeId?: string) {
   return { in: describe(day.firstIn), out: describe(day.lastOut) };
 }
 
-export function CorrectionDialog({ date, employeeId, onClose }: CorrectionDialogProps) {
+export function CorrectionDialog({ values, forSomeone, onSent, onClose }: RequestDialogProps) {
   const { today } = useCompany();
-  const form = useOperationForm(employeeId ? api.attendance.correctDay : api.attendance.requestCorrection, {
-    values: { date: date ?? today, employeeId },
-    done: employeeId ? commonText.saved : words.sent,
-    onDone: onClose,
+  const form = useOperationForm(forSomeone ? api.attendance.correctDay : api.attendance.requestCorrection, {
+    values: { date: today, ...values },
+    done: forSomeone ? commonText.saved : sharedText.correctionSent,
+    onDone(request) {
+      onClose();
+      onSent?.(request as Submitted);
+    },
   });
-  const recorded = useRecordedTimes(form.watch('date'), employeeId);
+  const recorded = useRecordedTimes(form.watch('date'), form.watch('employeeId'));
   return (
     <FormDialog
       form={form}
-      title={employeeId ? words.enter : words.ask}
-      submitLabel={employeeId ? commonText.save : words.send}
+      title={forSomeone ? words.enter : sharedText.askCorrection}
+      submitLabel={forSomeone ? commonText.save : words.send}
       onClose={onClose}
     >
       <Text color="muted">{words.hint}</Text>

@@ -16,13 +16,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { api, useAction, useCompany, useRead } from '#data';
 import { Button, Chip, commonText, deleteAction, Dialog, Facts, ListRow, Loaded, Notice, Section } from '#ui';
-import { describeDistance, describeShift, statusTones } from '../describe';
-import { describeFlags } from '../FlagChips';
+import { describeDistance, describeFlags, describeShift, statusTones } from '../describe';
 import { text as sharedText } from '../text';
-import { CorrectionDialog } from './CorrectionDialog';
 import { Evidence } from './Evidence';
 import { notesOf } from './notesOf';
 import { text } from './text';
+import { useCorrecting } from './useCorrecting';
 
 function RecordRow({ record }: { record: AttendanceRecord }) {
   const [isOpen, setOpen] = useState(false);
@@ -107,27 +106,15 @@ function DayDetails({ day, zone }: { day: DayDetail; zone: TimeZone }) {
   );
 }
 
-/** How this user would change that person's attendance: by request if it is their own, outright as HR, or not at all. */
-export function useCorrecting(employeeId: string | undefined) {
-  const company = useCompany();
-  if (!employeeId || employeeId === company.employeeId) return { label: text.correction.ask, employeeId: undefined };
-  return company.can('attendance.manage') ? { label: text.correction.enter, employeeId } : null;
-}
-
 export function DayDialog({ employeeId, date, onClose }: { employeeId?: string; date: LocalDate; onClose(): void }) {
   const month = useRead(api.attendance.listMonth, { period: periodOf(date), employeeId });
-  const [correcting, { today }] = [useCorrecting(employeeId), useCompany()];
-  const [isCorrecting, setCorrecting] = useState(false);
-  if (isCorrecting)
-    return <CorrectionDialog date={date} employeeId={correcting?.employeeId} onClose={() => setCorrecting(false)} />;
+  const [correcting, { today }] = [useCorrecting(date, employeeId), useCompany()];
+  if (correcting.dialog) return correcting.dialog;
   return (
     <Dialog
       title={joinWordings([employeeId && month.data?.employee.fullName, formatDay(date)])}
       onClose={onClose}
-      footer={
-        correcting &&
-        date <= today && <Button icon={Pencil} label={correcting.label} onPress={() => setCorrecting(true)} />
-      }
+      footer={correcting.isAllowed && date <= today && <Button {...correcting.action} />}
     >
       <Loaded query={month}>
         {({ days, zone }) => days.map((day) => day.date === date && <DayDetails key={date} day={day} zone={zone} />)}

@@ -4,8 +4,7 @@ import { formatDecimal } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { abbreviated, dayOf, weekdayName, weekdayOf, type LocalDate } from '@cloud-hr/rules/time';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { api, useCompany, useRead, useUrlDate, useUrlPeriod } from '#data';
 import { describePerson } from '#features/people';
 import {
@@ -25,10 +24,10 @@ import {
 } from '#ui';
 import { describeStay, statusTones } from '../describe';
 import { AttendanceCalendar } from './AttendanceCalendar';
-import { CorrectionDialog } from './CorrectionDialog';
-import { DayDialog, useCorrecting } from './DayDialog';
+import { DayDialog } from './DayDialog';
 import { notesOf } from './notesOf';
 import { text } from './text';
+import { useCorrecting } from './useCorrecting';
 
 function Totals({ recap }: Month) {
   const totals = [
@@ -89,8 +88,7 @@ export function HistoryScreen() {
     useUrlDate(),
     useUrlParam('employeeId'),
   ];
-  const [correcting, { today }] = [useCorrecting(employeeId), useCompany()];
-  const [isCorrecting, setCorrecting] = useState(false);
+  const correcting = useCorrecting(useCompany().today, employeeId);
   const month = useRead(api.attendance.listMonth, { period, employeeId });
   const other = employeeId ? month.data?.employee : undefined;
   return (
@@ -98,7 +96,7 @@ export function HistoryScreen() {
       title={joinWordings([text.title, other?.fullName])}
       subtitle={other && describePerson(other)}
       back={employeeId && '/team-attendance'}
-      action={correcting !== null && { label: correcting.label, icon: Pencil, onPress: () => setCorrecting(true) }}
+      action={correcting.isAllowed && correcting.action}
     >
       <Columns minWidth={340}>
         <Stack gap={3}>
@@ -116,9 +114,7 @@ export function HistoryScreen() {
         <Stack>{month.data && <DayList month={month.data} onOpen={setDate} />}</Stack>
       </Columns>
       {date ? <DayDialog employeeId={employeeId} date={date} onClose={() => setDate(null)} /> : null}
-      {isCorrecting && (
-        <CorrectionDialog date={today} employeeId={correcting?.employeeId} onClose={() => setCorrecting(false)} />
-      )}
+      {correcting.dialog}
     </Screen>
   );
 }

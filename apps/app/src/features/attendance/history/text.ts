@@ -1,4 +1,4 @@
-import type { Phrase, Texts } from '@cloud-hr/rules/text';
+import type { Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   title: { id: 'Kehadiran', en: 'Attendance' },
@@ -6,8 +6,6 @@ export const text = {
   noDays: { id: 'Belum ada kehadiran di bulan ini', en: 'No attendance in this month yet' },
   timesIn: (zone: string) => ({ id: `Semua jam dalam ${zone}`, en: `All times are ${zone}` }),
   worked: { id: 'Lama kerja', en: 'Time worked' },
-  lateBy: (duration: Phrase) => ({ id: `Terlambat ${duration.id}`, en: `${duration.en} late` }),
-  earlyBy: (duration: Phrase) => ({ id: `Pulang ${duration.id} lebih awal`, en: `Left ${duration.en} early` }),
   halfLeave: { id: 'Cuti setengah hari', en: 'Half a day of leave' },
   correctedBy: (name: string) => ({ id: `Dikoreksi oleh ${name}`, en: `Corrected by ${name}` }),
   correctionPending: { id: 'Koreksi menunggu persetujuan', en: 'A correction is waiting for approval' },
@@ -27,10 +25,8 @@ export const text = {
     info: { id: 'Cuti atau dinas', en: 'Leave or trip' },
   },
   correction: {
-    ask: { id: 'Ajukan koreksi', en: 'Ask for a correction' },
     enter: { id: 'Koreksi kehadiran', en: 'Correct attendance' },
     send: { id: 'Kirim pengajuan', en: 'Send request' },
-    sent: { id: 'Pengajuan koreksi terkirim', en: 'Your correction request was sent' },
     hint: {
       id: 'Isi hanya jam yang perlu diubah. Catatan aslinya tetap tersimpan.',
       en: 'Fill in only the time that needs changing. The original record is kept.',

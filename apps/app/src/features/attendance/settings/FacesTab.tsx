@@ -1,12 +1,10 @@
 import { consentLabels, hasConsented, type ConsentState, type FaceReference } from '@cloud-hr/contract/attendance';
-import { imageTypes } from '@cloud-hr/contract/files';
 import { formatInstant, type TimeZone } from '@cloud-hr/rules/time';
 import { useState } from 'react';
-import { api, useAction, useCompany, usePagedList } from '#data';
+import { api, useCompany, usePagedList } from '#data';
 import { personColumns } from '#features/people';
-import { useServices } from '#services';
-import { Button, commonText, DataList, deleteAction, Dialog, Notice, Row, Text, type Column, type Tone } from '#ui';
-import { ReferencePhoto, Selfie } from '../history/Evidence';
+import { DataList, type Column, type Tone } from '#ui';
+import { ReferenceDialog } from './ReferenceDialog';
 import { text } from './text';
 import { usePeopleList } from './usePeopleList';
 
@@ -42,61 +40,19 @@ const columnsIn = (zone: TimeZone): Column<FaceReference>[] => [
   },
 ];
 
-function ReferenceButtons({ reference: { employee, setAt, latestClockId } }: { reference: FaceReference }) {
-  const { files } = useServices();
-  const employeeId = employee.id;
-  const upload = useAction(api.attendance.setReferencePhoto, { done: commonText.saved });
-  const approve = useAction(api.attendance.approveReferencePhoto, { done: commonText.saved });
-  const remove = useAction(api.attendance.removeReferencePhoto, { done: commonText.deleted });
-
-  async function pick() {
-    const photo = await files.pick(files.sources.includes('gallery') ? 'gallery' : 'disk', imageTypes);
-    if (photo && photo !== 'denied') await upload.run({ employeeId, photo });
-  }
-
-  return (
-    <>
-      {setAt ? (
-        <Button
-          {...deleteAction(words.photo, words.removeEffect, (question) => remove.run({ employeeId }, question))}
-        />
-      ) : null}
-      <Button label={words.upload} busy={upload.busy} onPress={pick} />
-      {latestClockId ? (
-        <Button
-          variant="primary"
-          label={words.approve}
-          busy={approve.busy}
-          onPress={() => approve.run({ clockId: latestClockId })}
-        />
-      ) : null}
-    </>
-  );
-}
-
-function ReferenceDialog({ reference, onClose }: { reference: FaceReference; onClose(): void }) {
-  const { employee, consent, setAt, latestClockId } = reference;
-  const mayBeSet = hasConsented(consent);
-  return (
-    <Dialog title={employee.fullName} footer={mayBeSet && <ReferenceButtons reference={reference} />} onClose={onClose}>
-      {mayBeSet ? (
-        <Row gap={3} align="flex-start">
-          <ReferencePhoto employeeId={employee.id} exists={setAt !== null} />
-          {latestClockId ? <Selfie id={latestClockId} caption={words.latest} /> : null}
-        </Row>
-      ) : (
-        <Notice>{words.needsConsent}</Notice>
-      )}
-      <Text color="muted">{words.explained}</Text>
-    </Dialog>
-  );
-}
-
 export function FacesTab() {
   const { orgUnitId, ...list } = usePeopleList();
   const [openedId, open] = useState<string>();
   const references = usePagedList(api.attendance.listFaceReferences, { orgUnitId });
   const opened = references.data?.find(({ employee }) => employee.id === openedId);
+
+  /** Working through the selfies that wait for approval takes one tap a person. */
+  function openNext() {
+    const all = references.data ?? [];
+    const later = opened ? all.slice(all.indexOf(opened) + 1) : [];
+    open(later.find((other) => photoStateOf(other) === 'candidate')?.employee.id);
+  }
+
   return (
     <>
       <DataList
@@ -106,7 +62,9 @@ export function FacesTab() {
         columns={columnsIn(useCompany().timeZone)}
         onOpen={({ employee }) => open(employee.id)}
       />
-      {opened && <ReferenceDialog reference={opened} onClose={() => open(undefined)} />}
+      {opened && (
+        <ReferenceDialog key={openedId} reference={opened} onApproved={openNext} onClose={() => open(undefined)} />
+      )}
     </>
   );
 }

@@ -1,46 +1,25 @@
-import { correctionLabels, MAX_DAYS_COMPLETED, type PersonDay } from '@cloud-hr/contract/attendance';
+import type { PersonDay } from '@cloud-hr/contract/attendance';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { api, failureOf, useCompany, useOperationForm, usePagedList } from '#data';
-import { Button, DataList, FormDialog, Text, TextField, useIsWide, useOverlays } from '#ui';
+import { api, failureOf, useCompany, usePagedList } from '#data';
+import { DataList, Notice, useIsWide, useOverlays } from '#ui';
 import { DayDialog } from '../history/DayDialog';
+import { CompleteDialog } from './CompleteDialog';
 import { dayColumns } from './dayColumns';
 import { text } from './text';
 import { useMonthFilters } from './useMonthFilters';
 
 const words = text.incomplete;
 
-function CompleteDialog({ days, onClose }: { days: PersonDay[]; onClose(): void }) {
-  const { toast } = useOverlays();
-  const form = useOperationForm(api.attendance.completeDays, {
-    values: { days: days.map(({ employee, date }) => ({ employeeId: employee.id, date })) },
-    onDone({ completed }) {
-      toast({ message: words.completed(completed) });
-      onClose();
-    },
-  });
-  return (
-    <FormDialog form={form} title={words.complete} onClose={onClose}>
-      <Text>{words.effect(days.length)}</Text>
-      <TextField form={form} name="reason" label={correctionLabels.reason} autoFocus />
-    </FormDialog>
-  );
-}
-
-function CompleteButton({ loadAll }: { loadAll(): Promise<PersonDay[]> }) {
+function CompleteNotice({ loadAll }: { loadAll(): Promise<PersonDay[]> }) {
   const [days, setDays] = useState<PersonDay[]>();
   const { toast } = useOverlays();
   const open = () =>
     loadAll().then(setDays, (error: unknown) => toast({ tone: 'danger', message: failureOf(error).message }));
   return (
     <>
-      <Button label={words.complete} onPress={open} />
-      {days && (
-        <CompleteDialog
-          days={days.filter(({ scheduled }) => scheduled).slice(0, MAX_DAYS_COMPLETED)}
-          onClose={() => setDays(undefined)}
-        />
-      )}
+      <Notice action={{ label: words.complete, onPress: open }}>{words.hint}</Notice>
+      {days && <CompleteDialog listed={days} onClose={() => setDays(undefined)} />}
     </>
   );
 }
@@ -53,6 +32,7 @@ export function IncompleteTab() {
   const canComplete = useCompany().can('attendance.manage') && Boolean(days.data?.length);
   return (
     <>
+      {canComplete && days.paged && <CompleteNotice loadAll={days.paged.loadAll} />}
       <DataList
         searchable
         title={words.title}
@@ -61,12 +41,7 @@ export function IncompleteTab() {
         onOpen={open}
         isFiltered={isFiltered}
         empty={{ icon: CircleCheck, tone: 'success', title: words.none }}
-        filters={
-          <>
-            {filters}
-            {canComplete && days.paged && <CompleteButton loadAll={days.paged.loadAll} />}
-          </>
-        }
+        filters={filters}
       />
       {opened && <DayDialog employeeId={opened.employee.id} date={opened.date} onClose={() => open(undefined)} />}
     </>

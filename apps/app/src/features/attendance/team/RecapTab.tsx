@@ -13,12 +13,12 @@ import { useMonthFilters } from './useMonthFilters';
 
 const dayCounts: [keyof AttendanceRecap, Wording][] = [
   ['attended', dayStatusLabels.present],
+  ['late', dayStatusLabels.late],
   ['absent', dayStatusLabels.absent],
   ['leave', dayStatusLabels.leave],
   ['trip', dayStatusLabels.trip],
   ['incomplete', text.incomplete.tab],
   ['leftEarly', dayStatusLabels.leftEarly],
-  ['late', dayStatusLabels.late],
 ];
 
 const figure = (title: Wording, value: Column<PersonRecap>['value']): Column<PersonRecap> => ({

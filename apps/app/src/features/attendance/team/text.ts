@@ -5,7 +5,6 @@ export const text = {
   rules: { id: 'Aturan kehadiran', en: 'Attendance rules' },
   importLog: { id: 'Impor log mesin absen', en: 'Import a machine log' },
   nobody: { id: 'Belum ada karyawan di tim Anda', en: 'There is nobody in your team yet' },
-  times: { id: 'Masuk – pulang', en: 'In – out' },
   day: {
     tab: { id: 'Harian', en: 'Daily' },
     previous: { id: 'Hari sebelumnya', en: 'Previous day' },
@@ -36,7 +35,9 @@ export const text = {
     tab: { id: 'Tidak lengkap', en: 'Incomplete' },
     title: { id: 'Absen tidak lengkap', en: 'Incomplete days' },
     none: { id: 'Semua absen bulan ini lengkap', en: 'No day of this month lacks a clock' },
-    complete: { id: 'Lengkapi dengan jam jadwal', en: 'Fill in from the shift' },
+    complete: { id: 'Lengkapi', en: 'Fill in' },
+    completeTitle: { id: 'Lengkapi dengan jam jadwal', en: 'Fill in from the shift' },
+    hint: { id: 'Isi semua jam yang kosong sesuai jadwal.', en: 'Take every missing time from its shift.' },
     effect: (days: number) => ({
       id: `Jam yang kosong pada ${days} hari di daftar ini diisi dengan jam mulai atau selesai jadwalnya, sebagai koreksi atas nama Anda.`,
       en: `The missing time of ${plural(days, 'day')} in this list is set to its shift's start or end, as a correction in your name.`,

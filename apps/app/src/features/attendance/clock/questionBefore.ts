@@ -1,0 +1,16 @@
+import { punctualityOf } from '@cloud-hr/rules/attendance';
+import { formatDuration, type TimeZone } from '@cloud-hr/rules/time';
+import type { Question } from '#ui';
+import { wallTime } from '../describe';
+import type { Workday } from '../useWorkday';
+import { text } from './text';
+
+/** Someone who doubts that their clock worked presses the button again, and by then it does the opposite. */
+export function questionBefore({ kind, now, date, day, clocks }: Workday, zone: TimeZone): Question | null {
+  const { returning, leavingEarly } = text;
+  if (kind === 'in')
+    return clocks?.lastOut ? { ...returning, body: returning.body(wallTime(clocks.lastOut, zone)) } : null;
+  if (!day?.shift || !day.scheduled || day.leave === 'whole') return null;
+  const { leftEarlyMinutes } = punctualityOf({ date, firstIn: null, lastOut: now }, day.shift, day.leave, zone);
+  return leftEarlyMinutes > 0 ? { ...leavingEarly, body: leavingEarly.body(formatDuration(leftEarlyMinutes)) } : null;
+}
