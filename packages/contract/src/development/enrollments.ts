@@ -8,7 +8,7 @@ const enrollmentStatuses = ['requested', 'active', 'completed', 'declined'] as c
 export type EnrollmentStatus = (typeof enrollmentStatuses)[number];
 
 export const enrollmentStatusLabels: Record<EnrollmentStatus, Phrase> = {
-  requested: { id: 'Minta ikut', en: 'Asked to join' },
+  requested: { id: 'Menunggu jawaban', en: 'Asked to join' },
   active: { id: 'Berjalan', en: 'In progress' },
   completed: { id: 'Selesai', en: 'Completed' },
   declined: { id: 'Ditolak', en: 'Declined' },

@@ -19,9 +19,11 @@ function Development({ employeeId, isOwn }: { employeeId: string; isOwn: boolean
   return (
     <Screen
       title={other?.fullName ?? text.development}
+      avatar={other?.fullName}
       subtitle={other && describePerson(other)}
       back={isOwn ? undefined : '/team-development'}
       action={create}
+      otherAction={create && tabs.current === 'assessments' && lead.acting}
     >
       <Tabs {...tabs} />
       {tabs.current === 'competencies' && (

@@ -11,7 +11,12 @@ export function TeamDevelopmentScreen() {
   const lead = useLeadActions();
   const create = lead[tabs.current === 'gaps' ? 'programs' : tabs.current];
   return (
-    <Screen fill={tabs.current !== 'gaps'} title={text.teamDevelopment} action={create}>
+    <Screen
+      fill={tabs.current !== 'gaps'}
+      title={text.teamDevelopment}
+      action={create}
+      otherAction={tabs.current === 'assessments' && lead.acting}
+    >
       <Tabs {...tabs} />
       {tabs.current === 'gaps' && <GapMap />}
       {tabs.current === 'programs' && <EnrollmentList create={create} />}

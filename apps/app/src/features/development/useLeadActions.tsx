@@ -1,3 +1,4 @@
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useCompany } from '#data';
@@ -29,7 +30,7 @@ export function useLeadActions(employeeId?: string) {
   return {
     programs: action('programs'),
     assessments: action('assessments'),
-    acting: useCompany().can('talent.manage') && action('acting'),
+    acting: useCompany().can('talent.manage') && { ...action('acting'), icon: BriefcaseBusiness },
     mentoring: action('mentoring'),
     dialog: Dialog && <Dialog employeeId={employeeId} onClose={() => setOpen(undefined)} />,
   };

@@ -5,45 +5,11 @@ import { formatDecimal } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import { useState } from 'react';
-import { api, useCompany, useOperationForm } from '#data';
+import { useCompany } from '#data';
 import { pathOfRequest } from '#features/requests';
-import {
-  Card,
-  commonText,
-  Divider,
-  FormDialog,
-  ListRow,
-  Notice,
-  NumberField,
-  ProgressBar,
-  Row,
-  space,
-  Stack,
-  Text,
-  TextField,
-} from '#ui';
+import { Card, Divider, ListRow, Notice, ProgressBar, Row, space, Stack, Text } from '#ui';
+import { AdjustmentDialog } from './AdjustmentDialog';
 import { text } from './text';
-
-interface BalanceProps {
-  employeeId: string;
-  balance: LeaveBalance;
-}
-
-function AdjustmentDialog({ employeeId, balance, onClose }: BalanceProps & { onClose(): void }) {
-  const { leaveTypeId, year, name, remaining } = balance;
-  const form = useOperationForm(api.leave.adjust, {
-    values: { employeeId, leaveTypeId, year },
-    done: commonText.saved,
-    onDone: onClose,
-  });
-  return (
-    <FormDialog form={form} title={text.adjustBalance} onClose={onClose}>
-      <Text color="muted">{joinWordings([name, String(year), text.daysLeft(remaining)])}</Text>
-      <NumberField form={form} name="days" label={text.days} hint={text.daysHint} signed />
-      <TextField form={form} name="reason" label={commonText.reason} hint={text.reasonHint} />
-    </FormDialog>
-  );
-}
 
 function LedgerRow({ kind, date, days, note, authorName, requestId }: LedgerEntry) {
   const amount = (
@@ -64,7 +30,7 @@ function LedgerRow({ kind, date, days, note, authorName, requestId }: LedgerEntr
   );
 }
 
-export function BalanceCard({ employeeId, balance }: BalanceProps) {
+export function BalanceCard({ employeeId, balance }: { employeeId: string; balance: LeaveBalance }) {
   const [isAdjusting, setAdjusting] = useState(false);
   const { name, quota, remaining, usableFrom, expiring, entries } = balance;
   return (

@@ -1,58 +1,14 @@
 import type { LeaveDates, LeaveType } from '@cloud-hr/contract/leave';
-import { describeQuota, type DayHalf, type DayPart } from '@cloud-hr/rules/leave';
+import { describeQuota } from '@cloud-hr/rules/leave';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
-import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { useEffect } from 'react';
 import { api, useCompany, useRead, useValidInput } from '#data';
 import { FileField } from '#features/files';
 import { RequestDialog, useRequestForm, type RequestDialogProps } from '#features/requests';
-import {
-  Checkbox,
-  Choice,
-  commonText,
-  DateRangeFields,
-  Dialog,
-  Loaded,
-  Notice,
-  optionsFrom,
-  SelectField,
-  Stack,
-  TextField,
-  useSay,
-} from '#ui';
+import { commonText, DateRangeFields, Dialog, Loaded, Notice, SelectField, TextField, useSay } from '#ui';
+import { HalfDaysInput } from './HalfDaysInput';
 import { NoLeaveTypes } from './NoLeaveTypes';
 import { text } from './text';
-
-type HalfDays = LeaveDates['halfDays'];
-
-function HalfDaysInput({
-  from,
-  to,
-  value,
-  onChange,
-}: DateRange & { value: HalfDays; onChange(value: HalfDays): void }) {
-  const mark = (date: LocalDate, part: DayPart) =>
-    onChange([...value.filter((half) => half.date !== date), ...(part === 'whole' ? [] : [{ date, part }])]);
-  const tick = (date: LocalDate, part: DayHalf) => ({
-    value: value.some((half) => half.date === date),
-    onChange: (isOn: boolean) => mark(date, isOn ? part : 'whole'),
-  });
-  if (from === to)
-    return (
-      <Choice
-        label={text.duration}
-        options={optionsFrom(text.parts)}
-        value={value[0]?.part ?? 'whole'}
-        onChange={(part) => mark(from, part)}
-      />
-    );
-  return (
-    <Stack gap={0}>
-      <Checkbox label={text.startsHalfway} {...tick(from, 'secondHalf')} />
-      <Checkbox label={text.endsHalfway} {...tick(to, 'firstHalf')} />
-    </Stack>
-  );
-}
 
 /** `refusal` is what the form already shows above its button, and is not said twice. */
 function Cost({ dates, refusal = '' }: { dates: LeaveDates; refusal?: Wording }) {
@@ -80,7 +36,7 @@ export function LeaveDialog(dialog: RequestDialogProps) {
   const open = types.data?.filter(({ archived }) => !archived) ?? [];
   const type = open.find(({ id }) => id === values.leaveTypeId);
   const dates = useValidInput(api.leave.preview, values);
-  const setHalfDays = (halfDays: HalfDays) => form.setValue('halfDays', halfDays);
+  const setHalfDays = (halfDays: LeaveDates['halfDays']) => form.setValue('halfDays', halfDays);
 
   const { setValue } = form;
   const usualId = values.leaveTypeId ? undefined : open[0]?.id;

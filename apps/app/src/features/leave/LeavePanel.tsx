@@ -1,21 +1,20 @@
 import type { LeaveRequest } from '@cloud-hr/contract/leave';
-import { requestStatusLabels, requestSubjectLabels } from '@cloud-hr/contract/requests';
+import { requestSubjectLabels } from '@cloud-hr/contract/requests';
 import { dayPartLabels, formatLeaveDays } from '@cloud-hr/rules/leave';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate, formatDateRange } from '@cloud-hr/rules/time';
 import { api, useRead } from '#data';
-import { type Fact, Facts, Loaded, Notice, Text } from '#ui';
+import { Facts, Loaded, Notice, Text, type Fact } from '#ui';
 import { text } from './text';
 
 function OthersAway({ items, total }: NonNullable<LeaveRequest['othersAway']>) {
   if (total === 0) return <Text color="muted">{text.nobodyElse}</Text>;
   const lines = items.map((away) =>
-    joinWordings([
+    text.awayLine(
       away.employee.fullName,
-      requestSubjectLabels[away.subject],
-      formatDateRange(away),
-      away.status === 'pending' && requestStatusLabels.pending,
-    ]),
+      joinWordings([requestSubjectLabels[away.subject], formatDateRange(away)], ' '),
+      away.status === 'pending',
+    ),
   );
   return (
     <Notice tone="warning" title={text.alsoAway(total)}>

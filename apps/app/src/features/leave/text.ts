@@ -43,6 +43,10 @@ export const text = {
     id: `${count} rekan juga tidak masuk`,
     en: `${plural(count, 'colleague is', 'colleagues are')} also away`,
   }),
+  awayLine: (name: string, what: Phrase, isPending: boolean) => ({
+    id: `• ${name}: ${what.id}${isPending ? ' (menunggu)' : ''}`,
+    en: `• ${name}: ${what.en}${isPending ? ' (pending)' : ''}`,
+  }),
   nobodyElse: { id: 'Tidak ada rekan yang cuti atau dinas bersamaan.', en: 'No colleague is away at the same time.' },
   andMore: (count: number) => ({ id: `+${count} lainnya`, en: `+${count} more` }),
 

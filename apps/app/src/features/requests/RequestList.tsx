@@ -13,9 +13,7 @@ import type { ReactNode } from 'react';
 import { api, usePagedList } from '#data';
 import { peopleText } from '#features/people';
 import {
-  type Action,
   Avatar,
-  type Column,
   commonText,
   DataList,
   optionsFrom,
@@ -25,14 +23,16 @@ import {
   Text,
   useIsWide,
   useUrlParam,
+  type Action,
+  type Column,
 } from '#ui';
-import { kindOf, nameOn, particularsOf, pathOfRequest, statusTones, subjectIcons } from './looks';
+import { describeStatus, kindOf, nameOn, particularsOf, pathOfRequest, subjectIcons } from './looks';
 import { text } from './text';
 
 const status: Column<RequestSummary> = {
   title: commonText.status,
-  value: (request) => requestStatusLabels[request.status],
-  tone: (request) => statusTones[request.status],
+  value: (request) => describeStatus(request).label,
+  tone: (request) => describeStatus(request).tone,
   detail: (request) =>
     request.status === 'pending' && request.stepCount > 1
       ? text.stepOf(request.currentStep + 1, request.stepCount)

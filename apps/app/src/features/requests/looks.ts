@@ -1,7 +1,8 @@
 import {
+  requestStatusLabels,
+  requestSubjectLabels,
   type RequestStatus,
   type RequestSubject,
-  requestSubjectLabels,
   type RequestSummary,
 } from '@cloud-hr/contract/requests';
 import type { Wording } from '@cloud-hr/rules/text';
@@ -13,6 +14,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Timer from 'lucide-react-native/icons/timer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { Glyph, Tone } from '#ui';
+import { text } from './text';
 
 export const subjectIcons: Record<RequestSubject, Glyph> = {
   leave: TreePalm,
@@ -31,6 +33,10 @@ export const statusTones: Record<RequestStatus, Tone> = {
   rejected: 'danger',
   cancelled: 'neutral',
 };
+
+export function describeStatus({ status, awaitsConsent }: RequestSummary): { label: Wording; tone: Tone } {
+  return { label: awaitsConsent ? text.awaitsConsent : requestStatusLabels[status], tone: statusTones[status] };
+}
 
 export const pathOfRequest = (id: string) => `/requests/${id}`;
 

@@ -74,9 +74,13 @@ export const text = {
     approve: (count: number) => ({ id: `Setujui ${count} pengajuan`, en: `Approve ${count} requests` }),
     reject: (count: number) => ({ id: `Tolak ${count} pengajuan`, en: `Reject ${count} requests` }),
   },
-  decided: { id: 'Keputusan Anda tercatat', en: 'Your decision is recorded' },
+  decided: {
+    approve: { id: 'Persetujuan tercatat', en: 'Your approval is recorded' },
+    reject: { id: 'Penolakan tercatat', en: 'Your rejection is recorded' },
+  },
   comment: { id: 'Komentar', en: 'Comment' },
   overtimeFrom: (name: string) => ({ id: `Perintah lembur dari ${name}`, en: `An overtime order from ${name}` }),
+  awaitsConsent: { id: 'Perlu kesediaan', en: 'Needs consent' },
   needsConsent: {
     id: 'Lembur ini hanya berlaku jika Anda bersedia.',
     en: 'This overtime counts only if you accept it.',

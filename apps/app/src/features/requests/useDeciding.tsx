@@ -26,7 +26,7 @@ function DecisionDialog({ onClose, ...deciding }: Deciding & { onClose(): void }
   const { requests, action } = deciding;
   const form = useOperationForm(api.requests.act, {
     values: { action, ids: requests.map(({ id }) => id), steps: requests.map(({ currentStep }) => currentStep) },
-    done: text.decided,
+    done: text.decided[action],
     onDone: onClose,
   });
   return (

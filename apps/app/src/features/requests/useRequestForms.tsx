@@ -38,21 +38,21 @@ export function useRequestForms() {
   const Form = opened && forms[opened.form];
 
   /** A draft is continued. A request of one's own that came to nothing is copied, so that it is not typed again. */
-  function reopening({ id, subject: form, status, payload, employee, history }: RequestDetail): Action | false {
+  function reopening({ id, subject: form, status, payload, reason, employee, history }: RequestDetail): Action | false {
     if (status === 'draft')
       return {
         label: text.continueDraft,
         icon: Pencil,
         onPress: () => setOpened({ form, values: { ...payload, draftId: id } }),
       };
-    const wasOwn = form in text.enter && employee?.id === employeeId && history[0]?.action === 'submitted';
+    const wasOwn = form in forms && employee?.id === employeeId && history[0]?.action === 'submitted';
     const onSent = (sent: Submitted) => router.replace(pathOfRequest(sent.id));
     return (
       wasOwn &&
       (status === 'rejected' || status === 'cancelled') && {
         label: text.askAgain,
         icon: Pencil,
-        onPress: () => setOpened({ form, values: withoutUploads(payload), onSent }),
+        onPress: () => setOpened({ form, values: { reason, ...withoutUploads(payload) }, onSent }),
       }
     );
   }

@@ -20,10 +20,13 @@ import { text } from './text';
 const columns: Column<CycleRow>[] = [
   { title: cycleLabels.period, value: ({ period }) => period, detail: ({ templateName }) => templateName },
   { title: cycleLabels.dueDate, value: ({ dueDate }) => dueDate, kind: 'date' },
-  progressColumn(appraisalKindLabels.self, ({ selfSubmitted, people, withSelf }) => [
-    selfSubmitted,
-    withSelf ? people : 0,
-  ]),
+  {
+    ...progressColumn<CycleRow>(appraisalKindLabels.self, ({ selfSubmitted, people, withSelf }) => [
+      selfSubmitted,
+      withSelf ? people : 0,
+    ]),
+    onPhone: 'hidden',
+  },
   progressColumn(appraisalKindLabels.manager, ({ rated, people }) => [rated, people]),
   progressColumn(appraisalStatusLabels.finalized, ({ finalized, people }) => [finalized, people]),
   {

@@ -25,7 +25,6 @@ export const text = {
 
   completion: { id: 'Kemajuan', en: 'Completion' },
   distribution: { id: 'Sebaran skor', en: 'Score distribution' },
-  byUnit: { id: 'Sebaran per unit', en: 'Distribution by unit' },
   scored: (scored: number, people: number) => ({
     id: `${scored} dari ${people} dinilai`,
     en: `${scored} of ${people} scored`,

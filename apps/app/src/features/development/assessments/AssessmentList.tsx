@@ -1,8 +1,6 @@
 import {
   assessmentLabels,
-  assessmentResultLabels,
   assessmentTypeLabels,
-  type AssessmentResult,
   type AssessmentRow,
   type AssessmentType,
 } from '@cloud-hr/contract/development';
@@ -10,19 +8,9 @@ import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { api, usePagedList } from '#data';
 import { personColumns } from '#features/people';
-import { Button, DataList, optionsFrom, Select, useUrlParam, type Action, type Column, type Tone } from '#ui';
+import { commonText, DataList, optionsFrom, Select, useUrlParam, type Action, type Column } from '#ui';
+import { describeResult, describeType } from './describe';
 import { text } from './text';
-
-const resultTones: Record<AssessmentResult, Tone> = { pending: 'info', pass: 'success', fail: 'warning' };
-
-/** A regular assessment finds what to work on, so it is not put to the employee as a pass or a fail. */
-export const describeResult = ({ type, result }: AssessmentRow) => ({
-  label: type === 'regular' && result !== 'pending' ? text.reviewResult[result] : assessmentResultLabels[result],
-  tone: resultTones[result],
-});
-
-export const describeType = ({ type, positionTitle }: AssessmentRow) =>
-  positionTitle ? text.actingAs(positionTitle) : assessmentTypeLabels[type];
 
 const teamColumns: Column<AssessmentRow>[] = [
   ...personColumns<AssessmentRow>(({ employee }) => employee),
@@ -38,8 +26,12 @@ const headingFor = (personId: string): Column<AssessmentRow> => ({
 
 const columns: Column<AssessmentRow>[] = [
   { title: assessmentLabels.assessor, value: ({ assessor }) => assessor.fullName, width: 1.2 },
-  { title: assessmentLabels.dueDate, value: ({ dueDate, decidedOn }) => (decidedOn ? null : dueDate), kind: 'date' },
-  { title: text.assessedOn, value: ({ decidedOn }) => decidedOn, kind: 'date' },
+  {
+    title: commonText.date,
+    value: ({ dueDate, decidedOn }) => decidedOn ?? dueDate,
+    detail: ({ decidedOn }) => (decidedOn ? null : assessmentLabels.dueDate),
+    kind: 'date',
+  },
   {
     title: assessmentLabels.result,
     value: (row) => describeResult(row).label,
@@ -59,19 +51,14 @@ export function AssessmentList({
   createActing: Action | false;
 }) {
   const [type, setType] = useUrlParam<AssessmentType>('type');
-  const filters = (
-    <>
-      {createActing && <Button {...createActing} />}
-      {!personId && (
-        <Select
-          label={text.type}
-          blank={text.allTypes}
-          options={optionsFrom(assessmentTypeLabels)}
-          value={type}
-          onChange={setType}
-        />
-      )}
-    </>
+  const filter = (
+    <Select
+      label={text.type}
+      blank={text.allTypes}
+      options={optionsFrom(assessmentTypeLabels)}
+      value={type}
+      onChange={setType}
+    />
   );
   return (
     <DataList
@@ -79,10 +66,10 @@ export function AssessmentList({
       title={text.assessments}
       source={usePagedList(api.development.listAssessments, { personId, type })}
       columns={[...(personId ? [headingFor(personId)] : teamColumns), ...columns]}
-      filters={(createActing || !personId) && filters}
+      filters={!personId && filter}
       isFiltered={type !== undefined}
       onOpen={({ id }) => router.push(`/development/assessments/${id}`)}
-      empty={{ icon: ClipboardCheck, title: text.none, hint: text.noneHint, action: create }}
+      empty={{ icon: ClipboardCheck, title: text.none, hint: text.noneHint, action: create, otherAction: createActing }}
     />
   );
 }

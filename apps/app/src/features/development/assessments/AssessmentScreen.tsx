@@ -1,18 +1,12 @@
 import type { Assessment } from '@cloud-hr/contract/development';
-import { joinWordings } from '@cloud-hr/rules/text';
-import { formatDate } from '@cloud-hr/rules/time';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { api, RecordScreen, useAction, useCompany } from '#data';
-import type { Heading } from '#features/talent';
-import { Card, Chip, commonText, deleteAction, editAction, goBack, ListRow, Notice, Screen, Stack, Text } from '#ui';
-import { describeStanding } from '../competencies/levels';
-import { LevelScale } from '../competencies/LevelScale';
-import { text as competencyText } from '../competencies/text';
+import { commonText, deleteAction, editAction, goBack } from '#ui';
 import { ActingDialog } from './ActingDialog';
-import { AssessmentFacts } from './AssessmentFacts';
 import { AssessmentForm } from './AssessmentForm';
-import { describeResult, describeType } from './AssessmentList';
+import { AssessmentResult } from './AssessmentResult';
+import { describeType } from './describe';
 import { ExtendDialog } from './ExtendDialog';
 import { ReviewDialog } from './ReviewDialog';
 import { text } from './text';
@@ -20,47 +14,6 @@ import { text } from './text';
 const OWN_LIST = '/development?tab=assessments';
 
 const dialogs = { regular: ReviewDialog, acting: ActingDialog, extend: ExtendDialog };
-
-function AssessmentResult({ assessment, heading }: { assessment: Assessment; heading: Heading }) {
-  const { type, result, decidedOn, assessor, criteria, scores, note, employee } = assessment;
-  const promotion = useCompany().can('employees.manage') && {
-    label: text.openPromotion,
-    href: `/employees/${employee.id}?tab=history`,
-  };
-  return (
-    <Screen narrow {...heading} aside={<Chip {...describeResult(assessment)} />}>
-      {type === 'acting' && result === 'pass' && (
-        <Notice tone="success" action={promotion}>
-          {text.promotionDrafted}
-        </Notice>
-      )}
-      <AssessmentFacts assessment={assessment} />
-      <Card
-        title={competencyText.competencies}
-        subtitle={decidedOn ? formatDate(decidedOn) : text.awaitsAssessor(assessor.fullName)}
-      >
-        {criteria.map((criterion) => {
-          const levels = { ...criterion, actual: scores[criterion.id] ?? criterion.actual };
-          const detail = joinWordings([
-            levels.actual !== null && competencyText.level(levels.actual),
-            competencyText.targetIs(levels.target),
-          ]);
-          return (
-            <Stack key={criterion.id} gap={1}>
-              <ListRow title={criterion.name} detail={detail} aside={<Chip {...describeStanding(levels)} />} />
-              <LevelScale {...levels} />
-            </Stack>
-          );
-        })}
-      </Card>
-      {note !== null && (
-        <Card title={text.note}>
-          <Text selectable>{note}</Text>
-        </Card>
-      )}
-    </Screen>
-  );
-}
 
 function AssessmentView({ assessment }: { assessment: Assessment }) {
   const { id, type, result, employee, assessor } = assessment;

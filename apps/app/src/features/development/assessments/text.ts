@@ -27,7 +27,6 @@ export const text = {
     id: 'Masuk ke usulan promosi jika lulus. Asesor dan karyawan tidak melihatnya.',
     en: 'It goes into the promotion after a pass. The assessor and the employee do not see it.',
   },
-  assessedOn: { id: 'Dinilai', en: 'Assessed' },
   dates: { id: 'Masa penugasan', en: 'Dates' },
   thisAssessment: { id: 'asesmen ini', en: 'this assessment' },
   deleteEffect: {

@@ -2,7 +2,7 @@ import { competencyLabels, MAX_LEVELS, MIN_LEVELS, type Competency } from '@clou
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { api, useOperationForm } from '#data';
-import { Button, CheckboxField, commonText, FormDialog, Row, TextField, useSay } from '#ui';
+import { Button, commonText, FormDialog, Row, TextField, useSay } from '#ui';
 import { text, usualLevels } from './text';
 
 export function CompetencyDialog({ competency, onClose }: { competency?: Competency; onClose(): void }) {
@@ -34,9 +34,6 @@ export function CompetencyDialog({ competency, onClose }: { competency?: Compete
           />
         )}
       </Row>
-      {competency && (
-        <CheckboxField form={form} name="archived" label={competencyLabels.archived} hint={text.archivedHint} />
-      )}
     </FormDialog>
   );
 }

@@ -1,7 +1,16 @@
 import { competencyLabels, type Competency } from '@cloud-hr/contract/development';
 import Target from 'lucide-react-native/icons/target';
 import { api, useAction } from '#data';
-import { commonText, DataList, deleteAction, editAction, type Column, type EmptyProps, type ListSource } from '#ui';
+import {
+  archiveAction,
+  commonText,
+  DataList,
+  deleteAction,
+  editAction,
+  type Column,
+  type EmptyProps,
+  type ListSource,
+} from '#ui';
 import { text } from './text';
 
 const columns: Column<Competency>[] = [
@@ -30,6 +39,7 @@ interface CompetencyListProps {
 }
 
 export function CompetencyList({ source, onAdd, onEdit }: CompetencyListProps) {
+  const update = useAction(api.development.updateCompetency, { done: commonText.saved });
   const remove = useAction(api.development.deleteCompetency, { done: commonText.deleted });
   return (
     <DataList
@@ -40,6 +50,7 @@ export function CompetencyList({ source, onAdd, onEdit }: CompetencyListProps) {
       onOpen={onEdit}
       actions={(competency) => [
         editAction(() => onEdit(competency)),
+        archiveAction(competency.archived, (archived) => update.run({ ...competency, archived })),
         deleteAction(competency.name, text.deleteEffect, (question) => remove.run({ id: competency.id }, question)),
       ]}
       empty={noCompetencies(onAdd)}

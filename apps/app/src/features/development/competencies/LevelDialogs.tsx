@@ -28,7 +28,7 @@ export function RecordLevelDialog({ employeeId, onClose }: LevelDialogProps) {
     <FormDialog form={form} title={text.recordLevel} onClose={onClose}>
       <SelectField form={form} name="competencyId" label={text.competency} options={options} />
       <LevelField form={form} name="level" label={levelLabels.actual} levelDescriptions={levels} />
-      <TextField form={form} name="note" label={text.note} kind="multiline" optional />
+      <TextField form={form} name="note" label={commonText.note} kind="multiline" optional />
     </FormDialog>
   );
 }

@@ -12,10 +12,6 @@ export const text = {
   },
   createFirst: { id: 'Buat kompetensi pertama', en: 'Create first competency' },
   deleteEffect: { id: 'Targetnya di semua jabatan ikut terhapus.', en: 'Its targets in every position go with it.' },
-  archivedHint: {
-    id: 'Tidak lagi ditargetkan atau dinilai. Riwayatnya tetap tersimpan.',
-    en: 'It is no longer targeted or assessed. Its history is kept.',
-  },
   inUse: { id: 'Aktif', en: 'In use' },
   level: (level: number) => ({ id: `Level ${level}`, en: `Level ${level}` }),
   addLevel: { id: 'Tambah level', en: 'Add a level' },
@@ -58,7 +54,6 @@ export const text = {
   recordLevel: { id: 'Catat level', en: 'Record a level' },
   setPersonalTarget: { id: 'Atur target pribadi', en: 'Set a personal target' },
   followPosition: { id: 'Ikuti target jabatan', en: "Follow the position's target" },
-  note: { id: 'Catatan', en: 'Note' },
 
   gapMap: { id: 'Peta kesenjangan', en: 'Gap map' },
   gapMapHint: { id: 'Level saat ini dibandingkan targetnya.', en: 'Each actual level against its target.' },

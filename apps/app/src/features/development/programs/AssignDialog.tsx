@@ -1,4 +1,4 @@
-import { api, useOperationForm, useRead } from '#data';
+import { api, useCompany, useOperationForm, useRead } from '#data';
 import { PeopleField } from '#features/people';
 import { FormDialog, Notice, SelectField } from '#ui';
 import { text } from './text';
@@ -18,9 +18,14 @@ export function AssignDialog({
     done: text.assigned,
     onDone: onClose,
   });
+  const createFirst = useCompany().can('talent.manage') && {
+    label: text.createFirst,
+    href: '/development-setup?tab=programs',
+    onPress: onClose,
+  };
   return (
     <FormDialog form={form} title={text.assign} submitLabel={text.assignAction} onClose={onClose}>
-      {programs?.length === 0 && <Notice>{text.nothingToAssign}</Notice>}
+      {programs?.length === 0 && <Notice action={createFirst}>{text.nothingToAssign}</Notice>}
       <SelectField
         form={form}
         name="programId"

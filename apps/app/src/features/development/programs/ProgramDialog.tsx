@@ -61,7 +61,6 @@ export function ProgramDialog({ program, onClose }: { program?: DevProgram; onCl
         />
       )}
       <CheckboxField form={form} name="onOffer" label={programLabels.onOffer} hint={text.onOfferHint} />
-      {program && <CheckboxField form={form} name="archived" label={programLabels.archived} hint={text.archivedHint} />}
     </FormDialog>
   );
 }

@@ -2,7 +2,7 @@ import { programLabels, type DevProgram } from '@cloud-hr/contract/development';
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { api, useAction } from '#data';
-import { commonText, DataList, deleteAction, editAction, type Column, type ListSource } from '#ui';
+import { archiveAction, commonText, DataList, deleteAction, editAction, type Column, type ListSource } from '#ui';
 import { text as competencyText } from '../competencies/text';
 import { text } from './text';
 
@@ -25,6 +25,7 @@ interface ProgramListProps {
 }
 
 export function ProgramList({ source, onAdd, onEdit }: ProgramListProps) {
+  const update = useAction(api.development.updateProgram, { done: commonText.saved });
   const remove = useAction(api.development.deleteProgram, { done: commonText.deleted });
   return (
     <DataList
@@ -35,6 +36,7 @@ export function ProgramList({ source, onAdd, onEdit }: ProgramListProps) {
       onOpen={({ id }) => router.push(`/development-setup/programs/${id}`)}
       actions={(program) => [
         editAction(() => onEdit(program)),
+        archiveAction(program.archived, (archived) => update.run({ ...program, archived })),
         deleteAction(program.name, text.deleteEffect, (question) => remove.run({ id: program.id }, question)),
       ]}
       empty={{

@@ -18,10 +18,6 @@ export const text = {
   onOffer: { id: 'Terbuka', en: 'On offer' },
   byAssignment: { id: 'Lewat penugasan', en: 'By assignment' },
   onOfferHint: { id: 'Karyawan dapat melihatnya dan minta ikut.', en: 'Employees can see it and ask to join.' },
-  archivedHint: {
-    id: 'Tidak menerima peserta baru. Yang sudah ikut dapat menyelesaikannya.',
-    en: 'Nobody new can join. Those in it can finish.',
-  },
   activitiesHint: {
     id: 'Beri tenggat berupa tanggal, atau jumlah hari sejak peserta mulai.',
     en: 'Make each due on a date, or a number of days after the person starts.',

@@ -22,7 +22,7 @@ function Tag({ label, tone }: { label: string; tone: Tone }) {
 }
 
 /** Names where there is room, and a count on a phone. */
-export function DayCell({ day, isChosen, onPress }: { day: TeamDay; isChosen: boolean; onPress(): void }) {
+export function DayCell({ day, onPress }: { day: TeamDay; onPress(): void }) {
   const [colors, isWide, say] = [useColors(), useIsWide(), useSay()];
   const { date, holiday, count, people } = day;
   const isToday = date === useCompany().today;
@@ -37,8 +37,8 @@ export function DayCell({ day, isChosen, onPress }: { day: TeamDay; isChosen: bo
         padding: space(1),
         alignItems: isWide ? 'stretch' : 'center',
         borderRadius: radius.control,
-        borderWidth: isToday || isChosen ? 2 : 1,
-        borderColor: isChosen ? colors.ink : isToday ? colors.accent : colors.line,
+        borderWidth: isToday ? 2 : 1,
+        borderColor: isToday ? colors.accent : colors.line,
       }}
     >
       <Text variant="small" strong={isToday} color={holiday ? 'danger' : isToday ? 'ink' : 'muted'}>

@@ -5,6 +5,5 @@ export const text = {
   tabs: { calendar: { id: 'Kalender', en: 'Calendar' }, balances: { id: 'Saldo', en: 'Balances' } },
   countAway: (count: number) => ({ id: `${count} orang tidak di tempat`, en: `${count} away` }),
   nobodyAway: { id: 'Tidak ada yang cuti atau dinas luar.', en: 'Nobody is on leave or on a trip.' },
-  wholeMonth: { id: 'Sebulan penuh', en: 'Whole month' },
   nobody: { id: 'Belum ada karyawan', en: 'No employees yet' },
 } satisfies Texts;

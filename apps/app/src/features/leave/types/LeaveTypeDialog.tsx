@@ -126,7 +126,6 @@ export function LeaveTypeDialog({ type, annualId, onClose }: { type?: LeaveType;
         {kind === 'yearly' && mayBeAnnual && (
           <CheckboxField form={form} name="isAnnual" label={labels.isAnnual} hint={text.isAnnualHint} />
         )}
-        {type && <CheckboxField form={form} name="archived" label={labels.archived} hint={text.archivedHint} />}
       </Stack>
     </FormDialog>
   );

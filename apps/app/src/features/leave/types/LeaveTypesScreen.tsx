@@ -5,7 +5,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { api, useAction, useRead } from '#data';
-import { type Column, commonText, DataList, deleteAction, editAction, Screen, useEditor, useIsWide } from '#ui';
+import {
+  archiveAction,
+  commonText,
+  DataList,
+  deleteAction,
+  editAction,
+  Screen,
+  useEditor,
+  useIsWide,
+  useSay,
+  type Column,
+} from '#ui';
 import { LeaveTypeDialog } from './LeaveTypeDialog';
 import { text } from './text';
 
@@ -34,6 +45,8 @@ export function LeaveTypesScreen() {
   const types = useRead(api.leave.listTypes, {});
   const editor = useEditor(types.data);
   const remove = useAction(api.leave.deleteType, { done: commonText.deleted });
+  const update = useAction(api.leave.updateType, { done: commonText.saved });
+  const say = useSay();
   const standard = useAction(api.leave.addStandardTypes, { done: commonText.saved });
   const addStandard = {
     label: commonText.useStandardSet,
@@ -56,6 +69,7 @@ export function LeaveTypesScreen() {
         onOpen={editor.edit}
         actions={(type) => [
           editAction(() => editor.edit(type)),
+          archiveAction(type.archived, (archived) => update.run({ ...type, name: say(type.name), archived })),
           deleteAction(type.name, text.deleteEffect, (question) => remove.run({ id: type.id }, question)),
         ]}
         empty={{

@@ -34,8 +34,4 @@ export const text = {
   longestHint: { id: 'Kosong berarti tanpa batas.', en: 'Blank means no limit.' },
   everyone: { id: 'Semua karyawan', en: 'Everyone' },
   isAnnualHint: { id: 'Sisanya diuangkan saat karyawan keluar.', en: 'What is left is paid out when someone leaves.' },
-  archivedHint: {
-    id: 'Tidak dapat diajukan lagi. Riwayatnya tetap ada.',
-    en: 'It can no longer be requested. Its history stays.',
-  },
 } satisfies Texts;
