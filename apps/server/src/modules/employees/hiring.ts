@@ -1,5 +1,5 @@
 import { employeeLabels, employees, hiringRefusals, INDONESIA, type NewEmployee } from '@cloud-hr/contract/employees';
-import { idsOf } from '@cloud-hr/rules/lists';
+import { idsOf, remembering } from '@cloud-hr/rules/lists';
 import { formatRupiah } from '@cloud-hr/rules/money';
 import { DAWN, FOREVER, formatDate, yearOf } from '@cloud-hr/rules/time';
 import { bpjsProgrammes, loopFinder, nextEmployeeNumber } from '@cloud-hr/rules/worker';
@@ -28,10 +28,10 @@ const auditedFields: AuditedFields<Hire> = {
 };
 
 /** The JP regulation, unlike the others, does not name foreigners. */
-function usualEnrolment({ nationality }: Hire) {
-  const programmes = bpjsProgrammes.filter((programme) => programme !== 'jp' || nationality === INDONESIA);
+const usualEnrolment = remembering((isIndonesian: boolean) => {
+  const programmes = bpjsProgrammes.filter((programme) => programme !== 'jp' || isIndonesian);
   return Object.fromEntries(programmes.map((programme) => [programme, { from: null, to: null }]));
-}
+});
 
 function employeeRow({ now }: Scope, hire: Hire): NewRow<'employees'> {
   const { workerType, positionId, managerId, locationId, baseSalary, ptkpStatus, contractEnd, ...person } = hire;
@@ -42,7 +42,7 @@ function employeeRow({ now }: Scope, hire: Hire): NewRow<'employees'> {
     personId: person.personId ?? person.id,
     serviceDate: person.serviceDate ?? person.joinDate,
     taxTreatment: person.taxTreatment ?? (isStaff ? usualTreatment : 'nonEmployee'),
-    bpjsEnrolment: person.bpjsEnrolment ?? (isStaff ? usualEnrolment(hire) : {}),
+    bpjsEnrolment: person.bpjsEnrolment ?? (isStaff ? usualEnrolment(person.nationality === INDONESIA) : {}),
     mustClock: person.mustClock ?? isStaff,
     updatedAt: now,
   });

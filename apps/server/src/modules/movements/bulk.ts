@@ -49,7 +49,7 @@ export async function recordMovements(
   return refused;
 }
 
-const PEOPLE_AT_ONCE = 500;
+const PEOPLE_AT_ONCE = 1000;
 
 const touchesOthers = ({ type, toManagerId, clearsManager }: NewMovement) =>
   type === 'termination' || toManagerId !== null || clearsManager;

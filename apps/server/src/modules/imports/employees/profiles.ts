@@ -43,12 +43,13 @@ function checkBankAccount(row: Row, values: Profile, record: OnRecord | null): v
 
 /** The row's values that differ from the record. A blank cell changes nothing. */
 export function profileIn(row: Row, record: OnRecord | null): Profile {
-  const values: Profile = {};
+  const differing: Record<string, unknown> = {};
   for (const key of profileKeys) {
     const read = valueIn(row, profile[key], record?.[key]);
     const value = read && key === 'bpjsEnrolment' ? keepingMonths(read, record?.bpjsEnrolment) : read;
-    if (value !== null && !(record && isDeepStrictEqual(value, record[key]))) Object.assign(values, { [key]: value });
+    if (value !== null && !(record && isDeepStrictEqual(value, record[key]))) differing[key] = value;
   }
+  const values: Profile = differing;
   checkBankAccount(row, values, record);
   for (const field of [profile.phone, profile.emergencyPhone])
     if (values[field.key] && lostItsZero(row.cell(field))) row.warn(field, text.phoneZeroLost);
