@@ -36,7 +36,7 @@ export const baseSalaryShare: LegalTable<BasisPoints> = {
   title: { id: 'Porsi terendah upah pokok', en: 'Least share of base salary in the wage' },
   confirmedOn: '2027-01-08',
   rows: [
-    { from: '2021-02-02', to: '2026-10-27', value: 7500, source: 'PP 36/2021 Pasal 7' },
+    { from: '2021-02-02', to: '2026-10-27', value: 7500, source: 'UU 13/2003 Pasal 94' },
     { from: '2026-10-28', to: null, value: 7500, source: 'UU 27/2026 Pasal 150' },
   ],
 };
