@@ -23,11 +23,19 @@ test('acceptance 10: after the December run, the final 1721-A1 is a PDF with the
   await expectAccessible(page);
 
   await openAs(page, employee, '/payslips');
+  await page.getByRole('tab', { name: 'Tax slips' }).click();
   // Rp10.000.000 a month, with 4.54% of taxable premiums and 3% of the employee's own JHT and JP.
   expect(await linesOfPdf(await download(page, /1721-A1.*Final \(year end or exit\)/))).toMatchObject({
     ...{ 1: 120_000_000, 5: 5_448_000, 8: 125_448_000, 9: 6_000_000, 10: 3_600_000 },
     ...{ 16: 54_000_000, 17: 61_848_000, 21: 3_277_200, 22: 2_874_850, 23: 402_350 },
   });
+
+  await openAs(page, admin, '/tax-slips');
+  await page.getByText('Siti Rahayu').click();
+  await press(page, 'Cancel the slip');
+  await fill(page, { Reason: 'Wrong NIK' });
+  await press(page, 'Cancel the slip');
+  await expect(page.getByText('a new slip is still due')).toBeVisible();
 });
 
 test('an officer closes the month until all four figures agree', async ({ page, server }) => {

@@ -40,6 +40,7 @@ function profileOf({ address: email, ...colleague }: Colleague, contact: Partial
       signInAddress: email,
       leavingReason: null,
       taxTreatment: 'permanent',
+      earlierTreatments: [],
       ptkpYears: [{ fromYear: yearOf(joinDate), status: record.ptkpStatus }],
       bpjsEnrolment: Object.fromEntries(bpjsProgrammes.map((programme) => [programme, { from: null, to: null }])),
     },

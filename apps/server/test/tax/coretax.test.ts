@@ -1,7 +1,8 @@
 import { DOMParser } from '@xmldom/xmldom';
 import { expect, test } from 'vitest';
 import { lock, lockRun } from '../payroll/support';
-import { createCompany, expectRefusal, setUpServer } from '../support';
+import { createCompany, expectRefusal, setUpServer, textOfPdf } from '../support';
+import { changeTax } from './support';
 
 const server = setUpServer();
 
@@ -20,7 +21,7 @@ test('salary and bonus are one record for the month, and each kind of recipient 
   const { admin, hire } = await createCompany(server, { npwp: '099887766554000' });
   const employeeId = await hire({ nik: '0171990101900001' });
   await hire({ fullName: 'Ani', workerType: 'nonEmployee', baseSalary: 200_000_000 });
-  await hire({ ...foreigner, fullName: '=Zoë <Tan> & Co, Ltd', taxTreatment: 'nonResident' });
+  await hire({ ...foreigner, fullName: '=Zoë <Tan> & Co, Ltd', taxTreatment: 'nonResident', foreignTin: 'S1234567D' });
   const casual = await hire({
     fullName: 'Bayu',
     taxTreatment: 'nonPermanentDaily',
@@ -61,9 +62,45 @@ test('salary and bonus are one record for the month, and each kind of recipient 
   });
 });
 
+test('an Indonesian abroad gets a BP26 once their country, tax number and certificate of domicile are known', async () => {
+  const { admin, hire } = await createCompany(server, { npwp: '0099887766554000' });
+  const employeeId = await hire({ bpjsEnrolment: {}, taxTreatment: 'nonResident', treatyRate: 1000 });
+  await lockRun(admin, period);
+  for (const [missing, details] of [
+    ['country', { taxCountry: 'JPN' }],
+    ['foreign tax number', { foreignTin: '0012-3456', kitasNumber: '2C11JE0001' }],
+    ['certificate of domicile', { domicileReceipt: 'SKD-77' }],
+  ]) {
+    expect((await admin.tax.checkCoretax({ period })).differences[0].reason.en).toContain(missing);
+    await changeTax(admin, employeeId, details);
+  }
+  expect(await recordsOf(admin, 'BP26')).toMatchObject([
+    {
+      CounterpartTin: '0012-3456',
+      CounterpartReceiptNumber: 'SKD-77',
+      CounterpartCountry: 'JPN',
+      CounterpartKitas: '2C11JE0001',
+      TaxCertificate: 'COD',
+      Rate: '10',
+    },
+  ]);
+  const [id] = (await admin.tax.issue({ year: 2026, month: 10 })).ids;
+  expect(await textOfPdf(await admin.tax.downloadSlip({ id }))).toMatch(
+    /0012-3456[^]*JPN[^]*2C11JE0001[^]*SKD-77[^]*10\.000\.000 100% 10% 1\.000\.000/,
+  );
+  expect((await admin.tax.listDue({ year: 2026, month: 10 })).items).toMatchObject([
+    { status: 'issued', canIssue: false },
+  ]);
+});
+
 test('a last period has a BPA1 and no BPMP', async () => {
   const { admin, hire } = await createCompany(server, { npwp: '0099887766554000' });
-  const employeeId = await hire({ joinDate: '2026-09-01', baseSalary: 60_000_000, taxMethod: 'grossUp' });
+  const employeeId = await hire({
+    joinDate: '2026-09-01',
+    baseSalary: 60_000_000,
+    taxMethod: 'grossUp',
+    hasSecondEmployer: true,
+  });
   await admin.movements.record({
     employeeId,
     type: 'termination',
@@ -73,6 +110,7 @@ test('a last period has a BPA1 and no BPMP', async () => {
   for (const month of ['2026-09', period]) await lockRun(admin, month);
   expect(await recordsOf(admin, 'BPA1')).toMatchObject([
     {
+      WorkForSecondEmployer: 'Yes',
       TaxPeriodMonthStart: '9',
       TaxPeriodMonthEnd: '10',
       StatusOfWithholding: 'PartialYear',

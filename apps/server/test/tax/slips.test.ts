@@ -2,7 +2,9 @@ import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { inCompany } from '#pipeline';
-import { calculateRun, lock, lockRun } from '../payroll/support';
+import { coretaxTally } from '../../src/modules/tax/coretax/handlers';
+import { slipTally } from '../../src/modules/tax/due-list';
+import { calculateRun, enter, lock, lockRun } from '../payroll/support';
 import { createCompany, expectRefusal, setUpServer, textOfPdf } from '../support';
 import { linesOfPdf } from './support';
 
@@ -88,6 +90,89 @@ test('issuing twice at once gives one slip, which never changes; a correction is
   await expect(
     inCompany(server.services, company.id, ({ db }) => sql`update tax_slips set content = '{}'`.execute(db)),
   ).rejects.toThrow('cannot change');
+});
+
+test('a slip is cancelled once, with its reason, and the one issued after it is a new slip', async () => {
+  const { admin, employee, employeeId } = await movedInForDecember();
+  await lockRun(admin, '2026-12');
+  expect(await textOfPdf(await admin.tax.previewSlip({ ...year, employeeId }))).toMatch(/PRATINJAU[^]*3\.000\.000/);
+  const [id] = (await admin.tax.issue(year)).ids;
+  await admin.tax.setSlipNumber({ id, number: '2600ABCDE' });
+  await server.jobs.drain();
+  const outcomes = await Promise.allSettled([1, 2].map(() => admin.tax.cancelSlip({ id, reason: 'Salah NIK' })));
+  expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  expect((await server.messagesTo(employee.address)).at(-1).subject).toMatch(/dibatalkan|cancelled/);
+
+  const [cancellation] = await employee.tax.listSlips();
+  expect(await textOfPdf(await employee.tax.downloadSlip(cancellation))).toMatch(
+    /2600ABCDE[^]*DIBATALKAN[^]*Salah NIK/,
+  );
+  await expectRefusal(admin.tax.cancelSlip({ id: cancellation.id, reason: 'Lagi' }), 'tax.notInForce');
+  await expectRefusal(admin.tax.downloadAll(year), 'tax.notPrinted');
+  await expectRefusal(admin.tax.issue(year), 'tax.nothingToIssue');
+
+  await admin.tax.issue({ ...year, employeeId });
+  const [fresh] = await employee.tax.listSlips();
+  expect(fresh).toMatchObject({ version: 2, correction: 0, number: null, cancelReason: null });
+  expect(await textOfPdf(await employee.tax.downloadSlip(fresh))).toMatch(/NORMAL[^]*Dengan ini saya menyatakan/);
+});
+
+test('the counts follow every kind of change, also one that another screen has seen first', async () => {
+  const { company, admin, employeeId: id } = await movedInForDecember();
+  await lockRun(admin, '2026-12');
+  async function expectCounts(expected: object) {
+    await admin.tax.checkCoretax({ period: '2026-12' });
+    const { counts } = await admin.tax.listDue(year);
+    expect(Object.fromEntries(Object.entries(counts).filter(([, count]) => count > 0))).toEqual(expected);
+  }
+  await expectCounts({ ready: 1 });
+  await admin.tax.issue(year);
+  await expectCounts({ issued: 1 });
+
+  const { revision, details } = await admin.employees.get({ id });
+  await admin.employees.updatePersonal({ ...details, id, revision, fullName: 'Dewi' });
+  await expectCounts({ outdated: 1 });
+  await admin.tax.issue(year);
+  await expectCounts({ issued: 1 });
+  await admin.companies.update({ ...(await admin.companies.get()), npwp: '0099887755443000' });
+  await expectCounts({ outdated: 1 });
+
+  const run = await admin.payroll.createRun({ period: '2026-12', kind: 'bonus' });
+  await enter(admin, run, id, 'bonus', 1_000_000);
+  await admin.payroll.calculate(run);
+  await expectCounts({ waiting: 1 });
+  await admin.payroll.deleteRun(run);
+  await expectCounts({ outdated: 1 });
+
+  const hired = await company.hire();
+  await expectCounts({ outdated: 1, waiting: 1 });
+  await admin.employees.delete({ id: hired });
+  await expectCounts({ outdated: 1 });
+  await admin.law.addRow({
+    table: 'biayaJabatan',
+    from: '2026-01-01',
+    source: 'Uji',
+    value: { rate: 400, capPerMonth: 500_000 },
+  });
+  await expectCounts({ waiting: 1 });
+});
+
+test('every table behind the counts is watched, or is known not to need it', async () => {
+  const unwatched = {
+    inTheBasis: ['companies', 'law_rows'],
+    changingWithTheirRun: ['payslips'],
+    onlyPrinted: ['employee_terms', 'positions', 'org_units', 'work_locations'],
+  };
+  const { company, admin, employeeId } = await movedInForDecember();
+  await lockRun(admin, '2026-12');
+  const { rows } = await inCompany(server.services, company.id, async (scope) => {
+    for (const tally of [slipTally(scope, year), coretaxTally(scope, '2026-12')]) await tally.workOut([employeeId]);
+    return sql`
+      select distinct relname from pg_locks join pg_class on pg_class.oid = relation
+      where pid = pg_backend_pid() and relkind = 'r' and relnamespace = 'public'::regnamespace
+        and not exists (select from pg_trigger where tgrelid = relation and tgname like 'tax%')`.execute(scope.db);
+  });
+  expect(rows.map(({ relname }) => relname).sort()).toEqual(Object.values(unwatched).flat().sort());
 });
 
 test('figures that change after December hold the slip back until a correction run settles the tax', async () => {
@@ -220,6 +305,9 @@ test("a transfer within the group gives the two slips of the government's exampl
   await expectRefusal(second.admin.tax.downloadCoretax(december), 'tax.missingData');
   await first.admin.tax.setSlipNumber({ id: left.id, number: '2608ABCDE' });
   expect(await (await second.admin.tax.downloadCoretax(december)).text()).toContain('<PrevWhTaxSlip>2608ABCDE<');
+  expect((await second.admin.tax.checkCoretax(december)).differences).toEqual([]);
+  await first.admin.tax.cancelSlip({ id: left.id, reason: 'Salah NIK' });
+  expect((await second.admin.tax.checkCoretax(december)).files).toMatchObject([{ incomplete: 1 }]);
 });
 
 test("a non-employee's fee and a leaver's severance each get a BP21", async () => {

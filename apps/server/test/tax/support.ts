@@ -1,3 +1,4 @@
+import type { Client } from '../../dev/client';
 import { textOfPdf } from '../support/files';
 
 /** The amounts on lines 1 to 23 of a printed annual slip, by number. */
@@ -7,4 +8,9 @@ export async function linesOfPdf(pdf: Blob) {
   for (const [, number, amount] of table.matchAll(/(\d+) [A-Z].*? (\(?[\d.]+\)?)(?= \d+ [A-Z]| $)/g))
     lines[number] = Number(amount.replace('(', '-').replace(/[.)]/g, ''));
   return lines;
+}
+
+export async function changeTax(admin: Client, id: string, changes: object) {
+  const { revision, details } = await admin.employees.get({ id });
+  await admin.employees.updateTax({ ...details, ...changes, id, revision });
 }

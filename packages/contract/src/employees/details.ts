@@ -36,16 +36,17 @@ export function describeMonths({ from, to }: { from: string | null; to: string |
   );
 }
 
+/** Three letters, as in ISO 3166. */
+const Country = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .max(3)
+  .regex(/^[A-Z]{3}$/);
+
 export const personalFields = {
   fullName: field.name,
-  /** Three letters, as in ISO 3166. */
-  nationality: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .max(3)
-    .regex(/^[A-Z]{3}$/)
-    .default(INDONESIA),
+  nationality: Country.default(INDONESIA),
   nik: field.optional(field.nik),
   passportNumber: field.optional(field.text(20)),
   birthDate: field.optional(field.date),
@@ -113,6 +114,15 @@ export const taxFields = {
   taxMethod: z.enum(taxMethods).default('gross'),
   /** A tax treaty's rate for a non-resident, in hundredths of a percent. */
   treatyRate: field.optional(z.int().min(0).max(2000)),
+  /** The receipt number of the certificate of domicile that a treaty rate needs. */
+  domicileReceipt: field.optional(field.text(60)),
+  /** A non-resident's tax number in their own country. */
+  foreignTin: field.optional(field.text(40)),
+  /** Where a non-resident is taxed, if that is not the country of their nationality. */
+  taxCountry: field.optional(Country),
+  kitasNumber: field.optional(field.text(40)),
+  /** Stated on the annual slip. It does not change the tax. */
+  hasSecondEmployer: z.boolean().default(false),
 };
 
 export const bpjsFields = {

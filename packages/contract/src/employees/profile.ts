@@ -48,8 +48,15 @@ export const PrivateDetails = z.object({
   ptkpStatus: z.enum(ptkpStatuses),
   ptkpYears: z.array(z.object({ fromYear: z.int(), status: z.enum(ptkpStatuses) })),
   taxTreatment: z.enum(taxTreatments),
+  /** What held before `taxTreatment`, in order, each until its last tax month. */
+  earlierTreatments: z.array(z.object({ treatment: z.enum(taxTreatments), until: shown.period })),
   taxMethod: z.enum(taxMethods),
   treatyRate: z.int().nullable(),
+  domicileReceipt: text,
+  foreignTin: text,
+  taxCountry: text,
+  kitasNumber: text,
+  hasSecondEmployer: z.boolean(),
   bpjsKesehatanNumber: text,
   bpjsKpj: text,
   bpjsEnrolment: z.partialRecord(
@@ -88,6 +95,13 @@ const Revised = z.object({ id: field.id, revision: field.revision });
 
 /** Wider than `field.year`: the first status dates from the year of joining. */
 const PtkpYear = byId.extend({ fromYear: z.int().min(1900).max(2099) });
+
+export const treatmentRefusals = {
+  secondAnnualSlip: refusal('employees.secondAnnualSlip', ({ name, year }: { name: string; year: number }) => ({
+    id: `${name} akan memerlukan 1721-A1 kedua untuk ${year}. Mulai perlakuan ini pada Januari, mundurkan ke bulan perubahan sebelumnya, atau catat berhenti lalu rekrut kembali.`,
+    en: `${name} would need a second 1721-A1 for ${year}. Start this treatment in January, date it back to the month of the earlier change, or record an exit and a rehire.`,
+  })),
+};
 
 export const profileOperations = {
   get: operation({
@@ -158,7 +172,12 @@ export const profileOperations = {
     route: 'PUT /employees/{id}/tax-settings',
     summary: { id: 'Ubah data pajak', en: 'Edit tax details' },
     access: 'pay.manage',
-    input: Revised.extend({ ...taxFields, taxTreatment: z.enum(taxTreatments) }),
+    input: Revised.extend({
+      ...taxFields,
+      taxTreatment: z.enum(taxTreatments),
+      /** Unless stated, a new treatment starts in the first month whose pay is not locked. */
+      treatmentFrom: field.optional(field.period),
+    }),
     output: shown.nothing,
   }),
   updateBpjs: operation({

@@ -27,8 +27,13 @@ export const TaxSlip = z.object({
   fromMonth: z.int(),
   toMonth: z.int(),
   variant: z.enum(slipVariants).nullable(),
-  /** Zero at first, and one more with each correction. */
+  objectCode: z.string(),
+  /** Zero at first, and one more with each correction, cancellation or new issue. */
   version: z.int(),
+  /** Which correction this is. A slip that is issued after a cancellation starts from zero. */
+  correction: z.int(),
+  /** Set on a version that cancels the one before it. */
+  cancelReason: z.string().nullable(),
   superseded: z.boolean(),
   /** `gross` and `tax`, and on an annual slip all 23 lines. */
   totals: z.object({ gross: shown.rupiah, tax: shown.rupiah }).catchall(shown.rupiah),
@@ -38,21 +43,28 @@ export const TaxSlip = z.object({
 });
 export type TaxSlip = z.infer<typeof TaxSlip>;
 
-export const dueStatuses = ['ready', 'issued', 'outdated', 'waiting'] as const;
+export const dueStatuses = ['ready', 'issued', 'outdated', 'notDue', 'cancelled', 'waiting'] as const;
 export type DueStatus = (typeof dueStatuses)[number];
 
 export const dueStatusLabels: Record<DueStatus, Phrase> = {
   ready: { id: 'Siap terbit', en: 'Ready' },
   issued: { id: 'Terbit', en: 'Issued' },
   outdated: { id: 'Perlu pembetulan', en: 'Needs correcting' },
+  notDue: { id: 'Perlu dibatalkan', en: 'Needs cancelling' },
+  cancelled: { id: 'Dibatalkan', en: 'Cancelled' },
   waiting: { id: 'Menunggu', en: 'Waiting' },
 };
 
 export const DueSlip = z.object({
   employee: Person,
   status: z.enum(dueStatuses),
+  objectCode: z.string(),
   kind: shown.phrase,
+  /** Whether issuing it by name would make a new version. */
+  canIssue: z.boolean(),
   waitsFor: shown.phrase.nullable(),
+  /** The screens where what it waits for is put right. */
+  remedies: z.array(z.object({ label: shown.phrase, path: z.string() })),
   gross: shown.rupiah.nullable(),
   tax: shown.rupiah.nullable(),
   latest: TaxSlip.nullable(),
@@ -76,6 +88,14 @@ export const slipRefusals = {
     }),
     { status: 409 },
   ),
+  taxedOtherwise: refusal(
+    'tax.taxedOtherwise',
+    ({ period }: { period: Period }) => ({
+      id: `Perlakuan pajaknya untuk ${formatPeriod(period).id} diubah setelah gajinya dikunci. Buat penggajian koreksi untuk bulan itu.`,
+      en: `Their tax treatment for ${formatPeriod(period).en} was changed after its pay was locked. Make a correction run for that month.`,
+    }),
+    { status: 409 },
+  ),
   noTables: refusal('tax.noTables', ({ year }: { year: number }) => ({
     id: `Tabel pajak untuk ${year} belum lengkap. Isi di Tabel peraturan.`,
     en: `The tax tables for ${year} are incomplete. Fill them in under Legal tables.`,
@@ -83,6 +103,11 @@ export const slipRefusals = {
   nothingToIssue: refusal(
     'tax.nothingToIssue',
     { id: 'Tidak ada bukti potong baru atau yang berubah.', en: 'No slip is new or has changed.' },
+    { status: 409 },
+  ),
+  notInForce: refusal(
+    'tax.notInForce',
+    { id: 'Bukti potong ini sudah dibatalkan atau diganti.', en: 'This slip is already cancelled or replaced.' },
     { status: 409 },
   ),
   notPrinted: refusal(
@@ -99,6 +124,9 @@ export const slipRefusals = {
 export const SlipSet = z.object({ year: field.year, month: z.int().min(1).max(12).optional() });
 export type SlipSet = z.infer<typeof SlipSet>;
 
+/** Picks one of a person's slips where a month has two, such as a fee and severance. */
+const objectCode = field.text(9).optional();
+
 export const slipOperations = {
   listDue: operation({
     route: 'GET /tax-years/{year}/due-slips',
@@ -111,12 +139,26 @@ export const slipOperations = {
       tax: shown.rupiah,
     }),
   }),
+  previewSlip: operation({
+    route: 'GET /tax-years/{year}/due-slips/{employeeId}/pdf',
+    summary: { id: 'Pratinjau bukti potong', en: 'Download a tax slip as it would be issued now' },
+    access: 'payroll.read',
+    input: SlipSet.extend({ employeeId: field.id, objectCode }),
+    output: shown.download,
+  }),
   issue: operation({
     route: 'POST /tax-slips',
     summary: { id: 'Terbitkan bukti potong', en: "Issue one person's tax slips, or all that are ready" },
     access: 'payroll.manage',
-    input: SlipSet.extend({ employeeId: field.id.optional() }),
+    input: SlipSet.extend({ employeeId: field.id.optional(), objectCode }),
     output: z.object({ ids: z.array(shown.id), waiting: z.int() }),
+  }),
+  cancelSlip: operation({
+    route: 'POST /tax-slips/{id}/cancellation',
+    summary: { id: 'Batalkan bukti potong', en: 'Cancel an issued tax slip' },
+    access: 'payroll.manage',
+    input: z.object({ id: field.id, reason: field.text(200) }),
+    output: z.object({ id: shown.id }),
   }),
   getProgress: operation({
     route: 'GET /tax-years/{year}/slip-progress',
@@ -127,7 +169,7 @@ export const slipOperations = {
   }),
   downloadAll: operation({
     route: 'GET /tax-years/{year}/slip-archive',
-    summary: { id: 'Unduh semua bukti potong', en: 'Download the latest version of every slip, as one ZIP' },
+    summary: { id: 'Unduh semua bukti potong', en: 'Download every slip that is in force, as one ZIP' },
     access: 'payroll.read',
     input: SlipSet,
     output: shown.download,

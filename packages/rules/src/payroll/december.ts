@@ -1,6 +1,6 @@
 import { MissingRule, type Law } from '../law';
 import type { Rupiah } from '../money';
-import { addTaxTotals, noTaxTotals, withholdTax, type Recipient, type TaxTotals } from '../tax';
+import { addTaxTotals, lastPeriodBy, noTaxTotals, withholdTax, type Recipient, type TaxTotals } from '../tax';
 import { hasAnnualSlip } from '../taxpayer';
 import { addPeriods, periodsBetween, rangeOfPeriod, yearOf, type Period } from '../time';
 import type { PayLine } from './payslip';
@@ -20,7 +20,7 @@ export function estimateDecember(year: YearSoFar, law: Law): { pph21: Rupiah; ye
   const { period, recipient } = year;
   const december = `${yearOf(period)}-12`;
   if (!hasAnnualSlip(recipient.treatment) || period === december) return null;
-  if (recipient.exitPeriod !== null && recipient.exitPeriod < december) return null;
+  if (lastPeriodBy(yearOf(period), recipient) < december) return null;
 
   const usual = totalsByTaxLine(year.lines.flatMap((line) => inUsualMonth(line, period)));
   const pay = { ...usual, gross: taxableGrossOf(usual), daysWorked: 0 };

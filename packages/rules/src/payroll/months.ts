@@ -1,4 +1,4 @@
-import { isLastPeriod, type Recipient } from '../tax';
+import { isLastPeriod, lastPeriodBy, type Recipient } from '../tax';
 import { hasAnnualSlip, type TaxTreatment } from '../taxpayer';
 import { addPeriods, periodsBetween, yearOf, type Period } from '../time';
 import type { RunFacts } from './input';
@@ -15,7 +15,7 @@ export interface PaidMonths {
   company: readonly Period[];
 }
 
-type Employment = Pick<Recipient, 'treatment' | 'joinPeriod' | 'exitPeriod'>;
+type Employment = Pick<Recipient, 'treatment' | 'joinPeriod' | 'exitPeriod' | 'statusEndPeriod'>;
 type RunMonth = Pick<RunFacts, 'kind' | 'period'>;
 type Findings = Pick<Payslip, 'errors' | 'warnings'>;
 
@@ -73,13 +73,8 @@ function errorInMonths(run: RunMonth, person: Employment, months: PaidMonths): P
 }
 
 /** Once the last period is paid it answers for the whole year, any salary paid on past a backdated exit included. */
-function settledElsewhere(
-  period: Period,
-  { exitPeriod }: Employment,
-  { latest, company }: PaidMonths,
-): PayslipError | null {
-  const december = `${yearOf(period)}-12`;
-  const last = exitPeriod !== null && exitPeriod < december ? exitPeriod : december;
+function settledElsewhere(period: Period, person: Employment, { latest, company }: PaidMonths): PayslipError | null {
+  const last = lastPeriodBy(yearOf(period), person);
   if (latest === null || latest < last || period === last) return null;
   const wasPaidPastExit = period <= latest && yearOf(last) === yearOf(period) && company.includes(last);
   return period < last || wasPaidPastExit ? { code: 'yearAlreadySettled', period: last } : null;

@@ -33,9 +33,18 @@ export interface SlipCoverage {
   status: 'FullYear' | 'PartialYear' | 'Annualized';
 }
 
-export function slipCoverage(year: number, { joinPeriod, exitPeriod, annualised }: Recipient): SlipCoverage {
+export type YearEnds = Pick<Recipient, 'exitPeriod' | 'statusEndPeriod'>;
+
+/** December, unless they stop working as a pegawai tetap before it, whether by leaving or by a change of status. */
+export function lastPeriodBy(year: number, { exitPeriod, statusEndPeriod }: YearEnds): Period {
+  const end = statusEndPeriod ?? `${year}-12`;
+  return exitPeriod !== null && exitPeriod < end ? exitPeriod : end;
+}
+
+export function slipCoverage(year: number, recipient: Recipient): SlipCoverage {
+  const { joinPeriod, annualised } = recipient;
   const [january, december] = [`${year}-01`, `${year}-12`];
-  const to = within(exitPeriod ?? december, january, december);
+  const to = within(lastPeriodBy(year, recipient), january, december);
   const from = within(joinPeriod, january, to);
   const months = monthOf(to) - monthOf(from) + 1;
   const partYear = annualised ? 'Annualized' : 'PartialYear';

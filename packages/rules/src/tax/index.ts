@@ -1,4 +1,11 @@
-export { annualSlipLines, slipCoverage, type SlipCoverage, type SlipInput, type SlipLines } from './annual';
+export {
+  annualSlipLines,
+  lastPeriodBy,
+  slipCoverage,
+  type SlipCoverage,
+  type SlipInput,
+  type SlipLines,
+} from './annual';
 export * from './coretax';
 export { qualifiesForDtp, type DtpCandidate } from './dtp';
 export * from './explain';

@@ -15,6 +15,8 @@ export interface Recipient {
   joinPeriod: Period;
   /** The month of the last day worked. */
   exitPeriod: Period | null;
+  /** The last month as a pegawai tetap, for someone who stays on this year as another kind of recipient. */
+  statusEndPeriod?: Period;
   /** Only when tax residence itself starts or ends in the year: arrival, departure for good, death. */
   annualised?: boolean;
   /** Lines 13 and 21 of this year's slip from an earlier employer, when merged. Its months count in annualising. */

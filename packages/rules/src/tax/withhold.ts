@@ -2,7 +2,7 @@ import type { Law } from '../law';
 import type { Explained, Rupiah } from '../money';
 import { hasAnnualSlip } from '../taxpayer';
 import { monthOf, yearOf, type Period } from '../time';
-import { yearSettlement } from './annual';
+import { yearSettlement, type YearEnds } from './annual';
 import { dtpOfRun } from './dtp';
 import { filingOfMonth } from './filing';
 import { solveGrossUp } from './gross-up';
@@ -35,12 +35,12 @@ export function withholdTax(run: TaxInput, law: Law): Withholding {
   return { tax, grossUpAllowance, dtp, totals, filing: filingOfMonth(recipient.treatment, monthTax.working) };
 }
 
-/** Masa pajak terakhir: December or the month of leaving, for those whose year is recalculated (Pasal 1 no. 18). */
+/** Masa pajak terakhir: December or the last month worked as one whose year is recalculated (Pasal 1 no. 18). */
 export function isLastPeriod(
   period: Period,
-  { treatment, exitPeriod }: Pick<Recipient, 'treatment' | 'exitPeriod'>,
+  { treatment, exitPeriod, statusEndPeriod }: Pick<Recipient, 'treatment'> & YearEnds,
 ): boolean {
-  return hasAnnualSlip(treatment) && (monthOf(period) === 12 || period === exitPeriod);
+  return hasAnnualSlip(treatment) && (monthOf(period) === 12 || period === exitPeriod || period === statusEndPeriod);
 }
 
 function settlesYear({ period, recipient, salaryStillDue }: TaxInput): boolean {

@@ -14,7 +14,7 @@ import { CurrentHeadlines } from '#features/reports';
 import { ApprovalsCard } from '#features/requests';
 import { ShortcutsCard, useHasSidebar } from '#features/shell';
 import { OpenTasksCard } from '#features/tasks';
-import { MyTaxSlips } from '#features/tax';
+import { TaxSlipList } from '#features/tax';
 import { Columns, Notice, Screen, Stack } from '#ui';
 import { text } from './text';
 
@@ -58,7 +58,7 @@ function LeaverCards() {
     <>
       <Notice>{text.hasLeft(useCompany().companyName)}</Notice>
       <LatestPayslipCard />
-      <MyTaxSlips />
+      <TaxSlipList titled />
     </>
   );
 }

@@ -1,22 +1,33 @@
-import type { DueSlip, SlipSet, TaxSlip } from '@cloud-hr/contract/tax';
+import type { DueSlip, DueStatus, SlipSet, TaxSlip } from '@cloud-hr/contract/tax';
 import { formatRupiah } from '@cloud-hr/rules/money';
+import type { Phrase } from '@cloud-hr/rules/text';
 import { router } from 'expo-router';
-import { api, useAction, useOperationForm, useRead } from '#data';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
+import { api, useAction, useDownload, useOperationForm, useRead } from '#data';
 import { Button, commonText, Dialog, FigureTable, FormFailure, Notice, Row, submitAction, Text, TextField } from '#ui';
+import { CancelSlipDialog } from './CancelSlipDialog';
 import { SlipRow } from './issued/SlipRow';
 import { text } from './text';
 
+interface DueSlipProps {
+  due: DueSlip;
+  set: SlipSet;
+}
+
+const warnings: Partial<Record<DueStatus, Phrase>> = { outdated: text.outdated, notDue: text.notDue };
+
 function Versions({ latest }: { latest: TaxSlip }) {
-  const { id, employeeId, year, number } = latest;
-  const slips = useRead(api.tax.listSlips, { employeeId, year }).data ?? [latest];
+  const { employeeId, year, objectCode, form, toMonth } = latest;
+  return (useRead(api.tax.listSlips, { employeeId, year }).data ?? [latest])
+    .filter((slip) => slip.objectCode === objectCode && (form === 'BPA1' || slip.toMonth === toMonth))
+    .map((slip) => <SlipRow key={slip.id} slip={slip} />);
+}
+
+function NumberForm({ slip: { id, number } }: { slip: TaxSlip }) {
   const form = useOperationForm(api.tax.setSlipNumber, { values: { id, number }, done: commonText.saved });
   return (
     <>
-      {slips
-        .filter((slip) => slip.form === latest.form && (slip.form === 'BPA1' || slip.toMonth === latest.toMonth))
-        .map((slip) => (
-          <SlipRow key={slip.id} slip={slip} />
-        ))}
       <TextField form={form} name="number" label={text.number} hint={text.numberHint} optional />
       <FormFailure form={form} />
       {form.isChanged && <Button {...submitAction(form, text.saveNumber)} />}
@@ -24,51 +35,77 @@ function Versions({ latest }: { latest: TaxSlip }) {
   );
 }
 
-export function DueSlipDialog({ due, set, onClose }: { due: DueSlip; set: SlipSet; onClose(): void }) {
-  const { employee, status, kind, waitsFor, gross, tax, latest } = due;
+function Figures({ due: { gross, tax, latest, status } }: { due: DueSlip }) {
+  if (gross === null || tax === null) return null;
+  const columns = status === 'outdated' && latest ? [latest.totals, { gross, tax }] : [{ gross, tax }];
+  return (
+    <FigureTable
+      headings={columns.length > 1 ? [text.figure, text.asIssued, text.now] : undefined}
+      rows={(['gross', 'tax'] as const).map((figure) => ({
+        cells: [text[figure], ...columns.map((column) => formatRupiah(column[figure]))],
+      }))}
+    />
+  );
+}
+
+function IssueButtons({ due: { employee, objectCode, status, latest }, set }: DueSlipProps) {
+  const preview = useDownload(api.tax.previewSlip);
   const issue = useAction(api.tax.issue, { done: text.issued });
-  const label = latest ? text.issueCorrection : text.issue;
-  const question = { title: employee.fullName, body: text.issueEffect, action: label };
+  const slip = { ...set, employeeId: employee.id, objectCode };
+  const label = latest && !latest.cancelReason ? text.issueCorrection : text.issue;
+  return (
+    <>
+      <Button icon={Eye} label={text.preview} busy={preview.busy} onPress={() => preview.run(slip)} />
+      <Button
+        variant={status === 'ready' || status === 'outdated' ? 'primary' : 'outline'}
+        label={label}
+        busy={issue.busy}
+        onPress={() => issue.run(slip, { title: employee.fullName, body: text.issueEffect, action: label })}
+      />
+    </>
+  );
+}
+
+export function DueSlipDialog({ due, set, onClose }: DueSlipProps & { onClose(): void }) {
+  const { employee, status, kind, canIssue, waitsFor, remedies, latest } = due;
+  const [isCancelling, setCancelling] = useState(false);
+  const warning = waitsFor ?? warnings[status];
 
   function leaveFor(path: string) {
     onClose();
     router.push(path);
   }
 
+  if (isCancelling && latest)
+    return <CancelSlipDialog slip={latest} name={employee.fullName} onClose={() => setCancelling(false)} />;
   return (
-    <Dialog
-      title={employee.fullName}
-      onClose={onClose}
-      footer={
-        !waitsFor && (
-          <Button
-            variant={status === 'issued' ? 'outline' : 'primary'}
-            label={label}
-            busy={issue.busy}
-            onPress={() => issue.run({ ...set, employeeId: employee.id }, question)}
-          />
-        )
-      }
-    >
+    <Dialog title={employee.fullName} onClose={onClose} footer={canIssue && <IssueButtons due={due} set={set} />}>
       <Text color="muted">{kind}</Text>
-      {status === 'outdated' && <Notice tone="warning">{text.outdated}</Notice>}
-      {waitsFor ? (
+      {warning && <Notice tone="warning">{warning}</Notice>}
+      {status === 'issued' && canIssue && <Notice>{text.detailsChanged}</Notice>}
+      {status === 'cancelled' && canIssue && <Notice>{text.stillDue}</Notice>}
+      {remedies.length > 0 && (
+        <Row wrap>
+          {remedies.map(({ label, path }) => (
+            <Button key={path} label={label} onPress={() => leaveFor(path)} />
+          ))}
+        </Row>
+      )}
+      <Figures due={due} />
+      {latest && <Versions latest={latest} />}
+      {latest && !latest.cancelReason && (
         <>
-          <Notice tone="warning">{waitsFor}</Notice>
-          <Row wrap>
-            <Button label={text.openPayroll} onPress={() => leaveFor('/payroll')} />
+          <NumberForm key={latest.id} slip={latest} />
+          <Row>
             <Button
-              label={text.openOpening}
-              onPress={() => leaveFor(`/payroll-setup/opening/${employee.id}?year=${set.year}`)}
+              danger
+              variant={status === 'notDue' ? 'primary' : 'outline'}
+              label={text.cancel}
+              onPress={() => setCancelling(true)}
             />
           </Row>
         </>
-      ) : (
-        <FigureTable
-          rows={[{ cells: [text.gross, formatRupiah(gross ?? 0)] }, { cells: [text.tax, formatRupiah(tax ?? 0)] }]}
-        />
       )}
-      {latest && <Versions key={latest.id} latest={latest} />}
     </Dialog>
   );
 }

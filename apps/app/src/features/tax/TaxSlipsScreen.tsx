@@ -31,9 +31,16 @@ import { useClosingMonth } from './useClosingMonth';
 /** Last year's slips are the work at hand until returns are due, at the end of March. */
 const MONTHS_OF_FILING = 3;
 
-const tones: Record<DueStatus, Tone> = { ready: 'info', issued: 'success', outdated: 'warning', waiting: 'neutral' };
+const tones: Record<DueStatus, Tone> = {
+  ready: 'info',
+  issued: 'success',
+  outdated: 'warning',
+  notDue: 'danger',
+  cancelled: 'neutral',
+  waiting: 'neutral',
+};
 
-const keyOf = ({ employee, kind }: DueSlip) => employee.id + kind.en;
+const keyOf = ({ employee, objectCode }: DueSlip) => employee.id + objectCode;
 
 const columnsWith = (totals?: { gross: number; tax: number }): Column<DueSlip>[] => [
   ...personColumns((due: DueSlip) => due.employee),
@@ -117,6 +124,11 @@ export function TaxSlipsScreen() {
     >
       <Tabs {...tabs} />
       {issuable > 0 && <IncompleteProfileNotice />}
+      {counts && counts.notDue > 0 && status !== 'notDue' && (
+        <Notice tone="warning" action={{ label: text.show, onPress: () => setStatus('notDue') }}>
+          {text.toCancel(counts.notDue)}
+        </Notice>
+      )}
       {progress && <Progress {...progress} />}
       <DataList
         searchable

@@ -2,4 +2,4 @@ import { onDemand } from '#ui';
 
 export { useClosingMonth } from './useClosingMonth';
 
-export const MyTaxSlips = onDemand(() => import('./screens'), 'MyTaxSlips');
+export const TaxSlipList = onDemand(() => import('./screens'), 'TaxSlipList');

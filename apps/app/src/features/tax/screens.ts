@@ -1,2 +1,2 @@
-export { MyTaxSlips } from './issued/MyTaxSlips';
+export { TaxSlipList } from './issued/TaxSlipList';
 export { TaxSlipsScreen } from './TaxSlipsScreen';

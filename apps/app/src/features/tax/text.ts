@@ -52,8 +52,35 @@ export const text = {
     en: 'The next employer needs it. The employee sees it beside their slip.',
   },
   saveNumber: { id: 'Simpan nomor', en: 'Save the number' },
-  openPayroll: { id: 'Buka penggajian', en: 'Open payroll' },
-  openOpening: { id: 'Buka saldo awal', en: 'Open opening figures' },
+  preview: { id: 'Pratinjau', en: 'Preview' },
+  figure: { id: 'Angka', en: 'Figure' },
+  asIssued: { id: 'Saat terbit', en: 'As issued' },
+  now: { id: 'Sekarang', en: 'Now' },
+  detailsChanged: {
+    id: 'Angkanya tetap, tetapi rincian seperti alamat atau penanda tangan berubah sejak terbit.',
+    en: 'The figures stand, but a detail such as the address or the signer has changed since it was issued.',
+  },
+  notDue: {
+    id: 'Penghasilan pada bukti potong ini sudah ditarik kembali atau kini dilaporkan dengan cara lain.',
+    en: 'The pay on this slip has been taken back, or is now reported in another way.',
+  },
+  toCancel: (count: number) => ({
+    id: `${groupDigits(count)} bukti potong yang sudah terbit perlu dibatalkan.`,
+    en: `${plural(count, 'issued slip')} should be cancelled.`,
+  }),
+  show: { id: 'Tampilkan', en: 'Show' },
+  stillDue: {
+    id: 'Penghasilannya masih tercatat, jadi bukti potong baru tetap perlu diterbitkan.',
+    en: 'The pay still stands, so a new slip is still due.',
+  },
+  cancel: { id: 'Batalkan bukti potong', en: 'Cancel the slip' },
+  cancelTitle: { id: 'Batalkan bukti potong?', en: 'Cancel this slip?' },
+  reasonHint: { id: 'Tercetak pada pembatalannya.', en: 'It is printed on the cancellation.' },
+  cancelEffect: {
+    id: 'Penerima diberi tahu, dan pembatalan tidak dapat ditarik kembali. Gaji dan pajaknya tidak berubah. Jika sudah dibuat di Coretax, batalkan juga di sana.',
+    en: 'The recipient is told, and this cannot be undone. Pay and tax stay as they are. If the slip was made in Coretax, cancel it there too.',
+  },
+  cancelled: { id: 'Bukti potong dibatalkan', en: 'The slip is cancelled' },
   outdated: {
     id: 'Angka atau identitasnya berubah sejak bukti potong terakhir terbit.',
     en: 'The figures or the identity have changed since the last slip was issued.',

@@ -6,21 +6,25 @@ import { json, type Tables } from '#platform/database';
 import { auditedFields } from './audited';
 import { tellOfBankChanges } from './bank-notices';
 import { checkBank, checkDates } from './checks';
-import { employeesChanged, profilesEdited } from './events';
+import { employeesChanged, profilesEdited, type ProfileEdit } from './events';
 import { lockEmployee } from './people';
 import type { EmployeeRecord } from './tables';
 
-type Edit = Updateable<Tables['employees']> & { id: string; revision: number };
+type Edit = Updateable<Tables['employees']> & Pick<ProfileEdit, 'treatmentFrom'> & { id: string; revision: number };
 
 /** Saves and audits one part of the record. `afterwards` runs only if something changed, and may refuse. */
-async function edit(scope: Scope, values: Edit, afterwards?: (employee: EmployeeRecord) => unknown): Promise<void> {
+async function edit(
+  scope: Scope,
+  { treatmentFrom, ...values }: Edit,
+  afterwards?: (employee: EmployeeRecord) => unknown,
+): Promise<void> {
   const before = await updateRecord(scope, 'employees', { ...values, updatedAt: scope.now });
   const after = await lockEmployee(scope, values.id);
   const changes = changesBetween<Partial<EmployeeRecord>>(before, after, auditedFields);
   audit(scope, { subject: after.fullName, employeeId: after.id, changes });
-  if (changes.length === 0) return;
+  if (changes.length === 0 && !treatmentFrom) return;
   await afterwards?.(after);
-  await profilesEdited.emit(scope, [{ before, after }]);
+  await profilesEdited.emit(scope, [{ before, after, treatmentFrom }]);
   await employeesChanged.emit(scope, { employeeIds: [after.id] });
 }
 
@@ -45,8 +49,7 @@ export const editingHandlers = implement(employees, {
     return edit(scope, account, (employee) => tellOfBankChanges(scope, [employee]));
   },
 
-  updateTax: (scope, tax) =>
-    edit(scope, { ...tax, treatyRate: tax.taxTreatment === 'nonResident' ? tax.treatyRate : null }),
+  updateTax: (scope, tax) => edit(scope, tax),
 
   updateBpjs: (scope, bpjs) => edit(scope, { ...bpjs, bpjsEnrolment: json(bpjs.bpjsEnrolment) }),
 });

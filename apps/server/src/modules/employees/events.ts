@@ -1,4 +1,4 @@
-import type { LocalDate } from '@cloud-hr/rules/time';
+import type { LocalDate, Period } from '@cloud-hr/rules/time';
 import { defineEvent, type Scope } from '#pipeline';
 import type { EmployeeRecord } from './tables';
 
@@ -10,6 +10,8 @@ export interface ProfileEdit {
   after: EmployeeRecord;
   /** The tax year whose PTKP status was set or removed. */
   ptkpYear?: number;
+  /** The month that was stated for the tax treatment. */
+  treatmentFrom?: Period | null;
 }
 
 export const profilesEdited = defineEvent<readonly ProfileEdit[]>();

@@ -10,7 +10,7 @@ import type {
 } from '@cloud-hr/contract/employees';
 import type { MovementType } from '@cloud-hr/contract/movements';
 import type { BasisPoints, Rupiah } from '@cloud-hr/rules/money';
-import type { PtkpStatus, TaxMethod, TaxTreatment } from '@cloud-hr/rules/taxpayer';
+import type { EarlierTreatment, PtkpStatus, TaxMethod, TaxTreatment } from '@cloud-hr/rules/taxpayer';
 import type { Instant, LocalDate } from '@cloud-hr/rules/time';
 import type { Religion } from '@cloud-hr/rules/worker';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
@@ -58,9 +58,16 @@ declare module '#platform/database' {
       bankBic: string | null;
       bankAccount: string | null;
       bankHolder: string | null;
+      /** The latest. `treatmentIn` gives that of a month. */
       taxTreatment: TaxTreatment;
+      earlierTreatments: OptionalJson<EarlierTreatment[]>;
       taxMethod: TaxMethod;
       treatyRate: BasisPoints | null;
+      domicileReceipt: string | null;
+      foreignTin: string | null;
+      taxCountry: string | null;
+      kitasNumber: string | null;
+      hasSecondEmployer: Generated<boolean>;
       bpjsKesehatanNumber: string | null;
       bpjsKpj: string | null;
       bpjsEnrolment: Json<BpjsEnrolment>;

@@ -31,6 +31,8 @@ export interface SlipOrder extends Pick<StoredSlip, Known> {
   rechecks: Recheck[];
   /** One for each month of `basis.missed`, as a locked payslip that paid nothing. */
   missed: Recheck[];
+  /** A correction under another treatment changes how the month is reported, even where no amount changes. */
+  isRetaxed: boolean;
   waivesArrears: boolean;
   hasDaysToCome: boolean;
   /** The year that any THR on the payslip is for. */
@@ -80,8 +82,12 @@ export function payslipFor(order: SlipOrder, law: Law): { slip: Payslip; arrears
 }
 
 /** Those whose year is settled need a payslip every month. Anyone else gets one only when there is something on it. */
-function isWorthKeeping({ input, recipient }: SlipOrder, slip: Payslip, arrears: readonly PayLine[]): boolean {
-  if (input.run.kind === 'regular' && hasAnnualSlip(recipient.treatment)) return true;
+function isWorthKeeping(
+  { input, recipient, isRetaxed }: SlipOrder,
+  slip: Payslip,
+  arrears: readonly PayLine[],
+): boolean {
+  if (isRetaxed || (input.run.kind === 'regular' && hasAnnualSlip(recipient.treatment))) return true;
   const needsAttention = slip.errors.length > 0 || slip.warnings.some(({ code }) => code === 'neverClocked');
   return needsAttention || arrears.length > 0 || slip.lines.some(({ amount }) => amount !== 0);
 }

@@ -1,13 +1,19 @@
 import { tax } from '@cloud-hr/contract/tax';
 import { defineModule } from '#pipeline';
+import { tallyAfterLock, tallyAhead } from './after-lock';
 import { coretaxHandlers } from './coretax/handlers';
+import { dueListHandlers } from './due-list';
 import { refuseMonthsPaidHere } from './opening';
 import { printingHandlers, printSlips } from './printing';
 import { slipHandlers } from './slips';
 import { transferListeners } from './transfers';
+import { dateNewTreatments } from './treatments';
 
 export const taxModule = defineModule(
   tax,
-  { ...slipHandlers, ...printingHandlers, ...coretaxHandlers },
-  { jobs: [printSlips], listeners: [refuseMonthsPaidHere, ...transferListeners] },
+  { ...dueListHandlers, ...slipHandlers, ...printingHandlers, ...coretaxHandlers },
+  {
+    jobs: [printSlips, tallyAhead],
+    listeners: [refuseMonthsPaidHere, dateNewTreatments, tallyAfterLock, ...transferListeners],
+  },
 );

@@ -1,11 +1,12 @@
 import { groupBy, indexBy, sumBy } from '@cloud-hr/rules/lists';
 import type { Rupiah } from '@cloud-hr/rules/money';
-import type { Recipient, ReportedPay } from '@cloud-hr/rules/tax';
-import { incomeLines } from '@cloud-hr/rules/taxpayer';
+import type { Filing, Recipient, ReportedPay } from '@cloud-hr/rules/tax';
+import { incomeLines, treatmentIn } from '@cloud-hr/rules/taxpayer';
 import { later, rangeOfPeriod, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
-import { readParties, type Parties } from './parties';
+import type { Obstacle } from './obstacles';
+import { among, readParties, type Parties } from './parties';
+import type { NonResident } from './tables';
 
 /** What one person was paid in a month under one tax object code, over all of its runs. */
 export interface Withholding extends Parties, ReportedPay {
@@ -13,21 +14,29 @@ export interface Withholding extends Parties, ReportedPay {
   date: LocalDate;
   tax: Rupiah;
   dtp: Rupiah;
+  nonResident?: NonResident;
+  obstacle?: Obstacle;
 }
 
-function readSlips({ db }: Scope, period: Period) {
+function readSlips({ db }: Scope, period: Period, employeeIds?: readonly string[]) {
   return db
     .selectFrom('lockedPayslips')
     .select(['employeeId', 'payDate', 'filing', 'severanceFiling', 'recipient'])
     .select(['taxableGross', 'tax', 'dtp', 'daysWorked', 'final', 'finalTax'])
     .where('period', '=', period)
+    .where(among('employeeId', employeeIds))
     .orderBy('lockOrder', 'desc')
     .execute();
 }
 
 /** A run in a month that began in another system was taxed on the whole month, so the whole month is reported. */
-async function readPaidElsewhere({ db }: Scope, period: Period) {
-  const months = await db.selectFrom('openingMonths').selectAll().where('period', '=', period).execute();
+async function readPaidElsewhere({ db }: Scope, period: Period, employeeIds: readonly string[]) {
+  const months = await db
+    .selectFrom('openingMonths')
+    .selectAll()
+    .where('period', '=', period)
+    .where(among('employeeId', employeeIds))
+    .execute();
   const parts = months.map((month) => ({
     ...month,
     taxableGross: sumBy(incomeLines, (line) => month[line]),
@@ -38,29 +47,55 @@ async function readPaidElsewhere({ db }: Scope, period: Period) {
   return indexBy(parts, (part) => part.employeeId);
 }
 
-export async function readWithholdings(scope: Scope, period: Period): Promise<Withholding[]> {
+function nonResidentOf({ person }: Parties, { treatyRate }: Recipient): NonResident {
+  const { foreignTin, taxCountry, nationality, birthDate, birthPlace, kitasNumber } = person;
+  const hasTreatyRate = typeof treatyRate === 'number';
+  const domicileReceipt = hasTreatyRate ? person.domicileReceipt : null;
+  const country = taxCountry ?? nationality;
+  return { tin: foreignTin, country, birthDate, birthPlace, kitasNumber, hasTreatyRate, domicileReceipt };
+}
+
+export async function readWithholdings(
+  scope: Scope,
+  period: Period,
+  employeeIds?: readonly string[],
+): Promise<Withholding[]> {
   const month = rangeOfPeriod(period);
-  const slipsByPerson = groupBy(await readSlips(scope, period), (slip) => slip.employeeId);
-  const paidElsewhere = await readPaidElsewhere(scope, period);
-  const people = await readParties(scope, month.to, isAnyOf('employees.id', [...slipsByPerson.keys()]));
+  const slipsByPerson = groupBy(await readSlips(scope, period, employeeIds), (slip) => slip.employeeId);
+  const paidIds = [...slipsByPerson.keys()];
+  const paidElsewhere = await readPaidElsewhere(scope, period, paidIds);
+  const people = await readParties(scope, month.to, among('employees.id', paidIds));
 
   return people.flatMap((parties) => {
-    const slips = slipsByPerson.get(parties.person.id) ?? [];
+    const { person, withholder, taxpayer } = parties;
+    const slips = slipsByPerson.get(person.id) ?? [];
     const [last] = slips;
     if (!last) return [];
+    const { recipient } = last;
     const total = (figure: 'taxableGross' | 'tax' | 'dtp' | 'daysWorked' | 'final' | 'finalTax') =>
-      sumBy(slips, (slip) => slip[figure]) + (paidElsewhere.get(parties.person.id)?.[figure] ?? 0);
-    const common = {
-      ...parties,
-      period,
-      recipient: last.recipient,
-      date: later(last.payDate, month.from),
-      daysWorked: total('daysWorked'),
+      sumBy(slips, (slip) => slip[figure]) + (paidElsewhere.get(person.id)?.[figure] ?? 0);
+    const isTaxedAsSet = treatmentIn(period, person) === recipient.treatment;
+    const under = (filing: Filing, gross: Rupiah, tax: Rupiah, dtp: Rupiah): Withholding => {
+      const paid: Omit<Withholding, keyof Filing> = {
+        person,
+        withholder,
+        taxpayer,
+        period,
+        recipient,
+        gross,
+        tax,
+        dtp,
+        date: later(last.payDate, month.from),
+        daysWorked: total('daysWorked'),
+        nonResident: filing.form === 'BP26' ? nonResidentOf(parties, recipient) : undefined,
+        obstacle: isTaxedAsSet ? undefined : { kind: 'taxedOtherwise', period },
+      };
+      return Object.assign(paid, filing);
     };
     const severance = slips.find((slip) => slip.severanceFiling)?.severanceFiling;
     return [
-      last.filing && { ...common, ...last.filing, gross: total('taxableGross'), tax: total('tax'), dtp: total('dtp') },
-      severance && { ...common, ...severance, gross: total('final'), tax: total('finalTax'), dtp: 0 },
+      last.filing && under(last.filing, total('taxableGross'), total('tax'), total('dtp')),
+      severance && under(severance, total('final'), total('finalTax'), 0),
     ].filter((withholding) => !!withholding);
   });
 }

@@ -1,11 +1,15 @@
 import { indexBy } from '@cloud-hr/rules/lists';
 import { headOfficeNitku, sixteenDigits } from '@cloud-hr/rules/tax';
 import { yearOf, type LocalDate } from '@cloud-hr/rules/time';
-import type { RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { findCompany } from '#modules/companies';
 import { employeesOn, personColumns, ptkpStatusIn } from '#modules/employees';
 import type { Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
 import type { Taxpayer, Withholder } from './tables';
+
+/** Holds for everyone unless ids are given. */
+export const among = (column: string, ids?: readonly string[]) => (ids ? isAnyOf(column, ids) : sql<boolean>`true`);
 
 /** The people who meet a condition, by name, each with both sides of their slip as of a day. */
 export async function readParties(scope: Scope, day: LocalDate, condition: RawBuilder<boolean>) {
@@ -17,7 +21,8 @@ export async function readParties(scope: Scope, day: LocalDate, condition: RawBu
   const people = await employeesOn(scope, day)
     .select([...personColumns, 'searchText', 'locationId', 'joinDate', 'endDate', 'leavingReason'])
     .select(['nik', 'npwp', 'address', 'sex', 'nationality', 'passportNumber', 'birthDate', 'birthPlace'])
-    .select(['taxTreatment', 'taxMethod', ptkpStatusIn(yearOf(day)).as('ptkpStatus')])
+    .select(['foreignTin', 'taxCountry', 'kitasNumber', 'domicileReceipt', 'hasSecondEmployer'])
+    .select(['taxTreatment', 'earlierTreatments', 'taxMethod', ptkpStatusIn(yearOf(day)).as('ptkpStatus')])
     .where(condition)
     .orderBy('searchText')
     .orderBy('employees.id')
@@ -42,6 +47,7 @@ export async function readParties(scope: Scope, day: LocalDate, condition: RawBu
       nationality,
       passportNumber,
     };
+    if (person.hasSecondEmployer) taxpayer.hasSecondEmployer = true;
     return { person, withholder, taxpayer };
   });
 }

@@ -1,71 +1,69 @@
-import { dueStatuses, slipFormNames, slipRefusals, tax, type DueStatus } from '@cloud-hr/contract/tax';
-import { inBatches, sumBy } from '@cloud-hr/rules/lists';
+import { slipFormNames, slipRefusals, tax } from '@cloud-hr/contract/tax';
+import { idsOf } from '@cloud-hr/rules/lists';
+import type { Texts } from '@cloud-hr/rules/text';
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { checkVisible, ownedBy, visibleTo } from '#modules/employees';
-import { audit, changesBetween, findOne, implement, pageFrom } from '#pipeline';
+import { audit, changesBetween, findOne, implement, type Change, type Scope } from '#pipeline';
 import { insertMany, takeTurn } from '#platform/database';
-import { isSuperseded, readDueSlips, showSlip } from './due';
-import { printSlips, SLIPS_PER_JOB } from './printing';
+import { canIssue, nextVersion, readDueSlips, type Due } from './due';
+import { isSuperseded, showSlip } from './issued';
+import { refusalFor } from './obstacles';
+import { printLater } from './printing';
+import type { IssuedSlip } from './tables';
 import { handOver } from './transfers';
 
-export const slipHandlers = implement(tax, {
-  async listDue(scope, { search = '', status, limit, offset, ...set }) {
-    const all = await readDueSlips(scope, set);
-    const words = search.toLowerCase().split(/\s+/);
-    const found = all.filter(
-      (due) => (!status || due.status === status) && words.every((word) => due.person.searchText.includes(word)),
-    );
-    const counts = dueStatuses.map((counted) => [counted, all.filter((due) => due.status === counted).length]);
-    const page = pageFrom(found, { limit, offset });
-    return {
-      ...page,
-      items: page.items.map(({ person, slip, obstacle, latest, ...due }) => ({
-        ...due,
-        employee: person,
-        waitsFor: obstacle?.().body.message ?? null,
-        gross: slip?.totals.gross ?? null,
-        tax: slip?.totals.tax ?? null,
-        latest: latest ? showSlip(latest) : null,
-      })),
-      counts: Object.fromEntries(counts) as Record<DueStatus, number>,
-      gross: sumBy(found, ({ slip }) => slip?.totals.gross ?? 0),
-      tax: sumBy(found, ({ slip }) => slip?.totals.tax ?? 0),
-    };
-  },
+const labels = {
+  number: { id: 'Nomor Coretax', en: 'Coretax number' },
+  reason: { id: 'Alasan pembatalan', en: 'Reason for cancelling' },
+} satisfies Texts;
 
-  async issue(scope, { employeeId, ...set }) {
-    const { db, companyId, today } = scope;
+const takeSlipsTurn = ({ db, companyId }: Scope) => takeTurn(db, 'taxSlips', companyId);
+
+const isPending = ({ status }: Due) => status === 'ready' || status === 'outdated';
+
+function auditSlip(scope: Scope, slip: Pick<IssuedSlip, 'employeeId' | 'year' | 'content'>, changes?: Change[]): void {
+  const { employeeId, year, content } = slip;
+  audit(scope, { employeeId, changes, subject: `${content.taxpayer.name} · ${slipFormNames[content.form]} ${year}` });
+}
+
+export const slipHandlers = implement(tax, {
+  async issue(scope, { employeeId, objectCode: onlyCode, ...set }) {
     if (employeeId) await checkVisible(scope, 'payroll', [employeeId]);
-    await takeTurn(db, 'taxSlips', companyId);
-    const due = await readDueSlips(scope, set, employeeId);
-    const rows = due.flatMap(({ person, objectCode, slip, latest, status }) => {
-      // Asked for by name, a slip is corrected for any change, such as a new address.
-      if (!slip || (employeeId ? isDeepStrictEqual(slip, latest?.content) : status === 'issued')) return [];
-      const version = latest ? latest.version + 1 : 0;
-      return [
-        {
-          ...set,
-          id: randomUUID(),
-          employeeId: person.id,
-          objectCode,
-          version,
-          content: slip,
-          issuedOn: today,
-          number: latest?.number,
-        },
-      ];
+    await takeSlipsTurn(scope);
+    const all = await readDueSlips(scope, set, employeeId ? [employeeId] : undefined);
+    const due = all.filter(({ objectCode }) => !onlyCode || objectCode === onlyCode);
+    const rows = due.filter(employeeId ? canIssue : isPending).flatMap(({ person, objectCode, slip, latest }) => {
+      const key = { id: randomUUID(), employeeId: person.id, objectCode, issuedOn: scope.today };
+      return slip ? [Object.assign(key, set, nextVersion(latest), { content: slip })] : [];
     });
     const obstacles = due.flatMap(({ obstacle }) => obstacle ?? []);
-    if (rows.length === 0) throw obstacles[0]?.() ?? slipRefusals.nothingToIssue();
+    if (rows.length === 0) throw obstacles[0] ? refusalFor(obstacles[0]) : slipRefusals.nothingToIssue();
 
-    await insertMany(db, 'taxSlips', rows);
-    for (const row of rows)
-      audit(scope, { employeeId: row.employeeId, subject: `${slipFormNames[row.content.form]} ${set.year}` });
-    const ids = rows.map(({ id }) => id);
-    const batches = inBatches(ids, SLIPS_PER_JOB).map((batch) => ({ companyId, ids: batch }));
-    await printSlips.enqueue(scope, batches, { lane: `tax-slips:${companyId}` });
-    return { ids, waiting: obstacles.length };
+    await insertMany(scope.db, 'taxSlips', rows);
+    for (const row of rows) auditSlip(scope, row);
+    await printLater(scope, idsOf(rows));
+    return { ids: idsOf(rows), waiting: obstacles.length };
+  },
+
+  async cancelSlip(scope, { id, reason }) {
+    await takeSlipsTurn(scope);
+    const { superseded, ...slip } = await findOne(
+      scope.db.selectFrom('taxSlips').selectAll().select(isSuperseded.as('superseded')).where('id', '=', id),
+    );
+    if (superseded || slip.cancelReason) throw slipRefusals.notInForce();
+    const cancellation = {
+      ...slip,
+      id: randomUUID(),
+      version: slip.version + 1,
+      cancelReason: reason,
+      issuedOn: scope.today,
+      fileId: null,
+    };
+    await insertMany(scope.db, 'taxSlips', [cancellation]);
+    auditSlip(scope, slip, changesBetween(null, { reason }, { reason: labels.reason }));
+    await printLater(scope, [cancellation.id]);
+    await handOver(scope, [slip.employeeId]);
+    return { id: cancellation.id };
   },
 
   async listSlips(scope, { employeeId, year }) {
@@ -84,14 +82,9 @@ export const slipHandlers = implement(tax, {
   },
 
   async setSlipNumber(scope, { id, number }) {
-    const before = await findOne(scope.db.selectFrom('taxSlips').selectAll().where('id', '=', id));
+    const slip = await findOne(scope.db.selectFrom('taxSlips').selectAll().where('id', '=', id));
     await scope.db.updateTable('taxSlips').set({ number }).where('id', '=', id).execute();
-    const changes = changesBetween(
-      before,
-      { ...before, number },
-      { number: { id: 'Nomor Coretax', en: 'Coretax number' } },
-    );
-    audit(scope, { employeeId: before.employeeId, changes });
-    await handOver(scope, [before.employeeId]);
+    auditSlip(scope, slip, changesBetween({ number: slip.number }, { number }, { number: labels.number }));
+    await handOver(scope, [slip.employeeId]);
   },
 });

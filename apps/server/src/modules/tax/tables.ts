@@ -26,11 +26,25 @@ export interface Taxpayer {
   position: string;
   nationality: string;
   passportNumber: string | null;
+  hasSecondEmployer?: true;
+}
+
+export interface NonResident {
+  /** In their own country. */
+  tin: string | null;
+  country: string;
+  birthDate: LocalDate | null;
+  birthPlace: string | null;
+  kitasNumber: string | null;
+  hasTreatyRate: boolean;
+  domicileReceipt: string | null;
 }
 
 interface SlipBase {
   withholder: Withholder;
   taxpayer: Taxpayer;
+  /** Only on a BP26. */
+  nonResident?: NonResident;
   ptkpStatus: PtkpStatus;
   objectCode: TaxObjectCode;
   from: Period;
@@ -67,10 +81,29 @@ declare module '#platform/database' {
       month: number | null;
       objectCode: TaxObjectCode;
       version: number;
+      correction: number;
+      cancelReason: string | null;
       content: Json<SlipContent>;
       issuedOn: LocalDate;
       fileId: string | null;
       number: string | null;
+    };
+    taxChanges: Owned & { employeeIds: string[] | null; openYear: number | null };
+    taxTallies: Owned & { name: string; openYear: number | null; basis: string; outdated: string[] };
+    taxStandings: Owned & {
+      tally: string;
+      employeeId: string;
+      /** A slip's object code, or a record's form. */
+      kind: string;
+      status: string;
+      gross: Rupiah;
+      tax: Rupiah;
+      /** Only for slips. */
+      searchText: string | null;
+      /** These three only for Coretax records. */
+      dtp: Rupiah | null;
+      imported: Rupiah | null;
+      hasFinding: boolean | null;
     };
   }
 }

@@ -5,7 +5,8 @@ import { employeeTransferred } from '#modules/employees';
 import { runLocked } from '#modules/payroll';
 import { inSisterCompany, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
-import { latestSlips } from './due';
+import { latestSlips } from './issued';
+import type { IssuedSlip } from './tables';
 import { readTaxYears, type TaxYear } from './years';
 
 /** All of the year so far, so that an employer before this one is merged too. */
@@ -18,6 +19,12 @@ function figuresOf({ withholder, heading, slip, earlier }: TaxYear, slipNumber: 
     net: slip ? slip.totals.net + slip.totals.previousNet : 0,
     tax: slip?.totals.taxDue ?? 0,
   };
+}
+
+/** The new company may have typed the number itself, but Coretax cannot merge a slip that is cancelled. */
+function numberToMerge(issued: Pick<IssuedSlip, 'number' | 'cancelReason'> | undefined, held: string | null) {
+  if (!issued?.cancelReason) return issued?.number ?? held;
+  return held === issued.number ? null : held;
 }
 
 /** Gives the group company that each of these people moved to their net income and tax here, as they now stand. */
@@ -33,7 +40,7 @@ export async function handOver(scope: Scope, employeeIds: readonly string[]): Pr
     const [taxYear] = await readTaxYears(scope, year, [employeeId]);
     if (taxYear?.heading.variant !== 'notFinal' || !otherCompanyId || !otherEmployeeId) continue;
     const issued = await latestSlips(scope, { year })
-      .select('number')
+      .select(['number', 'cancelReason'])
       .where('employeeId', '=', employeeId)
       .executeTakeFirst();
     await inSisterCompany(scope, otherCompanyId, async (there) => {
@@ -43,7 +50,7 @@ export async function handOver(scope: Scope, employeeIds: readonly string[]): Pr
           there,
           otherEmployeeId,
           year,
-          figuresOf(taxYear, issued?.number ?? held?.slipNumber ?? null),
+          figuresOf(taxYear, numberToMerge(issued, held?.slipNumber ?? null)),
         );
     });
   }

@@ -4,15 +4,14 @@ import type { Recipient } from '@cloud-hr/rules/tax';
 import { deductionLines, incomeLines } from '@cloud-hr/rules/taxpayer';
 import type { Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { readYearStarts, salaryMonths } from '#modules/payroll';
+import { salaryMonths } from '#modules/payroll';
 import type { Scope } from '#pipeline';
-import { isAnyOf, json } from '#platform/database';
+import { json } from '#platform/database';
 
 const figures = [...incomeLines, ...deductionLines, 'tax'] as const;
 
 export interface YearSums extends Record<(typeof figures)[number], Rupiah> {
   employeeId: string;
-  firstPeriod: Period;
   paidMonths: string;
   lastPeriodTax: Rupiah;
   lastPeriodDtp: Rupiah;
@@ -20,25 +19,31 @@ export interface YearSums extends Record<(typeof figures)[number], Rupiah> {
   recipient: Recipient | null;
 }
 
+/** The months whose pay belongs on one person's annual slip. */
+export interface YearSpan {
+  id: string;
+  from: Period;
+  to: Period;
+  /** They leave in the last of them. */
+  leaves: boolean;
+}
+
 /** Locked payslips and opening figures alike, by employee id. What is paid after the month of leaving belongs on a BP21. */
-export async function readYearSums(scope: Scope, year: number, employeeIds: readonly string[]) {
+export async function readYearSums(scope: Scope, year: number, spans: readonly YearSpan[]) {
   const [january, december] = [`${year}-01`, `${year}-12`];
-  const starts = json(await readYearStarts(scope, december, employeeIds));
   const columns = sql.join(figures.map((figure) => sql.ref(figure)));
   const sumOf = (figure: string, only = sql`true`) =>
     sql`coalesce(sum(${sql.ref(figure)}) filter (where counts and ${only}), 0)`;
   // Salary that was paid on past a backdated exit counts once the last period's correction has taken it back.
-  const wasTakenBack = sql`period > last_period and period <= ${december} and filing ->> 'form' in ('BPMP', 'BPA1')
+  const wasTakenBack = sql`leaves and period > last_period and period <= ${december} and filing ->> 'form' in ('BPMP', 'BPA1')
     and exists (select from locked_payslips where employee_id = people.id and period = last_period and kind = 'correction')`;
   const { rows } = await sql<YearSums>`
-    select people.id as employee_id, first_period, sums.*, (
+    select people.id as employee_id, sums.*, (
       select recipient from locked_payslips where employee_id = people.id and period between ${january} and last_period
       order by period desc, lock_order desc limit 1)
     from (
-      select id, greatest(to_char(join_date, 'YYYY-MM'), ${starts}::jsonb ->> id::text, ${january}) as first_period,
-        least(to_char(end_date, 'YYYY-MM'), ${december}) as last_period,
-        coalesce(${starts}::jsonb ->> id::text, ${january}) as counted_from
-      from employees where ${isAnyOf('id', employeeIds)}
+      select id, "from" as counted_from, "to" as last_period, leaves
+      from json_to_recordset(${json(spans)}) span (id uuid, "from" text collate "C", "to" text collate "C", leaves boolean)
     ) people, lateral (
       select ${sql.join(figures.map((figure) => sql`${sumOf(figure)} as ${sql.ref(figure)}`))},
         ${salaryMonths} as paid_months,

@@ -1,43 +1,60 @@
 import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
-import type { Refusal } from '@cloud-hr/contract/core';
-import { slipRefusals } from '@cloud-hr/contract/tax';
 import { MissingRule, type Law } from '@cloud-hr/rules/law';
-import { annualSlipLines, slipCoverage, type Recipient, type SlipInput } from '@cloud-hr/rules/tax';
-import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
-import { periodOf, periodsBetween, rangeOfYear, yearOf } from '@cloud-hr/rules/time';
+import { indexBy } from '@cloud-hr/rules/lists';
+import { annualSlipLines, lastPeriodBy, slipCoverage, type Recipient, type SlipInput } from '@cloud-hr/rules/tax';
+import { becomesNonResidentIn, hasAnnualSlip, statusEndIn, treatmentIn } from '@cloud-hr/rules/taxpayer';
+import { periodOf, periodsBetween, rangeOfYear, yearOf, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { readEarlierEmployers } from '#modules/compensation';
 import { employedDuring } from '#modules/employees';
 import { readLaw } from '#modules/law';
+import { readYearStarts } from '#modules/payroll';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
-import { readParties, type Parties } from './parties';
+import type { Obstacle } from './obstacles';
+import { among, readParties, type Parties } from './parties';
 import type { AnnualSlip } from './tables';
-import { readYearSums, type YearSums } from './year-sums';
+import { readYearSums, type YearSpan, type YearSums } from './year-sums';
 
 export interface TaxYear extends Parties {
-  recipient: Recipient;
   earlier?: EarlierEmployer;
   /** Without its totals until every month is in. */
   heading: Omit<AnnualSlip, 'totals'>;
   /** The slip, or else why it cannot be made yet. */
   slip?: AnnualSlip;
-  obstacle?: () => Refusal;
+  obstacle?: Obstacle;
+}
+
+/** What can bring someone's last period forward from December. */
+export const yearEndsOf = (person: Parties['person'], year: number) => ({
+  exitPeriod: person.endDate && periodOf(person.endDate),
+  statusEndPeriod: statusEndIn(year, person),
+});
+
+/** None for someone who is no pegawai tetap or pensioner in any month that they work here. */
+function spansOf({ person }: Parties, year: number, from: Period = `${year}-01`): YearSpan[] {
+  const ends = yearEndsOf(person, year);
+  const to = lastPeriodBy(year, ends);
+  const hasSlip = to >= periodOf(person.joinDate) && hasAnnualSlip(treatmentIn(to, person));
+  return hasSlip ? [{ id: person.id, from, to, leaves: to === ends.exitPeriod }] : [];
 }
 
 function recipientOf(
   { person, taxpayer }: Parties,
-  { recipient: taxed, firstPeriod }: YearSums,
+  { from, to }: YearSpan,
+  taxed: Recipient | null,
   earlier?: EarlierEmployer,
 ): Recipient {
+  const { exitPeriod, statusEndPeriod } = yearEndsOf(person, yearOf(to));
+  const joined = periodOf(person.joinDate);
   return {
-    treatment: taxed?.treatment ?? person.taxTreatment,
+    treatment: treatmentIn(to, person),
     method: taxed?.method ?? person.taxMethod,
-    annualised: taxed?.annualised,
+    annualised: taxed?.annualised || becomesNonResidentIn(yearOf(to), person),
     ptkpStatus: person.ptkpStatus,
     hasTaxId: taxpayer.tin !== null,
-    joinPeriod: firstPeriod,
-    exitPeriod: person.endDate && periodOf(person.endDate),
+    joinPeriod: joined > from ? joined : from,
+    exitPeriod,
+    statusEndPeriod,
     previousEmployer: earlier,
   };
 }
@@ -51,66 +68,71 @@ function linesUnder(law: Law, input: SlipInput) {
   }
 }
 
-function taxYearOf(
+function headingOf(
+  { person, withholder, taxpayer }: Parties,
   year: number,
-  parties: Parties,
+  recipient: Recipient,
   sums: YearSums,
-  earlier: EarlierEmployer | undefined,
-  law: Law,
-): TaxYear {
-  const { person, withholder, taxpayer } = parties;
-  const recipient = recipientOf(parties, sums, earlier);
+): TaxYear['heading'] {
   const { from, to, status } = slipCoverage(year, recipient);
   const movesOn =
     person.leavingReason === 'groupTransfer' &&
     yearOf(person.endDate ?? '') === year &&
     person.endDate !== rangeOfYear(year).to;
-  const heading: TaxYear['heading'] = {
+  return {
     form: 'BPA1',
     variant: movesOn ? 'notFinal' : 'final',
     objectCode: recipient.treatment === 'pensioner' ? '21-100-02' : '21-100-01',
     ptkpStatus: recipient.ptkpStatus,
     coverage: status,
     hasDtp: sums.lastPeriodDtp > 0,
-    ...{ withholder, taxpayer, from, to },
+    withholder,
+    taxpayer,
+    from,
+    to,
   };
-  const known = { ...parties, recipient, earlier, heading };
+}
 
+function outcomeOf(
+  heading: TaxYear['heading'],
+  recipient: Recipient,
+  sums: YearSums,
+  law: Law,
+): Pick<TaxYear, 'slip' | 'obstacle'> {
+  const { from, to } = heading;
   const unpaid = periodsBetween(from, to).find((period) => !sums.paidMonths.includes(period));
-  if (unpaid) return { ...known, obstacle: () => slipRefusals.monthNotLocked({ period: unpaid }) };
+  if (unpaid) return { obstacle: { kind: 'monthNotLocked', period: unpaid } };
 
   const { salary, taxAllowance, otherAllowances, honorarium, insurance, natura, bonus, oldAgeContributions, zakat } =
     sums;
   const income = { salary, taxAllowance, otherAllowances, honorarium, insurance, natura, bonus };
   const withheldEarlier = sums.tax - sums.lastPeriodTax;
-  const lines = linesUnder(law, { year, recipient, income, oldAgeContributions, zakat, withheldEarlier });
-  if (!lines) return { ...known, obstacle: () => slipRefusals.noTables({ year }) };
+  const lines = linesUnder(law, { year: yearOf(to), recipient, income, oldAgeContributions, zakat, withheldEarlier });
+  if (!lines) return { obstacle: { kind: 'noTables', period: to } };
   // A slip is a receipt: it must not give credit for more, or less, than was withheld.
   if (lines.taxDueHere !== sums.tax)
-    return {
-      ...known,
-      obstacle: () => slipRefusals.notSettled({ period: to, due: lines.taxDueHere, withheld: sums.tax }),
-    };
-  return { ...known, slip: { ...heading, totals: { ...lines, tax: lines.taxDueHere } } };
+    return { obstacle: { kind: 'notSettled', period: to, due: lines.taxDueHere, withheld: sums.tax } };
+  return { slip: Object.assign({ totals: Object.assign(lines, { tax: lines.taxDueHere }) }, heading) };
 }
 
 /** The year of everyone who gets an annual slip, by name. */
 export async function readTaxYears(scope: Scope, year: number, employeeIds?: readonly string[]): Promise<TaxYear[]> {
+  if (employeeIds?.length === 0) return [];
   const range = rangeOfYear(year);
-  const chosen = employeeIds ? isAnyOf('employees.id', employeeIds) : sql`true`;
-  const people = await readParties(scope, range.to, sql`${employedDuring(range)} and ${chosen}`);
-  const allSums = await readYearSums(
-    scope,
-    year,
-    people.map(({ person }) => person.id),
+  const people = indexBy(
+    await readParties(scope, range.to, sql`${employedDuring(range)} and ${among('employees.id', employeeIds)}`),
+    ({ person }) => person.id,
   );
-  const earlier = await readEarlierEmployers(scope, year, employeeIds);
+  const starts = await readYearStarts(scope, `${year}-12`, [...people.keys()]);
+  const spans = [...people].flatMap(([id, parties]) => spansOf(parties, year, starts[id]));
+  const allSums = await readYearSums(scope, year, spans);
+  const employers = await readEarlierEmployers(scope, year, employeeIds);
   const law = await readLaw(scope);
-  return people.flatMap((parties) => {
-    const { id, taxTreatment } = parties.person;
-    const sums = allSums.get(id);
-    return sums && hasAnnualSlip(sums.recipient?.treatment ?? taxTreatment)
-      ? [taxYearOf(year, parties, sums, earlier.get(id), law)]
-      : [];
+  return spans.flatMap((span) => {
+    const [parties, sums, earlier] = [people.get(span.id), allSums.get(span.id), employers.get(span.id)];
+    if (!parties || !sums) return [];
+    const recipient = recipientOf(parties, span, sums.recipient, earlier);
+    const heading = headingOf(parties, year, recipient, sums);
+    return [Object.assign({ earlier, heading }, parties, outcomeOf(heading, recipient, sums, law))];
   });
 }

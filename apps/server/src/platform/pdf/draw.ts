@@ -24,7 +24,7 @@ pdfmake.setTableLayouts(tableLayouts);
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => fontFiles.includes(path));
 
-export function drawPdf({ title, content, footer }: PdfDocument): Promise<Uint8Array> {
+export function drawPdf({ title, content, footer, stamp }: PdfDocument): Promise<Uint8Array> {
   return pdfmake
     .createPdf({
       info: { title, creator: 'Cloud HR' },
@@ -33,6 +33,7 @@ export function drawPdf({ title, content, footer }: PdfDocument): Promise<Uint8A
       defaultStyle: { ...typefaceFor(JSON.stringify([content, footer])), fontSize: 9, color: pdfColors.ink },
       styles,
       content,
+      watermark: stamp && { text: stamp, color: pdfColors.muted, opacity: 0.15, bold: true },
       footer: (page, pages) => ({
         columns: [{ text: footer }, { text: `${page} / ${pages}`, width: 40, alignment: 'right' }],
         style: 'muted',
@@ -40,4 +41,10 @@ export function drawPdf({ title, content, footer }: PdfDocument): Promise<Uint8A
       }),
     })
     .getBuffer();
+}
+
+export async function drawPdfs(documents: readonly PdfDocument[]): Promise<Uint8Array[]> {
+  const drawn: Uint8Array[] = [];
+  for (const document of documents) drawn.push(await drawPdf(document));
+  return drawn;
 }

@@ -1,6 +1,6 @@
 import type { Content } from 'pdfmake/interfaces';
 import type { Workers } from '../workers';
-import type { drawPdf } from './draw';
+import type { drawPdf, drawPdfs } from './draw';
 
 export { pdfColors } from './look';
 
@@ -10,9 +10,19 @@ export interface PdfDocument {
   content: Content[];
   /** Printed on every page, beside the page number. */
   footer: string;
+  /** Printed large and faint across every page. */
+  stamp?: string;
 }
 
+const fileOf = ({ title }: PdfDocument, bytes: Uint8Array) =>
+  new File([new Uint8Array(bytes)], `${title}.pdf`, { type: 'application/pdf' });
+
 export async function renderPdf(workers: Workers, document: PdfDocument): Promise<File> {
-  const bytes = await workers.pool<typeof drawPdf>('pdf').run(document);
-  return new File([new Uint8Array(bytes)], `${document.title}.pdf`, { type: 'application/pdf' });
+  return fileOf(document, await workers.pool<typeof drawPdf>('pdf').run(document));
+}
+
+/** For a job: on threads of their own, which give way to any other work, so that no request waits behind them. */
+export async function renderPdfs(workers: Workers, documents: readonly PdfDocument[]): Promise<File[]> {
+  const drawn = await workers.pool<typeof drawPdfs>('pdf-batch', { niceIncrement: 10 }).run(documents);
+  return documents.map((document, n) => fileOf(document, drawn[n] as Uint8Array));
 }

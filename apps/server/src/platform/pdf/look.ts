@@ -10,6 +10,15 @@ export const styles: StyleDictionary = {
 };
 
 export const tableLayouts: Record<string, CustomTableLayout> = {
+  plain: {
+    defaultBorder: false,
+    hLineWidth: () => 0,
+    vLineWidth: () => 0,
+    paddingLeft: () => 0,
+    paddingRight: () => 2,
+    paddingTop: () => 1.5,
+    paddingBottom: () => 1.5,
+  },
   ruled: {
     hLineWidth: (row) => (row === 0 ? 0 : 0.5),
     vLineWidth: () => 0,

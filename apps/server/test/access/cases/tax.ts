@@ -13,6 +13,8 @@ export default async ({ server, company: { admin }, employee }: World) => {
   return {
     listDue: { allowed, sees: allowed, input: year },
     issue: { allowed, input: { ...year, employeeId } },
+    previewSlip: { allowed, input: { ...year, employeeId } },
+    cancelSlip: { allowed, input: { id, reason: 'Salah NIK' } },
     getProgress: { allowed, input: year },
     downloadAll: { allowed, input: year },
     listSlips: { allowed: [...allowed, ...staff, 'leaver'], sees: [...allowed, 'employee'], input: { employeeId } },

@@ -18,8 +18,9 @@ import {
 import { EmailAndPhoneFields } from './ContactFields';
 import { bind, type EmployeeForm } from './EmployeeForm';
 import { NewJobFields } from './JobFields';
-import { BankFields, TaxFields } from './PayFields';
+import { BankFields } from './PayFields';
 import { PersonalFields } from './PersonalFields';
+import { TaxFields } from './TaxFields';
 import { text } from './text';
 
 const usual = {

@@ -17,7 +17,7 @@ interface Part {
   employee: Employee;
   /** Saves some of the fields that `employees.create` takes. */
   operation: Endpoint<Permission>;
-  Fields: ComponentType<FieldGroup>;
+  Fields: ComponentType<FieldGroup & { employee: Employee }>;
 }
 
 export function EditDialog({ title, employee, operation, Fields, onClose }: Part & { onClose(): void }) {
@@ -28,7 +28,7 @@ export function EditDialog({ title, employee, operation, Fields, onClose }: Part
   });
   return (
     <FormDialog form={form} title={title} onClose={onClose}>
-      <Fields form={form} />
+      <Fields form={form} employee={employee} />
     </FormDialog>
   );
 }

@@ -1,15 +1,44 @@
-import { describeMonths, employeeLabels as labels } from '@cloud-hr/contract/employees';
+import {
+  describeMonths,
+  employeeLabels as labels,
+  type Employee,
+  type PrivateDetails,
+} from '@cloud-hr/contract/employees';
 import { formatRate } from '@cloud-hr/rules/money';
 import { taxMethodLabels, taxTreatmentLabels } from '@cloud-hr/rules/taxpayer';
 import { bpjsProgrammeLabels, bpjsProgrammes } from '@cloud-hr/rules/worker';
 import { joinWordings } from '@cloud-hr/rules/text';
+import { addPeriods } from '@cloud-hr/rules/time';
 import { api } from '#data';
-import { Chip, Columns, Facts, Stack, type Fact } from '#ui';
+import { Chip, Columns, commonText, Facts, Stack, type Fact } from '#ui';
 import { BpjsFields } from '../form/BpjsFields';
-import { TaxFields } from '../form/PayFields';
+import { countryName } from '../form/countries';
+import type { FieldGroup } from '../form/EmployeeForm';
+import { TaxFields, TreatmentMonthField } from '../form/TaxFields';
 import { EditableCard, type PrivateTab } from './EditableCard';
 import { PtkpCard } from './PtkpCard';
 import { text } from './text';
+
+function describeTreatments({ earlierTreatments, taxTreatment }: PrivateDetails) {
+  const spans = [...earlierTreatments, { treatment: taxTreatment, until: null }].map(({ treatment, until }, n) => {
+    const before = earlierTreatments[n - 1];
+    const months = describeMonths({ from: before ? addPeriods(before.until, 1) : null, to: until });
+    return joinWordings([taxTreatmentLabels[treatment], months], ', ');
+  });
+  return joinWordings(spans, '\n');
+}
+
+const nonResidentFacts = (details: PrivateDetails): (Fact | false)[] => [
+  [labels.foreignTin, details.foreignTin],
+  [labels.taxCountry, countryName(details.taxCountry ?? details.nationality)],
+  [labels.kitasNumber, details.kitasNumber],
+  details.treatyRate !== null && [labels.treatyRate, formatRate(details.treatyRate)],
+  details.treatyRate !== null && [labels.domicileReceipt, details.domicileReceipt],
+];
+
+function DatedTaxFields({ form, employee: { details } }: FieldGroup & { employee: Employee }) {
+  return <TaxFields form={form}>{details && <TreatmentMonthField form={form} saved={details} />}</TaxFields>;
+}
 
 export function TaxTab({ employee, details }: PrivateTab) {
   const programmes = bpjsProgrammes.map((programme): Fact => {
@@ -24,13 +53,14 @@ export function TaxTab({ employee, details }: PrivateTab) {
   return (
     <Columns minWidth={380}>
       <Stack>
-        <EditableCard title={text.tax} employee={employee} operation={api.employees.updateTax} Fields={TaxFields}>
+        <EditableCard title={text.tax} employee={employee} operation={api.employees.updateTax} Fields={DatedTaxFields}>
           <Facts
             facts={[
               [labels.npwp, details.npwp ?? (details.nik && text.nikIsNpwp)],
-              [labels.taxTreatment, taxTreatmentLabels[details.taxTreatment]],
+              [labels.taxTreatment, describeTreatments(details)],
               [labels.taxMethod, taxMethodLabels[details.taxMethod]],
-              details.treatyRate !== null && [labels.treatyRate, formatRate(details.treatyRate)],
+              details.hasSecondEmployer && [labels.hasSecondEmployer, commonText.yes],
+              ...(details.taxTreatment === 'nonResident' ? nonResidentFacts(details) : []),
             ]}
           />
         </EditableCard>

@@ -7,8 +7,8 @@ import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { api, useDownload, usePagedList, useRead } from '#data';
 import { EmployeeLoans } from '#features/loans';
-import { MyTaxSlips } from '#features/tax';
-import { DataList, Screen, usePreferences, useUrlParam, type Column } from '#ui';
+import { TaxSlipList } from '#features/tax';
+import { DataList, Screen, Tabs, usePreferences, useTabs, useUrlParam, type Column } from '#ui';
 import { text } from './text';
 
 const columns: Column<PayslipSummary>[] = [
@@ -24,14 +24,12 @@ const columns: Column<PayslipSummary>[] = [
   { title: totalLabels.net, value: ({ net }) => net, kind: 'money', onPhone: 'aside' },
 ];
 
-export function PayslipsScreen() {
-  const [employeeId] = useUrlParam('employeeId');
+function PayslipList({ employeeId }: { employeeId?: string }) {
   const { language } = usePreferences();
   const slips = usePagedList(api.payroll.listPayslips, { employeeId });
-  const person = useRead(api.employees.search, employeeId ? { ids: [employeeId] } : null).data?.[0];
   const download = useDownload(api.payroll.downloadPayslip);
   return (
-    <Screen title={text.payslips} subtitle={person?.fullName} back={employeeId && `/employees/${employeeId}`}>
+    <>
       <DataList
         title={text.payslips}
         source={slips}
@@ -42,8 +40,19 @@ export function PayslipsScreen() {
         ]}
         empty={{ icon: ReceiptText, title: text.noPayslips, hint: text.noPayslipsHint }}
       />
-      {!employeeId && <MyTaxSlips />}
       <EmployeeLoans employeeId={employeeId} />
+    </>
+  );
+}
+
+export function PayslipsScreen() {
+  const [employeeId] = useUrlParam('employeeId');
+  const person = useRead(api.employees.search, employeeId ? { ids: [employeeId] } : null).data?.[0];
+  const tabs = useTabs({ pay: text.payslips, tax: text.taxSlips });
+  return (
+    <Screen title={text.payslips} subtitle={person?.fullName} back={employeeId && `/employees/${employeeId}`}>
+      <Tabs {...tabs} />
+      {tabs.current === 'tax' ? <TaxSlipList employeeId={employeeId} /> : <PayslipList employeeId={employeeId} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   payslips: { id: 'Slip gaji', en: 'Payslips' },
+  taxSlips: { id: 'Bukti potong pajak', en: 'Tax slips' },
   noPayslips: { id: 'Belum ada slip gaji', en: 'No payslips yet' },
   noPayslipsHint: {
     id: 'Slip gaji muncul di sini begitu penggajiannya dikunci.',

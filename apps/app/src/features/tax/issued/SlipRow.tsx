@@ -1,4 +1,4 @@
-import { slipFormNames, slipVariantLabels, type TaxSlip } from '@cloud-hr/contract/tax';
+import { dueStatusLabels, slipFormNames, slipVariantLabels, type TaxSlip } from '@cloud-hr/contract/tax';
 import { unique } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { monthName } from '@cloud-hr/rules/time';
@@ -10,22 +10,24 @@ import { text } from './text';
 export function SlipRow({ slip }: { slip: TaxSlip }) {
   const download = useDownload(api.tax.downloadSlip);
   const print = usePrint(api.tax.downloadSlip)({ id: slip.id });
-  const { id, form, year, fromMonth, toMonth, variant, version, number, superseded } = slip;
+  const { id, form, year, fromMonth, toMonth, variant, correction, cancelReason, number, superseded } = slip;
+  const mark = cancelReason ? dueStatusLabels.cancelled : superseded && text.superseded;
   const months = joinWordings(unique([fromMonth, toMonth]).map(monthName), '–');
   return (
     <ListRow
       icon={FileDown}
-      tone={superseded ? 'neutral' : 'accent'}
+      tone={mark ? 'neutral' : 'accent'}
       title={`${year} · ${slipFormNames[form]}`}
       detail={joinWordings([
         months,
-        variant && slipVariantLabels[variant],
-        version > 0 && text.correction(version),
+        !mark && variant && slipVariantLabels[variant],
+        correction > 0 && text.correction(correction),
+        cancelReason ?? text.tax(slip.totals.tax),
         number && `No. ${number}`,
       ])}
       aside={
-        superseded ? (
-          <Chip label={text.superseded} />
+        mark ? (
+          <Chip label={mark} tone={cancelReason ? 'danger' : 'neutral'} />
         ) : print ? (
           <IconButton {...print} />
         ) : (

@@ -5,7 +5,15 @@ import type { ArchiveEntry } from '#platform/archives';
 import type { Snapshot } from '#platform/database';
 
 /** The server's own bookkeeping, and each user's private notifications. */
-const tablesLeftOut = ['idempotent_calls', 'notifications', 'payslip_drift', 'sent_reminders'];
+const tablesLeftOut = [
+  'idempotent_calls',
+  'notifications',
+  'payslip_drift',
+  'sent_reminders',
+  'tax_changes',
+  'tax_tallies',
+  'tax_standings',
+];
 
 /** Beside every binary column, which is how secrets and hashes are kept. A webhook's address can hold a token. */
 const columnsLeftOut = ['face_references.embedding', 'webhooks.url', 'api_keys.last_four'];

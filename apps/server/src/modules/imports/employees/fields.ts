@@ -92,6 +92,11 @@ export const profile = {
   taxTreatment: formField('taxTreatment', asChoice(taxTreatmentLabels)),
   taxMethod: formField('taxMethod', asChoice(taxMethodLabels), { example: 'Gross' }),
   treatyRate: formField('treatyRate', asRate),
+  domicileReceipt: formField('domicileReceipt', asText),
+  foreignTin: formField('foreignTin', asText),
+  taxCountry: formField('taxCountry', asNationality),
+  kitasNumber: formField('kitasNumber', asText, { names: 'KITAS|No KITAS|KITAP' }),
+  hasSecondEmployer: formField('hasSecondEmployer', asYesNo),
   bpjsKesehatanNumber: formField('bpjsKesehatanNumber', asText, { names: 'BPJS Kesehatan|No JKN', example: null }),
   bpjsKpj: formField('bpjsKpj', asText, {
     names: 'No BPJS Ketenagakerjaan|No KPJ|KPJ',

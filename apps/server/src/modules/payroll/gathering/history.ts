@@ -37,7 +37,8 @@ async function readLockedYear(
   const year = yearOf(run.period);
   const through = run.isTrial ? addPeriods(run.period, -1) : `${year}-12`;
   // A later month is part of the year only if it was paid as salary, before a backdated exit was known.
-  const counts = sql`(period <= ${run.period} or filing ->> 'form' in ('BPMP', 'BPA1'))`;
+  const counts = sql`(period <= ${run.period} or filing ->> 'form' in ('BPMP', 'BPA1')
+    and period > (select to_char(end_date, 'YYYY-MM') from employees where id = employee_id))`;
   const { rows } = await sql<Of<TaxTotals & { isThisMonth: boolean; months: string; annualised: boolean | null }>>`
     select employee_id, period = ${run.period} as is_this_month, ${summedTaxTotals},
       ${salaryMonths} as months,
@@ -72,7 +73,7 @@ async function readLatestSalary({ db }: Scope, { run }: RunTerms, ids: readonly 
   return indexBy(rows, ({ employeeId }) => employeeId);
 }
 
-/** A correction for everyone taxes each as its month did, so that a change of method since then does not reach back. */
+/** How the month that is being corrected last taxed each person. */
 async function readTaxedAs({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
   const latest = db
     .selectFrom('lockedPayslips')
@@ -80,7 +81,7 @@ async function readTaxedAs({ db }: Scope, { run }: RunTerms, ids: readonly strin
     .where(isAnyOf('employeeId', ids))
     .where('period', '=', run.period)
     .orderBy('lockOrder');
-  const slips = run.kind === 'correction' && !run.employeeId ? await latest.execute() : [];
+  const slips = run.kind === 'correction' ? await latest.execute() : [];
   return new Map(slips.map(({ employeeId, recipient }) => [employeeId, recipient]));
 }
 

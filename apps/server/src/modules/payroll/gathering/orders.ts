@@ -1,7 +1,7 @@
 import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
 import { checkMonths, type PayslipError, type PayslipWarning, type TaxFacts } from '@cloud-hr/rules/payroll';
 import { isLastPeriod, type Recipient } from '@cloud-hr/rules/tax';
-import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
+import { becomesNonResidentIn, hasAnnualSlip, statusEndIn, treatmentIn } from '@cloud-hr/rules/taxpayer';
 import { addPeriods, periodOf, yearOf } from '@cloud-hr/rules/time';
 import type { Tally } from '#modules/attendance';
 import { readEarlierEmployers } from '#modules/compensation';
@@ -15,12 +15,15 @@ import { thrHolidayOf } from './population';
 import { readMissedPay, readRechecks } from './rechecks';
 import type { RunTerms } from './terms';
 
-function recipientOf({ person, history, choices }: Payable, earlier: EarlierEmployer | undefined): Recipient {
-  const {
-    treatment = person.taxTreatment,
-    method = person.taxMethod,
-    treatyRate = person.treatyRate,
-  } = history.taxedAs ?? {};
+function recipientOf(
+  { period, employeeId }: RunTerms['run'],
+  { person, history, choices }: Payable,
+  earlier: EarlierEmployer | undefined,
+): Recipient {
+  // A correction for everyone taxes each as its month did, so that a change of method since then does not reach back.
+  const { method = person.taxMethod, treatyRate = person.treatyRate } = (employeeId ? null : history.taxedAs) ?? {};
+  const [treatment, year] = [treatmentIn(period, person), yearOf(period)];
+  const endsResidence = person.leavingReason === 'death' || becomesNonResidentIn(year, person);
   return {
     treatment,
     ptkpStatus: person.ptkpStatus,
@@ -29,7 +32,8 @@ function recipientOf({ person, history, choices }: Payable, earlier: EarlierEmpl
     treatyRate,
     joinPeriod: history.yearStart && hasAnnualSlip(treatment) ? history.yearStart : periodOf(person.joinDate),
     exitPeriod: person.endDate && periodOf(person.endDate),
-    annualised: person.leavingReason === 'death' || history.wasAnnualised || Boolean(choices?.annualised),
+    statusEndPeriod: statusEndIn(year, person),
+    annualised: endsResidence || history.wasAnnualised || Boolean(choices?.annualised),
     previousEmployer: earlier ? { net: earlier.net, tax: earlier.tax, months: earlier.months } : null,
   };
 }
@@ -93,7 +97,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
     const { person, basis, history, choices } = payable;
     const { id, number, fullName, bankBic, bankAccount, position } = person;
     const { input, tally } = earningsOf(payable);
-    const recipient = recipientOf(payable, earlierEmployers.get(id));
+    const recipient = recipientOf(run, payable, earlierEmployers.get(id));
     const { latest, paidMonths } = history;
     const months = checkMonths(run, recipient, {
       paid: [...paidMonths, ...(basis.missed ?? []).map(({ period }) => period)],
@@ -111,6 +115,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
       }),
       rechecks: rechecks.get(id) ?? [],
       missed: [],
+      isRetaxed: (history.taxedAs ?? recipient).treatment !== recipient.treatment,
       waivesArrears: choices?.waiveArrears ?? false,
       errors: [...months.errors, ...errorsBeyondSlip(terms, payable, recipient, thrYear, earlierEmployers.get(id))],
       warnings: [...months.warnings, ...(tally ? attendanceWarnings(basis, tally, pending?.get(id)?.length ?? 0) : [])],

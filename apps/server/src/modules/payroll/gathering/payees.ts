@@ -2,12 +2,13 @@ import { employeeIdsOf, idsOf } from '@cloud-hr/rules/lists';
 import { sql } from 'kysely';
 import { findClaimants } from '#modules/trips';
 import type { Scope } from '#pipeline';
+import { json } from '#platform/database';
 import { findMissedMonths } from './missed-months';
 import { findPopulation } from './population';
 import { readDrift } from './rechecks';
 import type { RunTerms } from './terms';
 
-/** Those with changed facts, a missed month or a claim left behind, and those whose year the month settled. */
+/** Those with changed facts, a missed month or a claim left behind, and those whose year ends in the month. */
 async function findCorrected(scope: Scope, terms: RunTerms, people: Awaited<ReturnType<typeof findPopulation>>) {
   const { run, month } = terms;
   const settled = await scope.db
@@ -17,11 +18,16 @@ async function findCorrected(scope: Scope, terms: RunTerms, people: Awaited<Retu
     .where(sql<boolean>`filing ->> 'form' = 'BPA1'`)
     .where('employeeId', 'not in', scope.db.selectFrom('employees').select('id').where('endDate', '<', month.from))
     .execute();
+  const changingStatus = await scope.db
+    .selectFrom('employees')
+    .select('id as employeeId')
+    .where(sql<boolean>`earlier_treatments @> ${json([{ until: run.period }])}`)
+    .execute();
   const drifted = (await readDrift(scope, terms, idsOf(people))).filter(({ hasDrifted }) => hasDrifted);
   const missed = await findMissedMonths(scope, terms, idsOf(people));
   const leavers = people.filter(({ endDate }) => endDate && endDate <= month.to);
   const claimants = await findClaimants(scope, idsOf(leavers));
-  return [...employeeIdsOf([...settled, ...drifted]), ...missed.keys(), ...claimants];
+  return [...employeeIdsOf([...settled, ...changingStatus, ...drifted]), ...missed.keys(), ...claimants];
 }
 
 /** The ids to calculate. A bonus concerns only those with something entered, and a correction adds those it corrects. */

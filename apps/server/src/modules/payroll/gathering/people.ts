@@ -34,7 +34,7 @@ export async function readPeople({ db }: Scope, employeeIds: readonly string[], 
     .selectFrom('employees')
     .select(['id', 'number', 'fullName', 'religion', 'nationality', 'bankBic', 'bankAccount'])
     .select(['joinDate', 'serviceDate', 'endDate', 'leavingReason', 'payBasis', 'mustClock', 'overtimeExempt'])
-    .select(['taxTreatment', 'taxMethod', 'treatyRate', 'bpjsEnrolment', 'extraHealthMembers'])
+    .select(['taxTreatment', 'earlierTreatments', 'taxMethod', 'treatyRate', 'bpjsEnrolment', 'extraHealthMembers'])
     .select([
       sql<boolean>`coalesce(npwp, nik) is not null`.as('hasTaxId'),
       ptkpStatusIn(yearOf(month.to)).as('ptkpStatus'),

@@ -1,4 +1,5 @@
-import { addPeriods, yearOf, type Period } from '@cloud-hr/rules/time';
+import { statusStartIn } from '@cloud-hr/rules/taxpayer';
+import { periodOf, yearOf, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
@@ -12,16 +13,19 @@ export async function readYearStarts(
   through: Period,
   ids: readonly string[],
 ): Promise<Record<string, Period>> {
-  const january = `${yearOf(through)}-01`;
-  const before = sql`employee_id = apart.employee_id and period between ${january} and apart.last`;
-  const { rows } = await sql<{ employeeId: string; last: Period }>`
-    select * from (
-      select employee_id, max(period) as last from payslips
-      where ${isAnyOf('employeeId', ids)} and kind = 'regular' and filing ->> 'form' in ('BP21', 'BP26')
-        and period >= ${january} and period < ${through}
-      group by 1
-    ) apart
-    where not exists (select from payslips where ${before} and filing ->> 'form' = 'BPMP' offset 0)
-      and not exists (select from opening_months where ${before} offset 0)`.execute(db);
-  return Object.fromEntries(rows.map(({ employeeId, last }) => [employeeId, addPeriods(last, 1)]));
+  const year = yearOf(through);
+  const firstOpening = sql<Period | null>`(
+    select min(period) from opening_months where employee_id = employees.id and period >= ${`${year}-01`})`;
+  const changed = await db
+    .selectFrom('employees')
+    .select(['id', 'joinDate', 'taxTreatment', 'earlierTreatments', firstOpening.as('firstOpening')])
+    .where(sql<boolean>`earlier_treatments <> '[]'`)
+    .where(isAnyOf('id', ids))
+    .execute();
+  const starts = changed.flatMap((person) => {
+    const start = statusStartIn(year, person);
+    const holds = start && start > periodOf(person.joinDate) && start <= through;
+    return holds && (person.firstOpening ?? start) >= start ? [[person.id, start] as const] : [];
+  });
+  return Object.fromEntries(starts);
 }

@@ -1,3 +1,4 @@
+import { INDONESIA } from '@cloud-hr/contract/employees';
 import type { BasisPoints, Rupiah } from '@cloud-hr/rules/money';
 import { headOfficeNitku } from '@cloud-hr/rules/tax';
 import { formatPtkp } from '@cloud-hr/rules/taxpayer';
@@ -6,7 +7,7 @@ import type { Withholding } from '../months';
 import type { AnnualSlip, Taxpayer } from '../tables';
 import type { XmlRecord } from './xml';
 
-export const isForeign = ({ nationality }: Taxpayer): boolean => nationality !== 'IDN';
+export const isForeign = ({ nationality }: Taxpayer): boolean => nationality !== INDONESIA;
 
 const percent = (rate: BasisPoints) => rate / 100;
 const certificate = ({ dtp }: Withholding) => (dtp > 0 ? 'DTP' : 'N/A');
@@ -59,17 +60,16 @@ export const monthlyRecords = {
 
   BP26: (paid, gross, serial) => ({
     ...taxPeriod(paid),
-    // A foreign tax number and a certificate of domicile are not kept, so the officer completes them in Coretax.
-    CounterpartTin: paid.taxpayer.tin ?? paid.taxpayer.passportNumber,
-    CounterpartReceiptNumber: '-',
+    CounterpartTin: paid.nonResident?.tin ?? null,
+    CounterpartReceiptNumber: paid.nonResident?.domicileReceipt ?? '-',
     CounterpartName: paid.taxpayer.name,
-    CounterpartCountry: paid.taxpayer.nationality,
+    CounterpartCountry: paid.nonResident?.country ?? null,
     CounterpartAddress: paid.taxpayer.address,
     CounterpartDob: paid.person.birthDate,
     CounterpartBirthCity: paid.person.birthPlace,
     CounterpartPassport: paid.taxpayer.passportNumber,
-    CounterpartKitas: null,
-    TaxCertificate: typeof paid.recipient.treatyRate === 'number' ? 'COD' : 'N/A',
+    CounterpartKitas: paid.person.kitasNumber,
+    TaxCertificate: paid.nonResident?.hasTreatyRate ? 'COD' : 'N/A',
     ...payment(paid, gross, serial),
   }),
 } satisfies Record<string, (paid: Withholding, gross: Rupiah, serial: number) => XmlRecord>;
@@ -79,7 +79,7 @@ export function annualRecord(paid: Withholding, slip: AnnualSlip, earlierSlipNum
   // With "Yes" Coretax works out its own allowance, which is ours only if it covered the whole year's tax.
   const isGrossedUp = paid.recipient.method === 'grossUp' && totals.taxAllowance === totals.taxDueHere;
   return {
-    WorkForSecondEmployer: 'No',
+    WorkForSecondEmployer: slip.taxpayer.hasSecondEmployer ? 'Yes' : 'No',
     TaxPeriodMonthStart: monthOf(from),
     TaxPeriodMonthEnd: monthOf(to),
     TaxPeriodYear: yearOf(to),

@@ -1,3 +1,4 @@
+import { INDONESIA } from '@cloud-hr/contract/employees';
 import type { Law } from '@cloud-hr/rules/law';
 import { indexBy } from '@cloud-hr/rules/lists';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
@@ -8,7 +9,9 @@ import { periodOf, yearOf, type Period } from '@cloud-hr/rules/time';
 import { readLaw } from '#modules/law';
 import type { Scope } from '#pipeline';
 import { readWithholdings, type Withholding } from '../months';
-import { readTaxYears, type TaxYear } from '../years';
+import { correctionRunPath, openingPath, refusalFor, remediesFor, type Obstacle } from '../obstacles';
+import type { NonResident } from '../tables';
+import { readTaxYears, yearEndsOf, type TaxYear } from '../years';
 import { annualRecord, isForeign, monthlyRecords } from './records';
 import type { XmlRecord } from './xml';
 
@@ -16,8 +19,13 @@ const text = {
   noTin: { id: 'NIK atau NPWP belum diisi.', en: 'There is no NIK or NPWP.' },
   noPassport: { id: 'Nomor paspor belum diisi.', en: 'There is no passport number.' },
   noCountry: {
-    id: 'Negara wajib pajak luar negeri tidak boleh Indonesia.',
-    en: "A non-resident's country cannot be Indonesia.",
+    id: 'Isi negara domisili pajaknya, yang tidak boleh Indonesia.',
+    en: 'Enter their country of tax residence, which cannot be Indonesia.',
+  },
+  noForeignTin: { id: 'Nomor pajak luar negeri (TIN) belum diisi.', en: 'There is no foreign tax number.' },
+  noDomicileReceipt: {
+    id: 'Tarif P3B memerlukan nomor tanda terima SKD.',
+    en: 'A treaty rate needs the receipt number of the certificate of domicile.',
   },
   noEarlierNumber: {
     id: 'Nomor bukti potong dari pemberi kerja sebelumnya belum diisi.',
@@ -53,24 +61,39 @@ export interface Reviewed {
   finding?: Finding;
 }
 
-const atProfile = ({ person }: Withholding, reason: Phrase): Finding => ({ reason, fixAt: `/employees/${person.id}` });
+function atProfile({ person }: Withholding, tab: 'personal' | 'tax', reason: Phrase): Finding {
+  return { reason, fixAt: `/employees/${person.id}?tab=${tab}` };
+}
 
-function missingIdentity({ form, taxpayer }: Withholding): Phrase | null {
-  if (form === 'BP26' && !isForeign(taxpayer)) return text.noCountry;
-  if (form !== 'BP26' && !taxpayer.tin) return text.noTin;
-  return isForeign(taxpayer) && !taxpayer.passportNumber ? text.noPassport : null;
+function findingFor({ person }: Withholding, obstacle: Obstacle): Finding {
+  return { reason: refusalFor(obstacle).body.message, fixAt: remediesFor(obstacle, person.id)[0].path };
+}
+
+/** A treaty rate needs its certificate (PER-11/PJ/2025 Pasal 9(2)). */
+function missingAbroad({ country, tin, hasTreatyRate, domicileReceipt }: NonResident): Phrase | null {
+  if (country === INDONESIA) return text.noCountry;
+  if (!tin) return text.noForeignTin;
+  return hasTreatyRate && !domicileReceipt ? text.noDomicileReceipt : null;
+}
+
+function missingIdentity(paid: Withholding): Finding | null {
+  const { taxpayer, nonResident } = paid;
+  if (nonResident) {
+    const missing = missingAbroad(nonResident);
+    return missing && atProfile(paid, 'tax', missing);
+  }
+  if (!taxpayer.tin) return atProfile(paid, 'tax', text.noTin);
+  return isForeign(taxpayer) && !taxpayer.passportNumber ? atProfile(paid, 'personal', text.noPassport) : null;
 }
 
 function lastPeriodOf(paid: Withholding, year?: TaxYear): Finding | { records: XmlRecord[]; tax: Rupiah } {
   const { slip, earlier, obstacle } = year ?? {};
-  if (slip?.to !== paid.period) return { reason: obstacle?.().body.message ?? text.noLongerLast, fixAt: '/payroll' };
-  if ([...incomeLines, ...deductionLines].some((line) => slip.totals[line] < 0))
-    return { reason: text.negativeLine, fixAt: '/payroll' };
-  if (earlier && !earlier.slipNumber)
-    return {
-      reason: text.noEarlierNumber,
-      fixAt: `/payroll-setup/opening/${paid.person.id}?year=${yearOf(paid.period)}`,
-    };
+  const { period, person } = paid;
+  if (year?.heading.to !== period) return { reason: text.noLongerLast, fixAt: correctionRunPath(period, person.id) };
+  if (obstacle) return findingFor(paid, obstacle);
+  if (!slip || [...incomeLines, ...deductionLines].some((line) => slip.totals[line] < 0))
+    return { reason: text.negativeLine, fixAt: correctionRunPath(period, person.id) };
+  if (earlier && !earlier.slipNumber) return { reason: text.noEarlierNumber, fixAt: openingPath(period, person.id) };
   return { records: [annualRecord(paid, slip, earlier?.slipNumber ?? null)], tax: slip.totals.lastPeriodTax };
 }
 
@@ -86,24 +109,25 @@ function isSalaryPastExit({ form, period, person: { endDate } }: Withholding): b
 function review(paid: Withholding, year: TaxYear | undefined, law: Law): Reviewed {
   if (isSalaryPastExit(paid))
     return { paid, records: [], tax: 0, finding: { reason: text.pastExit, fixAt: '/payroll' } };
-  const missing = missingIdentity(paid);
-  if (missing) return { paid, records: null, tax: 0, finding: atProfile(paid, missing) };
+  const missing = paid.obstacle ? findingFor(paid, paid.obstacle) : missingIdentity(paid);
+  if (missing) return { paid, records: null, tax: 0, finding: missing };
   const imported = paid.form === 'BPA1' ? lastPeriodOf(paid, year) : monthOfPay(paid, paid.form, law);
   if ('reason' in imported) return { paid, records: null, tax: 0, finding: imported };
   if (imported.tax === paid.tax) return { paid, ...imported };
-  return { paid, ...imported, finding: atProfile(paid, text.differs(imported.tax, paid.tax)) };
+  return { paid, ...imported, finding: atProfile(paid, 'tax', text.differs(imported.tax, paid.tax)) };
 }
 
-/** A last period never has a BPMP, even if it was taxed before the exit was known or its salary is still to come. */
+/** A last period never has a BPMP, even if it was taxed before it was known to be the last or its salary is still to come. */
 function withFormDue(paid: Withholding): Withholding {
   const { form, period, recipient, person } = paid;
-  const exitPeriod = person.endDate && periodOf(person.endDate);
-  return form === 'BPMP' && isLastPeriod(period, { ...recipient, exitPeriod }) ? { ...paid, form: 'BPA1' } : paid;
+  const now = Object.assign(yearEndsOf(person, yearOf(period)), { treatment: recipient.treatment });
+  return form === 'BPMP' && isLastPeriod(period, now) ? { ...paid, form: 'BPA1' } : paid;
 }
 
 /** Everything that the month must report, each with its records and whatever is wrong with it. */
-export async function reviewMonth(scope: Scope, period: Period): Promise<Reviewed[]> {
-  const all = (await readWithholdings(scope, period)).map(withFormDue);
+export async function reviewMonth(scope: Scope, period: Period, employeeIds?: readonly string[]): Promise<Reviewed[]> {
+  if (employeeIds?.length === 0) return [];
+  const all = (await readWithholdings(scope, period, employeeIds)).map(withFormDue);
   const withholdings = all.filter(({ form, gross, tax }) => form === 'BPA1' || gross > 0 || tax !== 0);
   const endingYear = withholdings.filter(({ form }) => form === 'BPA1').map(({ person }) => person.id);
   const years = indexBy(await readTaxYears(scope, yearOf(period), endingYear), ({ person }) => person.id);

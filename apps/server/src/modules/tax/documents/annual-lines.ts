@@ -1,6 +1,7 @@
 import { groupDigits } from '@cloud-hr/rules/money';
 import type { SlipLines } from '@cloud-hr/rules/tax';
 import type { Content, TableCell } from 'pdfmake/interfaces';
+import { oneLine } from './parts';
 
 /** Lines 1 to 23, in order and in the form's own words. */
 const labels: Record<keyof SlipLines, string> = {
@@ -39,7 +40,7 @@ export function annualLines(lines: SlipLines): Content {
     const bold = totals.includes(line);
     return [
       { text: String(n + 1), bold },
-      { text: label, bold },
+      { ...oneLine(label), bold },
       { text: bracketed(lines[line as keyof SlipLines]), bold, style: 'amount' },
     ];
   });

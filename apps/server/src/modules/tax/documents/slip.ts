@@ -1,16 +1,36 @@
-import { sexLabels } from '@cloud-hr/contract/employees';
 import { slipFormNames } from '@cloud-hr/contract/tax';
 import { formatRate } from '@cloud-hr/rules/money';
 import { taxObjectLabels } from '@cloud-hr/rules/tax';
-import { formatPtkp } from '@cloud-hr/rules/taxpayer';
-import { formatDate, formatPeriod } from '@cloud-hr/rules/time';
+import type { Phrase } from '@cloud-hr/rules/text';
+import { formatPeriod } from '@cloud-hr/rules/time';
 import type { Content } from 'pdfmake/interfaces';
 import type { PdfDocument } from '#platform/pdf';
 import type { IssuedSlip, MonthlySlip, SlipContent } from '../tables';
 import { annualLines, bracketed } from './annual-lines';
-import { factList, numbered, section, type Fact } from './parts';
+import { recipient, signatory } from './parties';
+import { factList, oneLine, section, wideFacts, type Fact } from './parts';
+import { text } from './text';
 
-// The slips are the tax office's forms, so they are in Indonesian for every reader.
+interface PrintedSlip extends Pick<
+  IssuedSlip,
+  'content' | 'year' | 'number' | 'correction' | 'cancelReason' | 'issuedOn'
+> {
+  isPreview?: boolean;
+}
+
+type Say = (phrase: Phrase) => string;
+
+const titles = {
+  BPA1: [
+    'BUKTI PEMOTONGAN PAJAK PENGHASILAN PASAL 21',
+    'Bagi pegawai tetap atau pensiunan yang menerima uang terkait pensiun secara berkala',
+  ],
+  BP21: [
+    'BUKTI PEMOTONGAN PAJAK PENGHASILAN PASAL 21',
+    'Selain pegawai tetap dan pensiunan, serta yang bersifat final',
+  ],
+  BP26: ['ARTICLE 26 INCOME TAX WITHHOLDING SLIP', 'Bukti pemotongan PPh Pasal 26 bagi wajib pajak luar negeri'],
+} as const;
 
 const coverageNames = {
   FullYear: 'Setahun penuh',
@@ -20,72 +40,63 @@ const coverageNames = {
 
 const occasions = { final: 'Akhir tahun atau berhenti bekerja', notFinal: 'Pindah ke perusahaan lain dalam grup' };
 
-function heading({ content, number, version }: IssuedSlip): Content {
+function stampOf({ isPreview, cancelReason }: PrintedSlip, t: Say): string | undefined {
+  if (isPreview) return t(text.preview);
+  return cancelReason ? t(text.cancelled) : undefined;
+}
+
+const statusOf = (slip: PrintedSlip, t: Say) =>
+  stampOf(slip, t) ?? (slip.correction > 0 ? t(text.corrected(slip.correction)) : 'NORMAL');
+
+function heading(slip: PrintedSlip, t: Say): Content {
+  const { content, number, cancelReason } = slip;
   const { form, from, to } = content;
-  const title = `BUKTI PEMOTONGAN PAJAK PENGHASILAN PASAL ${form === 'BP26' ? 26 : 21}`;
-  const subtitles = {
-    BPA1: 'Bagi pegawai tetap atau pensiunan yang menerima uang terkait pensiun secara berkala',
-    BP21: 'Selain pegawai tetap dan pensiunan, serta yang bersifat final',
-    BP26: 'Bagi wajib pajak luar negeri',
-  };
-  const facts: Fact[] = [
-    ['Nomor', number ?? 'Diberikan oleh Coretax'],
-    ['Masa penghasilan', [...new Set([from, to])].map((period) => formatPeriod(period).id).join(' s.d. ')],
-    ['Sifat', form !== 'BPA1' && content.finalTax ? 'FINAL' : 'TIDAK FINAL'],
-    ['Status', version === 0 ? 'NORMAL' : `PEMBETULAN KE-${version}`],
-  ];
+  const [title, subtitle] = titles[form];
   return [
     {
-      margin: [0, 0, 0, 8],
+      margin: [0, 0, 0, 6],
       columns: [
         {
           stack: [
-            { text: title, bold: true, fontSize: 11 },
-            { text: subtitles[form], style: 'muted' },
+            { ...oneLine(title), bold: true, fontSize: 11 },
+            { ...oneLine(subtitle), style: 'muted' },
           ],
         },
-        { text: slipFormNames[form], style: 'title', alignment: 'right', width: 140 },
+        { ...oneLine(slipFormNames[form]), style: 'title', alignment: 'right', width: 140 },
       ],
     },
-    factList(facts),
+    factList([
+      [t(text.number), number ?? t(text.fromCoretax)],
+      [t(text.period), [...new Set([from, to])].map((period) => t(formatPeriod(period))).join(' s.d. ')],
+      [t(text.nature), form !== 'BPA1' && content.finalTax ? 'FINAL' : 'TIDAK FINAL'],
+      [t(text.status), statusOf(slip, t)],
+    ]),
+    cancelReason ? wideFacts([[t(text.cancelReason), cancelReason]]) : [],
   ];
 }
 
-function recipient({ taxpayer, ptkpStatus }: SlipContent): Content {
-  return numbered([
-    ['NIK/NPWP', taxpayer.tin],
-    ['Nama', taxpayer.name],
-    ['Alamat', taxpayer.address],
-    ['Jenis kelamin', taxpayer.sex && sexLabels[taxpayer.sex].id],
-    ['Status PTKP', formatPtkp(ptkpStatus)],
-    ['Jabatan', taxpayer.position],
-    ['Pegawai asing', taxpayer.nationality === 'IDN' ? 'Tidak' : 'Ya'],
-    ['Nomor paspor', taxpayer.passportNumber],
-    ['Kode negara', taxpayer.nationality],
-    ['Pemberi kerja lain', null],
-  ]);
-}
-
-function monthlyLine({ totals, deemed, rate }: MonthlySlip): Content {
-  const headings = [
-    'Penghasilan bruto (Rp)',
-    'Dasar pengenaan pajak',
-    'Tarif (lapisan tertinggi)',
-    'PPh dipotong (Rp)',
-  ];
-  const figures = [bracketed(totals.gross), formatRate(deemed).id, formatRate(rate).id, bracketed(totals.tax)];
+function monthlyLine({ totals, deemed, rate }: MonthlySlip, t: Say): Content {
+  const figures = [bracketed(totals.gross), t(formatRate(deemed)), t(formatRate(rate)), bracketed(totals.tax)];
   const body = [
-    headings.map((text) => ({ text, style: ['muted', 'amount'] })),
-    figures.map((text) => ({ text, style: 'amount', bold: true, fontSize: 11 })),
+    [text.gross, text.deemed, text.rate, text.tax].map((label) => ({
+      ...oneLine(t(label)),
+      style: ['muted', 'amount'],
+    })),
+    figures.map((figure) => ({ text: figure, style: 'amount', bold: true, fontSize: 11 })),
   ];
   return { layout: 'ruled', margin: [0, 6], table: { widths: ['*', '*', '*', '*'], body } };
 }
 
-function income(content: SlipContent): Content {
-  const { objectCode, hasDtp } = content;
-  const object: Fact = ['Objek pajak', `${objectCode} ${taxObjectLabels[objectCode].id}`];
-  const facility: Fact = ['Fasilitas', hasDtp ? 'PPh ditanggung pemerintah (DTP)' : 'Tanpa fasilitas'];
-  if (content.form !== 'BPA1') return [factList([object, facility]), monthlyLine(content)];
+function facilityOf({ hasDtp, nonResident }: SlipContent, t: Say): string {
+  if (nonResident?.hasTreatyRate) return `Tax treaty, by certificate of domicile ${nonResident.domicileReceipt ?? ''}`;
+  return t(hasDtp ? text.dtp : text.noFacility);
+}
+
+function income(content: SlipContent, t: Say): Content {
+  const { objectCode } = content;
+  const object: Fact = [t(text.object), `${objectCode} ${t(taxObjectLabels[objectCode])}`];
+  const facility: Fact = [t(text.facility), facilityOf(content, t)];
+  if (content.form !== 'BPA1') return [wideFacts([object, facility]), monthlyLine(content, t)];
   return [
     factList([
       object,
@@ -97,36 +108,36 @@ function income(content: SlipContent): Content {
   ];
 }
 
-function fileNameOf({ content, year, version }: IssuedSlip): string {
-  const { form, from, objectCode, taxpayer } = content;
-  const what = form === 'BPA1' ? `1721-A1 ${year}` : `${form} ${from} ${objectCode}`;
-  const name = `${what} ${taxpayer.number} ${taxpayer.name.slice(0, 60)}${version ? ` pembetulan ${version}` : ''}`;
-  return name.replace(/[\\/:*?"<>|]/g, '_');
+function editionOf({ isPreview, cancelReason, correction }: PrintedSlip): string {
+  if (isPreview) return ' pratinjau';
+  if (cancelReason) return ' pembatalan';
+  return correction > 0 ? ` pembetulan ${correction}` : '';
 }
 
-export function slipDocument(slip: IssuedSlip): PdfDocument {
+function fileNameOf(slip: PrintedSlip): string {
+  const { form, from, objectCode, taxpayer } = slip.content;
+  const what = form === 'BPA1' ? `1721-A1 ${slip.year}` : `${form} ${from} ${objectCode}`;
+  return `${what} ${taxpayer.number} ${taxpayer.name.slice(0, 60)}${editionOf(slip)}`.replace(/[\\/:*?"<>|]/g, '_');
+}
+
+export function slipDocument(slip: PrintedSlip): PdfDocument {
   const { content, issuedOn } = slip;
-  const { withholder } = content;
+  const t: Say = (phrase) => (content.form === 'BP26' ? phrase.en : phrase.id);
   return {
     title: fileNameOf(slip),
-    footer: 'Salinan untuk informasi. Bukti pemotongan yang sah dibuat dan ditandatangani di Coretax DJP.',
+    footer: t(text.copy),
+    stamp: stampOf(slip, t),
     content: [
       {
         fontSize: 8,
         stack: [
-          heading(slip),
-          section('A. IDENTITAS PENERIMA PENGHASILAN'),
+          heading(slip, t),
+          section(t(text.recipient)),
           recipient(content),
-          section('B. RINCIAN PENGHASILAN DAN PENGHITUNGAN PAJAK'),
-          income(content),
-          section('C. IDENTITAS PEMOTONG'),
-          numbered([
-            ['NPWP', withholder.npwp],
-            ['NITKU', withholder.nitku],
-            ['Nama', withholder.name],
-            ['Tanggal', formatDate(issuedOn).id],
-            ['Penanda tangan', withholder.signerName],
-          ]),
+          section(t(text.income)),
+          income(content, t),
+          section(t(text.withholder)),
+          signatory(content.withholder, issuedOn, t),
         ],
       },
     ],

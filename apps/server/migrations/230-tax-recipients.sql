@@ -1,0 +1,24 @@
+alter table employees
+  -- The treatments before tax_treatment, in order, each with its last month.
+  add earlier_treatments jsonb not null default '[]',
+  add has_second_employer boolean not null default false,
+  add foreign_tin text,
+  add tax_country text,
+  add kitas_number text,
+  add domicile_receipt text;
+
+-- A change of treatment had no date until now, but the locked payslips show when it took effect.
+with months as (
+  select distinct on (employee_id, period) employee_id, period, recipient ->> 'treatment' as treatment
+  from locked_payslips order by employee_id, period, lock_order desc
+), followed as (
+  select months.*, lead(treatment, 1, tax_treatment) over (partition by employee_id order by period) as next
+  from months join employees on employees.id = employee_id
+), histories as (
+  select employee_id, jsonb_agg(jsonb_build_object('treatment', treatment, 'until', period) order by period) as earlier
+  from followed where treatment <> next group by employee_id
+)
+update employees set earlier_treatments = earlier from histories where id = employee_id;
+
+-- It served only to find those dates.
+drop index payslips_employee_id_idx1;

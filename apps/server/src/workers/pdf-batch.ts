@@ -1,0 +1,1 @@
+export { drawPdfs as default } from '../platform/pdf/draw';
