@@ -57,12 +57,22 @@ export const dueListHandlers = implement(tax, {
     const isFound = sql<boolean>`${containsWords('searchText', search)} and status = coalesce(${status ?? null}, status)`;
     const sumFound = (figure: string) => sql<number>`coalesce(sum(${sql.ref(figure)}) filter (where ${isFound}), 0)`;
     const groups = await standings
-      .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
+      .select(({ fn }) => [
+        'status',
+        fn.countAll<number>().as('count'),
+        fn.countAll<number>().filterWhere(isFound).as('found'),
+      ])
       .select([sumFound('gross').as('gross'), sumFound('tax').as('tax')])
       .groupBy('status')
       .execute();
-    const found = standings.select(['employeeId', 'kind']).where(isFound);
-    const page = await findPage(found.orderBy('searchText').orderBy('employeeId').orderBy('kind'), { limit, offset });
+    const found = standings
+      .select(['employeeId', 'kind'])
+      .where(isFound)
+      .orderBy('searchText')
+      .orderBy('employeeId')
+      .orderBy('kind');
+    const total = sumBy(groups, (group) => group.found);
+    const page = await findPage(found, { limit, offset }, { executeTakeFirstOrThrow: async () => ({ total }) });
     const shown = await readDueSlips(scope, set, employeeIdsOf(page.items));
     const byKey = indexBy(shown.map(showDue), ({ employee, objectCode }) => employee.id + objectCode);
     const counts = dueStatuses.map((one) => [one, groups.find((group) => group.status === one)?.count ?? 0]);

@@ -70,7 +70,14 @@ function monthlySlip(paid: Withholding, form: MonthlySlip['form']): MonthlySlip 
 }
 
 async function monthlyDrafts(scope: Scope, period: Period, employeeIds: Ids): Promise<Draft[]> {
-  return (await readWithholdings(scope, period, employeeIds)).flatMap((paid) => {
+  const concerned = await scope.db
+    .selectFrom('lockedPayslips')
+    .select('employeeId')
+    .where('period', '=', period)
+    .where(among('employeeId', employeeIds))
+    .where(sql<boolean>`(filing ->> 'form' in ('BP21', 'BP26') or severance_filing is not null)`)
+    .execute();
+  return (await readWithholdings(scope, period, employeeIdsOf(concerned))).flatMap((paid) => {
     const { person, form, objectCode, obstacle } = paid;
     if (form !== 'BP21' && form !== 'BP26') return [];
     const slip = monthlySlip(paid, form);
