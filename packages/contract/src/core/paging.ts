@@ -24,10 +24,26 @@ export interface Paging {
 export interface Page<Item> {
   items: Item[];
   total: number;
+  /** There are more than `total`. See `longPageOf`. */
+  totalIsCapped?: boolean;
   /** The `offset` of the next page, or null on the last. */
   nextOffset: number | null;
 }
 
 export function pageOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), total: z.int(), nextOffset: z.int().nullable() });
+}
+
+export const COUNTED_AHEAD = 10_000;
+
+/** For a log that grows for ever, which is counted only so far. */
+export function longPageOf<Item extends z.ZodType>(item: Item) {
+  return pageOf(item).extend({
+    totalIsCapped: z
+      .boolean()
+      .optional()
+      .meta({
+        description: `True when counting stopped ${COUNTED_AHEAD} past \`offset\`, so that there are more than \`total\`.`,
+      }),
+  });
 }

@@ -13,7 +13,7 @@ export const MINUTES_PER_DAY: Minutes = 1440;
 export const timeZones = ['WIB', 'WITA', 'WIT'] as const;
 export type TimeZone = (typeof timeZones)[number];
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 
 // Indonesia has no daylight saving.
 const utcOffsets: Record<TimeZone, Minutes> = { WIB: 420, WITA: 480, WIT: 540 };

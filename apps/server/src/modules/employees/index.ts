@@ -26,13 +26,14 @@ export {
   personColumns,
   ptkpStatusIn,
   withPeople,
+  worksInOrBelow,
 } from './people';
 export { removeEmployee } from './removal';
 export { copyDocuments, hireSuccessor, readPredecessor, type Predecessor } from './succession';
 export type { EmployeeRecord } from './tables';
 export { applyMovements } from './terms';
 export { dateTreatments } from './treatments';
-export { checkManages, checkVisible, managedBy, ownedBy, seesPersonal, visibleTo } from './visibility';
+export { checkManages, checkVisible, findVisibleIds, managedBy, ownedBy, seesPersonal, visibleTo } from './visibility';
 
 export const employeesModule = defineModule(
   employees,

@@ -3,6 +3,7 @@ import { employeeIdsOf, indexBy, unique } from '@cloud-hr/rules/lists';
 import type { PtkpStatus } from '@cloud-hr/rules/taxpayer';
 import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
+import { inOrBelowUnit } from '#modules/organization';
 import { findOne, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import type { EmployeeRecord } from './tables';
@@ -34,15 +35,25 @@ export function employedDuring({ from, to }: DateRange): RawBuilder<boolean> {
   return sql`(employees.join_date <= ${to} and coalesce(employees.end_date >= ${from}, true))`;
 }
 
+/** A condition on `employees`. `is true` keeps it a hashed set, which a join is not until the tables are analysed. */
+export function worksInOrBelow(orgUnitId: string, day: LocalDate): RawBuilder<boolean> {
+  return sql`(employees.id in (select employee_id from employee_terms where ${day} between valid_from and valid_to
+    and (position_id in (select id from positions where ${inOrBelowUnit('orgUnitId', orgUnitId)})) is true)) is true`;
+}
+
 /** The status on 1 January of a tax year, or the earliest one known for a year before that. */
 export function ptkpStatusIn(year: number): RawBuilder<PtkpStatus> {
   return sql`(select status from ptkp_statuses where employee_id = employees.id
     order by from_year > ${year}, abs(from_year - ${year}) limit 1)`;
 }
 
-export async function findPeople(scope: Scope, ids: readonly string[]): Promise<Map<string, Person>> {
+export async function findPeople(
+  scope: Scope,
+  ids: readonly string[],
+  day = scope.today,
+): Promise<Map<string, Person>> {
   if (ids.length === 0) return new Map();
-  const people = await employeesOn(scope, scope.today)
+  const people = await employeesOn(scope, day)
     .select(personColumns)
     .where(isAnyOf('employees.id', unique(ids)))
     .execute();
@@ -50,8 +61,12 @@ export async function findPeople(scope: Scope, ids: readonly string[]): Promise<
 }
 
 /** Adds to each row the `Person` that its `employeeId` names, in one query. */
-export async function withPeople<Row extends { employeeId: string }>(scope: Scope, rows: readonly Row[]) {
-  const people = await findPeople(scope, employeeIdsOf(rows));
+export async function withPeople<Row extends { employeeId: string }>(
+  scope: Scope,
+  rows: readonly Row[],
+  day = scope.today,
+) {
+  const people = await findPeople(scope, employeeIdsOf(rows), day);
   return rows.flatMap((row) => {
     const employee = people.get(row.employeeId);
     return employee ? [{ ...row, employee }] : [];

@@ -2,7 +2,7 @@ import { refusals, type Permission } from '@cloud-hr/contract/core';
 import { unique } from '@cloud-hr/rules/lists';
 import { sql, type RawBuilder } from 'kysely';
 import { can, type Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
+import { isAnyOf, listOf, type Chosen } from '#platform/database';
 
 /** Besides the employee: the permission that sees this of everyone, and whether a manager sees it of their people. */
 const aspects = {
@@ -41,6 +41,25 @@ export function visibleTo(scope: Scope, aspect: Aspect, column: string): RawBuil
   if (seesEveryone(scope, aspect)) return sql`true`;
   const own = aspect === 'payroll' ? ownedBy(scope, column) : sql`${sql.ref(column)} = ${scope.actor.employeeId}`;
   return sql`(${own} or ${managedBy(scope, aspect, column)})`;
+}
+
+/**
+ * `visibleTo` spelled out, for those who also meet any conditions on `employees`; null if that is everyone. A query on
+ * a large table takes these ids, so that it is planned for a team of ten or of thousands, whichever it is.
+ */
+export async function findVisibleIds(
+  scope: Scope,
+  aspect: Aspect,
+  conditions: (RawBuilder<boolean> | false)[] = [],
+): Promise<Chosen> {
+  const narrowing = conditions.filter((condition) => condition !== false);
+  if (narrowing.length === 0 && seesEveryone(scope, aspect)) return null;
+  const { ids } = await scope.db
+    .selectFrom('employees')
+    .select(listOf('id').as('ids'))
+    .where(({ and }) => and([visibleTo(scope, aspect, 'id'), ...narrowing]))
+    .executeTakeFirstOrThrow();
+  return ids;
 }
 
 /** For leaving the confidential fields out of a record that the actor may otherwise read. */

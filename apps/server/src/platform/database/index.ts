@@ -5,3 +5,4 @@ export * from './queries';
 export type { Snapshot } from './snapshot';
 export type * from './tables';
 export { afterRollback } from './transactions';
+export * from './wide-reads';
