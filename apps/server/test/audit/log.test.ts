@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { audit, inCompany, writeAudit } from '#pipeline';
 import { createCompany, setUpServer } from '../support';
+import { createKeyHolder } from '../support/keys';
 
 const server = setUpServer();
 
@@ -84,4 +86,27 @@ test('the log of a transfer does not tell an HR Admin that a loan went with it',
     (await reader.audit.list({ employeeId, topic: 'people' })).items.flatMap(({ changes }) => changes);
   const { field } = (await changesShownTo(admin)).find(({ from }) => from === 'Rp6.000.000');
   expect(await changesShownTo(hrAdmin)).not.toContainEqual(expect.objectContaining({ field }));
+});
+
+test('a long log is counted ten thousand ahead, and its clocks are found by their employee', async () => {
+  const { id, admin, hire } = await createCompany(server);
+  const [siti, budi] = [await hire({ fullName: 'Siti' }), await hire({ fullName: 'Budi' })];
+  const { total: changes } = await admin.audit.list();
+  const clocks = sql`
+    insert into audit_entries (at, actor_id, actor_name, operation, subject, employee_id, changes)
+    select ${server.clock.now()}::timestamptz + (2.5 - n) * interval '1 minute', id, 'Operator', 'attendance.clock',
+      to_jsonb(n::text), id, '[]'
+    from generate_series(1, 10003) n, cast(case when n in (2, 10003) then ${budi} else ${siti} end as uuid) id`;
+  await inCompany(server.services, id, ({ db }) => clocks.execute(db));
+  const subjectsOf = async (filters) => (await admin.audit.list(filters)).items.map(({ subject }) => subject);
+
+  expect(await admin.audit.list()).toMatchObject({ total: 10_000, totalIsCapped: true, nextOffset: 50 });
+  const { items, ...counts } = await admin.audit.list({ offset: 10_000 });
+  expect(counts).toEqual({ total: 10_003 + changes, nextOffset: null });
+  expect(items.at(-1).subject).toBe('10003');
+  expect(await subjectsOf({ search: 'budi' })).toEqual(['2', 'Budi', '10003']);
+  expect(await subjectsOf({ search: 'absen budi' })).toEqual(['2', '10003']);
+  expect(await subjectsOf({ employeeId: siti, limit: 3 })).toEqual(['1', 'Siti', '3']);
+  expect(await subjectsOf({ employeeId: siti, topic: 'people' })).toEqual(['Siti']);
+  expect((await (await createKeyHolder(admin, ['audit.read'])).audit.list({ topic: 'attendance' })).total).toBe(0);
 });

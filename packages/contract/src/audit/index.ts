@@ -1,6 +1,6 @@
 import type { Phrase } from '@cloud-hr/rules/text';
 import { z } from 'zod';
-import { area, field, operation, pageOf, paging, shown } from '../core';
+import { area, field, longPageOf, operation, paging, shown } from '../core';
 
 const auditTopics = ['company', 'people', 'calendar', 'attendance', 'requests', 'pay', 'talent', 'data'] as const;
 export type AuditTopic = (typeof auditTopics)[number];
@@ -50,6 +50,6 @@ export const audit = area('audit', {
       to: field.date.optional(),
       ...paging,
     }),
-    output: pageOf(AuditEntry),
+    output: longPageOf(AuditEntry),
   }),
 });
