@@ -47,6 +47,14 @@ test("a gap suggests a program and counts in the team's map, while someone never
   expect(await competenciesOf(employee)).toMatchObject([{ actual: 2, suggestions: [{ name: 'K3 Dasar' }] }]);
   expect(await manager.development.summarizeGaps()).toMatchObject([{ below: 1, met: 0, unassessed: 0 }]);
   expect(await admin.development.summarizeGaps()).toMatchObject([{ below: 1, met: 0, unassessed: 1 }]);
+
+  const { id: welding } = await admin.development.createCompetency({ name: 'Las', levelDescriptions });
+  for (const competencyId of [safety, welding])
+    await manager.development.setPersonalTarget({ employeeId: employee.id, competencyId, personalTarget: 2 });
+  expect(await admin.development.summarizeGaps()).toMatchObject([
+    { id: safety, below: 0, met: 1, unassessed: 1 },
+    { id: welding, below: 0, met: 0, unassessed: 1 },
+  ]);
 });
 
 test('a competency with history is archived, not deleted, and keeps the levels that are in use', async () => {

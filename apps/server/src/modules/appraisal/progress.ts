@@ -1,9 +1,10 @@
 import { appraisal } from '@cloud-hr/contract/appraisal';
 import { distributionOf } from '@cloud-hr/rules/appraisal';
-import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { sumBy } from '@cloud-hr/rules/lists';
+import type { LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { employeesOn } from '#modules/employees';
 import { findOne, implement, type Scope } from '#pipeline';
+import { inOnePass } from '#platform/database';
 import { hasLeft, lacksRater, scoreShown } from './results';
 
 /** A draft that someone can and should still fill in. */
@@ -30,35 +31,37 @@ const cyclesOf = ({ db }: Scope) =>
     )
     .selectAll();
 
+function scoresByUnit(scope: Scope, cycleId: string, day: LocalDate) {
+  const units = scope.db
+    .selectFrom('appraisals')
+    .innerJoin('employeeTerms as terms', 'terms.employeeId', 'appraisals.employeeId')
+    .innerJoin('positions', 'positions.id', 'positionId')
+    .innerJoin('orgUnits', 'orgUnits.id', 'orgUnitId')
+    .select([
+      'orgUnits.id',
+      'orgUnits.name',
+      sql<(number | null)[]>`json_agg(${scoreShown(scope)})`.as('scores'),
+      sql<number>`count(*) filter (where ${lacksRater(scope)})`.as('withoutRater'),
+    ])
+    .where(({ and }) => and({ cycleId, kind: 'manager' }))
+    .where('validFrom', '<=', day)
+    .where('validTo', '>=', day)
+    .groupBy(['orgUnits.id', 'orgUnits.name'])
+    .orderBy('orgUnits.name');
+  return inOnePass(scope.db, units);
+}
+
 export const progressHandlers = implement(appraisal, {
   listCycles: (scope) => cyclesOf(scope).orderBy('closedOn', 'desc').orderBy('dueDate', 'desc').execute(),
 
   async getCycle(scope, { id }) {
     const cycle = await findOne(cyclesOf(scope).where('id', '=', id));
-    const appraisals = await scope.db
-      .selectFrom('appraisals')
-      .select(['employeeId', scoreShown(scope).as('score'), lacksRater(scope).as('lacksRater')])
-      .where('cycleId', '=', id)
-      .where('kind', '=', 'manager')
-      .execute();
-    const scores = new Map(appraisals.map(({ employeeId, score }) => [employeeId, score]));
-    const staff = await employeesOn(scope, cycle.closedOn ?? scope.today)
-      .select(['employees.id as employeeId', 'orgUnits.id', 'orgUnits.name'])
-      .orderBy('orgUnits.name')
-      .execute();
-    const units = indexBy(staff, (unit) => unit.id);
-    const members = groupBy(
-      staff.filter(({ employeeId }) => scores.has(employeeId)),
-      (unit) => unit.id,
-    );
+    const units = await scoresByUnit(scope, id, cycle.closedOn ?? scope.today);
     return {
       ...cycle,
-      withoutRater: appraisals.filter((one) => one.lacksRater).length,
-      distribution: distributionOf([...scores.values()]),
-      units: [...units.values()].flatMap((unit) => {
-        const own = members.get(unit.id)?.map(({ employeeId }) => scores.get(employeeId) ?? null);
-        return own ? [{ ...unit, people: own.length, ...distributionOf(own) }] : [];
-      }),
+      withoutRater: sumBy(units, ({ withoutRater }) => withoutRater),
+      distribution: distributionOf(units.flatMap(({ scores }) => scores)),
+      units: units.map((unit) => ({ ...unit, people: unit.scores.length, ...distributionOf(unit.scores) })),
     };
   },
 

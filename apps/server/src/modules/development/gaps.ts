@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import { checkVisible, employedDuring, employeesOn, managedBy, personColumns } from '#modules/employees';
 import { inOrBelowUnit } from '#modules/organization';
 import { findPage, implement, type Scope } from '#pipeline';
-import { containsWords } from '#platform/database';
-import { levelsOf } from './levels';
+import { containsWords, inOnePass } from '#platform/database';
+import { countsAgainstTargets, levelsOf } from './levels';
 import { findPerson } from './people';
 import { programsOf } from './programs';
 
@@ -64,19 +64,13 @@ export const gapHandlers = implement(development, {
   },
 
   async summarizeGaps(scope, { orgUnitId }) {
-    const team = await teamOf(scope, orgUnitId).select('employees.id').execute();
-    return levelsOf(scope, idsOf(team))
-      .select([
-        'id',
-        'name',
-        sql<number>`count(*) filter (where actual >= target)`.as('met'),
-        sql<number>`count(*) filter (where actual < target)`.as('below'),
-        sql<number>`count(*) filter (where actual is null)`.as('unassessed'),
-      ])
-      .where('target', 'is not', null)
-      .groupBy(['id', 'name'])
-      .orderBy('below', 'desc')
-      .orderBy('name')
-      .execute();
+    const counts = await inOnePass(
+      scope.db,
+      countsAgainstTargets(teamOf(scope, orgUnitId).select(['employees.id as employeeId', 'positionId'])),
+    );
+    return counts.map(({ targeted, ...competency }) => ({
+      ...competency,
+      unassessed: targeted - competency.met - competency.below,
+    }));
   },
 });

@@ -1,7 +1,7 @@
 import { development, levelLabels, type LevelSource } from '@cloud-hr/contract/development';
 import { indexBy } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { auditEmployee } from '#modules/employees';
 import { changesBetween, implement, type Scope } from '#pipeline';
 import { insertMany, isAnyOf, type NewRow } from '#platform/database';
@@ -17,11 +17,14 @@ interface Levels {
   actual: number | null;
 }
 
+const targetOf = (personal: RawBuilder<unknown>, ofPosition: RawBuilder<unknown>) =>
+  sql`coalesce(${personal}, ${ofPosition})`;
+
 /** Each competency in which these employees have a target or a level today. */
 export function levelsOf({ db, today }: Scope, employeeIds: readonly string[]) {
   const levels = sql<Levels>`(
     select employee_id, competency_id, max(position_target) as position_target, max(personal_target) as personal_target,
-      coalesce(max(personal_target), max(position_target)) as target, max(actual) as actual
+      ${targetOf(sql`max(personal_target)`, sql`max(position_target)`)} as target, max(actual) as actual
     from (
       select employee_id, competency_id, target as position_target, null as personal_target, null as actual
       from employee_terms join position_targets using (position_id)
@@ -35,6 +38,28 @@ export function levelsOf({ db, today }: Scope, employeeIds: readonly string[]) {
     .selectFrom(levels.as('held'))
     .innerJoin('competencies', 'competencies.id', 'held.competencyId')
     .where('archived', '=', false);
+}
+
+/** For each competency, how many of a team have a target in it and how they stand. The widest gap comes first. */
+export function countsAgainstTargets(team: Expression<{ employeeId: string; positionId: string }>) {
+  const target = targetOf(sql`personal_target`, sql`target`);
+  return sql<{ id: string; name: string; targeted: number; met: number; below: number }>`
+    with team as ${team}
+    select id, name, sum(targeted) as targeted, sum(met) as met, sum(below) as below
+    from (
+      select competency_id, people, 0, 0
+      from (select position_id, count(*) as people from team group by position_id) held
+      join position_targets using (position_id)
+      union all
+      select competency_id, count(personal_target) filter (where target is null),
+        count(*) filter (where actual >= ${target}), count(*) filter (where actual < ${target})
+      from employee_competencies join team using (employee_id) left join position_targets using (position_id, competency_id)
+      group by competency_id
+    ) counts (id, targeted, met, below)
+    join competencies using (id)
+    where not archived
+    group by id, name having sum(targeted) > 0
+    order by below desc, name`;
 }
 
 /** Makes these the employee's actual levels, and adds each to its history. */

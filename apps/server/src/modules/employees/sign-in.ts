@@ -1,20 +1,22 @@
 import { employeeLabels, employees, signInRefusals, type InvitationObstacle } from '@cloud-hr/contract/employees';
 import { groupBy, indexBy } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { isEmail } from '#modules/auth';
 import { checkHrAdminRemains, dropMember, invite, relinkMember } from '#modules/companies';
 import { audit, changesBetween, implement, pageFrom, type Scope } from '#pipeline';
+import { isAnyOf } from '#platform/database';
 import { inComingEmployment, type Leaving } from './coming-transfer';
 import { profilesEdited } from './events';
 import { employedDuring, lockEmployee } from './people';
 import type { EmployeeRecord } from './tables';
 import { checkVisible } from './visibility';
 
-type Contact = Pick<EmployeeRecord, 'id' | 'fullName' | 'email' | 'phone'>;
+type Invitee = Pick<EmployeeRecord, 'id' | 'fullName'>;
 
 const canReach = ({ services }: Scope, address: string) => isEmail(address) || services.sms !== null;
 
-const invitationTo = (address: string, { id, fullName }: Contact) => ({
+const invitationTo = (address: string, { id, fullName }: Invitee) => ({
   address,
   name: fullName,
   employeeId: id,
@@ -28,49 +30,58 @@ export async function signInAddressOf(scope: Scope, employeeId: string): Promise
   return (await signIns(scope).where('employeeId', '=', employeeId).executeTakeFirst())?.address ?? null;
 }
 
-export async function inviteNewEmployee(scope: Scope, employee: Contact): Promise<void> {
+export async function inviteNewEmployee(
+  scope: Scope,
+  employee: Invitee & Pick<EmployeeRecord, 'email' | 'phone'>,
+): Promise<void> {
   const address = employee.email ?? employee.phone;
   if (address && canReach(scope, address)) await invite(scope, [invitationTo(address, employee)]);
 }
 
-/** Every current employee, with the address that an invitation would go to and whatever stands in its way. */
-async function findInvitees(scope: Scope) {
-  const held = await signIns(scope).where('employeeId', 'is not', null).execute();
-  const [byEmployee, byAddress] = [
-    indexBy(held, ({ employeeId }) => employeeId),
-    indexBy(held, ({ address }) => address),
-  ];
-  const current = await scope.db
+const currentEmployees = ({ db, today }: Scope) =>
+  db
     .selectFrom('employees')
-    .select(['id', 'fullName', 'email', 'phone', 'endDate', 'leavingReason'])
-    .where(employedDuring({ from: scope.today, to: FOREVER }))
-    .orderBy('searchText')
-    .execute();
-  const wanting = groupBy(
-    current.filter(({ id }) => !byEmployee.has(id)),
-    ({ email, phone }) => email ?? phone,
-  );
+    .select(['employees.id', 'fullName', 'endDate', 'leavingReason'])
+    .where(employedDuring({ from: today, to: FOREVER }));
 
-  function obstacleTo(address: string | null): InvitationObstacle | null {
+/** Each with the address that an invitation would go to, and whatever stands in its way. */
+async function findUninvited(scope: Scope) {
+  const held = signIns(scope).where('employeeId', 'is not', null).clearSelect().select('address');
+  const uninvited = await currentEmployees(scope)
+    .select([
+      sql<string | null>`coalesce(email, phone)`.as('address'),
+      sql<boolean | null>`coalesce(email, phone) in ${held}`.as('isHeld'),
+    ])
+    .where(sql<boolean>`id not in (select employee_id from memberships where employee_id is not null)`)
+    .orderBy('searchText')
+    .orderBy('id')
+    .execute();
+  const wanting = groupBy(uninvited, ({ address }) => address);
+
+  function obstacleTo({ address, isHeld }: (typeof uninvited)[number]): InvitationObstacle | null {
     if (!address) return 'noAddress';
-    if (byAddress.has(address) || wanting.get(address)?.length !== 1) return 'addressTaken';
+    if (isHeld || wanting.get(address)?.length !== 1) return 'addressTaken';
     return canReach(scope, address) ? null : 'noSms';
   }
-
-  return current.map((employee) => {
-    const signIn = byEmployee.get(employee.id);
-    const address = signIn?.address ?? employee.email ?? employee.phone;
-    return { ...employee, address, isInvited: Boolean(signIn), obstacle: signIn ? null : obstacleTo(address) };
-  });
+  return { uninvited, obstacleTo };
 }
 
-function auditAddress(scope: Scope, { id, fullName }: Contact, before: string | null, address: string): void {
+/** The address is null for anyone who has no sign-in. */
+function findInvited(scope: Scope, employeeIds: readonly string[]) {
+  const address = signIns(scope)
+    .clearSelect()
+    .select('address')
+    .where(sql<boolean>`employee_id = employees.id`);
+  return currentEmployees(scope).select(address.as('address')).where(isAnyOf('id', employeeIds)).execute();
+}
+
+function auditAddress(scope: Scope, { id, fullName }: Invitee, before: string | null, address: string): void {
   const changes = changesBetween({ address: before }, { address }, { address: employeeLabels.signInAddress });
   audit(scope, { subject: fullName, employeeId: id, changes });
 }
 
 /** A mistyped address must not keep the employment that is coming. An address that the new company chose stays. */
-function forwardAddress(scope: Scope, employee: Contact & Leaving, before: string | null, address: string) {
+function forwardAddress(scope: Scope, employee: Invitee & Leaving, before: string | null, address: string) {
   return inComingEmployment(scope, employee, async (there, id) => {
     if ((await signInAddressOf(there, id)) !== before) return;
     await relinkMember(there, id, null);
@@ -83,9 +94,10 @@ function forwardAddress(scope: Scope, employee: Contact & Leaving, before: strin
 /** Invites those named, or else all who are not yet invited. Whoever cannot be reached is skipped, not refused. */
 async function inviteEmployees(scope: Scope, employeeIds?: readonly string[]) {
   const named = employeeIds && new Set(employeeIds);
-  const chosen = (await findInvitees(scope)).filter(({ id, isInvited }) => named?.has(id) ?? !isInvited);
-  const invitations = chosen.flatMap(({ address, obstacle, ...employee }) =>
-    address && !obstacle ? [invitationTo(address, employee)] : [],
+  const { uninvited, obstacleTo } = await findUninvited(scope);
+  const newcomers = uninvited.filter((employee) => (named?.has(employee.id) ?? true) && !obstacleTo(employee));
+  const invitations = [...newcomers, ...(await findInvited(scope, employeeIds ?? []))].flatMap((employee) =>
+    employee.address ? [invitationTo(employee.address, employee)] : [],
   );
   await invite(scope, invitations);
   for (const { name, employeeId, address } of invitations)
@@ -94,9 +106,8 @@ async function inviteEmployees(scope: Scope, employeeIds?: readonly string[]) {
       employeeId,
       changes: [{ field: employeeLabels.signInAddress, from: null, to: address }],
     });
-  for (const { address, obstacle, isInvited, ...employee } of chosen)
-    if (address && !obstacle && !isInvited) await forwardAddress(scope, employee, null, address);
-  return { invited: invitations.length, skipped: (named?.size ?? chosen.length) - invitations.length };
+  for (const { address, ...employee } of newcomers) if (address) await forwardAddress(scope, employee, null, address);
+  return { invited: invitations.length, skipped: (named?.size ?? uninvited.length) - invitations.length };
 }
 
 /** An address that was mistyped for the sign-in was mistyped among the contact details too. */
@@ -113,9 +124,10 @@ async function correctContact(scope: Scope, employee: EmployeeRecord, wrong: str
 
 export const signInHandlers = implement(employees, {
   async listUninvited(scope, paging) {
-    const all = (await findInvitees(scope)).filter(({ isInvited }) => !isInvited);
-    const page = pageFrom(all, paging);
-    return { ...page, ready: all.filter(({ obstacle }) => !obstacle).length };
+    const { uninvited, obstacleTo } = await findUninvited(scope);
+    const page = pageFrom(uninvited, paging);
+    const items = page.items.map((employee) => ({ ...employee, obstacle: obstacleTo(employee) }));
+    return { ...page, items, ready: uninvited.filter((employee) => !obstacleTo(employee)).length };
   },
 
   async invite(scope, { employeeIds }) {
