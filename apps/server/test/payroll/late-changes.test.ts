@@ -209,6 +209,7 @@ const unwatched = {
   comparedByDigest: ['law_rows', 'minimum_wages', 'work_locations', 'holiday_changes', 'cuti_bersama_choices'],
   undatedSoFromNowOn: ['payroll_settings', 'pay_components', 'leave_types', 'positions', 'org_units'],
   neverBackdated: ['past_org_units', 'past_positions'],
+  summedFromWatched: ['clock_months'],
   detailOfRequest: ['leave_requests', 'overtime_requests'],
   keepOwnAccount: ['loans', 'loan_entries', 'trips', 'claims'],
   settledWithTheYear: ['ptkp_statuses', 'opening_months', 'earlier_employers'],

@@ -1,4 +1,9 @@
+import { countLeaveDays } from '@cloud-hr/rules/leave';
+import { sumBy } from '@cloud-hr/rules/lists';
+import fc from 'fast-check';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { inCompany } from '#pipeline';
 import { lockRun } from '../payroll/support';
 import { approve, createTeam } from '../requests/support';
 import { createCompany, expectRefusal, setUpServer } from '../support';
@@ -64,4 +69,47 @@ test('each past day counts who came, who was on leave and who was absent', async
     { date: '2026-11-03', attended: 0, onLeave: 1, absent: 1 },
     { date: '2026-11-04', attended: 0, onLeave: 0, absent: 0 },
   ]);
+});
+
+test("each month's leave and overtime follow any changes to the requests, made at once", async () => {
+  const { company, admin, employee, askLeave } = await createTeam(server);
+  const overtimeOn = (date) => employee.overtime.request({ date, start: '17:00', end: '18:30', reason: 'Stok opname' });
+  const requests = [
+    await askLeave('2026-11-27', '2026-12-01'),
+    await askLeave('2026-12-07'),
+    await overtimeOn('2026-11-03'),
+    await overtimeOn('2026-12-03'),
+  ];
+  const run = async (query) => (await inCompany(server.services, company.id, ({ db }) => query.execute(db))).rows;
+  const date = fc.constantFrom('2026-11-30', '2026-12-01');
+  const days = fc.array(fc.record({ date, part: fc.constantFrom('whole', 'firstHalf', 'secondHalf') }), {
+    maxLength: 3,
+  });
+  const change = fc.oneof(
+    fc.constantFrom('approved', 'approved', 'cancelled').map((status) => sql`requests set status = ${status} where id`),
+    days.map((booked) => sql`leave_requests set days = ${JSON.stringify(booked)} where request_id`),
+    fc.integer({ min: 1, max: 240 }).map((minutes) => sql`overtime_requests set minutes = ${minutes} where request_id`),
+  );
+
+  async function expectSums() {
+    const approved = await run(sql`
+      select from_date, days, minutes from requests left join leave_requests on leave_requests.request_id = id
+      left join overtime_requests on overtime_requests.request_id = id where status = 'approved'`);
+    const leave = approved.flatMap((request) => request.days ?? []);
+    for (const month of (await admin.reports.overview({ period: '2026-12' })).months) {
+      expect(month).toMatchObject({
+        leaveDays: countLeaveDays(leave.filter((day) => day.date.startsWith(month.period))),
+        overtimeMinutes: sumBy(approved, ({ fromDate, minutes }) => (fromDate.startsWith(month.period) ? minutes : 0)),
+      });
+    }
+  }
+
+  const changes = fc.array(fc.tuple(change, fc.constantFrom(...requests)), { minLength: 8 });
+  const property = fc.asyncProperty(changes, async (made) => {
+    await Promise.all(made.map(([update, { id }]) => run(sql`update ${update} = ${id}`)));
+    await expectSums();
+  });
+  await fc.assert(property, { seed: 2121, numRuns: 15, endOnFailure: true });
+  await run(sql`delete from requests`);
+  await expectSums();
 });

@@ -137,6 +137,8 @@ test('a delegate sees and decides requests only on the dates given', async () =>
     onBehalfOf: 'Budi Santoso',
   });
   await expectRefusal(delegate.requests.get(second), 'notFound');
+  for (const filter of [{}, { search: 'siti' }])
+    expect((await delegate.requests.list(filter)).items).toMatchObject([{ id: first.id }]);
   expect([await inboxOf(delegate), await inboxOf(manager)]).toEqual([[], [second.id]]);
 
   server.clock.set('2026-11-05');

@@ -1,7 +1,7 @@
 import { clockFlags, clockKinds, workModes } from '@cloud-hr/rules/attendance';
 import type { Phrase } from '@cloud-hr/rules/text';
 import { z } from 'zod';
-import { byId, field, operation, pageOf, paging, refusal, saying, shown } from '../core';
+import { byId, field, longPageOf, operation, pageOf, paging, refusal, saying, shown } from '../core';
 import { Person } from '../employees';
 import { Fence } from './sites';
 
@@ -50,6 +50,19 @@ export type AttendanceRecord = z.infer<typeof AttendanceRecord>;
 export const ListedRecord = AttendanceRecord.extend({ employee: Person, hasReferencePhoto: z.boolean() });
 export type ListedRecord = z.infer<typeof ListedRecord>;
 
+/** The order of `listRecords`. A bookmark is a record's values of these, joined by commas. */
+export const recordOrder = ['updatedAt', 'date', 'employeeId', 'at', 'id'] as const;
+
+const Place = z.tuple([field.instant, field.date, field.id, field.instant, field.id]);
+
+const Bookmark = field
+  .verbatim(200)
+  .refine(
+    (bookmark) => Place.safeParse(bookmark.split(',')).data?.join() === bookmark,
+    saying({ id: 'Kirim `nextAfter` dari halaman sebelumnya.', en: 'Send the `nextAfter` of the page before.' }),
+  )
+  .meta({ description: 'The `nextAfter` of the page before. Unlike `offset`, it skips nothing and never slows down.' });
+
 export const recordRefusals = {
   alreadyReviewed: refusal(
     'attendance.alreadyReviewed',
@@ -69,8 +82,9 @@ export const recordOperations = {
       from: field.date.optional(),
       to: field.date.optional(),
       changedSince: field.instant.optional(),
+      after: Bookmark.optional(),
     }),
-    output: pageOf(AttendanceRecord),
+    output: longPageOf(AttendanceRecord).extend({ nextAfter: z.string().nullable() }),
   }),
   getSelfie: operation({
     route: 'GET /clock-records/{id}/selfie',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, field, operation, pageOf, paging, shown } from '../core';
+import { byId, field, longPageOf, operation, pageOf, paging, shown } from '../core';
 import { StoredFile } from '../files';
 import { RequestDetail, requestStatuses, requestSubjects, RequestSummary, Submitted } from './request';
 
@@ -26,7 +26,7 @@ export const requestOperations = {
       changedSince: field.instant.optional(),
       ...paging,
     }),
-    output: pageOf(RequestSummary),
+    output: longPageOf(RequestSummary),
   }),
   get: operation({
     route: 'GET /requests/{id}',

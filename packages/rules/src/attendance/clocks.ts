@@ -26,6 +26,23 @@ export interface DayClocks {
   lastOut: Instant | null;
 }
 
+/** The same two ends in milliseconds since 1970, which is how a whole company's day is read. */
+export interface Stay {
+  firstIn: number | null;
+  lastOut: number | null;
+}
+
+export const toStay = ({ firstIn, lastOut }: DayClocks): Stay => ({
+  firstIn: firstIn === null ? null : Date.parse(firstIn),
+  lastOut: lastOut === null ? null : Date.parse(lastOut),
+});
+
+export const toDayClocks = (date: LocalDate, { firstIn, lastOut }: Stay): DayClocks => ({
+  date,
+  firstIn: firstIn === null ? null : new Date(firstIn).toISOString(),
+  lastOut: lastOut === null ? null : new Date(lastOut).toISOString(),
+});
+
 export function inTimeOrder(records: readonly ClockRecord[]): ClockRecord[] {
   return [...records].sort((a, b) => a.at.localeCompare(b.at));
 }

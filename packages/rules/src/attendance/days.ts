@@ -2,10 +2,10 @@ import type { CalendarDay, Shift } from '../calendar';
 import type { DayPart } from '../leave';
 import { groupBy, indexBy } from '../lists';
 import type { Phrase } from '../text';
-import type { Instant, LocalDate, Minutes } from '../time';
-import type { DayClocks } from './clocks';
-import { mayStillBeAtWork } from './order';
-import { leavePartOn, presenceRule, type AttendanceFacts } from './presence';
+import { instantAt, MINUTE_MS, type LocalDate, type Minutes } from '../time';
+import { toStay, type DayClocks, type Stay } from './clocks';
+import { longestStay } from './order';
+import { leavePartOn, presenceRule, type AttendanceFacts, type Duty, type TimeAway } from './presence';
 import { minutesWorked, punctual, punctualityOf, type Punctuality } from './timekeeping';
 
 export const dayStatuses = [
@@ -47,14 +47,37 @@ export interface Correction extends DayClocks {
   by: string;
 }
 
-export interface AttendanceDay extends DayClocks, Punctuality {
-  /** The shift and the holiday. */
-  planned: CalendarDay;
+export interface Verdict extends Punctuality {
   /** The gravest thing to say of the day. Someone both late and gone early is `late`, and has both figures. */
   status: DayStatus;
+}
+
+export interface AttendanceDay extends DayClocks, Verdict {
+  /** The shift and the holiday. */
+  planned: CalendarDay;
   leave: DayPart | null;
   workedMinutes: Minutes | null;
   correctedBy: string | null;
+}
+
+/** Like `presenceRule`, it takes the duty, then the day, then the person. */
+export function verdictRule(duty: Duty): (day: CalendarDay) => (away: TimeAway, stay: Stay) => Verdict {
+  const [presenceOn, nowMs] = [presenceRule(duty), Date.parse(duty.now)];
+  return (day) => {
+    const { date, shift, scheduled } = day;
+    const presenceOf = presenceOn(day);
+    const due = scheduled && shift && { shift, startMs: Date.parse(instantAt(date, shift.start, duty.zone)) };
+    return (away, stay) => {
+      const presence = presenceOf(away, stay.firstIn !== null || stay.lastOut !== null);
+      const came = presence === 'attended';
+      const punctuality = came && due ? punctualityOf(stay, due, leavePartOn(away.leave, date)) : punctual;
+      return {
+        status: came ? attendedStatus(stay, punctuality, shift, nowMs) : presence,
+        lateMinutes: punctuality.lateMinutes,
+        leftEarlyMinutes: punctuality.leftEarlyMinutes,
+      };
+    };
+  };
 }
 
 /** Each day of the calendar with its status and times. `corrections` come oldest first. */
@@ -63,29 +86,23 @@ export function attendanceDays(
   recorded: readonly DayClocks[],
   corrections: readonly Correction[],
 ): AttendanceDay[] {
-  const presenceOn = presenceRule(facts);
+  const verdictOn = verdictRule(facts);
   const recordedByDate = indexBy(recorded, ({ date }) => date);
   const correctionsByDate = groupBy(corrections, ({ date }) => date);
 
   return facts.calendar.map((planned) => {
-    const { date, shift, scheduled } = planned;
+    const { date, shift } = planned;
     const ownCorrections = correctionsByDate.get(date) ?? [];
     const clocks = correctedClocks(date, recordedByDate.get(date), ownCorrections);
-    const leave = leavePartOn(facts.leave, date);
-    const presence = presenceOn(planned, clocks.firstIn !== null || clocks.lastOut !== null);
-    const wasDue = presence === 'attended' && scheduled && shift !== null;
-    const punctuality = wasDue ? punctualityOf(clocks, shift, leave, facts.zone) : punctual;
     return {
       date,
       planned,
-      status: presence === 'attended' ? attendedStatus(clocks, punctuality, shift, facts.now) : presence,
-      leave,
+      leave: leavePartOn(facts.leave, date),
       firstIn: clocks.firstIn,
       lastOut: clocks.lastOut,
-      lateMinutes: punctuality.lateMinutes,
-      leftEarlyMinutes: punctuality.leftEarlyMinutes,
       workedMinutes: minutesWorked(clocks, shift),
       correctedBy: ownCorrections.at(-1)?.by ?? null,
+      ...verdictOn(planned)(facts, toStay(clocks)),
     };
   });
 }
@@ -102,9 +119,14 @@ export function correctedClocks(
   return { date, firstIn, lastOut: closesNothing ? null : lastOut };
 }
 
-function attendedStatus(clocks: DayClocks, punctuality: Punctuality, shift: Shift | null, now: Instant): DayStatus {
-  if (!clocks.firstIn) return 'missingClockIn';
-  if (!clocks.lastOut && !mayStillBeAtWork(clocks.firstIn, now, shift)) return 'missingClockOut';
+function attendedStatus(
+  { firstIn, lastOut }: Stay,
+  punctuality: Punctuality,
+  shift: Shift | null,
+  nowMs: number,
+): DayStatus {
+  if (firstIn === null) return 'missingClockIn';
+  if (lastOut === null && nowMs - firstIn > longestStay(shift) * MINUTE_MS) return 'missingClockOut';
   if (punctuality.lateMinutes > 0) return 'late';
   return punctuality.leftEarlyMinutes > 0 ? 'leftEarly' : 'present';
 }

@@ -11,6 +11,7 @@ export * from './placing';
 export * from './recap';
 export * from './scans';
 export * from './tally';
+export * from './turnout';
 export * from './work-modes';
 export type { AttendanceFacts } from './presence';
 export type { ZonedCalendar } from './shift-edges';

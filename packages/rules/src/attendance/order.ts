@@ -59,9 +59,12 @@ export function checkClockOrder(clock: ClockRecord, records: readonly ClockRecor
   return isSecondIn ? { code: 'alreadyClockedIn', since: previous.at } : null;
 }
 
-/** False once so long has passed that the clock-out must have been forgotten. */
+/** After so long, the clock-out must have been forgotten. */
+export const longestStay = (shift: Shift | null): Minutes =>
+  (shift ? shiftLength(shift) : DAY_WITHOUT_SHIFT) + LONGEST_OVERSTAY;
+
 export function mayStillBeAtWork(clockedIn: Instant, now: Instant, shift: Shift | null): boolean {
-  return minutesBetween(clockedIn, now) <= (shift ? shiftLength(shift) : DAY_WITHOUT_SHIFT) + LONGEST_OVERSTAY;
+  return minutesBetween(clockedIn, now) <= longestStay(shift);
 }
 
 function openClockIn(at: Instant, { records, calendar }: ClockContext): ClockRecord | null {

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../time';
-import { leavePartOn, presenceRule, type AttendanceFacts } from './presence';
+import { countsAsAttended, leavePartOn, presenceRule, type AttendanceFacts } from './presence';
 
 /** What payroll needs of one person's attendance. */
 export interface AttendanceTally {
@@ -22,8 +22,8 @@ export function tallyAttendance(facts: AttendanceFacts, clockedDates: readonly L
   const attendedDates: LocalDate[] = [];
   let daysToCome = 0;
   for (const day of facts.calendar) {
-    const presence = presenceOn(day, clocked.has(day.date));
-    if (presence === 'attended' || presence === 'trip' || presence === 'notRequired') attendedDates.push(day.date);
+    const presence = presenceOn(day)(facts, clocked.has(day.date));
+    if (countsAsAttended(presence)) attendedDates.push(day.date);
     else if (presence === 'notYet') daysToCome++;
     else if (presence === 'absent') missed.push(day.date);
   }

@@ -1,13 +1,18 @@
 import { shiftLength, workingMinutes, type Shift } from '../calendar';
 import type { DayPart } from '../leave';
-import { minutesBetween, type Instant, type Minutes, type TimeZone } from '../time';
-import type { DayClocks } from './clocks';
-import { minutesIntoShift } from './shift-edges';
+import { MINUTE_MS, minutesBetween, type Instant, type Minutes } from '../time';
+import type { DayClocks, Stay } from './clocks';
 
 export interface Punctuality {
   /** Zero within the shift's tolerance; past it, counted from the start. */
   lateMinutes: Minutes;
   leftEarlyMinutes: Minutes;
+}
+
+interface DueShift {
+  shift: Shift;
+  /** Since 1970. */
+  startMs: number;
 }
 
 export const punctual: Punctuality = { lateMinutes: 0, leftEarlyMinutes: 0 };
@@ -16,11 +21,14 @@ export const punctual: Punctuality = { lateMinutes: 0, leftEarlyMinutes: 0 };
 const WORK_BEFORE_BREAK: Minutes = 4 * 60;
 
 /** Seconds are dropped, as they are on screen: 08.00.59 is 08.00. */
-export function punctualityOf(clocks: DayClocks, shift: Shift, leave: DayPart | null, zone: TimeZone): Punctuality {
-  const minuteOf = (at: Instant) => Math.floor(minutesIntoShift(at, clocks.date, shift, zone));
+export function punctualityOf(
+  { firstIn, lastOut }: Stay,
+  { shift, startMs }: DueShift,
+  leave: DayPart | null,
+): Punctuality {
   const { arriveBy, stayUntil } = hoursOwed(shift, leave);
-  const late = clocks.firstIn ? minuteOf(clocks.firstIn) - arriveBy : 0;
-  const early = clocks.lastOut ? stayUntil - minuteOf(clocks.lastOut) : 0;
+  const late = firstIn === null ? 0 : Math.floor((firstIn - startMs) / MINUTE_MS) - arriveBy;
+  const early = lastOut === null ? 0 : stayUntil - Math.floor((lastOut - startMs) / MINUTE_MS);
   return { lateMinutes: late > shift.lateToleranceMinutes ? late : 0, leftEarlyMinutes: Math.max(early, 0) };
 }
 

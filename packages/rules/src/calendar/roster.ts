@@ -27,12 +27,19 @@ export type CalendarFinder = (employee: PlacedEmployee) => Calendar;
 
 /** Prepares a range once, then gives anyone's calendar. Those who keep to one schedule get the very same array. */
 export function calendarFinder(roster: Roster, range: DateRange): CalendarFinder {
+  return calendarFinderByHolidays(roster, range)(observedHolidays(roster.holidays, roster));
+}
+
+/** For locations that share a roster and differ in the holidays that they observe. */
+export function calendarFinderByHolidays(
+  roster: Pick<Roster, 'assignments' | 'exceptions'>,
+  range: DateRange,
+): (observed: readonly Holiday[]) => CalendarFinder {
   const scheduleOf = scheduleFinder(roster.assignments);
-  const sharedCalendar = calendarPerSchedule(range, observedHolidays(roster.holidays, roster));
   const exceptionsByEmployee = groupBy(roster.exceptions, ({ employeeId }) => employeeId);
   const turningDates = turningDatesOf(roster.assignments, range);
 
-  return (employee) => {
+  function calendarOf(employee: PlacedEmployee, sharedCalendar: (schedule: WorkSchedule) => Calendar): Calendar {
     const firstSchedule = scheduleOf(employee, range.from);
     const shared = sharedCalendar(firstSchedule);
     const exceptions = exceptionsByEmployee.get(employee.employeeId);
@@ -48,15 +55,18 @@ export function calendarFinder(roster: Roster, range: DateRange): CalendarFinder
       const exception = exceptions?.find(({ date }) => date === day.date);
       return exception ? withException(usual, exception) : usual;
     });
+  }
+
+  return (observed) => {
+    const sharedCalendar = calendarPerSchedule(range, observed);
+    return (employee) => calendarOf(employee, sharedCalendar);
   };
 }
 
 /** The only dates on which the schedule of someone who stays in one place can change. */
 function turningDatesOf(assignments: readonly ScheduleAssignment[], range: DateRange): LocalDate[] {
-  const lastDays = assignments.flatMap(({ to, schedule }) => [
-    to,
-    ...(schedule.superseded ?? []).map(({ until }) => until),
-  ]);
+  const versions = unique(assignments.map(({ schedule }) => schedule)).flatMap(({ superseded }) => superseded ?? []);
+  const lastDays = assignments.map(({ to }) => to).concat(versions.map(({ until }) => until));
   const daysAfter = unique(lastDays).flatMap((date) => (date && date < range.to ? [addDays(date, 1)] : []));
   return unique([...assignments.map(({ from }) => from), ...daysAfter]).filter((date) => covers(range, date));
 }

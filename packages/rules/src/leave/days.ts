@@ -51,7 +51,7 @@ export function partOn({ halfDays }: LeaveSpan, date: LocalDate): DayPart {
   return halfDays?.find((half) => half.date === date)?.part ?? 'whole';
 }
 
-export function countLeaveDays(days: readonly LeaveDay[]): LeaveDays {
+export function countLeaveDays(days: readonly Pick<LeaveDay, 'part'>[]): LeaveDays {
   return sumBy(days, ({ part }) => (part === 'whole' ? 1 : 0.5));
 }
 

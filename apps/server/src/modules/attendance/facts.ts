@@ -1,10 +1,11 @@
 import type { AttendanceFacts } from '@cloud-hr/rules/attendance';
 import type { Calendar } from '@cloud-hr/rules/calendar';
 import type { LeaveDay } from '@cloud-hr/rules/leave';
+import { remembering } from '@cloud-hr/rules/lists';
 import { covers, type DateRange } from '@cloud-hr/rules/time';
-import { findCalendars } from '#modules/calendar';
+import { findCalendars, type Calendars } from '#modules/calendar';
 import { findCompany } from '#modules/companies';
-import { approvedLeave } from '#modules/leave';
+import { approvedLeaveFinder } from '#modules/leave';
 import { approvedTrips } from '#modules/trips';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
@@ -20,21 +21,17 @@ export interface Plans {
   mustClockOf?(employeeId: string): boolean | undefined;
 }
 
-export async function loadPlans(scope: Scope, employeeIds: readonly string[], range: DateRange): Promise<Plans> {
-  const calendars = await findCalendars(scope, employeeIds, range);
-  const leave = await approvedLeave(scope, employeeIds, range, calendars);
+/** `calendars` cover these people over the range. */
+export async function loadPlans(
+  scope: Scope,
+  employeeIds: readonly string[],
+  range: DateRange,
+  calendars?: Calendars,
+): Promise<Plans> {
+  const { daysOf } = calendars ?? (await findCalendars(scope, employeeIds, range));
+  const leaveOf = await approvedLeaveFinder(scope, employeeIds, range);
   const trips = await approvedTrips(scope, employeeIds, range);
-  return { calendarOf: calendars.daysOf, leaveOf: (id) => leave.get(id) ?? [], tripsOf: (id) => trips.get(id) ?? [] };
-}
-
-/** People on one schedule share a calendar, and so go on sharing its part. */
-function calendarCutter(range: DateRange): (calendar: Calendar) => Calendar {
-  const parts = new Map<Calendar, Calendar>();
-  return (calendar) => {
-    const part = parts.get(calendar) ?? calendar.filter(({ date }) => covers(range, date));
-    parts.set(calendar, part);
-    return part;
-  };
+  return { calendarOf: daysOf, leaveOf: (id) => leaveOf(id, daysOf(id)), tripsOf: (id) => trips.get(id) ?? [] };
 }
 
 /** Everything about these people's days except their clocks, by employee id. */
@@ -49,7 +46,8 @@ export async function loadFacts(scope: Scope, employeeIds: readonly string[], ra
     .where('terms.validFrom', '<=', range.to)
     .where('terms.validTo', '>=', range.to)
     .execute();
-  const cut = calendarCutter(range);
+  // People on one schedule share a calendar, and so go on sharing its part.
+  const cut = remembering((calendar: Calendar) => calendar.filter(({ date }) => covers(range, date)));
   return new Map(
     people.map(({ id, joinDate, endDate, mustClock, timeZone }): [string, AttendanceFacts] => [
       id,

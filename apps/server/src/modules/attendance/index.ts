@@ -13,7 +13,8 @@ import { reviewHandlers } from './review';
 import { scanHandlers } from './scans';
 import { settingHandlers } from './settings';
 import { siteHandlers } from './sites';
-import { teamHandlers } from './team';
+import { teamDayHandlers } from './team-day';
+import { teamMonthHandlers } from './team-month';
 import { assignToHires } from './work-assignments';
 import { workPlanHandlers } from './work-plans';
 
@@ -22,6 +23,7 @@ export { loadPlans, type Plans } from './facts';
 export { previewScans, recordScans, type Scan } from './scans';
 export { tallyAttendanceOf, type Tally } from './tally';
 export { clockedTimesOn } from './times';
+export { readTurnout } from './turnout';
 
 export const attendanceModule = defineModule(
   attendance,
@@ -37,7 +39,8 @@ export const attendanceModule = defineModule(
     ...recordHandlers,
     ...reviewHandlers,
     ...historyHandlers,
-    ...teamHandlers,
+    ...teamDayHandlers,
+    ...teamMonthHandlers,
     ...correctionHandlers,
     ...correctionRequestHandlers,
   },

@@ -1,9 +1,16 @@
-import { FOREVER, type DateRange } from '@cloud-hr/rules/time';
+import { FOREVER, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import { employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
+import {
+  employedDuring,
+  employeesOn,
+  findVisibleIds,
+  personColumns,
+  visibleTo,
+  worksInOrBelow,
+} from '#modules/employees';
 import { inOrBelowUnit } from '#modules/organization';
 import { can, type Scope } from '#pipeline';
-import { containsWords } from '#platform/database';
+import { containsWords, type Chosen } from '#platform/database';
 
 export interface PeopleFilter {
   search?: string;
@@ -21,6 +28,19 @@ export function peopleDuring(scope: Scope, range: DateRange, { search, orgUnitId
     .orderBy('employees.id');
   return orgUnitId ? people.where(inOrBelowUnit('orgUnitId', orgUnitId)) : people;
 }
+
+/** Those whom the actor may see and who pass the filter on a day, employed then or not. */
+export function findTeam(scope: Scope, { search, orgUnitId }: PeopleFilter, day: LocalDate): Promise<Chosen> {
+  return findVisibleIds(scope, 'job', [
+    !!search && containsWords('searchText', search),
+    !!orgUnitId && worksInOrBelow(orgUnitId, day),
+  ]);
+}
+
+const WORTH_LISTING = 1000;
+
+/** For facts that are then looked up by person. Reading everyone's costs less than listing thousands of ids. */
+export const orEveryone = (team: Chosen): Chosen => (team && team.length <= WORTH_LISTING ? team : null);
 
 /** Whose faces the actor may see, besides their own. Narrower than `managedBy`: seeing everyone's pay is not enough. */
 export function reviewedBy(scope: Scope): RawBuilder<boolean> {

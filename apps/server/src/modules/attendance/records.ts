@@ -1,11 +1,11 @@
-import { attendance, type AttendanceRecord } from '@cloud-hr/contract/attendance';
+import { attendance, recordOrder, type AttendanceRecord } from '@cloud-hr/contract/attendance';
 import { API_PREFIX, refusals } from '@cloud-hr/contract/core';
-import type { DateRange } from '@cloud-hr/rules/time';
+import { addDays, instantAt, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type Selectable } from 'kysely';
-import { visibleTo } from '#modules/employees';
+import { findVisibleIds } from '#modules/employees';
 import { readFile } from '#modules/files';
-import { findOne, findPage, implement, type Scope } from '#pipeline';
-import type { Tables } from '#platform/database';
+import { findLongPage, findOne, implement, type Scope } from '#pipeline';
+import { isChosen, type Tables } from '#platform/database';
 import { faceVisibleTo } from './people';
 import { ofPeopleDuring } from './times';
 
@@ -47,18 +47,22 @@ export async function findSelfie(scope: Scope, id: string): Promise<{ employeeId
   return { employeeId, selfie: await readFile(scope, selfieFileId) };
 }
 
+/** A record arrives on the eve of its work date at the soonest, so the list need not be searched from its start. */
+const earliestArrivalFor = (date: LocalDate) => instantAt(addDays(date, -2), '00:00', 'WIB');
+
 export const recordHandlers = implement(attendance, {
-  async listRecords(scope, { employeeId, from, to, changedSince, ...paging }) {
-    let query = scope.db
-      .selectFrom('clockRecords')
-      .selectAll()
-      .where(visibleTo(scope, 'job', 'employeeId'));
-    if (employeeId) query = query.where('employeeId', '=', employeeId);
-    if (from) query = query.where('date', '>=', from);
+  async listRecords(scope, { employeeId, from, to, changedSince, after, ...paging }) {
+    const people = await findVisibleIds(scope, 'job', [!!employeeId && sql`id = ${employeeId}`]);
+    const order = sql.join(recordOrder.map((column) => sql.ref(column)));
+    let query = scope.db.selectFrom('clockRecords').selectAll().where(isChosen('employeeId', people));
+    if (from) query = query.where('date', '>=', from).where('updatedAt', '>=', earliestArrivalFor(from));
     if (to) query = query.where('date', '<=', to);
     if (changedSince) query = query.where('updatedAt', '>=', changedSince);
-    const page = await findPage(query.orderBy('updatedAt').orderBy('at').orderBy('id'), paging);
-    return { ...page, items: page.items.map(toRecord) };
+    if (after) query = query.where(sql<boolean>`(${order}) > (${sql.join(after.split(','))})`);
+    const page = await findLongPage(scope, query.orderBy(order), paging);
+    const last = page.nextOffset === null ? undefined : page.items.at(-1);
+    const nextAfter = last ? recordOrder.map((column) => last[column]).join() : null;
+    return { ...page, items: page.items.map(toRecord), nextAfter };
   },
 
   getSelfie: async (scope, { id }) => (await findSelfie(scope, id)).selfie,

@@ -1,33 +1,48 @@
-import { tallyAttendance, type AttendanceTally } from '@cloud-hr/rules/attendance';
-import { indexBy } from '@cloud-hr/rules/lists';
-import { datesIn, type DateRange } from '@cloud-hr/rules/time';
+import { dayBitOf, tallyAttendance, type AttendanceTally, type DayBits } from '@cloud-hr/rules/attendance';
+import { groupBy, sumBy } from '@cloud-hr/rules/lists';
+import {
+  datesIn,
+  FOREVER,
+  overlapOf,
+  periodOf,
+  rangeOfPeriod,
+  type DateRange,
+  type LocalDate,
+} from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
 import { loadFacts, type Plans } from './facts';
-import { ofPeopleDuring } from './times';
+import { monthsOf, ofPeopleDuring } from './times';
 
 export interface Tally extends AttendanceTally {
   /** Flagged clocks that nobody has accepted or rejected yet. They count as attendance meanwhile. */
   unreviewedClocks: number;
 }
 
-/** One row a person, with a bit for each day of the window, so that no record leaves the database. */
-async function findClockedDays({ db, now, today }: Scope, employeeIds: readonly string[], { from, to }: DateRange) {
-  const inWindow = ofPeopleDuring(employeeIds, { from, to });
+/** One row for each person and month. */
+async function findClockedDays({ db, now, today }: Scope, employeeIds: readonly string[], window: DateRange) {
+  const inWindow = ofPeopleDuring(employeeIds, window);
   // A run is checked again as of when it was calculated, and that day's later clocks must not unsettle it.
   const wasKnown = (column: string) => sql`(date < ${today} or ${sql.ref(column)} <= ${now})`;
-  const noDays = '0'.repeat(datesIn({ from, to }).length);
-  const { rows } = await sql<{ employeeId: string; days: string; unreviewed: number }>`
-    select employee_id, bit_or(set_bit(${noDays}::varbit, date - ${from}::date, 1)) as days,
-      count(*) filter (where review = 'pending') as unreviewed
+  const beforeToday = sql`~(-1 << least(greatest(${today} - month, 0), 31))`;
+  const fromToday = overlapOf(window, { from: today, to: FOREVER });
+  const { rows } = await sql<{ employeeId: string; month: LocalDate; days: DayBits; unreviewed: number }>`
+    select employee_id, month, bit_or(days) as days, sum(unreviewed) as unreviewed
     from (
-      select employee_id, date, review from clock_records
-      where ${inWindow} and ${wasKnown('receivedAt')} and review is distinct from 'rejected'
+      select employee_id, month, clocked & ${beforeToday}, 0 from clock_months where ${monthsOf(employeeIds, window)}
       union all
-      select employee_id, date, null from attendance_corrections where ${inWindow} and ${wasKnown('recordedAt')}
-    ) clocked
-    group by employee_id`.execute(db);
-  return indexBy(rows, ({ employeeId }) => employeeId);
+      select employee_id, month_of(date), day_bit(day_of(date)), 0 from clock_records
+      where ${fromToday ? ofPeopleDuring(employeeIds, fromToday) : false} and ${wasKnown('receivedAt')}
+        and review is distinct from 'rejected'
+      union all
+      select employee_id, month_of(date), day_bit(day_of(date)), 0 from attendance_corrections
+      where ${inWindow} and ${wasKnown('recordedAt')}
+      union all
+      select employee_id, month_of(date), 0, 1 from clock_records
+      where ${inWindow} and ${wasKnown('receivedAt')} and review = 'pending'
+    ) clocked (employee_id, month, days, unreviewed)
+    group by employee_id, month`.execute(db);
+  return groupBy(rows, ({ employeeId }) => employeeId);
 }
 
 /** What payroll needs of each person's attendance, by employee id, in a fixed number of queries. Checks no access. */
@@ -39,12 +54,20 @@ export async function tallyAttendanceOf(
 ): Promise<Map<string, Tally>> {
   const facts = await loadFacts(scope, employeeIds, window, plans);
   const clocked = await findClockedDays(scope, employeeIds, window);
-  const dates = datesIn(window);
+  const daysOfMonth = groupBy(
+    datesIn(window).map((date) => ({ date, bit: dayBitOf(date) })),
+    ({ date }) => rangeOfPeriod(periodOf(date)).from,
+  );
   return new Map(
     [...facts].map(([id, own]) => {
-      const { days = '', unreviewed = 0 } = clocked.get(id) ?? {};
-      const clockedDates = dates.filter((_, index) => days[index] === '1');
-      return [id, { ...tallyAttendance(own, clockedDates), unreviewedClocks: unreviewed }];
+      const months = clocked.get(id) ?? [];
+      const clockedDates: LocalDate[] = [];
+      for (const { month, days } of months)
+        for (const { date, bit } of daysOfMonth.get(month) ?? []) if (days & bit) clockedDates.push(date);
+      return [
+        id,
+        { unreviewedClocks: sumBy(months, ({ unreviewed }) => unreviewed), ...tallyAttendance(own, clockedDates) },
+      ];
     }),
   );
 }

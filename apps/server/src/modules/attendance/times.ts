@@ -1,9 +1,9 @@
 import { correctedClocks, type Correction, type DayClocks } from '@cloud-hr/rules/attendance';
 import { employeeIdsOf, groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
-import { addDays, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
+import { addDays, periodOf, periodsBetween, rangeOfPeriod, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
+import { isAnyOf, isChosen, type Chosen } from '#platform/database';
 
 export interface EmployeeDay {
   employeeId: string;
@@ -16,18 +16,39 @@ export const widened = ({ from, to }: DateRange, days: number): DateRange => ({
   to: addDays(to, days),
 });
 
-export function ofPeopleDuring(employeeIds: readonly string[], { from, to }: DateRange): RawBuilder<boolean> {
-  return sql`${isAnyOf('employeeId', employeeIds)} and date between ${from} and ${to}`;
+export function ofPeopleDuring(employeeIds: Chosen, { from, to }: DateRange): RawBuilder<boolean> {
+  return sql`${isChosen('employeeId', employeeIds)} and date between ${from} and ${to}`;
 }
 
-/** The first in and last out of each matching day. A later clock-in reopens the day. */
-export async function findDayClocks({ db }: Scope, matching: RawBuilder<boolean>) {
+/** A condition on `clock_months`. */
+export function monthsOf(employeeIds: Chosen, { from, to }: DateRange): RawBuilder<boolean> {
+  const months = periodsBetween(periodOf(from), periodOf(to)).map((period) => rangeOfPeriod(period).from);
+  return sql`${isAnyOf('month', months)} and ${isChosen('employeeId', employeeIds)}`;
+}
+
+/** The ends of a day of the month, over one person's `clock_months`. A later clock-in reopens the day. */
+export const endsOf = (day: RawBuilder<unknown>) => ({
+  firstIn: sql`min(first_in[${day}])`,
+  lastOut: sql`case when max(last_in[${day}]) > max(last_out[${day}]) then null else max(last_out[${day}]) end`,
+});
+
+/** The first in and last out of each day that has a clock. */
+export async function findDayClocks({ db }: Scope, employeeIds: readonly string[], range: DateRange) {
+  const { firstIn, lastOut } = endsOf(sql`day`);
   const { rows } = await sql<DayClocks & EmployeeDay>`
-    select employee_id, date, min(at) filter (where kind = 'in') as first_in,
-      case when max(at) filter (where kind = 'out') = max(at) then max(at) end as last_out
-    from clock_records
-    where ${matching} and review is distinct from 'rejected'
-    group by employee_id, date`.execute(db);
+    select employee_id, month + day - 1 as date, ${firstIn} as first_in, ${lastOut} as last_out
+    from clock_months, generate_series(greatest(${range.from} - month + 1, 1), least(${range.to} - month + 1, 31)) day
+    where ${monthsOf(employeeIds, range)} and clocked & day_bit(day) <> 0
+    group by employee_id, month, day`.execute(db);
+  return rows;
+}
+
+async function findClocksOn({ db }: Scope, days: readonly EmployeeDay[]) {
+  const { firstIn, lastOut } = endsOf(sql`date - month + 1`);
+  const { rows } = await sql<DayClocks & EmployeeDay>`
+    select * from unnest(${employeeIdsOf(days)}::uuid[], ${days.map(({ date }) => date)}::date[]) wanted (employee_id, date),
+      lateral (select ${firstIn} as first_in, ${lastOut} as last_out from clock_months
+        where month = month_of(date) and employee_id = wanted.employee_id) ends`.execute(db);
   return rows;
 }
 
@@ -50,7 +71,7 @@ export async function clockedTimesOn(
   const matching = sql<boolean>`${isAnyOf('employeeId', unique(employeeIdsOf(days)))}
     and ${isAnyOf('date', unique(days.map(({ date }) => date)))}
     and employee_id::text || date::text = any(${days.map(keyOf)})`;
-  const recorded = indexBy(await findDayClocks(scope, matching), keyOf);
+  const recorded = indexBy(await findClocksOn(scope, days), keyOf);
   const corrections = groupBy(await findCorrections(scope, matching), keyOf);
   return (day) => correctedClocks(day.date, recorded.get(keyOf(day)), corrections.get(keyOf(day)) ?? []);
 }

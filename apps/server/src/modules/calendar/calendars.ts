@@ -1,20 +1,20 @@
 import { refusals } from '@cloud-hr/contract/core';
 import {
-  calendarFinder,
+  calendarFinderByHolidays,
   type Assignee,
   type Calendar,
-  type CalendarFinder,
   type Placement,
-  type Roster,
+  type RosterException,
   type ScheduleAssignment,
 } from '@cloud-hr/rules/calendar';
-import { groupBy, remembering } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, groupByEach, remembering } from '@cloud-hr/rules/lists';
 import { lineageFinder } from '@cloud-hr/rules/organization';
 import { covers, overlapOf, type DateRange, type LocalDate, type TimeZone } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { findTreeHistory } from '#modules/organization';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
-import { findHolidays, type CompanyHoliday } from './company-holidays';
+import { isAnyOf, isChosen, listOf, type Chosen } from '#platform/database';
+import { findHolidays } from './company-holidays';
 
 export interface Calendars {
   /** Every day of the range, before joining and after leaving too. People on one schedule share one array. */
@@ -23,19 +23,39 @@ export interface Calendars {
   timeZoneOf(employeeId: string, date: LocalDate): TimeZone;
 }
 
-/** Each employee's unit and location over the range, as consecutive spans. */
+/** Some days in one position at one location. */
+export interface Posting extends DateRange {
+  positionId: string;
+  orgUnitId: string;
+  locationId: string;
+  timeZone: TimeZone;
+}
+
+/** A posting but for its dates, from `employee_terms` grouped by position and location. */
+export const postingColumns = [
+  'positionId',
+  'locationId',
+  sql<string>`(select org_unit_id from positions where id = position_id)`.as('orgUnitId'),
+  sql<TimeZone>`(select time_zone from work_locations where id = location_id)`.as('timeZone'),
+] as const;
+
+/** Each employee's postings over the range, in order. People who have the same one share it. */
 async function findPostings({ db }: Scope, employeeIds: readonly string[], range: DateRange) {
   const postings = await db
     .selectFrom('employeeTerms')
-    .innerJoin('positions', 'positions.id', 'positionId')
-    .innerJoin('workLocations', 'workLocations.id', 'locationId')
-    .select(['employeeId', 'validFrom as from', 'validTo as to', 'positionId', 'orgUnitId', 'locationId', 'timeZone'])
+    .select([
+      ...postingColumns,
+      sql<LocalDate>`greatest(valid_from, ${range.from})`.as('from'),
+      sql<LocalDate>`least(valid_to, ${range.to})`.as('to'),
+      listOf('employeeId').as('employeeIds'),
+    ])
     .where(isAnyOf('employeeId', employeeIds))
     .where('validFrom', '<=', range.to)
     .where('validTo', '>=', range.from)
-    .orderBy('validFrom')
+    .groupBy(['from', 'to', 'positionId', 'locationId'])
+    .orderBy('from')
     .execute();
-  return groupBy(postings, ({ employeeId }) => employeeId);
+  return groupByEach(postings, (posting) => posting.employeeIds);
 }
 
 export function assigneeOf({ employeeId, orgUnitId }: Record<'employeeId' | 'orgUnitId', string | null>): Assignee {
@@ -43,13 +63,15 @@ export function assigneeOf({ employeeId, orgUnitId }: Record<'employeeId' | 'org
   return orgUnitId ? { scope: 'unit', orgUnitId } : { scope: 'company' };
 }
 
-async function findAssignments({ db }: Scope, employeeIds: readonly string[], range: DateRange) {
+async function findAssignments({ db }: Scope, employeeIds: Chosen, range: DateRange) {
   const rows = await db
     .selectFrom('scheduleAssignments')
-    .select(['scheduleId', 'employeeId', 'orgUnitId', 'validFrom as from', 'validTo as to'])
-    .where((where) => where.or([where('employeeId', 'is', null), isAnyOf('employeeId', employeeIds)]))
+    .select(['scheduleId', 'orgUnitId', 'validFrom as from', 'validTo as to'])
+    .select(listOf<string | null>('employeeId').as('employeeIds'))
+    .where((where) => where.or([where('employeeId', 'is', null), isChosen('employeeId', employeeIds)]))
     .where('validFrom', '<=', range.to)
     .where((where) => where.or([where('validTo', 'is', null), where('validTo', '>=', range.from)]))
+    .groupBy(['scheduleId', 'orgUnitId', 'validFrom', 'validTo'])
     .execute();
   if (rows.length === 0) return [];
   const bySchedule = groupBy(rows, ({ scheduleId }) => scheduleId);
@@ -59,30 +81,56 @@ async function findAssignments({ db }: Scope, employeeIds: readonly string[], ra
     .where(isAnyOf('id', [...bySchedule.keys()]))
     .execute();
   return schedules.flatMap((schedule): ScheduleAssignment[] =>
-    (bySchedule.get(schedule.id) ?? []).map((row) => ({ ...assigneeOf(row), from: row.from, to: row.to, schedule })),
+    (bySchedule.get(schedule.id) ?? []).flatMap(({ employeeIds, orgUnitId, from, to }) =>
+      employeeIds.map((employeeId) => ({ from, to, schedule, ...assigneeOf({ employeeId, orgUnitId }) })),
+    ),
   );
 }
 
-export function findRosterDays({ db }: Scope, employeeIds: readonly string[], range: DateRange) {
-  return db
+export async function findRosterDays({ db }: Scope, employeeIds: Chosen, range: DateRange): Promise<RosterException[]> {
+  const shifts = await db
     .selectFrom('rosterDays')
-    .select(['employeeId', 'date', 'shift'])
-    .where(isAnyOf('employeeId', employeeIds))
+    .select(['date', 'shift', listOf('employeeId').as('employeeIds')])
+    .where(isChosen('employeeId', employeeIds))
     .where('date', '>=', range.from)
     .where('date', '<=', range.to)
+    .groupBy(['date', 'shift'])
     .execute();
+  return shifts.flatMap(({ date, shift, employeeIds }) =>
+    employeeIds.map((employeeId) => ({ employeeId, date, shift })),
+  );
 }
 
-function finderAt(
-  locationId: string,
-  holidays: CompanyHoliday[],
-  roster: Pick<Roster, 'assignments' | 'exceptions'>,
+/** Gives the calendar that someone has in a posting. It covers the whole range, and holds on the posting's days. */
+export async function calendarsByPosting(
+  scope: Scope,
+  employeeIds: Chosen,
   range: DateRange,
-): CalendarFinder {
-  const local = holidays.filter(
-    ({ observed, locationIds }) => observed && (locationIds.length === 0 || locationIds.includes(locationId)),
+): Promise<(posting: Posting) => (employeeId: string) => Calendar> {
+  const assignments = await findAssignments(scope, employeeIds, range);
+  const exceptions = await findRosterDays(scope, employeeIds, range);
+  const holidays = (await findHolidays(scope, range)).filter(({ observed }) => observed);
+  const history = assignments.some((assignment) => assignment.scope === 'unit')
+    ? await findTreeHistory(scope, range)
+    : [];
+  const trees = history.map((tree) => ({ ...tree, lineageOf: remembering(lineageFinder(tree.units)) }));
+  const finderWith = calendarFinderByHolidays({ assignments, exceptions }, range);
+  const finderAt = remembering((locationId: string) =>
+    finderWith(holidays.filter(({ locationIds }) => locationIds.length === 0 || locationIds.includes(locationId))),
   );
-  return calendarFinder({ ...roster, holidays: local, observesCutiBersama: true }, range);
+  const singledOut = new Set(employeeIdsOf([...exceptions, ...assignments.filter((one) => one.scope === 'employee')]));
+
+  return remembering((posting: Posting) => {
+    const placements = trees.flatMap((tree): Placement[] => {
+      const days = overlapOf(posting, tree);
+      const { orgUnitId } = tree.pastPositions.get(posting.positionId) ?? posting;
+      return days ? [{ ...days, orgUnitIds: tree.lineageOf(orgUnitId) }] : [];
+    });
+    const calendarOf = (employeeId: string) => finderAt(posting.locationId)({ employeeId, placements });
+    let usual: Calendar | undefined;
+    return (employeeId: string) =>
+      singledOut.has(employeeId) ? calendarOf(employeeId) : (usual ??= calendarOf(employeeId));
+  });
 }
 
 /** The calendars of one person or ten thousand, with the same few queries. Checks nobody's access. */
@@ -92,31 +140,13 @@ export async function findCalendars(
   range: DateRange,
 ): Promise<Calendars> {
   const postings = await findPostings(scope, employeeIds, range);
-  const assignments = await findAssignments(scope, employeeIds, range);
-  const exceptions = await findRosterDays(scope, employeeIds, range);
-  const holidays = await findHolidays(scope, range);
-  const history = assignments.some((assignment) => assignment.scope === 'unit')
-    ? await findTreeHistory(scope, range)
-    : [];
-  const trees = history.map((tree) => ({ ...tree, lineageOf: remembering(lineageFinder(tree.units)) }));
-  const finderOf = remembering((locationId) => finderAt(locationId, holidays, { assignments, exceptions }, range));
-
-  const placementsOf = (posting: DateRange & { positionId: string; orgUnitId: string }): Placement[] =>
-    trees.flatMap((tree) => {
-      const days = overlapOf(posting, tree);
-      const { orgUnitId } = tree.pastPositions.get(posting.positionId) ?? posting;
-      return days ? [{ ...days, orgUnitIds: tree.lineageOf(orgUnitId) }] : [];
-    });
-
+  const calendarIn = await calendarsByPosting(scope, employeeIds, range);
   return {
-    daysOf: remembering((employeeId) => {
-      const stretches = (postings.get(employeeId) ?? []).map((posting) => ({
-        posting,
-        days: finderOf(posting.locationId)({ employeeId, placements: placementsOf(posting) }),
-      }));
-      if (!stretches[0]) throw refusals.notFound();
-      if (stretches.length === 1) return stretches[0].days;
-      return stretches.flatMap(({ posting, days }) => days.filter(({ date }) => covers(posting, date)));
+    daysOf: remembering((employeeId: string) => {
+      const own = postings.get(employeeId) ?? [];
+      if (!own[0]) throw refusals.notFound();
+      if (own.length === 1) return calendarIn(own[0])(employeeId);
+      return own.flatMap((posting) => calendarIn(posting)(employeeId).filter(({ date }) => covers(posting, date)));
     }),
     timeZoneOf: (employeeId, date) =>
       postings.get(employeeId)?.find((posting) => covers(posting, date))?.timeZone ?? scope.timeZone,

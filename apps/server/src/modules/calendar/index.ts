@@ -5,7 +5,14 @@ import { holidayHandlers } from './holidays';
 import { rosterHandlers } from './roster';
 import { scheduleHandlers } from './schedules';
 
-export { findCalendars, findRosterDays, type Calendars } from './calendars';
+export {
+  calendarsByPosting,
+  findCalendars,
+  findRosterDays,
+  postingColumns,
+  type Calendars,
+  type Posting,
+} from './calendars';
 export { findHolidays } from './company-holidays';
 export { changeRoster } from './roster';
 

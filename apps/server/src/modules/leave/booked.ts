@@ -1,12 +1,14 @@
 import type { Calendar } from '@cloud-hr/rules/calendar';
 import { countLeaveDays, formatLeaveDays, leaveDaysIn, unbrokenSince, type LeaveDay } from '@cloud-hr/rules/leave';
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, groupByEach, remembering } from '@cloud-hr/rules/lists';
 import type { ReducedPayLeave } from '@cloud-hr/rules/payroll';
 import { joinWordings, type Phrase, type Wording } from '@cloud-hr/rules/text';
 import { addMonths, earlier, later, type DateRange } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { findCalendars } from '#modules/calendar';
 import { requestsOf, type RequestFilter } from '#modules/requests';
 import type { Scope } from '#pipeline';
+import { inOnePass, listOf, type Chosen } from '#platform/database';
 
 export function leaveTitle(type: { name: Wording }, days: readonly LeaveDay[]): Phrase {
   return joinWordings([type.name, formatLeaveDays(countLeaveDays(days))]);
@@ -18,29 +20,37 @@ export function leaveOf(scope: Scope, filter: Omit<RequestFilter, 'subject'>) {
     .select(['leaveRequests.leaveTypeId', 'halfDays', 'days']);
 }
 
-function approvedWithPolicy(scope: Scope, employeeIds: readonly string[], range: DateRange) {
+function approvedWithPolicy(scope: Scope, employeeIds: Chosen, range: DateRange) {
   return leaveOf(scope, { statuses: ['approved'], employeeIds, range })
     .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
     .select(['pay', 'counting']);
 }
 
+/** Repeats on `leave_requests` what its request's dates already say, so that an index narrows both. */
+export const leaveTouches = ({ from, to }: DateRange) => sql<boolean>`last_day >= ${from} and first_day <= ${to}`;
+
 /**
- * Each employee's days of approved leave in the range, by their calendar as it is now: a shift that was rostered into
+ * Gives someone's days of approved leave in the range, by their calendar as it is now: a shift that was rostered into
  * their leave afterwards is no absence.
  */
-export async function approvedLeave(
+export async function approvedLeaveFinder(
   scope: Scope,
-  employeeIds: readonly string[],
+  employeeIds: Chosen,
   range: DateRange,
-  calendars: { daysOf(employeeId: string): Calendar },
-): Promise<Map<string, LeaveDay[]>> {
-  const days = new Map<string, LeaveDay[]>();
-  for (const leave of await approvedWithPolicy(scope, employeeIds, range).execute()) {
-    const { employeeId, halfDays } = leave;
-    const span = { from: later(leave.from, range.from), to: earlier(leave.to, range.to), halfDays };
-    days.set(employeeId, [...(days.get(employeeId) ?? []), ...leaveDaysIn(span, calendars.daysOf(employeeId), leave)]);
-  }
-  return days;
+): Promise<(employeeId: string, calendar: Calendar) => readonly LeaveDay[]> {
+  const alike = approvedWithPolicy(scope, employeeIds, range)
+    .clearSelect()
+    .clearOrderBy()
+    .select(['fromDate', 'toDate', 'halfDays', 'counting', listOf('employeeId').as('employeeIds')])
+    .groupBy(['fromDate', 'toDate', 'halfDays', 'counting']);
+  const rows = await (employeeIds ? alike.execute() : inOnePass(scope.db, alike.where(leaveTouches(range))));
+  const spans = rows.map(({ fromDate, toDate, halfDays, counting, employeeIds }) => {
+    const span = { from: later(fromDate, range.from), to: earlier(toDate, range.to), halfDays };
+    return { employeeIds, daysBy: remembering((calendar: Calendar) => leaveDaysIn(span, calendar, { counting })) };
+  });
+  const byEmployee = groupByEach(spans, (span) => span.employeeIds);
+  return (employeeId, calendar) =>
+    (byEmployee.get(employeeId) ?? []).reduce<LeaveDay[]>((days, { daysBy }) => days.concat(daysBy(calendar)), []);
 }
 
 /** Sick pay takes its last step after twelve months, so where an older absence began changes nothing. */

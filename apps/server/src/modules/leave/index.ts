@@ -11,7 +11,7 @@ import { typeHandlers } from './types';
 
 export { leaveTypesOf } from './accounts';
 export { setOpeningBalances, usableDaysFinder } from './balances';
-export { approvedLeave, reducedPayLeave } from './booked';
+export { approvedLeaveFinder, reducedPayLeave } from './booked';
 export { recordLeavePayouts, unusedAnnualLeave } from './leavers';
 
 export const leaveModule = defineModule(

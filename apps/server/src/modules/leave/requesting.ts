@@ -82,7 +82,14 @@ export const requestingHandlers = implement(leave, {
       await saveAccounts(scope, account ? [account] : []);
       await scope.db
         .insertInto('leaveRequests')
-        .values({ requestId, leaveTypeId: type.id, halfDays: json(halfDays), days: json(days) })
+        .values({
+          requestId,
+          firstDay: from,
+          lastDay: to,
+          leaveTypeId: type.id,
+          halfDays: json(halfDays),
+          days: json(days),
+        })
         .execute();
     });
   },

@@ -7,7 +7,7 @@ import type {
   StandardLeaveCode,
 } from '@cloud-hr/rules/leave';
 import type { Wording } from '@cloud-hr/rules/text';
-import type { Instant } from '@cloud-hr/rules/time';
+import type { Instant, LocalDate } from '@cloud-hr/rules/time';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Json, Owned, RevisedRecord, Tables } from '#platform/database';
 
@@ -24,6 +24,9 @@ declare module '#platform/database' {
       };
     leaveRequests: Owned & {
       requestId: string;
+      /** The request's own dates. */
+      firstDay: LocalDate;
+      lastDay: LocalDate;
       leaveTypeId: string;
       halfDays: Json<NonNullable<LeaveSpan['halfDays']>>;
       days: Json<LeaveDay[]>;

@@ -1,14 +1,15 @@
 import type { Paging } from '@cloud-hr/contract/core';
 import { leave } from '@cloud-hr/contract/leave';
-import { groupBy, indexBy } from '@cloud-hr/rules/lists';
-import { datesIn, rangeOfPeriod, type DateRange } from '@cloud-hr/rules/time';
+import { indexBy } from '@cloud-hr/rules/lists';
+import { datesIn, rangeOfPeriod, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findHolidays } from '#modules/calendar';
-import { employeesOn, personColumns, visibleTo } from '#modules/employees';
+import { employeesOn, findVisibleIds, personColumns, visibleTo, worksInOrBelow } from '#modules/employees';
 import { inOrBelowUnit } from '#modules/organization';
 import { STANDING } from '#modules/requests';
 import { findPage, implement, type Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
+import { inOnePass, isAnyOf, isChosen, type Chosen } from '#platform/database';
+import { leaveTouches } from './booked';
 
 const NAMES_IN_A_DAY = 3;
 
@@ -42,6 +43,26 @@ function teamAway(scope: Scope, range: DateRange, orgUnitId?: string) {
   return orgUnitId ? away.where(inOrBelowUnit('orgUnitId', orgUnitId)) : away;
 }
 
+/** How many people are away on each date, and the requests of the first few. Two may each hold half of one's day. */
+function countAway({ db }: Scope, team: Chosen, range: DateRange) {
+  const standing = (subject: string) => sql`subject = ${subject} and ${isAnyOf('status', STANDING)}
+    and to_date >= ${range.from} and from_date <= ${range.to} and ${isChosen('employeeId', team)}`;
+  const days = sql<{ date: LocalDate; count: number; firstIds: string[] }>`
+    select date, count(distinct employee_id),
+      (array_agg(away.id order by status = 'pending', from_date, search_text))[:${NAMES_IN_A_DAY}] as first_ids
+    from (
+      select id, employee_id, status, from_date, (jsonb_array_elements(days) ->> 'date')::date as date
+      from requests join leave_requests on request_id = id where ${standing('leave')} and ${leaveTouches(range)}
+      union all
+      select id, employee_id, status, from_date, from_date + generate_series(0, to_date - from_date)
+      from requests where ${standing('trip')}
+    ) away
+    join employees on employees.id = employee_id
+    where date between ${range.from} and ${range.to}
+    group by date`;
+  return inOnePass(db, days);
+}
+
 export const teamHandlers = implement(leave, {
   listAway: (scope, { orgUnitId, from, to, ...paging }) => pageOfAway(teamAway(scope, { from, to }, orgUnitId), paging),
 
@@ -51,25 +72,21 @@ export const teamHandlers = implement(leave, {
       (await findHolidays(scope, month)).filter(({ observed }) => observed),
       ({ date }) => date,
     );
-    const away = await teamAway(scope, month, orgUnitId)
-      .select('days')
-      .orderBy('requests.status')
-      .orderBy('fromDate')
-      .orderBy('searchText')
+    const team = await findVisibleIds(scope, 'job', [!!orgUnitId && worksInOrBelow(orgUnitId, scope.today)]);
+    const days = await countAway(scope, team, month);
+    const named = await awayDuring(scope, month)
+      .where(
+        isAnyOf(
+          'requests.id',
+          days.flatMap(({ firstIds }) => firstIds),
+        ),
+      )
       .execute();
-    const dated = away.flatMap((row) =>
-      (row.days?.map(({ date }) => date) ?? datesIn(row)).map((date) => ({ date, row })),
-    );
-    const byDate = groupBy(dated, ({ date }) => date);
+    const [byDate, byRequest] = [indexBy(days, ({ date }) => date), indexBy(named, ({ requestId }) => requestId)];
     return datesIn(month).map((date) => {
-      // Two requests may each hold half of one person's day.
-      const people = [...indexBy(byDate.get(date) ?? [], ({ row }) => row.id).values()];
-      return {
-        date,
-        holiday: holidays.get(date)?.name ?? null,
-        count: people.length,
-        people: people.slice(0, NAMES_IN_A_DAY).map(({ row }) => ({ ...row, name: row.fullName })),
-      };
+      const { count = 0, firstIds = [] } = byDate.get(date) ?? {};
+      const people = firstIds.flatMap((id) => byRequest.get(id) ?? []).map((row) => ({ ...row, name: row.fullName }));
+      return { date, holiday: holidays.get(date)?.name ?? null, count, people };
     });
   },
 });

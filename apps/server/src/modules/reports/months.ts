@@ -1,5 +1,5 @@
 import type { MonthFigures } from '@cloud-hr/contract/reports';
-import { countLeaveDays, type LeaveDay } from '@cloud-hr/rules/leave';
+import { countLeaveDays, type DayPart } from '@cloud-hr/rules/leave';
 import { sumBy } from '@cloud-hr/rules/lists';
 import { periodOf, periodsBetween, type DateRange, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
@@ -20,30 +20,20 @@ async function readFlows({ db }: Scope, companyIds: string[]) {
   return rows;
 }
 
-const approvedIn = (subject: string, { from, to }: DateRange) =>
-  sql`join requests on requests.id = request_id and subject = ${subject} and status = 'approved'
-    and to_date >= ${from} and from_date <= ${to}`;
-
-async function readOvertime({ db }: Scope, range: DateRange) {
-  const { rows } = await sql<{ period: Period; minutes: number }>`
-    select ${monthOf('fromDate')} as period, sum(minutes) as minutes
-    from overtime_requests ${approvedIn('overtime', range)} group by 1`.execute(db);
-  return rows;
-}
-
-async function readLeave({ db }: Scope, range: DateRange) {
-  const { rows } = await sql<LeaveDay & { people: number }>`
-    select day.date, day.part, count(*) as people
-    from leave_requests ${approvedIn('leave', range)}, jsonb_to_recordset(days) as day(date text, part text)
-    group by 1, 2`.execute(db);
-  return rows.map((day) => ({ period: periodOf(day.date), days: countLeaveDays([day]) * day.people }));
+async function readApproved({ db }: Scope, periods: readonly Period[]) {
+  const { rows } = await sql<{ period: Period; measure: 'overtime' | DayPart; amount: number }>`
+    select period, measure, amount from approved_totals where ${isAnyOf('period', periods)}`.execute(db);
+  return rows.map(({ period, measure, amount }) => ({
+    period,
+    overtimeMinutes: measure === 'overtime' ? amount : 0,
+    leaveDays: measure === 'overtime' ? 0 : amount * countLeaveDays([{ part: measure }]),
+  }));
 }
 
 export async function readMonths(scope: Scope, range: DateRange, companyIds: string[]): Promise<MonthFigures[]> {
   const flows = await readFlows(scope, companyIds);
-  const overtime = await readOvertime(scope, range);
-  const leave = await readLeave(scope, range);
   const periods = periodsBetween(periodOf(range.from), periodOf(range.to));
+  const approved = await readApproved(scope, periods);
   const runs = await scope.db
     .selectFrom('payrollRuns')
     .select(['period', 'totals'])
@@ -59,8 +49,8 @@ export async function readMonths(scope: Scope, range: DateRange, companyIds: str
       headcount: sumBy(flows, (flow) => (flow.period <= period ? flow.change : 0)),
       joiners: totalOf(flows, ({ change, isInternal }) => (isInternal ? 0 : Math.max(0, change))),
       leavers: totalOf(flows, ({ change, isInternal }) => (isInternal ? 0 : Math.max(0, -change))),
-      overtimeMinutes: totalOf(overtime, ({ minutes }) => minutes),
-      leaveDays: totalOf(leave, ({ days }) => days),
+      overtimeMinutes: totalOf(approved, ({ overtimeMinutes }) => overtimeMinutes),
+      leaveDays: totalOf(approved, ({ leaveDays }) => leaveDays),
       payrollCost: totalOf(runs, ({ totals }) => totals?.employerCost ?? 0),
     };
   });

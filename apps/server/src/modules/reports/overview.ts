@@ -1,8 +1,8 @@
 import { reports } from '@cloud-hr/contract/reports';
 import { groupBy, sumBy } from '@cloud-hr/rules/lists';
 import { addPeriods, rangeOfPeriod } from '@cloud-hr/rules/time';
+import { readTurnout } from '#modules/attendance';
 import { can, implement, inOtherCompany, type Scope } from '#pipeline';
-import { readDays } from './days';
 import { readMonths } from './months';
 import { readUnits } from './units';
 
@@ -45,6 +45,9 @@ export const overviewHandlers = implement(reports, {
   },
 
   async attendance(scope, { period, withCompanyIds }) {
-    return addUpBy('date', (await inEachCompany(scope, withCompanyIds, (company) => readDays(company, period))).flat());
+    return addUpBy(
+      'date',
+      (await inEachCompany(scope, withCompanyIds, (company) => readTurnout(company, period))).flat(),
+    );
   },
 });

@@ -12,6 +12,7 @@ import { json } from '#platform/database';
 import { requestClosed } from './events';
 import { tellDeciders, tellParties } from './notices';
 import type { RequestRow } from './tables';
+import { noteDecider } from './visibility';
 
 /** Holds the request until the transaction ends, so that its steps are taken one at a time. */
 export function lockRequest({ db }: Scope, id: string): Promise<RequestRow> {
@@ -51,6 +52,7 @@ export async function advance(
     .set({ status, currentStep, steps: json(steps), history: json(history), notifiedOn: today, updatedAt: now })
     .where('id', '=', id)
     .execute();
+  if (happened.action === 'approved' || happened.action === 'rejected') await noteDecider(scope, request);
   auditRequest(scope, before, request);
 
   if (status === 'pending') {

@@ -1,14 +1,15 @@
 import { requests, type RequestSummary } from '@cloud-hr/contract/requests';
 import { assignStep } from '@cloud-hr/rules/workflow';
+import { sql, type RawBuilder } from 'kysely';
 import { findPeople } from '#modules/employees';
 import { readFile } from '#modules/files';
-import { can, findOne, findPage, implement, type Scope } from '#pipeline';
-import { containsWords } from '#platform/database';
+import { can, findLongPage, findOne, implement, type Scope } from '#pipeline';
+import { containsWords, isChosen, listOf } from '#platform/database';
 import { attachmentsOf } from './attachments';
 import { currentAssignment, loadDirectory } from './directory';
 import { awaitsConsent } from './notices';
 import type { RequestRow } from './tables';
-import { asDecider, findRequest, isReversible, mayCancel, readableBy } from './visibility';
+import { asDecider, findPeopleConcerned, findRequest, isReversible, mayCancel, readableBy } from './visibility';
 
 /** Reads the people that these requests are about, and gives the function that sums each one up. */
 export async function summarizer(
@@ -29,6 +30,19 @@ export async function summarizer(
   });
 }
 
+/** With no search, this leaves out only requests that the actor could not read anyway. */
+async function aboutPeopleNamed(scope: Scope, search?: string): Promise<RawBuilder<boolean>> {
+  const concerned = await findPeopleConcerned(scope);
+  if (!search) return sql`(employee_id is null or ${isChosen('employeeId', concerned)})`;
+  const { ids } = await scope.db
+    .selectFrom('employees')
+    .select(listOf('id').as('ids'))
+    .where(isChosen('id', concerned))
+    .where(containsWords('searchText', search))
+    .executeTakeFirstOrThrow();
+  return isChosen('employeeId', ids);
+}
+
 export const readingHandlers = implement(requests, {
   async list(scope, { search, changedSince, limit, offset, ...equal }) {
     let query = scope.db
@@ -37,11 +51,9 @@ export const readingHandlers = implement(requests, {
       .where(readableBy(scope))
       .where(({ and }) => and(equal));
     if (changedSince) query = query.where('updatedAt', '>=', changedSince);
-    if (search) {
-      const named = scope.db.selectFrom('employees').select('id').where(containsWords('searchText', search));
-      query = query.where('employeeId', 'in', named);
-    }
-    const page = await findPage(query.orderBy('createdAt', 'desc').orderBy('sequence', 'desc'), { limit, offset });
+    if (search || !equal.employeeId) query = query.where(await aboutPeopleNamed(scope, search));
+    const newestFirst = query.orderBy('createdAt', 'desc').orderBy('sequence', 'desc');
+    const page = await findLongPage(scope, newestFirst, { limit, offset });
     return { ...page, items: page.items.map(await summarizer(scope, page.items)) };
   },
 

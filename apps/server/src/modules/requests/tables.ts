@@ -27,6 +27,7 @@ declare module '#platform/database' {
       createdAt: Instant;
       updatedAt: Instant;
     };
+    requestDeciders: Owned & { actorId: string; requestId: string; employeeId: string | null };
     requestFiles: Owned & { requestId: string; fileId: string };
     delegations: OwnedRecord & { fromUserId: string; toUserId: string; fromDate: LocalDate; toDate: LocalDate };
   }

@@ -1,16 +1,23 @@
 import { refusals } from '@cloud-hr/contract/core';
+import { unique } from '@cloud-hr/rules/lists';
 import type { Assignment } from '@cloud-hr/rules/workflow';
 import { sql, type RawBuilder } from 'kysely';
-import { visibleTo } from '#modules/employees';
+import { findVisibleIds, visibleTo } from '#modules/employees';
 import { can, findOne, type Scope } from '#pipeline';
-import { json } from '#platform/database';
+import type { Chosen } from '#platform/database';
 import { withDeciders } from './directory';
 import type { RequestRow } from './tables';
 
-function decidedBy({ actor }: Scope): RawBuilder<boolean> {
-  const took = (action: string) => sql`requests.history @> ${json([{ actorId: actor.id, action }])}`;
-  return sql`(${took('approved')} or ${took('rejected')})`;
+export async function noteDecider({ db, actor }: Scope, { id, employeeId }: RequestRow): Promise<void> {
+  await db
+    .insertInto('requestDeciders')
+    .values({ actorId: actor.id, requestId: id, employeeId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
+
+const decidedBy = ({ actor }: Scope) =>
+  sql`exists (select from request_deciders where request_id = requests.id and actor_id = ${actor.id})`;
 
 /**
  * The requests that the actor may read, besides those waiting for them: their own, those they decided, and those of
@@ -21,6 +28,20 @@ export function readableBy(scope: Scope): RawBuilder<boolean> {
     when 'payrollLock' then ${can(scope, 'payroll.read')}
     when 'movement' then ${can(scope, 'pay.read')}
     else ${visibleTo(scope, 'job', 'requests.employeeId')} end or ${decidedBy(scope)})`;
+}
+
+/** Everyone whom a request that is `readableBy` the actor can be about, for an index to narrow a list to. */
+export async function findPeopleConcerned(scope: Scope): Promise<Chosen> {
+  const visible = await findVisibleIds(scope, 'job');
+  if (!visible) return null;
+  const { db, actor } = scope;
+  const others = await db
+    .selectFrom('requests')
+    .select('employeeId')
+    .where('requesterId', '=', actor.id)
+    .union(db.selectFrom('requestDeciders').select('employeeId').where('actorId', '=', actor.id))
+    .execute();
+  return unique([...visible, ...others.flatMap(({ employeeId }) => employeeId ?? [])]);
 }
 
 /** A request that the actor may read or must decide. Guard each subject's own details with it. */

@@ -6,9 +6,12 @@ import type { Snapshot } from '#platform/database';
 
 /** The server's own bookkeeping, and each user's private notifications. */
 const tablesLeftOut = [
+  'approved_totals',
+  'clock_months',
   'idempotent_calls',
   'notifications',
   'payslip_drift',
+  'request_deciders',
   'sent_reminders',
   'tax_changes',
   'tax_tallies',

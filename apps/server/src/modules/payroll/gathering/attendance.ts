@@ -3,11 +3,10 @@ import { groupBy, sumBy } from '@cloud-hr/rules/lists';
 import type { OvertimeDay } from '@cloud-hr/rules/overtime';
 import type { GatheredAttendance } from '@cloud-hr/rules/payroll';
 import { covers, type DateRange } from '@cloud-hr/rules/time';
-import { clockedTimesOn, tallyAttendanceOf, type Tally } from '#modules/attendance';
+import { clockedTimesOn, loadPlans, tallyAttendanceOf, type Tally } from '#modules/attendance';
 import type { Calendars } from '#modules/calendar';
-import { approvedLeave, reducedPayLeave } from '#modules/leave';
+import { reducedPayLeave } from '#modules/leave';
 import { approvedOvertime } from '#modules/overtime';
-import { approvedTrips } from '#modules/trips';
 import type { Scope } from '#pipeline';
 
 export interface Attender {
@@ -40,15 +39,8 @@ async function readOvertime(scope: Scope, ids: readonly string[], { range, calen
 
 async function readTallies(scope: Scope, people: readonly Attender[], { range, calendars }: Basis) {
   const ids = people.map(({ id }) => id);
-  const leave = await approvedLeave(scope, ids, range, calendars);
-  const trips = await approvedTrips(scope, ids, range);
   const clockers = new Set(people.filter(({ mustClock }) => mustClock).map(({ id }) => id));
-  const plans = {
-    calendarOf: calendars.daysOf,
-    leaveOf: (id: string) => leave.get(id) ?? [],
-    tripsOf: (id: string) => trips.get(id) ?? [],
-    mustClockOf: (id: string) => clockers.has(id),
-  };
+  const plans = { ...(await loadPlans(scope, ids, range, calendars)), mustClockOf: (id: string) => clockers.has(id) };
   // A tally stops at the last day by itself, so all leavers share one.
   const tallied = people.map(({ id, window, leaves }) => ({
     id,
