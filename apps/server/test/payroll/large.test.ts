@@ -51,6 +51,13 @@ test(
     await expectRefusal(lock(admin, run), 'payroll.hasErrors', { count: 1, names: [hires[7].fullName] });
     await enter(admin, run, hires[7].id, 'absence', null);
     expect((await lock(admin, run)).totals.net).toBe(1_010 * 9_338_650);
+    const [salaries] = await admin.payroll.listComponentTotals(run);
+    expect(salaries).toMatchObject({ people: 1_010, amount: 1_010 * 10_000_000 });
+    expect((await admin.closing.getJournal({ period: '2026-11' }))[0].debit).toBe(1_010 * 10_000_000);
+
+    await admin.closing.setBpjsBill({ period: '2026-12', agency: 'kesehatan', amount: 1_010 * 500_000 });
+    const [health] = await admin.closing.getBpjs({ period: '2026-12' });
+    expect([health.explained, health.suspectCount, health.suspects.length]).toEqual([true, 1_010, 100]);
   },
 );
 

@@ -46,6 +46,8 @@ test('a locked run refuses every change, through the API and in SQL', async () =
     'update payroll_inputs set amount = 2',
     "update payroll_runs set status = 'calculated', lock_order = null",
     'delete from payroll_runs',
+    'delete from payroll_unit_sums',
+    'update bpjs_contributions set wage = 1',
   ]) {
     const direct = inCompany(server.services, company.id, ({ db }) => sql.raw(statement).execute(db));
     await expect(direct, statement).rejects.toThrow('A locked payroll run cannot change');

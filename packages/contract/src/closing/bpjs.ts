@@ -21,13 +21,16 @@ export type ByProgramme = z.infer<typeof ByProgramme>;
 export const Contribution = z.object({ employee: Person, wage: shown.rupiah, programmes: ByProgramme });
 export type Contribution = z.infer<typeof Contribution>;
 
+export const MAX_SUSPECTS = 100;
+
 export const AgencyMonth = z.object({
   agency: z.enum(bpjsAgencies),
   programmes: z.array(Shares.extend({ programme: z.enum(bpjsProgrammes) })),
   total: shown.rupiah,
   bill: shown.rupiah.nullable(),
-  /** While the bill differs: the people whom it most likely has otherwise. */
+  /** While the bill differs: the people whom it most likely has otherwise, largest amount first, up to 100. */
   suspects: z.array(NamedDifference),
+  suspectCount: z.int(),
   /** The suspects' amounts are the difference exactly, each alone or all together. */
   explained: z.boolean(),
   joiners: z.array(z.string()),

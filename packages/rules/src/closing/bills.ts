@@ -18,11 +18,12 @@ export function suspectsOf<Person extends Contributor>(people: readonly Person[]
   if (difference === 0) return { explained: true, suspects: [] };
   const changes = people
     .map((person) => ({ person, amount: person.now - (person.before ?? person.now) }))
-    .filter(({ amount }) => amount !== 0);
+    .filter(({ amount }) => amount !== 0)
+    .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount));
   if (sumBy(changes, ({ amount }) => amount) === difference) return { explained: true, suspects: changes };
   const alone = changes.filter(({ amount }) => amount === difference);
   if (alone.length > 0) return { explained: true, suspects: alone };
   const unbilled = people.filter(({ now }) => now === difference).map((person) => ({ person, amount: person.now }));
   if (unbilled.length > 0 && unbilled.length <= MAX_ALIKE) return { explained: true, suspects: unbilled };
-  return { explained: false, suspects: changes.sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount)) };
+  return { explained: false, suspects: changes };
 }

@@ -11,5 +11,6 @@ export * from './payslip';
 export * from './problems';
 export * from './schedule';
 export * from './standard-components';
+export * from './sums';
 export { employerCostOf } from './totals';
 export { wageOn } from './wage';

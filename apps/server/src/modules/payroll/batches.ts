@@ -1,7 +1,7 @@
 import { inBatches } from '@cloud-hr/rules/lists';
 import { localDateAt } from '@cloud-hr/rules/time';
 import type { Scope, Services } from '#pipeline';
-import { makeSlipRows, type SlipTask } from './slip-rows';
+import { makeSlipRows, type SlipBatch, type SlipTask } from './slip-rows';
 import type { Run } from './tables';
 
 const BATCH_SIZE = 1000;
@@ -26,11 +26,14 @@ export async function forEachBatch(ids: readonly string[], work: (batch: string[
   for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
 }
 
-export async function calculateBatch({ workers, log }: Services, task: SlipTask) {
+export async function calculateBatch<Purpose extends SlipTask['purpose']>(
+  { workers, log }: Services,
+  task: SlipTask & { purpose: Purpose },
+) {
   const slips = task.orders.reduce((count, { rechecks }) => count + 1 + rechecks.length, 0);
   const made = slips <= FEW_PEOPLE ? makeSlipRows(task) : await workers.pool<typeof makeSlipRows>('payslips').run(task);
   if (made.failures.length > 0) log.error({ err: made.failures[0], count: made.failures.length }, 'payslips failed');
-  return made;
+  return made as SlipBatch<Purpose>;
 }
 
 /** Which days are over is settled when a run is calculated, so neither midnight nor a later clock-in outdates it. */

@@ -1,5 +1,13 @@
 import { payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
-import type { EnteredAmount, Payslip } from '@cloud-hr/rules/payroll';
+import { idsOf } from '@cloud-hr/rules/lists';
+import {
+  addSums,
+  subtractSums,
+  sumComponents,
+  type ComponentSum,
+  type EnteredAmount,
+  type Payslip,
+} from '@cloud-hr/rules/payroll';
 import type { Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -29,10 +37,12 @@ async function storeRows({ db }: Scope, rows: string): Promise<void> {
   await sql`insert into payslips select * from jsonb_populate_recordset(null::payslips, ${rows})`.execute(db);
 }
 
-async function calculateAndStore(scope: Scope, terms: RunTerms, ids: readonly string[]): Promise<void> {
+async function calculateAndStore(scope: Scope, terms: RunTerms, ids: readonly string[]): Promise<ComponentSum[]> {
   const { orders } = await gatherOrders(scope, terms, ids);
-  const task = { companyId: scope.companyId, runId: terms.run.id, orders, law: terms.law, withRows: true };
-  await storeRows(scope, (await calculateBatch(scope.services, task)).rows);
+  const task = { companyId: scope.companyId, runId: terms.run.id, orders, law: terms.law };
+  const { rows, sums } = await calculateBatch(scope.services, { ...task, purpose: 'store' });
+  await storeRows(scope, rows);
+  return sums;
 }
 
 const summed = [
@@ -58,26 +68,27 @@ function sumRun({ db }: Scope, runId: string): Promise<RunTotals> {
     .executeTakeFirstOrThrow();
 }
 
-async function finish(scope: Scope, terms: RunTerms): Promise<void> {
+async function finish(scope: Scope, terms: RunTerms, sums: readonly ComponentSum[]): Promise<void> {
   const { id, kind, employeeId } = terms.run;
   await changeRun(scope, id, {
     status: 'calculated',
     calculationId: null,
     facts: json(terms.facts),
     totals: json(await sumRun(scope, id)),
+    componentSums: json(addSums(sums)),
     provisional: json(await findProvisional(scope, terms)),
     leaversOwed:
       kind === 'correction' || (kind === 'regular' && !employeeId) ? await findLeaversOwed(scope, terms) : [],
   });
 }
 
-async function begin(scope: Scope, run: Run, employeeIds?: readonly string[]): Promise<RunTerms> {
+async function begin(scope: Scope, run: Run): Promise<RunTerms> {
   const terms = await readRunTerms(scope, run);
   await noteChangedFigures(scope, terms);
-  const stale = scope.db.deleteFrom('payslips').where('runId', '=', run.id);
-  await (employeeIds ? stale.where(isAnyOf('employeeId', employeeIds)) : stale).execute();
   return terms;
 }
+
+const dropSlips = ({ db }: Scope, run: Run) => db.deleteFrom('payslips').where('runId', '=', run.id);
 
 /** Brings a calculated run up to date for a few people. For many, it becomes a draft to calculate again. */
 export async function refreshPeople(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {
@@ -85,14 +96,11 @@ export async function refreshPeople(scope: Scope, run: Run, employeeIds: readonl
     await returnToDraft(scope, run);
     return;
   }
-  const terms = await begin(scope, run, employeeIds);
+  const terms = await begin(scope, run);
+  const dropped = await dropSlips(scope, run).where(isAnyOf('employeeId', employeeIds)).returning('lines').execute();
   const stillIn = await findPopulation(scope, terms, employeeIds);
-  await calculateAndStore(
-    asCalculated(scope, run),
-    terms,
-    stillIn.map(({ id }) => id),
-  );
-  await finish(scope, terms);
+  const added = await calculateAndStore(asCalculated(scope, run), terms, idsOf(stillIn));
+  await finish(scope, terms, subtractSums([...run.componentSums, ...added], sumComponents(dropped)));
 }
 
 interface Calculation {
@@ -113,22 +121,31 @@ async function calculateInBatches(services: Services, { companyId, runId, calcul
 
   const plan = await whileCurrent(async (scope, run) => {
     const terms = await begin(scope, run);
+    await dropSlips(scope, run).execute();
     const ids = await findPayees(scope, terms);
     return { terms, ids, run: await changeRun(scope, runId, { peopleDone: 0, peopleTotal: ids.length }) };
   });
   if (!plan) return;
   const { terms, ids, run } = plan;
+  const stored: ComponentSum[] = [];
   await forEachBatch(ids, async (batch) => {
     const { orders } = await inCompany(services, companyId, (scope) =>
       gatherOrders(asCalculated(scope, run), terms, batch),
     );
-    const { rows } = await calculateBatch(services, { companyId, runId, orders, law: terms.law, withRows: true });
+    const { rows, sums } = await calculateBatch(services, {
+      companyId,
+      runId,
+      orders,
+      law: terms.law,
+      purpose: 'store',
+    });
     await whileCurrent(async (scope) => {
       await storeRows(scope, rows);
       await changeRun(scope, runId, { peopleDone: sql`people_done + ${batch.length}` });
     }, sharePayrollTurn);
+    stored.push(...sums);
   });
-  await whileCurrent((scope) => finish(scope, terms));
+  await whileCurrent((scope) => finish(scope, terms, stored));
 }
 
 export const calculationJob = defineTask('payroll.calculate', calculateInBatches, 'urgent');
@@ -137,12 +154,12 @@ async function calculateEveryone(scope: Scope, run: Run): Promise<void> {
   const ids = await findPayees(scope, await readRunTerms(scope, run));
   const calculationId = randomUUID();
   const start = { calculationId, calculatedAt: scope.now, peopleDone: 0, peopleTotal: ids.length };
-  await changeRun(scope, run.id, { ...start, status: 'draft', totals: null });
+  await changeRun(scope, run.id, { ...start, status: 'draft', totals: null, componentSums: json([]) });
   if (ids.length > FEW_PEOPLE)
     return calculationJob.enqueue(scope, [{ companyId: scope.companyId, runId: run.id, calculationId }]);
   const terms = await begin(scope, run);
-  await calculateAndStore(scope, terms, ids);
-  await finish(scope, terms);
+  await dropSlips(scope, run).execute();
+  await finish(scope, terms, await calculateAndStore(scope, terms, ids));
 }
 
 /** A month's regular pay for these people, as if nothing had been paid in it yet. Stores nothing and checks no access. */

@@ -16,6 +16,7 @@ export { paysSalaryOf } from './gathering/missed-months';
 export { readYearStarts } from './gathering/year-starts';
 export { describeInputs } from './input-sheet';
 export { setManualInputs } from './inputs';
+export { ofMonth } from './locked-sums';
 export { takePayrollTurn } from './run-records';
 export type { PayeeDetails, StoredSlip } from './tables';
 

@@ -14,9 +14,10 @@ import { gatherOrders } from './gathering/orders';
 import { findPayees } from './gathering/payees';
 import { clearDrift, type Drift } from './gathering/rechecks';
 import { readRunTerms } from './gathering/terms';
+import { addBatch, storeSums } from './locked-sums';
 import { findEarlierOpenRun } from './notices';
 import { auditRun, changeRun, findShownRun, holdOpenRun, nameSome, takePayrollTurn } from './run-records';
-import { payslipIdOf } from './slip-rows';
+import { lockedSumsOf, payslipIdOf } from './slip-rows';
 import type { Run } from './tables';
 
 async function checkLockable(scope: Scope, run: Run): Promise<void> {
@@ -57,10 +58,13 @@ async function verify(scope: Scope, run: Run) {
   const unmatched = new Map(slips.map(({ employeeId, digest }) => [employeeId, digest]));
   const incomplete = new Set(slips.filter((slip) => slip.isIncomplete).map(({ employeeId }) => employeeId));
   const found = { settledDrift: [] as Drift, toLookAtAgain: [] as string[], withAccounts: [] as string[] };
+  const sums = lockedSumsOf([]);
   await forEachBatch(await findPayees(scope, terms), async (batch) => {
     const { orders, drift } = await gatherOrders(asCalculated(scope, run), terms, batch);
-    const task = { companyId: scope.companyId, runId: run.id, orders, law: terms.law, withRows: false };
-    for (const [employeeId, digest] of (await calculateBatch(scope.services, task)).digests) {
+    const task = { companyId: scope.companyId, runId: run.id, orders, law: terms.law };
+    const made = await calculateBatch(scope.services, { ...task, purpose: 'lock' });
+    addBatch(sums, made.sums);
+    for (const [employeeId, digest] of made.digests) {
       if (unmatched.get(employeeId) === digest) unmatched.delete(employeeId);
       else unmatched.set(employeeId, digest);
     }
@@ -71,7 +75,7 @@ async function verify(scope: Scope, run: Run) {
     }
   });
   if (unmatched.size > 0) throw payrollRefusals.previewOutdated(await nameSome(scope, [...unmatched.keys()]));
-  return { ...found, terms, paid: slips.map(({ employeeId }) => employeeId) };
+  return { ...found, terms, sums, paid: slips.map(({ employeeId }) => employeeId) };
 }
 
 function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {
@@ -90,7 +94,8 @@ function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promis
 
 async function lockRun(scope: Scope, run: Run): Promise<void> {
   const { db, actor, now } = scope;
-  const { terms, paid, settledDrift, toLookAtAgain, withAccounts } = await verify(scope, run);
+  const { terms, sums, paid, settledDrift, toLookAtAgain, withAccounts } = await verify(scope, run);
+  await storeSums(scope, run.id, sums);
   const { last } = await findOne(
     db.selectFrom('payrollRuns').select(sql<number>`coalesce(max(lock_order), 0)`.as('last')),
   );

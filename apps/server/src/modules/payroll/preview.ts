@@ -1,16 +1,16 @@
 import { payroll } from '@cloud-hr/contract/payroll';
-import { indexBy, keysOf } from '@cloud-hr/rules/lists';
+import { indexBy, keysOf, sumBy } from '@cloud-hr/rules/lists';
 import {
   causesOfChange,
   nameOfComponent,
   nameOfLine,
   slipSections,
+  type ComponentSum,
   type PayslipError,
   type PayslipWarning,
-  type SlipSection,
 } from '@cloud-hr/rules/payroll';
 import { addPeriods } from '@cloud-hr/rules/time';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { findPage, implement, type Scope } from '#pipeline';
 import { containsWords, isAnyOf } from '#platform/database';
 import { problemTitles, showError, showWarning, type Problem } from './problems';
@@ -60,13 +60,14 @@ function problemsOf(scope: Scope, run: Run) {
   return slipsOf(scope, run).innerJoinLateral(found.as('found'), (join) => join.onTrue());
 }
 
-async function sumComponents({ db }: Scope, runs: RawBuilder<boolean>) {
-  const { rows } = await sql<{ componentId: string; section: SlipSection; people: number; amount: number }>`
-    select "componentId" collate "C", min(section collate "C") as section,
-      count(distinct employee_id) as people, sum(amount) as amount
-    from payslips, jsonb_to_recordset(lines) as line ("componentId" text, section text, amount bigint)
-    where run_id in (select id from payroll_runs where ${runs}) group by 1`.execute(db);
-  return indexBy(rows, ({ componentId }) => componentId);
+async function readLastMonthsSums({ db }: Scope, { kind, period, employeeId, status }: Run): Promise<ComponentSum[]> {
+  if (kind !== 'regular' || employeeId || status === 'draft') return [];
+  const runs = await db
+    .selectFrom('payrollRuns')
+    .select('componentSums')
+    .where(({ and }) => and({ kind, status: 'locked', period: addPeriods(period, -1) }))
+    .execute();
+  return runs.flatMap(({ componentSums }) => componentSums);
 }
 
 export const previewHandlers = implement(payroll, {
@@ -122,22 +123,21 @@ export const previewHandlers = implement(payroll, {
 
   async listComponentTotals(scope, { id }) {
     const run = await findRun(scope, id);
-    const isMonthly = run.kind === 'regular' && !run.employeeId && run.status !== 'draft';
-    const now = await sumComponents(scope, sql`id = ${id} and status <> 'draft'`);
-    const before = await sumComponents(
-      scope,
-      sql`${isMonthly} and kind = 'regular' and status = 'locked' and period = ${addPeriods(run.period, -1)}`,
-    );
+    const [now, before] = [run.componentSums, await readLastMonthsSums(scope, run)];
     const components = run.facts?.components ?? {};
-    return [...new Map([...before, ...now]).values()]
-      .map(({ componentId, section }) => ({
-        componentId,
-        section,
-        name: nameOfComponent(componentId, components[componentId]?.name),
-        people: now.get(componentId)?.people ?? 0,
-        amount: now.get(componentId)?.amount ?? 0,
-        previous: before.size > 0 ? (before.get(componentId)?.amount ?? 0) : null,
-      }))
+    return [...indexBy([...before, ...now], ({ componentId }) => componentId).values()]
+      .map(({ componentId, section }) => {
+        const total = (sums: ComponentSum[], figure: 'people' | 'amount') =>
+          sumBy(sums, (sum) => (sum.componentId === componentId ? sum[figure] : 0));
+        return {
+          componentId,
+          section,
+          name: nameOfComponent(componentId, components[componentId]?.name),
+          people: total(now, 'people'),
+          amount: total(now, 'amount'),
+          previous: before.length > 0 ? total(before, 'amount') : null,
+        };
+      })
       .sort((a, b) => slipSections.indexOf(a.section) - slipSections.indexOf(b.section) || b.amount - a.amount);
   },
 });

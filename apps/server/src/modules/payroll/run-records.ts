@@ -3,7 +3,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { minutesBetween } from '@cloud-hr/rules/time';
 import { sql, type UpdateObject } from 'kysely';
 import { audit, findOne, type Change, type Scope } from '#pipeline';
-import { isAnyOf, type Tables } from '#platform/database';
+import { isAnyOf, json, type Tables } from '#platform/database';
 import type { Run } from './tables';
 
 /** A calculation whose batches have stopped coming for this long was cut off. */
@@ -45,7 +45,7 @@ export function changeRun({ db, now }: Scope, id: string, changes: UpdateObject<
 }
 
 export const returnToDraft = (scope: Scope, { id }: Run) =>
-  changeRun(scope, id, { status: 'draft', calculationId: null, totals: null });
+  changeRun(scope, id, { status: 'draft', calculationId: null, totals: null, componentSums: json([]) });
 
 export function auditRun(scope: Scope, run: Run, changes?: Change[]): void {
   audit(scope, { subject: joinWordings([nameOfRun(run), run.note]), employeeId: run.employeeId ?? undefined, changes });

@@ -1,14 +1,18 @@
 // Runs on a worker thread too, so it imports nothing of the server but types.
 import type { Law } from '@cloud-hr/rules/law';
+import { groupBy } from '@cloud-hr/rules/lists';
 import {
   arrearsBetween,
   calculatePayslip,
+  contributionOf,
   employerCostOf,
   stoppedPayslip,
+  sumComponents,
   type LockedSlip,
   type PayLine,
   type Payslip,
   type PayslipInput,
+  type RunFacts,
 } from '@cloud-hr/rules/payroll';
 import { hasAnnualSlip } from '@cloud-hr/rules/taxpayer';
 import type { DateRange } from '@cloud-hr/rules/time';
@@ -42,10 +46,18 @@ export interface SlipOrder extends Pick<StoredSlip, Known> {
 
 export const digestOf = (text: string): string => createHash('sha1').update(text).digest('hex');
 
-/** The same in every calculation of a run, so that a link to a preview lasts. */
+const asUuid = (digits: string) => digits.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-5$3-8$4-$5');
+
+/**
+ * The same in every calculation of a run, so that a link to a preview lasts. It sorts by run and then by person, so a
+ * batch adds to one stretch of the index instead of rewriting a page for each payslip.
+ */
 export function payslipIdOf(runId: string, employeeId: string): string {
-  return digestOf(runId + employeeId).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-5$3-8$4-$5');
+  return asUuid(runId.slice(0, 6) + employeeId.slice(0, 6) + digestOf(runId + employeeId));
 }
+
+/** What stored corrections call the payslip that a missed month never had. */
+export const missedSlipIdOf = (runId: string, employeeId: string): string => asUuid(digestOf(runId + employeeId));
 
 export function arrearsOf(rechecks: readonly Recheck[], law: Law) {
   const redone = rechecks.map(({ locked, input }) => ({ locked, slip: calculatePayslip(input, law) }));
@@ -150,24 +162,60 @@ export interface SlipTask {
   runId: string;
   orders: SlipOrder[];
   law: Law;
-  /** The lock needs only the digests. */
-  withRows: boolean;
+  /** A calculation needs the rows. The lock needs their digests, and the sums that it stores. */
+  purpose: 'store' | 'lock';
 }
 
-/** Calculates a batch. `rows` is the JSON that the database takes, so that the caller's thread has nothing to encode. */
-export function makeSlipRows({ companyId, runId, orders, law, withRows }: SlipTask) {
-  const rows: string[] = [];
-  const digests = new Map<string, string>();
+function calculateAll({ runId, orders, law }: SlipTask) {
   const failures: unknown[] = [];
-  for (const order of orders) {
+  const slips = orders.flatMap((order) => {
     const { slip, arrears, failure } = payslipFor(order, law);
     if (failure) failures.push(failure);
-    if (!isWorthKeeping(order, slip, arrears)) continue;
+    if (!isWorthKeeping(order, slip, arrears)) return [];
     const substance = JSON.stringify(substanceOf(runId, order, slip, arrears));
-    const digest = digestOf(substance);
-    digests.set(order.employeeId, digest);
-    const rest = { company_id: companyId, digest, warnings: slip.warnings, previous_net: order.previousNet };
-    if (withRows) rows.push(`${substance.slice(0, -1)},${JSON.stringify(rest).slice(1)}`);
-  }
-  return { rows: `[${rows.join()}]`, digests, failures };
+    return { order, lines: slip.lines, warnings: slip.warnings, substance, digest: digestOf(substance) };
+  });
+  return { slips, failures };
 }
+
+/** `rows` is the JSON that the database takes, so that the caller's thread has nothing to encode. */
+function store(task: SlipTask) {
+  const { slips, failures } = calculateAll(task);
+  const rows = slips.map(({ order, warnings, substance, digest }) => {
+    const rest = { company_id: task.companyId, digest, warnings, previous_net: order.previousNet };
+    return `${substance.slice(0, -1)},${JSON.stringify(rest).slice(1)}`;
+  });
+  return { rows: `[${rows.join()}]`, sums: sumComponents(slips), failures };
+}
+
+/** What the journal and BPJS need of these payslips' lines. */
+export function lockedSumsOf(
+  slips: readonly (Pick<StoredSlip, 'employeeId' | 'orgUnitId' | 'lines'> & { facts: RunFacts })[],
+) {
+  const byUnit = [...groupBy(slips, ({ orgUnitId }) => orgUnitId)];
+  return {
+    unitSums: new Map(byUnit.map(([orgUnitId, own]) => [orgUnitId, sumComponents(own)])),
+    contributions: slips.flatMap(({ employeeId, facts, lines }) => {
+      const contribution = contributionOf(facts, lines);
+      return contribution ? { employeeId, ...contribution } : [];
+    }),
+  };
+}
+
+function lock(task: SlipTask) {
+  const { slips, failures } = calculateAll(task);
+  const digests = new Map(slips.map(({ order, digest }) => [order.employeeId, digest]));
+  const paid = slips.map(({ order: { employeeId, orgUnitId, input }, lines }) => ({
+    employeeId,
+    orgUnitId,
+    lines,
+    facts: input.run,
+  }));
+  return { digests, sums: lockedSumsOf(paid), failures };
+}
+
+const purposes = { store, lock };
+
+export type SlipBatch<Purpose extends SlipTask['purpose']> = ReturnType<(typeof purposes)[Purpose]>;
+
+export const makeSlipRows = (task: SlipTask) => purposes[task.purpose](task);

@@ -3,6 +3,8 @@ import type { PayrollSettings } from '@cloud-hr/rules/compensation';
 import type { NaturaLimits } from '@cloud-hr/rules/law';
 import type { Rupiah } from '@cloud-hr/rules/money';
 import type {
+  ComponentSum,
+  Contribution,
   PayComponent,
   PayLine,
   PayslipError,
@@ -114,6 +116,8 @@ declare module '#platform/database' {
       calculatedAt: Instant | null;
       facts: Json<FrozenFacts> | null;
       totals: Json<RunTotals> | null;
+      /** Of its payslips' lines. Empty in a draft. */
+      componentSums: OptionalJson<ComponentSum[]>;
       /** The titles of the figures that were carried on for want of new ones. */
       provisional: OptionalJson<Phrase[]>;
       /** People who left earlier, and whose locked payslips need a correction run. */
@@ -134,6 +138,9 @@ declare module '#platform/database' {
     };
     payrollChoices: Owned & PayChoices & { runId: string; employeeId: string };
     payslips: PayslipRow;
+    /** These two hold only locked runs. */
+    payrollUnitSums: Owned & { runId: string; orgUnitId: string; componentSums: Json<ComponentSum[]> };
+    bpjsContributions: Owned & Contribution & { runId: string; employeeId: string };
     payslipDrift: Owned & { id: GeneratedAlways<number>; runId: string; employeeId: string; drift: number };
     payrollFigures: Owned & { period: Period; subject: string; digest: string };
     /** A view. Other areas read this, never `payslips`, which also holds previews. */

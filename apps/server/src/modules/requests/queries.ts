@@ -29,13 +29,13 @@ export function requestsOf({ db }: Scope, { subject, statuses, employeeIds, rang
   return query;
 }
 
-/** Undecided requests about people that touch these dates, and so may yet change their pay. */
-export function pendingRequests({ db }: Scope, range: DateRange) {
+/** These people's undecided requests that touch these dates, and so may yet change their pay. */
+export function pendingRequests({ db }: Scope, employeeIds: readonly string[], range: DateRange) {
   return db
     .selectFrom('requests')
     .select(['id', 'subject', 'employeeId'])
     .where('status', '=', 'pending')
-    .where('employeeId', 'is not', null)
+    .where(isAnyOf('employeeId', employeeIds))
     .where('toDate', '>=', range.from)
     .where('fromDate', '<=', range.to)
     .$narrowType<{ employeeId: string }>()

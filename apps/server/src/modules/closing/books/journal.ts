@@ -2,8 +2,8 @@ import { closing, type AccountMapping } from '@cloud-hr/contract/closing';
 import { refusals } from '@cloud-hr/contract/core';
 import { journalOf, netPosting, postingsOf, type Account } from '@cloud-hr/rules/closing';
 import { groupBy, indexBy } from '@cloud-hr/rules/lists';
-import type { PayLine } from '@cloud-hr/rules/payroll';
 import { sql } from 'kysely';
+import { ofMonth } from '#modules/payroll';
 import { audit, changesBetween, implement, type Scope } from '#pipeline';
 import { insertMany } from '#platform/database';
 import { readNamedComponents } from './components';
@@ -31,21 +31,21 @@ function auditMapping(scope: Scope, before: AccountMapping, after: Account): voi
   audit(scope, { subject: before.label, changes: changesBetween<Account>(before, after, fields) });
 }
 
-type UnitLine = Pick<PayLine, 'componentId' | 'section' | 'amount'> & { orgUnitId: string; unit: string };
-
 export const journalHandlers = implement(closing, {
   async getJournal(scope, { period }) {
-    const { rows } = await sql<UnitLine>`
-      select sums.*, (select name from org_units where id = org_unit_id) as unit from (
-        select org_unit_id, line ->> 'componentId' as component_id, line ->> 'section' as section,
-          sum((line -> 'amount')::bigint) as amount
-        from locked_payslips, jsonb_array_elements(lines) line
-        where period = ${period} group by 1, 2, 3
-      ) sums order by unit, org_unit_id, component_id`.execute(scope.db);
+    const rows = await scope.db
+      .selectFrom('payrollUnitSums')
+      .select(['orgUnitId', 'componentSums'])
+      .select(sql<string | null>`(select name from org_units where id = org_unit_id)`.as('unit'))
+      .where(ofMonth(period))
+      .orderBy('unit')
+      .orderBy('orgUnitId')
+      .execute();
     const accounts = indexBy(await readMappings(scope), (mapping) => mapping.posting);
-    return [...groupBy(rows, (row) => row.orgUnitId).values()].flatMap((lines) =>
-      journalOf(lines, accounts).map((line) => ({ ...line, unit: lines[0]?.unit ?? '' })),
-    );
+    return [...groupBy(rows, (row) => row.orgUnitId).values()].flatMap((runs) => {
+      const [unit, sums] = [runs[0]?.unit ?? '', runs.flatMap((run) => run.componentSums)];
+      return journalOf(sums, accounts).map((line) => ({ unit, ...line }));
+    });
   },
 
   listAccounts: readMappings,

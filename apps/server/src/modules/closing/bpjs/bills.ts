@@ -1,14 +1,31 @@
-import { bpjsAgencies, bpjsAgencyNames, closing, type AgencyMonth } from '@cloud-hr/contract/closing';
+import {
+  bpjsAgencies,
+  bpjsAgencyNames,
+  closing,
+  MAX_SUSPECTS,
+  type AgencyMonth,
+  type BpjsAgency,
+} from '@cloud-hr/contract/closing';
 import { suspectsOf, type Contributor } from '@cloud-hr/rules/closing';
-import { unique } from '@cloud-hr/rules/lists';
-import { formatRupiah } from '@cloud-hr/rules/money';
+import { idsOf } from '@cloud-hr/rules/lists';
+import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
-import { addPeriods, formatPeriod, rangeOfPeriod } from '@cloud-hr/rules/time';
+import { addPeriods, formatPeriod, rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { employeesOn, findPeople, personColumns, visibleTo } from '#modules/employees';
-import { audit, changesBetween, implement, pageFrom, type Scope } from '#pipeline';
+import { ofMonth } from '#modules/payroll';
+import { audit, changesBetween, findOne, findPage, implement, type Scope } from '#pipeline';
 import { containsWords, isAnyOf } from '#platform/database';
-import { addedUp, programmesOf, readContributions, totalFor } from './contributions';
-import { readMembers } from './members';
+import {
+  byProgramme,
+  contributionsIn,
+  programmesOf,
+  readContributions,
+  sharesOf,
+  summedShares,
+  totalFor,
+} from './contributions';
+import { mayJoinOrLeaveIn, readMembers } from './members';
 
 function reasonFor({ now, before }: Contributor): Phrase {
   if (before === null || before === now)
@@ -21,15 +38,29 @@ function reasonFor({ now, before }: Contributor): Phrase {
   };
 }
 
-async function nameSuspects(scope: Scope, people: (Contributor & { employeeId: string })[], difference: number) {
+/** What each person contributed to the agency this month and the month before. */
+async function readContributors({ db }: Scope, period: Period, agency: BpjsAgency) {
+  const total = sql.join(sharesOf(agency).map(sql.ref), sql` + `);
+  const [now, before] = [ofMonth(period), ofMonth(addPeriods(period, -1))];
+  const { rows } = await sql<Contributor & { employeeId: string }>`
+    select employee_id, coalesce(sum(${total}) filter (where ${now}), 0) as now,
+      coalesce(sum(${total}) filter (where ${before}), (select 0 from bpjs_contributions where ${before} limit 1)) as before
+    from bpjs_contributions where ${now} or ${before} group by employee_id`.execute(db);
+  return rows;
+}
+
+async function findSuspects(scope: Scope, period: Period, agency: BpjsAgency, difference: Rupiah) {
+  const people = difference === 0 ? [] : await readContributors(scope, period, agency);
   const { explained, suspects } = suspectsOf(people, difference);
+  const largest = suspects.slice(0, MAX_SUSPECTS);
   const named = await findPeople(
     scope,
-    suspects.map(({ person }) => person.employeeId),
+    largest.map(({ person }) => person.employeeId),
   );
   return {
     explained,
-    suspects: suspects.map(({ person, amount }) => ({
+    suspectCount: suspects.length,
+    suspects: largest.map(({ person, amount }) => ({
       employeeId: person.employeeId,
       name: named.get(person.employeeId)?.fullName ?? '',
       reason: reasonFor(person),
@@ -43,21 +74,15 @@ const namesOf = (people: { fullName: string }[]) => people.map(({ fullName }) =>
 export const billHandlers = implement(closing, {
   async getBpjs(scope, { period }) {
     const bills = await scope.db.selectFrom('bpjsBills').selectAll().where('period', '=', period).execute();
-    const now = await readContributions(scope, period);
-    const before = bills.length > 0 ? await readContributions(scope, addPeriods(period, -1)) : null;
-    const membersOf = await readMembers(scope, period);
-    const totals = addedUp([...now.values()]);
+    const membersOf = await readMembers(scope, period, mayJoinOrLeaveIn(period));
+    const shares = await findOne(contributionsIn(scope, period).select(summedShares));
+    const totals = byProgramme(shares);
     const months: AgencyMonth[] = [];
     for (const agency of bpjsAgencies) {
-      const [total, members] = [totalFor(agency, totals), membersOf(agency)];
+      const [total, members] = [totalFor(agency, shares), membersOf(agency)];
       const bill = bills.find((one) => one.agency === agency)?.amount ?? null;
-      const people = unique([...now.keys(), ...(before?.keys() ?? [])]).map((employeeId) => ({
-        employeeId,
-        now: totalFor(agency, now.get(employeeId)?.programmes),
-        before: before?.size ? totalFor(agency, before.get(employeeId)?.programmes) : null,
-      }));
       months.push({
-        ...(await nameSuspects(scope, people, total - (bill ?? total))),
+        ...(await findSuspects(scope, period, agency, total - (bill ?? total))),
         agency,
         total,
         bill,
@@ -83,18 +108,26 @@ export const billHandlers = implement(closing, {
   },
 
   async listContributions(scope, { period, search, ...paging }) {
-    const contributions = await readContributions(scope, period);
+    const sought = scope.db
+      .selectFrom('employees')
+      .select('id')
+      .where(visibleTo(scope, 'payroll', 'id'))
+      .where(containsWords('searchText', search));
+    const all = contributionsIn(scope, period);
+    const contributors = sought.where('id', 'in', all.select('employeeId'));
+    const page = await findPage(contributors.orderBy('searchText').orderBy('id'), paging);
     const people = await employeesOn(scope, rangeOfPeriod(period).to)
       .select(personColumns)
-      .where(visibleTo(scope, 'payroll', 'employees.id'))
-      .where(isAnyOf('employees.id', [...contributions.keys()]))
-      .where(containsWords('searchText', search))
+      .where(isAnyOf('employees.id', idsOf(page.items)))
       .orderBy('searchText')
+      .orderBy('employees.id')
       .execute();
-    const rows = people.flatMap((employee) => {
-      const contributed = contributions.get(employee.id);
-      return contributed ? [{ ...contributed, employee }] : [];
+    const contributions = await readContributions(scope, period, idsOf(people));
+    const items = people.flatMap((employee) => {
+      const own = contributions.get(employee.id);
+      return own ? { employee, wage: own.wage, programmes: byProgramme(own) } : [];
     });
-    return { ...pageFrom(rows, paging), totals: addedUp(rows) };
+    const shares = await findOne(all.select(summedShares).where('employeeId', 'in', sought));
+    return { ...page, items, totals: byProgramme(shares) };
   },
 });

@@ -1,12 +1,21 @@
 import type { BpjsAgency } from '@cloud-hr/contract/closing';
 import { FOREVER, periodOf, rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { employedDuring, employeesOn } from '#modules/employees';
 import type { Scope } from '#pipeline';
+import { json } from '#platform/database';
 import { programmesOf } from './contributions';
 
+/** Only someone whose employment or enrolment names the month can join or leave in it. */
+export function mayJoinOrLeaveIn(period: Period): RawBuilder<boolean> {
+  const { from, to } = rangeOfPeriod(period);
+  return sql`employees.id = any(array(
+    select id from employees where join_date between ${from} and ${to} or end_date between ${from} and ${to}
+      or jsonb_path_exists(bpjs_enrolment, '$.*.* ? (@ == $period)', ${json({ period })})))`;
+}
+
 /** Those enrolled with an agency in a month, by name, and whether it is their first or last month there. */
-export async function readMembers(scope: Scope, period: Period) {
+export async function readMembers(scope: Scope, period: Period, among: RawBuilder<boolean> = sql`true`) {
   const month = rangeOfPeriod(period);
   const people = await employeesOn(scope, month.to)
     .select(['employees.id', 'number', 'fullName', 'nik', 'npwp', 'passportNumber', 'nationality', 'phone', 'email'])
@@ -16,6 +25,7 @@ export async function readMembers(scope: Scope, period: Period) {
       sql<string | null>`(select max(end_date) from contracts where employee_id = employees.id)`.as('contractEnd'),
     )
     .where(employedDuring(month))
+    .where(among)
     .orderBy('searchText')
     .execute();
 

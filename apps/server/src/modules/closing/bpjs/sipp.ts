@@ -43,9 +43,7 @@ async function readPaid(scope: Scope, period: Period) {
     .execute();
   return people.flatMap((person) => {
     const contributed = contributions.get(person.id);
-    return contributed?.wage && totalFor('ketenagakerjaan', contributed.programmes)
-      ? [{ ...person, ...contributed }]
-      : [];
+    return contributed?.wage && totalFor('ketenagakerjaan', contributed) ? [{ ...person, ...contributed }] : [];
   });
 }
 

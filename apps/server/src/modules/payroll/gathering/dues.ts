@@ -23,7 +23,7 @@ export async function readDues(scope: Scope, { run, month, settings }: RunTerms,
     settlements: await settlementsOwed(scope, ids, month.to, leaverIds),
     advances: await advancesOwed(scope, ids, month.to, leaverIds),
     pending: groupBy(
-      isMonthly && run.mode === 'auto' ? await pendingRequests(scope, days) : [],
+      isMonthly && run.mode === 'auto' ? await pendingRequests(scope, ids, days) : [],
       (row) => row.employeeId,
     ),
   };

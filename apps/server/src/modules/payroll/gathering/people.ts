@@ -1,4 +1,4 @@
-import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
 import type { DatedAmount } from '@cloud-hr/rules/payroll';
 import {
   covers,
@@ -59,6 +59,7 @@ export async function readPeople({ db }: Scope, employeeIds: readonly string[], 
     .selectFrom('positions')
     .innerJoin('orgUnits', 'orgUnits.id', 'orgUnitId')
     .select(['positions.id', 'title', 'orgUnitId', 'orgUnits.name as orgUnitName'])
+    .where(isAnyOf('positions.id', unique(terms.map(({ positionId }) => positionId))))
     .execute();
   const [termsOf, positionOf] = [groupBy(terms, (row) => row.employeeId), indexBy(positions, ({ id }) => id)];
 

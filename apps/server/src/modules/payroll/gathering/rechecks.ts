@@ -1,11 +1,11 @@
-import { groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
 import { settlesMonth } from '@cloud-hr/rules/payroll';
 import { noTaxTotals, type Recipient } from '@cloud-hr/rules/tax';
 import { rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
-import { payslipIdOf, type Recheck } from '../slip-rows';
+import { missedSlipIdOf, type Recheck } from '../slip-rows';
 import type { Run, StoredSlip } from '../tables';
 import { readEarnings } from './earnings';
 import { readEntries } from './entries';
@@ -103,7 +103,7 @@ type Payer = Pick<Settled, 'employeeId' | 'recipient' | 'basis'>;
 /** A missed month is treated as a locked payslip that paid nothing, so all of its pay is a difference. */
 function missedSlipsOf({ employeeId, recipient, basis: { missed = [] } }: Payer): Settled[] {
   return missed.map(({ runId, basis }) => ({
-    id: payslipIdOf(runId, employeeId),
+    id: missedSlipIdOf(runId, employeeId),
     runId,
     employeeId,
     recipient,
@@ -115,15 +115,24 @@ function missedSlipsOf({ employeeId, recipient, basis: { missed = [] } }: Payer)
 export const readMissedPay = (scope: Scope, terms: RunTerms, payers: readonly Payer[]) =>
   readAgain(scope, terms, payers.flatMap(missedSlipsOf));
 
+async function readSlips({ db }: Scope, keys: readonly DriftRow[]): Promise<Settled[]> {
+  if (keys.length === 0) return [];
+  const { rows } = await sql<Settled>`
+    select slip.* from unnest(${keys.map(({ runId }) => runId)}::uuid[], ${employeeIdsOf(keys)}::uuid[]) key (run, employee),
+      lateral (
+        select id, run_id, employee_id, basis, recipient, lines from payslips
+        where run_id = run and employee_id = employee offset 0
+      ) slip`.execute(db);
+  return rows;
+}
+
 /** The locked payslips of these people whose facts have changed, and the drift that paying the differences clears. */
 export async function readRechecks(scope: Scope, terms: RunTerms, ids: readonly string[]) {
   const drift = await readDrift(scope, terms, ids);
-  const driftedIds = drift.filter((row) => row.hasDrifted).map((row) => payslipIdOf(row.runId, row.employeeId));
-  const drifted = scope.db
-    .selectFrom('payslips')
-    .select(['id', 'runId', 'employeeId', 'basis', 'recipient', 'lines'])
-    .where(isAnyOf('id', driftedIds));
-  const slips = driftedIds.length > 0 ? await drifted.execute() : [];
+  const slips = await readSlips(
+    scope,
+    drift.filter((row) => row.hasDrifted),
+  );
   const rechecks = await readAgain(scope, terms, [...slips, ...slips.flatMap(missedSlipsOf)]);
   const isOver = ({ employeeId }: DriftRow) => !rechecks.get(employeeId)?.some((recheck) => recheck.hasDaysToCome);
   return { rechecks, drift: drift.filter(isOver) };
