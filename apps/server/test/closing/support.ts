@@ -12,7 +12,7 @@ export async function rowsOf(file: File, sheet?: string) {
 
 const sippHeadings = 'NIK ID_PEGAWAI KPJ KODE_TK NAMA_LENGKAP TGL_LAHIR UPAH RAPEL BLTH NPP'.split(' ');
 
-/** Shaped like the workbook that SIPP gives: instructions first, and no cell at all under RAPEL. */
+/** Shaped like the workbook that SIPP gives: instructions first, and no cell under RAPEL. Blank rows test the numbering. */
 export async function sippTemplate(
   month: string,
   workers: { nik?: string; kpj?: string; name: string; wage: number }[],
@@ -31,7 +31,7 @@ export async function sippTemplate(
   ]);
   const sheets = [
     { sheet: 'petunjuk', data: [['Jangan ubah urutan baris']] },
-    { sheet: 'data_upah', data: [sippHeadings, ...rows] },
+    { sheet: 'data_upah', data: [[], sippHeadings, ...rows.flatMap((row) => [row, []])] },
   ];
   return new File([await writeExcelFile(sheets).toBuffer()], 'template_upah_0012.xlsx');
 }

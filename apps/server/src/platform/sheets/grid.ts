@@ -17,3 +17,7 @@ export type SheetFault =
 export type PackedGrid = Omit<Grid, 'rows'> & { batches: string[] };
 
 export type Decoded = { grids: PackedGrid[] } | SheetFault;
+
+/** A for the first column, and AA for the twenty-seventh. */
+export const columnLetter = (index: number): string =>
+  (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));

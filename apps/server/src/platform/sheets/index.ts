@@ -1,7 +1,7 @@
 import type { Workers } from '../workers';
 import type { encodeSheet } from './encode';
 
-export { sheetLimits, type Grid, type SheetFault } from './grid';
+export { columnLetter, sheetLimits, type Grid, type SheetFault } from './grid';
 export { readSheets } from './read';
 
 export interface SheetColumn {

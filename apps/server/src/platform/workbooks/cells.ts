@@ -1,6 +1,7 @@
 import { DOMParser, onErrorStopParsing, XMLSerializer, type Document, type Element } from '@xmldom/xmldom';
 import { strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-import type { NumberCell, WorkbookRow } from '.';
+import type { NumberCell } from '.';
+import { columnLetter } from '../sheets/grid';
 
 // A portal checks that its template comes back with its own styles and sheets, which a rewritten workbook would lose.
 
@@ -24,6 +25,13 @@ const parse = (part?: Uint8Array): Document =>
 
 const all = (within: Document | Element, name: string): Element[] => [...within.getElementsByTagNameNS('*', name)];
 
+function childrenOf(parent: Element, name: string): Element[] {
+  const children: Element[] = [];
+  for (let node = parent.firstChild; node; node = node.nextSibling)
+    if (node.localName === name) children.push(node as Element);
+  return children;
+}
+
 function pathOf(parts: Unzipped, name: string): string {
   const sheet = all(parse(parts['xl/workbook.xml']), 'sheet').find(
     (one) => one.getAttribute('name')?.toLowerCase() === name,
@@ -35,51 +43,42 @@ function pathOf(parts: Unzipped, name: string): string {
 }
 
 const columnOf = (cell: Element): string => (cell.getAttribute('r') ?? '').replace(/\d/g, '');
-const textOf = (element: Element): string =>
-  all(element, 't')
-    .map((run) => run.textContent)
-    .join('');
 
-function valueOf(cell: Element, sharedStrings: string[]): string {
-  const stored = all(cell, 'v')[0]?.textContent ?? textOf(cell);
-  return cell.getAttribute('t') === 's' ? (sharedStrings[Number(stored)] ?? '') : stored;
+function setNumber(document: Document, row: Element, { column, value }: NumberCell): void {
+  const create = (name: string) =>
+    document.createElementNS(row.namespaceURI, row.prefix ? `${row.prefix}:${name}` : name);
+  const [cell, letter] = [create('c'), columnLetter(column)];
+  cell.setAttribute('r', `${letter}${row.getAttribute('r')}`);
+  cell.appendChild(create('v')).textContent = String(value);
+  const next = childrenOf(row, 'c').find((other) => columnOf(other).padStart(3) >= letter.padStart(3));
+  if (!next || columnOf(next) !== letter) {
+    row.insertBefore(cell, next ?? null);
+    return;
+  }
+  const style = next.getAttribute('s');
+  if (style) cell.setAttribute('s', style);
+  row.replaceChild(cell, next);
 }
 
-export function readCells(bytes: Uint8Array, sheet: string): WorkbookRow[] | null {
+function open(bytes: Uint8Array, sheet: string) {
   try {
     const parts = unpack(bytes);
-    const sharedStrings = all(parse(parts['xl/sharedStrings.xml']), 'si').map(textOf);
-    return all(parse(parts[pathOf(parts, sheet)]), 'row').map((row) => ({
-      number: Number(row.getAttribute('r')),
-      cells: Object.fromEntries(all(row, 'c').map((cell) => [columnOf(cell), valueOf(cell, sharedStrings).trim()])),
-    }));
+    const path = pathOf(parts, sheet);
+    return { parts, path, document: parse(parts[path]) };
   } catch {
     return null;
   }
 }
 
-function setNumber(document: Document, row: Element, { row: number, column, value }: NumberCell): void {
-  const create = (name: string) =>
-    document.createElementNS(row.namespaceURI, row.prefix ? `${row.prefix}:${name}` : name);
-  const cell = create('c');
-  cell.setAttribute('r', `${column}${number}`);
-  cell.appendChild(create('v')).textContent = String(value);
-  const next = all(row, 'c').find((other) => columnOf(other).padStart(3) >= column.padStart(3));
-  row.insertBefore(cell, next ?? null);
-  if (!next || columnOf(next) !== column) return;
-  const style = next.getAttribute('s');
-  if (style) cell.setAttribute('s', style);
-  row.removeChild(next);
-}
-
-export function writeCells(bytes: Uint8Array, sheet: string, numbers: NumberCell[]): Uint8Array {
-  const parts = unpack(bytes);
-  const path = pathOf(parts, sheet);
-  const document = parse(parts[path]);
-  const rows = new Map(all(document, 'row').map((row) => [Number(row.getAttribute('r')), row]));
+export function writeCells({ bytes, sheet, numbers }: { bytes: Uint8Array; sheet: string; numbers: NumberCell[] }) {
+  const opened = open(bytes, sheet);
+  if (!opened) return null;
+  const { parts, path, document } = opened;
+  const rows = new Map(all(document, 'row').map((row) => [Number(row.getAttribute('r')) - 1, row]));
   for (const cell of numbers) {
     const row = rows.get(cell.row);
-    if (row) setNumber(document, row, cell);
+    if (!row) return null;
+    setNumber(document, row, cell);
   }
   return zipSync({ ...parts, [path]: strToU8(new XMLSerializer().serializeToString(document)) });
 }

@@ -1,39 +1,19 @@
 import { sheetTypes } from '../sheets';
 import type { Workers } from '../workers';
+import type { writeCells } from './cells';
 
-// A portal's own template, read and filled in place. A file that we make or import is in `sheets`.
+// A portal's own template, filled in place. Reading a file, or making one of our own, is in `sheets`.
 
-/** The text of a row's cells, by column letter. */
-export interface WorkbookRow {
-  number: number;
-  cells: Record<string, string>;
-}
-
+/** Rows and columns count from zero, as in a `Grid`. */
 export interface NumberCell {
   row: number;
-  column: string;
+  column: number;
   value: number;
 }
 
-/** With `numbers` it fills the sheet, and without them it reads it. */
-export interface WorkbookTask {
-  bytes: Uint8Array;
-  sheet: string;
-  numbers?: NumberCell[];
-}
-
-const run = <Result>(workers: Workers, task: WorkbookTask) =>
-  workers.pool<(task: WorkbookTask) => Result>('workbook').run(task);
-
-const bytesOf = async (file: File) => new Uint8Array(await file.arrayBuffer());
-
-/** Null if the file is no workbook, or has no such sheet. */
-export async function readWorkbook(workers: Workers, file: File, sheet: string): Promise<WorkbookRow[] | null> {
-  return run<WorkbookRow[] | null>(workers, { sheet, bytes: await bytesOf(file) });
-}
-
-/** Sets cells in rows that exist, and leaves the rest of the workbook and its name as they are. */
-export async function fillWorkbook(workers: Workers, file: File, sheet: string, numbers: NumberCell[]): Promise<File> {
-  const filled = await run<Uint8Array>(workers, { sheet, numbers, bytes: await bytesOf(file) });
-  return new File([new Uint8Array(filled)], file.name, { type: sheetTypes.xlsx });
+/** Sets cells in rows that exist, and leaves the rest of the workbook and its name as they are. Null if it cannot. */
+export async function fillWorkbook(workers: Workers, file: File, sheet: string, numbers: NumberCell[]) {
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  const filled = await workers.pool<typeof writeCells>('workbook').run({ bytes, sheet, numbers });
+  return filled && new File([new Uint8Array(filled)], file.name, { type: sheetTypes.xlsx });
 }

@@ -1,73 +1,16 @@
-import {
-  bpjsAgencies,
-  bpjsAgencyNames,
-  closing,
-  MAX_SUSPECTS,
-  type AgencyMonth,
-  type BpjsAgency,
-} from '@cloud-hr/contract/closing';
-import { suspectsOf, type Contributor } from '@cloud-hr/rules/closing';
+import { bpjsAgencies, bpjsAgencyNames, closing, type AgencyMonth } from '@cloud-hr/contract/closing';
 import { idsOf } from '@cloud-hr/rules/lists';
-import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
-import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
-import { addPeriods, formatPeriod, rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
+import { formatRupiah } from '@cloud-hr/rules/money';
+import { joinWordings } from '@cloud-hr/rules/text';
+import { formatPeriod, rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { employeesOn, findPeople, personColumns, visibleTo } from '#modules/employees';
+import { employeesOn, personColumns, visibleTo } from '#modules/employees';
 import { ofMonth } from '#modules/payroll';
-import { audit, changesBetween, findOne, findPage, implement, type Scope } from '#pipeline';
+import { audit, changesBetween, findOne, findPage, implement } from '#pipeline';
 import { containsWords, isAnyOf } from '#platform/database';
-import {
-  byProgramme,
-  contributionsIn,
-  programmesOf,
-  readContributions,
-  sharesOf,
-  summedShares,
-  totalFor,
-} from './contributions';
+import { byProgramme, contributionsIn, programmesOf, readContributions, summedShares, totalFor } from './contributions';
 import { mayJoinOrLeaveIn, readMembers } from './members';
-
-function reasonFor({ now, before }: Contributor): Phrase {
-  if (before === null || before === now)
-    return { id: 'Mungkin belum terdaftar di BPJS.', en: 'May not be registered with BPJS.' };
-  if (before === 0) return { id: 'Baru membayar iuran bulan ini.', en: 'Contributes for the first time this month.' };
-  if (now === 0) return { id: 'Tidak lagi membayar iuran bulan ini.', en: 'No longer contributes this month.' };
-  return {
-    id: `Iuran berubah dari ${formatRupiah(before)} menjadi ${formatRupiah(now)}.`,
-    en: `The contribution changed from ${formatRupiah(before)} to ${formatRupiah(now)}.`,
-  };
-}
-
-/** What each person contributed to the agency this month and the month before. */
-async function readContributors({ db }: Scope, period: Period, agency: BpjsAgency) {
-  const total = sql.join(sharesOf(agency).map(sql.ref), sql` + `);
-  const [now, before] = [ofMonth(period), ofMonth(addPeriods(period, -1))];
-  const { rows } = await sql<Contributor & { employeeId: string }>`
-    select employee_id, coalesce(sum(${total}) filter (where ${now}), 0) as now,
-      coalesce(sum(${total}) filter (where ${before}), (select 0 from bpjs_contributions where ${before} limit 1)) as before
-    from bpjs_contributions where ${now} or ${before} group by employee_id`.execute(db);
-  return rows;
-}
-
-async function findSuspects(scope: Scope, period: Period, agency: BpjsAgency, difference: Rupiah) {
-  const people = difference === 0 ? [] : await readContributors(scope, period, agency);
-  const { explained, suspects } = suspectsOf(people, difference);
-  const largest = suspects.slice(0, MAX_SUSPECTS);
-  const named = await findPeople(
-    scope,
-    largest.map(({ person }) => person.employeeId),
-  );
-  return {
-    explained,
-    suspectCount: suspects.length,
-    suspects: largest.map(({ person, amount }) => ({
-      employeeId: person.employeeId,
-      name: named.get(person.employeeId)?.fullName ?? '',
-      reason: reasonFor(person),
-      amount,
-    })),
-  };
-}
+import { nameSuspects, readContributors } from './suspects';
 
 const namesOf = (people: { fullName: string }[]) => people.map(({ fullName }) => fullName);
 
@@ -77,12 +20,14 @@ export const billHandlers = implement(closing, {
     const membersOf = await readMembers(scope, period, mayJoinOrLeaveIn(period));
     const shares = await findOne(contributionsIn(scope, period).select(summedShares));
     const totals = byProgramme(shares);
+    const differs = bills.some(({ agency, amount }) => amount !== totalFor(agency, shares));
+    const contributorsTo = differs ? await readContributors(scope, period) : () => [];
     const months: AgencyMonth[] = [];
     for (const agency of bpjsAgencies) {
       const [total, members] = [totalFor(agency, shares), membersOf(agency)];
       const bill = bills.find((one) => one.agency === agency)?.amount ?? null;
       months.push({
-        ...(await findSuspects(scope, period, agency, total - (bill ?? total))),
+        ...(await nameSuspects(scope, contributorsTo(agency), total - (bill ?? total))),
         agency,
         total,
         bill,
@@ -113,9 +58,15 @@ export const billHandlers = implement(closing, {
       .select('id')
       .where(visibleTo(scope, 'payroll', 'id'))
       .where(containsWords('searchText', search));
-    const all = contributionsIn(scope, period);
-    const contributors = sought.where('id', 'in', all.select('employeeId'));
-    const page = await findPage(contributors.orderBy('searchText').orderBy('id'), paging);
+    // Neither subquery becomes a join, whose plan would depend on statistics that a month just locked does not have.
+    const contributes = sql<boolean>`exists (
+      select from bpjs_contributions where ${ofMonth(period)} and employee_id = employees.id offset 0)`;
+    const counted = contributionsIn(scope, period).where(sql<boolean>`(employee_id in ${sought}) is true`);
+    const page = await findPage(
+      sought.where(contributes).orderBy('searchText').orderBy('id'),
+      paging,
+      counted.select(sql<number>`count(distinct employee_id)`.as('total')),
+    );
     const people = await employeesOn(scope, rangeOfPeriod(period).to)
       .select(personColumns)
       .where(isAnyOf('employees.id', idsOf(page.items)))
@@ -127,7 +78,7 @@ export const billHandlers = implement(closing, {
       const own = contributions.get(employee.id);
       return own ? { employee, wage: own.wage, programmes: byProgramme(own) } : [];
     });
-    const shares = await findOne(all.select(summedShares).where('employeeId', 'in', sought));
+    const shares = await findOne(counted.select(summedShares));
     return { ...page, items, totals: byProgramme(shares) };
   },
 });

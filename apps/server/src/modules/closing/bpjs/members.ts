@@ -11,7 +11,8 @@ export function mayJoinOrLeaveIn(period: Period): RawBuilder<boolean> {
   const { from, to } = rangeOfPeriod(period);
   return sql`employees.id = any(array(
     select id from employees where join_date between ${from} and ${to} or end_date between ${from} and ${to}
-      or jsonb_path_exists(bpjs_enrolment, '$.*.* ? (@ == $period)', ${json({ period })})))`;
+    union all select id from employees where bpjs_enrolment @? '$.*.* ? (@ != null)'
+      and jsonb_path_exists(bpjs_enrolment, '$.*.* ? (@ == $period)', ${json({ period })})))`;
 }
 
 /** Those enrolled with an agency in a month, by name, and whether it is their first or last month there. */

@@ -1,35 +1,37 @@
 import { closing, sippRefusals } from '@cloud-hr/contract/closing';
+import { textOf } from '@cloud-hr/rules/cells';
 import { groupBy, sumBy } from '@cloud-hr/rules/lists';
 import type { Period } from '@cloud-hr/rules/time';
 import { implement, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
-import { fillWorkbook, readWorkbook } from '#platform/workbooks';
+import { readSheets } from '#platform/sheets';
+import { fillWorkbook } from '#platform/workbooks';
 import { readContributions, totalFor } from './contributions';
 
 const SHEET = 'data_upah';
+const MAX_ROWS = 100_000;
 
 async function readTemplate({ services }: Scope, file: File, period: Period) {
-  const rows = (await readWorkbook(services.workers, file, SHEET)) ?? [];
-  const heading = rows.find(({ cells }) => Object.values(cells).includes('UPAH'));
-  const columns = Object.fromEntries(Object.entries(heading?.cells ?? {}).map(([column, title]) => [title, column]));
-  const { UPAH: wageColumn, RAPEL: backPayColumn } = columns;
-  if (!heading || !wageColumn || !backPayColumn || !(columns.KPJ ?? columns.NIK)) throw sippRefusals.notTemplate();
+  const grids = await readSheets(services.workers, file, MAX_ROWS);
+  const rows = ('fault' in grids ? [] : grids).find(({ name }) => name.toLowerCase() === SHEET)?.rows ?? [];
+  const headingRow = rows.findIndex((cells) => cells.includes('UPAH'));
+  const titles = rows[headingRow] ?? [];
+  const [wageColumn, backPayColumn] = [titles.indexOf('UPAH'), titles.indexOf('RAPEL')];
+  if (backPayColumn < 0 || !(titles.includes('KPJ') || titles.includes('NIK'))) throw sippRefusals.notTemplate();
 
-  const workers = rows
-    .filter(({ number }) => number > heading.number)
-    .map(({ number, cells }) => {
-      const cell = (title: string) => cells[columns[title] ?? '']?.replace(/^'/, '') ?? '';
-      const month = /^\d\d-(\d\d)-(\d{4})$/.exec(cell('BLTH'));
-      if (month && `${month[2]}-${month[1]}` !== period)
-        throw sippRefusals.otherMonth({ period: `${month[2]}-${month[1]}` });
-      return {
-        row: number,
-        kpj: cell('KPJ'),
-        nik: cell('NIK'),
-        name: cell('NAMA_LENGKAP'),
-        wage: Math.round(Number(cell('UPAH'))) || 0,
-      };
-    });
+  const workers = rows.slice(headingRow + 1).map((cells, place) => {
+    const cell = (title: string) => textOf(cells[titles.indexOf(title)] ?? null);
+    const month = /^\d\d-(\d\d)-(\d{4})$/.exec(cell('BLTH'));
+    if (month && `${month[2]}-${month[1]}` !== period)
+      throw sippRefusals.otherMonth({ period: `${month[2]}-${month[1]}` });
+    return {
+      row: headingRow + 1 + place,
+      kpj: cell('KPJ'),
+      nik: cell('NIK'),
+      name: cell('NAMA_LENGKAP'),
+      wage: Math.round(Number(cell('UPAH'))) || 0,
+    };
+  });
   return { wageColumn, backPayColumn, workers: workers.filter(({ kpj, nik }) => kpj || nik) };
 }
 
@@ -94,6 +96,8 @@ export const sippHandlers = implement(closing, {
           ]
         : [],
     );
-    return fillWorkbook(scope.services.workers, file, SHEET, numbers);
+    const filled = await fillWorkbook(scope.services.workers, file, SHEET, numbers);
+    if (!filled) throw sippRefusals.notTemplate();
+    return filled;
   },
 });

@@ -2,6 +2,7 @@ import type { SheetReading } from '@cloud-hr/contract/imports';
 import { isBlank, readMoney, textOf, type Cell } from '@cloud-hr/rules/cells';
 import { indexBy } from '@cloud-hr/rules/lists';
 import type { Phrase } from '@cloud-hr/rules/text';
+import { columnLetter } from '#platform/sheets';
 import type { Field } from './fields';
 import type { Heading } from './header';
 import { nameKey } from './names';
@@ -20,9 +21,6 @@ type Match = Pick<Column, 'field' | 'doubt'> & { rank: number };
 
 const VALUES_JUDGED = 50;
 const CHOSEN = -1;
-
-const letterOf = (index: number): string =>
-  (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 
 function valuesOf(rows: readonly Cell[][], index: number): Cell[] {
   const values: Cell[] = [];
@@ -88,7 +86,7 @@ export function matchColumns(
   const length = rows.reduce((widest, row) => Math.max(widest, row.length), headings.length);
   const columns = Array.from({ length }, (_, index) => {
     const heading = headings[index] ?? { cell: null, title: '', claims: [] };
-    const [letter, values] = [letterOf(index), valuesOf(rows, index)];
+    const [letter, values] = [columnLetter(index), valuesOf(rows, index)];
     const key = choices.get(letter)?.field;
     const field = key === null ? null : byKey.get(key ?? '');
     const match = field === undefined ? guess(heading, values, asksAboutAmounts) : { field, doubt: null, rank: CHOSEN };
