@@ -48,6 +48,21 @@ test('a messy sheet becomes a locked payroll', async ({ page, server }) => {
   await expect(page.getByText('Locked by Ratna Kusuma')).toBeVisible();
 });
 
+test('a corrected file keeps the order of dates, and a matched column that has moved', async ({ page, server }) => {
+  const { admin } = await createSampleCompany(server);
+  await openAs(page, admin, '/imports/loans');
+  await choose(page, 'Choose a file', 'NIP,Tanggal,Utang\n001,03/04/2026,3000000');
+  await press(page, 'Match columns');
+  await fill(page, { 'Order of dates': 'monthFirst' });
+  await press(page, 'Apply');
+  await fill(page, { 'Column C “Utang”': 'principal' });
+  await expect(page.getByText('no column holds it')).toBeVisible();
+
+  await choose(page, 'Change the file', 'NIP,Tanggal,Cicilan,Utang\n001,03/04/2026,500000,3000000');
+  await expect(page.getByText('4 Mar 2026')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Import 1 row' })).toBeEnabled();
+});
+
 test('a parallel run explains a difference, and the company takes its data away', async ({ page, server }) => {
   const { admin } = await createSampleCompany(server);
   await openAs(page, admin, '/imports/parallel');

@@ -153,6 +153,12 @@ describe('a parallel run', () => {
       'PPh 21',
       'Gaji bersih',
     ]);
+    expect(await compare(admin, { search: 'siti' })).toMatchObject({
+      items: [items[0]],
+      counts: { different: 1, same: 0 },
+    });
+    const brief = await compare(admin, { brief: true, limit: 1 });
+    expect([brief.items.length, brief.items[0].lines.map(({ ours }) => ours)]).toEqual([4, [29_692, 5_460_308]]);
     expect((await admin.payroll.listRuns({})).total).toBe(0);
   });
 

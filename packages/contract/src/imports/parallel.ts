@@ -58,7 +58,10 @@ export const parallelOperations = {
       borrowsVariablePay: z.boolean().default(true),
       /** A difference up to this many rupiah counts as none. */
       tolerance: z.int().min(0).max(10_000).default(0),
+      /** Only those who match are worked out, so the counts and totals are theirs alone. */
       search: field.search,
+      /** Gives everyone in one reply, with only the lines that differ and no workings. */
+      brief: z.boolean().default(false),
       ...paging,
     }),
     output: pageOf(ComparedPerson).extend({

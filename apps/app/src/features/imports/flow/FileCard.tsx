@@ -15,6 +15,8 @@ export function FileCard({ preview, flow, children }: { preview: ImportPreview; 
   const detail = joinWordings([
     text.columnsRead(columns.length - leftOut.length, columns.length),
     leftOut.length > 0 && text.columnsLeftOut(leftOut.join(', ')),
+    flow.choices.dateOrder === 'monthFirst' && text.readMonthFirst,
+    flow.choices.lastRow !== undefined && text.readUpTo(flow.choices.lastRow),
   ]);
   return (
     <Card>

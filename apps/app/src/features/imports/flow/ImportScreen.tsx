@@ -34,6 +34,7 @@ const chooseAction = ({ flow, setting }: Omit<StepProps, 'kind'>) => ({
 
 function mainAction({ kind, flow, setting }: StepProps) {
   if (!flow.preview) return chooseAction({ flow, setting });
+  if (flow.isChecking) return { label: text.stages.checking, busy: true };
   const { isReady, counts } = flow.preview;
   const count = isReady ? counts.added + counts.changed : 0;
   return (
@@ -43,7 +44,7 @@ function mainAction({ kind, flow, setting }: StepProps) {
       label: count > 0 && kind !== 'scans' ? text.saveRows(count) : text.save,
       icon: Check,
       busy: flow.isSaving,
-      disabled: count === 0 || flow.isChecking || flow.isUploading,
+      disabled: count === 0 || flow.isUploading,
       onPress: flow.save,
     }
   );
@@ -102,10 +103,19 @@ function Review({ kind, flow, setting }: StepProps) {
   );
 }
 
+function CurrentStep(props: StepProps) {
+  const { request, preview, result, fileName, isUploading, isChecking, isSaving } = props.flow;
+  if (request && result) return <Done request={request} counts={result} />;
+  // A check that follows an answer shows only in the main button, so the next question stays where it is.
+  if (!isUploading && !isSaving && (preview || !isChecking)) return <Review {...props} />;
+  const fileId = request && !isUploading ? request.fileId : null;
+  return <Progress fileId={fileId} fileName={isSaving && preview ? preview.fileName : fileName} isSaving={isSaving} />;
+}
+
 function ImportFlow({ kind }: { kind: ImportKind }) {
   const setting = useTerms(kind);
   const flow = useImport(kind, setting.terms);
-  const { request, result, failure, retry, isChecking, isSaving } = flow;
+  const { failure, retry, isSaving } = flow;
   return (
     <Screen
       // Each step starts at the top, where its progress or its failure is shown.
@@ -120,12 +130,7 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
           {failure.message}
         </Notice>
       )}
-      {request && (isChecking || isSaving) && <Progress fileId={request.fileId} />}
-      {request && result ? (
-        <Done request={request} counts={result} />
-      ) : (
-        !isSaving && <Review kind={kind} flow={flow} setting={setting} />
-      )}
+      <CurrentStep kind={kind} flow={flow} setting={setting} />
     </Screen>
   );
 }

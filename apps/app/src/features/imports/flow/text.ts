@@ -69,6 +69,12 @@ export const text = {
     noRun: { id: 'Belum ada penggajian yang masih terbuka.', en: 'No payroll run is open.' },
     toPayroll: { id: 'Buka Penggajian', en: 'Open Payroll' },
   },
+  uploading: { id: 'Mengunggah berkas…', en: 'Uploading the file…' },
+  checkingHint: { id: 'Belum ada yang disimpan.', en: 'Nothing is saved yet.' },
+  savingHint: {
+    id: 'Semua baris tersimpan sekaligus, atau tidak sama sekali. Biarkan halaman ini terbuka untuk melihat hasilnya.',
+    en: 'All the rows are saved together, or none is. Keep this page open to see the result.',
+  },
   stages: {
     reading: { id: 'Membaca berkas…', en: 'Reading the file…' },
     checking: { id: 'Memeriksa baris…', en: 'Checking the rows…' },
@@ -93,6 +99,8 @@ export const text = {
     en: `${used} of ${all} columns are read`,
   }),
   columnsLeftOut: (titles: string) => ({ id: `Tidak diimpor: ${titles}`, en: `Not imported: ${titles}` }),
+  readMonthFirst: { id: 'Tanggal dibaca bulan/tanggal/tahun', en: 'Dates are read as month/day/year' },
+  readUpTo: (row: number) => ({ id: `Sampai baris ${groupDigits(row)}`, en: `Up to row ${groupDigits(row)}` }),
   matchColumns: { id: 'Cocokkan kolom', en: 'Match columns' },
   apply: { id: 'Terapkan', en: 'Apply' },
   sheet: { id: 'Lembar', en: 'Sheet' },

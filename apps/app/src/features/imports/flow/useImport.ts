@@ -1,14 +1,18 @@
-import type { ImportKind, ImportPreview, ImportRequest, ImportTerms } from '@cloud-hr/contract/imports';
+import {
+  importRefusals,
+  type ImportKind,
+  type ImportPreview,
+  type ImportRequest,
+  type ImportTerms,
+} from '@cloud-hr/contract/imports';
 import { hashKey, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, checkInput, failureOf, useCall, useWrite } from '#data';
 import { useServices } from '#services';
-import { noChoices, type Choices } from './choices';
+import { apartFromLayout, carriedOver, noChoices, type Choices } from './choices';
 
 // Phones and Windows give a CSV or a machine log all sorts of types, and the server goes by the content.
 const ANY_FILE = ['*/*'];
-
-const headingsOf = (preview?: ImportPreview) => preview?.columns.map(({ letter, title }) => letter + title).join();
 
 /** One file on its way from upload to saving. */
 export function useImport(kind: ImportKind, terms: ImportTerms) {
@@ -31,11 +35,17 @@ export function useImport(kind: ImportKind, terms: ImportTerms) {
   if (!preview.isFetching && hashKey([sent]) !== hashKey([request])) setSent(request);
   const saving = useWrite(api.imports.save);
 
-  /** A corrected file keeps the answers, and the matched columns too if its headings have not moved. */
   async function choicesFor(nextId: string): Promise<Choices> {
-    const { answers, columns } = choices;
-    const next = columns.length > 0 && (await call(api.imports.preview, { kind, fileId: nextId, ...terms }));
-    return { answers, columns: next && headingsOf(next) === headingsOf(preview.data) ? columns : [] };
+    const [{ sheet, headerRow, columns }, before] = [choices, preview.data];
+    if (!before || (columns.length === 0 && (sheet ?? headerRow) === undefined)) return apartFromLayout(choices);
+    try {
+      const after = await call(api.imports.preview, { kind, fileId: nextId, ...terms, sheet, headerRow });
+      return carriedOver(choices, before, after);
+    } catch (error) {
+      // The chosen sheet is not in this file.
+      if (importRefusals.empty.matches(error)) return apartFromLayout(choices);
+      throw error;
+    }
   }
 
   const uploading = useMutation({
@@ -65,6 +75,7 @@ export function useImport(kind: ImportKind, terms: ImportTerms) {
     setChoices,
     pickFile,
     save,
+    fileName: uploading.variables?.name ?? '',
     preview: preview.data,
     result: saving.data,
     failure: error && failureOf(error),

@@ -1,3 +1,4 @@
+import type { InputOf } from '@cloud-hr/contract/core';
 import {
   verdictLabels,
   verdicts,
@@ -10,7 +11,7 @@ import { groupDigits } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';
 import type { Period } from '@cloud-hr/rules/time';
 import { useState } from 'react';
-import { api, usePagedList } from '#data';
+import { api, useCall, usePagedList } from '#data';
 import { Card, Checkbox, Columns, commonText, DataList, Section, Stat, type Column, type Tone } from '#ui';
 import { kindLooks } from '../kinds';
 import { formatGap } from './gap';
@@ -18,6 +19,7 @@ import { PersonDialog } from './PersonDialog';
 import { text } from './text';
 
 const ROUNDING = 100;
+const PEOPLE_IN_A_PAGE = 100;
 
 const tones: Record<Verdict, Tone> = {
   failed: 'danger',
@@ -55,23 +57,23 @@ const totalColumns: Column<ComparedTotal>[] = [
   { title: text.peopleDiffering, value: ({ peopleDiffering }) => peopleDiffering || null, kind: 'number' },
 ];
 
-export function Comparison({ reading, period }: { reading: SheetReading; period: Period }) {
-  const [borrowsVariablePay, setBorrowing] = useState(true);
-  const [isForgiving, setForgiving] = useState(false);
+/** Each page works out the whole payroll, so pages are long and an export takes one call. */
+function useComparison(input: InputOf<typeof api.imports.compare>) {
+  const call = useCall();
+  const { firstPage, paged, ...list } = usePagedList(api.imports.compare, { ...input, limit: PEOPLE_IN_A_PAGE });
+  const [summary, setSummary] = useState(firstPage);
+  // A search gives the totals of its own matches, while those of everyone should stay in view.
+  if (!paged?.view[0].search && summary !== firstPage) setSummary(firstPage);
+  const loadAll = async () =>
+    (await call(api.imports.compare, { ...input, search: paged?.view[0].search, brief: true })).items;
+  return { summary, people: { ...list, paged: paged && { ...paged, loadAll } } };
+}
+
+function Results({ input }: { input: InputOf<typeof api.imports.compare> }) {
   const [opened, setOpened] = useState<ComparedPerson>();
-  const people = usePagedList(api.imports.compare, {
-    ...reading,
-    period,
-    borrowsVariablePay,
-    tolerance: isForgiving ? ROUNDING : 0,
-  });
-  const summary = people.data && people.firstPage;
+  const { summary, people } = useComparison(input);
   return (
     <>
-      <Card gap={1}>
-        <Checkbox label={text.borrow} detail={text.borrowHint} value={borrowsVariablePay} onChange={setBorrowing} />
-        <Checkbox label={text.forgive(ROUNDING)} value={isForgiving} onChange={setForgiving} />
-      </Card>
       {summary && (
         <>
           <Columns minWidth={150}>
@@ -98,6 +100,22 @@ export function Comparison({ reading, period }: { reading: SheetReading; period:
         />
       </Section>
       {opened && <PersonDialog person={opened} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}
+
+export function Comparison({ reading, period }: { reading: SheetReading; period: Period }) {
+  const [borrowsVariablePay, setBorrowing] = useState(true);
+  const [isForgiving, setForgiving] = useState(false);
+  const input = { ...reading, period, borrowsVariablePay, tolerance: isForgiving ? ROUNDING : 0 };
+  return (
+    <>
+      <Card gap={1}>
+        <Checkbox label={text.borrow} detail={text.borrowHint} value={borrowsVariablePay} onChange={setBorrowing} />
+        <Checkbox label={text.forgive(ROUNDING)} value={isForgiving} onChange={setForgiving} />
+      </Card>
+      {/* Figures for other settings must not stand while the new ones take seconds to come. */}
+      <Results key={`${borrowsVariablePay} ${isForgiving}`} input={input} />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { readComponents, type OwnComponent } from '#modules/compensation';
 import { employedDuring, visibleTo } from '#modules/employees';
 import { trialPayslips } from '#modules/payroll';
 import { implement, pageFrom, type Scope } from '#pipeline';
+import { mapYielding } from '#platform/yielding';
 import { openFile } from '../uploads';
 import { amountOf, linesOf, type Measure } from './measures';
 import { parallelShape, readTheirs, type TheirSlip } from './reading';
@@ -63,6 +64,13 @@ function explain({ slip, figures, ...person }: Pair, components: Record<string, 
   };
 }
 
+function inBrief({ slip, figures, ...person }: Pair): ComparedPerson {
+  const lines = figures
+    .filter(({ differs }) => differs)
+    .map(({ measure: { label }, theirs, ours, differs }) => ({ label, theirs, ours, differs, workings: [] }));
+  return { ...person, lines, remarks: slip?.errors.map(describeError) ?? [] };
+}
+
 function totalsOf(pairs: Pair[]) {
   const figures = pairs.flatMap((pair) =>
     pair.verdict === 'same' || pair.verdict === 'different' ? pair.figures : [],
@@ -90,15 +98,17 @@ function employedIn(scope: Scope, period: Period) {
 
 export const comparingHandlers = implement(imports, {
   async compare(scope, input) {
-    const { period, borrowsVariablePay, tolerance, search = '' } = input;
+    const { period, borrowsVariablePay, tolerance, brief, search = '' } = input;
     const { tableFor } = await openFile(scope, 'parallel', input);
     const shape = await parallelShape(scope);
     const table = await tableFor(shape);
-    const theirs = await readTheirs(scope, table, shape.measures);
+    const inFile = await readTheirs(scope, table, shape.measures);
     if (!table.isReady) throw importRefusals.hasProblems();
 
-    const staff = await employedIn(scope, period);
-    const borrowed = new Map(theirs.map((one) => [one.employeeId ?? '', borrowsVariablePay ? variablePayOf(one) : []]));
+    const isSought = ({ fullName, number }: Pick<TheirSlip, 'fullName' | 'number'>) =>
+      `${fullName} ${number}`.toLowerCase().includes(search.toLowerCase());
+    const borrowed = new Map(inFile.map((one) => [one.employeeId ?? '', borrowsVariablePay ? variablePayOf(one) : []]));
+    const [theirs, staff] = [inFile.filter(isSought), (await employedIn(scope, period)).filter(isSought)];
     const ours = await trialPayslips(
       scope,
       period,
@@ -108,18 +118,16 @@ export const comparingHandlers = implement(imports, {
     );
     const isPaid = (slip?: Payslip) => slip && slip.errors.length + slip.gross > 0;
     const missing = staff.filter(({ employeeId }) => !borrowed.has(employeeId) && isPaid(ours.get(employeeId)));
-    const pairs = [...theirs, ...missing.map((person): TheirSlip => ({ ...person, amounts: new Map() }))].map((one) =>
-      pairOf(one, ours.get(one.employeeId ?? ''), tolerance),
-    );
+    const everyone = [...theirs, ...missing.map((person): TheirSlip => ({ ...person, amounts: new Map() }))];
+    const pairs = await mapYielding(everyone, (one) => pairOf(one, ours.get(one.employeeId ?? ''), tolerance));
 
     const byVerdict = groupBy(pairs, ({ verdict }) => verdict);
-    const found = verdicts
-      .flatMap((verdict) => byVerdict.get(verdict) ?? [])
-      .filter(({ fullName, number }) => `${fullName} ${number}`.toLowerCase().includes(search.toLowerCase()));
-    const [page, components] = [pageFrom(found, input), await readComponents(scope)];
+    const ordered = verdicts.flatMap((verdict) => byVerdict.get(verdict) ?? []);
+    const page = pageFrom(ordered, brief ? { offset: 0, limit: ordered.length } : input);
+    const components = await readComponents(scope);
     return {
       ...page,
-      items: page.items.map((pair) => explain(pair, components)),
+      items: await mapYielding(page.items, (pair) => (brief ? inBrief(pair) : explain(pair, components))),
       counts: Object.fromEntries(verdicts.map((one) => [one, byVerdict.get(one)?.length ?? 0])) as Record<
         Verdict,
         number
