@@ -94,3 +94,12 @@ test('confirming a year records who and when, and shows on every table', async (
   expect(await law.getYear({ year: 2028 })).toEqual({ confirmed: null });
   expect(await law.getTable({ table: 'terA' })).toMatchObject({ confirmedOn: '2027-01-20' });
 });
+
+test('a table that is too long for the list shows the range of its figures', async () => {
+  const tables = await (await createCompany(server)).admin.law.listTables();
+  expect(Object.fromEntries(tables.map(({ table, current }) => [table, current?.range?.en]))).toMatchObject({
+    terA: '0% – 34%',
+    ptkp: 'Rp54.000.000 – Rp72.000.000',
+    terCategories: undefined,
+  });
+});

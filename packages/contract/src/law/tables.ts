@@ -58,7 +58,7 @@ export const LegalTableSummary = z.object({
   table: z.string(),
   topic: z.enum(legalTopics),
   title: shown.phrase,
-  /** Of the row in force today. */
+  /** Of the row in force today. One that is too long for `figure` may have the `range` of its rates or amounts. */
   current: z
     .object({ from: shown.date, source: z.string(), origin: LegalRow.shape.origin, figure: shown.wording.nullable() })
     .nullable(),

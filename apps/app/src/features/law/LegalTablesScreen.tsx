@@ -19,7 +19,7 @@ function statusOf({ lapsesOn, provisionalFrom, current }: LegalTableSummary): [P
 const columns: Column<LegalTableSummary>[] = [
   { title: text.table, value: ({ title }) => title, detail: ({ current }) => current?.source, width: 3 },
   { title: text.source, value: ({ current }) => current?.source, hidden: true },
-  { title: text.figure, value: ({ current }) => current?.figure, width: 2.2 },
+  { title: text.figure, value: ({ current }) => current?.figure ?? current?.range, width: 2.2 },
   { title: text.from, value: ({ current }) => current?.from, kind: 'date', onPhone: 'hidden' },
   { title: text.lastConfirmed, value: ({ confirmedOn }) => confirmedOn, kind: 'date', onPhone: 'hidden' },
   {
@@ -51,7 +51,6 @@ export function LegalTablesScreen() {
         <MinimumWages />
       ) : (
         <DataList
-          searchable
           key={tabs.current}
           title={legalTopicLabels[tabs.current]}
           source={{ ...tables, data: tables.data?.filter(({ topic }) => topic === tabs.current) }}

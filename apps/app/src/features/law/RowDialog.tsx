@@ -22,6 +22,7 @@ function proposedRow({ table, rows, lapsesOn, provisionalFrom, layout }: Table, 
 
 export function RowDialog({ table, row, onClose }: { table: Table; row?: LegalRow; onClose(): void }) {
   const { today } = useCompany();
+  const isMonthly = table.topic === 'tax' || table.topic === 'bpjs';
   // The fields under `value` are known only from the table's layout.
   const form = useOperationForm(row ? api.law.updateRow : api.law.addRow, {
     values: row ? { ...row.own, value: row.value, source: row.source } : proposedRow(table, today),
@@ -30,13 +31,13 @@ export function RowDialog({ table, row, onClose }: { table: Table; row?: LegalRo
   }) as unknown as Form<FieldValues>;
   return (
     <FormDialog form={form} wide={table.layout.shape === 'keyed'} title={table.title} onClose={onClose}>
+      <Notice>{text.changeEffect}</Notice>
       <Columns minWidth={180}>
-        <DateField form={form} name="from" label={text.from} hint={text.fromHint} />
+        <DateField form={form} name="from" label={text.from} hint={isMonthly ? text.fromHint : undefined} />
         <DateField form={form} name="to" label={text.to} optional />
       </Columns>
       <TextField form={form} name="source" label={text.source} hint={text.sourceHint} />
       <ValueFields form={form} layout={table.layout} />
-      <Notice>{text.changeEffect}</Notice>
     </FormDialog>
   );
 }

@@ -10,7 +10,7 @@ export const text = {
   sourceHint: { id: 'Tampil pada rincian perhitungan di slip gaji.', en: "Shown in a payslip's working." },
   from: { id: 'Berlaku mulai', en: 'In force from' },
   fromHint: {
-    id: 'Pajak dan BPJS memakai angka yang berlaku pada tanggal 1.',
+    id: 'Pajak dan BPJS memakai angka yang berlaku pada hari pertama setiap bulan.',
     en: "Tax and BPJS use the figure in force on a month's first day.",
   },
   to: { id: 'Berlaku sampai', en: 'In force until' },
@@ -32,7 +32,7 @@ export const text = {
     company: { id: 'Diubah perusahaan', en: 'Set by the company' },
     provisional: { id: 'Sementara', en: 'Provisional' },
   },
-  change: { id: 'Ubah mulai tanggal…', en: 'Change from a date' },
+  change: { id: 'Ubah mulai tanggal tertentu', en: 'Change from a date' },
   changeEffect: {
     id: 'Slip gaji yang sudah dikunci tidak berubah. Selisih upah dan BPJS masuk ke penggajian berikutnya; selisih pajak diselesaikan pada masa pajak terakhir.',
     en: "Locked payslips stay as they are. A difference in pay or BPJS goes into the next run, and one in tax is settled in the year's last period.",

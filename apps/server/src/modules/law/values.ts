@@ -1,5 +1,6 @@
 import { field, refuseIssues, saying } from '@cloud-hr/contract/core';
 import { gridsOf, showFigure, type Figure, type Layout } from '@cloud-hr/contract/law';
+import { unique } from '@cloud-hr/rules/lists';
 import { joinWordings, type Phrase, type Texts } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 
@@ -68,6 +69,26 @@ export function briefValue(layout: Layout, value: unknown): Phrase | null {
     layout.figures.map((figure) => joinWordings([figure.label, showFigure(figure, values[figure.key])], ': ')),
     '\n',
   );
+}
+
+/** What a list of bands gives, or all the figures of a long object if they are alike. */
+function comparableFigures({ shape, figures }: Layout): Figure[] {
+  if (shape === 'list' || shape === 'lists') return figures.slice(-1);
+  return shape === 'object' && figures.length > 2 && figures.every(({ unit }) => unit === figures[0]?.unit)
+    ? figures
+    : [];
+}
+
+export function rangeOfValue(layout: Layout, value: unknown): Phrase | null {
+  const figures = comparableFigures(layout);
+  const lines = gridsOf(layout, value).flatMap((grid) => grid.lines);
+  const amounts = lines
+    .flatMap(({ values }) => figures.map(({ key }) => values[key]))
+    .filter((one) => typeof one === 'number');
+  const [figure] = figures;
+  if (!figure || amounts.length === 0) return null;
+  const ends = unique([Math.min(...amounts), Math.max(...amounts)]).map((amount) => showFigure(figure, amount));
+  return joinWordings(ends, ' – ');
 }
 
 /** Every figure of a value, on one line. */

@@ -6,7 +6,7 @@ import { addDays, covers, DAWN, later, type LocalDate } from '@cloud-hr/rules/ti
 import { implement, type Scope } from '#pipeline';
 import { layouts, layoutsByTopic } from './layouts';
 import { readOwnRows, type OwnRow } from './reading';
-import { briefValue } from './values';
+import { briefValue, rangeOfValue } from './values';
 
 /** A figure is asked for this long before it lapses. */
 const DAYS_OF_NOTICE = 60;
@@ -48,7 +48,9 @@ async function tableViewer(scope: Scope) {
       table,
       topic: legalTopics.find((topic) => table in layoutsByTopic[topic]) ?? 'tax',
       title: shippedLaw[table].title,
-      current: current ? { ...current, figure: briefValue(layout, current.value) } : null,
+      current: current
+        ? { ...current, figure: briefValue(layout, current.value), range: rangeOfValue(layout, current.value) }
+        : null,
       confirmedOn: later(shippedLaw[table].confirmedOn, confirmation?.confirmedOn ?? DAWN),
       lapsesOn: lapse && lapse <= addDays(today, DAYS_OF_NOTICE) ? lapse : null,
       provisionalFrom: rows.find((row) => row.origin === 'provisional')?.from ?? null,

@@ -17,7 +17,7 @@ export function FigureNotice({ table, onEnter }: { table: LegalTableSummary; onE
   return (
     <Notice
       tone={lapsesOn ? 'warning' : 'info'}
-      title={table.title}
+      title={onEnter ? undefined : table.title}
       action={{ label: text.enterFigure, ...target }}
       otherAction={
         lapsesOn !== null && {
