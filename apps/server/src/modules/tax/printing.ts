@@ -30,9 +30,9 @@ const text = {
   }),
 } satisfies Texts;
 
-const SLIPS_PER_JOB = 240;
+const SLIPS_PER_JOB = 400;
 /** A job works through so many parts side by side, so that one is stored while the others are drawn. */
-const PARTS_PER_JOB = 3;
+const PARTS_PER_JOB = 4;
 const SLIPS_AT_ONCE = 20;
 
 const inForce = (scope: Scope, set: SlipSet) => latestSlips(scope, set).where('cancelReason', 'is', null);

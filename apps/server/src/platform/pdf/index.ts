@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import type { Content } from 'pdfmake/interfaces';
 import type { Workers } from '../workers';
 import type { drawPdf, drawPdfs } from './draw';
@@ -14,6 +15,8 @@ export interface PdfDocument {
   stamp?: string;
 }
 
+const batchThreads = { niceIncrement: 10, maxThreads: Math.min(4, Math.max(1, availableParallelism() - 1)) };
+
 const fileOf = ({ title }: PdfDocument, bytes: Uint8Array) =>
   new File([new Uint8Array(bytes)], `${title}.pdf`, { type: 'application/pdf' });
 
@@ -23,6 +26,6 @@ export async function renderPdf(workers: Workers, document: PdfDocument): Promis
 
 /** For a job: on threads of their own, which give way to any other work, so that no request waits behind them. */
 export async function renderPdfs(workers: Workers, documents: readonly PdfDocument[]): Promise<File[]> {
-  const drawn = await workers.pool<typeof drawPdfs>('pdf-batch', { niceIncrement: 10 }).run(documents);
+  const drawn = await workers.pool<typeof drawPdfs>('pdf-batch', batchThreads).run(documents);
   return documents.map((document, n) => fileOf(document, drawn[n] as Uint8Array));
 }

@@ -3,8 +3,8 @@ import { pdfColors } from '#platform/pdf';
 
 export type Fact = [label: string, value: string | null | undefined];
 
-/** So many of the widest letters still fit beside a label. */
-const SURE_TO_FIT = 18;
+/** In points, a little more than the average capital's. */
+const LETTER_WIDTH = 6;
 
 /** Text that may wrap is measured and placed word by word, which is most of what a page costs. */
 export const oneLine = (text: string) => ({ text, noWrap: true });
@@ -18,7 +18,7 @@ export function section(title: string): Content {
 function factColumn(facts: Fact[], valueWidth: number): Content {
   const body = facts.map(([label, value]): TableCell[] => [
     { ...oneLine(label), color: pdfColors.muted },
-    value && value.length > SURE_TO_FIT ? value.replace(/\s+/g, ' ') : oneLine(value ?? '-'),
+    value && value.length * LETTER_WIDTH > valueWidth ? value.replace(/\s+/g, ' ') : oneLine(value ?? '-'),
   ]);
   return { layout: 'plain', table: { widths: [96, valueWidth], body } };
 }
