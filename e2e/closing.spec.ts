@@ -34,7 +34,7 @@ test('acceptance 10: after the December run, the final 1721-A1 is a PDF with the
   await page.getByText('Siti Rahayu').click();
   await press(page, 'Cancel the slip');
   await fill(page, { Reason: 'Wrong NIK' });
-  await press(page, 'Cancel the slip');
+  await press(page, 'Issue the cancellation');
   await expect(page.getByText('a new slip is still due')).toBeVisible();
 });
 

@@ -57,7 +57,7 @@ function IssueButtons({ due: { employee, objectCode, status, latest }, set }: Du
     <>
       <Button icon={Eye} label={text.preview} busy={preview.busy} onPress={() => preview.run(slip)} />
       <Button
-        variant={status === 'ready' || status === 'outdated' ? 'primary' : 'outline'}
+        variant={status === 'issued' ? 'outline' : 'primary'}
         label={label}
         busy={issue.busy}
         onPress={() => issue.run(slip, { title: employee.fullName, body: text.issueEffect, action: label })}
@@ -95,7 +95,7 @@ export function DueSlipDialog({ due, set, onClose }: DueSlipProps & { onClose():
       {latest && <Versions latest={latest} />}
       {latest && !latest.cancelReason && (
         <>
-          <NumberForm key={latest.id} slip={latest} />
+          {status !== 'notDue' && <NumberForm key={latest.id} slip={latest} />}
           <Row>
             <Button
               danger

@@ -42,9 +42,15 @@ const tones: Record<DueStatus, Tone> = {
 
 const keyOf = ({ employee, objectCode }: DueSlip) => employee.id + objectCode;
 
-const columnsWith = (totals?: { gross: number; tax: number }): Column<DueSlip>[] => [
+const columnsWith = (isAnnual: boolean, totals?: { gross: number; tax: number }): Column<DueSlip>[] => [
   ...personColumns((due: DueSlip) => due.employee),
-  { title: text.kind, value: ({ kind }) => kind, detail: ({ waitsFor }) => waitsFor, width: 3, onPhone: 'hidden' },
+  {
+    title: text.kind,
+    value: ({ kind }) => kind,
+    detail: ({ waitsFor }) => waitsFor,
+    width: 3,
+    onPhone: isAnnual ? 'hidden' : undefined,
+  },
   {
     title: commonText.status,
     value: ({ status }) => dueStatusLabels[status],
@@ -71,7 +77,7 @@ function IncompleteProfileNotice() {
   const profile = useRead(api.companies.get, useCompany().can('company.manage') ? {} : null).data;
   if (!profile || (profile.npwp && profile.signerName)) return null;
   return (
-    <Notice tone="warning" action={{ label: text.completeProfile, href: '/settings/company' }}>
+    <Notice tone="warning" action={{ label: text.completeProfile, href: '/settings/company?edit=profile' }}>
       {text.incompleteProfile}
     </Notice>
   );
@@ -92,7 +98,8 @@ function useSlipSet(isAnnual: boolean) {
 
 export function TaxSlipsScreen() {
   const tabs = useTabs(text.tabs);
-  const { set, stepper } = useSlipSet(tabs.current === 'annual');
+  const isAnnual = tabs.current === 'annual';
+  const { set, stepper } = useSlipSet(isAnnual);
   const [status, setStatus] = useUrlParam<DueStatus>('status');
   const due = usePagedList(api.tax.listDue, { ...set, status });
   const progress = useRead(api.tax.getProgress, set, { pollWhile: ({ issued, printed }) => printed < issued }).data;
@@ -134,7 +141,7 @@ export function TaxSlipsScreen() {
         searchable
         title={text.taxSlips}
         source={due}
-        columns={columnsWith(due.firstPage)}
+        columns={columnsWith(isAnnual, due.firstPage)}
         filters={
           <>
             {stepper}

@@ -48,8 +48,8 @@ export const text = {
   downloadAll: { id: 'Unduh semua (ZIP)', en: 'Download all (ZIP)' },
   number: { id: 'Nomor dari Coretax', en: 'Number from Coretax' },
   numberHint: {
-    id: 'Pemberi kerja berikutnya memerlukannya. Karyawan melihatnya di samping bukti potongnya.',
-    en: 'The next employer needs it. The employee sees it beside their slip.',
+    id: 'Penerima melihatnya di samping bukti potongnya. Nomor 1721-A1 diperlukan pemberi kerja berikutnya.',
+    en: "The recipient sees it beside their slip. A next employer needs a 1721-A1's number.",
   },
   saveNumber: { id: 'Simpan nomor', en: 'Save the number' },
   preview: { id: 'Pratinjau', en: 'Preview' },
@@ -74,6 +74,7 @@ export const text = {
     en: 'The pay still stands, so a new slip is still due.',
   },
   cancel: { id: 'Batalkan bukti potong', en: 'Cancel the slip' },
+  issueCancellation: { id: 'Terbitkan pembatalan', en: 'Issue the cancellation' },
   cancelTitle: { id: 'Batalkan bukti potong?', en: 'Cancel this slip?' },
   reasonHint: { id: 'Tercetak pada pembatalannya.', en: 'It is printed on the cancellation.' },
   cancelEffect: {

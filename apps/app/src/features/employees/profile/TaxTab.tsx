@@ -19,13 +19,14 @@ import { EditableCard, type PrivateTab } from './EditableCard';
 import { PtkpCard } from './PtkpCard';
 import { text } from './text';
 
-function describeTreatments({ earlierTreatments, taxTreatment }: PrivateDetails) {
-  const spans = [...earlierTreatments, { treatment: taxTreatment, until: null }].map(({ treatment, until }, n) => {
-    const before = earlierTreatments[n - 1];
-    const months = describeMonths({ from: before ? addPeriods(before.until, 1) : null, to: until });
-    return joinWordings([taxTreatmentLabels[treatment], months], ', ');
-  });
-  return joinWordings(spans, '\n');
+function treatmentFacts({ earlierTreatments, taxTreatment }: PrivateDetails): Fact[] {
+  const before = earlierTreatments.at(-1);
+  const since = before && describeMonths({ from: addPeriods(before.until, 1), to: null });
+  const earlier = earlierTreatments.map(({ treatment, until }): Fact => [
+    text.until(until),
+    taxTreatmentLabels[treatment],
+  ]);
+  return [[labels.taxTreatment, joinWordings([taxTreatmentLabels[taxTreatment], since], ', ')], ...earlier.reverse()];
 }
 
 const nonResidentFacts = (details: PrivateDetails): (Fact | false)[] => [
@@ -57,7 +58,7 @@ export function TaxTab({ employee, details }: PrivateTab) {
           <Facts
             facts={[
               [labels.npwp, details.npwp ?? (details.nik && text.nikIsNpwp)],
-              [labels.taxTreatment, describeTreatments(details)],
+              ...treatmentFacts(details),
               [labels.taxMethod, taxMethodLabels[details.taxMethod]],
               details.hasSecondEmployer && [labels.hasSecondEmployer, commonText.yes],
               ...(details.taxTreatment === 'nonResident' ? nonResidentFacts(details) : []),

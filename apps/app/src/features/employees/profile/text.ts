@@ -1,4 +1,5 @@
 import { joinWordings, plural, type Texts } from '@cloud-hr/rules/text';
+import { formatPeriod, type Period } from '@cloud-hr/rules/time';
 
 export const text = {
   profile: { id: 'Profil', en: 'Profile' },
@@ -102,6 +103,7 @@ export const text = {
   },
   askHr: { id: 'Hubungi HR untuk mengubahnya.', en: 'Ask HR to change this.' },
   tax: { id: 'PPh 21', en: 'Income tax (PPh 21)' },
+  until: (month: Period) => ({ id: `Sampai ${formatPeriod(month).id}`, en: `Until ${formatPeriod(month).en}` }),
   nikIsNpwp: { id: 'Memakai NIK', en: 'Uses the NIK' },
   bpjs: { id: 'BPJS', en: 'BPJS' },
   joined: { id: 'Ikut', en: 'Enrolled' },

@@ -10,5 +10,5 @@ export const text = {
   },
   tax: (amount: Rupiah) => ({ id: `Pajak ${formatRupiah(amount)}`, en: `Tax ${formatRupiah(amount)}` }),
   correction: (version: number) => ({ id: `Pembetulan ke-${version}`, en: `Correction ${version}` }),
-  superseded: { id: 'Sudah diganti', en: 'Replaced' },
+  superseded: { id: 'Tidak berlaku lagi', en: 'No longer in force' },
 } satisfies Texts;
