@@ -1,4 +1,4 @@
-import { createCompany, expect, openAs, test, whenLoaded } from './support';
+import { createCompany, expect, fill, openAs, press, test, whenLoaded } from './support';
 
 test("an admin who is no employee opens an employee's pages, and the employee is kept out of payroll", async ({
   page,
@@ -17,4 +17,25 @@ test("an admin who is no employee opens an employee's pages, and the employee is
 
   await openAs(page, employee, '/payroll');
   await expect(noAccess).toBeVisible();
+});
+
+test('a form whose schemas cannot be fetched is checked by the server, and still saves', async ({ page, server }) => {
+  const { admin } = await createCompany(server);
+  const refused: string[] = [];
+  await page.route('**/schemas-*.js', (route) => {
+    refused.push(route.request().url());
+    return route.abort();
+  });
+  await openAs(page, admin, '/settings/announcements');
+  await whenLoaded(page);
+  expect(refused).toEqual([]);
+
+  await press(page, 'New announcement');
+  await fill(page, { Title: 'Town hall' });
+  await press(page, 'Save');
+  await expect(page.getByText('This is required.')).toBeVisible();
+  await fill(page, { Message: 'On Friday at nine.' });
+  await press(page, 'Save');
+  await expect(page.getByRole('row', { name: 'Town hall' })).toBeVisible();
+  expect(refused).not.toEqual([]);
 });

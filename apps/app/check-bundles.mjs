@@ -1,10 +1,10 @@
 // Checks the bundles that `build:web` and `build:phones` made. dist/web-mapped is dist/web again, with source maps.
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-const FIRST_SCREEN_MAX_KB = 560;
+const FIRST_SCREEN_MAX_KB = 420;
 
 const dist = join(import.meta.dirname, 'dist');
 const read = (...path) => readFileSync(join(dist, ...path), 'utf8');
@@ -13,21 +13,31 @@ const filesIn = (folder, pattern) =>
 
 const sourcesOf = (map) => map.sources ?? map.sections.flatMap((section) => sourcesOf(section.map));
 
+/** The web takes the app's code as web/trim.mjs built it, and that build has source maps of its own. */
+function originsOf(source) {
+  const [, built] = source.split('/apps/app/dist/');
+  return built && existsSync(join(dist, `${built}.map`)) ? JSON.parse(read(`${built}.map`)).sources : [source];
+}
+
+const sourcesIn = (folder, scripts = /\.js$/) =>
+  filesIn(folder, scripts).flatMap((script) => sourcesOf(JSON.parse(read(folder, `${script}.map`))).flatMap(originsOf));
+
 function checkSources(platform, folder) {
-  const own = filesIn(folder, /\.js$/)
-    .flatMap((script) => sourcesOf(JSON.parse(read(folder, `${script}.map`))))
-    .filter((source) => !source.includes('node_modules/'));
-  assert.ok(
-    own.some((source) => source.endsWith('/ClockScreen.tsx')),
-    `The ${platform} source maps do not list the app's files`,
-  );
-  // The web has the shared packages ready built, and that build names each file that it took in.
-  const built = own
-    .filter((source) => /^\/packages\/\w+\/dist\//.test(source))
-    .flatMap((source) => read('../../..', source).match(/(?<=^\/\/#region ).*/gm) ?? []);
-  const strays = [...own, ...built].filter((source) => /(^|\/)(dev|test)\/|\.test\./.test(source));
+  const own = sourcesIn(folder).filter((source) => !source.includes('node_modules/'));
+  for (const name of ['/ClockScreen.tsx', '/contract/src/core/refusal.ts'])
+    assert.ok(
+      own.some((source) => source.endsWith(name)),
+      `The ${platform} source maps do not list ${name}`,
+    );
+  const strays = own.filter((source) => /(^|\/)(dev|test)\/|\.test\./.test(source));
   assert.deepEqual(strays, [], `The ${platform} bundle holds ${strays.join(', ')}`);
-  console.log(`${platform}: no dev or test file among ${own.length + built.length}`);
+  console.log(`${platform}: no dev or test file among ${own.length}`);
+}
+
+function checkSchemasComeApart(folder) {
+  const hasZod = (scripts) => sourcesIn(folder, scripts).some((source) => source.includes('node_modules/zod/'));
+  assert.ok(hasZod(/^schemas-.*\.js$/), 'The web has no script for the schemas');
+  assert.ok(!hasZod(/^(?!schemas-).*\.js$/), 'A screen imports a schema, and zod with it: see docs/web-bundle.md');
 }
 
 function checkServedWeb() {
@@ -41,4 +51,5 @@ function checkServedWeb() {
 checkSources('web', 'web-mapped/_expo/static/js/web');
 checkSources('iOS', 'phones/_expo/static/js/ios');
 checkSources('Android', 'phones/_expo/static/js/android');
+checkSchemasComeApart('web-mapped/_expo/static/js/web');
 checkServedWeb();

@@ -6,6 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#0b6e66" />
     <link rel="icon" href="/icon.svg" />
     <title>Cloud HR</title>
@@ -21,6 +22,10 @@
       }
       #root {
         display: flex;
+      }
+      /* Until the script has come, which on a weak signal takes seconds. */
+      #root:empty {
+        background: url(/icon.svg) center / 72px no-repeat;
       }
       :focus-visible {
         outline: 2px solid #1a9488;

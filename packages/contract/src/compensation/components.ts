@@ -13,7 +13,9 @@ import { plural, type Texts } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 import { field, noInput, operation, refusal, saying, shown } from '../core';
 
-const [kind, source, wageClass] = [z.enum(componentKinds), z.enum(ownComponentSources), z.enum(wageClasses)];
+const kind = z.enum(componentKinds);
+const source = z.enum(ownComponentSources);
+const wageClass = z.enum(wageClasses);
 const taxLine = z.enum(keysOf(taxLineLabels)).nullable();
 const naturaLimit = z.enum(keysOf(naturaLimitLabels)).nullable();
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { palettes } from '../theme/tokens';
+import { Path, Rect, Svg } from './svg';
 
 const { accent, card } = palettes.light;
 

@@ -1,9 +1,9 @@
 import { say, type Language, type Wording } from '@cloud-hr/rules/text';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { applyToSystem } from './applyToSystem';
+import { deviceLanguage } from './deviceLanguage';
 import { palettes, type Colors } from './tokens';
 
 interface Choices {
@@ -19,7 +19,7 @@ interface Preferences extends Choices {
 const STORAGE_KEY = 'preferences';
 
 const fromDevice = (): Choices => ({
-  language: getLocales()[0].languageCode === 'id' ? 'id' : 'en',
+  language: deviceLanguage() === 'id' ? 'id' : 'en',
   appearance: 'system',
 });
 

@@ -2,8 +2,7 @@ import type { Geofence, GeoPoint } from '@cloud-hr/rules/attendance';
 import type { Texts } from '@cloud-hr/rules/text';
 import { getDistance, getRhumbLineBearing } from 'geolib';
 import { View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
-import { radius, Row, Stack, Text, useColors } from '#ui';
+import { Circle, Line, radius, Row, Stack, Svg, Text, useColors } from '#ui';
 import { formatPoint } from '../describe';
 
 const text = {

@@ -1,9 +1,8 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
-import { palettes, useSay } from '#ui';
+import { palettes, Path, Rect, Svg, useSay } from '#ui';
 
 const SIDE = 184;
 

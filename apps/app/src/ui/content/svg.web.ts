@@ -1,0 +1,2 @@
+/** A browser has these elements itself. */
+export const [Circle, Line, Path, Rect, Svg] = ['circle', 'line', 'path', 'rect', 'svg'] as const;
