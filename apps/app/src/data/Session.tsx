@@ -2,6 +2,7 @@ import type { Account, Membership, Session as OpenedSession } from '@cloud-hr/co
 import { Refusal, refusals } from '@cloud-hr/contract/core';
 import { endpoints } from '@cloud-hr/contract/endpoints';
 import NetInfo from '@react-native-community/netinfo';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { getLinkingURL } from 'expo-linking';
 import { createContext, use, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
@@ -42,7 +43,8 @@ export function SessionProvider({ children }: { children: ReactNode }) {
 
   const loadAccount = useCallback(async () => {
     const account = await backend.call(endpoints.auth.me, {});
-    setStored((before) => ({ ...before, account }));
+    // An account that has not changed must not draw the whole app again.
+    setStored((before) => replaceEqualDeep(before, { ...before, account }));
     noteOutcome();
   }, [backend, noteOutcome]);
 
@@ -61,8 +63,12 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const isSignedIn = Boolean(stored?.account);
   useEffect(() => {
     if (!isSignedIn) return;
+    let wasConnected: boolean | null | undefined;
     // NetInfo also calls a new listener at once, which checks the cached session at start.
-    const stopWatching = NetInfo.addEventListener(() => void refresh());
+    const stopWatching = NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected !== wasConnected) void refresh();
+      wasConnected = isConnected;
+    });
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && void refresh());
     return () => {
       stopWatching();

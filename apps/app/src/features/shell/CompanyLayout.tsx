@@ -23,14 +23,19 @@ function OfflineBanner() {
   );
 }
 
+/** Someone who arrives by a link goes on to it after signing in. Someone who signs out starts afresh. */
+function ToSignIn({ returns }: { returns: boolean }) {
+  const path = usePathname();
+  const { tab } = useGlobalSearchParams<{ tab?: string }>();
+  const [params] = useState(returns && path !== '/' ? { next: tab ? `${path}?tab=${tab}` : path } : {});
+  return <Redirect href={{ pathname: '/sign-in', params }} />;
+}
+
 export function CompanyLayout() {
   const { account, membership, isServerAway } = useSession();
   const hasSidebar = useHasSidebar();
-  const path = usePathname();
-  const { tab } = useGlobalSearchParams<{ tab?: string }>();
-  // Someone who arrives by a link goes on to it after signing in. Someone who signs out starts afresh.
-  const [params] = useState(account || path === '/' ? {} : { next: tab ? `${path}?tab=${tab}` : path });
-  if (!account) return <Redirect href={{ pathname: '/sign-in', params }} />;
+  const [cameSignedOut] = useState(!account);
+  if (!account) return <ToSignIn returns={cameSignedOut} />;
   if (!membership) return <Redirect href="/companies" />;
   if (membership.lacksTwoStep) return <Redirect href="/companies/two-step" />;
 

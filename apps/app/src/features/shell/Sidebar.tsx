@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useCompany, useSession } from '#data';
 import { NotificationBell } from '#features/notifications';
@@ -18,9 +18,8 @@ const item = {
   borderRadius: radius.control,
 } as const;
 
-function SidebarLink({ href, label, icon }: Destination) {
+const Entry = memo(function Entry({ href, label, icon, isCurrent }: Destination & { isCurrent: boolean }) {
   const { wash } = useColors();
-  const isCurrent = isWithin(href, usePathname());
   return (
     <Touchable
       href={href}
@@ -35,6 +34,10 @@ function SidebarLink({ href, label, icon }: Destination) {
       </Row>
     </Touchable>
   );
+});
+
+function SidebarLink(destination: Destination) {
+  return <Entry {...destination} isCurrent={isWithin(destination.href, usePathname())} />;
 }
 
 function SidebarGroup({ title, destinations }: DestinationGroup) {

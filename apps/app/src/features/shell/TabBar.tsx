@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany } from '#data';
 import { Icon, radius, Row, space, Stack, Text, Touchable, useColors, useSay } from '#ui';
@@ -12,7 +13,7 @@ const menu: Destination = { href: '/menu', label: text.menu, icon: LayoutGrid, n
 /** The first four that a role is offered become its tabs. For an employee, Clock lands in the middle. */
 const candidates = [home, requests, clock, approvals, payslips, employees, payroll];
 
-function Tab({ href, label, icon, isCurrent }: Destination & { isCurrent: boolean }) {
+const Tab = memo(function Tab({ href, label, icon, isCurrent }: Destination & { isCurrent: boolean }) {
   const colors = useColors();
   const color = isCurrent ? 'accent' : 'muted';
   const isClock = href === clock.href;
@@ -36,7 +37,7 @@ function Tab({ href, label, icon, isCurrent }: Destination & { isCurrent: boolea
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar() {
   const company = useCompany();

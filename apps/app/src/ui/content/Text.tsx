@@ -1,6 +1,7 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { Text as NativeText } from 'react-native';
 import { useColors, useSay } from '../theme/Preferences';
+import { sharedStyles } from '../theme/sharedStyles';
 import { typeScale, type TextColor } from '../theme/tokens';
 
 interface TextProps {
@@ -15,6 +16,17 @@ interface TextProps {
   selectable?: boolean;
   id?: string;
 }
+
+const textStyle = sharedStyles(
+  (variant: keyof typeof typeScale, color: string, textAlign: TextProps['align'], strong?: boolean) => ({
+    ...typeScale[variant],
+    ...(strong && { fontWeight: '600' }),
+    color,
+    textAlign,
+    flexShrink: 1,
+    fontVariant: ['tabular-nums'],
+  }),
+);
 
 export function Text({
   children,
@@ -32,11 +44,7 @@ export function Text({
       {...props}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       numberOfLines={lines}
-      style={[
-        typeScale[variant],
-        { color: useColors()[color], textAlign: align, flexShrink: 1, fontVariant: ['tabular-nums'] },
-        strong && { fontWeight: '600' },
-      ]}
+      style={textStyle(variant, useColors()[color], align, strong)}
     >
       {typeof children === 'number' ? children : say(children)}
     </NativeText>

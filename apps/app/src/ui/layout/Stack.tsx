@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { useColors } from '../theme/Preferences';
+import { sharedStyles } from '../theme/sharedStyles';
 import { space } from '../theme/tokens';
 
 interface StackProps extends ViewProps {
@@ -13,15 +14,33 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const layoutStyle = sharedStyles(
+  (
+    flexDirection: 'row' | 'column',
+    gap: number,
+    padding: number,
+    alignItems: StackProps['align'],
+    justifyContent: StackProps['justify'],
+  ) => ({
+    flexDirection,
+    gap: space(gap),
+    padding: space(padding),
+    alignItems,
+    justifyContent,
+  }),
+);
+
+const styles = StyleSheet.create({ grow: { flex: 1 }, wrap: { flexWrap: 'wrap' } });
+
 export function Stack({ gap = 4, padding = 0, align, justify, grow, style, ...props }: StackProps) {
-  const layout = { gap: space(gap), padding: space(padding), alignItems: align, justifyContent: justify };
-  return <View {...props} style={[layout, grow && { flex: 1 }, style]} />;
+  return <View {...props} style={[layoutStyle('column', gap, padding, align, justify), grow && styles.grow, style]} />;
 }
 
-export function Row({ gap = 2, align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return (
-    <Stack {...props} gap={gap} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} />
-  );
+type RowProps = StackProps & { wrap?: boolean };
+
+export function Row({ gap = 2, padding = 0, align = 'center', justify, grow, wrap, style, ...props }: RowProps) {
+  const layout = layoutStyle('row', gap, padding, align, justify);
+  return <View {...props} style={[layout, grow && styles.grow, wrap && styles.wrap, style]} />;
 }
 
 /** Equal columns that wrap, so that each is at least `minWidth` wide. */

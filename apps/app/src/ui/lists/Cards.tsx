@@ -5,8 +5,9 @@ import { Avatar } from '../content/Avatar';
 import { Text } from '../content/Text';
 import { Row, Stack } from '../layout/Stack';
 import { useCardStyle } from '../layout/useCardStyle';
+import { useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
-import { Cell } from './Cell';
+import { Cell, contentOf } from './Cell';
 import { formatCell, type RowBehaviour } from './columns';
 import { Rows } from './Rows';
 
@@ -16,6 +17,7 @@ function ItemCard<Item>({
   onOpen,
   actions,
 }: RowBehaviour<Item> & { item: Item }) {
+  const say = useSay();
   const filled = columns.filter(({ value }) => (value(item) ?? null) !== null);
   const offered = actions?.(item).filter(Boolean) ?? [];
   const content = (
@@ -23,12 +25,12 @@ function ItemCard<Item>({
       <Row gap={3} align="flex-start" style={offered.length > 0 && { paddingRight: space(8) }}>
         {heading?.avatar && <Avatar name={heading.avatar(item)} />}
         <Stack grow gap={0}>
-          {heading && <Cell column={heading} item={item} strong />}
+          {heading && <Cell {...contentOf(heading, item, say)} strong />}
         </Stack>
         <Stack gap={1} align="flex-end" style={{ maxWidth: '50%' }}>
           {filled.map(
             (column, n) =>
-              column.onPhone === 'aside' && <Cell key={n} column={column} item={item} strong align="right" />,
+              column.onPhone === 'aside' && <Cell key={n} {...contentOf(column, item, say)} strong align="right" />,
           )}
         </Stack>
       </Row>
@@ -40,7 +42,7 @@ function ItemCard<Item>({
                 {column.title}
               </Text>
               <Stack grow gap={0} align="flex-end">
-                <Cell column={column} item={item} align="right" />
+                <Cell {...contentOf(column, item, say)} align="right" />
               </Stack>
             </Row>
           ),

@@ -16,6 +16,7 @@ import { Cards } from './Cards';
 import type { Column, RowBehaviour } from './columns';
 import { ExportMenu } from './exporting';
 import { Filters } from './Filters';
+import { useLongListAhead } from './LongList';
 import { useUrlListView, type ListSource, type ListView } from './source';
 import { Table } from './Table';
 
@@ -49,6 +50,7 @@ export function DataList<Item>({
   ...row
 }: DataListProps<Item>) {
   const [say, isWide, fill] = [useSay(), useIsWide(), use(FillContext)];
+  useLongListAhead(fill);
   const urlView = useUrlListView();
   const ownView = useReducer((view: ListView, changes: ListView) => ({ ...view, ...changes }), {});
   const { paged } = source;

@@ -6,7 +6,11 @@ import { usePullToRefresh } from '../screen/refreshing';
 import { uiText } from '../text';
 import { LongList } from './LongList';
 
+const FIRST_ROWS = 20;
 const ROWS_AT_A_TIME = 50;
+
+/** How far past the view rows are drawn. This is FlashList's default on a phone, and half of that on the web. */
+const DRAW_DISTANCE = 250;
 
 interface RowsProps<Item> {
   role: Extract<Role, 'rowgroup' | 'group'>;
@@ -17,10 +21,12 @@ interface RowsProps<Item> {
   children(item: Item): ReactElement;
 }
 
-/** On a filled screen only the rows in view are drawn. On a scrolling one they come fifty at a time. */
+/** On a filled screen only the rows in view are drawn. On a scrolling one they come a batch at a time. */
 export function Rows<Item>({ role, items, isShort, loadMore, children }: RowsProps<Item>) {
   const pullToRefresh = usePullToRefresh();
-  const [count, setCount] = useState(ROWS_AT_A_TIME);
+  const [asked, setAsked] = useState(0);
+  // A list that needs Show more anyway starts short, since most of it is out of view.
+  const count = Math.max(asked, loadMore || items.length > ROWS_AT_A_TIME ? FIRST_ROWS : ROWS_AT_A_TIME);
   const fill = use(FillContext);
   const rowsUpTo = (end: number) => items.slice(0, end).map((item, n) => <Fragment key={n}>{children(item)}</Fragment>);
 
@@ -45,6 +51,7 @@ export function Rows<Item>({ role, items, isShort, loadMore, children }: RowsPro
         tabIndex={0}
         data={items}
         renderItem={({ item }) => children(item)}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
@@ -54,8 +61,9 @@ export function Rows<Item>({ role, items, isShort, loadMore, children }: RowsPro
   }
 
   function showMore() {
-    setCount(count + ROWS_AT_A_TIME);
-    if (items.length <= count) loadMore?.();
+    const next = count + ROWS_AT_A_TIME;
+    setAsked(next);
+    if (items.length < next) loadMore?.();
   }
 
   const isTable = role === 'rowgroup';

@@ -1,7 +1,7 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { use, useState } from 'react';
+import { memo, use, useState } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { Menu } from '../actions/Menu';
 import { Touchable } from '../actions/Touchable';
@@ -13,8 +13,9 @@ import { useCardStyle } from '../layout/useCardStyle';
 import { FillContext } from '../screen/FillContext';
 import { commonText } from '../text';
 import { useColors, useSay } from '../theme/Preferences';
+import { sharedStyles } from '../theme/sharedStyles';
 import { space, TOUCH_SIZE } from '../theme/tokens';
-import { Cell } from './Cell';
+import { Cell, contentOf, type CellProps } from './Cell';
 import { formatCell, isNumeric, totalOf, type Column, type RowBehaviour } from './columns';
 import { Rows } from './Rows';
 import type { ListViewState } from './source';
@@ -29,11 +30,15 @@ const rowStyle: ViewStyle = {
   paddingHorizontal: space(2),
 };
 
+const boxStyle = sharedStyles((flex: number, isRight: boolean, followsRight: boolean) => ({
+  flex,
+  padding: space(2),
+  ...(isRight ? { alignItems: 'flex-end' } : followsRight && { marginLeft: space(4) }),
+}));
+
 function cellStyle(column: Column<never>, place: number, columns: Column<never>[]): ViewStyle {
-  const box = { flex: widthOf(column, place), padding: space(2) };
-  if (isNumeric(column)) return { ...box, alignItems: 'flex-end' };
   const before = columns[place - 1];
-  return before && isNumeric(before) ? { ...box, marginLeft: space(4) } : box;
+  return boxStyle(widthOf(column, place), isNumeric(column), before !== undefined && isNumeric(before));
 }
 
 function Heading({
@@ -70,27 +75,41 @@ function Heading({
   );
 }
 
-function TableCell<Item>({ column, item, strong }: { column: Column<Item>; item: Item; strong: boolean }) {
-  const cell = <Cell column={column} item={item} strong={strong} align={isNumeric(column) ? 'right' : undefined} />;
-  if (!column.avatar) return cell;
+const TableCell = memo(function TableCell({
+  avatar,
+  style,
+  ...cell
+}: CellProps & { avatar?: string; style: ViewStyle }) {
   return (
-    <Row gap={3}>
-      <Avatar name={column.avatar(item)} size={space(9)} />
-      <Stack grow gap={0}>
-        {cell}
-      </Stack>
-    </Row>
+    <View role="cell" style={style}>
+      {avatar === undefined ? (
+        <Cell {...cell} />
+      ) : (
+        <Row gap={3}>
+          <Avatar name={avatar} size={space(9)} />
+          <Stack grow gap={0}>
+            <Cell {...cell} />
+          </Stack>
+        </Row>
+      )}
+    </View>
   );
-}
+});
 
 function TableRow<Item>({ item, columns, onOpen, actions }: RowBehaviour<Item> & { item: Item }) {
+  const say = useSay();
   const style = [rowStyle, { minHeight: space(13), borderTopWidth: 1, borderColor: useColors().line }];
   const cells = (
     <>
       {columns.map((column, place) => (
-        <View key={place} role="cell" style={cellStyle(column, place, columns)}>
-          <TableCell column={column} item={item} strong={place === 0} />
-        </View>
+        <TableCell
+          key={place}
+          {...contentOf(column, item, say)}
+          avatar={column.avatar?.(item)}
+          strong={place === 0}
+          align={isNumeric(column) ? 'right' : undefined}
+          style={cellStyle(column, place, columns)}
+        />
       ))}
       {actions && (
         <View role="cell" style={{ width: TOUCH_SIZE }}>

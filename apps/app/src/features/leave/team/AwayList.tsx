@@ -8,7 +8,7 @@ import { toneOf } from './DayCell';
 import { text } from './text';
 
 export function AwayList({ onOpen, ...filter }: DateRange & { orgUnitId?: string; onOpen?(): void }) {
-  const list = usePagedList(api.leave.listAway, filter);
+  const list = usePagedList(api.leave.listAway, { ...filter, limit: 20 });
   return (
     <Loaded query={list}>
       {(all) => (
