@@ -7,6 +7,15 @@ async function choose(page: Page, button: string, text: string) {
   await chooser.setFiles({ name: 'data.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
+async function drop(page: Page, text: string) {
+  const dataTransfer = await page.evaluateHandle((content) => {
+    const dragged = new DataTransfer();
+    dragged.items.add(new File([content], 'data.csv'));
+    return dragged;
+  }, text);
+  await page.getByText('Upload your file as it is').dispatchEvent('drop', { dataTransfer });
+}
+
 const messySheet = `\ufeffDATA KARYAWAN PT MAJU JAYA;;;;;;;;;
 ;;;;;;;;;
 NO;NIK;NAMA;NO. KTP;DIVISI;JABATAN;TGL_MASUK;STATUS PEGAWAI;PTKP;GAJI POKOK
@@ -27,10 +36,10 @@ test('a messy sheet becomes a locked payroll', async ({ page, server }) => {
   await fill(page, { 'Worker type: “Percobaan”': 'permanent' });
   expect((await download(page, 'Download')).name).toBe('Import problems - Employees.xlsx');
 
-  await choose(page, 'Change the file', messySheet.replace('3,17E+15', '3171000101900002'));
+  await choose(page, 'Upload the corrected file', messySheet.replace('3,17E+15', '3171000101900002'));
   await expect(page.getByText('3 Apr 2023')).toBeVisible();
   await press(page, 'Import 2 rows');
-  await expect(page.getByText('2 new, 0 changed, 0 unchanged, 2 skipped.')).toBeVisible();
+  await expect(page.getByText('2 new · 2 skipped')).toBeVisible();
 
   await press(page, 'Payroll');
   await press(page, 'Create first run');
@@ -66,7 +75,7 @@ test('a corrected file keeps the order of dates, and a matched column that has m
 test('a parallel run explains a difference, and the company takes its data away', async ({ page, server }) => {
   const { admin } = await createSampleCompany(server);
   await openAs(page, admin, '/imports/parallel');
-  await choose(page, 'Choose a file', sample('parallel.csv'));
+  await drop(page, sample('parallel.csv'));
   await page.getByRole('row', { name: /Siti.*Differs.*\+Rp4\.692/ }).click();
   await expect(page.getByRole('dialog').getByText(/Rp5\.938\.350/)).toBeVisible();
   await expectAccessible(page);

@@ -21,8 +21,8 @@ export const importRefusals = {
   notUtf8: refusal(
     'imports.notUtf8',
     {
-      id: 'Berkas ini bukan XLSX dan bukan teks UTF-8. Di Excel, pilih Simpan Sebagai, lalu "CSV UTF-8" atau .xlsx.',
-      en: 'This file is neither XLSX nor UTF-8 text. In Excel, choose Save As, then "CSV UTF-8" or .xlsx.',
+      id: 'Ada huruf yang tidak terbaca, karena berkas ini bukan XLSX atau teks Unicode. Di Excel, pilih Simpan Sebagai, lalu .xlsx atau "CSV UTF-8".',
+      en: 'Some letters cannot be read, as this file is neither XLSX nor Unicode text. In Excel, choose Save As, then .xlsx or "CSV UTF-8".',
     },
     { status: 415 },
   ),

@@ -22,7 +22,7 @@ export function Done({ request: { kind, runId }, counts }: { request: ImportRequ
           icon={CircleCheck}
           tone="success"
           title={text.saved}
-          hint={text.summary(counts)}
+          hint={kind === 'scans' ? text.scansSummary(counts) : text.summary(counts)}
           action={{ label: kind === 'scans' ? text.reviewDays : text.seeResult, href }}
           otherAction={{ label: text.importMore, href: '/imports' }}
         />

@@ -32,19 +32,23 @@ const chooseAction = ({ flow, setting }: Omit<StepProps, 'kind'>) => ({
   onPress: flow.pickFile,
 });
 
+/** Always the next thing to do, or else what stands in its way. */
 function mainAction({ kind, flow, setting }: StepProps) {
-  if (!flow.preview) return chooseAction({ flow, setting });
+  if (!flow.preview || flow.isUploading) return chooseAction({ flow, setting });
+  if (flow.result) return false;
   if (flow.isChecking) return { label: text.stages.checking, busy: true };
-  const { isReady, counts } = flow.preview;
-  const count = isReady ? counts.added + counts.changed : 0;
+  const { isReady, counts, columns, questions } = flow.preview;
+  const open = columns.filter(({ doubt }) => doubt).length + questions.filter(({ answer }) => !answer).length;
+  if (open > 0) return { label: text.answerFirst(open), disabled: true };
+  if (!isReady) return { label: text.correctedFile, icon: FileUp, onPress: flow.pickFile };
+  const count = counts.added + counts.changed;
   return (
-    kind !== 'parallel' &&
-    !flow.result && {
+    kind !== 'parallel' && {
       // A log's rows are people, whose number says little about it.
       label: count > 0 && kind !== 'scans' ? text.saveRows(count) : text.save,
       icon: Check,
       busy: flow.isSaving,
-      disabled: count === 0 || flow.isUploading,
+      disabled: count === 0,
       onPress: flow.save,
     }
   );
@@ -82,22 +86,26 @@ function Review({ kind, flow, setting }: StepProps) {
   if (!preview || !request) return <Start kind={kind} flow={flow} setting={setting} />;
   const { counts, isReady, notices, problems } = preview;
   const isCompared = kind === 'parallel';
+  const problemList = <Problems problems={problems} request={request} />;
   return (
     <>
       <FileCard preview={preview} flow={flow}>
         {(kind !== 'employees' || counts.changed + counts.unchanged > 0) && <TermInput {...setting} />}
       </FileCard>
       <Questions preview={preview} flow={flow} />
-      <Problems problems={problems} request={request} />
+      {isReady && isCompared && setting.value && !flow.isChecking ? (
+        <Comparison reading={request} period={setting.value}>
+          {problemList}
+        </Comparison>
+      ) : (
+        problemList
+      )}
       {notices.map((notice) => (
         <Notice key={notice.en}>{notice}</Notice>
       ))}
       {isReady && !isCompared && counts.added + counts.changed === 0 && (
         <Notice tone="success">{text.nothingNew}</Notice>
       )}
-      {isReady && isCompared && setting.value && !flow.isChecking ? (
-        <Comparison reading={request} period={setting.value} />
-      ) : null}
       <PreviewRows preview={preview} request={request} />
     </>
   );
@@ -114,7 +122,7 @@ function CurrentStep(props: StepProps) {
 
 function ImportFlow({ kind }: { kind: ImportKind }) {
   const setting = useTerms(kind);
-  const flow = useImport(kind, setting.terms);
+  const flow = useImport(kind, setting);
   const { failure, retry, isSaving } = flow;
   return (
     <Screen

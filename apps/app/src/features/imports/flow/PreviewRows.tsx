@@ -9,9 +9,31 @@ import {
 } from '@cloud-hr/contract/imports';
 import { groupDigits } from '@cloud-hr/rules/money';
 import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
-import { Card, Divider, Row, space, Stack, Tabs, Text, useTabs } from '#ui';
+import { Card, Divider, Row, space, Stack, Tabs, Text, useIsWide, useTabs } from '#ui';
 import { text } from './text';
 import { useReport } from './useReport';
+
+/** A wide screen runs them on, to show many rows at once. A phone gives each a line. */
+function Change({ field, from, to }: PreviewRow['changes'][number]) {
+  const isWide = useIsWide();
+  const layout = isWide
+    ? ({ maxWidth: '100%' } as const)
+    : ({ width: '100%', justifyContent: 'space-between' } as const);
+  return (
+    <Row gap={1} align="flex-start" style={layout}>
+      <Stack style={{ flexShrink: 1 }}>
+        <Text variant="small" color="muted">
+          {field}
+        </Text>
+      </Stack>
+      <Stack style={{ maxWidth: isWide ? 600 : '65%' }}>
+        <Text variant="small" strong align={isWide ? 'left' : 'right'}>
+          {joinWordings([from, to], ' → ')}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
 
 function Entry({ row, subject, changes }: PreviewRow) {
   return (
@@ -25,15 +47,8 @@ function Entry({ row, subject, changes }: PreviewRow) {
         </Text>
       </Row>
       <Row wrap gap={0} style={{ columnGap: space(4) }}>
-        {changes.map(({ field, from, to }, n) => (
-          <Row key={n} wrap gap={0} style={{ columnGap: space(1), maxWidth: '100%' }}>
-            <Text variant="small" color="muted">
-              {field}
-            </Text>
-            <Text variant="small" strong>
-              {joinWordings([from, to], ' → ')}
-            </Text>
-          </Row>
+        {changes.map((change, n) => (
+          <Change key={n} {...change} />
         ))}
       </Row>
     </Stack>

@@ -28,23 +28,32 @@ const terms: Partial<Record<ImportKind, Term>> = {
   parallel: { name: 'period', label: text.terms.month, usual: lastMonth },
 };
 
+function useOpenRuns(isNeeded: boolean) {
+  const runs = useRead(api.payroll.listRuns, isNeeded ? { limit: 200 } : null);
+  return { ...runs, data: runs.data?.items.filter(({ status }) => status !== 'locked') };
+}
+
 export function useTerms(kind: ImportKind) {
   const { today } = useCompany();
   const term = terms[kind];
   const name = term?.name ?? 'date';
   const [given, set] = useUrlParam(name);
-  const value = { date: asDate(given), period: asPeriod(given), runId: given }[name] ?? term?.usual?.(today);
-  return { term, value, set, isSettled: !term || value !== undefined, terms: { [name]: value } as ImportTerms };
+  const runs = useOpenRuns(name === 'runId');
+  const onlyRun = runs.data?.length === 1 ? runs.data[0] : undefined;
+  const value =
+    { date: asDate(given), period: asPeriod(given), runId: given ?? onlyRun?.id }[name] ?? term?.usual?.(today);
+  return { term, value, set, runs, isSettled: !term || value !== undefined, terms: { [name]: value } as ImportTerms };
 }
 
-function RunInput({ value, set }: ReturnType<typeof useTerms>) {
-  const runs = useRead(api.payroll.listRuns, { limit: 200 });
+function RunInput({ value, set, runs }: ReturnType<typeof useTerms>) {
   return (
     <Loaded query={runs}>
-      {({ items }) => {
-        const options = items
-          .filter(({ status }) => status !== 'locked')
-          .map((run) => ({ value: run.id, label: nameOfRun(run), detail: run.employeeName ?? run.note ?? undefined }));
+      {(open) => {
+        const options = open.map((run) => ({
+          value: run.id,
+          label: nameOfRun(run),
+          detail: run.employeeName ?? run.note ?? undefined,
+        }));
         return options.length === 0 ? (
           <Notice action={{ label: text.terms.toPayroll, href: '/payroll' }}>{text.terms.noRun}</Notice>
         ) : (

@@ -1,11 +1,15 @@
 import { MAX_IMPORT_MEGABYTES, type ImportKind, type ImportStage, type RowCounts } from '@cloud-hr/contract/imports';
 import { groupDigits } from '@cloud-hr/rules/money';
-import { plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
+import { joinWordings, plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
 
 const rows = (count: number) => ({
   id: `${groupDigits(count)} baris`,
   en: `${groupDigits(count)} ${count === 1 ? 'row' : 'rows'}`,
 });
+
+const employees = (count: number) => `${groupDigits(count)} ${count === 1 ? 'employee' : 'employees'}`;
+
+const counted = (count: number, outcome: Phrase) => count > 0 && joinWordings([groupDigits(count), outcome], ' ');
 
 export const text = {
   title: ({ id, en }: Phrase) => ({ id: `Impor ${id.toLowerCase()}`, en: `Import ${en.toLowerCase()}` }),
@@ -54,6 +58,11 @@ export const text = {
   }),
   chooseFile: { id: 'Pilih berkas', en: 'Choose a file' },
   otherFile: { id: 'Ganti berkas', en: 'Change the file' },
+  correctedFile: { id: 'Unggah berkas perbaikan', en: 'Upload the corrected file' },
+  answerFirst: (count: number) => ({
+    id: `Jawab ${count} pertanyaan dulu`,
+    en: `Answer ${plural(count, 'question')} first`,
+  }),
   template: { id: 'Unduh templat', en: 'Download a template' },
   terms: {
     changesFrom: { id: 'Perubahan jabatan dan gaji berlaku mulai', en: 'Changes of job and salary apply from' },
@@ -113,8 +122,8 @@ export const text = {
   },
   problems: { id: 'Masalah', en: 'Problems' },
   fixHint: {
-    id: 'Perbaiki di berkas Anda, lalu pilih Ganti berkas. Belum ada yang disimpan.',
-    en: 'Fix them in your file, then choose Change the file. Nothing has been saved.',
+    id: 'Perbaiki di berkas Anda, lalu unggah lagi. Belum ada yang disimpan.',
+    en: 'Fix them in your file, then upload it again. Nothing has been saved.',
   },
   warningsHint: { id: 'Ini tidak menghalangi langkah berikutnya.', en: 'None of these stands in the way.' },
   downloadProblems: { id: 'Unduh', en: 'Download' },
@@ -133,16 +142,23 @@ export const text = {
   saveRows: (count: number) => ({ id: `Impor ${rows(count).id}`, en: `Import ${rows(count).en}` }),
   save: { id: 'Impor', en: 'Import' },
   saved: { id: 'Impor selesai', en: 'The import is done' },
-  summary: ({ added, changed, unchanged, skipped }: RowCounts) => ({
-    id: `${groupDigits(added)} baru, ${groupDigits(changed)} berubah, ${groupDigits(unchanged)} tetap, ${groupDigits(skipped)} dilewati.`,
-    en: `${groupDigits(added)} new, ${groupDigits(changed)} changed, ${groupDigits(unchanged)} unchanged, ${groupDigits(skipped)} skipped.`,
+  summary: ({ added, changed, unchanged, skipped }: RowCounts) =>
+    joinWordings([
+      counted(added, { id: 'baru', en: 'new' }),
+      counted(changed, { id: 'berubah', en: 'changed' }),
+      counted(unchanged, { id: 'tidak berubah', en: 'unchanged' }),
+      counted(skipped, { id: 'dilewati', en: 'skipped' }),
+    ]),
+  scansSummary: ({ added }: RowCounts) => ({
+    id: `Catatan absen ditambahkan untuk ${groupDigits(added)} karyawan.`,
+    en: `Clock records were added for ${employees(added)}.`,
   }),
   seeResult: { id: 'Lihat hasilnya', en: 'See the result' },
   reviewDays: { id: 'Tinjau hari yang belum lengkap', en: 'Review incomplete days' },
   importMore: { id: 'Impor data lain', en: 'Import something else' },
   uninvited: (count: number) => ({
     id: `${groupDigits(count)} karyawan siap diundang lewat e-mail atau SMS. Belum ada undangan yang dikirim.`,
-    en: `${plural(count, 'employee')} can now be invited by e-mail or SMS. No invitation has been sent to them yet.`,
+    en: `${employees(count)} can now be invited by e-mail or SMS. No invitation has been sent to them yet.`,
   }),
   invite: { id: 'Undang semua', en: 'Invite them all' },
   inviteQuestion: {

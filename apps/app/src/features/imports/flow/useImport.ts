@@ -10,12 +10,13 @@ import { useState } from 'react';
 import { api, checkInput, failureOf, useCall, useWrite } from '#data';
 import { useServices } from '#services';
 import { apartFromLayout, carriedOver, noChoices, type Choices } from './choices';
+import { useDroppedFile } from './useDroppedFile';
 
 // Phones and Windows give a CSV or a machine log all sorts of types, and the server goes by the content.
 const ANY_FILE = ['*/*'];
 
 /** One file on its way from upload to saving. */
-export function useImport(kind: ImportKind, terms: ImportTerms) {
+export function useImport(kind: ImportKind, { terms, isSettled }: { terms: ImportTerms; isSettled: boolean }) {
   const [call, { files }] = [useCall(), useServices()];
   const [fileId, setFileId] = useState<string>();
   const [choices, setChoices] = useState(noChoices);
@@ -57,6 +58,8 @@ export function useImport(kind: ImportKind, terms: ImportTerms) {
       saving.reset();
     },
   });
+
+  useDroppedFile(isSettled && !uploading.isPending && !saving.isPending ? uploading.mutate : null);
 
   async function pickFile() {
     const file = await files.pick('disk', ANY_FILE);

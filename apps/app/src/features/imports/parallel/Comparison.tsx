@@ -1,16 +1,16 @@
 import type { InputOf } from '@cloud-hr/contract/core';
 import {
   verdictLabels,
-  verdicts,
   type ComparedPerson,
   type ComparedTotal,
   type SheetReading,
   type Verdict,
 } from '@cloud-hr/contract/imports';
+import { keysOf } from '@cloud-hr/rules/lists';
 import { groupDigits } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';
 import type { Period } from '@cloud-hr/rules/time';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { api, useCall, usePagedList } from '#data';
 import { Card, Checkbox, Columns, commonText, DataList, Section, Stat, type Column, type Tone } from '#ui';
 import { kindLooks } from '../kinds';
@@ -21,12 +21,13 @@ import { text } from './text';
 const ROUNDING = 100;
 const PEOPLE_IN_A_PAGE = 100;
 
+/** In the order that the counts are shown. */
 const tones: Record<Verdict, Tone> = {
-  failed: 'danger',
+  same: 'success',
   different: 'warning',
+  failed: 'danger',
   onlyTheirs: 'info',
   onlyOurs: 'info',
-  same: 'success',
 };
 
 const empty = { icon: kindLooks.parallel.icon, title: text.nobody };
@@ -69,25 +70,27 @@ function useComparison(input: InputOf<typeof api.imports.compare>) {
   return { summary, people: { ...list, paged: paged && { ...paged, loadAll } } };
 }
 
-function Results({ input }: { input: InputOf<typeof api.imports.compare> }) {
+function Results({ input, children }: { input: InputOf<typeof api.imports.compare>; children: ReactNode }) {
   const [opened, setOpened] = useState<ComparedPerson>();
   const { summary, people } = useComparison(input);
   return (
     <>
+      <Columns minWidth={150}>
+        {keysOf(tones)
+          .filter((verdict) => summary?.counts[verdict] || verdict === 'same' || verdict === 'different')
+          .map((verdict) => (
+            <Stat
+              key={verdict}
+              label={verdictLabels[verdict]}
+              value={summary ? groupDigits(summary.counts[verdict]) : '…'}
+            />
+          ))}
+      </Columns>
+      {children}
       {summary && (
-        <>
-          <Columns minWidth={150}>
-            {[...verdicts]
-              .reverse()
-              .filter((verdict) => summary.counts[verdict] > 0 || verdict === 'same' || verdict === 'different')
-              .map((verdict) => (
-                <Stat key={verdict} label={verdictLabels[verdict]} value={groupDigits(summary.counts[verdict])} />
-              ))}
-          </Columns>
-          <Section title={text.byComponent} subtitle={text.byComponentHint}>
-            <DataList title={text.byComponent} source={{ data: summary.totals }} columns={totalColumns} empty={empty} />
-          </Section>
-        </>
+        <Section title={text.byComponent} subtitle={text.byComponentHint}>
+          <DataList title={text.byComponent} source={{ data: summary.totals }} columns={totalColumns} empty={empty} />
+        </Section>
       )}
       <Section title={text.byPerson} subtitle={text.byPersonHint}>
         <DataList
@@ -104,7 +107,14 @@ function Results({ input }: { input: InputOf<typeof api.imports.compare> }) {
   );
 }
 
-export function Comparison({ reading, period }: { reading: SheetReading; period: Period }) {
+interface ComparisonProps {
+  reading: SheetReading;
+  period: Period;
+  /** Warnings about the file, which go under the counts. */
+  children: ReactNode;
+}
+
+export function Comparison({ reading, period, children }: ComparisonProps) {
   const [borrowsVariablePay, setBorrowing] = useState(true);
   const [isForgiving, setForgiving] = useState(false);
   const input = { ...reading, period, borrowsVariablePay, tolerance: isForgiving ? ROUNDING : 0 };
@@ -115,7 +125,9 @@ export function Comparison({ reading, period }: { reading: SheetReading; period:
         <Checkbox label={text.forgive(ROUNDING)} value={isForgiving} onChange={setForgiving} />
       </Card>
       {/* Figures for other settings must not stand while the new ones take seconds to come. */}
-      <Results key={`${borrowsVariablePay} ${isForgiving}`} input={input} />
+      <Results key={`${borrowsVariablePay} ${isForgiving}`} input={input}>
+        {children}
+      </Results>
     </>
   );
 }

@@ -25,8 +25,8 @@ export const text = {
   theirs: { id: 'Sistem lama', en: 'Old system' },
   ours: { id: 'Cloud HR', en: 'Cloud HR' },
   difference: { id: 'Selisih', en: 'Difference' },
-  peopleDiffering: { id: 'Orang berbeda', en: 'People differing' },
-  differences: { id: 'Selisih dari sistem lama', en: 'Against the old system' },
+  peopleDiffering: { id: 'Orang dengan selisih', en: 'People differing' },
+  differences: { id: 'Selisih', en: 'Against the old system' },
   notInFile: { id: 'Tidak ada di berkas', en: 'Not in the file' },
   matching: { id: 'Yang cocok', en: 'What matches' },
   noLine: {

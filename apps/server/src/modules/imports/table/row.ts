@@ -2,7 +2,7 @@ import { describeIssue, Refusal } from '@cloud-hr/contract/core';
 import type { Severity } from '@cloud-hr/contract/imports';
 import { isBlank, textOf, type Cell } from '@cloud-hr/rules/cells';
 import { sum } from '@cloud-hr/rules/lists';
-import type { Phrase } from '@cloud-hr/rules/text';
+import { joinWordings, type Phrase, type Wording } from '@cloud-hr/rules/text';
 import type { z } from 'zod';
 import type { Column } from './columns';
 import { reject, type Field } from './fields';
@@ -14,6 +14,13 @@ import { text } from './text';
 type Place = Field | Column | null;
 
 const isFormulaError = (cell: Cell) => typeof cell === 'string' && /^#(N\/A|[A-Z/\d]+[!?]|##+)$/.test(cell);
+
+/** A column with no heading goes by what it is read as. */
+function nameOfPlace(place: Place): Wording | null {
+  if (!place || 'key' in place) return place?.label ?? null;
+  const { letter, title, field } = place;
+  return title ? `${letter} · ${title}` : joinWordings([letter, field?.label]);
+}
 
 /** One row of data. What cannot be read from it gives null, and is noted under the row's number and its column. */
 export class Row {
@@ -65,12 +72,7 @@ export class Row {
   }
 
   note(severity: Severity, place: Place, message: Phrase): null {
-    const at = this.columnAt(place);
-    const column = at
-      ? [at.letter, at.title].filter(Boolean).join(' · ')
-      : place && 'key' in place
-        ? place.label
-        : null;
+    const column = nameOfPlace(this.columnAt(place) ?? place);
     this.table.findings.all.push({ severity, row: this.number, column, value: quote(this.cell(place)), message });
     if (severity !== 'warning') this.isSound = false;
     return null;
