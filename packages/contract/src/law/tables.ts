@@ -60,7 +60,13 @@ export const LegalTableSummary = z.object({
   title: shown.phrase,
   /** Of the row in force today. One that is too long for `figure` may have the `range` of its rates or amounts. */
   current: z
-    .object({ from: shown.date, source: z.string(), origin: LegalRow.shape.origin, figure: shown.wording.nullable() })
+    .object({
+      from: shown.date,
+      source: z.string(),
+      origin: LegalRow.shape.origin,
+      figure: shown.wording.nullable(),
+      range: shown.wording.nullable(),
+    })
     .nullable(),
   confirmedOn: shown.date,
   /** The first day with no figure, if that is past or near. */
