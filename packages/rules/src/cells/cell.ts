@@ -37,6 +37,7 @@ export function textOf(cell: Cell): string {
   if (/^ *(?:\w[!-~]*(?: [!-~]+)* *)?$/.test(text)) return text.trim();
   return text
     .normalize()
+    .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
     .replace(/^\s*['‘’]/, '')
     .replace(/^="(.*)"$/, '$1')

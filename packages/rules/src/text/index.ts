@@ -22,7 +22,8 @@ export function inEachLanguage(write: (language: Language) => string): Phrase {
 
 /** Sets independent facts side by side, skipping absent ones. Not for building sentences. */
 export function joinWordings(parts: readonly (Wording | null | undefined | false)[], separator = ' · '): Phrase {
-  return inEachLanguage((language) => parts.flatMap((part) => (part ? [say(part, language)] : [])).join(separator));
+  const given = parts.filter((part): part is Wording => Boolean(part));
+  return inEachLanguage((language) => given.map((part) => say(part, language)).join(separator));
 }
 
 /** English only, as Indonesian has no plural: `1 day`, `3 days`. */

@@ -14,6 +14,7 @@ import { randomUUID } from 'node:crypto';
 import { checkVisible } from '#modules/employees';
 import { defineTask, implement, inCompany, type Scope, type Services } from '#pipeline';
 import { isAnyOf, json } from '#platform/database';
+import { forEachYielding } from '#platform/yielding';
 import { asCalculated, calculateBatch, FEW_PEOPLE, forEachBatch } from './batches';
 import { findProvisional, noteChangedFigures } from './figures';
 import { gatherOrders } from './gathering/orders';
@@ -175,10 +176,10 @@ export async function trialPayslips(
   const payslips = new Map<string, Payslip>();
   await forEachBatch(employeeIds, async (batch) => {
     const { orders } = await gatherOrders(scope, terms, batch);
-    for (const order of orders) {
+    await forEachYielding(orders, (order) => {
       const input = { ...order.input, entered: entries.get(order.employeeId) ?? [] };
       payslips.set(order.employeeId, payslipFor({ ...order, input }, terms.law).slip);
-    }
+    });
   });
   return payslips;
 }

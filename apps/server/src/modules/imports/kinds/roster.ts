@@ -64,11 +64,13 @@ async function entriesOf(scope: Scope, lines: Line[]) {
       return before && shiftKey(before.shift) === shiftKey(day.shift) ? [] : { day, before };
     });
     const changes = () =>
-      changed.map(({ day, before }) => ({
-        field: formatDate(day.date),
-        from: before && describeShift(before.shift),
-        to: describeShift(day.shift),
-      }));
+      changed
+        .toSorted((a, b) => a.day.date.localeCompare(b.day.date))
+        .map(({ day, before }) => ({
+          field: formatDate(day.date),
+          from: before && describeShift(before.shift),
+          to: describeShift(day.shift),
+        }));
     return { row: row.number, subject: nameOf(person), outcome: outcomeOf(changed), changes, changed };
   });
 }
