@@ -5,10 +5,10 @@ create table clock_months (
   month date not null,
   employee_id uuid not null,
   source text not null,
-  -- By day of the month.
-  first_in timestamptz[] not null default '{}',
-  last_in timestamptz[] not null default '{}',
-  last_out timestamptz[] not null default '{}',
+  -- By day of the month, in milliseconds from that day's start in UTC.
+  first_in int[] not null default '{}',
+  last_in int[] not null default '{}',
+  last_out int[] not null default '{}',
   -- The `day_bit` of each day that has a clock.
   clocked int not null default 0,
   -- The days that have a clock, but no clock-in with a clock-out after it.
@@ -26,6 +26,9 @@ create function month_of(date date) returns date language sql immutable parallel
 
 create function day_bit(day int) returns int language sql immutable parallel safe
   return 1 << (day - 1);
+
+create function time_into(date date, at timestamptz) returns int language sql immutable parallel safe
+  return date_part('epoch', (at at time zone 'UTC') - date) * 1000;
 
 -- Reads these days of one month again from the records. A connection keeps its plans, and one made while there were
 -- few records would scan them all ever after.
@@ -49,7 +52,7 @@ begin
       select day, min(at) filter (where kind = 'in') as arrived, max(at) filter (where kind = 'in') as returned,
         max(at) filter (where kind = 'out') as went, count(at) > 0 as has_clock
       from (
-        select date - start + 1, kind, at from clock_records
+        select date - start + 1, kind, time_into(date, at) from clock_records
         where employee_id = employee and date between first and last and source = origin
           and review is distinct from 'rejected'
         union all

@@ -1,7 +1,7 @@
 import { contract as api } from '@cloud-hr/contract';
 import { refusals } from '@cloud-hr/contract/core';
 import type { RequestAction, RequestDetail } from '@cloud-hr/contract/requests';
-import { afterDecision, assignStep, copySteps, type RequestStep } from '@cloud-hr/rules/workflow';
+import { afterDecision, copySteps, stepAssigner, type RequestStep } from '@cloud-hr/rules/workflow';
 import { on, wholePage, type Handler, type Visit } from './handler';
 import { leaveHandlers } from './leave';
 import { colleagues, newId, type Colleague } from './people';
@@ -30,7 +30,7 @@ const directory = {
 function describe(request: Kept, { me }: Visit): RequestDetail {
   const { employee, status, currentStep } = request;
   const parties = { requesterId: employee.id, employeeId: employee.id };
-  const steps = request.steps.map((step) => ({ ...step, ...assignStep(step, parties, directory) }));
+  const steps = request.steps.map((step) => ({ ...step, ...stepAssigner(directory)(step, parties) }));
   return {
     ...request,
     steps,

@@ -1,4 +1,12 @@
-import { MAX_PAGE_SIZE, type Endpoint, type InputOf, type OutputOf, type Page } from '@cloud-hr/contract/core';
+import {
+  MAX_EXPORT_ROWS,
+  MAX_PAGE_SIZE,
+  refusals,
+  type Endpoint,
+  type InputOf,
+  type OutputOf,
+  type Page,
+} from '@cloud-hr/contract/core';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useUrlListView, type ListSource, type Loadable } from '#ui';
 import { failureOf } from './failures';
@@ -70,6 +78,13 @@ export function usePagedList<Op extends Endpoint>(
   }
 
   const firstPage = query.data?.pages[0];
+
+  async function loadAll(): Promise<ItemOf<Op>[]> {
+    const counted = firstPage?.totalIsCapped ? await readPage({ offset: MAX_EXPORT_ROWS, limit: 1 }) : firstPage;
+    if ((counted?.total ?? 0) > MAX_EXPORT_ROWS) throw refusals.tooManyRows();
+    return loadFrom(0);
+  }
+
   return {
     ...toLoadable(
       query.data?.pages.flatMap(({ items }) => items),
@@ -79,8 +94,9 @@ export function usePagedList<Op extends Endpoint>(
     paged: {
       view,
       total: firstPage?.total ?? 0,
+      totalIsCapped: firstPage?.totalIsCapped,
       loadMore: query.hasNextPage ? () => void query.fetchNextPage({ cancelRefetch: false }) : undefined,
-      loadAll: () => loadFrom(0),
+      loadAll,
     },
   };
 }

@@ -55,6 +55,7 @@ export const uiText = {
   showMore: { id: 'Tampilkan lebih banyak', en: 'Show more' },
   moreActions: { id: 'Tindakan lain', en: 'More actions' },
   actionsFor: (what: string) => ({ id: `Tindakan untuk ${what}`, en: `Actions for ${what}` }),
+  rowCountOver: (count: number) => ({ id: `${groupDigits(count)}+ baris`, en: `${groupDigits(count)}+ rows` }),
   rowCount: (count: number) => ({
     id: `${groupDigits(count)} baris`,
     en: `${groupDigits(count)} ${count === 1 ? 'row' : 'rows'}`,

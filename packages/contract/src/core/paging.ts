@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 export const MAX_PAGE_SIZE = 1000;
 
+export const MAX_EXPORT_ROWS = 100_000;
+
 /** Spread into the input of every list that grows with the company. */
 export const paging = {
   limit: z.int().min(1).max(MAX_PAGE_SIZE).default(50),

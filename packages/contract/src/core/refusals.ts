@@ -31,6 +31,10 @@ export const refusals = {
     { status: 400 },
   ),
   tooLarge: refusal('tooLarge', { id: 'Kiriman terlalu besar.', en: 'The request is too large.' }, { status: 413 }),
+  tooManyRows: refusal('tooManyRows', {
+    id: 'Barisnya terlalu banyak untuk diekspor. Persempit daftar dengan filter atau pencarian.',
+    en: 'There are too many rows to export. Narrow the list with a filter or a search.',
+  }),
   duplicate: refusal('duplicate', { id: 'Data yang sama sudah ada.', en: 'This already exists.' }, { status: 409 }),
   inUse: refusal(
     'inUse',

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { field, operation, shown } from '../core';
+import { field, MAX_EXPORT_ROWS, operation, shown } from '../core';
 
 const sheetFormats = ['xlsx', 'csv'] as const;
 
-const MAX_ROWS = 100_000;
 const MAX_COLUMNS = 200;
 
 /** A spreadsheet keeps fifteen digits of a number. One bad cell ends the check, as there can be millions. */
@@ -26,7 +25,7 @@ export const tableExportOperations = {
         .array(z.object({ title: field.name, kind: z.enum(['text', 'number', 'money', 'date']) }))
         .min(1)
         .max(MAX_COLUMNS),
-      rows: z.array(z.array(Cell).max(MAX_COLUMNS)).max(MAX_ROWS),
+      rows: z.array(z.array(Cell).max(MAX_COLUMNS)).max(MAX_EXPORT_ROWS),
     }),
     output: shown.download,
   }),

@@ -26,22 +26,24 @@ export interface DayClocks {
   lastOut: Instant | null;
 }
 
-/** The same two ends in milliseconds since 1970, which is how a whole company's day is read. */
+/** Milliseconds from the start of a work date in UTC. */
+export const timeInto = (date: LocalDate, at: Instant): number => Date.parse(at) - Date.parse(date);
+
+/** The same two ends as `timeInto` gives them, which is how a whole company's day is read. */
 export interface Stay {
   firstIn: number | null;
   lastOut: number | null;
 }
 
-export const toStay = ({ firstIn, lastOut }: DayClocks): Stay => ({
-  firstIn: firstIn === null ? null : Date.parse(firstIn),
-  lastOut: lastOut === null ? null : Date.parse(lastOut),
-});
+export function toStay({ date, firstIn, lastOut }: DayClocks): Stay {
+  const timeOf = (at: Instant | null) => (at === null ? null : timeInto(date, at));
+  return { firstIn: timeOf(firstIn), lastOut: timeOf(lastOut) };
+}
 
-export const toDayClocks = (date: LocalDate, { firstIn, lastOut }: Stay): DayClocks => ({
-  date,
-  firstIn: firstIn === null ? null : new Date(firstIn).toISOString(),
-  lastOut: lastOut === null ? null : new Date(lastOut).toISOString(),
-});
+export function toDayClocks(date: LocalDate, { firstIn, lastOut }: Stay): DayClocks {
+  const instantOf = (time: number | null) => (time === null ? null : new Date(Date.parse(date) + time).toISOString());
+  return { date, firstIn: instantOf(firstIn), lastOut: instantOf(lastOut) };
+}
 
 export function inTimeOrder(records: readonly ClockRecord[]): ClockRecord[] {
   return [...records].sort((a, b) => a.at.localeCompare(b.at));

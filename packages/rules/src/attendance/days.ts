@@ -3,7 +3,7 @@ import type { DayPart } from '../leave';
 import { groupBy, indexBy } from '../lists';
 import type { Phrase } from '../text';
 import { instantAt, MINUTE_MS, type LocalDate, type Minutes } from '../time';
-import { toStay, type DayClocks, type Stay } from './clocks';
+import { timeInto, toStay, type DayClocks, type Stay } from './clocks';
 import { longestStay } from './order';
 import { leavePartOn, presenceRule, type AttendanceFacts, type Duty, type TimeAway } from './presence';
 import { minutesWorked, punctual, punctualityOf, type Punctuality } from './timekeeping';
@@ -62,11 +62,11 @@ export interface AttendanceDay extends DayClocks, Verdict {
 
 /** Like `presenceRule`, it takes the duty, then the day, then the person. */
 export function verdictRule(duty: Duty): (day: CalendarDay) => (away: TimeAway, stay: Stay) => Verdict {
-  const [presenceOn, nowMs] = [presenceRule(duty), Date.parse(duty.now)];
+  const presenceOn = presenceRule(duty);
   return (day) => {
     const { date, shift, scheduled } = day;
-    const presenceOf = presenceOn(day);
-    const due = scheduled && shift && { shift, startMs: Date.parse(instantAt(date, shift.start, duty.zone)) };
+    const [presenceOf, nowMs] = [presenceOn(day), timeInto(date, duty.now)];
+    const due = scheduled && shift && { shift, startMs: timeInto(date, instantAt(date, shift.start, duty.zone)) };
     return (away, stay) => {
       const presence = presenceOf(away, stay.firstIn !== null || stay.lastOut !== null);
       const came = presence === 'attended';

@@ -11,7 +11,7 @@ export interface Punctuality {
 
 interface DueShift {
   shift: Shift;
-  /** Since 1970. */
+  /** Counted as a `Stay` is. */
   startMs: number;
 }
 

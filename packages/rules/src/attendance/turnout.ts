@@ -1,5 +1,5 @@
-import { datesIn, dayOf, type DateRange, type LocalDate } from '../time';
-import { countsAsAttended, leavePartOn, presenceRule, type Duty, type TimeAway } from './presence';
+import { datesIn, dayOf, overlapOf, type DateRange, type LocalDate } from '../time';
+import { countsAsAttended, leavePartOn, presenceRule, type Duty, type Presence, type TimeAway } from './presence';
 
 /** Some days of one month. The lowest bit is its first day. */
 export type DayBits = number & { readonly unit?: 'dayBits' };
@@ -20,20 +20,43 @@ export interface Turnout {
   absent: number;
 }
 
+export const NEVER_AWAY: TimeAway = { leave: [], trips: [] };
+
+/** The days of a range within one month that someone's leave and trips touch. */
+function daysAway({ leave, trips }: TimeAway, range: DateRange): DayBits {
+  let days = 0;
+  for (const { date } of leave) days |= dayBitOf(date);
+  for (const trip of trips) {
+    const within = overlapOf(trip, range);
+    if (within) for (let day = dayOf(within.from); day <= dayOf(within.to); day++) days |= 1 << (day - 1);
+  }
+  return days;
+}
+
+function addTo(turnout: Turnout, presence: Presence, { leave }: TimeAway, people: number): void {
+  if (countsAsAttended(presence)) turnout.attended += people;
+  else if (presence !== 'notEmployed' && leavePartOn(leave, turnout.date)) turnout.onLeave += people;
+  else if (presence === 'absent') turnout.absent += people;
+}
+
 /** Counts people on each day of a range within one month. The crews' calendars are of that range. */
 export function countTurnout(range: DateRange, crews: readonly Crew<{ clocks: DayBits }>[]): Turnout[] {
   const days = datesIn(range).map((date) => ({ date, attended: 0, onLeave: 0, absent: 0 }));
   for (const { duty, members } of crews) {
     const presenceOn = presenceRule(duty);
+    const people = members.map((member) => ({ member, clocked: member.clocks, away: daysAway(member, range) }));
     duty.calendar.forEach((day, place) => {
       const [turnout, presenceOf, bit] = [days[place], presenceOn(day), dayBitOf(day.date)];
       if (!turnout) throw new RangeError('The calendar is longer than the range');
-      for (const member of members) {
-        const presence = presenceOf(member, (member.clocks & bit) !== 0);
-        if (countsAsAttended(presence)) turnout.attended++;
-        else if (presence !== 'notEmployed' && leavePartOn(member.leave, day.date)) turnout.onLeave++;
-        else if (presence === 'absent') turnout.absent++;
+      // Those who are not away differ only in whether they clocked.
+      let [came, didNot] = [0, 0];
+      for (const { member, clocked, away } of people) {
+        if (away & bit) addTo(turnout, presenceOf(member, (clocked & bit) !== 0), member, 1);
+        else if (clocked & bit) came++;
+        else didNot++;
       }
+      addTo(turnout, presenceOf(NEVER_AWAY, true), NEVER_AWAY, came);
+      addTo(turnout, presenceOf(NEVER_AWAY, false), NEVER_AWAY, didNot);
     });
   }
   return days;

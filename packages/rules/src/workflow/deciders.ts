@@ -1,3 +1,4 @@
+import { groupBy, remembering } from '../lists';
 import type { ApproverRole, RequestStep } from './steps';
 
 /** Someone who can sign in to the company today. */
@@ -43,12 +44,26 @@ export interface Assignment {
   escalation: Escalation | null;
 }
 
+export type StepAssigner = (step: RequestStep, parties: Parties) => Assignment;
+
 /** Who may decide a step today. The inbox, the decision, notifications and the preview all ask this. */
-export function assignStep(step: RequestStep, parties: Parties, directory: Directory): Assignment {
+export function stepAssigner(directory: Directory): StepAssigner {
   const { members } = directory;
-  const named = step.role
-    ? holders(members, step.role)
-    : members.filter((member) => isEmployee(member, step.approverId));
+  const holders = remembering((role: ApproverRole) => members.filter(({ roles }) => roles.includes(role)));
+  const byEmployee = groupBy(members, ({ employeeId }) => employeeId);
+  return (step, parties) => {
+    const named = step.role ? holders(step.role) : step.approverId && byEmployee.get(step.approverId);
+    return assignAmong(step, parties, { named: named || [], holders, directory });
+  };
+}
+
+interface Candidates {
+  named: Member[];
+  holders(role: ApproverRole): Member[];
+  directory: Directory;
+}
+
+function assignAmong(step: RequestStep, parties: Parties, { named, holders, directory }: Candidates): Assignment {
   const isOutsider = (member: Member) =>
     member.userId !== parties.requesterId && !isEmployee(member, parties.employeeId);
   const withDelegates = (approvers: Member[]) =>
@@ -57,8 +72,8 @@ export function assignStep(step: RequestStep, parties: Parties, directory: Direc
   if (step.approverType === 'consent' && named.length > 0) return { deciders: named.map(inPerson), escalation: null };
   if (named.some(isOutsider)) return { deciders: withDelegates(named.filter(isOutsider)), escalation: null };
 
-  const hrAdmins = holders(members, 'hrAdmin');
-  const admins = [hrAdmins, holders(members, 'payrollAdmin')].find((group) => group.some(isOutsider));
+  const hrAdmins = holders('hrAdmin');
+  const admins = [hrAdmins, holders('payrollAdmin')].find((group) => group.some(isOutsider));
   if (!admins) {
     // Of two admins, the one who proposed a raise decides it rather than the one who would get it.
     const proposers = hrAdmins.filter((admin) => !isEmployee(admin, parties.employeeId));
@@ -69,8 +84,6 @@ export function assignStep(step: RequestStep, parties: Parties, directory: Direc
     escalation: named.length > 0 ? 'ownRequest' : 'noApprover',
   };
 }
-
-const holders = (members: readonly Member[], role: ApproverRole) => members.filter(({ roles }) => roles.includes(role));
 
 const isEmployee = (member: Member, employeeId: string | null) =>
   employeeId !== null && member.employeeId === employeeId;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { afterDecision, assignStep, copySteps, stepsOfOrder } from '../../src/workflow';
+import { afterDecision, copySteps, stepAssigner, stepsOfOrder } from '../../src/workflow';
 
 const member = (name, ...roles) => ({ userId: name, employeeId: name, name, roles });
 const person = (approverId) => ({ approverType: 'directManager', role: null, approverId });
@@ -8,7 +8,7 @@ const role = (name) => ({ approverType: 'role', role: name, approverId: null });
 const ownRequest = (name) => ({ requesterId: name, employeeId: name });
 
 function assign(step, parties, members, delegations = []) {
-  const { deciders, escalation } = assignStep(step, parties, { members, delegations });
+  const { deciders, escalation } = stepAssigner({ members, delegations })(step, parties);
   return [deciders.map(({ name }) => name), escalation];
 }
 

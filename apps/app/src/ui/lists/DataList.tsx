@@ -70,7 +70,7 @@ export function DataList<Item>({
     <Row style={{ marginLeft: 'auto' }}>
       {isWide && (
         <Text variant="small" color="muted">
-          {uiText.rowCount(paged?.total ?? items.length)}
+          {paged?.totalIsCapped ? uiText.rowCountOver(paged.total) : uiText.rowCount(paged?.total ?? items.length)}
         </Text>
       )}
       <ExportMenu title={title} columns={all} loadAll={paged?.loadAll ?? (() => Promise.resolve(items))} />

@@ -24,6 +24,7 @@ export interface ListSource<Item> extends Loadable<readonly Item[]> {
   paged?: {
     view: ListViewState;
     total: number;
+    totalIsCapped?: boolean;
     loadMore?(): void;
     loadAll(): Promise<Item[]>;
   };

@@ -36,6 +36,14 @@ const personAppraised = ({ today }: Scope) => sql<Appraised>`(
   where employees.id = appraisals.employee_id and coalesce(cycle.closed_on, ${today}) between valid_from and valid_to
   limit 1)`;
 
+const appraisedIn = (
+  { today }: Scope,
+  orgUnitId: string,
+) => sql<boolean>`((appraisals.cycle_id, appraisals.employee_id) in (
+  select held.id, employee_id from appraisal_cycles held, employee_terms
+  where position_id = any(array(select id from positions where org_unit_id = ${orgUnitId}))
+    and coalesce(held.closed_on, ${today}) between valid_from and valid_to)) is true`;
+
 const named = sql<{ searchText: string }>`(
   select (select search_text from employees where id = appraisals.employee_id))`;
 
@@ -99,7 +107,7 @@ export const resultHandlers = implement(appraisal, {
         }),
       )
       .where(containsWords('searchText', search));
-    if (orgUnitId) query = query.where(sql`(select org_unit_id from ${personAppraised(scope)} person)`, '=', orgUnitId);
+    if (orgUnitId) query = query.where(appraisedIn(scope, orgUnitId));
     if (status)
       query =
         status === 'withoutRater' ? query.where(lacksRater(scope)) : query.where('appraisals.status', '=', status);

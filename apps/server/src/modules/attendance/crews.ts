@@ -1,4 +1,4 @@
-import type { Crew } from '@cloud-hr/rules/attendance';
+import { NEVER_AWAY, type Crew } from '@cloud-hr/rules/attendance';
 import { groupBy } from '@cloud-hr/rules/lists';
 import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
@@ -49,7 +49,13 @@ export async function formCrews<Row extends Staff, Clocks>(
     const calendarOf = calendarIn(row);
     const people = row.employeeIds.map((id, place) => {
       const calendar = calendarOf(id);
-      return { id, calendar, leave: leaveOf(id, calendar), trips: trips.get(id) ?? [], clocks: clocksOf(row, place) };
+      return {
+        id,
+        calendar,
+        leave: leaveOf(id, calendar),
+        trips: trips.get(id) ?? NEVER_AWAY.trips,
+        clocks: clocksOf(row, place),
+      };
     });
     const mustClockFrom = row.mustClock ? attendanceFrom : null;
     return [...groupBy(people, ({ calendar }) => calendar)].map(([calendar, members]) => ({

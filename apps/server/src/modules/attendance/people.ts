@@ -1,46 +1,28 @@
+import type { Paging } from '@cloud-hr/contract/core';
+import { groupBy, idsOf } from '@cloud-hr/rules/lists';
 import { FOREVER, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import {
+  conditionsOf,
   employedDuring,
-  employeesOn,
   findVisibleIds,
-  personColumns,
+  pageOfPeople,
   visibleTo,
-  worksInOrBelow,
+  type PeopleFilter,
 } from '#modules/employees';
-import { inOrBelowUnit } from '#modules/organization';
 import { can, type Scope } from '#pipeline';
-import { containsWords, type Chosen } from '#platform/database';
+import { isAnyOf, type Chosen } from '#platform/database';
 
-export interface PeopleFilter {
-  search?: string;
-  orgUnitId?: string | null;
+/** Those whom the actor may see and who pass the filter on a day, employed then or not. */
+export function findTeam(scope: Scope, filter: PeopleFilter, day: LocalDate): Promise<Chosen> {
+  return findVisibleIds(scope, 'job', conditionsOf(filter, day));
 }
 
 /** By name, those whom the actor may see and who were employed in a range, as they stood at its end. */
-export function peopleDuring(scope: Scope, range: DateRange, { search, orgUnitId }: PeopleFilter, asOf = range.to) {
-  const people = employeesOn(scope, asOf)
-    .select(personColumns)
-    .where(visibleTo(scope, 'job', 'employees.id'))
-    .where(employedDuring(range))
-    .where(containsWords('searchText', search))
-    .orderBy('searchText')
-    .orderBy('employees.id');
-  return orgUnitId ? people.where(inOrBelowUnit('orgUnitId', orgUnitId)) : people;
+export function pageOfTeam(scope: Scope, range: DateRange, input: PeopleFilter & Paging, asOf = range.to) {
+  const conditions = [visibleTo(scope, 'job', 'id'), employedDuring(range), ...conditionsOf(input, asOf)];
+  return pageOfPeople(scope, conditions, input, asOf);
 }
-
-/** Those whom the actor may see and who pass the filter on a day, employed then or not. */
-export function findTeam(scope: Scope, { search, orgUnitId }: PeopleFilter, day: LocalDate): Promise<Chosen> {
-  return findVisibleIds(scope, 'job', [
-    !!search && containsWords('searchText', search),
-    !!orgUnitId && worksInOrBelow(orgUnitId, day),
-  ]);
-}
-
-const WORTH_LISTING = 1000;
-
-/** For facts that are then looked up by person. Reading everyone's costs less than listing thousands of ids. */
-export const orEveryone = (team: Chosen): Chosen => (team && team.length <= WORTH_LISTING ? team : null);
 
 /** Whose faces the actor may see, besides their own. Narrower than `managedBy`: seeing everyone's pay is not enough. */
 export function reviewedBy(scope: Scope): RawBuilder<boolean> {
@@ -54,7 +36,14 @@ export function faceVisibleTo(scope: Scope): RawBuilder<boolean> {
   return sql`(employee_id = ${scope.actor.employeeId} or ${reviewedBy(scope)})`;
 }
 
-/** Those employed today or later. */
-export function currentPeople(scope: Scope, filter: PeopleFilter) {
-  return peopleDuring(scope, { from: scope.today, to: FOREVER }, filter, scope.today);
+/** Those employed today or later, each with what a query on `employees` adds. */
+export async function pageOfCurrentTeam<Details>(
+  scope: Scope,
+  input: PeopleFilter & Paging,
+  detailsOf: (onPage: RawBuilder<boolean>) => { execute(): Promise<(Details & { id: string })[]> },
+) {
+  const page = await pageOfTeam(scope, { from: scope.today, to: FOREVER }, input, scope.today);
+  const details = groupBy(await detailsOf(isAnyOf('employees.id', idsOf(page.items))).execute(), ({ id }) => id);
+  const items = page.items.flatMap((employee) => (details.get(employee.id) ?? []).map((row) => ({ ...row, employee })));
+  return { ...page, items };
 }

@@ -52,7 +52,7 @@ const earliestArrivalFor = (date: LocalDate) => instantAt(addDays(date, -2), '00
 
 export const recordHandlers = implement(attendance, {
   async listRecords(scope, { employeeId, from, to, changedSince, after, ...paging }) {
-    const people = await findVisibleIds(scope, 'job', [!!employeeId && sql`id = ${employeeId}`]);
+    const people = await findVisibleIds(scope, 'job', employeeId ? [sql`id = ${employeeId}`] : []);
     const order = sql.join(recordOrder.map((column) => sql.ref(column)));
     let query = scope.db.selectFrom('clockRecords').selectAll().where(isChosen('employeeId', people));
     if (from) query = query.where('date', '>=', from).where('updatedAt', '>=', earliestArrivalFor(from));

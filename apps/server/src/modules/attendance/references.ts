@@ -2,11 +2,11 @@ import { attendance, faceRefusals } from '@cloud-hr/contract/attendance';
 import { sql } from 'kysely';
 import { auditEmployee } from '#modules/employees';
 import { readFile, storeBytes } from '#modules/files';
-import { findOne, findPage, implement, type Scope } from '#pipeline';
+import { findOne, implement, type Scope } from '#pipeline';
 import { json } from '#platform/database';
 import { FACE_MODEL, readFacesInPool } from '#platform/faces';
 import { consentStateOf, latestAnswer, takePersonsTurn } from './consent';
-import { currentPeople, faceVisibleTo } from './people';
+import { faceVisibleTo, pageOfCurrentTeam } from './people';
 import { inspectPhoto, oneFaceOf } from './photos';
 import { findSelfie } from './records';
 import { eraseReferences } from './retention';
@@ -36,17 +36,17 @@ async function setReference(scope: Scope, employeeId: string, upload: File): Pro
 }
 
 export const referenceHandlers = implement(attendance, {
-  async listFaceReferences(scope, { search, orgUnitId, ...paging }) {
+  async listFaceReferences(scope, input) {
     const rules = await findRules(scope);
-    const page = await findPage(
-      currentPeople(scope, { search, orgUnitId })
+    const page = await pageOfCurrentTeam(scope, input, (onPage) =>
+      scope.db
+        .selectFrom('employees')
         .leftJoin('faceReferences', 'faceReferences.employeeId', 'employees.id')
-        .select(['setAt', 'setBy', latestAnswer, latestClockId]),
-      paging,
+        .select(['id', 'setAt', 'setBy', latestAnswer, latestClockId])
+        .where(onPage),
     );
     const items = page.items.map(({ answer, ...row }) => ({
       ...row,
-      employee: row,
       consent: consentStateOf(answer, rules),
       answeredAt: answer && new Date(answer.at).toISOString(),
     }));

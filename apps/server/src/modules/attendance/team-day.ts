@@ -1,5 +1,4 @@
 import { attendance, toDay } from '@cloud-hr/contract/attendance';
-import type { Paging } from '@cloud-hr/contract/core';
 import {
   attendanceDays,
   correctedClocks,
@@ -7,89 +6,106 @@ import {
   toDayClocks,
   toStay,
   verdictRule,
+  type Correction,
+  type Crew,
+  type DayStatus,
+  type Stay,
 } from '@cloud-hr/rules/attendance';
-import { groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf, sumBy } from '@cloud-hr/rules/lists';
 import { dayOf, type LocalDate } from '@cloud-hr/rules/time';
-import { sql, type RawBuilder } from 'kysely';
-import { employedDuring, withPeople } from '#modules/employees';
-import { implement, pageFrom, type Scope } from '#pipeline';
-import { inOnePass, isChosen, listOf, type Chosen } from '#platform/database';
+import { sql } from 'kysely';
+import { employedDuring, findPeople, idsByName } from '#modules/employees';
+import { implement, type Scope } from '#pipeline';
+import { groupInOnePass, ifFew, isAnyOf, isChosen, listOf, type Chosen } from '#platform/database';
 import { formCrews, staffDuring } from './crews';
-import { findTeam, orEveryone } from './people';
+import { findTeam } from './people';
 import { endsOf, findCorrections, monthsOf, ofPeopleDuring } from './times';
 
-const millisecondsOf = (instant: RawBuilder<unknown>) => sql`(date_part('epoch', ${instant}) * 1000)::bigint`;
+interface TeamDay {
+  date: LocalDate;
+  crews: Crew<{ id: string; clocks: Stay }>[];
+  corrections: Map<string, Correction[]>;
+}
 
-async function findCrews(scope: Scope, team: Chosen, date: LocalDate) {
-  const [among, range] = [orEveryone(team), { from: date, to: date }];
-  const { firstIn, lastOut } = endsOf(sql.lit(dayOf(date)));
+async function loadTeamDay(scope: Scope, team: Chosen, date: LocalDate): Promise<TeamDay> {
+  const [among, range] = [ifFew(team), { from: date, to: date }];
   const stays = sql<{ employeeId: string }>`(
-    select employee_id, ${millisecondsOf(firstIn)} as first_in, ${millisecondsOf(lastOut)} as last_out
-    from clock_months where ${monthsOf(among, range)} group by employee_id)`;
+    select employee_id, ${endsOf(sql.lit(dayOf(date)))} from clock_months where ${monthsOf(among, range)} group by employee_id)`;
   const query = staffDuring(scope, range)
     .leftJoin(stays.as('stays'), 'stays.employeeId', 'employees.id')
     .select([listOf<number | null>('firstIn').as('firstIns'), listOf<number | null>('lastOut').as('lastOuts')])
     .where(isChosen('employees.id', team))
     .where(isChosen('terms.employeeId', among));
-  return formCrews(scope, { among, range }, await inOnePass(scope.db, query), ({ firstIns, lastOuts }, place) => ({
-    firstIn: firstIns[place] ?? null,
-    lastOut: lastOuts[place] ?? null,
-  }));
+  const crews = await formCrews(
+    scope,
+    { among, range },
+    await groupInOnePass(scope.db, query),
+    ({ firstIns, lastOuts }, place) => ({
+      firstIn: firstIns[place] ?? null,
+      lastOut: lastOuts[place] ?? null,
+    }),
+  );
+  const corrections = await findCorrections(scope, ofPeopleDuring(among, range));
+  return { date, crews, corrections: groupBy(corrections, ({ employeeId }) => employeeId) };
 }
 
-/** Everyone's status, with what it takes to work out the rest of their day. */
-async function judgeTeam(scope: Scope, team: Chosen, date: LocalDate) {
-  const corrected = await findCorrections(scope, ofPeopleDuring(orEveryone(team), { from: date, to: date }));
-  const correctionsOf = groupBy(corrected, ({ employeeId }) => employeeId);
-  const judged = [];
-  for (const { duty, members } of await findCrews(scope, team, date)) {
+function idsByStatus({ date, crews, corrections }: TeamDay): Map<DayStatus, string[]> {
+  const byStatus = new Map(dayStatuses.map((status): [DayStatus, string[]] => [status, []]));
+  for (const { duty, members } of crews) {
     for (const verdictOf of duty.calendar.map(verdictRule(duty))) {
       for (const member of members) {
-        const { id, clocks } = member;
-        const corrections = correctionsOf.get(id);
-        const stay = corrections ? toStay(correctedClocks(date, toDayClocks(date, clocks), corrections)) : clocks;
-        judged.push({ id, status: verdictOf(member, stay).status, duty, member, corrections });
+        const own = corrections.get(member.id);
+        const stay = own ? toStay(correctedClocks(date, toDayClocks(date, member.clocks), own)) : member.clocks;
+        byStatus.get(verdictOf(member, stay).status)?.push(member.id);
       }
     }
   }
-  return judged;
+  return byStatus;
 }
 
-async function pageOfPeople(scope: Scope, among: Chosen, date: LocalDate, { limit, offset }: Paging) {
-  const page = await scope.db
-    .selectFrom('employees')
-    .select('id as employeeId')
-    .where(isChosen('id', among))
-    .where(employedDuring({ from: date, to: date }))
-    .orderBy('searchText')
-    .orderBy('id')
-    .limit(limit)
-    .offset(offset)
-    .execute();
-  return indexBy(await withPeople(scope, page, date), ({ employeeId }) => employeeId);
+/** The whole day of just these people, in their order. */
+async function daysOf(scope: Scope, ids: readonly string[], { date, crews, corrections }: TeamDay) {
+  const people = await findPeople(scope, ids, date);
+  const days = [];
+  for (const { duty, members } of crews) {
+    for (const { id, leave, trips, clocks } of members) {
+      const employee = people.get(id);
+      if (!employee) continue;
+      for (const day of attendanceDays(
+        { ...duty, leave, trips },
+        [toDayClocks(date, clocks)],
+        corrections.get(id) ?? [],
+      ))
+        days[ids.indexOf(id)] = { ...toDay(day), employee, zone: duty.zone };
+    }
+  }
+  return days.flat();
 }
 
 export const teamDayHandlers = implement(attendance, {
-  async listTeamDay(scope, { date, status, search, orgUnitId, ...paging }) {
-    const team = await findTeam(scope, { search, orgUnitId }, date);
-    const everyone = await judgeTeam(scope, team, date);
-    const byStatus = groupBy(everyone, (person) => person.status);
-    const listed = status ? (byStatus.get(status) ?? []) : everyone;
-    const shown = await pageOfPeople(scope, status ? idsOf(listed) : team, date, paging);
-    const judged = groupBy(
-      listed.filter(({ id }) => shown.has(id)),
-      ({ id }) => id,
-    );
-    const items = [...shown].flatMap(([id, { employee }]) =>
-      (judged.get(id) ?? []).flatMap(({ duty, member: { leave, trips, clocks }, corrections = [] }) =>
-        attendanceDays({ ...duty, leave, trips }, [toDayClocks(date, clocks)], corrections).map((day) => ({
-          ...toDay(day),
-          employee,
-          zone: duty.zone,
-        })),
-      ),
-    );
-    const counts = dayStatuses.map((status) => ({ status, people: byStatus.get(status)?.length ?? 0 }));
-    return { ...pageFrom(listed, paging), items, counts: counts.filter(({ people }) => people > 0) };
+  async listTeamDay(scope, { date, status, limit, offset, ...filter }) {
+    const team = await findTeam(scope, filter, date);
+    const day = await loadTeamDay(scope, team, date);
+    const groups = [...idsByStatus(day)].map(([status, ids]) => ({ status, ids, people: ids.length }));
+    const listed = groups.filter((group) => group.status === (status ?? group.status));
+    const total = sumBy(listed, ({ people }) => people);
+    const others = groups.flatMap((group) => (listed.includes(group) ? [] : group.ids));
+    // The database is told whom to list or whom to leave out, whichever are fewer.
+    const conditions =
+      total < others.length
+        ? [
+            isAnyOf(
+              'id',
+              listed.flatMap(({ ids }) => ids),
+            ),
+          ]
+        : [isChosen('id', team), employedDuring({ from: date, to: date }), sql<boolean>`id <> all(${others})`];
+    const page = await idsByName(scope, conditions).limit(limit).offset(offset).execute();
+    return {
+      items: await daysOf(scope, idsOf(page), day),
+      total,
+      nextOffset: offset + limit < total ? offset + limit : null,
+      counts: groups.filter(({ people }) => people > 0),
+    };
   },
 });

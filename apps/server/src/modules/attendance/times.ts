@@ -1,4 +1,4 @@
-import { correctedClocks, type Correction, type DayClocks } from '@cloud-hr/rules/attendance';
+import { correctedClocks, toDayClocks, type Correction, type DayClocks, type Stay } from '@cloud-hr/rules/attendance';
 import { employeeIdsOf, groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
 import { addDays, periodOf, periodsBetween, rangeOfPeriod, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
@@ -26,30 +26,34 @@ export function monthsOf(employeeIds: Chosen, { from, to }: DateRange): RawBuild
   return sql`${isAnyOf('month', months)} and ${isChosen('employeeId', employeeIds)}`;
 }
 
-/** The ends of a day of the month, over one person's `clock_months`. A later clock-in reopens the day. */
-export const endsOf = (day: RawBuilder<unknown>) => ({
-  firstIn: sql`min(first_in[${day}])`,
-  lastOut: sql`case when max(last_in[${day}]) > max(last_out[${day}]) then null else max(last_out[${day}]) end`,
-});
+/** Selects the `Stay` on a day of the month from one person's `clock_months`. A later clock-in reopens the day. */
+export const endsOf = (day: RawBuilder<unknown>) => sql`min(first_in[${day}]) as first_in,
+  case when max(last_in[${day}]) > max(last_out[${day}]) then null else max(last_out[${day}]) end as last_out`;
 
-/** The first in and last out of each day that has a clock. */
-export async function findDayClocks({ db }: Scope, employeeIds: readonly string[], range: DateRange) {
-  const { firstIn, lastOut } = endsOf(sql`day`);
-  const { rows } = await sql<DayClocks & EmployeeDay>`
-    select employee_id, month + day - 1 as date, ${firstIn} as first_in, ${lastOut} as last_out
-    from clock_months, generate_series(greatest(${range.from} - month + 1, 1), least(${range.to} - month + 1, 31)) day
-    where ${monthsOf(employeeIds, range)} and clocked & day_bit(day) <> 0
-    group by employee_id, month, day`.execute(db);
-  return rows;
+async function readClocks({ db }: Scope, stays: RawBuilder<Stay & EmployeeDay>): Promise<(DayClocks & EmployeeDay)[]> {
+  return (await stays.execute(db)).rows.map((row) => ({ employeeId: row.employeeId, ...toDayClocks(row.date, row) }));
 }
 
-async function findClocksOn({ db }: Scope, days: readonly EmployeeDay[]) {
-  const { firstIn, lastOut } = endsOf(sql`date - month + 1`);
-  const { rows } = await sql<DayClocks & EmployeeDay>`
+/** The first in and last out of each day that has a clock. */
+export function findDayClocks(scope: Scope, employeeIds: readonly string[], range: DateRange) {
+  return readClocks(
+    scope,
+    sql`
+    select employee_id, month + day - 1 as date, ${endsOf(sql`day`)}
+    from clock_months, generate_series(greatest(${range.from} - month + 1, 1), least(${range.to} - month + 1, 31)) day
+    where ${monthsOf(employeeIds, range)} and clocked & day_bit(day) <> 0
+    group by employee_id, month, day`,
+  );
+}
+
+export function findClocksOn(scope: Scope, days: readonly EmployeeDay[]) {
+  return readClocks(
+    scope,
+    sql`
     select * from unnest(${employeeIdsOf(days)}::uuid[], ${days.map(({ date }) => date)}::date[]) wanted (employee_id, date),
-      lateral (select ${firstIn} as first_in, ${lastOut} as last_out from clock_months
-        where month = month_of(date) and employee_id = wanted.employee_id) ends`.execute(db);
-  return rows;
+      lateral (select ${endsOf(sql`date - month + 1`)} from clock_months
+        where month = month_of(date) and employee_id = wanted.employee_id) ends`,
+  );
 }
 
 export function findCorrections({ db }: Scope, matching: RawBuilder<boolean>): Promise<(Correction & EmployeeDay)[]> {

@@ -3,7 +3,7 @@ import { overlapOf, rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findCompany } from '#modules/companies';
 import type { Scope } from '#pipeline';
-import { inOnePass, listOf } from '#platform/database';
+import { groupInOnePass, listOf } from '#platform/database';
 import { formCrews, staffDuring } from './crews';
 import { monthsOf, ofPeopleDuring } from './times';
 
@@ -23,7 +23,7 @@ export async function readTurnout(scope: Scope, period: Period): Promise<Turnout
     .leftJoin(clocked.as('clocked'), 'clocked.employeeId', 'employees.id')
     .select(listOf<DayBits | null>('days').as('days'))
     .where('mustClock', '=', true);
-  const staff = await inOnePass(scope.db, query);
+  const staff = await groupInOnePass(scope.db, query);
   const crews = await formCrews(scope, { among: null, range }, staff, ({ days }, place) => days[place] ?? 0);
   return countTurnout(range, crews);
 }

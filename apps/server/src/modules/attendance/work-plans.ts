@@ -2,13 +2,13 @@ import { attendance, describeWeekdays, workPlanLabels, type Audience } from '@cl
 import { refusals } from '@cloud-hr/contract/core';
 import type { Person } from '@cloud-hr/contract/employees';
 import { workModeLabels } from '@cloud-hr/rules/attendance';
-import { idsOf, indexBy, unique } from '@cloud-hr/rules/lists';
+import { idsOf, unique } from '@cloud-hr/rules/lists';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { FOREVER, formatDateRange } from '@cloud-hr/rules/time';
-import { checkManages, findPeople } from '#modules/employees';
-import { audit, findOne, findPage, implement, type Change, type Scope } from '#pipeline';
+import { checkManages, conditionsOf, employedDuring, findPeople, findVisibleIds } from '#modules/employees';
+import { audit, findOne, implement, type Change, type Scope } from '#pipeline';
 import { isAnyOf, takeTurn } from '#platform/database';
-import { currentPeople } from './people';
+import { pageOfCurrentTeam } from './people';
 import type { WorkAssignment } from './tables';
 import { applyAssignment, keepForLaterHires } from './work-assignments';
 import { workplacesDuring } from './workplaces';
@@ -18,9 +18,12 @@ async function gather(scope: Scope, { employeeIds, orgUnitId, everyone }: Audien
   await takeTurn(scope.db, 'workPlans', scope.companyId);
   await checkManages(scope, 'job', employeeIds);
   if (orgUnitId) await findOne(scope.db.selectFrom('orgUnits').select('id').where('id', '=', orgUnitId));
-  const named = await findPeople(scope, employeeIds);
-  const others = everyone || orgUnitId ? await currentPeople(scope, everyone ? {} : { orgUnitId }).execute() : [];
-  return [...indexBy([...named.values(), ...others], ({ id }) => id).values()];
+  const inGroup = [
+    employedDuring({ from: scope.today, to: FOREVER }),
+    ...conditionsOf(everyone ? {} : { orgUnitId }, scope.today),
+  ];
+  const others = everyone || orgUnitId ? await findVisibleIds(scope, 'job', inGroup) : [];
+  return [...(await findPeople(scope, [...employeeIds, ...(others ?? [])])).values()];
 }
 
 async function describeSites({ db }: Scope, siteIds: readonly string[]): Promise<Wording> {
@@ -56,10 +59,12 @@ async function assign(scope: Scope, audience: Audience, assignments: readonly (W
 }
 
 export const workPlanHandlers = implement(attendance, {
-  async listWorkPlans(scope, { search, orgUnitId, ...paging }) {
+  async listWorkPlans(scope, input) {
     const workplaces = workplacesDuring({ from: scope.today, to: FOREVER }, 'assigned').as('workplaces');
-    const page = await findPage(currentPeople(scope, { search, orgUnitId }).select(workplaces), paging);
-    return { ...page, items: page.items.map(({ workplaces, ...employee }) => ({ ...workplaces, employee })) };
+    const page = await pageOfCurrentTeam(scope, input, (onPage) =>
+      scope.db.selectFrom('employees').select(['id', workplaces]).where(onPage),
+    );
+    return { ...page, items: page.items.map(({ workplaces, employee }) => ({ ...workplaces, employee })) };
   },
 
   assignWorkPlan: (scope, { homeWeekdays, siteIds, ...audience }) =>

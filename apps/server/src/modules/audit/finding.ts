@@ -54,11 +54,12 @@ async function clocksMatching(scope: Scope, operations: Operation[], filters: Fi
 export async function findEntries(scope: Scope, operations: Operation[], filters: Filters) {
   const [{ db }, { limit, offset }, reach] = [scope, filters, reachOf(filters)];
   const clocks = await clocksMatching(scope, operations, filters);
-  const newest = (keys: unknown, count: number) =>
+  const newest = (keys: unknown, count: unknown) =>
     sql`(select * from ${keys} keys order by at desc, id desc limit ${count})`;
+  const enough = sql`(select greatest(${offset + limit}, ${reach} - count(*)) from clocks)`;
   // Many clocks are soon met on the way back from today. A few may lie anywhere, and are sorted instead.
   const { rows } = await sql<Selectable<Tables['auditEntries']> & { counted: number }>`
-    with changes as ${newest(changesMatching(scope, operations, filters), reach)}, clocks as ${clocks.limit(reach)},
+    with clocks as ${clocks.limit(reach)}, changes as ${newest(changesMatching(scope, operations, filters), enough)},
     page as (
       select * from changes
       union all select * from clocks where (select count(*) from clocks) < ${reach}

@@ -2,21 +2,25 @@ import { development } from '@cloud-hr/contract/development';
 import { suggestedPrograms } from '@cloud-hr/rules/development';
 import { groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
-import { sql } from 'kysely';
-import { checkVisible, employedDuring, employeesOn, managedBy, personColumns } from '#modules/employees';
-import { inOrBelowUnit } from '#modules/organization';
-import { findPage, implement, type Scope } from '#pipeline';
-import { containsWords, inOnePass } from '#platform/database';
-import { countsAgainstTargets, levelsOf } from './levels';
+import {
+  checkVisible,
+  conditionsOf,
+  employedDuring,
+  managedBy,
+  pageOfPeople,
+  type PeopleFilter,
+} from '#modules/employees';
+import { implement, type Scope } from '#pipeline';
+import { countAgainstTargets, levelsOf } from './levels';
 import { findPerson } from './people';
 import { programsOf } from './programs';
 
-function teamOf(scope: Scope, orgUnitId?: string) {
-  const team = employeesOn(scope, scope.today)
-    .where(managedBy(scope, 'talent', 'employees.id'))
-    .where(employedDuring({ from: scope.today, to: FOREVER }));
-  return orgUnitId ? team.where(inOrBelowUnit('orgUnitId', orgUnitId)) : team;
-}
+/** Conditions on `employees`. */
+const inTeam = (scope: Scope, filter: PeopleFilter) => [
+  managedBy(scope, 'talent', 'employees.id'),
+  employedDuring({ from: scope.today, to: FOREVER }),
+  ...conditionsOf(filter, scope.today),
+];
 
 /** An employee is shown what they could ask to join or are already in; their manager, all that can be assigned. */
 async function programsOpenTo(scope: Scope, employeeId: string) {
@@ -56,18 +60,14 @@ export const gapHandlers = implement(development, {
   },
 
   async listGaps(scope, { orgUnitId, search, ...paging }) {
-    const people = teamOf(scope, orgUnitId).select(personColumns).where(containsWords('searchText', search));
-    const page = await findPage(people.orderBy('searchText').orderBy('employees.id'), paging);
+    const page = await pageOfPeople(scope, inTeam(scope, { orgUnitId, search }), paging);
     const held = await levelsOf(scope, idsOf(page.items)).selectAll('held').execute();
     const levels = groupBy(held, ({ employeeId }) => employeeId);
     return { ...page, items: page.items.map((person) => ({ ...person, levels: levels.get(person.id) ?? [] })) };
   },
 
   async summarizeGaps(scope, { orgUnitId }) {
-    const counts = await inOnePass(
-      scope.db,
-      countsAgainstTargets(teamOf(scope, orgUnitId).select(['employees.id as employeeId', 'positionId'])),
-    );
+    const counts = await countAgainstTargets(scope, inTeam(scope, { orgUnitId }));
     return counts.map(({ targeted, ...competency }) => ({
       ...competency,
       unassessed: targeted - competency.met - competency.below,

@@ -1,10 +1,10 @@
 import { development, levelLabels, type LevelSource } from '@cloud-hr/contract/development';
 import { indexBy } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { auditEmployee } from '#modules/employees';
 import { changesBetween, implement, type Scope } from '#pipeline';
-import { insertMany, isAnyOf, type NewRow } from '#platform/database';
+import { inOnePass, insertMany, isAnyOf, type NewRow } from '#platform/database';
 import { checkLevels } from './competencies';
 import { checkLeads } from './people';
 
@@ -41,10 +41,13 @@ export function levelsOf({ db, today }: Scope, employeeIds: readonly string[]) {
 }
 
 /** For each competency, how many of a team have a target in it and how they stand. The widest gap comes first. */
-export function countsAgainstTargets(team: Expression<{ employeeId: string; positionId: string }>) {
+export function countAgainstTargets({ db, today }: Scope, inTeam: RawBuilder<boolean>[]) {
   const target = targetOf(sql`personal_target`, sql`target`);
-  return sql<{ id: string; name: string; targeted: number; met: number; below: number }>`
-    with team as ${team}
+  const counts = sql<{ id: string; name: string; targeted: number; met: number; below: number }>`
+    with team as (
+      select employee_id, position_id from employees join employee_terms on employee_id = id
+      where ${today} between valid_from and valid_to and ${sql.join(inTeam, sql` and `)}
+    )
     select id, name, sum(targeted) as targeted, sum(met) as met, sum(below) as below
     from (
       select competency_id, people, 0, 0
@@ -60,6 +63,7 @@ export function countsAgainstTargets(team: Expression<{ employeeId: string; posi
     where not archived
     group by id, name having sum(targeted) > 0
     order by below desc, name`;
+  return inOnePass(db, counts);
 }
 
 /** Makes these the employee's actual levels, and adds each to its history. */

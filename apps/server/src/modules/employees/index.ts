@@ -16,6 +16,7 @@ export { auditEmployee, confidential } from './audited';
 export { editEmployees, type EmployeeEdit } from './bulk-edits';
 export { checkDates } from './checks';
 export * from './events';
+export { conditionsOf, idsByName, pageOfPeople, type PeopleFilter } from './filters';
 export { hireEmployees, suggestNumber } from './hiring';
 export { moveJoinDate } from './join-date';
 export {
@@ -26,7 +27,6 @@ export {
   personColumns,
   ptkpStatusIn,
   withPeople,
-  worksInOrBelow,
 } from './people';
 export { removeEmployee } from './removal';
 export { copyDocuments, hireSuccessor, readPredecessor, type Predecessor } from './succession';

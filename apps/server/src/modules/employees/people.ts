@@ -3,7 +3,6 @@ import { employeeIdsOf, indexBy, unique } from '@cloud-hr/rules/lists';
 import type { PtkpStatus } from '@cloud-hr/rules/taxpayer';
 import type { DateRange, LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import { inOrBelowUnit } from '#modules/organization';
 import { findOne, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import type { EmployeeRecord } from './tables';
@@ -33,12 +32,6 @@ export const personColumns = [
 
 export function employedDuring({ from, to }: DateRange): RawBuilder<boolean> {
   return sql`(employees.join_date <= ${to} and coalesce(employees.end_date >= ${from}, true))`;
-}
-
-/** A condition on `employees`. `is true` keeps it a hashed set, which a join is not until the tables are analysed. */
-export function worksInOrBelow(orgUnitId: string, day: LocalDate): RawBuilder<boolean> {
-  return sql`(employees.id in (select employee_id from employee_terms where ${day} between valid_from and valid_to
-    and (position_id in (select id from positions where ${inOrBelowUnit('orgUnitId', orgUnitId)})) is true)) is true`;
 }
 
 /** The status on 1 January of a tax year, or the earliest one known for a year before that. */

@@ -50,14 +50,13 @@ export function visibleTo(scope: Scope, aspect: Aspect, column: string): RawBuil
 export async function findVisibleIds(
   scope: Scope,
   aspect: Aspect,
-  conditions: (RawBuilder<boolean> | false)[] = [],
+  conditions: RawBuilder<boolean>[] = [],
 ): Promise<Chosen> {
-  const narrowing = conditions.filter((condition) => condition !== false);
-  if (narrowing.length === 0 && seesEveryone(scope, aspect)) return null;
+  if (conditions.length === 0 && seesEveryone(scope, aspect)) return null;
   const { ids } = await scope.db
     .selectFrom('employees')
     .select(listOf('id').as('ids'))
-    .where(({ and }) => and([visibleTo(scope, aspect, 'id'), ...narrowing]))
+    .where(({ and }) => and([visibleTo(scope, aspect, 'id'), ...conditions]))
     .executeTakeFirstOrThrow();
   return ids;
 }

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import { findCalendars } from '#modules/calendar';
 import { requestsOf, type RequestFilter } from '#modules/requests';
 import type { Scope } from '#pipeline';
-import { inOnePass, listOf, type Chosen } from '#platform/database';
+import { groupInOnePass, listOf, type Chosen } from '#platform/database';
 
 export function leaveTitle(type: { name: Wording }, days: readonly LeaveDay[]): Phrase {
   return joinWordings([type.name, formatLeaveDays(countLeaveDays(days))]);
@@ -29,6 +29,8 @@ function approvedWithPolicy(scope: Scope, employeeIds: Chosen, range: DateRange)
 /** Repeats on `leave_requests` what its request's dates already say, so that an index narrows both. */
 export const leaveTouches = ({ from, to }: DateRange) => sql<boolean>`last_day >= ${from} and first_day <= ${to}`;
 
+const NO_LEAVE: readonly LeaveDay[] = [];
+
 /**
  * Gives someone's days of approved leave in the range, by their calendar as it is now: a shift that was rostered into
  * their leave afterwards is no absence.
@@ -43,14 +45,16 @@ export async function approvedLeaveFinder(
     .clearOrderBy()
     .select(['fromDate', 'toDate', 'halfDays', 'counting', listOf('employeeId').as('employeeIds')])
     .groupBy(['fromDate', 'toDate', 'halfDays', 'counting']);
-  const rows = await (employeeIds ? alike.execute() : inOnePass(scope.db, alike.where(leaveTouches(range))));
+  const rows = await (employeeIds ? alike.execute() : groupInOnePass(scope.db, alike.where(leaveTouches(range))));
   const spans = rows.map(({ fromDate, toDate, halfDays, counting, employeeIds }) => {
     const span = { from: later(fromDate, range.from), to: earlier(toDate, range.to), halfDays };
     return { employeeIds, daysBy: remembering((calendar: Calendar) => leaveDaysIn(span, calendar, { counting })) };
   });
   const byEmployee = groupByEach(spans, (span) => span.employeeIds);
-  return (employeeId, calendar) =>
-    (byEmployee.get(employeeId) ?? []).reduce<LeaveDay[]>((days, { daysBy }) => days.concat(daysBy(calendar)), []);
+  return (employeeId, calendar) => {
+    const own = byEmployee.get(employeeId);
+    return own ? own.map(({ daysBy }) => daysBy(calendar)).reduce((days, more) => days.concat(more)) : NO_LEAVE;
+  };
 }
 
 /** Sick pay takes its last step after twelve months, so where an older absence began changes nothing. */

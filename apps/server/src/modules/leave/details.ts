@@ -1,13 +1,15 @@
 import { leave } from '@cloud-hr/contract/leave';
 import { requestStatuses } from '@cloud-hr/contract/requests';
 import { chargesByYear, countLeaveDays, leaveBalance } from '@cloud-hr/rules/leave';
+import { employeeIdsOf } from '@cloud-hr/rules/lists';
 import { yearOf } from '@cloud-hr/rules/time';
+import { sql } from 'kysely';
 import { employeesOn, visibleTo } from '#modules/employees';
 import { findRequest, mayDecide, type RequestRow } from '#modules/requests';
 import { findOne, implement, type Scope } from '#pipeline';
 import { asOf, leaveTypesOf, loadAccounts } from './accounts';
 import { leaveOf } from './booked';
-import { awayDuring, pageOfAway } from './team';
+import { pageOfAway } from './team';
 
 const COLLEAGUES_NAMED = 5;
 
@@ -17,11 +19,18 @@ async function colleaguesAway(scope: Scope, request: RequestRow, employeeId: str
   const team = await findOne(
     employeesOn(scope, scope.today).select(['managerId', 'orgUnitId']).where('employees.id', '=', employeeId),
   );
-  const away = awayDuring(scope, { from: request.fromDate, to: request.toDate })
-    .where('employees.id', '<>', employeeId)
-    .where((where) => where('orgUnitId', '=', team.orgUnitId).or('managerId', '=', team.managerId));
-  const seen = (await mayDecide(scope, request)) ? away : away.where(visibleTo(scope, 'job', 'employees.id'));
-  return pageOfAway(seen, { limit: COLLEAGUES_NAMED, offset: 0 });
+  const colleagues = await scope.db
+    .selectFrom('employeeTerms')
+    .select('employeeId')
+    .where('employeeId', '<>', employeeId)
+    .where(sql<boolean>`${scope.today} between valid_from and valid_to`)
+    .where(
+      sql<boolean>`(manager_id = ${team.managerId} or position_id in (select id from positions where org_unit_id = ${team.orgUnitId}))`,
+    )
+    .$if(!(await mayDecide(scope, request)), (query) => query.where(visibleTo(scope, 'job', 'employeeId')))
+    .execute();
+  const dates = { from: request.fromDate, to: request.toDate };
+  return pageOfAway(scope, employeeIdsOf(colleagues), dates, { limit: COLLEAGUES_NAMED, offset: 0 });
 }
 
 export const detailHandlers = implement(leave, {

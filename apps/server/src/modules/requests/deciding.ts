@@ -4,7 +4,7 @@ import { unique } from '@cloud-hr/rules/lists';
 import { afterDecision, type Decision } from '@cloud-hr/rules/workflow';
 import { implement, type Scope } from '#pipeline';
 import { setAttachments } from './attachments';
-import { currentAssignment, loadDirectory } from './directory';
+import { currentAssignment, loadAssigner } from './directory';
 import { advance, lockRequest, withdrawRequest } from './progress';
 import type { RequestRow } from './tables';
 import { asDecider, findRequest, isReversible, mayCancel } from './visibility';
@@ -19,7 +19,7 @@ async function decide(scope: Scope, id: string, step: number | undefined, decisi
   const { stepSeen, ...request } = await holdRequest(scope, id);
   if (request.status !== 'pending') throw requestRefusals.notPending({ status: request.status });
   if (request.currentStep !== (step ?? stepSeen)) throw requestRefusals.stepDecided();
-  const assignment = currentAssignment(request, await loadDirectory(scope, request.steps));
+  const assignment = currentAssignment(request, await loadAssigner(scope, request.steps));
   const decider = asDecider(scope, assignment);
   if (!decider) throw refusals.forbidden();
   return advance(scope, request, afterDecision(request, decision), {

@@ -1,10 +1,10 @@
 import { unique } from '@cloud-hr/rules/lists';
 import {
-  assignStep,
+  stepAssigner,
   type Assignment,
-  type Directory,
   type ReportingLine,
   type RequestStep,
+  type StepAssigner,
 } from '@cloud-hr/rules/workflow';
 import { sql } from 'kysely';
 import { employeesOn } from '#modules/employees';
@@ -12,11 +12,11 @@ import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import type { RequestRow } from './tables';
 
-/** Everyone who might decide these steps today: the people they name, the holders of roles, and delegates. */
-export async function loadDirectory(
+/** Reads everyone who might decide these steps today: the people they name, the holders of roles, and delegates. */
+export async function loadAssigner(
   { db, today, companyId }: Scope,
   steps: readonly RequestStep[],
-): Promise<Directory> {
+): Promise<StepAssigner> {
   const delegations = await db
     .selectFrom('delegations')
     .select(['fromUserId', 'toUserId'])
@@ -32,10 +32,13 @@ export async function loadDirectory(
     .where(({ or }) =>
       or([sql<boolean>`roles <> '{}'`, isAnyOf('employeeId', approverIds), isAnyOf('userId', delegateIds)]),
     )
-    .where(sql<boolean>`roles_on(memberships, ${today}) <> '{leaver}'`)
+    .where(
+      sql<boolean>`((select end_date from employees where id = employee_id) is null
+      or roles_on(memberships, ${today}) <> '{leaver}')`,
+    )
     .orderBy('name')
     .execute();
-  return { members, delegations };
+  return stepAssigner({ members, delegations });
 }
 
 export type AssignedRequest = RequestRow & Assignment;
@@ -43,16 +46,16 @@ export type AssignedRequest = RequestRow & Assignment;
 /** Adds who may decide each request now. Nobody may decide one that is not pending. */
 export async function withDeciders(scope: Scope, requests: readonly RequestRow[]): Promise<AssignedRequest[]> {
   if (requests.length === 0) return [];
-  const directory = await loadDirectory(
+  const assignStep = await loadAssigner(
     scope,
     requests.flatMap(({ steps }) => steps),
   );
-  return requests.map((request) => ({ ...request, ...currentAssignment(request, directory) }));
+  return requests.map((request) => ({ ...request, ...currentAssignment(request, assignStep) }));
 }
 
-export function currentAssignment(request: RequestRow, directory: Directory): Assignment {
+export function currentAssignment(request: RequestRow, assignStep: StepAssigner): Assignment {
   const step = request.status === 'pending' && request.steps[request.currentStep];
-  return step ? assignStep(step, request, directory) : { deciders: [], escalation: null };
+  return step ? assignStep(step, request) : { deciders: [], escalation: null };
 }
 
 export async function reportingLineOf(scope: Scope, employeeId: string | null): Promise<ReportingLine> {

@@ -1,12 +1,11 @@
 import { requests, type RequestSummary } from '@cloud-hr/contract/requests';
-import { assignStep } from '@cloud-hr/rules/workflow';
 import { sql, type RawBuilder } from 'kysely';
 import { findPeople } from '#modules/employees';
 import { readFile } from '#modules/files';
 import { can, findLongPage, findOne, implement, type Scope } from '#pipeline';
-import { containsWords, isChosen, listOf } from '#platform/database';
+import { containsWords, ifFew, isChosen, listOf } from '#platform/database';
 import { attachmentsOf } from './attachments';
-import { currentAssignment, loadDirectory } from './directory';
+import { currentAssignment, loadAssigner } from './directory';
 import { awaitsConsent } from './notices';
 import type { RequestRow } from './tables';
 import { asDecider, findPeopleConcerned, findRequest, isReversible, mayCancel, readableBy } from './visibility';
@@ -32,7 +31,7 @@ export async function summarizer(
 
 /** With no search, this leaves out only requests that the actor could not read anyway. */
 async function aboutPeopleNamed(scope: Scope, search?: string): Promise<RawBuilder<boolean>> {
-  const concerned = await findPeopleConcerned(scope);
+  const concerned = ifFew(await findPeopleConcerned(scope));
   if (!search) return sql`(employee_id is null or ${isChosen('employeeId', concerned)})`;
   const { ids } = await scope.db
     .selectFrom('employees')
@@ -59,14 +58,14 @@ export const readingHandlers = implement(requests, {
 
   async get(scope, { id }) {
     const request = await findRequest(scope, id);
-    const directory = await loadDirectory(scope, request.steps);
+    const assignStep = await loadAssigner(scope, request.steps);
     const summarize = await summarizer(scope, [request]);
     return {
       ...request,
       ...summarize(request),
-      steps: request.steps.map((step) => ({ ...step, ...assignStep(step, request, directory) })),
+      steps: request.steps.map((step) => ({ ...step, ...assignStep(step, request) })),
       attachments: await attachmentsOf(scope, [id]),
-      canDecide: asDecider(scope, currentAssignment(request, directory)) !== undefined,
+      canDecide: asDecider(scope, currentAssignment(request, assignStep)) !== undefined,
       canCancel: request.status === 'pending' && mayCancel(scope, request),
       canReverse: isReversible(request) && can(scope, 'requests.manage'),
     };

@@ -7,11 +7,11 @@ import {
   type RequestSubject,
 } from '@cloud-hr/contract/requests';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { assignStep, copySteps, type WorkflowStep } from '@cloud-hr/rules/workflow';
+import { copySteps, type WorkflowStep } from '@cloud-hr/rules/workflow';
 import { checkVisible } from '#modules/employees';
 import { audit, implement, type Scope } from '#pipeline';
 import { json, takeTurn } from '#platform/database';
-import { loadDirectory, reportingLineOf } from './directory';
+import { loadAssigner, reportingLineOf } from './directory';
 
 /** What admins do needs no second pair of eyes unless the company asks for one. */
 function defaultSteps(subject: RequestSubject): WorkflowStep[] {
@@ -54,7 +54,7 @@ export const workflowHandlers = implement(requests, {
   async previewWorkflow(scope, { employeeId, steps: workflow }) {
     await checkVisible(scope, 'job', [employeeId]);
     const steps = copySteps(workflow, await reportingLineOf(scope, employeeId));
-    const directory = await loadDirectory(scope, steps);
-    return steps.map((step) => ({ ...step, ...assignStep(step, { employeeId, requesterId: null }, directory) }));
+    const assignStep = await loadAssigner(scope, steps);
+    return steps.map((step) => ({ ...step, ...assignStep(step, { employeeId, requesterId: null }) }));
   },
 });

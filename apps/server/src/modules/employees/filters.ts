@@ -1,0 +1,52 @@
+import type { Page, Paging } from '@cloud-hr/contract/core';
+import type { Person } from '@cloud-hr/contract/employees';
+import { idsOf } from '@cloud-hr/rules/lists';
+import type { LocalDate } from '@cloud-hr/rules/time';
+import { sql, type RawBuilder } from 'kysely';
+import { inOrBelowUnit } from '#modules/organization';
+import { findPage, type Scope } from '#pipeline';
+import { containsWords } from '#platform/database';
+import { findPeople } from './people';
+
+export interface PeopleFilter {
+  search?: string;
+  orgUnitId?: string | null;
+}
+
+/** Keeps an `in` a hashed set. As a join it is quadratic until the tables are analysed, and slow for a large team. */
+const asSet = (condition: RawBuilder<unknown>) => sql<boolean>`(${condition}) is true`;
+
+function worksInOrBelow(orgUnitId: string, day: LocalDate): RawBuilder<boolean> {
+  const positions = sql`select id from positions where ${inOrBelowUnit('orgUnitId', orgUnitId)}`;
+  return asSet(sql`employees.id in (select employee_id from employee_terms
+    where ${day} between valid_from and valid_to and ${asSet(sql`position_id in (${positions})`)})`);
+}
+
+/** Conditions on `employees` alone, as of a day. */
+export function conditionsOf({ search, orgUnitId }: PeopleFilter, day: LocalDate): RawBuilder<boolean>[] {
+  return [
+    ...(search ? [containsWords('searchText', search)] : []),
+    ...(orgUnitId ? [worksInOrBelow(orgUnitId, day)] : []),
+  ];
+}
+
+export function idsByName({ db }: Scope, conditions: RawBuilder<boolean>[]) {
+  return db
+    .selectFrom('employees')
+    .select('id')
+    .where(({ and }) => and(conditions))
+    .orderBy('searchText')
+    .orderBy('id');
+}
+
+/** By name. Only the page is joined to its positions and units. */
+export async function pageOfPeople(
+  scope: Scope,
+  conditions: RawBuilder<boolean>[],
+  paging: Paging,
+  day = scope.today,
+): Promise<Page<Person>> {
+  const page = await findPage(idsByName(scope, conditions.map(asSet)), paging);
+  const people = await findPeople(scope, idsOf(page.items), day);
+  return { ...page, items: page.items.flatMap(({ id }) => people.get(id) ?? []) };
+}
