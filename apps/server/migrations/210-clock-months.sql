@@ -94,6 +94,6 @@ create index on attendance_corrections (date, company_id);
 
 -- One import gives half a million records the same `updated_at`, and a page of the list must not sort them all.
 drop index clock_records_updated_at_company_id_idx;
-create index on clock_records (updated_at, date, employee_id, company_id);
+create index on clock_records (updated_at, at, date, employee_id, company_id);
 
 analyze clock_months;

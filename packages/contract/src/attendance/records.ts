@@ -51,12 +51,12 @@ export const ListedRecord = AttendanceRecord.extend({ employee: Person, hasRefer
 export type ListedRecord = z.infer<typeof ListedRecord>;
 
 /** The order of `listRecords`. A bookmark is a record's values of these, joined by commas. */
-export const recordOrder = ['updatedAt', 'date', 'employeeId', 'at', 'id'] as const;
+export const recordOrder = ['updatedAt', 'at', 'id'] as const;
 
-const Place = z.tuple([field.instant, field.date, field.id, field.instant, field.id]);
+const Place = z.tuple([field.instant, field.instant, field.id]);
 
 const Bookmark = field
-  .verbatim(200)
+  .verbatim(100)
   .refine(
     (bookmark) => Place.safeParse(bookmark.split(',')).data?.join() === bookmark,
     saying({ id: 'Kirim `nextAfter` dari halaman sebelumnya.', en: 'Send the `nextAfter` of the page before.' }),
