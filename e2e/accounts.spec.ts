@@ -5,15 +5,18 @@ test('signing in with the server away says so, keeps the form, and then leads on
   page,
   server,
 }) => {
-  const { address } = await (await createCompany(server)).admin.auth.me();
-  await page.goto(`${server.url}/account`);
+  const { admin, createSister } = await createCompany(server);
+  await createSister();
+  const { address } = await admin.auth.me();
+  await page.goto(`${server.url}/schedules?tab=holidays`);
   await fill(page, { 'E-mail or mobile number': address, Password: PASSWORD });
   await page.route('**/api/**', (route) => route.abort());
   await press(page, 'Sign in');
   await expect(page.getByText('Cannot sign in, retry.')).toBeVisible();
   await page.unrouteAll();
   await press(page, 'Retry');
-  await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
+  await press(page, /PT Adik Usaha/);
+  await expect(page.getByRole('tab', { name: 'Holidays', selected: true })).toBeVisible();
 });
 
 test('saved reads show while the server is away, and go on signing out', async ({ page, server }) => {

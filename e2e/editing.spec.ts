@@ -36,3 +36,32 @@ test('a search survives a reload, and the export holds what it found', async ({ 
   expect(csv).toContain('Teknisi,Produksi,4');
   expect(csv).not.toContain('Operator');
 });
+
+test('the keyboard alone goes from a menu through a dialog and its picker, and ends where it began', async ({
+  page,
+  server,
+}) => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ fullName: 'Budi' });
+  await hire({ fullName: 'Siti', managerId: employeeId });
+  await openAs(page, admin, `/employees/${employeeId}`);
+  const focused = page.locator(':focus');
+  async function keys(pressed: string[], endsOn: string | RegExp) {
+    for (const key of pressed) await page.keyboard.press(key);
+    await expect(focused).toHaveAccessibleName(endsOn);
+  }
+
+  await expect(page.getByText('Direct reports')).toBeVisible();
+  await keys(['Tab', 'Tab'], 'More actions');
+  await keys(['Enter'], 'End employment');
+  await keys(['ArrowUp'], 'Delete');
+  await keys(['Home', 'Enter'], 'Last day');
+  await keys(['ControlOrMeta+a', ...'31/11/26', 'Tab', ...'Resig', 'Tab', 'Enter'], 'Search');
+  await page.keyboard.type('sit');
+  await expect(page.getByRole('radio')).toHaveCount(1);
+  await keys(['Enter'], /direct report: Siti/);
+  await keys(['Tab', 'Enter'], 'Last day');
+  await expect(page.getByText('Enter a real date.')).toBeVisible();
+  await keys(['ControlOrMeta+a', ...'4/12/26', 'Enter'], 'More actions');
+  expect(await admin.employees.get({ id: employeeId })).toMatchObject({ endDate: '2026-12-04' });
+});

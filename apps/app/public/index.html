@@ -31,6 +31,20 @@
         outline: 2px solid #1a9488;
         outline-offset: -2px;
       }
+      [aria-invalid='true']:focus-visible {
+        outline-color: #d9534a;
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      /* A field that is scrolled to brings its label and its message along. */
+      [aria-invalid] {
+        scroll-margin: 40px 0;
+      }
+      textarea {
+        field-sizing: content;
+        max-height: 40vh;
+      }
       /* A filled button is the colour of its outline. */
       :is(a, button):focus-visible {
         box-shadow: inset 0 0 0 4px Canvas;

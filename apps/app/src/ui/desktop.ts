@@ -6,6 +6,8 @@ export const arrowKeys = {};
 
 export const focusFirstField: (within: View | null) => void = () => undefined;
 
+export const startTabbingAt: (view: View | null) => void = () => undefined;
+
 export const useFocusReturn: () => void = () => undefined;
 
 export const showTooltip: (on: View | null, words: string) => void = () => undefined;

@@ -35,6 +35,13 @@ export function focusFirstField(within: View | null): void {
   elementOf(within)?.querySelector<HTMLElement>(FIELDS)?.focus({ preventScroll: true });
 }
 
+/** After a link in the sidebar, Tab goes on in the screen that it opened and not through the other links. */
+export function startTabbingAt(view: View | null): void {
+  if (!document.activeElement?.matches('body, nav *')) return;
+  elementOf(view)?.setAttribute('tabindex', '-1');
+  elementOf(view)?.focus({ preventScroll: true });
+}
+
 /** `Modal` does this too, but looks too late: a field inside it may have taken the focus already. */
 export function useFocusReturn(): void {
   const [opener] = useState(() => document.activeElement as HTMLElement | null);

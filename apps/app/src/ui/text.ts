@@ -45,6 +45,8 @@ export const commonText = {
 export const uiText = {
   deleteNamed: (name: Phrase) => ({ id: `Hapus ${name.id}?`, en: `Delete ${name.en}?` }),
   goBack: { id: 'Tidak jadi', en: 'Go back' },
+  was: (value: Phrase) => ({ id: `Sebelumnya ${value.id}`, en: `Was ${value.en}` }),
+  saveAndAdd: { id: 'Simpan dan tambah lagi', en: 'Save and add another' },
   archive: { id: 'Arsipkan', en: 'Archive' },
   restore: { id: 'Pulihkan', en: 'Restore' },
   optional: { id: 'opsional', en: 'optional' },

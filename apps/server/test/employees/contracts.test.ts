@@ -76,6 +76,9 @@ test('HR, the manager and the owner are each told once at 30 days, at 7 and on t
     );
   }
   expect(remindersSent).toEqual(['000', '111', '111', '222', '222', '333']);
+  const { text: toManager } = (await server.messagesTo(manager.address)).at(-1);
+  expect(toManager).toMatch(/Karyawan \d+ · (Probation|Masa percobaan) · 31/);
+  expect(toManager).not.toMatch(/· (Document|Dokumen)/);
   expect(await dueFor(manager)).toEqual(['probation 2026-12-31']);
   expect(await dueFor(siti)).toEqual(['document 2026-12-31']);
 });

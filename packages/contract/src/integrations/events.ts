@@ -21,7 +21,7 @@ export const webhookEventLabels: Record<SentEvent, Phrase> = {
   'employee.deleted': { id: 'Karyawan dihapus', en: 'Employee deleted' },
   'request.decided': { id: 'Pengajuan diputuskan', en: 'Request decided' },
   'clock.recorded': { id: 'Absen tercatat', en: 'Clock recorded' },
-  'payroll.locked': { id: 'Payroll dikunci', en: 'Payroll locked' },
+  'payroll.locked': { id: 'Penggajian dikunci', en: 'Payroll locked' },
   ping: { id: 'Kiriman uji', en: 'Test delivery' },
 };
 

@@ -20,7 +20,7 @@ export const scopeLabels: Record<KeyScope, Phrase> = {
   'calendar.manage': { id: 'Ubah jadwal dan hari libur', en: 'Change schedules and holidays' },
   'requests.read': { id: 'Baca pengajuan dan saldo cuti', en: 'Read requests and leave balances' },
   'requests.manage': { id: 'Kelola pengajuan dan cuti', en: 'Manage requests and leave' },
-  'payroll.read': { id: 'Baca payroll, slip, dan pinjaman', en: 'Read payroll, slips and loans' },
+  'payroll.read': { id: 'Baca penggajian, slip, dan pinjaman', en: 'Read payroll, slips and loans' },
   'payroll.manage': { id: 'Siapkan dan hitung payroll', en: 'Prepare and calculate payroll' },
   'payroll.lock': { id: 'Kunci payroll', en: 'Lock payroll' },
   'talent.use': { id: 'Baca pengembangan dan penilaian', en: 'Read development and appraisals' },

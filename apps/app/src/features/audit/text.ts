@@ -11,8 +11,6 @@ export const text = {
   changes: { id: 'Perubahan', en: 'Changes' },
   actor: { id: 'Oleh', en: 'By' },
   time: { id: 'Waktu', en: 'Time' },
-  before: { id: 'Sebelum', en: 'Before' },
-  after: { id: 'Sesudah', en: 'After' },
   hidden: { id: 'Disembunyikan untuk peran Anda', en: 'Hidden from your role' },
   moreChanges: (count: number) => ({ id: `dan ${count} lainnya`, en: `and ${count} more` }),
   topic: { id: 'Bidang', en: 'Area' },

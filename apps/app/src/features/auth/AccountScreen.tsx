@@ -1,52 +1,12 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { api, useAction, useOperationForm, useSession } from '#data';
-import {
-  Card,
-  Choice,
-  commonText,
-  FormDialog,
-  languageNames,
-  ListRow,
-  optionsFrom,
-  Screen,
-  TextField,
-  usePreferences,
-} from '#ui';
+import { api, useAction, useSession } from '#data';
+import { Card, Choice, languageNames, ListRow, optionsFrom, Screen, usePreferences } from '#ui';
+import { NameDialog, PasswordDialog } from './AccountDialogs';
 import { DevicesCard } from './security/DevicesCard';
 import { TwoStepRows } from './security/TwoStepRows';
 import { SignOutButton } from './SignOutButton';
 import { text } from './text';
-
-function PasswordDialog({ onClose }: { onClose(): void }) {
-  const { account, refresh } = useSession();
-  const form = useOperationForm(api.auth.changePassword, {
-    done: commonText.saved,
-    onDone: () => refresh().then(onClose),
-  });
-  return (
-    <FormDialog form={form} title={account?.hasPassword ? text.changePassword : text.setPassword} onClose={onClose}>
-      {account?.hasPassword && (
-        <TextField form={form} name="currentPassword" kind="password" label={text.currentPassword} />
-      )}
-      <TextField form={form} name="password" kind="newPassword" label={text.newPassword} hint={text.passwordHint} />
-    </FormDialog>
-  );
-}
-
-function NameDialog({ onClose }: { onClose(): void }) {
-  const { account, refresh } = useSession();
-  const form = useOperationForm(api.auth.updateMe, {
-    values: { ...account },
-    done: commonText.saved,
-    onDone: () => refresh().then(onClose),
-  });
-  return (
-    <FormDialog form={form} title={text.account} onClose={onClose}>
-      <TextField form={form} name="name" kind="name" label={text.yourName} />
-    </FormDialog>
-  );
-}
 
 export function AccountScreen() {
   const { account, refresh } = useSession();

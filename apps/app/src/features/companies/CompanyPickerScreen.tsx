@@ -4,18 +4,19 @@ import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { useSession } from '#data';
-import { SignOutButton } from '#features/auth';
+import { SignOutButton, useNextPath } from '#features/auth';
 import { Button, Chip, Doorway, Empty, ListRow } from '#ui';
 import { text } from './text';
 
 export function CompanyPickerScreen() {
   const { account, membership, chooseCompany } = useSession();
   const memberships = account?.memberships ?? [];
+  const next = useNextPath();
   const isFirst = memberships.length === 0;
 
   function open(companyId: string) {
     chooseCompany(companyId);
-    router.replace('/');
+    router.replace(next);
   }
 
   return (

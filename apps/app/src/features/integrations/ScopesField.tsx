@@ -52,8 +52,8 @@ export const ScopesField = fieldOf<KeyScope[], object>((input) => (
       {text.scopesHint}
     </Text>
     <Columns minWidth={320}>
-      {keysOf(text.scopeGroups).map((group) => (
-        <ScopeGroup key={group} {...input} group={group} />
+      {keysOf(text.scopeGroups).map((group, place) => (
+        <ScopeGroup key={group} {...input} focusRef={place === 0 ? input.focusRef : undefined} group={group} />
       ))}
     </Columns>
   </Stack>

@@ -9,7 +9,12 @@ const wordings = {
 export function SecretDialog({ of, secret, onClose }: { of: keyof typeof wordings; secret: string; onClose(): void }) {
   const { title, use } = wordings[of];
   return (
-    <Dialog title={title} onClose={onClose} footer={<Button variant="primary" label={text.done} onPress={onClose} />}>
+    <Dialog
+      insistent
+      title={title}
+      onClose={onClose}
+      footer={<Button variant="primary" label={text.done} onPress={onClose} />}
+    >
       <Notice tone="warning">{text.shownOnce}</Notice>
       <Secret label={title} value={secret} />
       <Text color="muted">{use}</Text>

@@ -1,9 +1,9 @@
-import { positionLabels, type Position } from '@cloud-hr/contract/organization';
+import { positionLabels, positionRefusals, type Position } from '@cloud-hr/contract/organization';
 import { joinWordings } from '@cloud-hr/rules/text';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Users from 'lucide-react-native/icons/users';
 import { api, useAction, useCompany, useRead } from '#data';
-import { commonText, DataList, deleteAction, editAction, useEditor, useIsWide, type Column } from '#ui';
+import { commonText, DataList, deleteAction, editAction, useEditor, useIsWide, useOverlays, type Column } from '#ui';
 import { PositionDialog } from './PositionDialog';
 import { text } from './text';
 
@@ -23,12 +23,20 @@ export function PositionList({ onAdd }: { onAdd(): void }) {
   const canManage = useCompany().can('organization.manage');
   const positions = useRead(api.organization.listPositions, {});
   const editor = useEditor(positions.data);
+  const { toast } = useOverlays();
   const remove = useAction(api.organization.deletePosition, { done: commonText.deleted });
 
   const actionsFor = (position: Position) => [
     editAction(() => editor.edit(position)),
     position.headcount > 0 && { label: text.seeHolders, icon: Users, href: `/employees?positionId=${position.id}` },
-    deleteAction(position.title, text.deletePositionEffect, (question) => remove.run({ id: position.id }, question)),
+    deleteAction(position.title, text.deletePositionEffect, (question) =>
+      position.headcount > 0
+        ? toast({
+            tone: 'danger',
+            message: positionRefusals.positionHeld({ employees: position.headcount }).body.message,
+          })
+        : remove.run({ id: position.id }, question),
+    ),
   ];
 
   return (

@@ -34,7 +34,7 @@ export function UnitRow({ unit, isOpen, actions, onToggle, onPress }: UnitRowPro
   const isWide = useIsWide();
   const people = commonText.people(unit.totalHeadcount);
   return (
-    <Row gap={0} padding={1} style={{ borderTopWidth: 1, borderColor: useColors().line }}>
+    <Row gap={0} padding={1} style={{ paddingRight: space(3), borderTopWidth: 1, borderColor: useColors().line }}>
       {canDrag() && (
         <Stack padding={2}>
           <Icon icon={GripVertical} size={16} />

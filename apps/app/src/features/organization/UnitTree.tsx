@@ -1,4 +1,4 @@
-import type { ChartUnit } from '@cloud-hr/contract/organization';
+import { unitRefusals, type ChartUnit } from '@cloud-hr/contract/organization';
 import { canMoveUnder, inTreeOrder, toBranches } from '@cloud-hr/rules/organization';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Building2 from 'lucide-react-native/icons/building-2';
@@ -7,7 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { api, useAction, useCompany, useRead } from '#data';
-import { Card, commonText, deleteAction, ListRow, Loaded, Stack } from '#ui';
+import { Card, commonText, deleteAction, ListRow, Loaded, Stack, useOverlays, type Question } from '#ui';
 import { canDrag, DragArea } from './DragArea';
 import { MembersDialog } from './MembersDialog';
 import { PositionDialog } from './PositionDialog';
@@ -52,21 +52,35 @@ function useUnitDragging(units: ChartUnit[]) {
   };
 }
 
+/** Saves asking a question whose answer the server would refuse. */
+function obstacleToDeleting(id: string, units: ChartUnit[]) {
+  const below = units.filter(({ parentId }) => parentId === id).length;
+  const employees = units.find((unit) => unit.id === id)?.headcount;
+  if (below > 0) return unitRefusals.unitHasUnits({ units: below });
+  return employees ? unitRefusals.unitHasEmployees({ employees }) : null;
+}
+
 function Tree({ units }: { units: ChartUnit[] }) {
   const [closedIds, setClosedIds] = useState<string[]>([]);
   const [doing, setDoing] = useState<{ task: Task; id: string }>();
   const dragging = useUnitDragging(units);
+  const { toast } = useOverlays();
   const remove = useAction(api.organization.deleteUnit, { done: commonText.deleted });
 
   const isOpen = ({ id }: ChartUnit) => !closedIds.includes(id);
   const toggle = (unit: ChartUnit) =>
     setClosedIds(isOpen(unit) ? [...closedIds, unit.id] : closedIds.filter((id) => id !== unit.id));
+  function askToDelete(id: string, question: Question) {
+    const obstacle = obstacleToDeleting(id, units);
+    return obstacle ? toast({ tone: 'danger', message: obstacle.body.message }) : remove.run({ id }, question);
+  }
+
   const actionsFor = ({ id, name }: ChartUnit) => [
     { label: text.addSubUnit, icon: Plus, onPress: () => setDoing({ task: 'addUnit', id }) },
     { label: text.addPosition, icon: Briefcase, onPress: () => setDoing({ task: 'addPosition', id }) },
     { label: text.editUnit, icon: Pencil, onPress: () => setDoing({ task: 'edit', id }) },
     { label: text.move, icon: Move, onPress: () => setDoing({ task: 'move', id }) },
-    deleteAction(name, text.deleteUnitEffect, (question) => remove.run({ id }, question)),
+    deleteAction(name, text.deleteUnitEffect, (question) => askToDelete(id, question)),
   ];
   const chosen = units.find(({ id }) => id === doing?.id);
 

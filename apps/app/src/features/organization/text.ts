@@ -43,8 +43,8 @@ export const text = {
   noUnitsThen: { id: 'Belum ada unit pada tanggal itu', en: 'There were no units on that day' },
   createFirstUnit: { id: 'Buat unit pertama', en: 'Create first unit' },
   deleteUnitEffect: {
-    id: 'Hanya unit tanpa karyawan dan subunit yang dapat dihapus. Jabatannya ikut terhapus; riwayat karyawan tetap ada.',
-    en: "Only a unit with no people and no sub-units can be deleted. Its positions go with it; people's history stays.",
+    id: 'Jabatannya ikut terhapus; riwayat karyawan tetap ada.',
+    en: "Its positions go with it; people's history stays.",
   },
   asOf: { id: 'Per tanggal', en: 'As of' },
   today: { id: 'Hari ini', en: 'Today' },

@@ -18,7 +18,6 @@ import {
   SearchInput,
   Stack,
   uiText,
-  useIsWide,
   type InputProps,
 } from '#ui';
 import { describePerson } from './personColumns';
@@ -42,7 +41,7 @@ function PeopleDialog({ managed, onClose, ...input }: PeopleProps & { onClose():
       onClose={onClose}
       footer={<Button variant="primary" label={text.doneChoosing(chosen.length)} onPress={onClose} />}
     >
-      <SearchInput autoFocus={useIsWide()} onSearch={setSearch} />
+      <SearchInput onSearch={setSearch} />
       <Stack gap={1} style={{ minHeight: 320 }}>
         <Loaded query={people} empty={{ icon: SearchX, title: uiText.noMatch }}>
           {(found) => (

@@ -23,20 +23,20 @@ function OfflineBanner() {
   );
 }
 
-/** Someone who arrives by a link goes on to it after signing in. Someone who signs out starts afresh. */
-function ToSignIn({ returns }: { returns: boolean }) {
+/** Someone who arrives by a link goes on to it afterwards. Someone who signs out starts afresh. */
+function Detour({ to, returns }: { to: string; returns: boolean }) {
   const path = usePathname();
   const { tab } = useGlobalSearchParams<{ tab?: string }>();
   const [params] = useState(returns && path !== '/' ? { next: tab ? `${path}?tab=${tab}` : path } : {});
-  return <Redirect href={{ pathname: '/sign-in', params }} />;
+  return <Redirect href={{ pathname: to, params }} />;
 }
 
 export function CompanyLayout() {
   const { account, membership, isServerAway } = useSession();
   const hasSidebar = useHasSidebar();
-  const [cameSignedOut] = useState(!account);
-  if (!account) return <ToSignIn returns={cameSignedOut} />;
-  if (!membership) return <Redirect href="/companies" />;
+  const [cameFromOutside] = useState(!membership);
+  if (!account) return <Detour to="/sign-in" returns={cameFromOutside} />;
+  if (!membership) return <Detour to="/companies" returns={cameFromOutside} />;
   if (membership.lacksTwoStep) return <Redirect href="/companies/two-step" />;
 
   return (

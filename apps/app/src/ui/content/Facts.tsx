@@ -1,26 +1,37 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { isValidElement, type ReactElement } from 'react';
 import { Row, Stack } from '../layout/Stack';
+import { useSay } from '../theme/Preferences';
 import { Text } from './Text';
 
 export const NO_VALUE = '–';
 
 export type Fact = [label: Wording, value: Wording | number | ReactElement | null | undefined];
 
+/** About the width of a digit. */
+const CHARACTER_WIDTH = 8.5;
+
+const widthOfLongestWord = (words: string) =>
+  CHARACTER_WIDTH * Math.max(...words.split(/\s/).map(({ length }) => length));
+
+/** A number or an address that has no room beside its label goes under it, and is not broken. */
+function Line({ fact: [label, value] }: { fact: Fact }) {
+  const say = useSay();
+  const shown = value ?? NO_VALUE;
+  const flexBasis = isValidElement(shown) || typeof shown === 'number' ? 0 : widthOfLongestWord(say(shown));
+  return (
+    <Row wrap gap={3} align="flex-start" style={{ rowGap: 0 }}>
+      <Stack style={{ width: '40%', minWidth: widthOfLongestWord(say(label)), maxWidth: 220 }}>
+        <Text color="muted">{label}</Text>
+      </Stack>
+      <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+        {isValidElement(shown) ? shown : <Text selectable>{shown}</Text>}
+      </Stack>
+    </Row>
+  );
+}
+
 /** Labelled values, one to a line. */
 export function Facts({ facts }: { facts: (Fact | false | null | undefined)[] }) {
-  return (
-    <Stack gap={2}>
-      {facts
-        .filter((fact) => !!fact)
-        .map(([label, value], n) => (
-          <Row key={n} gap={4} align="flex-start">
-            <Stack style={{ width: '40%', maxWidth: 220 }}>
-              <Text color="muted">{label}</Text>
-            </Stack>
-            <Stack grow>{isValidElement(value) ? value : <Text selectable>{value ?? NO_VALUE}</Text>}</Stack>
-          </Row>
-        ))}
-    </Stack>
-  );
+  return <Stack gap={2}>{facts.map((fact, n) => fact && <Line key={n} fact={fact} />)}</Stack>;
 }

@@ -53,7 +53,11 @@ export function ListRow({ title, detail, icon, avatar, tone, aside, actions, ...
           content
         )}
       </Stack>
-      {actions && <Menu subject={title} actions={actions} />}
+      {actions && (
+        <Stack style={{ marginRight: -space(2) }}>
+          <Menu subject={title} actions={actions} />
+        </Stack>
+      )}
     </Row>
   );
 }

@@ -19,6 +19,8 @@ export function Secret({ label, value }: { label: Wording; value: string }) {
   const [isCopied, setCopied] = useState(false);
   return (
     <Row
+      wrap
+      justify="flex-end"
       role="group"
       aria-label={useSay()(label)}
       padding={3}
@@ -27,7 +29,18 @@ export function Secret({ label, value }: { label: Wording; value: string }) {
     >
       <NativeText
         selectable
-        style={[typeScale.body, { flex: 1, minWidth: 0, color: ink, fontFamily, fontSize: typeScale.small.fontSize }]}
+        style={[
+          typeScale.body,
+          {
+            flexGrow: 1,
+            flexShrink: 1,
+            flexBasis: 200,
+            minWidth: 0,
+            color: ink,
+            fontFamily,
+            fontSize: typeScale.small.fontSize,
+          },
+        ]}
       >
         {value}
       </NativeText>

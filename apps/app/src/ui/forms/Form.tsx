@@ -10,6 +10,7 @@ import { Dialog } from '../overlays/Dialog';
 import { useOverlays } from '../overlays/Overlays';
 import type { Failure } from '../screen/Loaded';
 import { commonText, uiText } from '../text';
+import { space } from '../theme/tokens';
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
   submit(): void;
@@ -67,7 +68,7 @@ export function FormDialog<Values extends FieldValues>({
       onClose={close}
       notice={
         form.failure && (
-          <Stack padding={3}>
+          <Stack padding={5} style={{ paddingVertical: space(3) }}>
             <FormFailure form={form} />
           </Stack>
         )

@@ -37,7 +37,7 @@ export function Checkbox({ label, detail, bare, value, onChange, disabled, focus
       aria-label={bare ? say(label) : undefined}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={{ borderRadius: radius.control }}
+      style={[{ borderRadius: radius.control }, !bare && { marginHorizontal: -space(2), paddingHorizontal: space(2) }]}
     >
       <Row gap={3} justify="center" style={{ minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE }}>
         <Box isOn={Boolean(value)} />

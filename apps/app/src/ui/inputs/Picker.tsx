@@ -78,7 +78,7 @@ export function PickerDialog<Value extends string>({
   return (
     <Dialog title={label} onClose={onClose}>
       <Stack {...arrowKeys} gap={2}>
-        {onSearch && <SearchInput autoFocus onSearch={search} />}
+        {onSearch && <SearchInput onSearch={search} />}
         <ScrollView
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"

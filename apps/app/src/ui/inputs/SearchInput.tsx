@@ -11,12 +11,11 @@ const PAUSE_MS = 200;
 interface SearchInputProps {
   label?: Wording;
   initial?: string;
-  autoFocus?: boolean;
   /** Called when typing pauses. */
   onSearch(search: string): void;
 }
 
-export function SearchInput({ label = commonText.search, initial = '', autoFocus, onSearch }: SearchInputProps) {
+export function SearchInput({ label = commonText.search, initial = '', onSearch }: SearchInputProps) {
   const [typed, setTyped] = useState<string>();
   const search = useEffectEvent(onSearch);
 
@@ -32,7 +31,7 @@ export function SearchInput({ label = commonText.search, initial = '', autoFocus
         label={label}
         placeholder={label}
         prefix={<Icon icon={Search} size={18} />}
-        autoFocus={autoFocus}
+
         value={typed ?? initial}
         onChange={(text) => setTyped(text ?? '')}
       />

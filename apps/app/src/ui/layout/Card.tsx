@@ -6,7 +6,7 @@ import type { Action } from '../actions/Touchable';
 import { Text } from '../content/Text';
 import { space } from '../theme/tokens';
 import { Row, Stack } from './Stack';
-import { useCardStyle } from './useCardStyle';
+import { OnCardContext, useCardStyle } from './useCardStyle';
 
 interface SectionProps {
   title?: Wording;
@@ -52,7 +52,9 @@ export function Card({
 }: SectionProps & { padding?: number; style?: StyleProp<ViewStyle> }) {
   return (
     <Stack padding={padding} style={[useCardStyle(), style]}>
-      <Section {...section} />
+      <OnCardContext value>
+        <Section {...section} />
+      </OnCardContext>
     </Stack>
   );
 }

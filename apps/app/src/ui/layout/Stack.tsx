@@ -1,10 +1,11 @@
-import { Children, type ReactNode } from 'react';
+import { Children, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { useColors } from '../theme/Preferences';
 import { sharedStyles } from '../theme/sharedStyles';
 import { space } from '../theme/tokens';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   /** In steps of the grid, as is `padding`. */
   gap?: number;
   padding?: number;

@@ -27,7 +27,7 @@ function ItemCard<Item>({
         <Stack grow gap={0}>
           {heading && <Cell {...contentOf(heading, item, say)} strong />}
         </Stack>
-        <Stack gap={1} align="flex-end" style={{ maxWidth: '50%' }}>
+        <Stack gap={1} align="flex-end" style={{ maxWidth: '55%' }}>
           {filled.map(
             (column, n) =>
               column.onPhone === 'aside' && <Cell key={n} {...contentOf(column, item, say)} strong align="right" />,

@@ -1,7 +1,7 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { use, useReducer, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Text } from '../content/Text';
 import { SearchInput } from '../inputs/SearchInput';
 import { Row, Stack } from '../layout/Stack';
@@ -64,6 +64,7 @@ export function DataList<Item>({
   const items = paged ? (source.data ?? []) : arrange(source.data ?? [], all, view[0], say);
   const list = { ...row, items, columns: all.filter(({ hidden }) => !hidden), loadMore: paged?.loadMore };
   const isNarrowed = Boolean(search) || isFiltered;
+  const nothing = <EmptyCard {...(isNarrowed ? noMatch : empty)} />;
   const hasExport = items.length > 0 && (isWide || searchable);
   const hasToolbar = showsTitle || searchable || (isWide && Boolean(filters));
   const exporting = hasExport && (
@@ -98,7 +99,7 @@ export function DataList<Item>({
       {!isWide && filters ? <Filters>{filters}</Filters> : null}
       <Loaded query={source}>
         {() => {
-          if (items.length === 0) return <EmptyCard {...(isNarrowed ? noMatch : empty)} />;
+          if (items.length === 0) return fill ? <ScrollView tabIndex={0}>{nothing}</ScrollView> : nothing;
           return isWide ? <Table {...list} title={title} view={view} /> : <Cards {...list} />;
         }}
       </Loaded>

@@ -19,8 +19,8 @@ export const ExportContext = createContext<(table: ExportedTable) => Promise<unk
 
 export function sheetFormatActions(download: (format: ExportedTable['format']) => unknown): Action[] {
   return [
-    { label: 'Excel (.xlsx)', onPress: () => download('xlsx') },
-    { label: 'CSV', onPress: () => download('csv') },
+    { label: 'Excel (.xlsx)', icon: Download, onPress: () => download('xlsx') },
+    { label: 'CSV', icon: Download, onPress: () => download('csv') },
   ];
 }
 

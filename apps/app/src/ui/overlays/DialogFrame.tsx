@@ -16,6 +16,7 @@ export interface DialogProps {
   title: Wording;
   onClose(): void;
   wide?: boolean;
+  insistent?: boolean;
   /** Buttons, the main one last. They stay in view while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
@@ -30,9 +31,17 @@ export function DialogButtons({ children }: { children: ReactNode }) {
   );
 }
 
-export function DialogFrame({ title, onClose, wide, footer, notice, children }: DialogProps & { notice?: ReactNode }) {
+export function DialogFrame({
+  title,
+  onClose,
+  wide,
+  insistent,
+  footer,
+  notice,
+  children,
+}: DialogProps & { notice?: ReactNode }) {
   return (
-    <Surface label={title} width={wide ? 880 : 540} onClose={onClose}>
+    <Surface label={title} width={wide ? 880 : 540} insistent={insistent} onClose={onClose}>
       <Row justify="space-between" padding={2} style={{ paddingLeft: space(5) }}>
         <Text variant="heading" headingLevel={1}>
           {title}

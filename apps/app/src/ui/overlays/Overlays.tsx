@@ -27,7 +27,7 @@ interface Showing {
 }
 
 /** Longer where there is a failure to read or a button to reach. */
-const lifeOf = ({ tone, action }: Toast) => (tone === 'danger' || action ? 10_000 : 3000);
+const lifeOf = ({ tone, action }: Toast) => (tone === 'danger' ? 10_000 : action ? 6000 : 3000);
 
 // Told to close a dialog that still shows a question, iOS closes only the question, and the dialog blocks the app.
 const IOS_DISMISSAL_MS = 200;

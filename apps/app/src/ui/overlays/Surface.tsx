@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusFirstField, useFocusReturn } from '../desktop';
-import { useCardStyle } from '../layout/useCardStyle';
+import { OnCardContext, useCardStyle } from '../layout/useCardStyle';
 import { useIsWide } from '../layout/useIsWide';
 import { useColors, useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
@@ -29,6 +29,8 @@ interface SurfaceProps {
   width?: number;
   /** Null while the button is being measured. */
   anchor?: Anchor | null;
+  /** A press outside does not close it: for what is shown only once. */
+  insistent?: boolean;
   onClose(): void;
   onDismiss?(): void;
   children: ReactNode;
@@ -60,14 +62,34 @@ function useCovering(visible: boolean) {
   return { isHidden: isCovered && Platform.OS === 'web', cover };
 }
 
+/** Starts in the first field, but not on a phone, whose keyboard would cover the form before it has been read. */
+function useFocusInside() {
+  const isWide = useIsWide();
+  const box = useRef<View>(null);
+  const [isReady, setReady] = useState(false);
+  // One render after it is shown, the dialog or menu underneath has let go of the focus.
+  useEffect(() => {
+    if (isReady) focusFirstField(box.current);
+  }, [isReady]);
+  useFocusReturn();
+  return { box, onShow: () => setReady(isWide) };
+}
+
 /** What floats over the screen: a bottom sheet on a phone, and otherwise a centred box or a popover. */
-export function Surface({ label, visible = true, width = 260, anchor, onClose, onDismiss, children }: SurfaceProps) {
+export function Surface({
+  label,
+  visible = true,
+  width = 260,
+  anchor,
+  insistent,
+  onClose,
+  onDismiss,
+  children,
+}: SurfaceProps) {
   const { scrim } = useColors();
   const { isHidden, cover } = useCovering(visible);
-  const isWide = useIsWide();
-  const isPopover = isWide && anchor !== undefined;
-  const box = useRef<View>(null);
-  useFocusReturn();
+  const isPopover = useIsWide() && anchor !== undefined;
+  const { box, onShow } = useFocusInside();
   return (
     <Modal
       transparent
@@ -77,20 +99,21 @@ export function Surface({ label, visible = true, width = 260, anchor, onClose, o
       aria-hidden={isHidden}
       onRequestClose={onClose}
       onDismiss={onDismiss}
-      // On a phone the keyboard would cover the form before it has been read.
-      onShow={() => isWide && focusFirstField(box.current)}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: useSafeAreaInsets().top + space(4) }}>
         <View
           style={[StyleSheet.absoluteFill, !isPopover && { backgroundColor: scrim }]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={insistent ? undefined : onClose}
         />
         <View
           ref={box}
           style={[useCardStyle(), { flexShrink: 1, boxShadow: '0 12px 40px #00000033' }, usePlacement(width, anchor)]}
         >
-          <CoverContext value={cover}>{children}</CoverContext>
+          <OnCardContext value>
+            <CoverContext value={cover}>{children}</CoverContext>
+          </OnCardContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -6,7 +6,7 @@ import type { Glyph } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Card } from '../layout/Card';
 import { Row, Stack } from '../layout/Stack';
-import type { Tone } from '../theme/tokens';
+import { space, type Tone } from '../theme/tokens';
 
 export interface EmptyProps {
   icon: Glyph;
@@ -22,7 +22,12 @@ export interface EmptyProps {
 
 export function Empty({ icon, tone, title, hint, action, otherAction }: EmptyProps) {
   return (
-    <Stack align="center" gap={3} padding={8} style={{ width: '100%', maxWidth: 600, alignSelf: 'center' }}>
+    <Stack
+      align="center"
+      gap={3}
+      padding={8}
+      style={{ width: '100%', maxWidth: 600, alignSelf: 'center', paddingHorizontal: space(4) }}
+    >
       <Avatar icon={icon} tone={tone} size={56} />
       <Text variant="heading" align="center">
         {title}

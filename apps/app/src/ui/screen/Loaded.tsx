@@ -1,12 +1,13 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Stack } from '../layout/Stack';
+import { OnCardContext } from '../layout/useCardStyle';
 import { commonText, uiText } from '../text';
 import { useColors, useSay } from '../theme/Preferences';
-import { Empty, type EmptyProps } from './Empty';
+import { Empty, EmptyCard, type EmptyProps } from './Empty';
 
 export interface Failure {
   message: Wording;
@@ -37,10 +38,11 @@ export function Loading() {
 
 /** The loading, empty, error and offline states of everything that is read. */
 export function Loaded<Data>({ query: { data, failure, reload }, empty, children }: LoadedProps<Data>) {
+  const Message = use(OnCardContext) ? Empty : EmptyCard;
   if (data === undefined && failure) {
     const retry = { label: commonText.retry, onPress: reload };
     return (
-      <Empty
+      <Message
         icon={failure.isPassing ? CloudOff : CircleAlert}
         tone="warning"
         title={uiText.loadFailed}
@@ -50,5 +52,5 @@ export function Loaded<Data>({ query: { data, failure, reload }, empty, children
     );
   }
   if (data === undefined) return <Loading />;
-  return empty && Array.isArray(data) && data.length === 0 ? <Empty {...empty} /> : children(data);
+  return empty && Array.isArray(data) && data.length === 0 ? <Message {...empty} /> : children(data);
 }

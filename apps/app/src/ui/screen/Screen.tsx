@@ -10,6 +10,7 @@ import type { Action, Actions } from '../actions/Touchable';
 import { Avatar } from '../content/Avatar';
 import type { Glyph } from '../content/Icon';
 import { Text } from '../content/Text';
+import { startTabbingAt } from '../desktop';
 import { Row, Stack } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
 import { commonText } from '../text';
@@ -42,6 +43,9 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** The characters that a phone's title has room for in the large type. */
+const LONG_TITLE = 26;
+
 export function goBack(fallback: string): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
@@ -63,7 +67,8 @@ export function Screen({
   const isWide = useIsWide();
   const { ground, line } = useColors();
   const pullToRefresh = usePullToRefresh();
-  usePageTitle(useSay()(title));
+  const heading = useSay()(title);
+  usePageTitle(heading);
   const margin = space(isWide ? 6 : 4);
   const column = {
     width: '100%',
@@ -76,7 +81,7 @@ export function Screen({
 
   return (
     <AboveKeyboard role="main" style={{ flex: 1, backgroundColor: ground }}>
-      <Row style={[column, { minHeight: space(isWide ? 22 : 16), paddingVertical: space(2) }]}>
+      <Row ref={startTabbingAt} style={[column, { minHeight: space(isWide ? 22 : 16), paddingVertical: space(2) }]}>
         {back !== undefined && (
           <View style={{ marginLeft: -space(3), marginRight: -space(1) }}>
             <IconButton label={commonText.back} icon={ArrowLeft} onPress={() => goBack(back)} />
@@ -88,7 +93,7 @@ export function Screen({
           </View>
         )}
         <Stack grow gap={0}>
-          <Text variant="title" headingLevel={1} lines={2}>
+          <Text variant={isWide || heading.length <= LONG_TITLE ? 'title' : 'heading'} headingLevel={1} lines={2}>
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -5,7 +5,7 @@ import {
   type DocumentKind,
   type Reminder,
 } from '@cloud-hr/contract/employees';
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, indexBy } from '@cloud-hr/rules/lists';
 import { joinWordings, plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
 import { addDays, daysBetween, formatDate, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
@@ -20,6 +20,7 @@ import { managedBy, visibleTo } from './visibility';
 const text = {
   contract: { id: 'Kontrak (PKWT)', en: 'Contract (PKWT)' },
   probation: { id: 'Masa percobaan', en: 'Probation' },
+  document: { id: 'Dokumen', en: 'Document' },
   digestTitle: {
     id: 'Kontrak, masa percobaan, atau dokumen akan berakhir',
     en: 'Contracts, probation or documents are running out',
@@ -98,23 +99,33 @@ async function claimUntold(scope: Scope): Promise<Deadline[]> {
   return untold;
 }
 
-const digest = (to: Notification['to'], count: number): Notification => ({
-  to,
-  title: text.digestTitle,
-  body: text.digest(count),
-  link: '/employees/reminders',
-});
+const NAMED_IN_DIGEST = 5;
+
+/** It goes out by e-mail, so it does not say what a document is. */
+function digest(to: Notification['to'], due: (Deadline & { fullName?: string })[]): Notification {
+  const lines = due
+    .slice(0, NAMED_IN_DIGEST)
+    .map(({ fullName, kind, dueOn }) => joinWordings([fullName, text[kind], formatDate(dueOn)]));
+  return {
+    to,
+    title: text.digestTitle,
+    body: joinWordings([text.digest(due.length), ...lines], '\n'),
+    link: '/employees/reminders',
+  };
+}
 
 /** One message a night for HR and for each manager concerned, and one to the owner of each document. */
 export const sendReminders = defineDailyJob('employees.sendReminders', async (scope) => {
   const untold = await claimUntold(scope);
   if (untold.length === 0) return;
   const documents = untold.filter(({ kind }) => kind === 'document');
-  const toDecideOn = untold.filter(({ kind }) => kind !== 'document').map(({ employeeId }) => employeeId);
-  const managerIds = (await rowsOn(scope, toDecideOn, scope.today)).flatMap(({ managerId }) => managerId ?? []);
+  const employeeIds = untold.map(({ employeeId }) => employeeId);
+  const people = indexBy(await rowsOn(scope, employeeIds, scope.today), ({ id }) => id);
+  const due = untold.map((deadline) => ({ ...people.get(deadline.employeeId), ...deadline }));
+  const byManager = groupBy(due, ({ kind, managerId }) => (kind === 'document' ? null : managerId));
   await notify(scope, [
-    digest({ role: 'hrAdmin' }, untold.length),
-    ...[...groupBy(managerIds, (id) => id)].map(([employeeId, { length }]) => digest({ employeeId }, length)),
+    digest({ role: 'hrAdmin' }, due),
+    ...[...byManager].flatMap(([employeeId, theirs]) => (employeeId ? digest({ employeeId }, theirs) : [])),
     ...documents.map(({ employeeId, dueOn }) => ({
       to: { employeeId },
       title: text.ownTitle,

@@ -4,6 +4,7 @@ import { text } from './text';
 export function RecoveryCodesDialog({ recoveryCodes, onClose }: { recoveryCodes: string[]; onClose(): void }) {
   return (
     <Dialog
+      insistent
       title={text.recoveryCodes}
       onClose={onClose}
       footer={<Button variant="primary" label={text.savedThem} onPress={onClose} />}

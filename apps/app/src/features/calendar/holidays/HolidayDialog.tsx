@@ -7,29 +7,38 @@ import {
   commonText,
   DateField,
   FormDialog,
+  Notice,
   optionsFrom,
   SelectField,
   TextField,
   useSay,
+  useSeries,
+  type RecordSeries,
 } from '#ui';
 import { text } from './text';
 
-export function HolidayDialog({ holiday, onClose }: { holiday?: Holiday; onClose(): void }) {
+type Last = Pick<Holiday, 'kind'> & { name: string };
+
+function OneHoliday({ holiday, series }: { holiday?: Holiday; series: RecordSeries<Last> }) {
   const say = useSay();
   const places = useRead(api.companies.listLocations, {}).data;
   const stillExists = (locationId: string) => places?.some(({ id }) => id === locationId) ?? true;
   const form = useOperationForm(holiday ? api.calendar.updateHoliday : api.calendar.createHoliday, {
-    values: holiday && {
-      ...holiday,
-      name: say(holiday.name),
-      thrFor: [...holiday.thrFor],
-      locationIds: holiday.locationIds.filter(stillExists),
-    },
+    values: holiday
+      ? {
+          ...holiday,
+          name: say(holiday.name),
+          thrFor: [...holiday.thrFor],
+          locationIds: holiday.locationIds.filter(stillExists),
+        }
+      : { kind: series.kept?.kind },
     done: commonText.saved,
-    onDone: onClose,
+    onDone: (_, saved) => series.onSaved(saved),
   });
+  const dialog = series.dialogFor(form);
   return (
-    <FormDialog form={form} title={holiday ? text.edit : text.add} onClose={onClose}>
+    <FormDialog {...dialog} title={holiday ? text.edit : text.add} otherAction={!holiday && dialog.otherAction}>
+      {series.kept && <Notice tone="success">{text.lastAdded(series.kept.name)}</Notice>}
       <TextField form={form} name="name" label={holidayLabels.name} autoFocus={!holiday} />
       <DateField form={form} name="date" label={holidayLabels.date} />
       <SelectField
@@ -61,4 +70,10 @@ export function HolidayDialog({ holiday, onClose }: { holiday?: Holiday; onClose
       )}
     </FormDialog>
   );
+}
+
+/** A new year's decree has some twenty holidays, so they can be entered one after another. */
+export function HolidayDialog({ holiday, onClose }: { holiday?: Holiday; onClose(): void }) {
+  const series = useSeries<Last>(onClose);
+  return <OneHoliday key={series.round} holiday={holiday} series={series} />;
 }

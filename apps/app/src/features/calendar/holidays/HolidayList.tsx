@@ -1,6 +1,7 @@
 import { holidayLabels, type Holiday } from '@cloud-hr/contract/calendar';
 import type { WorkLocation } from '@cloud-hr/contract/companies';
 import { holidayKindLabels } from '@cloud-hr/rules/calendar';
+import { cutiBersamaCostsAnnualLeave } from '@cloud-hr/rules/leave';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { weekdayName, weekdayOf } from '@cloud-hr/rules/time';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
@@ -24,6 +25,9 @@ import { text } from './text';
 const tones = { shipped: 'neutral', edited: 'info', own: 'info', removed: 'danger', open: 'warning' } as const;
 
 const statusOf = ({ origin, observed }: Holiday) => (observed || origin === 'removed' ? origin : 'open');
+
+const costsLeave = ({ kind, origin, date }: Holiday) =>
+  kind === 'cutiBersama' && origin !== 'removed' && cutiBersamaCostsAnnualLeave(date);
 
 /** Nearly every holiday is as decreed, so a phone's card says only what is not. */
 const columnsFor = (places: WorkLocation[], isWide: boolean): Column<Holiday>[] => [
@@ -74,13 +78,14 @@ export function HolidayList({ onAdd }: { onAdd(): void }) {
     ];
   }
 
+  const charged = (holidays.data ?? []).filter(costsLeave);
   const controls = (
     <>
       <YearStepper value={year} onChange={setYear} />
       <Stack style={{ flexShrink: 1 }}>
         <Checkbox
           label={holidayLabels.observed}
-          detail={text.choiceHint(year)}
+          detail={joinWordings([text.choiceHint(year), charged.length > 0 && text.costsLeave(charged.length)], ' ')}
           value={calendar.data?.observesCutiBersama}
           disabled={!calendar.data || choose.busy}
           onChange={(observed) => void choose.run({ year, observed })}

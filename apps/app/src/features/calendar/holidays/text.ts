@@ -6,6 +6,11 @@ export const text = {
   edit: { id: 'Ubah hari libur', en: 'Edit holiday' },
   restore: { id: 'Pulihkan sesuai SKB', en: 'Restore as decreed' },
   choiceHint: (year: number) => ({ id: `Berlaku mulai tahun ${year}.`, en: `Applies from ${year} on.` }),
+  costsLeave: (days: number) => ({
+    id: `${days} hari di antaranya mengurangi cuti tahunan.`,
+    en: `Annual leave pays for ${days} of them.`,
+  }),
+  lastAdded: (name: string) => ({ id: `${name} sudah ditambahkan.`, en: `${name} is added.` }),
   kindHint: {
     id: 'Bekerja pada libur nasional atau daerah dibayar dengan tarif lembur hari libur.',
     en: 'Work on a national or regional holiday earns holiday overtime rates.',

@@ -83,7 +83,7 @@ function WageCard({ place }: { place: LocationWages }) {
           actions={[
             editAction(() => setDraft({ from, amount })),
             origin !== 'shipped' &&
-              deleteAction(formatRupiah(amount), text.deleteWageEffect, (question) =>
+              deleteAction(text.wageOf(formatRupiah(amount)), text.deleteWageEffect, (question) =>
                 remove.run({ locationId, from }, question),
               ),
           ]}

@@ -27,6 +27,7 @@ export const text = {
   monthlyWage: { id: 'Upah minimum per bulan', en: 'Monthly minimum wage' },
   setWage: { id: 'Isi angka baru', en: 'Enter a new figure' },
   wageAt: (place: string) => ({ id: `Upah minimum ${place}`, en: `Minimum wage at ${place}` }),
+  wageOf: (amount: string) => ({ id: `upah minimum ${amount}`, en: `the minimum wage of ${amount}` }),
   from: { id: 'Berlaku mulai', en: 'Applies from' },
   fromHint: { id: 'Berlaku sampai akhir tahun itu.', en: 'It holds until the end of that year.' },
   shippedWageHint: {

@@ -36,11 +36,11 @@ export const text = {
   removed: { id: 'Akses dicabut', en: 'Access removed' },
   removeNamed: (name: string) => ({ id: `Cabut akses ${name}?`, en: `Remove ${name}'s access?` }),
   removeEffect: {
-    id: 'Mereka langsung tidak dapat membuka perusahaan ini. Anda dapat mengundangnya lagi.',
+    id: 'Ia langsung tidak dapat membuka perusahaan ini. Anda dapat mengundangnya lagi.',
     en: 'They lose this company at once. You can invite them again.',
   },
   removeEmployeeEffect: {
-    id: 'Mereka tidak dapat lagi absen atau membuka slip gajinya. Data karyawan dan gajinya tidak berubah.',
+    id: 'Ia tidak dapat lagi absen atau membuka slip gajinya. Data karyawan dan gajinya tidak berubah.',
     en: 'They can no longer clock or open their payslips. Their employment and pay do not change.',
   },
 } satisfies Texts;

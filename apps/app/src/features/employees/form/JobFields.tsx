@@ -39,7 +39,7 @@ export function NewJobFields({ form }: FieldGroup) {
 
   return (
     <>
-      <PositionChooser form={form} />
+      <PositionChooser form={form} name="positionId" label={employeeLabels.position} />
       <Columns>
         <PersonField form={form} name="managerId" label={employeeLabels.manager} blank={text.noManager} optional />
         <LocationField form={form} name="locationId" label={employeeLabels.location} />

@@ -1,7 +1,7 @@
 import { INDONESIA, payBasisLabels } from '@cloud-hr/contract/employees';
 import { ptkpLabels } from '@cloud-hr/rules/taxpayer';
 import { useEffect } from 'react';
-import { api, useCompany, useOperationForm, useRead, useSession } from '#data';
+import { api, useCompany, useOperationForm, useRead, useSession, type FormValues } from '#data';
 import {
   CheckboxField,
   ChoiceField,
@@ -9,11 +9,14 @@ import {
   Divider,
   FormDialog,
   MoneyField,
+  Notice,
   optionsFrom,
   Section,
   SelectField,
   Text,
   useOverlays,
+  useSeries,
+  type RecordSeries,
 } from '#ui';
 import { EmailAndPhoneFields } from './ContactFields';
 import { bind, type EmployeeForm } from './EmployeeForm';
@@ -42,37 +45,49 @@ function useSuggestion(
   }, [getFieldState, setValue, name, value]);
 }
 
-export function NewEmployeeDialog({ onClose }: { onClose(): void }) {
+type Values = FormValues<typeof api.employees.create>;
+
+/** People who are entered together mostly start together. */
+const jobOf = ({ positionId, managerId, locationId, joinDate, workerType, probationEnd, contractEnd }: Values) => ({
+  positionId,
+  managerId,
+  locationId,
+  joinDate,
+  workerType,
+  probationEnd,
+  contractEnd,
+});
+
+function OneEmployee({ series }: { series: RecordSeries<Values> }) {
+  const { kept: last } = series;
   const [{ toast }, { refresh }] = [useOverlays(), useSession()];
   const form = useOperationForm(api.employees.create, {
-    values: { ...usual, joinDate: useCompany().today },
-    onDone({ id }) {
-      onClose();
+    values: { ...usual, joinDate: useCompany().today, ...(last && jobOf(last)) },
+    onDone({ id }, added) {
+      series.onSaved(added);
       toast({ message: text.added, action: { label: text.openProfile, href: `/employees/${id}` } });
       // An admin who has just added themselves is now an employee too.
       void refresh();
     },
   });
+  const headOffice = useRead(api.companies.listLocations, {}).data?.find(({ isHeadOffice }) => isHeadOffice);
   useSuggestion(form, 'number', useRead(api.employees.suggestNumber, {}, { live: true }).data?.number);
-  useSuggestion(
-    form,
-    'locationId',
-    useRead(api.companies.listLocations, {}).data?.find(({ isHeadOffice }) => isHeadOffice)?.id,
-  );
+  useSuggestion(form, 'locationId', last?.locationId ?? headOffice?.id);
 
   return (
-    <FormDialog wide form={form} title={text.add} onClose={onClose}>
-      <Section title={text.personal}>
+    <FormDialog wide title={text.add} {...series.dialogFor(form)}>
+      {last && <Notice tone="success">{text.lastAdded(last.fullName)}</Notice>}
+      <Section gap={4} title={text.personal}>
         <PersonalFields form={form} />
         <EmailAndPhoneFields form={form} />
         <CheckboxField form={form} name="invite" label={text.invite} hint={text.inviteHint} />
       </Section>
       <Divider />
-      <Section title={text.job}>
+      <Section gap={4} title={text.job}>
         <NewJobFields form={form} />
       </Section>
       <Divider />
-      <Section title={text.payAndTax}>
+      <Section gap={4} title={text.payAndTax}>
         <Columns>
           <MoneyField {...bind(form, 'baseSalary')} />
           <ChoiceField {...bind(form, 'payBasis')} options={optionsFrom(payBasisLabels)} />
@@ -81,7 +96,7 @@ export function NewEmployeeDialog({ onClose }: { onClose(): void }) {
         <TaxFields form={form} noTreatment={text.byWorkerType} />
       </Section>
       <Divider />
-      <Section title={text.bank}>
+      <Section gap={4} title={text.bank}>
         <BankFields form={form} />
       </Section>
       <Text variant="small" color="muted">
@@ -89,4 +104,9 @@ export function NewEmployeeDialog({ onClose }: { onClose(): void }) {
       </Text>
     </FormDialog>
   );
+}
+
+export function NewEmployeeDialog({ onClose }: { onClose(): void }) {
+  const series = useSeries<Values>(onClose);
+  return <OneEmployee key={series.round} series={series} />;
 }

@@ -1,3 +1,4 @@
+import { asDate } from '@cloud-hr/contract/core';
 import { INDONESIA, maritalStatusLabels, sexLabels } from '@cloud-hr/contract/employees';
 import { nikWarnings, religionLabels } from '@cloud-hr/rules/worker';
 import { useWatch } from 'react-hook-form';
@@ -16,7 +17,7 @@ function NikWarnings({ form }: FieldGroup) {
   const held = holder
     ? [holder.endDate ? text.nikOfLeaver(holder.fullName) : text.nikHeld(holder.fullName, holder.number)]
     : [];
-  return <Warnings warnings={[...held, ...nikWarnings({ nik, birthDate, sex })]} />;
+  return <Warnings warnings={[...held, ...nikWarnings({ nik, birthDate: asDate(birthDate), sex })]} />;
 }
 
 export function PersonalFields({ form }: FieldGroup) {

@@ -1,15 +1,15 @@
-import { employeeLabels } from '@cloud-hr/contract/employees';
+import type { Wording } from '@cloud-hr/rules/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import type { FieldValues, PathValue } from 'react-hook-form';
 import { api, useRead } from '#data';
 import { PositionDialog } from '#features/organization';
 import { PositionField } from '#features/people';
-import { Button, Notice, Row, Stack } from '#ui';
-import type { FieldGroup } from './EmployeeForm';
+import { Button, Notice, Row, Stack, type FieldProps } from '#ui';
 import { text } from './text';
 
-/** Chooses a position, or makes it and its unit on the spot, so that a new company never has to leave the form. */
-export function PositionChooser({ form }: FieldGroup) {
+/** Chooses a position, or makes it and its unit on the spot, so that nobody has to leave the form. */
+export function PositionChooser<Values extends FieldValues>(field: FieldProps<Values> & { blank?: Wording }) {
   const hasNoPositions = useRead(api.organization.listPositions, {}).data?.length === 0;
   // The dialog starts from the units, so it waits for them.
   const units = useRead(api.organization.listUnits, {}).data;
@@ -17,14 +17,17 @@ export function PositionChooser({ form }: FieldGroup) {
   const create = () => setCreating(true);
 
   function choose(id: string) {
-    form.setValue('positionId', id, { shouldDirty: true, shouldValidate: true });
+    field.form.setValue(field.name, id as PathValue<Values, typeof field.name>, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   return (
     <>
       {hasNoPositions && <Notice action={{ label: text.firstPosition, onPress: create }}>{text.noPositions}</Notice>}
       <Stack gap={0}>
-        <PositionField form={form} name="positionId" label={employeeLabels.position} disabled={hasNoPositions} />
+        <PositionField {...field} disabled={hasNoPositions} />
         {!hasNoPositions && (
           <Row>
             <Button variant="plain" icon={Plus} label={text.newPosition} onPress={create} />

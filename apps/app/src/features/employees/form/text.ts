@@ -3,6 +3,10 @@ import type { Texts } from '@cloud-hr/rules/text';
 export const text = {
   add: { id: 'Tambah karyawan', en: 'Add employee' },
   added: { id: 'Karyawan ditambahkan', en: 'Employee added' },
+  lastAdded: (name: string) => ({
+    id: `${name} sudah ditambahkan. Data pekerjaannya dipakai lagi di bawah.`,
+    en: `${name} is added. Their job is filled in again below.`,
+  }),
   openProfile: { id: 'Buka profil', en: 'Open profile' },
   personal: { id: 'Data pribadi', en: 'Personal data' },
   job: { id: 'Pekerjaan', en: 'Job' },
@@ -31,7 +35,7 @@ export const text = {
     en: 'Every employee holds a position in a unit, and this company has no position yet.',
   },
   firstPosition: { id: 'Buat jabatan pertama', en: 'Create first position' },
-  newPosition: { id: 'Jabatan baru', en: 'New position' },
+  newPosition: { id: 'Buat jabatan', en: 'Create a position' },
   ptkpHint: { id: 'Menurut keadaan pada 1 Januari.', en: 'As things stood on 1 January.' },
   npwpHint: { id: 'Kosongkan jika NIK dipakai sebagai NPWP.', en: 'Leave it empty if the NIK serves as the NPWP.' },
   byWorkerType: { id: 'Ikuti status kerja', en: 'Follow the worker type' },

@@ -1,12 +1,13 @@
 import { employeeLabels, exitReasonLabels, workerTypeLabels, type Employee } from '@cloud-hr/contract/employees';
 import { effectiveDateLabel, movementTypeLabels } from '@cloud-hr/contract/movements';
-import { formatRupiah } from '@cloud-hr/rules/money';
-import type { Wording } from '@cloud-hr/rules/text';
+import { formatDecimal, formatRupiah } from '@cloud-hr/rules/money';
+import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { useWatch } from 'react-hook-form';
 import { useCompany, type api, type FormValues } from '#data';
 import { LocationField } from '#features/companies';
-import { PersonField, PositionField } from '#features/people';
+import { PersonField } from '#features/people';
 import { CheckboxField, Columns, DateField, MoneyField, Notice, optionsFrom, SelectField, Text, type Form } from '#ui';
+import { PositionChooser } from '../form/PositionChooser';
 import { text } from './text';
 import { useReportsField } from './useReportsField';
 
@@ -21,12 +22,22 @@ const kinds = (['promotion', 'salaryChange', 'mutation', 'transfer', 'demotion']
 }));
 const reasons = optionsFrom(exitReasonLabels).filter(({ value }) => value !== 'groupTransfer');
 
+/** A zero too many stands out as a percentage. */
+function describeRaise(current: number, next?: number | null): Wording {
+  if (!next || !current || next === current) return formatRupiah(current);
+  const percent = formatDecimal((Math.abs(next - current) / current) * 100, 1);
+  return joinWordings([formatRupiah(current), (next > current ? text.upBy : text.downBy)(percent)]);
+}
+
 function ChangeFields({ form, employee }: MovementFieldsProps) {
-  const [type, clearsManager] = useWatch({ control: form.control, name: ['type', 'clearsManager'] });
+  const [type, clearsManager, newSalary] = useWatch({
+    control: form.control,
+    name: ['type', 'clearsManager', 'newSalary'],
+  });
   const changing = (current: Wording) => ({ form, hint: type === 'hire' ? undefined : text.now(current) });
   const salary = employee.details && (
     <MoneyField
-      {...changing(formatRupiah(employee.details.baseSalary))}
+      {...changing(describeRaise(employee.details.baseSalary, newSalary))}
       name="newSalary"
       label={text.newSalary}
       optional={type !== 'salaryChange'}
@@ -35,7 +46,7 @@ function ChangeFields({ form, employee }: MovementFieldsProps) {
   if (type === 'salaryChange') return salary;
   return (
     <>
-      <PositionField
+      <PositionChooser
         {...changing(employee.positionTitle)}
         name="toPositionId"
         label={text.newPosition}

@@ -21,7 +21,7 @@ export const text = {
   upcoming: { id: 'Belum berlaku', en: 'Upcoming' },
   seeRequest: { id: 'Lihat pengajuan', en: 'See request' },
   lastDay: (day: LocalDate) => ({ id: `Hari terakhir ${formatDate(day).id}`, en: `Last day ${formatDate(day).en}` }),
-  withdraw: { id: 'Batalkan', en: 'Withdraw' },
+  withdraw: { id: 'Batalkan pergerakan', en: 'Withdraw' },
   withdrawn: { id: 'Pergerakan dibatalkan', en: 'Movement withdrawn' },
   withdrawNamed: (title: Phrase) => ({ id: `Batalkan "${title.id}"?`, en: `Withdraw "${title.en}"?` }),
   withdrawEffect: {
@@ -40,6 +40,8 @@ export const text = {
   newSalary: { id: 'Gaji pokok baru', en: 'New base salary' },
   unchanged: { id: 'Tidak berubah', en: 'No change' },
   now: (value: Wording) => joinWordings([{ id: 'Saat ini:', en: 'Now:' }, value], ' '),
+  upBy: (percent: Phrase) => ({ id: `naik ${percent.id}%`, en: `up ${percent.en}%` }),
+  downBy: (percent: Phrase) => ({ id: `turun ${percent.id}%`, en: `down ${percent.en}%` }),
   noteHint: {
     id: 'Misalnya nomor SK. Hanya terlihat oleh admin.',
     en: 'Such as the number of the decision letter. Only admins see it.',

@@ -7,8 +7,9 @@ import { useState } from 'react';
 import { useCompany, useSession } from '#data';
 import { isLatestEmployment } from '../standing';
 import { MovementDialog } from './MovementDialog';
-import { RehireDialog, TransferDialog } from './NextEmploymentDialogs';
+import { RehireDialog } from './RehireDialog';
 import { text } from './text';
+import { TransferDialog } from './TransferDialog';
 
 /** The other companies of the group in which the user is an HR Admin. */
 function useSisters() {

@@ -45,7 +45,7 @@ export function ContractsCard({ employee }: { employee: Employee }) {
     const urgency = term.hasNoSequel && !employee.endDate && urgencyOf(term.endDate, today);
     const actions = [
       editAction(() => editor.edit(term)),
-      deleteAction(dates, text.deleteTermEffect, (question) => remove.run({ id: term.id }, question)),
+      deleteAction(text.termOf(dates), text.deleteTermEffect, (question) => remove.run({ id: term.id }, question)),
     ];
     return (
       <Stack key={term.id} gap={1}>

@@ -12,7 +12,7 @@ function PtkpDialog({ employee, details, onClose }: PrivateTab & { onClose(): vo
   const thisYear = yearOf(useCompany().today);
   const years = [thisYear - 1, thisYear, thisYear + 1].filter((year) => year >= yearOf(employee.joinDate));
   const form = useOperationForm(api.employees.setPtkp, {
-    values: { id: employee.id, fromYear: thisYear + 1, status: details.ptkpStatus },
+    values: { id: employee.id, fromYear: thisYear + 1, status: details.ptkpYears[0]?.status },
     done: commonText.saved,
     onDone: onClose,
   });
@@ -49,7 +49,7 @@ export function PtkpCard({ employee, details }: PrivateTab) {
           actions={[
             canEdit &&
               fromYear !== earliest &&
-              deleteAction(formatPtkp(status), text.deletePtkpEffect, (question) =>
+              deleteAction(text.ptkpFrom(formatPtkp(status), fromYear), text.deletePtkpEffect, (question) =>
                 remove.run({ id: employee.id, fromYear }, question),
               ),
           ]}

@@ -1,4 +1,4 @@
-import { joinWordings, plural, type Texts } from '@cloud-hr/rules/text';
+import { joinWordings, plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
 import { formatPeriod, type Period } from '@cloud-hr/rules/time';
 
 export const text = {
@@ -12,7 +12,7 @@ export const text = {
     documents: { id: 'Dokumen', en: 'Documents' },
     history: { id: 'Riwayat', en: 'History' },
   },
-  auditLog: { id: 'Log perubahan', en: 'Audit log' },
+  auditLog: { id: 'Log audit', en: 'Audit log' },
   deleteEffect: {
     id: 'Hanya untuk data yang salah input. Profil, dokumen, riwayat, dan akses masuknya terhapus selamanya. Untuk karyawan yang keluar, pilih "Akhiri masa kerja".',
     en: 'This is only for a record entered by mistake. The profile, documents, history and sign-in go for good. For someone who is leaving, choose "End employment".',
@@ -85,6 +85,7 @@ export const text = {
     place === 0
       ? { id: 'Kontrak pertama', en: 'First term' }
       : { id: `Perpanjangan ke-${place}`, en: `Extension ${place}` },
+  termOf: (dates: Phrase) => ({ id: `kontrak ${dates.id}`, en: `the term of ${dates.en}` }),
   deleteTermEffect: {
     id: 'Pengingat dan uang kompensasi untuk masa ini ikut hilang.',
     en: 'The reminder and the compensation for this term go with it.',
@@ -119,6 +120,10 @@ export const text = {
     en: 'A marriage or birth this year counts from next year. Choose this year only for how things stood on 1 January.',
   },
   fromYear: (year: number) => ({ id: `Sejak ${year}`, en: `From ${year}` }),
+  ptkpFrom: (status: string, year: number) => ({
+    id: `status ${status} sejak ${year}`,
+    en: `the status ${status} from ${year}`,
+  }),
   deletePtkpEffect: {
     id: 'Status dari tahun terdekat sebelumnya akan dipakai.',
     en: 'The status of the nearest earlier year will apply instead.',
