@@ -42,9 +42,15 @@ export function startTabbingAt(view: View | null): void {
   elementOf(view)?.focus({ preventScroll: true });
 }
 
+/** A menu's item is gone once it has been chosen, so the menu's button stands for it. */
+function findOpener() {
+  const isInMenu = document.activeElement?.matches('[role=menuitem]');
+  return document.querySelector<HTMLElement>(isInMenu ? '[aria-haspopup=menu][aria-expanded=true]' : ':focus');
+}
+
 /** `Modal` does this too, but looks too late: a field inside it may have taken the focus already. */
 export function useFocusReturn(): void {
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  const [opener] = useState(findOpener);
   useEffect(
     // Until the dialog's own effects are gone, it would take the focus back.
     () => () => queueMicrotask(() => document.activeElement === document.body && opener?.focus()),

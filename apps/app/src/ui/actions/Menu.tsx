@@ -56,7 +56,14 @@ export function Menu({
 
   return (
     <View ref={button} collapsable={false}>
-      <IconButton label={label} icon={icon} busy={busy} onPress={open} />
+      <IconButton
+        label={label}
+        icon={icon}
+        busy={busy}
+        aria-haspopup="menu"
+        aria-expanded={Boolean(isOpen)}
+        onPress={open}
+      />
       {isOpen !== undefined && (
         <Surface
           label={label}
