@@ -38,9 +38,11 @@ function ItemCard<Item>({
         (column, n) =>
           !column.onPhone && (
             <Row key={n} gap={3} align="baseline">
-              <Text variant="small" color="muted">
-                {column.title}
-              </Text>
+              <Stack style={{ maxWidth: '60%' }}>
+                <Text variant="small" color="muted">
+                  {column.title}
+                </Text>
+              </Stack>
               <Stack grow gap={0} align="flex-end">
                 <Cell {...contentOf(column, item, say)} align="right" />
               </Stack>

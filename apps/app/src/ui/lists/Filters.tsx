@@ -1,8 +1,12 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ToolbarContext } from '../inputs/input';
+import { Select } from '../inputs/Select';
 import { Row } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
+
+/** A browser makes a select as wide as its longest option, which would give each a line of its own. */
+const widthOf = (filter: ReactNode) => (isValidElement(filter) && filter.type === Select ? 140 : 'auto');
 
 /** A list's filters. On a phone they wrap, and share the width of each line. */
 export function Filters({ children }: PropsWithChildren) {
@@ -12,7 +16,11 @@ export function Filters({ children }: PropsWithChildren) {
   return (
     <ToolbarContext value>
       <Row wrap>
-        {Children.map(each, (filter) => filter && <View style={{ flexGrow: 1, maxWidth: '100%' }}>{filter}</View>)}
+        {Children.map(
+          each,
+          (filter) =>
+            filter && <View style={{ flexGrow: 1, flexBasis: widthOf(filter), maxWidth: '100%' }}>{filter}</View>,
+        )}
       </Row>
     </ToolbarContext>
   );
