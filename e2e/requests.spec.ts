@@ -38,9 +38,7 @@ test.describe('on a phone', () => {
     await press(page, 'Request leave');
     await fill(page, { From: '2026-11-09', To: '2026-11-11' });
     await press(page, 'Send request');
-    await expect(page.getByRole('alert')).toHaveText(
-      'Over the 2026 quota: 3 days requested, with 2 left, 0 pending and 2 available.',
-    );
+    await expect(page.getByRole('alert')).toHaveText('Over the 2026 quota: 3 days requested, with 2 left.');
     expect((await employee.requests.list()).total).toBe(0);
 
     await press(page, 'Save as draft');

@@ -107,6 +107,9 @@ test("long rest replaces the year's annual leave, which its reversal restores", 
   expect(await remaining()).toEqual([0, 0]);
   await admin.requests.reverse({ id: rest.id, reason: 'Ditunda' });
   expect(await remaining()).toEqual([12, 30]);
+  await expectRefusal(askLeave('2026-12-01', '2026-12-30', { leaveTypeId: longRest }), 'leave.notYetEntitled', {
+    entitledFrom: '2029-01-01',
+  });
 });
 
 test('a holiday declared inside approved leave gives its day back overnight, once', async () => {

@@ -36,10 +36,19 @@ export const leaveRefusals = {
     id: `Hak cuti ini baru dapat dipakai mulai ${formatDate(entitledFrom).id}.`,
     en: `This leave can only be taken from ${formatDate(entitledFrom).en}.`,
   })),
-  overQuota: refusal('leave.overQuota', ({ year, requested, remaining, pending, available }: Facts<'overQuota'>) => ({
-    id: `Melebihi kuota ${year}: diajukan ${days(requested).id}, padahal sisa ${count(remaining).id}, menunggu ${count(pending).id}, dan tersedia ${count(available).id}.`,
-    en: `Over the ${year} quota: ${days(requested).en} requested, with ${count(remaining).en} left, ${count(pending).en} pending and ${count(available).en} available.`,
-  })),
+  overQuota: refusal('leave.overQuota', ({ year, requested, remaining, pending, available }: Facts<'overQuota'>) => {
+    const left =
+      remaining === available
+        ? { id: `sisa ${days(remaining).id}`, en: `${count(remaining).en} left` }
+        : {
+            id: `sisa ${count(remaining).id}, menunggu ${count(pending).id}, dan tersedia ${count(available).id}`,
+            en: `${count(remaining).en} left, ${count(pending).en} pending and ${count(available).en} available`,
+          };
+    return {
+      id: `Melebihi kuota ${year}: diajukan ${days(requested).id}, padahal ${left.id}.`,
+      en: `Over the ${year} quota: ${days(requested).en} requested, with ${left.en}.`,
+    };
+  }),
   needsAttachment: refusal(
     'leave.needsAttachment',
     { id: 'Lampirkan surat dokter atau bukti lain.', en: "Attach a doctor's note or other proof." },

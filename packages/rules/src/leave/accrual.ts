@@ -2,7 +2,7 @@ import { yearOf, type LocalDate } from '../time';
 import { carryOverDue, expiryDue } from './carry-over';
 import { cutiBersamaDue } from './cuti-bersama';
 import type { LeaveCharge } from './days';
-import { firstEntitledOn, missingGrants } from './grants';
+import { missingGrants, nextGrantDate } from './grants';
 import { balanceWhere, countsInYear, leaveBalance, withEntries, type LeaveAccount, type LeaveEntry } from './ledger';
 import type { LeaveDays } from './types';
 
@@ -61,9 +61,7 @@ export function grantAwaitedOn({ entries, quota }: LeaveAccount, date: LocalDate
   return grantDates.sort().find((day) => day > date && countsInYear(quota, day, yearOf(date))) ?? null;
 }
 
-/** For a joiner who has nothing at all in this year: the day, in a later one, on which their first days come. */
+/** For someone who has nothing at all in this year: the day, in a later one, on which their first days come. */
 export function firstGrantAfter(account: LeaveAccount, year: number): LocalDate | null {
-  if (account.quota.kind !== 'yearly' || leaveBalance(account, year).quota !== 0) return null;
-  const date = firstEntitledOn(account.quota, account.serviceFrom);
-  return yearOf(date) > year ? date : null;
+  return leaveBalance(account, year).quota === 0 ? nextGrantDate(account, year) : null;
 }

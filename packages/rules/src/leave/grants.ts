@@ -26,7 +26,17 @@ function grantsBy({ quota, serviceFrom, keptFromYear = 0, grantedThrough }: Leav
   return year < keptFromYear ? [] : yearlyGrants(quota, serviceFrom, year).filter(isOwed);
 }
 
-export const firstEntitledOn = ({ firstYear }: YearlyQuota, serviceFrom: LocalDate): LocalDate =>
+/** When a joiner's first days or the next long rest come, if that is in a later year. */
+export function nextGrantDate(account: LeaveAccount, year: number): LocalDate | null {
+  const { quota, serviceFrom } = account;
+  const dates =
+    quota.kind === 'yearly'
+      ? [firstEntitledOn(quota, serviceFrom)]
+      : grantsBy(account, year + quota.everyYears).map(({ date }) => date);
+  return dates.find((date) => yearOf(date) > year) ?? null;
+}
+
+const firstEntitledOn = ({ firstYear }: YearlyQuota, serviceFrom: LocalDate): LocalDate =>
   firstYear === 'afterTwelveMonths' ? addMonths(serviceFrom, 12) : serviceFrom;
 
 function yearlyGrants(quota: YearlyQuota, serviceFrom: LocalDate, year: number): LeaveEntry[] {

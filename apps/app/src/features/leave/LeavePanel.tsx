@@ -1,6 +1,6 @@
 import type { LeaveRequest } from '@cloud-hr/contract/leave';
 import { requestSubjectLabels } from '@cloud-hr/contract/requests';
-import { dayPartLabels, formatLeaveDays } from '@cloud-hr/rules/leave';
+import { dayPartLabels } from '@cloud-hr/rules/leave';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate, formatDateRange } from '@cloud-hr/rules/time';
 import { api, useRead } from '#data';
@@ -23,25 +23,24 @@ function OthersAway({ items, total }: NonNullable<LeaveRequest['othersAway']>) {
   );
 }
 
-export function LeavePanel({ requestId: id }: { requestId: string }) {
+/** The balance and the colleagues matter to a decision, so they go once it is made. */
+function Particulars({ status, halfDays, balances, othersAway }: LeaveRequest) {
+  const isPending = status === 'pending';
+  const facts = [
+    ...halfDays.map(({ date, part }): Fact => [formatDate(date), dayPartLabels[part]]),
+    ...(isPending ? balances : []).map(({ year, charged, remaining }): Fact => [
+      text.balanceOf(year),
+      text.ifApproved(remaining, remaining - charged),
+    ]),
+  ];
   return (
-    <Loaded query={useRead(api.leave.get, { id })}>
-      {({ status, halfDays, balances, othersAway }) => (
-        <>
-          {halfDays.length + balances.length > 0 && (
-            <Facts
-              facts={[
-                ...halfDays.map(({ date, part }): Fact => [formatDate(date), dayPartLabels[part]]),
-                ...balances.map(({ year, charged, remaining }): Fact => [
-                  text.balanceOf(year),
-                  status === 'pending' ? text.ifApproved(remaining, remaining - charged) : formatLeaveDays(remaining),
-                ]),
-              ]}
-            />
-          )}
-          {othersAway && <OthersAway {...othersAway} />}
-        </>
-      )}
-    </Loaded>
+    <>
+      {facts.length > 0 && <Facts facts={facts} />}
+      {isPending && othersAway && <OthersAway {...othersAway} />}
+    </>
   );
+}
+
+export function LeavePanel({ requestId: id }: { requestId: string }) {
+  return <Loaded query={useRead(api.leave.get, { id })}>{(request) => <Particulars {...request} />}</Loaded>;
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import { useAction, useOperationForm, type FormValues } from '#data';
 import { peopleText, PersonField } from '#features/people';
-import { Button, commonText, FormDialog, type Action, type Form } from '#ui';
+import { Button, commonText, FormDialog, useIsWide, type Action, type Form } from '#ui';
 import { text } from './text';
 
 export interface RequestDialogProps {
@@ -56,11 +56,13 @@ interface Props<Values extends FieldValues> {
 /** The frame of every request form: whom it is for, Send, and Save as draft. */
 export function RequestDialog<Values extends FieldValues>({ form, subject, title, children }: Props<Values>) {
   const { forSomeone, onClose } = form;
+  const isWide = useIsWide();
   return (
     <FormDialog
       form={form}
       title={title ?? (forSomeone ? text.enter : text.ask)[subject]}
       submitLabel={forSomeone ? commonText.save : text.send}
+      otherAction={!forSomeone && isWide && form.saveDraft}
       onClose={onClose}
     >
       {forSomeone && (
@@ -72,7 +74,8 @@ export function RequestDialog<Values extends FieldValues>({ form, subject, title
         />
       )}
       {children}
-      {!forSomeone && <Button variant="plain" {...form.saveDraft} />}
+      {/* A second button in a phone's footer would leave little room above the keyboard. */}
+      {!forSomeone && !isWide && <Button variant="plain" {...form.saveDraft} />}
     </FormDialog>
   );
 }

@@ -8,7 +8,7 @@ import { text } from './text';
 
 /** The ways to take a request back, for those who have any. */
 export function UndoButtons({ request, back }: { request: RequestDetail; back: string }) {
-  const { id, title, status, canCancel, canDecide, canReverse } = request;
+  const { id, status, canCancel, canDecide, canReverse } = request;
   const [isReversing, setReversing] = useState(false);
   const cancel = useAction(api.requests.cancel, { done: text.cancelled });
   const remove = useAction(api.requests.deleteDraft, { done: commonText.deleted, onDone: () => goBack(back) });
@@ -21,7 +21,7 @@ export function UndoButtons({ request, back }: { request: RequestDetail; back: s
       {status === 'draft' && (
         <Button
           {...quietly}
-          {...deleteAction(title, text.deleteDraftEffect, (question) => remove.run({ id }, question))}
+          {...deleteAction(text.thisDraft, text.deleteDraftEffect, (question) => remove.run({ id }, question))}
         />
       )}
       {isReversing && <ReversalDialog id={id} onClose={() => setReversing(false)} />}

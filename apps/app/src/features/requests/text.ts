@@ -49,6 +49,7 @@ export const text = {
     id: 'Draf ini belum dikirim, dan hanya Anda yang melihatnya.',
     en: 'This draft has not been sent, and only you can see it.',
   },
+  thisDraft: { id: 'draf ini', en: 'this draft' },
   deleteDraftEffect: { id: 'Isian dan lampirannya ikut terhapus.', en: 'Its details and attachments go with it.' },
 
   askAgain: { id: 'Ubah dan ajukan lagi', en: 'Edit and send again' },

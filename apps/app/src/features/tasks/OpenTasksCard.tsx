@@ -65,7 +65,8 @@ export function OpenTasksCard() {
     >
       {shown.map(({ context, dueDate, isUrgent, ...task }, n) => (
         <ListRow
-          key={n}
+          // A row that arrives late must not take over one that is being pressed.
+          key={`${n} ${task.href}`}
           {...task}
           tone={isUrgent || (dueDate && dueDate < today) ? 'warning' : 'accent'}
           detail={joinWordings([context, describeDue(dueDate, today)])}

@@ -10,6 +10,11 @@ export const text = {
     id: `${day.id}. Keliru? Ajukan koreksi.`,
     en: `${day.en}. If that is wrong, ask for a correction.`,
   }),
+  daysToCheck: (count: number) => ({ id: `${count} hari tanpa absen lengkap`, en: `${count} days lack a clock` }),
+  since: (day: Phrase) => ({
+    id: `Sejak ${day.id}. Keliru? Ajukan koreksi.`,
+    en: `Since ${day.en}. If that is wrong, ask for a correction.`,
+  }),
   reviewClocks: (count: number) => ({
     id: `Tinjau ${count} absen yang ditandai`,
     en: `Review ${plural(count, 'flagged clock')}`,

@@ -1,3 +1,4 @@
+import type { Day } from '@cloud-hr/contract/attendance';
 import { dayStatusLabels, isIncomplete } from '@cloud-hr/rules/attendance';
 import { addDays, formatDay, periodOf } from '@cloud-hr/rules/time';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -9,6 +10,18 @@ import { text } from './text';
 /** A true absence cannot be corrected, so it must leave Home by itself. */
 const DAYS_LOOKED_BACK = 7;
 
+/** Several days make one task, so that they do not crowd out the others. It opens the oldest. */
+function taskFor({ date, status }: Day, count: number): Task {
+  return {
+    icon: CalendarCheck,
+    title: count > 1 ? text.daysToCheck(count) : dayStatusLabels[status],
+    context: (count > 1 ? text.since : text.correctIfWrong)(formatDay(date)),
+    dueDate: null,
+    isUrgent: true,
+    href: `/attendance?period=${periodOf(date)}&date=${date}`,
+  };
+}
+
 /** Recent days that lack a clock. Left alone, they may be deducted from pay. */
 function useDaysToCorrect(): Task[] {
   const { can, today } = useCompany();
@@ -18,18 +31,11 @@ function useDaysToCorrect(): Task[] {
     useRead(api.attendance.listMonth, clocks && periodOf(from) !== periodOf(to) ? { period: periodOf(from) } : null),
     useRead(api.attendance.listMonth, clocks ? { period: periodOf(to) } : null),
   ];
-  return months
+  const days = months
     .flatMap(({ data }) => data?.days ?? [])
     .filter(({ date, pendingRequestId }) => date >= from && date <= to && !pendingRequestId)
-    .filter(({ status }) => status === 'absent' || isIncomplete(status))
-    .map(({ date, status }) => ({
-      icon: CalendarCheck,
-      title: dayStatusLabels[status],
-      context: text.correctIfWrong(formatDay(date)),
-      dueDate: null,
-      isUrgent: true,
-      href: `/attendance?period=${periodOf(date)}&date=${date}`,
-    }));
+    .filter(({ status }) => status === 'absent' || isIncomplete(status));
+  return days[0] ? [taskFor(days[0], days.length)] : [];
 }
 
 function useClocksToReview(): Task[] {

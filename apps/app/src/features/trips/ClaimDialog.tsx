@@ -42,7 +42,7 @@ export function ClaimDialog(dialog: RequestDialogProps) {
         >
           <TextField form={form} name={`receipts.${n}.description`} label={text.spentOn} />
           <Columns minWidth={140} gap={3}>
-            <MoneyField form={form} name={`receipts.${n}.amount`} label={text.amount} />
+            <MoneyField form={form} name={`receipts.${n}.amount`} label={commonText.amount} />
             <DateField form={form} name={`receipts.${n}.date`} label={commonText.date} />
           </Columns>
           <FileField form={form} name={`receipts.${n}.fileId`} label={text.proof} />

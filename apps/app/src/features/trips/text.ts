@@ -33,7 +33,6 @@ export const text = {
   receipt: (number: number) => ({ id: `Kuitansi ${number}`, en: `Receipt ${number}` }),
   addReceipt: { id: 'Tambah kuitansi', en: 'Add receipt' },
   spentOn: { id: 'Biaya untuk', en: 'Spent on' },
-  amount: { id: 'Jumlah', en: 'Amount' },
   proof: { id: 'Foto kuitansi', en: 'Picture of the receipt' },
   noProof: { id: 'Tanpa bukti', en: 'No proof attached' },
   spent: { id: 'Jumlah kuitansi', en: 'Receipts' },

@@ -2,7 +2,7 @@ import { appraisalLabels, type AppraisalRow } from '@cloud-hr/contract/appraisal
 import { bandsAfterChange, formatScore } from '@cloud-hr/rules/appraisal';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { api, useOperationForm, useRead } from '#data';
-import { describePerson, PersonField } from '#features/people';
+import { PersonField, PersonRow } from '#features/people';
 import { Columns, commonText, FormDialog, ListRow, Notice, NumberField, TextField } from '#ui';
 import { describeAverage, DistributionCard } from './DistributionCard';
 import { text } from './text';
@@ -66,7 +66,7 @@ export function RaterDialog({ row: { id, employee, raterId }, onClose }: ReviewD
   });
   return (
     <FormDialog form={form} title={text.changeRater} onClose={onClose}>
-      <ListRow avatar={employee.fullName} title={employee.fullName} detail={describePerson(employee)} />
+      <PersonRow person={employee} />
       <PersonField form={form} name="raterId" label={appraisalLabels.raterName} />
       {raterId !== null && <Notice tone="warning">{text.changeRaterEffect}</Notice>}
     </FormDialog>

@@ -1,6 +1,6 @@
 import type { ClockState } from '@cloud-hr/contract/attendance';
-import { clockKindLabels, workModeLabels, type ClockKind } from '@cloud-hr/rules/attendance';
-import { formatDay, localDateAt, type TimeZone } from '@cloud-hr/rules/time';
+import { clockKindLabels, type ClockKind } from '@cloud-hr/rules/attendance';
+import { formatDay, localDateAt } from '@cloud-hr/rules/time';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -8,49 +8,21 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useSession } from '#data';
 import type { KeptClock } from '#services';
-import { Button, Card, Chip, Columns, Notice, Row, Screen, Stack, Text, useOverlays } from '#ui';
-import { describeShift, wallTime } from '../describe';
+import { Button, Card, Columns, Notice, Screen, Stack, useOverlays } from '#ui';
 import { useCorrecting } from '../history/useCorrecting';
-import { text as sharedText } from '../text';
 import { useFeatureFlags } from '../useFeatureFlags';
-import { useWorkday, type Workday } from '../useWorkday';
+import { useWorkday } from '../useWorkday';
 import { CameraBlocker, LocationBlocker } from './Blockers';
-import { KeptClocks } from './KeptClocks';
+import { RefusedClocks, WaitingClocks } from './KeptClocks';
 import { PrivacyDialog } from './PrivacyDialog';
 import { questionBefore } from './questionBefore';
 import { SelfieFrame } from './SelfieFrame';
 import { text } from './text';
+import { TimeAndShift } from './TimeAndShift';
 import { useCameraAccess } from './useCameraAccess';
 import { useClocking } from './useClocking';
 import { usePosition } from './usePosition';
 import { AreaCard, Standing } from './Whereabouts';
-
-function TimeAndShift({ workday: { now, day, mode, clocks }, zone }: { workday: Workday; zone: TimeZone }) {
-  return (
-    <Stack gap={2}>
-      <Row wrap justify="space-between">
-        <Row gap={1} align="baseline">
-          <Text variant="display">{wallTime(now, zone)}</Text>
-          <Text color="muted">{zone}</Text>
-        </Row>
-        <Stack gap={0} align="flex-end" style={{ flexShrink: 1 }}>
-          <Text strong>{workModeLabels[mode]}</Text>
-          {day && (
-            <Text variant="small" color="muted">
-              {describeShift(day)}
-            </Text>
-          )}
-        </Stack>
-      </Row>
-      {clocks && (
-        <Row>
-          {clocks.firstIn ? <Chip tone="success" label={sharedText.inAt(wallTime(clocks.firstIn, zone))} /> : null}
-          {clocks.lastOut ? <Chip tone="success" label={sharedText.outAt(wallTime(clocks.lastOut, zone))} /> : null}
-        </Row>
-      )}
-    </Stack>
-  );
-}
 
 export function Capture({ state, onKept }: { state: ClockState; onKept(clock: KeptClock): void }) {
   const [chosenKind, chooseKind] = useState<ClockKind>();
@@ -98,23 +70,26 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
       {isCutOff && <Notice tone="danger">{text.offlineOff}</Notice>}
       <LocationBlocker {...position} />
       <CameraBlocker {...camera} />
-      <KeptClocks />
+      <RefusedClocks />
       <Columns minWidth={300} gap={3}>
-        <Card gap={2}>
-          <TimeAndShift workday={workday} zone={state.zone} />
-          {!position.problem && <Standing fix={position.fix} workday={workday} />}
-          {hasCamera && (
-            <SelfieFrame isReady={camera.access === 'ready'} checksFace={flags.isEnabled('face_check_required')} />
+        <Stack gap={1}>
+          <Card gap={2}>
+            <TimeAndShift workday={workday} zone={state.zone} />
+            {!position.problem && <Standing fix={position.fix} workday={workday} />}
+            {hasCamera && (
+              <SelfieFrame isReady={camera.access === 'ready'} checksFace={flags.isEnabled('face_check_required')} />
+            )}
+          </Card>
+          {isBlocked && !isCutOff && (
+            <Button variant="plain" label={text.cannotClock} onPress={correcting.action.onPress} />
           )}
-        </Card>
+          {!isBlocked && (!isAtWork || chosenKind) && (
+            <Button variant="plain" label={text.instead[otherKind]} onPress={() => chooseKind(otherKind)} />
+          )}
+        </Stack>
         {position.fix && workday.places.length > 0 && <AreaCard fix={position.fix} workday={workday} />}
       </Columns>
-      {isBlocked && !isCutOff && (
-        <Button variant="plain" label={text.cannotClock} onPress={correcting.action.onPress} />
-      )}
-      {!isBlocked && (!isAtWork || chosenKind) && (
-        <Button variant="plain" label={text.instead[otherKind]} onPress={() => chooseKind(otherKind)} />
-      )}
+      <WaitingClocks />
       {correcting.dialog}
       {showsPrivacy && <PrivacyDialog state={state} onClose={() => setShowsPrivacy(false)} />}
     </Screen>

@@ -2,9 +2,9 @@ import type { ClockState } from '@cloud-hr/contract/attendance';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { api, useAction, useCompany } from '#data';
-import { Button, Card, EmptyCard, Screen } from '#ui';
+import { Button, Card, DecisionButtons, EmptyCard, Screen, useIsWide } from '#ui';
 import { useCorrecting } from '../history/useCorrecting';
-import { KeptClocks } from './KeptClocks';
+import { RefusedClocks } from './KeptClocks';
 import { PrivacyNotice } from './PrivacyNotice';
 import { text } from './text';
 
@@ -18,7 +18,7 @@ function Declined({ onReconsider }: { onReconsider(): void }) {
         hint={text.consent.declinedHint}
         action={{ label: text.consent.readAgain, onPress: onReconsider }}
       />
-      <KeptClocks />
+      <RefusedClocks />
       {correcting.dialog}
     </Screen>
   );
@@ -26,20 +26,19 @@ function Declined({ onReconsider }: { onReconsider(): void }) {
 
 /** Comes before the camera or the location is ever switched on. */
 export function ConsentStep({ state }: { state: ClockState }) {
+  const isWide = useIsWide();
   const [isReconsidering, setReconsidering] = useState(false);
   const agree = useAction(api.attendance.answerNotice);
   const decline = useAction(api.attendance.answerNotice, { onDone: () => setReconsidering(false) });
   if (state.consent === 'declined' && !isReconsidering) return <Declined onReconsider={() => setReconsidering(true)} />;
+  const yes = { label: text.consent.agree, busy: agree.busy, onPress: () => agree.run({ given: true }) };
+  const no = { label: text.consent.decline, busy: decline.busy, onPress: () => decline.run({ given: false }) };
   return (
-    <Screen
-      narrow
-      title={text.consent.title}
-      action={{ label: text.consent.agree, busy: agree.busy, onPress: () => agree.run({ given: true }) }}
-    >
+    <Screen narrow title={text.consent.title} action={!isWide && yes}>
       <Card gap={4}>
         <PrivacyNotice {...state} />
       </Card>
-      <Button label={text.consent.decline} busy={decline.busy} onPress={() => decline.run({ given: false })} />
+      {isWide ? <DecisionButtons no={no} yes={yes} /> : <Button {...no} />}
     </Screen>
   );
 }

@@ -30,16 +30,28 @@ function KeptRow({ clock: { kind, at, zone }, ...chip }: { clock: KeptClock; lab
   return <ListRow title={clockKindLabels[kind]} detail={formatInstant(at, zone)} aside={<Chip {...chip} />} />;
 }
 
-export function KeptClocks() {
-  const [{ waiting, refused }, outbox, { confirm }] = [useKeptClocks(), useOutbox(), useOverlays()];
-  if (waiting.length + refused.length === 0) return null;
+export function WaitingClocks() {
+  const { waiting } = useKeptClocks();
+  if (waiting.length === 0) return null;
+  return (
+    <Card title={words.waitingTitle} gap={1}>
+      {waiting.map((clock) => (
+        <KeptRow key={clock.id} clock={clock} label={words.waiting} tone="info" />
+      ))}
+    </Card>
+  );
+}
+
+export function RefusedClocks() {
+  const [{ refused }, outbox, { confirm }] = [useKeptClocks(), useOutbox(), useOverlays()];
+  if (refused.length === 0) return null;
 
   async function discard(clock: KeptClock) {
     if (await confirm({ ...words.discard, danger: true })) await outbox.dismiss(clock);
   }
 
   return (
-    <Card title={words.title} gap={2}>
+    <Card title={words.refusedTitle} gap={2}>
       {refused.map((clock) => (
         <Stack key={clock.id} gap={2}>
           <KeptRow clock={clock} label={words.refused} tone="danger" />
@@ -49,9 +61,6 @@ export function KeptClocks() {
             <Button danger variant="plain" label={words.discard.action} onPress={() => discard(clock)} />
           </Row>
         </Stack>
-      ))}
-      {waiting.map((clock) => (
-        <KeptRow key={clock.id} clock={clock} label={words.waiting} tone="info" />
       ))}
     </Card>
   );

@@ -136,7 +136,8 @@ export const text = {
     done: { id: 'Selesai', en: 'Done' },
   },
   kept: {
-    title: { id: 'Belum tercatat di server', en: 'Not on the server yet' },
+    waitingTitle: { id: 'Dikirim saat ada sinyal', en: 'To be sent when there is a signal' },
+    refusedTitle: { id: 'Absen yang tidak tercatat', en: 'Clocks that were not recorded' },
     waiting: { id: 'Menunggu dikirim', en: 'Waiting to send' },
     refused: { id: 'Ditolak', en: 'Refused' },
     asCorrection: { id: 'Ajukan sebagai koreksi', en: 'Send as a correction' },
@@ -165,7 +166,7 @@ export const text = {
       id: 'Catat jam masuk dan pulang Anda lewat pengajuan koreksi.',
       en: 'Record your times in and out with a correction request.',
     },
-    readAgain: { id: 'Baca lagi pemberitahuannya', en: 'Read the notice again' },
+    readAgain: { id: 'Ubah pilihan', en: 'Change my choice' },
     withdraw: {
       title: { id: 'Tarik persetujuan?', en: 'Withdraw your consent?' },
       body: {

@@ -3,6 +3,7 @@ import { asDate } from '@cloud-hr/contract/core';
 import type { Submitted } from '@cloud-hr/contract/requests';
 import { periodOf, type Instant } from '@cloud-hr/rules/time';
 import { api, useCompany, useOperationForm, useRead } from '#data';
+import { PersonRow } from '#features/people';
 import type { RequestDialogProps } from '#features/requests';
 import { Columns, commonText, DateField, FormDialog, Text, TextField, TimeField } from '#ui';
 import { wallTime } from '../describe';
@@ -18,7 +19,7 @@ function useRecordedTimes(chosen: string, employeeId?: string) {
   const day = month?.days.find((other) => other.date === date);
   if (!month || !day) return undefined;
   const describe = (at: Instant | null) => (at ? words.recordedAt(wallTime(at, month.zone)) : words.notRecorded);
-  return { in: describe(day.firstIn), out: describe(day.lastOut) };
+  return { employee: month.employee, in: describe(day.firstIn), out: describe(day.lastOut) };
 }
 
 export function CorrectionDialog({ values, forSomeone, onSent, onClose }: RequestDialogProps) {
@@ -39,6 +40,7 @@ export function CorrectionDialog({ values, forSomeone, onSent, onClose }: Reques
       submitLabel={forSomeone ? commonText.save : words.send}
       onClose={onClose}
     >
+      {forSomeone && recorded && <PersonRow person={recorded.employee} />}
       <Text color="muted">{words.hint}</Text>
       <DateField form={form} name="date" label={commonText.date} hint={words.dateHint} />
       <Columns minWidth={120}>

@@ -15,6 +15,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { api, useAction, useCompany, useRead } from '#data';
+import { PersonRow } from '#features/people';
 import { Button, Chip, commonText, deleteAction, Dialog, Facts, ListRow, Loaded, Notice, Section } from '#ui';
 import { describeDistance, describeFlags, describeShift, statusTones } from '../describe';
 import { text as sharedText } from '../text';
@@ -112,10 +113,11 @@ export function DayDialog({ employeeId, date, onClose }: { employeeId?: string; 
   if (correcting.dialog) return correcting.dialog;
   return (
     <Dialog
-      title={joinWordings([employeeId && month.data?.employee.fullName, formatDay(date)])}
+      title={formatDay(date)}
       onClose={onClose}
       footer={correcting.isAllowed && date <= today && <Button {...correcting.action} />}
     >
+      {employeeId !== undefined && month.data && <PersonRow person={month.data.employee} />}
       <Loaded query={month}>
         {({ days, zone }) => days.map((day) => day.date === date && <DayDetails key={date} day={day} zone={zone} />)}
       </Loaded>

@@ -6,7 +6,6 @@ import { abbreviated, dayOf, weekdayName, weekdayOf, type LocalDate } from '@clo
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { Fragment } from 'react';
 import { api, useCompany, useRead, useUrlDate, useUrlPeriod } from '#data';
-import { describePerson } from '#features/people';
 import {
   Card,
   Chip,
@@ -93,8 +92,8 @@ export function HistoryScreen() {
   const other = employeeId ? month.data?.employee : undefined;
   return (
     <Screen
-      title={joinWordings([text.title, other?.fullName])}
-      subtitle={other && describePerson(other)}
+      title={text.title}
+      subtitle={other?.fullName}
       back={employeeId && '/team-attendance'}
       action={correcting.isAllowed && correcting.action}
     >

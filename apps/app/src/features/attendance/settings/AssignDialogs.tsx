@@ -1,11 +1,10 @@
 import { workPlanLabels, type Audience, type WorkPlan } from '@cloud-hr/contract/attendance';
 import { siteRadiusM, workModeLabels } from '@cloud-hr/rules/attendance';
-import { joinWordings } from '@cloud-hr/rules/text';
 import { weekdayName } from '@cloud-hr/rules/time';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { api, useCompany, useOperationForm, useRead } from '#data';
-import { PeopleField, peopleText, UnitField } from '#features/people';
+import { PeopleField, peopleText, PersonRow, UnitField } from '#features/people';
 import {
   Checkbox,
   CheckboxGroupField,
@@ -14,12 +13,12 @@ import {
   commonText,
   DateRangeFields,
   Divider,
-  type Form,
   FormDialog,
   optionsFrom,
   SelectField,
   Text,
   useOverlays,
+  type Form,
 } from '#ui';
 import { PointFields } from './PointFields';
 import { text } from './text';
@@ -37,7 +36,7 @@ function AudienceFields<Values extends Partial<Audience>>({ plan, ...props }: { 
   // The form's types cannot find field names in a type parameter.
   const form = props.form as unknown as Form<Audience>;
   const [kind, setKind] = useState<keyof typeof words.audiences>('people');
-  if (plan) return <Text strong>{plan.employee.fullName}</Text>;
+  if (plan) return <PersonRow person={plan.employee} />;
 
   function choose(next: typeof kind) {
     setKind(next);
@@ -139,7 +138,8 @@ export function HomePointDialog({ plan: { employee, home }, onClose }: Required<
     onDone: onClose,
   });
   return (
-    <FormDialog form={form} title={joinWordings([workPlanLabels.home, employee.fullName])} onClose={onClose}>
+    <FormDialog form={form} title={workPlanLabels.home} onClose={onClose}>
+      <PersonRow person={employee} />
       <Text color="muted">{words.homeHint}</Text>
       <PointFields form={form} radiusM={siteRadiusM.usual} />
     </FormDialog>

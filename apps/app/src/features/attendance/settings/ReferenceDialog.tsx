@@ -29,13 +29,13 @@ function ReferenceButtons({ reference: { employee, setAt, latestClockId }, onApp
     <>
       {setAt ? (
         <Button
-          {...deleteAction(words.photo, words.removeEffect, (question) => remove.run({ employeeId }, question))}
+          {...deleteAction(words.thisPhoto, words.removeEffect, (question) => remove.run({ employeeId }, question))}
         />
       ) : null}
       <Button label={words.upload} busy={upload.busy} onPress={pick} />
       {latestClockId ? (
         <Button
-          variant="primary"
+          variant={setAt ? 'outline' : 'primary'}
           label={words.approve}
           busy={approve.busy}
           onPress={() => approve.run({ clockId: latestClockId })}

@@ -54,8 +54,8 @@ export const text = {
     lngHint: { id: 'Contoh: 106,8272', en: 'Like 106.8272' },
     paste: { id: 'Atau tempel dari Google Maps', en: 'Or paste from Google Maps' },
     pasteHint: {
-      id: 'Klik kanan titiknya di Google Maps, lalu salin kedua angkanya.',
-      en: 'Right-click the spot in Google Maps, and copy its two numbers.',
+      id: 'Klik kanan atau tekan lama titiknya di Google Maps, lalu salin kedua angkanya.',
+      en: 'Right-click or hold the spot in Google Maps, and copy its two numbers.',
     },
     useMine: { id: 'Pakai lokasi saya sekarang', en: 'Use my current location' },
     notFound: {
@@ -124,6 +124,7 @@ export const text = {
       id: 'Foto acuan baru dapat diatur setelah karyawan menyetujuinya di layar Absen.',
       en: 'A reference photo can be set only after the employee agrees on the Clock screen.',
     },
+    thisPhoto: { id: 'foto acuan ini', en: 'this reference photo' },
     latest: { id: 'Selfie terakhir', en: 'Latest selfie' },
     approve: { id: 'Jadikan selfie ini acuan', en: 'Use this selfie' },
     upload: { id: 'Unggah foto', en: 'Upload a photo' },

@@ -5,18 +5,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { api, usePagedList } from '#data';
 import { personColumns } from '#features/people';
-import { commonText, DataList, optionsFrom, Select, useIsWide, useUrlParam, type Column } from '#ui';
+import { Chips, commonText, DataList, optionsFrom, Select, useUrlParam, type Column } from '#ui';
 import { describeDistance, describeFlags } from '../describe';
-import { FlagChips } from '../FlagChips';
+import { chipOf } from '../FlagChips';
 import { text as historyText } from '../history/text';
 import { ReviewDialog } from './ReviewDialog';
 import { text } from './text';
 
 const words = text.flagged;
-
-function Flags({ flags }: ListedRecord) {
-  return <FlagChips flags={flags} justify={useIsWide() ? 'flex-start' : 'flex-end'} />;
-}
 
 const columns: Column<ListedRecord>[] = [
   ...personColumns(({ employee }: ListedRecord) => employee),
@@ -34,9 +30,8 @@ const columns: Column<ListedRecord>[] = [
   {
     title: words.flags,
     value: ({ flags }) => describeFlags(flags),
-    render: (record) => <Flags {...record} />,
+    render: ({ flags }) => <Chips chips={flags.map(chipOf)} />,
     width: 2,
-    onPhone: 'aside',
   },
 ];
 

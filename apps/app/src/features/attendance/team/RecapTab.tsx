@@ -36,10 +36,12 @@ const figures = [
   figure(text.recap.hours, ({ workedMinutes }) => Math.round(workedMinutes / 6) / 10),
 ];
 
-/** A phone has room for one line of the counts that are not zero. */
+/** A phone has room for one line: the days attended, and the other counts that are not zero. */
 const summaryOf = (recap: PersonRecap) =>
   joinWordings(
-    dayCounts.map(([key, title]) => recap[key] > 0 && joinWordings([title, formatDecimal(recap[key])], ' ')),
+    dayCounts.map(
+      ([key, title]) => (key === 'attended' || recap[key] > 0) && joinWordings([title, formatDecimal(recap[key])], ' '),
+    ),
   );
 
 export function RecapTab() {

@@ -3,6 +3,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { api, useCompany, useRead } from '#data';
 import { Screen, Tabs, useTabs } from '#ui';
+import { NotStartedNotice } from '../settings/Start';
 import { DailyTab } from './DailyTab';
 import { FlaggedTab } from './FlaggedTab';
 import { IncompleteTab } from './IncompleteTab';
@@ -25,9 +26,11 @@ export function TeamAttendanceScreen() {
     incomplete: text.incomplete.tab,
     recap: text.recap.tab,
   });
+  const settings = useRead(api.attendance.getSettings, can('attendance.manage') ? {} : null).data;
   const Pane = panes[tabs.current];
   return (
     <Screen fill title={text.title} more={can('attendance.manage') ? adminLinks : []}>
+      {settings?.attendanceFrom === null && <NotStartedNotice />}
       <Tabs {...tabs} />
       <Pane />
     </Screen>

@@ -1,5 +1,6 @@
 import { assessmentLabels, type Assessment } from '@cloud-hr/contract/development';
 import { addDays } from '@cloud-hr/rules/time';
+import { router } from 'expo-router';
 import { api, useCompany, useOperationForm } from '#data';
 import { peopleText, PersonField } from '#features/people';
 import { commonText, DateField, FormDialog } from '#ui';
@@ -20,7 +21,10 @@ export function ReviewDialog({ assessment, employeeId, onClose }: AssessmentDial
       ? { ...assessment, assessorId: assessment.assessor.id }
       : { employeeId, assessorId: ownId ?? undefined, dueDate: addDays(today, USUAL_DAYS) },
     done: commonText.saved,
-    onDone: onClose,
+    onDone(started, { assessorId }) {
+      onClose();
+      if (started && assessorId === ownId) router.push(`/development/assessments/${started.id}`);
+    },
   });
   return (
     <FormDialog form={form} title={assessment ? text.editReview : text.startReview} onClose={onClose}>

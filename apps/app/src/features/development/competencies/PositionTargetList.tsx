@@ -1,11 +1,10 @@
 import type { Competency, PositionTargets } from '@cloud-hr/contract/development';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import { useState } from 'react';
-import { api, useOperationForm, useRead } from '#data';
+import { api, useRead } from '#data';
 import { peopleText } from '#features/people';
-import { Chip, commonText, DataList, FormDialog, Loaded, Row, Text, useEditor, type Column, type Loadable } from '#ui';
+import { Chips, DataList, EmptyCard, Loaded, Text, useEditor, type Column, type Loadable } from '#ui';
 import { noCompetencies } from './CompetencyList';
-import { LevelField } from './LevelField';
+import { TargetsDialog } from './TargetsDialog';
 import { text } from './text';
 
 const inWords = ({ targets }: PositionTargets) => targets.map(({ name, target }) => `${name}: ${target}`);
@@ -17,49 +16,14 @@ const columns: Column<PositionTargets>[] = [
     title: text.target,
     width: 4,
     value: (position) => inWords(position).join(', '),
-    render: (position) => (
-      <Row wrap gap={1} style={{ maxWidth: '100%' }}>
-        {inWords(position).map((target) => (
-          <Chip key={target} label={target} />
-        ))}
-        {position.targets.length === 0 && <Text color="muted">{text.notSet}</Text>}
-      </Row>
-    ),
+    render: (position) =>
+      position.targets.length > 0 ? (
+        <Chips chips={inWords(position).map((label) => ({ label }))} />
+      ) : (
+        <Text color="muted">{text.notSet}</Text>
+      ),
   },
 ];
-
-function TargetsDialog({
-  position,
-  competencies,
-  onClose,
-}: {
-  position: PositionTargets;
-  competencies: Competency[];
-  onClose(): void;
-}) {
-  // The fields go by place, so the list must not change under them.
-  const [inUse] = useState(competencies.filter(({ archived }) => !archived));
-  const targetIn = (id: string) => position.targets.find(({ competencyId }) => competencyId === id)?.target ?? null;
-  const form = useOperationForm(api.development.setPositionTargets, {
-    values: { positionId: position.id, targets: inUse.map(({ id }) => ({ competencyId: id, target: targetIn(id) })) },
-    done: commonText.saved,
-    onDone: onClose,
-  });
-  return (
-    <FormDialog form={form} title={text.targetsOf(position.title)} onClose={onClose}>
-      {inUse.map(({ id, name, levelDescriptions }, n) => (
-        <LevelField
-          key={id}
-          form={form}
-          name={`targets.${n}.target`}
-          label={name}
-          levelDescriptions={levelDescriptions}
-          blank={text.notRequired}
-        />
-      ))}
-    </FormDialog>
-  );
-}
 
 export function PositionTargetList({
   competencies,
@@ -71,8 +35,9 @@ export function PositionTargetList({
   const positions = useRead(api.development.listPositionTargets, {});
   const editor = useEditor(positions.data);
   const createPosition = { label: text.createFirstPosition, href: '/organization?tab=positions' };
+  if (competencies.data?.length === 0) return <EmptyCard {...noCompetencies(onAddCompetency)} />;
   return (
-    <Loaded query={competencies} empty={noCompetencies(onAddCompetency)}>
+    <Loaded query={competencies}>
       {(all) => (
         <>
           <DataList

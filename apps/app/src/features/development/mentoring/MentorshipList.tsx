@@ -14,6 +14,7 @@ const headingFor = (personId?: string): Column<MentorshipRow> => ({
   title: personId ? text.mentoring : mentoringLabels.mentee,
   value: ({ mentee, goal }) => (mentee.id === personId ? goal : mentee.fullName),
   detail: ({ mentee, goal }) => (mentee.id === personId ? null : goal),
+  avatar: personId ? undefined : ({ mentee }) => mentee.fullName,
   width: 2.5,
 });
 

@@ -3,7 +3,7 @@ import { formatDay, formatPeriod, rangeOfPeriod, type LocalDate } from '@cloud-h
 import { useState } from 'react';
 import { api, useRead, useUrlPeriod } from '#data';
 import { UnitFilter } from '#features/people';
-import { Card, Chip, Dialog, Filters, Loaded, MonthGrid, MonthStepper, Row, Stack, useUrlParam } from '#ui';
+import { Card, Chip, Dialog, Filters, Loaded, MonthGrid, MonthStepper, Row, Stack, useIsWide, useUrlParam } from '#ui';
 import { AwayList } from './AwayList';
 import { DayCell } from './DayCell';
 
@@ -13,12 +13,15 @@ export function TeamCalendar() {
   const [chosenDate, choose] = useState<LocalDate>();
   const chosen = calendar.data?.find(({ date }) => date === chosenDate);
   const close = () => choose(undefined);
+  const Toolbar = useIsWide() ? Row : Stack;
   return (
     <>
-      <Filters>
-        <MonthStepper value={period} onChange={setPeriod} />
-        <UnitFilter value={orgUnitId} onChange={setUnit} />
-      </Filters>
+      <Toolbar>
+        <Filters>
+          <MonthStepper value={period} onChange={setPeriod} />
+          <UnitFilter value={orgUnitId} onChange={setUnit} />
+        </Filters>
+      </Toolbar>
       <Card padding={2}>
         <Loaded query={calendar}>
           {(days) => (

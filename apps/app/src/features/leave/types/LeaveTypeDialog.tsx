@@ -37,15 +37,13 @@ function YearlyFields({ form }: TypeForm) {
     form.setValue('quota.carryOver', isOn ? { maxDays: 6, usableThroughMonth: 6 } : null, { shouldDirty: true });
   return (
     <>
-      <Columns>
-        <NumberField form={form} name="quota.days" label={text.daysAYear} hint={text.quotaHint} />
-        <SelectField
-          form={form}
-          name="quota.firstYear"
-          label={text.firstYear}
-          options={optionsFrom(firstYearRuleLabels)}
-        />
-      </Columns>
+      <NumberField form={form} name="quota.days" label={text.daysAYear} hint={text.quotaHint} />
+      <SelectField
+        form={form}
+        name="quota.firstYear"
+        label={text.firstYear}
+        options={optionsFrom(firstYearRuleLabels)}
+      />
       <Checkbox label={text.carriesOver} value={carriesOver} onChange={setCarryOver} />
       {carriesOver && (
         <Columns minWidth={140}>
@@ -95,6 +93,12 @@ export function LeaveTypeDialog({ type, annualId, onClose }: { type?: LeaveType;
     onDone: onClose,
   });
   const kind = form.watch('quota.kind');
+
+  function startQuota(chosen: unknown) {
+    form.setValue('isAnnual', false);
+    if (chosen === 'perEvent') form.setValue('quota.unit', 'days');
+  }
+
   return (
     <FormDialog form={form} title={type ? text.edit : text.add} onClose={onClose}>
       {type?.source ? <Notice>{text.legalFloor(type.source)}</Notice> : null}
@@ -104,7 +108,7 @@ export function LeaveTypeDialog({ type, annualId, onClose }: { type?: LeaveType;
         name="quota.kind"
         label={labels.quota}
         options={optionsFrom(quotaKindLabels)}
-        onChanged={() => form.setValue('isAnnual', false)}
+        onChanged={startQuota}
       />
       {kind === 'yearly' && <YearlyFields form={form} />}
       {kind === 'longService' && <LongServiceFields form={form} />}

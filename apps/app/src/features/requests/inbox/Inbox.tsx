@@ -11,12 +11,13 @@ import {
   DecisionButtons,
   EmptyCard,
   ListRow,
-  type ListSource,
   Loaded,
   Row,
   ShowMore,
+  space,
   Stack,
   useIsWide,
+  type ListSource,
 } from '#ui';
 import { nameOn, pathOfRequest } from '../looks';
 import { RequestBody } from '../RequestBody';
@@ -45,13 +46,18 @@ function InboxCard({
     onSelect(idsOf(isOn ? [...selected, request] : selected.filter((other) => other !== request)));
   return (
     <Card style={{ flexGrow: 1 }}>
-      <Row gap={3}>
-        <Stack grow>
-          <ListRow avatar={name} title={name} detail={employee && describePerson(employee)} href={pathOfRequest(id)} />
-        </Stack>
+      <Row gap={0} style={isOneOfMany && { marginLeft: -space(3) }}>
         {isOneOfMany && (
           <Checkbox bare label={text.select(name)} value={selected.includes(request)} onChange={toggle} />
         )}
+        <Stack grow>
+          <ListRow
+            avatar={isOneOfMany ? undefined : name}
+            title={name}
+            detail={employee && describePerson(employee)}
+            href={pathOfRequest(id)}
+          />
+        </Stack>
       </Row>
       {onBehalfOf !== null && <Chip tone="info" label={requestText.standingInFor(onBehalfOf)} />}
       {request.awaitsConsent && <Chip tone="info" label={requestText.overtimeFrom(request.requesterName)} />}

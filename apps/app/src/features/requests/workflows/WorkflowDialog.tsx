@@ -54,7 +54,7 @@ function StepsInput({ steps, onChange }: { steps: WorkflowStep[]; onChange(steps
       {steps.length === 0 && <Notice tone="warning">{text.noApproval}</Notice>}
       {steps.map((step, n) => (
         <Row key={n} wrap gap={1} justify="flex-end">
-          <Avatar name={String(n + 1)} size={32} />
+          <Avatar name={String(n + 1)} tone="accent" size={32} />
           <Stack padding={1} style={{ flexGrow: 1, flexBasis: 200 }}>
             <Select label={text.step(n + 1)} options={options} value={keyOf(step)} onChange={(key) => choose(n, key)} />
           </Stack>
