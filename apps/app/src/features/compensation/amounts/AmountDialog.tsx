@@ -1,4 +1,4 @@
-import type { Component } from '@cloud-hr/contract/compensation';
+import type { Component, DatedPay } from '@cloud-hr/contract/compensation';
 import { componentKindLabels } from '@cloud-hr/rules/compensation';
 import type { Wording } from '@cloud-hr/rules/text';
 import { periodOf, rangeOfPeriod } from '@cloud-hr/rules/time';
@@ -29,34 +29,45 @@ interface AmountDialogProps {
   /** Asked for unless given. */
   componentId?: string;
   employeeId?: string;
+  /** What that person has now, which the form starts from. */
+  current?: DatedPay | null;
   /** The fields that say whom it is for, where it is not one person. */
   audience?(form: AmountForm): ReactNode;
   onClose(): void;
 }
 
-const usualPay = (component?: Component) => ({
-  rate: component?.rate ?? null,
-  amount: component?.rate ? null : (component?.amount ?? null),
+const payLike = (model?: Pick<DatedPay, 'amount' | 'rate'>) => ({
+  rate: model?.rate ?? null,
+  amount: (!model?.rate && model?.amount) || null,
 });
 
-export function AmountDialog({ title, components, componentId, employeeId, audience, onClose }: AmountDialogProps) {
+export function AmountDialog({
+  title,
+  components,
+  componentId,
+  employeeId,
+  current,
+  audience,
+  onClose,
+}: AmountDialogProps) {
   const { toast } = useOverlays();
   const recurring = components.filter(({ source, archived }) => source !== 'manual' && !archived);
   const find = (wanted: unknown) => recurring.find(({ id }) => id === wanted);
+  const start = payLike(current ?? find(componentId));
   const form = useOperationForm(api.compensation.setAmounts, {
     values: {
       componentId,
       audience: 'people',
       employeeIds: employeeId ? [employeeId] : [],
       from: rangeOfPeriod(periodOf(useCompany().today)).from,
-      ...usualPay(find(componentId)),
+      ...start,
     },
     onDone({ people }) {
       onClose();
       toast({ message: text.setFor(people) });
     },
   });
-  const [basis, setBasis] = useState<Basis>(find(componentId)?.rate ? 'rate' : 'amount');
+  const [basis, setBasis] = useState<Basis>(start.rate ? 'rate' : 'amount');
   const isDaily = find(form.watch('componentId'))?.source === 'attendance';
 
   function choose(chosen: Basis, pay = { amount: chosen === 'stop' ? 0 : null, rate: null as number | null }) {
@@ -78,7 +89,7 @@ export function AmountDialog({ title, components, componentId, employeeId, audie
             label: name,
             detail: componentKindLabels[kind],
           }))}
-          onChanged={(id) => choose(find(id)?.rate ? 'rate' : 'amount', usualPay(find(id)))}
+          onChanged={(id) => choose(find(id)?.rate ? 'rate' : 'amount', payLike(find(id)))}
         />
       )}
       {audience?.(form)}

@@ -1,3 +1,4 @@
+import type { DatedPay } from '@cloud-hr/contract/compensation';
 import { componentKindLabels, componentSourceLabels } from '@cloud-hr/rules/compensation';
 import { joinWordings } from '@cloud-hr/rules/text';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,8 +14,14 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
   const { can, today } = useCompany();
   const amounts = useRead(api.compensation.listAmounts, { employeeId });
   const components = useRead(api.compensation.listComponents, can('pay.manage') ? {} : null).data;
-  const [opened, setOpened] = useState<{ id: string; name: string }>();
+  const [opened, setOpened] = useState<{ id: string; name: string; current?: DatedPay }>();
   const [isSetting, setSetting] = useState(false);
+
+  function close() {
+    setOpened(undefined);
+    setSetting(false);
+  }
+
   return (
     <Card
       title={text.title}
@@ -37,7 +44,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               next && text.payFrom(next),
             ])}
             aside={current && <Text align="right">{text.pay(current)}</Text>}
-            onPress={() => setOpened(component)}
+            onPress={() => setOpened({ ...component, current })}
           />
         );
       })}
@@ -47,7 +54,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
           employeeId={employeeId}
           componentId={opened.id}
           onChange={() => setSetting(true)}
-          onClose={() => setOpened(undefined)}
+          onClose={close}
         />
       )}
       {isSetting && components && (
@@ -56,7 +63,8 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
           components={components}
           componentId={opened?.id}
           employeeId={employeeId}
-          onClose={() => setSetting(false)}
+          current={opened?.current}
+          onClose={close}
         />
       )}
     </Card>

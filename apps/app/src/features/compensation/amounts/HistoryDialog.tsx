@@ -1,10 +1,11 @@
+import type { Wording } from '@cloud-hr/rules/text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { api, useAction, useCompany, useRead } from '#data';
 import { Button, commonText, deleteAction, Dialog, IconButton, ListRow, Loaded, Text } from '#ui';
 import { text } from './text';
 
 interface HistoryDialogProps {
-  title: string;
+  title: Wording;
   employeeId: string;
   componentId: string;
   onChange?(): void;
@@ -31,7 +32,7 @@ export function HistoryDialog({ title, employeeId, componentId, onChange, onClos
           aside={
             mayChange && (
               <IconButton
-                {...deleteAction(text.payFrom(dated), text.deleteEffect, (question) =>
+                {...deleteAction(text.changeOf(dated), text.deleteEffect, (question) =>
                   remove.run({ employeeId, componentId, from: dated.from }, question),
                 )}
                 icon={Trash2}

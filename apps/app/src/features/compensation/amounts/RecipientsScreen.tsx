@@ -1,14 +1,17 @@
 import type { Recipient } from '@cloud-hr/contract/compensation';
-import type { Person } from '@cloud-hr/contract/employees';
 import { componentKindLabels, componentSourceLabels } from '@cloud-hr/rules/compensation';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { useLocalSearchParams } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import History from 'lucide-react-native/icons/history';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { api, usePagedList, useRead } from '#data';
 import { PeopleField, peopleText, personColumns, PositionField, UnitField, UnitFilter } from '#features/people';
-import { commonText, DataList, editAction, optionsFrom, Screen, SelectField, useUrlParam } from '#ui';
+import { commonText, DataList, editAction, Notice, optionsFrom, Screen, SelectField, useUrlParam } from '#ui';
+import { ComponentDialog } from '../components/ComponentDialog';
+import { text as componentText } from '../components/text';
 import { AmountDialog, type AmountForm } from './AmountDialog';
 import { HistoryDialog } from './HistoryDialog';
 import { text } from './text';
@@ -37,10 +40,11 @@ export function RecipientsScreen() {
   const components = useRead(api.compensation.listComponents, {}).data ?? [];
   const component = components.find(({ id }) => id === componentId);
   const recipients = usePagedList(api.compensation.listRecipients, { componentId, orgUnitId });
-  const [dialog, setDialog] = useState<{ person?: Person; isHistory?: boolean }>();
-  const { person, isHistory } = dialog ?? {};
+  const [dialog, setDialog] = useState<{ kind: 'amount' | 'history' | 'component'; recipient?: Recipient }>();
+  const { kind, recipient } = dialog ?? {};
   const close = () => setDialog(undefined);
   const title = component?.name ?? commonText.component;
+  const dialogTitle = joinWordings([title, recipient?.employee.fullName]);
 
   return (
     <Screen
@@ -50,8 +54,13 @@ export function RecipientsScreen() {
         component && joinWordings([componentKindLabels[component.kind], componentSourceLabels[component.source]])
       }
       back="/payroll-setup"
-      action={component && { label: text.setInBulk, icon: Users, onPress: () => setDialog({}) }}
+      action={component && { label: text.setInBulk, icon: Users, onPress: () => setDialog({ kind: 'amount' }) }}
+      more={[
+        component && { label: componentText.edit, icon: Pencil, onPress: () => setDialog({ kind: 'component' }) },
+        { label: commonText.importFromExcel, icon: FileUp, href: '/imports/pay' },
+      ]}
     >
+      {component?.recipients === 0 && <Notice>{text.nobodyHasIt}</Notice>}
       <DataList<Recipient>
         searchable
         title={title}
@@ -79,32 +88,34 @@ export function RecipientsScreen() {
             onPhone: 'aside',
           },
         ]}
-        onOpen={({ employee }) => setDialog({ person: employee })}
-        actions={({ employee }) => [
-          editAction(() => setDialog({ person: employee })),
-          { label: text.history, icon: History, onPress: () => setDialog({ person: employee, isHistory: true }) },
+        onOpen={(row) => setDialog({ kind: 'amount', recipient: row })}
+        actions={(row) => [
+          editAction(() => setDialog({ kind: 'amount', recipient: row })),
+          { label: text.history, icon: History, onPress: () => setDialog({ kind: 'history', recipient: row }) },
         ]}
         empty={{ icon: Users, title: text.noPeople }}
       />
-      {person && isHistory && (
+      {kind === 'history' && recipient && (
         <HistoryDialog
-          title={person.fullName}
-          employeeId={person.id}
+          title={dialogTitle}
+          employeeId={recipient.employee.id}
           componentId={componentId}
-          onChange={() => setDialog({ person })}
+          onChange={() => setDialog({ kind: 'amount', recipient })}
           onClose={close}
         />
       )}
-      {dialog && !isHistory && (
+      {kind === 'amount' && (
         <AmountDialog
-          title={person?.fullName ?? text.setInBulk}
+          title={dialogTitle}
           components={components}
           componentId={componentId}
-          employeeId={person?.id}
-          audience={person ? undefined : audienceFields}
+          employeeId={recipient?.employee.id}
+          current={recipient?.current}
+          audience={recipient ? undefined : audienceFields}
           onClose={close}
         />
       )}
+      {kind === 'component' && <ComponentDialog component={component} onClose={close} />}
     </Screen>
   );
 }

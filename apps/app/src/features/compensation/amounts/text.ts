@@ -15,6 +15,10 @@ export const text = {
     id: `${pay(dated).id} mulai ${formatDate(dated.from).id}`,
     en: `${pay(dated).en} from ${formatDate(dated.from).en}`,
   }),
+  changeOf: ({ from }: DatedPay) => ({
+    id: `perubahan per ${formatDate(from).id}`,
+    en: `the change of ${formatDate(from).en}`,
+  }),
   title: { id: 'Tunjangan dan potongan', en: 'Allowances and deductions' },
   none: { id: 'Belum ada selain gaji pokok.', en: 'Nothing beyond base salary yet.' },
   noComponents: {
@@ -22,6 +26,10 @@ export const text = {
     en: 'There is no recurring component yet. A Payroll Admin can add one under Payroll setup.',
   },
   noPeople: { id: 'Belum ada karyawan', en: 'No employees yet' },
+  nobodyHasIt: {
+    id: 'Belum ada yang mendapatkannya. Pilih seseorang di bawah, atau tetapkan untuk banyak orang sekaligus.',
+    en: 'Nobody has this yet. Choose someone below, or set it for many people at once.',
+  },
   set: { id: 'Tetapkan jumlah', en: 'Set an amount' },
   add: { id: 'Tambah', en: 'Add' },
   setInBulk: { id: 'Tetapkan untuk banyak orang', en: 'Set for many people' },

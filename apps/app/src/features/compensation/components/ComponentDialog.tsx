@@ -11,6 +11,7 @@ import {
   wageClassLabels,
 } from '@cloud-hr/rules/compensation';
 import type { Wording } from '@cloud-hr/rules/text';
+import { router } from 'expo-router';
 import { api, useOperationForm } from '#data';
 import {
   CheckboxField,
@@ -32,7 +33,11 @@ export function ComponentDialog({ component, onClose }: { component?: Component;
   const form = useOperationForm(component ? api.compensation.updateComponent : api.compensation.createComponent, {
     values: component ?? treatmentOf({ kind: 'earning', source: 'fixed' }),
     done: commonText.saved,
-    onDone: onClose,
+    onDone(created, { source }) {
+      onClose();
+      // A new component pays nobody until people are given their amounts.
+      if (created && 'id' in created && source !== 'manual') router.push(`/payroll-setup/components/${created.id}`);
+    },
   });
   const [kind, source, taxLine, nonCash] = form.watch(['kind', 'source', 'taxLine', 'nonCash']);
 

@@ -12,7 +12,17 @@ import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
 import { api, useAction } from '#data';
-import { archiveAction, type Column, commonText, DataList, editAction, type Loadable, Notice } from '#ui';
+import {
+  archiveAction,
+  type Column,
+  commonText,
+  DataList,
+  editAction,
+  type Loadable,
+  NO_VALUE,
+  Notice,
+  Text,
+} from '#ui';
 import { text } from './text';
 
 const columns: Column<PayComponent & { name: Wording; archived?: boolean }>[] = [
@@ -44,6 +54,15 @@ const columns: Column<PayComponent & { name: Wording; archived?: boolean }>[] = 
 const takesAmounts = ({ source, archived }: Component) => source !== 'manual' && !archived;
 const openAmounts = ({ id }: Component) => router.push(`/payroll-setup/components/${id}`);
 
+function Recipients(component: Component) {
+  const { recipients } = component;
+  return (
+    <Text color={recipients > 0 ? 'ink' : 'muted'}>
+      {takesAmounts(component) ? commonText.people(recipients) : NO_VALUE}
+    </Text>
+  );
+}
+
 interface OwnComponentsProps {
   components: Loadable<Component[]>;
   onAdd(): void;
@@ -60,7 +79,13 @@ export function OwnComponents({ components, onAdd, onEdit }: OwnComponentsProps)
       source={components}
       columns={[
         ...columns,
-        { title: text.people, value: (item) => (takesAmounts(item) ? item.recipients : null), kind: 'number' },
+        {
+          title: text.people,
+          value: (item) => (takesAmounts(item) ? item.recipients : null),
+          kind: 'number',
+          render: Recipients,
+          onPhone: 'aside',
+        },
       ]}
       onOpen={(component) => (takesAmounts(component) ? openAmounts(component) : onEdit(component))}
       actions={(component) => [

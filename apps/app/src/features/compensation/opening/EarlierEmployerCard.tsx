@@ -75,7 +75,7 @@ export function EarlierEmployerCard(props: EmployerProps) {
         <Button {...editAction(() => setEditing(true))} {...(!employer && { label: text.enterEarlier })} />
         {employer && (
           <Button
-            {...deleteAction(employer.name, text.deleteEffect, (question) =>
+            {...deleteAction(text.figuresFrom(employer.name), text.deleteEffect, (question) =>
               remove.run({ employeeId, year }, question),
             )}
           />

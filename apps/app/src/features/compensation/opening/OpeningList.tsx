@@ -39,7 +39,7 @@ export function OpeningList() {
         filters={<YearStepper value={year} onChange={setYear} />}
         columns={columns}
         onOpen={({ employee }) => router.push(`/payroll-setup/opening/${employee.id}?year=${year}`)}
-        empty={{ icon: Users, title: text.nobody }}
+        empty={{ icon: Users, title: text.nobody, hint: text.nobodyHint }}
       />
     </>
   );

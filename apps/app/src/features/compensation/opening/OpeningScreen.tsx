@@ -33,7 +33,7 @@ export function OpeningScreen() {
     <Screen
       title={opening.data?.employee.fullName ?? text.title}
       subtitle={text.title}
-      back="/payroll-setup?tab=opening"
+      back={`/payroll-setup?tab=opening&year=${year}`}
       action={opening.data && add}
     >
       <Row>
@@ -57,11 +57,11 @@ export function OpeningScreen() {
                 onOpen={(month) => setDialog({ month })}
                 actions={(month) => [
                   editAction(() => setDialog({ month })),
-                  deleteAction(formatPeriod(month.period), text.deleteEffect, (question) =>
+                  deleteAction(text.figuresFor(month.period), text.deleteEffect, (question) =>
                     remove.run({ employeeId, period: month.period }, question),
                   ),
                 ]}
-                empty={{ icon: History, title: text.noMonths, hint: text.noMonthsHint }}
+                empty={{ icon: History, title: text.noMonths, hint: text.noMonthsHint, action: add }}
               />
 
               {(yearOf(employee.joinDate) === year || earlierEmployer) && (

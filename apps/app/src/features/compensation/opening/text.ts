@@ -1,4 +1,5 @@
 import type { Texts } from '@cloud-hr/rules/text';
+import { formatPeriod, type Period } from '@cloud-hr/rules/time';
 
 export const text = {
   title: { id: 'Saldo awal pajak', en: 'Opening figures' },
@@ -7,6 +8,10 @@ export const text = {
     en: "Moving in mid-year? Enter the months that your old system paid, so that December's tax and form 1721-A1 cover the whole year. They are not paid again.",
   },
   nobody: { id: 'Tidak ada karyawan pada tahun ini', en: 'Nobody was employed in this year' },
+  nobodyHint: {
+    id: 'Tambahkan karyawan dahulu, atau pilih tahun lain.',
+    en: 'Add employees first, or choose another year.',
+  },
   month: { id: 'Bulan', en: 'Month' },
   months: { id: 'Bulan yang diisi', en: 'Months entered' },
   gross: { id: 'Bruto kena pajak', en: 'Taxable gross' },
@@ -25,11 +30,18 @@ export const text = {
     id: 'Isi angka untuk satu bulan. Setiap bulan dalam rentang ini mendapat angka yang sama, menggantikan yang sudah ada.',
     en: "Enter one month's figures. Every month in the range gets the same, in place of what it had.",
   },
+  income: { id: 'Penghasilan', en: 'Income' },
+  withheld: { id: 'Pengurang dan pajak', en: 'Deductions and tax' },
   insuranceHint: {
     id: 'JKK, JKM, dan BPJS Kesehatan dari perusahaan.',
     en: "The employer's JKK, JKM and BPJS health.",
   },
   oldAgeHint: { id: 'JHT dan JP yang dibayar karyawan.', en: "The employee's own JHT and JP." },
+  figuresFor: (period: Period) => ({
+    id: `angka ${formatPeriod(period).id}`,
+    en: `the figures for ${formatPeriod(period).en}`,
+  }),
+  figuresFrom: (employer: string) => ({ id: `angka dari ${employer}`, en: `the figures from ${employer}` }),
   deleteEffect: {
     id: 'Angka ini tidak lagi dihitung dalam pajak setahun dan formulir 1721-A1.',
     en: "These figures will no longer count in the year's tax or on form 1721-A1.",
