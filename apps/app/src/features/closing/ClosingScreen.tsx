@@ -11,33 +11,32 @@ import { PaymentsCard } from './payments/PaymentsCard';
 import { text } from './text';
 
 function Month({ period, payments }: { period: Period; payments: MonthPayments }) {
-  if (!payments.runs.some((run) => run.locked)) {
+  const open = payments.runs.filter(({ locked }) => !locked);
+  if (open.length === payments.runs.length) {
     return (
       <EmptyCard
         icon={BookCheck}
         title={text.nothingLocked}
         hint={text.nothingLockedHint}
-        action={{ label: text.openPayroll, href: '/payroll' }}
+        action={{ label: text.openPayroll, href: open[0] ? `/payroll/${open[0].id}` : '/payroll' }}
       />
     );
   }
   return (
     <>
-      {payments.runs
-        .filter((run) => !run.locked)
-        .map(({ id, name }) => (
-          <Notice key={id} tone="warning" action={{ label: text.openPayroll, href: `/payroll/${id}` }}>
-            {text.stillOpen(name)}
-          </Notice>
-        ))}
+      {open.map(({ id, name }) => (
+        <Notice key={id} tone="warning" action={{ label: text.openPayroll, href: `/payroll/${id}` }}>
+          {text.stillOpen(name)}
+        </Notice>
+      ))}
       <Columns minWidth={420}>
         <Stack>
           <PaymentsCard payments={payments} />
           <CoretaxCard period={period} />
+          <BooksCard period={period} />
         </Stack>
         <Stack>
           <BpjsCards period={period} />
-          <BooksCard period={period} />
         </Stack>
       </Columns>
     </>

@@ -3,6 +3,7 @@ import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import type { Wording } from '@cloud-hr/rules/text';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Chip, FigureTable, ListRow, Row, Stack, Text, type FigureRow, type Tone } from '#ui';
+import { Footnote } from './Footnote';
 import { text } from './text';
 
 const [NAMES_AT_FIRST, NAMES_AT_A_TIME] = [5, 50];
@@ -91,13 +92,5 @@ export function Reconciliation({
       <Names differences={differences} />
       {children}
     </Card>
-  );
-}
-
-export function Footnote({ children }: { children: Wording }) {
-  return (
-    <Text variant="small" color="muted">
-      {children}
-    </Text>
   );
 }

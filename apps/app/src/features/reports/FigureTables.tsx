@@ -48,12 +48,13 @@ export function FigureTables({ months, units, showsCost, isGroup }: FigureTables
             title: text.month,
             value: ({ period }) => period,
             render: ({ period }) => <Text strong>{formatPeriod(period)}</Text>,
+            width: 1.5,
           },
           { title: text.headcount, value: ({ headcount }) => headcount, kind: 'number' },
-          { title: text.joiners, value: ({ joiners }) => joiners, kind: 'number', total: true },
-          { title: text.leavers, value: ({ leavers }) => leavers, kind: 'number', total: true },
+          { title: text.joiners, value: ({ joiners }) => joiners, kind: 'number', total: true, width: 0.8 },
+          { title: text.leavers, value: ({ leavers }) => leavers, kind: 'number', total: true, width: 0.8 },
           { title: text.overtime, value: ({ overtimeMinutes }) => overtimeMinutes / 60, kind: 'number', total: true },
-          { title: text.leave, value: ({ leaveDays }) => leaveDays, kind: 'number', total: true },
+          { title: text.leave, value: ({ leaveDays }) => leaveDays, kind: 'number', total: true, width: 0.9 },
           cost,
         ]}
       />

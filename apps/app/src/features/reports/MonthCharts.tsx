@@ -9,7 +9,9 @@ import { text } from './text';
 const FEWEST_MONTHS = 6;
 
 const inShort = (amount: Rupiah) =>
-  amount < 1e9 ? text.millions(formatDecimal(amount / 1e6, 0)) : text.billions(formatDecimal(amount / 1e9, 1));
+  amount < 1e9
+    ? text.millions(formatDecimal(amount / 1e6, amount < 1e8 ? 1 : 0))
+    : text.billions(formatDecimal(amount / 1e9, 1));
 
 interface MonthChartProps {
   title: Wording;

@@ -1,4 +1,4 @@
-import { plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
+import type { Phrase, Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   overview: { id: 'Ringkasan', en: 'Overview' },
@@ -10,12 +10,12 @@ export const text = {
   leavers: { id: 'Keluar', en: 'Leavers' },
   turnover: { id: 'Karyawan masuk dan keluar', en: 'Joiners and leavers' },
   turnoverOf: (joiners: number, leavers: number) => ({
-    id: `Setelah ${joiners} masuk, ${leavers} keluar`,
-    en: `After ${plural(joiners, 'joiner')}, ${plural(leavers, 'leaver')}`,
+    id: `${joiners} masuk, ${leavers} keluar`,
+    en: `${joiners} joined, ${leavers} left`,
   }),
   overtime: { id: 'Lembur (jam)', en: 'Overtime (hours)' },
   leave: { id: 'Cuti (hari)', en: 'Leave (days)' },
-  monthBefore: (figure: Phrase) => ({ id: `Bulan sebelumnya ${figure.id}`, en: `${figure.en} the month before` }),
+  monthBefore: (figure: Phrase) => ({ id: `Bulan sebelumnya: ${figure.id}`, en: `Month before: ${figure.en}` }),
   nothingYet: { id: 'Tidak ada pada bulan-bulan ini', en: 'None in these months' },
   nobody: { id: 'Belum ada karyawan pada bulan ini', en: 'No employees yet in this month' },
   nobodyHint: {

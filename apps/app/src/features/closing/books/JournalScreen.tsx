@@ -33,7 +33,7 @@ export function JournalScreen() {
   const tabs = useTabs({ journal: text.journal, accounts: text.accounts });
   const [month, setMonth] = useClosingMonth();
   return (
-    <Screen fill title={text.books} back="/closing">
+    <Screen fill title={text.books} back={`/closing?period=${month.data ?? ''}`}>
       <Tabs {...tabs} />
       {tabs.current === 'accounts' ? (
         <Accounts />

@@ -1,70 +1,89 @@
-import type { ByProgramme, Contribution } from '@cloud-hr/contract/closing';
-import { keysOf, sumBy } from '@cloud-hr/rules/lists';
-import { joinWordings, type Wording } from '@cloud-hr/rules/text';
+import type { Contribution } from '@cloud-hr/contract/closing';
+import { formatRupiah } from '@cloud-hr/rules/money';
+import { joinWordings } from '@cloud-hr/rules/text';
 import { formatPeriod, type Period } from '@cloud-hr/rules/time';
-import { bpjsProgrammes, type BpjsProgramme } from '@cloud-hr/rules/worker';
+import { bpjsProgrammeLabels, bpjsProgrammes, type BpjsProgramme } from '@cloud-hr/rules/worker';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
+import { useState } from 'react';
 import { api, usePagedList } from '#data';
-import { personColumns } from '#features/people';
 import { useClosingMonth } from '#features/tax';
-import { commonText, DataList, Loaded, MonthStepper, optionsFrom, Screen, Select, useUrlParam, type Column } from '#ui';
+import {
+  commonText,
+  DataList,
+  Dialog,
+  FigureTable,
+  Loaded,
+  MonthStepper,
+  optionsFrom,
+  Screen,
+  Select,
+  useIsVeryWide,
+  useUrlParam,
+} from '#ui';
+import { Footnote } from '../Footnote';
+import { contributionColumns, payers, sumShares } from './contributionColumns';
 import { text } from './text';
 
-type Payer = keyof typeof text.payers;
-
-const shortName = (programme: BpjsProgramme) => (programme === 'kesehatan' ? 'Kesehatan' : programme.toUpperCase());
-
-function columnsFor(payers: Payer[], totals?: ByProgramme): Column<Contribution>[] {
-  function amounts(title: Wording, programmes: readonly BpjsProgramme[], paidBy = payers): Column<Contribution> {
-    const sum = (shares: ByProgramme) =>
-      sumBy(programmes, (programme) => sumBy(paidBy, (payer) => shares[programme][payer]));
-    return { title, kind: 'money', value: (row) => sum(row.programmes), total: totals && sum(totals), width: 1.2 };
-  }
-  return [
-    ...personColumns((row: Contribution) => row.employee),
-    { title: text.wage, value: ({ wage }) => wage, kind: 'money', width: 1.2 },
-    ...bpjsProgrammes.map((programme) => amounts(shortName(programme), [programme])),
-    { ...amounts(commonText.total, bpjsProgrammes), onPhone: 'aside' },
-    ...bpjsProgrammes.flatMap((programme) =>
-      keysOf(text.payers).map((payer) => ({
-        ...amounts(joinWordings([shortName(programme), text.payers[payer]]), [programme], [payer]),
-        hidden: true,
-      })),
-    ),
-  ];
+function SharesDialog({ employee, wage, programmes: shares, onClose }: Contribution & { onClose(): void }) {
+  const figuresOf = (programmes: readonly BpjsProgramme[]) =>
+    [...payers.map((payer) => [payer]), payers].map((paidBy) => formatRupiah(sumShares(shares, programmes, paidBy)));
+  return (
+    <Dialog wide title={employee.fullName} onClose={onClose}>
+      <FigureTable
+        headings={[text.programme, ...payers.map((payer) => text.payers[payer]), commonText.total]}
+        rows={[
+          ...bpjsProgrammes.map((programme) => ({
+            cells: [bpjsProgrammeLabels[programme], ...figuresOf([programme])],
+          })),
+          { cells: [commonText.total, ...figuresOf(bpjsProgrammes)], strong: true },
+        ]}
+      />
+      <Footnote>{text.onWage(wage)}</Footnote>
+    </Dialog>
+  );
 }
 
 function Contributions({ period, onMonth }: { period: Period; onMonth(period: Period): void }) {
   const [payer, setPayer] = useUrlParam('payer');
+  const [opened, setOpened] = useState<Contribution>();
   const contributions = usePagedList(api.closing.listContributions, { period });
-  const payers = keysOf(text.payers).filter((one) => !payer || one === payer);
+  const chosen = payers.find((one) => one === payer);
+  const columns = contributionColumns({
+    paidBy: chosen ? [chosen] : payers,
+    totals: contributions.firstPage?.totals,
+    byProgramme: useIsVeryWide(),
+  });
   return (
-    <DataList
-      searchable
-      title={joinWordings(['BPJS', formatPeriod(period)], ' ')}
-      source={contributions}
-      columns={columnsFor(payers, contributions.firstPage?.totals)}
-      filters={
-        <>
-          <MonthStepper value={period} onChange={onMonth} />
-          <Select
-            label={text.payer}
-            blank={text.bothPayers}
-            value={payer}
-            onChange={setPayer}
-            options={optionsFrom(text.payers)}
-          />
-        </>
-      }
-      empty={{ icon: ShieldPlus, title: text.none }}
-    />
+    <>
+      <DataList
+        searchable
+        title={joinWordings(['BPJS', formatPeriod(period)], ' ')}
+        source={contributions}
+        columns={columns}
+        filters={
+          <>
+            <MonthStepper value={period} onChange={onMonth} />
+            <Select
+              label={text.payer}
+              blank={text.bothPayers}
+              value={chosen}
+              onChange={setPayer}
+              options={optionsFrom(text.payers)}
+            />
+          </>
+        }
+        onOpen={setOpened}
+        empty={{ icon: ShieldPlus, title: text.none, hint: text.noneHint }}
+      />
+      {opened && <SharesDialog {...opened} onClose={() => setOpened(undefined)} />}
+    </>
   );
 }
 
 export function ContributionsScreen() {
   const [month, setMonth] = useClosingMonth();
   return (
-    <Screen fill title={text.byPerson} back="/closing">
+    <Screen fill title={text.byPerson} back={`/closing?period=${month.data ?? ''}`}>
       <Loaded query={month}>{(period) => <Contributions period={period} onMonth={setMonth} />}</Loaded>
     </Screen>
   );

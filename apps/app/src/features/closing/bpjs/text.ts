@@ -1,4 +1,4 @@
-import { groupDigits } from '@cloud-hr/rules/money';
+import { formatRupiah, groupDigits, type Rupiah } from '@cloud-hr/rules/money';
 import { plural, type Texts } from '@cloud-hr/rules/text';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 
@@ -23,7 +23,13 @@ export const text = {
   },
   byPerson: { id: 'Iuran per orang', en: 'Contributions by person' },
   none: { id: 'Tidak ada iuran pada bulan ini', en: 'No contributions in this month' },
+  noneHint: { id: 'Iuran diambil dari penggajian yang sudah dikunci.', en: 'They come from locked runs.' },
   wage: { id: 'Upah', en: 'Wage' },
+  onWage: (wage: Rupiah) => ({
+    id: `Dihitung dari upah ${formatRupiah(wage)}, dalam batas bawah dan atas setiap program.`,
+    en: `Worked out on a wage of ${formatRupiah(wage)}, within each programme's floor and cap.`,
+  }),
+  programme: { id: 'Program', en: 'Programme' },
   payers: { employer: { id: 'Perusahaan', en: 'Employer' }, employee: { id: 'Karyawan', en: 'Employee' } },
   bothPayers: { id: 'Perusahaan dan karyawan', en: 'Employer and employee' },
   payer: { id: 'Bagian', en: 'Share' },

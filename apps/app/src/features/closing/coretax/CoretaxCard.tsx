@@ -7,7 +7,8 @@ import Download from 'lucide-react-native/icons/download';
 import FileCode from 'lucide-react-native/icons/file-code';
 import { api, useCompany, useDownload, useRead } from '#data';
 import { commonText, IconButton, ListRow, Loaded, Notice } from '#ui';
-import { Footnote, Reconciliation } from '../Reconciliation';
+import { Footnote } from '../Footnote';
+import { Reconciliation } from '../Reconciliation';
 import { text } from './text';
 
 function FileRow({ period, form, people, incomplete, tax }: CoretaxCheck['files'][number] & { period: Period }) {

@@ -1,23 +1,25 @@
 import type { Payment } from '@cloud-hr/contract/closing';
+import { formatRupiah } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import { useLocalSearchParams } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { api, useOperationForm, usePagedList } from '#data';
-import { type Column, commonText, DataList, FormDialog, Notice, Screen, TextField } from '#ui';
-import { Footnote } from '../Reconciliation';
+import { api, usePagedList } from '#data';
+import { type Column, commonText, DataList, Chip, Notice, Screen, Text } from '#ui';
+import { Footnote } from '../Footnote';
 import { text } from './text';
 import { useFileDownload } from './useFileDownload';
+import { WithdrawDialog } from './WithdrawDialog';
 
 const columnsWith = (total?: number): Column<Payment>[] => [
   {
     title: commonText.name,
     value: ({ name }) => name,
     avatar: ({ name }) => name,
-    detail: ({ employeeNumber, withdrawn }) =>
-      withdrawn ? joinWordings([text.withdrawn, withdrawn], ': ') : employeeNumber,
+    detail: ({ employeeNumber, withdrawn }) => joinWordings([employeeNumber, withdrawn]),
+    width: 2.4,
   },
   { title: text.bank, value: ({ bank }) => bank },
   {
@@ -26,30 +28,17 @@ const columnsWith = (total?: number): Column<Payment>[] => [
     detail: ({ accountChanged }) => (accountChanged ? text.accountChanged : null),
     width: 1.4,
   },
-  { title: text.reference, value: ({ reference }) => reference, width: 1.4, onPhone: 'hidden' },
+  { title: text.reference, value: ({ reference }) => reference, width: 1.8, onPhone: 'hidden' },
   {
     title: commonText.amount,
-    value: ({ amount, withdrawn }) => (withdrawn ? null : amount),
+    value: ({ amount, withdrawn }) => (withdrawn ? text.withdrawn : amount),
     kind: 'money',
+    render: ({ amount, withdrawn }) =>
+      withdrawn ? <Chip tone="warning" label={text.withdrawn} /> : <Text strong>{formatRupiah(amount)}</Text>,
     total,
     onPhone: 'aside',
   },
 ];
-
-function WithdrawDialog({ id, payment, onClose }: { id: string; payment?: Payment; onClose(): void }) {
-  const form = useOperationForm(api.closing.withdrawPayments, {
-    values: { id, paymentId: payment?.id },
-    done: commonText.saved,
-    onDone: onClose,
-  });
-  const label = payment ? text.withdrawOne : text.withdrawFile;
-  return (
-    <FormDialog danger form={form} title={payment?.name ?? label} submitLabel={label} onClose={onClose}>
-      <Notice tone="warning">{text.withdrawWarning}</Notice>
-      <TextField form={form} name="reason" label={commonText.reason} autoFocus />
-    </FormDialog>
-  );
-}
 
 export function PaymentFileScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -75,7 +64,7 @@ export function PaymentFileScreen() {
       action={standing && { ...downloadOf(standing), label: commonText.download }}
       more={[standing && withdraw()]}
     >
-      <Footnote>{text.untried}</Footnote>
+      {file && (standing ? <Footnote>{text.untried}</Footnote> : <Notice>{text.allWithdrawn}</Notice>)}
       <DataList
         searchable
         title={text.file}

@@ -5,7 +5,8 @@ import { formatDate } from '@cloud-hr/rules/time';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { Button, IconButton, ListRow, Notice, Row, Stack } from '#ui';
-import { amountRow, Footnote, Reconciliation } from '../Reconciliation';
+import { Footnote } from '../Footnote';
+import { amountRow, Reconciliation } from '../Reconciliation';
 import { NewFileDialog } from './NewFileDialog';
 import { text } from './text';
 import { useFileDownload } from './useFileDownload';
@@ -66,6 +67,7 @@ export function PaymentsCard({ payments }: { payments: MonthPayments }) {
       ours={[text.net, net]}
       theirs={inFiles === 0 && net > 0 ? null : [text.inFiles, inFiles]}
       differences={byPerson(differences)}
+      remark={differences.length > 0 && text.leftOut}
     >
       {changedAccounts > 0 && <Notice tone="warning">{text.changedAccounts(changedAccounts)}</Notice>}
       {files.map((file) => (

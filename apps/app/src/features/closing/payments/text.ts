@@ -7,6 +7,10 @@ export const text = {
   due: (dates: Phrase) => ({ id: `Tanggal bayar ${dates.id}`, en: `Pay date ${dates.en}` }),
   net: { id: 'Gaji bersih di slip', en: 'Net pay on payslips' },
   inFiles: { id: 'Dalam berkas pembayaran', en: 'In payment files' },
+  leftOut: {
+    id: 'Masih perlu dibayar, lewat berkas lain atau lembar biasa untuk tunai:',
+    en: 'Still to be paid, by another file or by a plain sheet for cash:',
+  },
   untried: {
     id: 'Format berkas ini belum pernah diuji di bank. Cocokkan totalnya sebelum menyetujui transfer.',
     en: 'These layouts have not been tried against the banks. Check the totals before you release a transfer.',
@@ -50,6 +54,10 @@ export const text = {
   account: { id: 'Nomor rekening', en: 'Account number' },
   reference: { id: 'Referensi', en: 'Reference' },
   withdrawn: { id: 'Ditarik', en: 'Withdrawn' },
+  allWithdrawn: {
+    id: 'Berkas ini sudah ditarik. Buat berkas baru di Tutup bulan untuk membayar orang-orang ini.',
+    en: 'This file has been withdrawn. To pay these people, make a new one under Close the month.',
+  },
   withdrawFile: { id: 'Tarik seluruh berkas', en: 'Withdraw the whole file' },
   withdrawOne: { id: 'Tandai tidak terkirim', en: 'Mark as not paid' },
   withdrawWarning: {
