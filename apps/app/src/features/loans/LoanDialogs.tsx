@@ -1,79 +1,48 @@
 import { loanEntryLabels, loanLabels as labels, type LoanDetail } from '@cloud-hr/contract/loans';
-import { loanSchedule, MAX_LOAN_MONTHS } from '@cloud-hr/rules/compensation';
 import { addPeriods, periodOf } from '@cloud-hr/rules/time';
-import { api, useCompany, useOperationForm, type FormValues } from '#data';
-import { peopleText, PersonField } from '#features/people';
+import { api, useCompany, useOperationForm } from '#data';
 import {
   ChoiceField,
-  Columns,
   commonText,
   DateField,
   FormDialog,
   MoneyField,
   MonthField,
   MonthSelectField,
-  Notice,
   TextField,
 } from '#ui';
+import { LoanPlan } from './LoanPlan';
 import { text } from './text';
 
-export interface LoanDialogProps {
+interface LoanDialogProps {
   loan: LoanDetail;
   onClose(): void;
 }
 
-function Plan({ principal, repaidBefore, installment, firstPeriod }: FormValues<typeof api.loans.create>) {
-  const remaining = principal - (repaidBefore ?? 0);
-  if (!(installment > 0 && remaining <= installment * MAX_LOAN_MONTHS)) return null;
-  const terms = { remaining, installment, firstPeriod, pausedFrom: null, pausedTo: null, lastPeriod: null };
-  const planned = loanSchedule(terms, firstPeriod);
-  const last = planned.at(-1);
-  return last && <Notice>{text.plan(planned.length, last)}</Notice>;
-}
-
-export function NewLoanDialog({ onClose }: { onClose(): void }) {
-  const { today } = useCompany();
-  const form = useOperationForm(api.loans.create, {
-    values: { grantedOn: today, firstPeriod: periodOf(today) },
-    done: commonText.saved,
-    onDone: onClose,
-  });
-  return (
-    <FormDialog form={form} title={text.add} onClose={onClose}>
-      <PersonField form={form} name="employeeId" label={peopleText.employee} />
-      <TextField form={form} name="purpose" label={labels.purpose} />
-      <Columns minWidth={160}>
-        <MoneyField form={form} name="principal" label={labels.principal} />
-        <MoneyField form={form} name="installment" label={labels.installment} />
-      </Columns>
-      <MonthField form={form} name="firstPeriod" label={labels.firstPeriod} />
-      <Plan {...form.watch()} />
-      <DateField form={form} name="grantedOn" label={labels.grantedOn} />
-      <MoneyField
-        form={form}
-        name="repaidBefore"
-        label={loanEntryLabels.repaidBefore}
-        hint={text.repaidBeforeHint}
-        optional
-      />
-    </FormDialog>
-  );
-}
-
-export function RescheduleDialog({
-  loan: { id, revision, purpose, installment, firstPeriod },
-  onClose,
-}: LoanDialogProps) {
+export function RescheduleDialog({ loan, onClose }: LoanDialogProps) {
+  const {
+    id,
+    revision,
+    purpose,
+    installment,
+    firstPeriod,
+    schedule: [next],
+  } = loan;
   const form = useOperationForm(api.loans.update, {
     values: { id, revision, purpose, installment, firstPeriod },
     done: commonText.saved,
     onDone: onClose,
   });
+  const terms = form.watch();
+  // Only the server knows whether a month before the present start is still open.
+  const resumesIn =
+    next && terms.firstPeriod >= firstPeriod && (terms.firstPeriod > next.period ? terms.firstPeriod : next.period);
   return (
     <FormDialog form={form} title={text.reschedule} onClose={onClose}>
       <TextField form={form} name="purpose" label={labels.purpose} />
       <MoneyField form={form} name="installment" label={labels.installment} />
       <MonthField form={form} name="firstPeriod" label={labels.firstPeriod} />
+      {resumesIn && <LoanPlan {...loan} installment={terms.installment} firstPeriod={resumesIn} />}
     </FormDialog>
   );
 }
@@ -86,10 +55,16 @@ export function PauseDialog({ loan, onClose }: LoanDialogProps) {
     done: commonText.saved,
     onDone: onClose,
   });
+
+  function followStart() {
+    const { from, to } = form.getValues();
+    if (to && to < from) form.setValue('to', from);
+  }
+
   const months = { form, first: current, last: addPeriods(current, 24) };
   return (
     <FormDialog form={form} title={text.pause} onClose={onClose}>
-      <MonthSelectField {...months} name="from" label={labels.pausedFrom} />
+      <MonthSelectField {...months} name="from" label={labels.pausedFrom} onChanged={followStart} />
       <MonthSelectField {...months} name="to" label={labels.pausedTo} blank={text.untilResumed} />
     </FormDialog>
   );

@@ -8,7 +8,10 @@ export const text = {
   tabs: { open: { id: 'Belum lunas', en: 'Outstanding' }, closed: { id: 'Selesai', en: 'Closed' } },
   add: { id: 'Tambah pinjaman', en: 'Add loan' },
   createFirst: { id: 'Buat pinjaman pertama', en: 'Create first loan' },
-  none: { id: 'Tidak ada pinjaman di sini', en: 'No loans here' },
+  none: {
+    open: { id: 'Tidak ada pinjaman yang belum lunas', en: 'No outstanding loans' },
+    closed: { id: 'Belum ada pinjaman yang selesai', en: 'No closed loans yet' },
+  },
   noneHint: {
     id: 'Cicilan dipotong otomatis dari gaji, dan sisanya berkurang saat penggajian dikunci.',
     en: 'Instalments come out of pay by themselves, and the balance falls when a run is locked.',
@@ -29,6 +32,10 @@ export const text = {
   pause: { id: 'Tunda cicilan', en: 'Pause instalments' },
   resume: { id: 'Lanjutkan cicilan', en: 'Resume instalments' },
   untilResumed: { id: 'Sampai dilanjutkan', en: 'Until resumed' },
+  skipped: (period: Period) => ({
+    id: `Cicilan tidak dipotong dari gaji ${formatPeriod(period).id}.`,
+    en: `No instalment is taken from the pay for ${formatPeriod(period).en}.`,
+  }),
   paused: (from: Period, to: Period | null) => ({
     id: `Cicilan ditunda mulai gaji ${formatPeriod(from).id} sampai ${to ? formatPeriod(to).id : 'dilanjutkan'}.`,
     en: `Instalments are paused from the pay for ${formatPeriod(from).en} ${to ? `through ${formatPeriod(to).en}` : 'until resumed'}.`,
@@ -51,15 +58,19 @@ export const text = {
     id: 'Cicilan dapat lebih kecil jika seluruh potongan mencapai batas menurut peraturan.',
     en: 'An instalment can be smaller when deductions reach their legal ceiling.',
   },
+  lastInstalment: { id: 'Cicilan terakhir', en: 'Last instalment' },
+  laterInstalments: (count: number) => ({ id: `${count} cicilan sesudahnya`, en: plural(count, 'later instalment') }),
   payFor: { id: 'Gaji bulan', en: 'Pay for' },
-  reverse: {
-    title: { id: 'Batalkan catatan ini?', en: 'Reverse this entry?' },
-    body: {
-      id: 'Jumlahnya kembali menjadi sisa pinjaman. Kedua catatan tetap ada di riwayat.',
-      en: 'The amount is owed again. Both entries stay in the ledger.',
-    },
-    action: { id: 'Batalkan catatan', en: 'Reverse' },
-  },
+  reverse: { id: 'Batalkan catatan', en: 'Reverse' },
+  reverseQuestion: { id: 'Batalkan catatan ini?', en: 'Reverse this entry?' },
+  reverseEffect: (amount: Rupiah) => ({
+    id: `${formatRupiah(amount)} kembali menjadi sisa pinjaman. Kedua catatan tetap ada di riwayat.`,
+    en: `${formatRupiah(amount)} is owed again. Both entries stay in the ledger.`,
+  }),
+  loanOf: (principal: Rupiah) => ({
+    id: `pinjaman ${formatRupiah(principal)} ini`,
+    en: `this loan of ${formatRupiah(principal)}`,
+  }),
   deleteEffect: {
     id: 'Hanya untuk pinjaman yang salah catat. Pinjaman dan riwayatnya akan hilang.',
     en: 'Only for a loan entered by mistake. The loan and its ledger will be gone.',
