@@ -1,5 +1,5 @@
-import { lock } from '../apps/server/test/payroll/support';
-import { createCompany, expect, expectAccessible, fill, openAs, press, test } from './support';
+import { lock, lockRun } from '../apps/server/test/payroll/support';
+import { createCompany, expect, expectAccessible, fill, openAs, press, setClocks, test } from './support';
 
 test('acceptance 8: an approved hour of overtime is paid at base / 173', async ({ page, server }) => {
   const { admin, hireUser } = await createCompany(server);
@@ -39,7 +39,7 @@ test('acceptance 9: the grid saves what is typed and pasted, until the run is lo
   await openAs(page, admin, '/payroll');
   await press(page, 'New run');
   await press(page, 'Manual');
-  await press(page, 'Start and calculate');
+  await press(page, 'Start and enter amounts');
 
   const cell = (name: string) => page.getByRole('textbox', { name });
   await cell('Overtime, Ani').click();
@@ -64,4 +64,37 @@ test('acceptance 9: the grid saves what is typed and pasted, until the run is lo
   await expect(cell('Bonus, Ani')).toHaveValue('700.000');
   await expect(cell('Bonus, Ani')).not.toBeEditable();
   expect(await entered()).toEqual(typed);
+});
+
+test('Home leads to THR, whose payslips are stepped through, and the lock names who is left out', async ({
+  page,
+  server,
+}) => {
+  await setClocks(page, server, '2026-12-10');
+  const { admin, hire } = await createCompany(server);
+  for (const fullName of ['Ani', 'Budi']) await hire({ fullName, religion: 'katolik' });
+  await hire({ fullName: 'Citra' });
+  await lockRun(admin, '2026-11');
+  await openAs(page, admin);
+  const duties = page.getByRole('link', { name: /days left/ });
+  await expect(duties).toHaveText([
+    /Close November 2026.*15 Dec 2026/,
+    /THR for Christmas.*2 people.*18 Dec 2026/,
+    /Monthly pay · December 2026.*31 Dec 2026/,
+  ]);
+
+  await press(page, /^THR for Christmas/);
+  await press(page, 'Start and calculate');
+  await page.getByRole('row', { name: /Ani/ }).click();
+  await press(page, 'Next payslip');
+  await expect(page.getByRole('heading', { name: 'Budi' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Next payslip' })).toBeDisabled();
+
+  await press(page, 'Home');
+  await expect(duties).toHaveText([/Close November/, /THR · December 2026.*Calculated/, /Monthly pay/]);
+  await press(page, /^THR · December/);
+  await press(page, 'Lock');
+  await expect(page.getByRole('dialog')).toContainText(/holiday is unknown: Citra.*No bank account \(2\)/s);
+  await press(page, 'Lock');
+  await expect(page.getByText('The payslips are published')).toBeVisible();
 });

@@ -49,7 +49,24 @@ function moveTo(page: Page, path: string) {
   }, path);
 }
 
-test('every route opens on the demo data, with no axe violation', async ({ page, server }) => {
+async function expectSound(page: Page, place: string) {
+  // The sidebar is the same everywhere.
+  expect.soft(await violationsOn(page, place === '/' ? undefined : 'nav'), place).toEqual([]);
+  const shown = await page.locator('main').innerText();
+  expect.soft(shown.includes('Page not found'), place).toBe(place === '/+not-found');
+  expect.soft(shown, place).not.toMatch(/could not be loaded|do not have access/);
+}
+
+async function checkOtherTabs(page: Page, route: string) {
+  const [, ...others] = await page.locator('main [role=tab]').all();
+  for (const tab of others) {
+    await tab.dispatchEvent('click');
+    await expect(tab).toHaveAttribute('aria-selected', 'true');
+    await expectSound(page, route + new URL(page.url()).search);
+  }
+}
+
+test('every route and tab opens on the demo data, with no axe violation', async ({ page, server }) => {
   test.slow();
   const { factory } = await seedDemo(server, TODAY);
   const parameters = await parametersIn(factory);
@@ -70,11 +87,8 @@ test('every route opens on the demo data, with no axe violation', async ({ page,
         await moveTo(page, path);
         await former.waitForElementState('hidden');
       }
-      // The sidebar is the same everywhere.
-      expect.soft(await violationsOn(page, route === '/' ? undefined : 'nav'), route).toEqual([]);
-      const shown = await page.locator('main').innerText();
-      expect.soft(shown.includes('Page not found'), route).toBe(route === '/+not-found');
-      expect.soft(shown, route).not.toMatch(/could not be loaded|do not have access/);
+      await expectSound(page, route);
+      await checkOtherTabs(page, route);
     }
   }
 

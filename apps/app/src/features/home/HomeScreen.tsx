@@ -9,13 +9,13 @@ import { RemindersCard } from '#features/employees';
 import { FiguresToConfirmCard } from '#features/law';
 import { LeaveCard } from '#features/leave';
 import { NotificationBell } from '#features/notifications';
-import { LatestPayslipCard, ThrDeadlinesCard } from '#features/payroll';
+import { LatestPayslipCard, PayrollAgenda } from '#features/payroll';
 import { CurrentHeadlines } from '#features/reports';
 import { ApprovalsCard } from '#features/requests';
 import { ShortcutsCard, useHasSidebar } from '#features/shell';
 import { OpenTasksCard } from '#features/tasks';
 import { TaxSlipList } from '#features/tax';
-import { Columns, Notice, Screen, Stack } from '#ui';
+import { Columns, Notice, Screen, Stack, useIsWide } from '#ui';
 import { text } from './text';
 
 /** Drawing one of these fetches its whole feature, which an employee is spared. */
@@ -24,10 +24,10 @@ function AdminCards() {
   return (
     <>
       {can('company.manage') && <SetupChecklist />}
+      {can('payroll.manage') && <PayrollAgenda />}
       {can('pay.manage') && <MinimumWageNotice />}
       {can('calendar.manage') && <HolidaysNotice />}
       {can('payroll.manage') && <FiguresToConfirmCard />}
-      {can('payroll.manage') && <ThrDeadlinesCard />}
     </>
   );
 }
@@ -65,7 +65,7 @@ function LeaverCards() {
 
 export function HomeScreen() {
   const { companyName, today, roles, can } = useCompany();
-  const hasSidebar = useHasSidebar();
+  const [isWide, hasSidebar] = [useIsWide(), useHasSidebar()];
   const hasLeft = roles.includes('leaver');
   return (
     <Screen
@@ -74,7 +74,7 @@ export function HomeScreen() {
       aside={!hasSidebar && <NotificationBell />}
       narrow={hasLeft}
     >
-      {hasSidebar && can('reports.read') && <CurrentHeadlines />}
+      {isWide && can('reports.read') && <CurrentHeadlines />}
       {hasLeft ? <LeaverCards /> : <MemberCards />}
     </Screen>
   );

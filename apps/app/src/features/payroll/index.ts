@@ -1,6 +1,6 @@
 import { onDemand } from '#ui';
 
-export * from './LatestPayslipCard';
+export * from './latest/LatestPayslipCard';
 
 export const LockRequestPanel = onDemand(() => import('./screens'), 'LockRequestPanel');
-export const ThrDeadlinesCard = onDemand(() => import('./screens'), 'ThrDeadlinesCard');
+export const PayrollAgenda = onDemand(() => import('./screens'), 'PayrollAgenda');

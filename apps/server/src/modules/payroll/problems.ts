@@ -78,7 +78,7 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
       return `/employees/${employeeId}?tab=history`;
     case 'instalmentCut':
     case 'leavesWithLoan':
-      return `/payslips?employeeId=${employeeId}`;
+      return `/payslips?employeeId=${employeeId}&tab=loans`;
     case 'pendingRequests':
       return `/approvals?tab=all&status=pending&employeeId=${employeeId}`;
     case 'unreviewedClocks':

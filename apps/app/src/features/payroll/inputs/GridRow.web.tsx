@@ -1,59 +1,8 @@
 import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
-import { slipSectionLabels } from '@cloud-hr/rules/payslip';
-import { memo, useState, type CSSProperties } from 'react';
-import { space, Text, TOUCH_SIZE, typeScale, useColors, useSay, type Colors } from '#ui';
+import { memo, useState } from 'react';
+import { space, Text, typeScale, useColors, useSay } from '#ui';
 import { cellOf, editOf, type SheetProps } from './cells';
-import { text } from './text';
-
-export const grid = { rowHeight: TOUCH_SIZE, headHeight: space(16), nameWidth: space(56), cellWidth: space(34) };
-
-const boxOf = ({ line }: Colors, width: number): CSSProperties => ({
-  boxSizing: 'border-box',
-  flex: 'none',
-  display: 'flex',
-  flexDirection: 'column',
-  justifyContent: 'center',
-  width,
-  borderRight: `1px solid ${line}`,
-  borderBottom: `1px solid ${line}`,
-});
-
-const nameBoxOf = (colors: Colors, background: string): CSSProperties => ({
-  ...boxOf(colors, grid.nameWidth),
-  position: 'sticky',
-  left: 0,
-  zIndex: 1,
-  padding: `0 ${space(3)}px`,
-  background,
-});
-
-export function GridHead({ columns }: { columns: readonly InputColumn[] }) {
-  const colors = useColors();
-  const background = colors.wash.neutral;
-  return (
-    <div
-      role="row"
-      aria-rowindex={1}
-      style={{ display: 'flex', position: 'sticky', top: 0, zIndex: 2, height: grid.headHeight, background }}
-    >
-      <div role="columnheader" style={nameBoxOf(colors, background)}>
-        <Text variant="small" strong color="muted">
-          {text.employee}
-        </Text>
-      </div>
-      {columns.map(({ id, name, kind }) => (
-        <div key={id} role="columnheader" style={{ ...boxOf(colors, grid.cellWidth), padding: `0 ${space(2)}px` }}>
-          <Text variant="small" strong align="right" lines={2}>
-            {name}
-          </Text>
-          <Text variant="tiny" align="right" color={kind === 'deduction' ? 'warning' : 'muted'}>
-            {slipSectionLabels[kind]}
-          </Text>
-        </div>
-      ))}
-    </div>
-  );
-}
+import { boxOf, grid, nameBoxOf } from './gridShape.web';
 
 interface GridRowProps extends Pick<SheetProps, 'columns' | 'unsaved' | 'readOnly' | 'onEdit'> {
   row: InputRow;

@@ -2,8 +2,11 @@ import { unique } from '@cloud-hr/rules/lists';
 import { useLayoutEffect, useRef, useState, type ClipboardEvent, type FocusEvent, type KeyboardEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { fontFamily, radius, useColors, useOverlays, useSay } from '#ui';
-import { readPaste, type SheetProps } from './cells';
-import { grid, GridHead, GridRow } from './GridRow.web';
+import type { SheetProps } from './cells';
+import { GridHead, GridTotals } from './GridBands.web';
+import { GridRow } from './GridRow.web';
+import { grid } from './gridShape.web';
+import { readPaste } from './readPaste';
 import { text } from './text';
 
 const SPARE_ROWS = 4;
@@ -89,24 +92,29 @@ export function InputGrid(sheet: SheetProps) {
       ref={frame}
       onScroll={({ currentTarget }) => setFirstInView(Math.floor(currentTarget.scrollTop / grid.rowHeight))}
       style={{
-        flex: '1 1 0',
+        flex: '0 1 auto',
         overflow: 'auto',
-        scrollPadding: `${grid.headHeight}px 0 0 ${grid.nameWidth}px`,
+        scrollPadding: `${grid.headHeight}px 0 ${grid.rowHeight}px ${grid.nameWidth}px`,
         border: `1px solid ${colors.line}`,
         borderRadius: radius.card,
         background: colors.card,
         fontFamily,
       }}
     >
+      {/* An inline style cannot reach a placeholder, and the browser's own grey is too faint on a dark ground. */}
+      <style>{`[role=grid] input::placeholder { color: ${colors.muted}; opacity: 1 }`}</style>
       <div
         role="grid"
         aria-label={say(text.inputs)}
-        aria-rowcount={rows.length + 1}
+        aria-rowcount={rows.length + 2}
         {...{ onFocus, onKeyDown, onPaste }}
         style={{
           position: 'relative',
+          display: 'flex',
+          flexDirection: 'column',
+          justifyContent: 'space-between',
           width: grid.nameWidth + columns.length * grid.cellWidth,
-          height: grid.headHeight + rows.length * grid.rowHeight,
+          height: grid.headHeight + (rows.length + 1) * grid.rowHeight,
         }}
       >
         <GridHead columns={columns} />
@@ -117,6 +125,7 @@ export function InputGrid(sheet: SheetProps) {
             row && <GridRow key={row.employeeId} {...{ row, index, tabStop, columns, unsaved, readOnly, onEdit }} />
           );
         })}
+        <GridTotals rows={rows} columns={columns} />
       </div>
     </div>
   );

@@ -1,8 +1,9 @@
 import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
+import { formatRupiah } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { commonText, LongList, Row, Select, space, Stack, Text, TextInput, useUrlParam } from '#ui';
-import { cellOf, editOf, type SheetProps } from './cells';
+import { commonText, Divider, LongList, Row, Select, space, Stack, Text, TextInput, useUrlParam } from '#ui';
+import { cellOf, editOf, totalOfColumn, type SheetProps } from './cells';
 
 function AmountCell({ row, column, unsaved, readOnly, onEdit }: SheetProps & { row: InputRow; column: InputColumn }) {
   const [draft, setDraft] = useState<string>();
@@ -60,6 +61,11 @@ export function InputList(sheet: SheetProps) {
           </Row>
         )}
       />
+      <Divider />
+      <Row justify="space-between">
+        <Text strong>{commonText.total}</Text>
+        <Text strong>{formatRupiah(totalOfColumn(sheet.rows, column))}</Text>
+      </Row>
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { payrollRefusals, type InputColumn, type InputRow, type PayrollRun } from '@cloud-hr/contract/payroll';
+import { joinWordings } from '@cloud-hr/rules/text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
@@ -8,6 +9,7 @@ import {
   Chip,
   commonText,
   EmptyCard,
+  IconButton,
   Loaded,
   matchesSearch,
   Notice,
@@ -56,15 +58,16 @@ function Sheet({ search, edits, ...sheet }: SheetSource) {
     [everyone, search],
   );
   if (rows.length > 0) return <Layout {...sheet} rows={rows} unsaved={edits.unsaved} onEdit={edits.edit} />;
-  return <EmptyCard icon={SearchX} tone="neutral" title={text.nobody} />;
+  return <EmptyCard icon={SearchX} tone="neutral" title={everyone.length > 0 ? text.noMatch : text.nobody} />;
 }
 
-export function InputsTab({ run: { id, status, requestId }, edits }: { run: PayrollRun; edits: InputEdits }) {
+export function InputsTab({ run: { id, kind, status, requestId }, edits }: { run: PayrollRun; edits: InputEdits }) {
   const isWide = useIsWide();
   const [search = '', setSearch] = useUrlParam('search');
   const [rows, columns] = [useInputRows(id), useRead(api.payroll.listInputColumns, { id })];
   const readOnly = status === 'locked' || requestId !== null;
   const { failure } = edits;
+  const ImportButton = isWide ? Button : IconButton;
   return (
     <Stack grow gap={3}>
       <Row wrap justify="space-between">
@@ -74,7 +77,7 @@ export function InputsTab({ run: { id, status, requestId }, edits }: { run: Payr
         <Row wrap>
           {(!readOnly || failure) && <SaveState {...edits} />}
           {!readOnly && (
-            <Button icon={FileUp} label={commonText.importFromExcel} href={`/imports/inputs?runId=${id}`} />
+            <ImportButton icon={FileUp} label={commonText.importFromExcel} href={`/imports/inputs?runId=${id}`} />
           )}
         </Row>
       </Row>
@@ -84,6 +87,7 @@ export function InputsTab({ run: { id, status, requestId }, edits }: { run: Payr
         </Notice>
       )}
       {status === 'locked' && !failure && <Notice>{payrollRefusals.locked().body.message}</Notice>}
+      {kind === 'correction' && !readOnly && <Notice>{text.onTopOfBackPay}</Notice>}
       <Loaded query={columns}>
         {(loadedColumns) => (
           <Loaded query={rows}>
@@ -95,7 +99,7 @@ export function InputsTab({ run: { id, status, requestId }, edits }: { run: Payr
       </Loaded>
       {isWide && !readOnly && (
         <Text variant="small" color="muted">
-          {text.hint}
+          {joinWordings([(kind === 'regular' || kind === 'thr') && text.replaces, text.pasteHint], ' ')}
         </Text>
       )}
     </Stack>

@@ -12,7 +12,8 @@ interface AmountDialogProps {
   onClose(): void;
 }
 
-export function AmountDialog({ slip: { runId, employeeId }, line, columns, onClose }: AmountDialogProps) {
+export function AmountDialog({ slip, line, columns, onClose }: AmountDialogProps) {
+  const { runId, employeeId } = slip;
   const form = useOperationForm(api.payroll.setInputs, {
     values: { id: runId, inputs: [{ employeeId, componentId: line?.componentId, amount: line?.amount ?? null }] },
     done: commonText.saved,
@@ -25,7 +26,13 @@ export function AmountDialog({ slip: { runId, employeeId }, line, columns, onClo
   return (
     <FormDialog form={form} title={line?.name ?? text.enterAmount} onClose={onClose}>
       {!line && <SelectField form={form} name="inputs.0.componentId" label={commonText.component} options={options} />}
-      <MoneyField form={form} name="inputs.0.amount" label={commonText.amount} hint={text.amountHint} signed />
+      <MoneyField
+        form={form}
+        name="inputs.0.amount"
+        label={commonText.amount}
+        hint={slip.kind === 'correction' ? text.correctionHint : text.amountHint}
+        signed
+      />
       <TextField form={form} name="inputs.0.note" label={text.note} optional />
     </FormDialog>
   );

@@ -1,48 +1,36 @@
 import { payslipLabels, runLabels, totalLabels, type Payslip } from '@cloud-hr/contract/payroll';
 import { formatRupiah } from '@cloud-hr/rules/money';
 import { slipSectionLabels, type SlipSection } from '@cloud-hr/rules/payslip';
+import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import { peopleText } from '#features/people';
-import { Card, Columns, Divider, Facts, Stack, Text, type Fact } from '#ui';
-import { AmountRow } from './AmountRow';
+import { Card, Columns, Facts, FigureTable, Stack, Text, type Fact } from '#ui';
+import { NetPayCard } from './NetPayCard';
 import { PayslipLines, type LineAction } from './PayslipLines';
 import { text } from './text';
 
-function NetPay({ net, gross, deductions, pph21 }: Payslip) {
+function YearToDate({ yearToDate, lines, decemberEstimate: estimate }: Payslip) {
+  const hasSeverance = lines.some(({ componentId }) => componentId === 'finalTax');
   return (
-    <Card gap={2}>
-      <Stack gap={0}>
-        <Text color="muted">{totalLabels.net}</Text>
-        <Text variant="display" color={net < 0 ? 'danger' : 'accent'} selectable>
-          {formatRupiah(net)}
-        </Text>
-      </Stack>
-      <Divider />
-      <AmountRow label={slipSectionLabels.earning} amount={formatRupiah(gross)} />
-      <AmountRow label={slipSectionLabels.deduction} amount={formatRupiah(0 - deductions)} />
-      <AmountRow label={pph21 < 0 ? text.taxRefund : slipSectionLabels.tax} amount={formatRupiah(0 - pph21)} />
-    </Card>
-  );
-}
-
-function YearToDate({ yearToDate, decemberEstimate: estimate }: Payslip) {
-  return (
-    <Card title={payslipLabels.yearToDate} gap={2}>
-      <AmountRow label={totalLabels.taxableGross} amount={formatRupiah(yearToDate.taxableGross)} />
-      <AmountRow label={payslipLabels.oldAgeContributions} amount={formatRupiah(yearToDate.oldAgeContributions)} />
-      <AmountRow label={totalLabels.pph21} amount={formatRupiah(yearToDate.pph21)} />
+    <Card title={payslipLabels.yearToDate} subtitle={hasSeverance ? text.withoutSeverance : undefined} gap={1}>
+      <FigureTable
+        rows={[
+          { cells: [totalLabels.taxableGross, formatRupiah(yearToDate.taxableGross)] },
+          { cells: [payslipLabels.oldAgeContributions, formatRupiah(yearToDate.oldAgeContributions)] },
+          { cells: [totalLabels.pph21, formatRupiah(yearToDate.pph21)] },
+          estimate !== null && {
+            cells: [
+              estimate.pph21 < 0 ? text.decemberRefund : text.decemberTax,
+              formatRupiah(Math.abs(estimate.pph21)),
+            ],
+            strong: true,
+          },
+        ]}
+      />
       {estimate && (
-        <>
-          <Divider />
-          <AmountRow
-            strong
-            label={estimate.pph21 < 0 ? text.decemberRefund : text.decemberTax}
-            amount={formatRupiah(Math.abs(estimate.pph21))}
-          />
-          <Text variant="small" color="muted">
-            {text.decemberHint(formatRupiah(estimate.yearTax))}
-          </Text>
-        </>
+        <Text variant="small" color="muted">
+          {text.decemberHint(formatRupiah(estimate.yearTax))}
+        </Text>
       )}
     </Card>
   );
@@ -58,8 +46,8 @@ export function PayslipBody({ slip, actionFor }: { slip: Payslip; actionFor?: Li
   return (
     <Columns minWidth={380}>
       <Stack>
-        <NetPay {...slip} />
-        <PayslipLines {...part('earning')} subtitle={text.tapHint} />
+        <NetPayCard {...slip} />
+        <PayslipLines {...part('earning')} subtitle={text.openHint} />
         <PayslipLines {...part('deduction')} />
         <PayslipLines {...part('tax')} />
       </Stack>
@@ -70,7 +58,7 @@ export function PayslipBody({ slip, actionFor }: { slip: Payslip; actionFor?: Li
           <Facts
             facts={[
               [peopleText.number, employee.number],
-              [peopleText.position, `${employee.positionTitle} · ${employee.orgUnitName}`],
+              [peopleText.position, joinWordings([employee.positionTitle, employee.orgUnitName])],
               [runLabels.payDate, formatDate(slip.payDate)],
               ...particulars.map(({ label, value }): Fact => [label, value]),
             ]}

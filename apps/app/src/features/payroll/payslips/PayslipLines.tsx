@@ -1,6 +1,6 @@
 import type { PayslipLine } from '@cloud-hr/contract/payroll';
 import { sumBy } from '@cloud-hr/rules/lists';
-import { formatRupiah } from '@cloud-hr/rules/money';
+import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import type { Wording } from '@cloud-hr/rules/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -21,10 +21,22 @@ import {
   useColors,
   type Action,
 } from '#ui';
-import { AmountRow } from './AmountRow';
 import { text } from './text';
 
 export type LineAction = (line: PayslipLine) => Action | false;
+
+function AmountRow({ label, amount, strong }: { label: Wording; amount: Rupiah; strong?: boolean }) {
+  return (
+    <Row gap={4} align="flex-start">
+      <Stack grow>
+        <Text strong={strong}>{label}</Text>
+      </Stack>
+      <Stack>
+        <Text strong={strong}>{formatRupiah(amount)}</Text>
+      </Stack>
+    </Row>
+  );
+}
 
 function Line({ line, action }: { line: PayslipLine; action?: Action | false }) {
   const [isOpen, setOpen] = useState(false);
@@ -38,7 +50,7 @@ function Line({ line, action }: { line: PayslipLine; action?: Action | false }) 
       >
         <Row style={{ minHeight: TOUCH_SIZE, paddingVertical: space(1) }}>
           <Stack grow>
-            <AmountRow label={line.name} amount={formatRupiah(line.amount)} />
+            <AmountRow label={line.name} amount={line.amount} />
           </Stack>
           <Icon icon={isOpen ? ChevronUp : ChevronDown} size={space(4)} />
         </Row>
@@ -90,7 +102,7 @@ export function PayslipLines({ lines, actionFor, ...heading }: PayslipLinesProps
         <>
           <Divider />
           <Stack style={{ paddingTop: space(2), paddingRight: space(6) }}>
-            <AmountRow strong label={commonText.total} amount={formatRupiah(sumBy(lines, ({ amount }) => amount))} />
+            <AmountRow strong label={commonText.total} amount={sumBy(lines, ({ amount }) => amount)} />
           </Stack>
         </>
       )}

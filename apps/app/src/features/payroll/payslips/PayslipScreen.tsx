@@ -1,106 +1,60 @@
-import { nameOfRun, payslipLabels, type Payslip, type PayslipLine, type SlipProblem } from '@cloud-hr/contract/payroll';
+import { nameOfRun, payslipLabels, type Payslip } from '@cloud-hr/contract/payroll';
+import { joinWordings } from '@cloud-hr/rules/text';
 import { useLocalSearchParams } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
-import { api, useAction, useDownload, usePrint, useRead } from '#data';
-import { type Action, Chip, Loaded, Notice, Screen, usePreferences } from '#ui';
-import { AmountDialog } from './AmountDialog';
-import { ChoicesDialog } from './ChoicesDialog';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import User from 'lucide-react-native/icons/user';
+import { api, useCompany, useRead } from '#data';
+import { Loaded, Notice, Row, Screen, useIsWide } from '#ui';
 import { PayslipBody } from './PayslipBody';
+import { PayslipStepper } from './PayslipStepper';
+import { SlipProblems } from './SlipProblems';
 import { text } from './text';
+import { usePdfActions } from './usePdfActions';
+import { useSlipEditing } from './useSlipEditing';
 
-function usePdfActions(id: string): { download: Action; print: Action | false } {
-  const { language } = usePreferences();
-  const download = useDownload(api.payroll.downloadPayslip);
-  const printAction = usePrint(api.payroll.downloadPayslip);
+/** In a run one payslip differs from the next by its person, and elsewhere by its month. */
+function headingOf(slip: Payslip | undefined, isInRun: boolean) {
+  if (!slip) return { title: payslipLabels.payslip };
+  const [person, run] = [slip.employee.fullName, nameOfRun(slip)];
   return {
-    download: {
-      label: text.downloadPdf,
-      icon: Download,
-      busy: download.busy,
-      onPress: () => download.run({ id, language }),
-    },
-    print: printAction({ id, language }),
+    title: isInRun ? person : run,
+    subtitle: joinWordings([isInRun ? run : person, slip.preview && text.preview]),
   };
 }
 
-function Problem({ code, severity, message, link, slip }: SlipProblem & { slip: Payslip }) {
-  const { run, busy } = useAction(api.payroll.setInputs);
-  const { runId: id, employeeId, lines, net } = slip;
-  const amount = (lines.find(({ componentId }) => componentId === 'shortfall')?.amount ?? 0) - net;
-  const collect = () => run({ id, inputs: [{ employeeId, componentId: 'shortfall', amount }] });
-  const fix = !link.endsWith(slip.id) && { label: text.fix, href: link };
-  return (
-    <Notice
-      tone={severity === 'error' ? 'danger' : 'warning'}
-      action={code === 'negativeNet' ? { label: text.collect, busy, onPress: collect } : fix}
-    >
-      {message}
-    </Notice>
-  );
-}
-
-function Preview({ slip }: { slip: Payslip }) {
-  const { id, runId, employeeId, preview } = slip;
-  const [dialog, setDialog] = useState<'choices' | { line?: PayslipLine }>();
-  const columns = useRead(api.payroll.listInputColumns, { id: runId }).data ?? [];
-  const recalculation = useAction(api.payroll.calculate, { done: text.recalculated });
-  const { download } = usePdfActions(id);
-  const close = () => setDialog(undefined);
-  const actionFor = (line: PayslipLine) =>
-    line.corrects.length === 0 &&
-    columns.some((column) => column.id === line.componentId) && {
-      label: text.changeAmount,
-      icon: Pencil,
-      onPress: () => setDialog({ line }),
-    };
-
-  return (
-    <Screen
-      back={`/payroll/${runId}`}
-      title={slip.employee.fullName}
-      subtitle={nameOfRun(slip)}
-      aside={<Chip tone="info" label={text.preview} />}
-      action={{ label: text.enterAmount, icon: Plus, onPress: () => setDialog({}) }}
-      more={[
-        { label: text.recalculate, icon: RefreshCw, onPress: () => recalculation.run({ id: runId, employeeId }) },
-        Boolean(preview?.offered.length) && {
-          label: text.choices,
-          icon: SlidersHorizontal,
-          onPress: () => setDialog('choices'),
-        },
-        download,
-      ]}
-    >
-      {preview?.problems.map((problem, n) => (
-        <Problem key={n} {...problem} slip={slip} />
-      ))}
-      <PayslipBody slip={slip} actionFor={actionFor} />
-      {dialog === 'choices' && <ChoicesDialog slip={slip} onClose={close} />}
-      {typeof dialog === 'object' && <AmountDialog slip={slip} line={dialog.line} columns={columns} onClose={close} />}
-    </Screen>
-  );
-}
+const linksFor = ({ employeeId }: Payslip) => [
+  { label: text.openProfile, icon: User, href: `/employees/${employeeId}?tab=pay` },
+  { label: text.otherPayslips, icon: ReceiptText, href: `/payslips?employeeId=${employeeId}` },
+];
 
 export function PayslipScreen() {
   const { payslipId, id: runId } = useLocalSearchParams<{ payslipId: string; id?: string }>();
+  const [isWide, { employeeId: reader }] = [useIsWide(), useCompany()];
   const query = useRead(api.payroll.getPayslip, { id: payslipId });
-  const { download, print } = usePdfActions(payslipId);
   const slip = query.data;
-  if (slip?.preview) return <Preview slip={slip} />;
+  const { download, print } = usePdfActions()(payslipId);
+  const editing = useSlipEditing(slip);
+  const stepper = runId !== undefined && <PayslipStepper runId={runId} payslipId={payslipId} />;
+  const isLastPay = slip?.preview?.offered.includes('companyUangPisah');
+
   return (
     <Screen
+      {...headingOf(slip, runId !== undefined)}
       back={runId ? `/payroll/${runId}` : '/payslips'}
-      title={slip ? nameOfRun(slip) : payslipLabels.payslip}
-      subtitle={slip?.employee.fullName}
-      action={slip !== undefined && download}
-      more={[slip && print]}
+      aside={isWide && stepper}
+      action={editing?.enter ?? (slip && download)}
+      more={[
+        ...(editing ? [editing.recalculate, editing.choose, download] : [slip && print]),
+        ...(slip && slip.employeeId !== reader ? linksFor(slip) : []),
+      ]}
     >
-      <Loaded query={query}>{(loaded) => <PayslipBody slip={loaded} />}</Loaded>
+      {slip && <SlipProblems slip={slip} />}
+      {isLastPay && <Notice action={editing?.choose}>{text.lastPay}</Notice>}
+      <Loaded query={query}>
+        {(loaded) => <PayslipBody key={loaded.id} slip={loaded} actionFor={editing?.change} />}
+      </Loaded>
+      {!isWide && stepper && <Row justify="center">{stepper}</Row>}
+      {editing?.dialog}
     </Screen>
   );
 }

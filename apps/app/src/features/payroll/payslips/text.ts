@@ -1,8 +1,9 @@
+import { groupDigits } from '@cloud-hr/rules/money';
 import type { Texts } from '@cloud-hr/rules/text';
 
 export const text = {
-  payslips: { id: 'Slip gaji', en: 'Payslips' },
   taxSlips: { id: 'Bukti potong pajak', en: 'Tax slips' },
+  loans: { id: 'Pinjaman', en: 'Loans' },
   noPayslips: { id: 'Belum ada slip gaji', en: 'No payslips yet' },
   noPayslipsHint: {
     id: 'Slip gaji muncul di sini begitu penggajiannya dikunci.',
@@ -10,9 +11,25 @@ export const text = {
   },
   downloadPdf: { id: 'Unduh PDF', en: 'Download PDF' },
   preview: { id: 'Pratinjau', en: 'Preview' },
-  tapHint: {
-    id: 'Ketuk sebuah baris untuk melihat cara menghitungnya.',
-    en: 'Tap a line to see how it was worked out.',
+  previous: { id: 'Slip sebelumnya', en: 'Previous payslip' },
+  next: { id: 'Slip berikutnya', en: 'Next payslip' },
+  placeOf: (place: number, total: number) => ({
+    id: `${groupDigits(place)} dari ${groupDigits(total)}`,
+    en: `${groupDigits(place)} of ${groupDigits(total)}`,
+  }),
+  openProfile: { id: 'Buka data karyawan', en: "Open the employee's record" },
+  otherPayslips: { id: 'Slip gajinya yang lain', en: 'Their other payslips' },
+  lastPay: {
+    id: 'Ini gaji terakhirnya, termasuk haknya saat keluar.',
+    en: 'This is their last pay, with what they are owed on leaving.',
+  },
+  withoutSeverance: {
+    id: 'Tanpa pesangon, yang pajaknya dihitung terpisah.',
+    en: 'Without severance, which is taxed separately.',
+  },
+  openHint: {
+    id: 'Buka sebuah baris untuk melihat cara menghitungnya.',
+    en: 'Open a line to see how it was worked out.',
   },
   source: (article: string) => ({ id: `Dasar hukum: ${article}`, en: `Legal basis: ${article}` }),
   details: { id: 'Keterangan', en: 'Details' },
@@ -23,13 +40,24 @@ export const text = {
     id: `Pada Desember, pajak setahun (kira-kira ${yearTax}) dihitung ulang lalu dikurangi yang sudah dipotong. Perkiraan ini menganggap gaji dan tunjangan tetap sama, tanpa lembur atau bonus lagi.`,
     en: `In December the year's tax (about ${yearTax}) is worked out in full, less what was withheld. This assumes the same salary and allowances, and no further overtime or bonus.`,
   }),
-  fix: { id: 'Perbaiki', en: 'Fix' },
   collect: { id: 'Tagih terpisah', en: 'Collect separately' },
+  collectQuestion: (amount: string) => ({
+    id: `Tagih ${amount} secara terpisah?`,
+    en: `Collect ${amount} separately?`,
+  }),
+  collectEffect: {
+    id: 'Gaji bersih menjadi nol dan kekurangannya dicatat sebagai piutang. Penggajian berikutnya tidak memotongnya secara otomatis.',
+    en: 'Net pay becomes zero, and the shortfall is booked as a receivable. No later run deducts it by itself.',
+  },
   enterAmount: { id: 'Isi jumlah', en: 'Enter an amount' },
   changeAmount: { id: 'Ubah jumlah', en: 'Change the amount' },
   amountHint: {
     id: 'Menggantikan hasil hitungan pada penggajian ini saja. Kosongkan untuk mengembalikannya.',
     en: 'Replaces the calculated amount in this run only. Leave it empty to get that back.',
+  },
+  correctionHint: {
+    id: 'Ditambahkan di atas rapel yang sudah dihitung. Pakai tanda minus untuk menarik kembali.',
+    en: 'Comes on top of the back pay already calculated. A minus sign takes pay back.',
   },
   note: { id: 'Catatan pada slip', en: 'Note on the payslip' },
   choices: { id: 'Pilihan perhitungan', en: 'Calculation choices' },
@@ -56,6 +84,4 @@ export const text = {
     id: 'Final jika keluar, bersama gaji jika diperpanjang',
     en: 'Final on leaving, with salary on renewal',
   },
-  recalculate: { id: 'Hitung ulang', en: 'Recalculate' },
-  recalculated: { id: 'Sudah dihitung ulang', en: 'Recalculated' },
 } satisfies Texts;

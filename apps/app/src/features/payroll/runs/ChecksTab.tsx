@@ -7,6 +7,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { api, usePagedList } from '#data';
 import { personColumns } from '#features/people';
 import { commonText, DataList, Notice, Row, Select, Stack, Text, useIsWide, useUrlParam, type Column } from '#ui';
+import { payrollText } from '../text';
 import { emptyRun } from './emptyRun';
 import { text } from './text';
 
@@ -19,7 +20,7 @@ function Finding({ message }: RunProblem) {
         <Text>{message}</Text>
       </Stack>
       <Text strong color="accent">
-        {text.fix}
+        {payrollText.fix}
       </Text>
     </Row>
   );
@@ -59,7 +60,11 @@ export function ChecksTab({ run, notices }: { run: PayrollRun; notices: RunNotic
       {notices.length > 0 && (
         <Stack gap={2}>
           {notices.map(({ severity, message, link, ...notice }) => (
-            <Notice key={notice.code} tone={tones[severity]} action={link !== null && { label: text.open, href: link }}>
+            <Notice
+              key={notice.code}
+              tone={tones[severity]}
+              action={link !== null && { label: severity === 'info' ? text.open : payrollText.fix, href: link }}
+            >
               {message}
             </Notice>
           ))}
@@ -78,7 +83,7 @@ export function ChecksTab({ run, notices }: { run: PayrollRun; notices: RunNotic
         }
         onOpen={({ link }) => router.push(link)}
         actions={({ link, payslipId }) => [
-          { label: text.fix, icon: Wrench, href: link },
+          { label: payrollText.fix, icon: Wrench, href: link },
           { label: text.openPayslip, icon: ReceiptText, href: `/payroll/${run.id}/${payslipId}` },
         ]}
         empty={run.totals?.people ? { icon: CircleCheck, tone: 'success', title: text.allClear } : emptyRun(run)}

@@ -1,5 +1,5 @@
 import { asPeriod } from '@cloud-hr/contract/core';
-import { runLabels, runModeLabels, type PayrollRun } from '@cloud-hr/contract/payroll';
+import { runLabels, runModeLabels, type RunMode } from '@cloud-hr/contract/payroll';
 import { runKindLabels, type RunKind } from '@cloud-hr/rules/payslip';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { addPeriods, formatDate, periodOf, type LocalDate, type Period } from '@cloud-hr/rules/time';
@@ -20,12 +20,15 @@ import {
 } from '#ui';
 import { PayeeField } from './PayeeField';
 import { text } from './text';
+import type { MonthlyRuns } from './useMonthlyRuns';
 
-function likelyPeriod(kind: unknown, runs: readonly PayrollRun[], today: LocalDate): Period {
-  const monthly = runs.filter((run) => run.kind === 'regular' && run.scope === 'all');
-  if (kind === 'regular' && monthly[0]) return addPeriods(monthly[0].period, 1);
-  return (kind === 'correction' && monthly.find(({ status }) => status === 'locked')?.period) || periodOf(today);
+function likelyPeriod(kind: unknown, { latest, latestLocked }: MonthlyRuns, today: LocalDate): Period {
+  if (kind === 'regular' && latest) return addPeriods(latest, 1);
+  return (kind === 'correction' && latestLocked) || periodOf(today);
 }
+
+const isEnteredByHand = ({ kind, mode }: { kind?: RunKind; mode?: RunMode }) =>
+  kind === 'bonus' || (kind === 'regular' && mode === 'manual');
 
 function useHolidayOptions(period: Period | null) {
   const input = period && { from: `${addPeriods(period, -1)}-01` };
@@ -38,15 +41,13 @@ function useHolidayOptions(period: Period | null) {
     }));
 }
 
-export function NewRunDialog({
-  runs,
-  onClose,
-  ...start
-}: {
+interface NewRunDialogProps {
   kind: RunKind;
-  runs: readonly PayrollRun[];
+  monthly: MonthlyRuns;
   onClose(): void;
-}) {
+}
+
+export function NewRunDialog({ monthly, onClose, ...start }: NewRunDialogProps) {
   const { today } = useCompany();
   const [[holiday], [month], [employeeId]] = [useUrlParam('holiday'), useUrlParam('period'), useUrlParam('employeeId')];
   const calculate = useAction(api.payroll.calculate);
@@ -54,15 +55,14 @@ export function NewRunDialog({
     values: {
       kind: start.kind,
       mode: 'auto',
-      period: asPeriod(month) ?? likelyPeriod(start.kind, runs, today),
+      period: asPeriod(month) ?? likelyPeriod(start.kind, monthly, today),
       thrHoliday: holiday,
       employeeId,
     },
     async onDone({ id }, run) {
       await calculate.run({ id });
       onClose();
-      const isEnteredByHand = run.kind === 'bonus' || (run.kind === 'regular' && run.mode === 'manual');
-      router.push(`/payroll/${id}${isEnteredByHand ? '?tab=inputs' : ''}`);
+      router.push(`/payroll/${id}${isEnteredByHand(run) ? '?tab=inputs' : ''}`);
     },
   });
   const [kind = start.kind, mode = 'auto', period, thrHoliday] = useWatch({
@@ -72,14 +72,19 @@ export function NewRunDialog({
   const holidays = useHolidayOptions(kind === 'thr' ? period : null);
 
   return (
-    <FormDialog form={form} title={text.newRun} submitLabel={text.start} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={text.newRun}
+      submitLabel={isEnteredByHand({ kind, mode }) ? text.startEntering : text.start}
+      onClose={onClose}
+    >
       <ChoiceField
         form={form}
         name="kind"
         label={runLabels.kind}
         hint={text.kindHints[kind]}
         options={optionsFrom(runKindLabels)}
-        onChanged={(chosen) => form.setValue('period', likelyPeriod(chosen, runs, today))}
+        onChanged={(chosen) => form.setValue('period', likelyPeriod(chosen, monthly, today))}
       />
       <MonthField form={form} name="period" label={runLabels.period} />
       <PayeeField form={form} name="employeeId" label={text.who} />
@@ -105,7 +110,7 @@ export function NewRunDialog({
       {kind === 'thr' && thrHoliday ? (
         <CheckboxField form={form} name="thrForEveryone" label={text.thrForEveryone} hint={text.thrForEveryoneHint} />
       ) : null}
-      <DateField form={form} name="payDate" label={runLabels.payDate} hint={text.payDateHint} optional />
+      <DateField form={form} name="payDate" label={runLabels.payDate} hint={text.payDateHints[kind]} optional />
       {kind !== 'regular' && <TextField form={form} name="note" label={runLabels.note} optional />}
     </FormDialog>
   );

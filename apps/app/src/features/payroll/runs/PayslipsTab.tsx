@@ -1,123 +1,87 @@
-import { nameOfRun, totalLabels, type PayrollRun, type PreviewRow } from '@cloud-hr/contract/payroll';
-import { formatRupiah } from '@cloud-hr/rules/money';
-import { joinWordings } from '@cloud-hr/rules/text';
+import { nameOfRun, type PayrollRun, type PreviewRow } from '@cloud-hr/contract/payroll';
+import { monthOf, yearOf } from '@cloud-hr/rules/time';
 import { router } from 'expo-router';
 import Diff from 'lucide-react-native/icons/diff';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { api, useAction, usePagedList } from '#data';
-import { personColumns } from '#features/people';
-import { Chip, type Column, Columns, commonText, DataList, Dialog, Divider, Stack, Stat, Text, useEditor } from '#ui';
-import { AmountRow } from '../payslips/AmountRow';
+import { ConfirmYearNotice } from '#features/law';
+import { DataList, Dialog, FigureTable, Notice, useEditor, useUrlListView } from '#ui';
+import { usePdfActions } from '../payslips/usePdfActions';
+import { payrollText } from '../text';
 import { emptyRun } from './emptyRun';
 import { formatChange } from './formatChange';
+import { RunTotals } from './RunTotals';
+import { showTab } from './showTab';
 import { text } from './text';
+import { usePayslipColumns } from './usePayslipColumns';
 
-type Totals = NonNullable<PayrollRun['totals']>;
-
-function RunTotals({ net, people, pph21, taxableGross, bpjsEmployee, bpjsEmployer, employerCost, gross }: Totals) {
+/** What must not wait until someone opens Checks. */
+function Advice({ run: { kind, scope, period, status, totals }, isOpen }: { run: PayrollRun; isOpen: boolean }) {
+  if (totals?.peopleWithErrors) {
+    return (
+      <Notice tone="danger" action={{ label: text.seeErrors, onPress: () => showTab('checks') }}>
+        {text.blocked(totals.peopleWithErrors)}
+      </Notice>
+    );
+  }
+  const year = yearOf(period);
+  const settlesYear = kind === 'regular' && scope === 'all' && monthOf(period) === 12;
+  const taxSlips = { label: text.taxSlips, href: `/tax-slips?year=${year}` };
   return (
-    <Columns minWidth={160} gap={3}>
-      <Stat label={totalLabels.net} value={formatRupiah(net)} detail={commonText.people(people)} color="accent" />
-      <Stat label={totalLabels.pph21} value={formatRupiah(pph21)} detail={text.taxedOn(formatRupiah(taxableGross))} />
-      <Stat
-        label={text.bpjs}
-        value={formatRupiah(bpjsEmployee + bpjsEmployer)}
-        detail={text.bpjsShare(formatRupiah(bpjsEmployer))}
-      />
-      <Stat
-        label={totalLabels.employerCost}
-        value={formatRupiah(employerCost)}
-        detail={text.grossOf(formatRupiah(gross))}
-      />
-    </Columns>
-  );
-}
-
-function Change({ change, causes: [main, ...others], errors }: PreviewRow) {
-  if (errors > 0) return <Chip tone="danger" label={text.errors(errors)} />;
-  return (
-    <Stack gap={0} align="flex-end" style={{ flexShrink: 1, maxWidth: '100%' }}>
-      <Text color={change ? 'ink' : 'muted'}>{formatChange(change)}</Text>
-      {main && (
-        <Text variant="small" color="muted" align="right" lines={2}>
-          {joinWordings([main.name, others.length > 0 && text.moreCauses(others.length)], ' ')}
-        </Text>
+    <>
+      {isOpen && <ConfirmYearNotice year={year} />}
+      {settlesYear && (
+        <Notice action={status === 'locked' && taxSlips}>
+          {status === 'locked' ? text.yearSettled : text.december}
+        </Notice>
       )}
-    </Stack>
+    </>
   );
 }
 
-function columnsFor(totals: Totals | null): Column<PreviewRow>[] {
-  const figure = (key: keyof PreviewRow & keyof Totals): Column<PreviewRow> => ({
-    title: totalLabels[key],
-    value: (row) => row[key],
-    kind: 'money',
-    sort: key,
-    total: totals?.[key],
-  });
-  return [
-    ...personColumns<PreviewRow>(({ employee }) => employee, 'fullName'),
-    { ...figure('gross'), onPhone: 'hidden' },
-    { ...figure('deductions'), onPhone: 'hidden' },
-    { ...figure('bpjsEmployee'), hidden: true },
-    { ...figure('bpjsEmployer'), hidden: true },
-    { ...figure('taxableGross'), hidden: true },
-    { ...figure('pph21'), onPhone: 'hidden' },
-    { ...figure('net'), onPhone: 'aside' },
-    {
-      title: text.changeOnLastMonth,
-      value: ({ change, errors }) => (errors > 0 ? text.errors(errors) : change),
-      kind: 'money',
-      sort: 'change',
-      render: Change,
-      width: 1.7,
-    },
-    {
-      title: text.causes,
-      value: ({ causes }) =>
-        joinWordings(
-          causes.map(({ name, amount }) => joinWordings([name, formatChange(amount)], ' ')),
-          '; ',
-        ),
-      hidden: true,
-    },
-  ];
+function CausesDialog({ slip: { employee, causes, change }, onClose }: { slip: PreviewRow; onClose(): void }) {
+  return (
+    <Dialog title={employee.fullName} onClose={onClose}>
+      <FigureTable
+        headings={[text.causes, text.effectOnNet]}
+        rows={[
+          ...causes.map(({ name, amount }) => ({ cells: [name, formatChange(amount)] })),
+          { cells: [text.changeOnLastMonth, formatChange(change)], strong: true },
+        ]}
+      />
+    </Dialog>
+  );
 }
 
 export function PayslipsTab({ run, isOpen }: { run: PayrollRun; isOpen: boolean }) {
+  const [view] = useUrlListView();
   const slips = usePagedList(api.payroll.listRunPayslips, { id: run.id });
-  const recalculation = useAction(api.payroll.calculate, { done: text.recalculated });
+  const recalculation = useAction(api.payroll.calculate, { done: payrollText.recalculated });
+  const pdfOf = usePdfActions();
   const explained = useEditor(slips.data);
+  const isCompared = slips.data?.some(({ change }) => change !== null) ?? false;
   return (
     <>
-      {run.totals && run.totals.people > 0 && <RunTotals {...run.totals} />}
+      <Advice run={run} isOpen={isOpen} />
+      <RunTotals totals={run.totals} />
       <DataList
-        searchable
+        searchable={Boolean(run.totals?.people)}
         title={nameOfRun(run)}
         source={slips}
-        columns={columnsFor(slips.paged?.view[0].search ? null : run.totals)}
-        onOpen={({ id }) => router.push(`/payroll/${run.id}/${id}`)}
+        columns={usePayslipColumns(view.search ? null : run.totals, isCompared)}
+        onOpen={({ id }) => router.push({ pathname: `/payroll/${run.id}/${id}`, params: { ...view } })}
         actions={(slip) => [
           slip.causes.length > 0 && { label: text.causes, icon: Diff, onPress: () => explained.edit(slip) },
           isOpen && {
-            label: text.recalculate,
+            label: payrollText.recalculate,
             icon: RefreshCw,
             onPress: () => recalculation.run({ id: run.id, employeeId: slip.employee.id }),
           },
+          pdfOf(slip.id).download,
         ]}
         empty={emptyRun(run)}
       />
-      {explained.item && (
-        <Dialog title={explained.item.employee.fullName} onClose={explained.close}>
-          <Stack gap={2}>
-            {explained.item.causes.map(({ name, amount }, n) => (
-              <AmountRow key={n} label={name} amount={formatChange(amount)} />
-            ))}
-            <Divider />
-            <AmountRow strong label={text.changeOnLastMonth} amount={formatChange(explained.item.change)} />
-          </Stack>
-        </Dialog>
-      )}
+      {explained.item && <CausesDialog slip={explained.item} onClose={explained.close} />}
     </>
   );
 }

@@ -1,30 +1,31 @@
-import { nameOfRun, runModeLabels, type PayrollRun, type RunNotice } from '@cloud-hr/contract/payroll';
+import { nameOfRun, type PayrollRun, type RunNotice } from '@cloud-hr/contract/payroll';
 import { runKindLabels } from '@cloud-hr/rules/payslip';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { formatDate, formatInstant, formatPeriod, yearOf, type TimeZone } from '@cloud-hr/rules/time';
+import { formatInstant, formatPeriod, type TimeZone } from '@cloud-hr/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
 import { api, useCompany, useRead } from '#data';
-import { ConfirmYearNotice } from '#features/law';
 import { Button, Card, Chip, Loaded, Notice, ProgressBar, Screen, Tabs, Text, useIsWide, useTabs } from '#ui';
 import { InputsTab } from '../inputs/InputsTab';
 import { useInputEdits } from '../inputs/useInputEdits';
+import { LockDialog } from '../locking/LockDialog';
+import { payrollText } from '../text';
 import { ChecksTab } from './ChecksTab';
 import { ComponentsTab } from './ComponentsTab';
 import { EditRunDialog } from './EditRunDialog';
 import { PayslipsTab } from './PayslipsTab';
+import { reachOf } from './reachOf';
+import { showTab } from './showTab';
 import { statusOf } from './statusOf';
 import { text } from './text';
 import { useRunActions } from './useRunActions';
 
 function describeRun(run: PayrollRun, zone: TimeZone) {
   return joinWordings([
-    run.note,
-    run.employeeName ?? text.everyone,
-    run.kind === 'regular' && runModeLabels[run.mode],
-    text.payOn(formatDate(run.payDate)),
+    reachOf(run),
+    text.payOn(run.payDate),
     run.status === 'calculated' && run.calculatedAt && text.calculatedAt(formatInstant(run.calculatedAt, zone)),
     run.lockedAt && run.lockedBy && text.lockedBy(run.lockedBy, formatInstant(run.lockedAt, zone)),
   ]);
@@ -40,21 +41,25 @@ function Progress({ done, total, stalled }: NonNullable<PayrollRun['progress']>)
 }
 
 function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
-  const { id, totals, progress, notices } = run;
+  const { id, progress, notices } = run;
   const [isWide, { timeZone }] = [useIsWide(), useCompany()];
   const [isEditing, setEditing] = useState(false);
+  // The lock names the revision whose figures were confirmed, whatever has been read since.
+  const [toLock, setToLock] = useState<typeof run>();
   const edits = useInputEdits(id);
-  const { primary, calculate, remove, refusal } = useRunActions(run, edits.unsaved.size === 0);
+  const { primary, calculate, lock, remove, refusal } = useRunActions(run, {
+    isSettled: edits.unsaved.size === 0,
+    askToLock: () => setToLock(run),
+  });
   const findings = notices.length + (useRead(api.payroll.listProblems, { id, limit: 1 }).data?.total ?? 0);
   const tabs = useTabs({
-    payslips: text.payslips,
+    payslips: payrollText.payslips,
     checks: joinWordings([text.checks, findings > 0 && `(${findings})`], ' '),
     inputs: text.inputs,
     components: text.components,
   });
   const isOpen = run.status !== 'locked' && !run.requestId;
   const canRecalculate = isOpen && primary !== calculate;
-  const blocked = totals?.peopleWithErrors ?? 0;
 
   return (
     <Screen
@@ -77,32 +82,27 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
         isOpen && remove,
       ]}
     >
+      {progress && <Progress {...progress} />}
+      {run.requestId && <Notice tone="warning">{text.awaitingApprovalHint}</Notice>}
+      {isOpen && refusal && <Notice tone="danger">{refusal}</Notice>}
+      <Tabs {...tabs} />
       {!isWide && tabs.current === 'payslips' && (
         <Text variant="small" color="muted">
           {describeRun(run, timeZone)}
         </Text>
       )}
-      {progress && <Progress {...progress} />}
-      {run.requestId && <Notice tone="warning">{text.awaitingApprovalHint}</Notice>}
-      {isOpen && refusal && (
-        <Notice tone="danger" action={refusal.isOutdated && calculate}>
-          {refusal.message}
-        </Notice>
-      )}
-      <Tabs {...tabs} />
-      {isOpen && tabs.current === 'payslips' && <ConfirmYearNotice year={yearOf(run.period)} />}
-      {blocked > 0 && tabs.current === 'payslips' && (
-        <Notice
-          tone="danger"
-          action={{ label: text.seeChecks, onPress: () => router.setParams({ tab: 'checks', search: undefined }) }}
-        >
-          {text.blocked(blocked)}
-        </Notice>
-      )}
       {tabs.current === 'payslips' && <PayslipsTab run={run} isOpen={isOpen} />}
       {tabs.current === 'checks' && <ChecksTab run={run} notices={notices} />}
       {tabs.current === 'inputs' && <InputsTab run={run} edits={edits} />}
       {tabs.current === 'components' && <ComponentsTab run={run} />}
+      {toLock && (
+        <LockDialog
+          run={toLock}
+          onLock={() => lock(toLock.revision)}
+          onSeeChecks={() => showTab('checks')}
+          onClose={() => setToLock(undefined)}
+        />
+      )}
       {isEditing && <EditRunDialog run={run} onClose={() => setEditing(false)} />}
     </Screen>
   );
@@ -120,7 +120,7 @@ export function RunScreen() {
   useRefreshAfter(Boolean(run.data?.progress));
   if (run.data) return <Run key={id} run={run.data} />;
   return (
-    <Screen back="/payroll" title={text.payroll}>
+    <Screen back="/payroll" title={payrollText.payroll}>
       <Loaded query={run}>{() => null}</Loaded>
     </Screen>
   );

@@ -1,21 +1,29 @@
-import { nameOfRun, runLabels, runModeLabels, totalLabels, type PayrollRun } from '@cloud-hr/contract/payroll';
-import { runKinds } from '@cloud-hr/rules/payslip';
-import { joinWordings } from '@cloud-hr/rules/text';
+import {
+  nameOfRun,
+  runLabels,
+  runStatuses,
+  runStatusLabels,
+  totalLabels,
+  type PayrollRun,
+} from '@cloud-hr/contract/payroll';
+import { runKindLabels, runKinds } from '@cloud-hr/rules/payslip';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
 import { api, usePagedList } from '#data';
-import { commonText, DataList, Screen, useUrlParam, type Column } from '#ui';
+import { commonText, DataList, optionsFrom, Screen, Select, useUrlParam, type Column } from '#ui';
+import { payrollText } from '../text';
 import { NewRunDialog } from './NewRunDialog';
+import { reachOf } from './reachOf';
 import { statusOf } from './statusOf';
 import { text } from './text';
+import { useMonthlyRuns } from './useMonthlyRuns';
 
 const columns: Column<PayrollRun>[] = [
   {
     title: text.run,
     value: nameOfRun,
-    detail: (run) =>
-      joinWordings([run.employeeName ?? text.everyone, run.mode === 'manual' && runModeLabels.manual, run.note]),
+    detail: reachOf,
     width: 2.6,
   },
   {
@@ -25,25 +33,54 @@ const columns: Column<PayrollRun>[] = [
     onPhone: 'aside',
     width: 1.4,
   },
-  { title: runLabels.payDate, value: ({ payDate }) => payDate, kind: 'date', width: 1.1 },
+  { title: runLabels.payDate, value: ({ payDate }) => payDate, kind: 'date', onPhone: 'hidden' },
   { title: totalLabels.people, value: ({ totals }) => totals?.people, kind: 'number', onPhone: 'hidden' },
   { title: totalLabels.net, value: ({ totals }) => totals?.net, kind: 'money' },
   { title: totalLabels.employerCost, value: ({ totals }) => totals?.employerCost, kind: 'money', onPhone: 'hidden' },
 ];
 
+const asKind = (given?: string) => runKinds.find((kind) => kind === given);
+
 export function RunsScreen() {
-  const runs = usePagedList(api.payroll.listRuns, {});
-  const [asked, ask] = useUrlParam('new');
-  const kind = runKinds.find((known) => known === asked);
+  const [[asked, ask], [kind, setKind], [status, setStatus]] = [
+    useUrlParam('new'),
+    useUrlParam('kind'),
+    useUrlParam('status'),
+  ];
+  const filters = { kind: asKind(kind), status: runStatuses.find((known) => known === status) };
+  const isFiltered = Object.values(filters).some(Boolean);
+  const runs = usePagedList(api.payroll.listRuns, filters);
+  const [newKind, monthly] = [asKind(asked), useMonthlyRuns()];
   const start = () => ask('regular');
   const close = () =>
     router.setParams({ new: undefined, holiday: undefined, period: undefined, employeeId: undefined });
   return (
-    <Screen fill title={text.payroll} action={{ label: text.newRun, icon: Plus, onPress: start }}>
+    <Screen fill title={payrollText.payroll} action={{ label: text.newRun, icon: Plus, onPress: start }}>
       <DataList
-        title={text.payroll}
+        title={payrollText.payroll}
         source={runs}
         columns={columns}
+        isFiltered={isFiltered}
+        filters={
+          (isFiltered || Boolean(runs.data?.length)) && (
+            <>
+              <Select
+                label={runLabels.kind}
+                blank={text.allKinds}
+                options={optionsFrom(runKindLabels)}
+                value={filters.kind}
+                onChange={setKind}
+              />
+              <Select
+                label={commonText.status}
+                blank={commonText.allStatuses}
+                options={optionsFrom(runStatusLabels)}
+                value={filters.status}
+                onChange={setStatus}
+              />
+            </>
+          )
+        }
         onOpen={({ id }) => router.push(`/payroll/${id}`)}
         empty={{
           icon: Banknote,
@@ -52,7 +89,7 @@ export function RunsScreen() {
           action: { label: text.createFirstRun, onPress: start },
         }}
       />
-      {kind && runs.data && <NewRunDialog kind={kind} runs={runs.data} onClose={close} />}
+      {newKind && monthly && <NewRunDialog kind={newKind} monthly={monthly} onClose={close} />}
     </Screen>
   );
 }

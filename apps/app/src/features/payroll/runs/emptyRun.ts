@@ -1,9 +1,15 @@
 import type { PayrollRun } from '@cloud-hr/contract/payroll';
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { EmptyProps } from '#ui';
+import { showTab } from './showTab';
 import { text } from './text';
 
-export function emptyRun({ totals, progress }: PayrollRun): EmptyProps {
-  if (totals) return { icon: Calculator, title: text.nobody, hint: text.nobodyHint };
-  return { icon: Calculator, title: text.notCalculated, hint: progress ? undefined : text.notCalculatedHint };
+export function emptyRun({ kind, totals, progress }: PayrollRun): EmptyProps {
+  if (!totals)
+    return { icon: Calculator, title: text.notCalculated, hint: progress ? undefined : text.notCalculatedHint };
+  const action =
+    kind === 'bonus' || kind === 'correction'
+      ? { label: text.enterAmounts, onPress: () => showTab('inputs') }
+      : { label: text.openEmployees, href: '/employees' };
+  return { icon: Calculator, title: text.nobody, hint: text.nobodyHints[kind], action };
 }

@@ -1,8 +1,8 @@
 import { groupDigits } from '@cloud-hr/rules/money';
 import { plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
+import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 
 export const text = {
-  payroll: { id: 'Penggajian', en: 'Payroll' },
   run: { id: 'Penggajian', en: 'Run' },
   newRun: { id: 'Penggajian baru', en: 'New run' },
   noRuns: { id: 'Belum ada penggajian', en: 'No payroll runs yet' },
@@ -11,6 +11,7 @@ export const text = {
     en: 'Choose a month, check the calculation, then lock it to publish the payslips.',
   },
   createFirstRun: { id: 'Buat penggajian pertama', en: 'Create first run' },
+  allKinds: { id: 'Semua jenis', en: 'All kinds' },
   everyone: { id: 'Semua karyawan', en: 'All employees' },
   hasLeft: { id: 'Sudah keluar', en: 'Has left' },
   who: { id: 'Untuk', en: 'For' },
@@ -46,7 +47,20 @@ export const text = {
     id: 'Hanya jika disepakati dalam perjanjian kerja atau peraturan perusahaan.',
     en: 'Only where the employment agreement or company rules say so.',
   },
-  payDateHint: { id: 'Kosongkan untuk tanggal yang biasa.', en: 'Leave it empty for the usual day.' },
+  holidayOn: (date: LocalDate) => ({
+    id: `Hari raya ${formatDate(date).id}`,
+    en: `For the holiday of ${formatDate(date).en}`,
+  }),
+  payDateHints: {
+    regular: { id: 'Kosongkan untuk tanggal gajian perusahaan.', en: "Leave it empty for the company's pay day." },
+    thr: { id: 'Kosongkan untuk tenggat THR.', en: "Leave it empty for THR's deadline." },
+    bonus: {
+      id: 'Kosongkan untuk hari ini, atau tanggal gajian jika bulannya lain.',
+      en: 'Leave it empty for today, or for pay day in another month.',
+    },
+    correction: { id: 'Kosongkan untuk hari ini.', en: 'Leave it empty for today.' },
+  },
+  startEntering: { id: 'Mulai dan isi jumlah', en: 'Start and enter amounts' },
   start: { id: 'Mulai dan hitung', en: 'Start and calculate' },
   awaitingApproval: { id: 'Menunggu persetujuan', en: 'Awaiting approval' },
   awaitingApprovalHint: {
@@ -64,30 +78,31 @@ export const text = {
     en: 'The calculation stopped before it finished. Calculate again.',
   },
   errors: (count: number) => ({ id: `${count} kesalahan`, en: plural(count, 'error') }),
+  warnings: (count: number) => ({ id: `${count} peringatan`, en: plural(count, 'warning') }),
   blocked: (count: number) => ({
     id: `${count} slip memiliki kesalahan yang menghalangi penguncian. Perbaiki, lalu hitung ulang.`,
     en: `Errors on ${plural(count, 'payslip')} block the lock. Fix them, then recalculate.`,
   }),
-  seeChecks: { id: 'Lihat kesalahan', en: 'See the errors' },
+  seeErrors: { id: 'Lihat kesalahan', en: 'See the errors' },
+  december: {
+    id: 'Desember menutup tahun pajak: PPh 21 adalah pajak setahun dikurangi yang sudah dipotong. Jumlahnya bisa lebih besar dari biasanya, atau dikembalikan.',
+    en: "December settles the year: PPh 21 is the whole year's tax less what was withheld. It can be more than usual, or a refund.",
+  },
+  yearSettled: {
+    id: 'Pajak setahun sudah dihitung, jadi formulir 1721-A1 dapat diterbitkan.',
+    en: "The year's tax is settled, so form 1721-A1 can be issued.",
+  },
+  taxSlips: { id: 'Buka bukti potong', en: 'Open tax slips' },
   calculate: { id: 'Hitung', en: 'Calculate' },
-  recalculate: { id: 'Hitung ulang', en: 'Recalculate' },
-  recalculated: { id: 'Sudah dihitung ulang', en: 'Recalculated' },
-  lock: { id: 'Kunci', en: 'Lock' },
-  lockQuestion: (name: Phrase) => ({ id: `Kunci ${name.id}?`, en: `Lock ${name.en}?` }),
-  lockEffect: (people: number, net: string) => ({
-    id: `${people} slip gaji dengan total gaji bersih ${net} akan terbit, setelah disetujui jika ada alur persetujuannya. Penggajian yang terkunci tidak dapat diubah atau dihapus.`,
-    en: `This publishes ${plural(people, 'payslip')} with net pay of ${net} in all, after approval if a workflow is set. A locked run cannot be changed or deleted.`,
-  }),
   lockedBy: (name: string, at: Phrase) => ({ id: `Dikunci oleh ${name}, ${at.id}`, en: `Locked by ${name}, ${at.en}` }),
   calculatedAt: (at: Phrase) => ({ id: `Dihitung ${at.id}`, en: `Calculated ${at.en}` }),
-  payOn: (date: Phrase) => ({ id: `Tanggal bayar ${date.id}`, en: `Pay date ${date.en}` }),
-  closeMonth: { id: 'Tutup bulan', en: 'Close the month' },
+  payOn: (date: LocalDate) => ({ id: `Tanggal bayar ${formatDate(date).id}`, en: `Pay date ${formatDate(date).en}` }),
+  payAndReport: { id: 'Bayar dan laporkan', en: 'Pay and report' },
   editRun: { id: 'Ubah tanggal bayar atau catatan', en: 'Edit pay date or note' },
   deleteEffect: {
     id: 'Hasil hitungan dan input manualnya ikut terhapus. Belum ada yang dibayar.',
     en: 'Its calculation and manual inputs go with it. Nothing has been paid.',
   },
-  payslips: { id: 'Slip gaji', en: 'Payslips' },
   checks: { id: 'Temuan', en: 'Checks' },
   inputs: { id: 'Input', en: 'Inputs' },
   components: { id: 'Komponen', en: 'Components' },
@@ -96,24 +111,38 @@ export const text = {
   change: { id: 'Selisih', en: 'Change' },
   changeOnLastMonth: { id: 'Dibanding bulan lalu', en: 'Change on last month' },
   causes: { id: 'Penyebab selisih', en: 'Causes of the change' },
+  effectOnNet: { id: 'Pada gaji bersih', en: 'On net pay' },
   moreCauses: (count: number) => ({ id: `+${count} lainnya`, en: `+${count} more` }),
   bpjs: { id: 'Iuran BPJS', en: 'BPJS contributions' },
   bpjsShare: (amount: string) => ({ id: `Perusahaan ${amount}`, en: `Company ${amount}` }),
   taxedOn: (amount: string) => ({ id: `Bruto pajak ${amount}`, en: `Taxable gross ${amount}` }),
+  refunded: { id: 'Dikembalikan kepada karyawan', en: 'Refunded to employees' },
   grossOf: (amount: string) => ({ id: `Bruto ${amount}`, en: `Gross ${amount}` }),
   notCalculated: { id: 'Belum dihitung', en: 'Not calculated yet' },
   notCalculatedHint: { id: 'Tekan Hitung untuk melihat slip gajinya.', en: 'Press Calculate to see the payslips.' },
   nobody: { id: 'Belum ada yang dibayar', en: 'Nobody to pay yet' },
-  nobodyHint: {
-    id: 'Tidak ada yang berhak dibayar di sini. Isi jumlahnya di tab Input, atau hapus penggajian ini.',
-    en: 'Nobody is owed anything here. Enter amounts under Inputs, or delete this run.',
+  nobodyHints: {
+    regular: {
+      id: 'Belum ada karyawan pada bulan ini, atau semuanya sudah digaji.',
+      en: 'Nobody was employed in this month, or everyone is already paid for it.',
+    },
+    thr: {
+      id: 'Tidak ada yang berhak atas THR di sini: hari rayanya lain, agamanya belum diisi, atau THR tahun ini sudah dibayar.',
+      en: "Nobody is due THR here: their holiday is another, their religion is not entered, or this year's is paid.",
+    },
+    bonus: { id: 'Ketik, tempel, atau impor bonus setiap orang.', en: "Type, paste or import each person's bonus." },
+    correction: {
+      id: 'Tidak ada data yang berubah sejak bulan ini dikunci. Perbaiki datanya lalu hitung ulang, atau isi sendiri selisihnya.',
+      en: 'Nothing has changed since this month was locked. Put the records right and recalculate, or enter the differences yourself.',
+    },
   },
+  openEmployees: { id: 'Buka daftar karyawan', en: 'Open the employee list' },
+  enterAmounts: { id: 'Isi jumlah', en: 'Enter amounts' },
   error: { id: 'Kesalahan', en: 'Error' },
   warning: { id: 'Peringatan', en: 'Warning' },
   finding: { id: 'Temuan', en: 'Finding' },
   allFindings: { id: 'Semua temuan', en: 'All findings' },
   allClear: { id: 'Tidak ada temuan pada slip', en: 'Nothing found on any payslip' },
-  fix: { id: 'Perbaiki', en: 'Fix' },
   open: { id: 'Buka', en: 'Open' },
   openPayslip: { id: 'Buka slip gaji', en: 'Open the payslip' },
 } satisfies Texts;

@@ -28,7 +28,7 @@ export function LatestPayslipCard() {
       <ListRow
         icon={ReceiptText}
         title={nameOfRun(slip)}
-        detail={text.paidOn(formatDate(slip.payDate))}
+        detail={text.payOn(formatDate(slip.payDate))}
         href={`/payslips/${slip.id}`}
       />
     </Card>
