@@ -1,5 +1,5 @@
 import { punctualityOf } from '@cloud-hr/rules/attendance';
-import { formatDuration, type TimeZone } from '@cloud-hr/rules/time';
+import { formatDuration, instantAt, type TimeZone } from '@cloud-hr/rules/time';
 import type { Question } from '#ui';
 import { wallTime } from '../describe';
 import type { Workday } from '../useWorkday';
@@ -11,6 +11,7 @@ export function questionBefore({ kind, now, date, day, clocks }: Workday, zone: 
   if (kind === 'in')
     return clocks?.lastOut ? { ...returning, body: returning.body(wallTime(clocks.lastOut, zone)) } : null;
   if (!day?.shift || !day.scheduled || day.leave === 'whole') return null;
-  const { leftEarlyMinutes } = punctualityOf({ date, firstIn: null, lastOut: now }, day.shift, day.leave, zone);
+  const due = { shift: day.shift, startMs: Date.parse(instantAt(date, day.shift.start, zone)) };
+  const { leftEarlyMinutes } = punctualityOf({ firstIn: null, lastOut: Date.parse(now) }, due, day.leave);
   return leftEarlyMinutes > 0 ? { ...leavingEarly, body: leavingEarly.body(formatDuration(leftEarlyMinutes)) } : null;
 }
