@@ -82,3 +82,22 @@ test('every line explains itself in both languages after being stored as JSON', 
     }
   });
 });
+
+test('overpaid wages, advances and loans never pass the ceiling together, and none of them is lost', () => {
+  const debts = fc.record({ overpaid: rupiah(200_000_000, 1), advance: rupiah(50_000_000, 1) });
+  const check = (input, { overpaid, advance }) => {
+    const working = { kind: 'arrears', slipId: 'slip', period: '2026-10', owed: 0, paid: overpaid, causes: [] };
+    const arrears = [{ componentId: 'baseSalary', section: 'earning', taxLine: 'salary', amount: -overpaid, working }];
+    const advances = [{ id: 'trip', from: '2026-10-05', advance, accountedFor: 0, recovered: 0, remaining: advance }];
+    const { lines, warnings } = calculatePayslip(
+      { ...input, entered: [], leaving: null, arrears, advances },
+      shippedLaw,
+    );
+    const taken = (kind) => sumBy(lines, (line) => (line.working.kind === kind ? Math.abs(line.amount) : 0));
+    const left = (code) => warnings.find((warning) => warning.code === code)?.unpaid ?? 0;
+    expect(warnings.map(({ code }) => code)).not.toContain('deductionsOverCeiling');
+    expect(taken('arrears') + left('overpaymentCut')).toBe(overpaid);
+    expect(taken('advance') + left('advanceCut') + left('leavesWithAdvance')).toBe(advance);
+  };
+  fc.assert(fc.property(inputs, debts, check));
+});

@@ -8,19 +8,20 @@ import type { lockedSumsOf } from './slip-rows';
 /** The lock has every line in hand, having worked each out again and found it to be the stored one. */
 export type LockedSums = ReturnType<typeof lockedSumsOf>;
 
-export function addBatch({ unitSums, contributions }: LockedSums, batch: LockedSums): void {
-  for (const [id, sums] of batch.unitSums) unitSums.set(id, addSums([...(unitSums.get(id) ?? []), ...sums]));
-  contributions.push(...batch.contributions);
-}
-
-export async function storeSums({ db }: Scope, runId: string, { unitSums, contributions }: LockedSums): Promise<void> {
-  const units = [...unitSums].map(([orgUnitId, componentSums]) => ({ runId, orgUnitId, componentSums }));
-  await insertMany(db, 'payrollUnitSums', units);
-  await insertMany(
-    db,
-    'bpjsContributions',
-    contributions.map((own) => ({ runId, ...own })),
-  );
+/** A unit's people are spread over the batches, so its sums wait for `finish`. */
+export function createSumsWriter({ db }: Scope, runId: string) {
+  const byUnit: LockedSums['unitSums'] = new Map();
+  return {
+    add({ unitSums, contributions }: LockedSums): Promise<void> {
+      for (const [id, sums] of unitSums) byUnit.set(id, addSums([...(byUnit.get(id) ?? []), ...sums]));
+      const rows = contributions.map((own) => ({ runId, ...own }));
+      return insertMany(db, 'bpjsContributions', rows);
+    },
+    finish(): Promise<void> {
+      const rows = [...byUnit].map(([orgUnitId, componentSums]) => ({ runId, orgUnitId, componentSums }));
+      return insertMany(db, 'payrollUnitSums', rows);
+    },
+  };
 }
 
 /** A condition on those two tables. */

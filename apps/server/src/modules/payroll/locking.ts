@@ -14,10 +14,10 @@ import { gatherOrders } from './gathering/orders';
 import { findPayees } from './gathering/payees';
 import { clearDrift, type Drift } from './gathering/rechecks';
 import { readRunTerms } from './gathering/terms';
-import { addBatch, storeSums } from './locked-sums';
+import { createSumsWriter, type LockedSums } from './locked-sums';
 import { findEarlierOpenRun } from './notices';
 import { auditRun, changeRun, findShownRun, holdOpenRun, nameSome, takePayrollTurn } from './run-records';
-import { lockedSumsOf, payslipIdOf } from './slip-rows';
+import { payslipIdOf } from './slip-rows';
 import type { Run } from './tables';
 
 async function checkLockable(scope: Scope, run: Run): Promise<void> {
@@ -44,7 +44,7 @@ const leavesCorrectionsOpen = sql<boolean>`
   warnings @> '[{"code": "recheckIncomplete"}]' or warnings @> '[{"code": "overpaymentCut"}]'`;
 
 /** Works the whole run out again and refuses if any payslip differs. So no change is missed, and no other counts. */
-async function verify(scope: Scope, run: Run) {
+async function verify(scope: Scope, run: Run, withSums?: (ofBatch: LockedSums) => Promise<void>) {
   await checkLockable(scope, run);
   const terms = await readRunTerms(scope, run);
   await noteChangedFigures(scope, terms);
@@ -58,12 +58,11 @@ async function verify(scope: Scope, run: Run) {
   const unmatched = new Map(slips.map(({ employeeId, digest }) => [employeeId, digest]));
   const incomplete = new Set(slips.filter((slip) => slip.isIncomplete).map(({ employeeId }) => employeeId));
   const found = { settledDrift: [] as Drift, toLookAtAgain: [] as string[], withAccounts: [] as string[] };
-  const sums = lockedSumsOf([]);
   await forEachBatch(await findPayees(scope, terms), async (batch) => {
     const { orders, drift } = await gatherOrders(asCalculated(scope, run), terms, batch);
     const task = { companyId: scope.companyId, runId: run.id, orders, law: terms.law };
     const made = await calculateBatch(scope.services, { ...task, purpose: 'lock' });
-    addBatch(sums, made.sums);
+    await withSums?.(made.sums);
     for (const [employeeId, digest] of made.digests) {
       if (unmatched.get(employeeId) === digest) unmatched.delete(employeeId);
       else unmatched.set(employeeId, digest);
@@ -75,7 +74,7 @@ async function verify(scope: Scope, run: Run) {
     }
   });
   if (unmatched.size > 0) throw payrollRefusals.previewOutdated(await nameSome(scope, [...unmatched.keys()]));
-  return { ...found, terms, sums, paid: slips.map(({ employeeId }) => employeeId) };
+  return { ...found, terms, paid: slips.map(({ employeeId }) => employeeId) };
 }
 
 function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {
@@ -94,8 +93,9 @@ function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promis
 
 async function lockRun(scope: Scope, run: Run): Promise<void> {
   const { db, actor, now } = scope;
-  const { terms, sums, paid, settledDrift, toLookAtAgain, withAccounts } = await verify(scope, run);
-  await storeSums(scope, run.id, sums);
+  const sums = createSumsWriter(scope, run.id);
+  const { terms, paid, settledDrift, toLookAtAgain, withAccounts } = await verify(scope, run, sums.add);
+  await sums.finish();
   const { last } = await findOne(
     db.selectFrom('payrollRuns').select(sql<number>`coalesce(max(lock_order), 0)`.as('last')),
   );

@@ -138,6 +138,11 @@ export const previewHandlers = implement(payroll, {
           previous: before.length > 0 ? total(before, 'amount') : null,
         };
       })
-      .sort((a, b) => slipSections.indexOf(a.section) - slipSections.indexOf(b.section) || b.amount - a.amount);
+      .sort(
+        (a, b) =>
+          slipSections.indexOf(a.section) - slipSections.indexOf(b.section) ||
+          b.amount - a.amount ||
+          a.componentId.localeCompare(b.componentId),
+      );
   },
 });
