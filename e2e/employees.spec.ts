@@ -114,6 +114,24 @@ test('ending an employment in the past asks first, and the leaver can be rehired
   await expect(page.getByRole('link', { name: '1 Jan 2024 – 30 Sep 2026' })).toBeVisible();
 });
 
+test('a term that runs out is made permanent from its reminder, which then goes', async ({ page, server }) => {
+  const { admin, hire } = await createCompany(server);
+  await hire({ fullName: 'Sutrisno', workerType: 'contract', joinDate: '2026-01-05', contractEnd: '2026-11-20' });
+  await openAs(page, admin, '/employees/reminders');
+  await page.getByText('Sutrisno').click();
+  await press(page, 'Make permanent');
+  await press(page, 'Record');
+  await expect(page.getByRole('listitem').first()).toContainText(/Made permanent.*21 Nov 2026/);
+  expect((await admin.employees.listReminders()).items).toEqual([]);
+
+  await press(page, 'Actions for Made permanent');
+  await press(page, 'Withdraw');
+  await expectAccessible(page);
+  await press(page, 'Withdraw');
+  await press(page, 'Job');
+  await expect(page.getByRole('button', { name: 'End with the term' })).toBeVisible();
+});
+
 test.describe('on a phone', () => {
   test.use(phone);
 

@@ -9,6 +9,8 @@ const MinimumWage = z.object({
   origin: z.enum(['shipped', 'company', 'provisional']),
   /** Where a shipped figure comes from. */
   source: z.string().nullable(),
+  /** The source, for readers of either language. */
+  sourceName: shown.wording.nullable(),
 });
 export type MinimumWage = z.infer<typeof MinimumWage>;
 

@@ -1,6 +1,7 @@
 import { overlay, type Dated } from '../law';
 import { groupBy } from '../lists';
 import type { Rupiah } from '../money';
+import { say, type Wording } from '../text';
 import { rangeOfYear, yearOf } from '../time';
 import { umkRows, umpRows, wageSources } from './wage-rows';
 
@@ -15,9 +16,13 @@ export function shippedMinimumWages(regionCode: string): Dated<Rupiah>[] {
     from,
     to: rangeOfYear(yearOf(from)).to,
     value,
-    source: wageSources[source],
+    source: say(wageSources[source], 'id'),
   }));
 }
+
+/** A row cites its source in Indonesian. A decree has no other name, but a caveat has. */
+export const describeWageSource = (source: string): Wording =>
+  Object.values(wageSources).find((known) => say(known, 'id') === source) ?? source;
 
 /**
  * A workplace's figures. The company's `own`, in date order, beat the shipped ones, and both beat a provisional one.

@@ -1,4 +1,5 @@
 import type { Rupiah } from '../money';
+import type { Wording } from '../text';
 import type { LocalDate } from '../time';
 
 // The compilation is UMRO Monitor (github.com/ayarzuki/umrmonitor, MIT), which draws on KarirAman (kariraman.com,
@@ -7,14 +8,23 @@ import type { LocalDate } from '../time';
 
 export const wageSources = {
   compilation: 'UMRO Monitor (MIT), KarirAman (CC BY 4.0)',
-  compilationDisputed: 'UMRO Monitor (MIT), KarirAman (CC BY 4.0); angka Kontan berbeda',
+  compilationDisputed: {
+    id: 'UMRO Monitor (MIT), KarirAman (CC BY 4.0); angka Kontan berbeda',
+    en: 'UMRO Monitor (MIT), KarirAman (CC BY 4.0); Kontan gives another figure',
+  },
   jatimUmk2025: 'Keputusan Gubernur Jawa Timur 100.3.3.1/771/013/2025',
   jatimUmp2026: 'Keputusan Gubernur Jawa Timur 100.3.3.1/934/013/2025',
   jatimUmk2026: 'Keputusan Gubernur Jawa Timur 100.3.3.1/937/013/2025',
-  press: 'Berita pers November 2026',
-  pressRounded: 'Berita pers November 2026; mungkin dibulatkan',
-  pressUnconfirmed: 'Berita pers November 2026; belum terkonfirmasi',
-};
+  press: { id: 'Berita pers November 2026', en: 'Press reports, November 2026' },
+  pressRounded: {
+    id: 'Berita pers November 2026; mungkin dibulatkan',
+    en: 'Press reports, November 2026; may be rounded',
+  },
+  pressUnconfirmed: {
+    id: 'Berita pers November 2026; belum terkonfirmasi',
+    en: 'Press reports, November 2026; not confirmed',
+  },
+} satisfies Record<string, Wording>;
 
 /** A minimum wage holds until the end of the year in which it starts. */
 type WageRow = readonly [regionCode: string, from: LocalDate, monthly: Rupiah, source: keyof typeof wageSources];

@@ -39,9 +39,7 @@ function Box({ unit, onOpen }: BranchProps) {
     >
       <Stack gap={2} padding={3}>
         <Stack gap={0}>
-          <Text strong lines={2}>
-            {unit.name}
-          </Text>
+          <Text strong>{unit.name}</Text>
           <Text variant="small" color="muted">
             {commonText.people(unit.totalHeadcount)}
           </Text>

@@ -33,6 +33,7 @@ export function Button({ label, icon, danger, busy, disabled, variant = 'outline
         gap: space(2),
         maxWidth: '100%',
         minHeight: large ? space(14) : TOUCH_SIZE,
+        paddingVertical: space(1.5),
         paddingHorizontal: space(4),
         borderRadius: radius.control,
         ...surface,

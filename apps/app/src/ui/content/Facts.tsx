@@ -1,4 +1,4 @@
-import type { Wording } from '@cloud-hr/rules/text';
+import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { isValidElement, type ReactElement } from 'react';
 import { Row, Stack } from '../layout/Stack';
 import { useSay } from '../theme/Preferences';
@@ -15,13 +15,13 @@ const widthOfLongestWord = (words: string) =>
   CHARACTER_WIDTH * Math.max(...words.split(/\s/).map(({ length }) => length));
 
 /** A number or an address that has no room beside its label goes under it, and is not broken. */
-function Line({ fact: [label, value] }: { fact: Fact }) {
+function Line({ fact: [label, value], labelWidth }: { fact: Fact; labelWidth: number }) {
   const say = useSay();
   const shown = value ?? NO_VALUE;
   const flexBasis = isValidElement(shown) || typeof shown === 'number' ? 0 : widthOfLongestWord(say(shown));
   return (
     <Row wrap gap={3} align="flex-start" style={{ rowGap: 0 }}>
-      <Stack style={{ width: '40%', minWidth: widthOfLongestWord(say(label)), maxWidth: 220 }}>
+      <Stack style={{ width: '40%', minWidth: labelWidth, maxWidth: 220 }}>
         <Text color="muted">{label}</Text>
       </Stack>
       <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
@@ -33,5 +33,6 @@ function Line({ fact: [label, value] }: { fact: Fact }) {
 
 /** Labelled values, one to a line. */
 export function Facts({ facts }: { facts: (Fact | false | null | undefined)[] }) {
-  return <Stack gap={2}>{facts.map((fact, n) => fact && <Line key={n} fact={fact} />)}</Stack>;
+  const labelWidth = widthOfLongestWord(useSay()(joinWordings(facts.map((fact) => fact && fact[0]))));
+  return <Stack gap={2}>{facts.map((fact, n) => fact && <Line key={n} fact={fact} labelWidth={labelWidth} />)}</Stack>;
 }

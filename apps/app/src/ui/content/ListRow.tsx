@@ -21,21 +21,26 @@ interface ListRowProps extends Target {
   actions?: Actions;
 }
 
+/** With less room than an amount takes, what is set aside goes underneath. */
+const words = { flexGrow: 1, flexShrink: 1, flexBasis: 104 };
+
 /** One line of a short list in a card. */
 export function ListRow({ title, detail, icon, avatar, tone, aside, actions, ...target }: ListRowProps) {
   const isPressable = Boolean(target.href ?? target.onPress);
   const content = (
     <Row gap={3} style={{ minHeight: TOUCH_SIZE, paddingVertical: space(1) }}>
       {(icon ?? avatar) !== undefined && <Avatar icon={icon} name={avatar} tone={tone} />}
-      <Stack grow gap={0}>
-        <Text strong>{title}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
-      {aside}
+      <Row grow wrap gap={3} style={{ rowGap: space(1) }}>
+        <Stack gap={0} style={words}>
+          <Text strong>{title}</Text>
+          {detail ? (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </Stack>
+        {aside}
+      </Row>
       {isPressable && !actions && <Icon icon={ChevronRight} size={18} />}
     </Row>
   );

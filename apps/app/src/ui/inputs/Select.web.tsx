@@ -1,11 +1,13 @@
 import { joinWordings } from '@cloud-hr/rules/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { use } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../content/Icon';
+import { useIsWide } from '../layout/useIsWide';
 import { commonText } from '../text';
 import { useColors, useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
-import { useInputFrame, type InputProps } from './input';
+import { ToolbarContext, useInputFrame, type InputProps } from './input';
 import type { SelectOptions } from './Picker';
 import { fontFamily } from './webFont';
 
@@ -13,8 +15,11 @@ export function Select<Value extends string>({ options, blank, ...input }: Input
   const say = useSay();
   const { style, ...frame } = useInputFrame(input);
   const { ink, muted } = useColors();
+  // A select is as wide as its longest option, which would push the other filters off the line.
+  const [isInToolbar, isWide] = [use(ToolbarContext), useIsWide()];
+  const maxWidth = isInToolbar && isWide ? space(56) : '100%';
   return (
-    <View style={{ justifyContent: 'center', maxWidth: '100%' }}>
+    <View style={{ justifyContent: 'center', maxWidth }}>
       <select
         {...frame}
         ref={input.focusRef}

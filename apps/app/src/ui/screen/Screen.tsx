@@ -1,7 +1,7 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { Button } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
@@ -20,6 +20,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { FillContext } from './FillContext';
 import { usePullToRefresh } from './refreshing';
 import { usePageTitle } from './usePageTitle';
+import { useUrlParam } from './useUrlParam';
 
 interface ScreenProps {
   title: Wording;
@@ -51,6 +52,16 @@ export function goBack(fallback: string): void {
   else router.replace(fallback);
 }
 
+/** A save can lead on to another tab while the screen is scrolled down. */
+function useTopOfEachTab() {
+  const scroller = useRef<ScrollView>(null);
+  const [tab] = useUrlParam('tab');
+  useEffect(() => {
+    if (tab) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [tab]);
+  return scroller;
+}
+
 export function Screen({
   title,
   subtitle,
@@ -66,6 +77,7 @@ export function Screen({
 }: ScreenProps) {
   const isWide = useIsWide();
   const { ground, line } = useColors();
+  const scroller = useTopOfEachTab();
   const pullToRefresh = usePullToRefresh();
   const heading = useSay()(title);
   usePageTitle(heading);
@@ -112,6 +124,7 @@ export function Screen({
           <View style={[body, { flex: 1 }, !isWide && { paddingBottom: 0 }]}>{children}</View>
         ) : (
           <ScrollView
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={body}

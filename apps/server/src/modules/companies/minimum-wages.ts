@@ -3,7 +3,7 @@ import { refusals } from '@cloud-hr/contract/core';
 import type { Dated } from '@cloud-hr/rules/law';
 import { groupBy } from '@cloud-hr/rules/lists';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
-import { minimumWagesAt } from '@cloud-hr/rules/regions';
+import { describeWageSource, minimumWagesAt } from '@cloud-hr/rules/regions';
 import { addDays, covers, formatDate, later, rangeOfYear, yearOf, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { audit, findOne, implement, type Scope } from '#pipeline';
@@ -94,6 +94,7 @@ export const minimumWageHandlers = implement(companies, {
           amount: value,
           origin: origin ?? ('shipped' as const),
           source: origin ? null : source,
+          sourceName: origin ? null : describeWageSource(source),
         }))
         .reverse(),
       missingOn: [scope.today, soon].find((date) => !wages.on(id, date)) ?? null,

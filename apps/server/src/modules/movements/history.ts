@@ -20,6 +20,7 @@ import { isAnyOf } from '#platform/database';
 import type { Summary } from './tables';
 
 const text = {
+  madePermanent: { id: 'Diangkat jadi karyawan tetap', en: 'Made permanent' },
   transferTo: (company: string) => ({ id: `Pindah ke ${company}`, en: `Transfer to ${company}` }),
   transferFrom: (company: string) => ({ id: `Pindah dari ${company}`, en: `Transfer from ${company}` }),
 } satisfies Texts;
@@ -82,7 +83,8 @@ function standingAfter(before: Standing, movement: Row): Standing {
   };
 }
 
-function titleOf({ type, otherCompanyName }: Row): Phrase {
+function titleOf({ type, otherCompanyName, toWorkerType }: Row, { workerType }: Standing): Phrase {
+  if (type === 'mutation' && workerType === 'contract' && toWorkerType === 'permanent') return text.madePermanent;
   if (!otherCompanyName) return movementTypeLabels[type];
   return type === 'hire' ? text.transferFrom(otherCompanyName) : text.transferTo(otherCompanyName);
 }
@@ -98,7 +100,7 @@ function entryOf({ today }: Scope, movement: Row, held: Standing, namesOn: Posit
     ...movement,
     before,
     after,
-    title: titleOf(movement),
+    title: titleOf(movement, before),
     effectiveDate: movement.type === 'termination' ? movement.effectiveDate : takesEffect,
     changes: changesBetween(before, after, standingFields),
     isUpcoming: takesEffect > today,

@@ -90,9 +90,8 @@ export function Roster() {
         </Loaded>
       </Stack>
       <Row justify="space-between" style={{ minHeight: TOUCH_SIZE }}>
-        {selection.cells.length > 0 ? (
-          <SelectionActions selection={selection} onChange={() => setPicking(true)} />
-        ) : (
+        {selection.cells.length > 0 && <SelectionActions selection={selection} onChange={() => setPicking(true)} />}
+        {selection.cells.length === 0 && Boolean(roster.data?.length) && (
           <>
             <Text variant="small" color="muted">
               {text.hint}

@@ -63,7 +63,8 @@ function WageCard({ place }: { place: LocationWages }) {
         <Notice
           tone="warning"
           title={text.missing(yearOf(missingOn))}
-          action={
+          action={{ label: text.enter, onPress: enterNew }}
+          otherAction={
             wages.some(({ from }) => from < missingOn) && {
               label: text.carry,
               busy: carry.busy,
@@ -74,11 +75,11 @@ function WageCard({ place }: { place: LocationWages }) {
           {text.missingEffect}
         </Notice>
       )}
-      {wages.map(({ from, to, amount, origin, source }) => (
+      {wages.map(({ from, to, amount, origin, sourceName }) => (
         <ListRow
           key={from}
           title={formatRupiah(amount)}
-          detail={joinWordings([to ? formatDateRange({ from, to }) : formatDate(from), source])}
+          detail={joinWordings([to ? formatDateRange({ from, to }) : formatDate(from), sourceName])}
           aside={<Chip label={wageOriginLabels[origin]} tone={originTones[origin]} />}
           actions={[
             editAction(() => setDraft({ from, amount })),

@@ -8,11 +8,10 @@ import { useState } from 'react';
 import { api, useAction, useCompany, useOperationForm, useRead, useSession } from '#data';
 import {
   Button,
-  Card,
   Columns,
   commonText,
   DataList,
-  Empty,
+  EmptyCard,
   FormDialog,
   Loaded,
   Row,
@@ -39,7 +38,11 @@ const standsAlone = { icon: Building2, title: text.standsAlone, hint: text.stand
 
 function JoinDialog({ sisters, onClose }: { sisters: Option[]; onClose(): void }) {
   const { refresh } = useSession();
-  const form = useOperationForm(api.companies.joinGroup, { done: commonText.saved, onDone: refresh });
+  const form = useOperationForm(api.companies.joinGroup, {
+    values: { sisterCompanyId: sisters[0]?.value },
+    done: commonText.saved,
+    onDone: refresh,
+  });
   return (
     <FormDialog form={form} title={text.joinGroup} onClose={onClose}>
       <SelectField form={form} name="sisterCompanyId" label={companyText.sister} options={sisters} />
@@ -52,13 +55,13 @@ function NoGroup() {
   const { companyId } = useCompany();
   const sisters = useOwnCompanies().filter(({ value }) => value !== companyId);
   return (
-    <Card>
-      <Empty
+    <>
+      <EmptyCard
         {...standsAlone}
         action={sisters.length > 0 && { label: text.joinGroup, onPress: () => setJoining(true) }}
       />
       {isJoining && <JoinDialog sisters={sisters} onClose={() => setJoining(false)} />}
-    </Card>
+    </>
   );
 }
 
@@ -73,7 +76,7 @@ function Group({ members }: { members: CompanySummary[] }) {
 
   return (
     <>
-      <Columns minWidth={150}>
+      <Columns minWidth={130}>
         <Stat label={text.companies} value={members.length} />
         {(['headcount', 'joiners', 'leavers'] as const).map((figure) => (
           <Stat key={figure} label={text[figure]} value={groupDigits(sumBy(members, (member) => member[figure]))} />

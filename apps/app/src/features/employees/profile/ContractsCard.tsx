@@ -65,7 +65,9 @@ export function ContractsCard({ employee }: { employee: Employee }) {
     <Card
       title={text.contract}
       action={
-        canManage && isOnContract && { label: last ? text.extend : text.addTerm, icon: Plus, onPress: editor.add }
+        canManage &&
+        isOnContract &&
+        last?.hasNoSequel !== false && { label: last ? text.extend : text.addTerm, icon: Plus, onPress: editor.add }
       }
     >
       <Loaded query={terms}>{(all) => (last ? all.map(rowFor) : <Text color="muted">{text.noTerms}</Text>)}</Loaded>

@@ -49,49 +49,51 @@ function ComingMovements({ employeeId }: { employeeId: string }) {
 export function JobTab({ employee, children }: { employee: Employee; children?: ReactNode }) {
   const { details, probationEnd, endDate } = employee;
   return (
-    <Columns minWidth={380}>
-      <Stack>
-        <ComingMovements employeeId={employee.id} />
-        <Card title={employee.status === 'active' ? text.job : text.lastJob}>
-          <Facts
-            facts={[
-              [labels.position, employee.positionTitle],
-              [positionLabels.grade, employee.grade],
-              [positionLabels.orgUnitName, employee.orgUnitName],
-              [labels.manager, employee.managerName],
-              [labels.location, employee.locationName],
-              [labels.workerType, workerTypeLabels[employee.workerType]],
-              !details && [labels.email, employee.email],
-              !details && [labels.phone, employee.phone],
-            ]}
-          />
-        </Card>
-        <ContractsCard employee={employee} />
-      </Stack>
-      <Stack>
-        <EditableCard
-          title={text.employment}
-          employee={employee}
-          operation={api.employees.updateEmployment}
-          Fields={EmploymentFields}
-        >
-          <Facts
-            facts={[
-              [labels.number, employee.number],
-              [labels.joinDate, formatDate(employee.joinDate)],
-              [labels.serviceDate, formatDate(employee.serviceDate)],
-              probationEnd !== null && [labels.probationEnd, formatDate(probationEnd)],
-              endDate !== null && [labels.endDate, formatDate(endDate)],
-              details?.leavingReason && [labels.leavingReason, exitReasonLabels[details.leavingReason]],
-              [labels.mustClock, yesOrNo(employee.mustClock)],
-              details && [labels.machinePin, details.machinePin],
-            ]}
-          />
-        </EditableCard>
+    <>
+      <ComingMovements employeeId={employee.id} />
+      <Columns minWidth={380}>
+        <Stack>
+          <Card title={employee.status === 'active' ? text.job : text.lastJob}>
+            <Facts
+              facts={[
+                [labels.position, employee.positionTitle],
+                [positionLabels.grade, employee.grade],
+                [positionLabels.orgUnitName, employee.orgUnitName],
+                [labels.manager, employee.managerName],
+                [labels.location, employee.locationName],
+                [labels.workerType, workerTypeLabels[employee.workerType]],
+                !details && [labels.email, employee.email],
+                !details && [labels.phone, employee.phone],
+              ]}
+            />
+          </Card>
+          <ContractsCard employee={employee} />
+        </Stack>
+        <Stack>
+          <EditableCard
+            title={text.employment}
+            employee={employee}
+            operation={api.employees.updateEmployment}
+            Fields={EmploymentFields}
+          >
+            <Facts
+              facts={[
+                [labels.number, employee.number],
+                [labels.joinDate, formatDate(employee.joinDate)],
+                [labels.serviceDate, formatDate(employee.serviceDate)],
+                probationEnd !== null && [labels.probationEnd, formatDate(probationEnd)],
+                endDate !== null && [labels.endDate, formatDate(endDate)],
+                details?.leavingReason && [labels.leavingReason, exitReasonLabels[details.leavingReason]],
+                [labels.mustClock, yesOrNo(employee.mustClock)],
+                details && [labels.machinePin, details.machinePin],
+              ]}
+            />
+          </EditableCard>
 
-        {employee.otherEmployments.length > 0 && <OtherEmployments employee={employee} />}
-        {children}
-      </Stack>
-    </Columns>
+          {employee.otherEmployments.length > 0 && <OtherEmployments employee={employee} />}
+          {children}
+        </Stack>
+      </Columns>
+    </>
   );
 }
