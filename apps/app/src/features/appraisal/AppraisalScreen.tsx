@@ -1,7 +1,7 @@
 import { appraisalKindLabels, type Appraisal } from '@cloud-hr/contract/appraisal';
 import { router } from 'expo-router';
 import { api, RecordScreen, useCompany, useRead } from '#data';
-import { Chip, Screen, type Action } from '#ui';
+import { Screen, type Action } from '#ui';
 import { AppraisalForm } from './AppraisalForm';
 import { AppraisalResult } from './AppraisalResult';
 import { useReview } from './review/useReview';
@@ -38,7 +38,7 @@ function AppraisalView({ appraisal }: { appraisal: Appraisal }) {
         <Screen
           narrow
           {...heading}
-          aside={<Chip {...stageOf(appraisal, employeeId)} />}
+          status={stageOf(appraisal, employeeId)}
           action={next ?? review.finalizing(appraisal)}
         >
           <AppraisalResult appraisal={appraisal} />

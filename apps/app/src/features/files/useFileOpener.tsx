@@ -18,6 +18,7 @@ export function useFileOpener<Op extends Endpoint>(operation: Op) {
       isPicture(name) ? setPicture({ title, input }) : download(input),
     dialog: picture && (
       <Dialog
+        wide
         title={picture.title}
         onClose={() => setPicture(undefined)}
         footer={

@@ -30,17 +30,17 @@ const columnsIn = (zone: TimeZone): Column<Delivery>[] => [
     value: ({ event }) => webhookEventLabels[event],
     detail: ({ createdAt }) => formatInstant(createdAt, zone),
   },
-  { title: text.webhook, value: ({ webhookLabel }) => webhookLabel, width: 1.5 },
+  { title: text.webhook, value: ({ webhookLabel }) => webhookLabel, width: 1.2 },
   {
     title: text.result,
     value: resultOf,
     detail: ({ attempts }) => (attempts > 1 ? text.attempts(attempts) : null),
-    width: 2.5,
+    width: 1.9,
   },
   {
     title: text.nextAttempt,
     value: ({ nextAttemptAt }) => nextAttemptAt && formatInstant(nextAttemptAt, zone),
-    width: 1.8,
+    width: 1.4,
   },
   {
     title: commonText.status,

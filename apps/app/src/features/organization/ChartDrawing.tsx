@@ -1,6 +1,7 @@
 import type { ChartUnit } from '@cloud-hr/contract/organization';
 import type { Branch } from '@cloud-hr/rules/organization';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import {
   Avatar,
@@ -106,16 +107,32 @@ function Spread({ unit, onOpen }: BranchProps) {
   );
 }
 
+/** A chart that is wider than the screen opens on its top unit. */
+function Centred(branch: BranchProps) {
+  const strip = useRef<ScrollView>(null);
+  const [room, setRoom] = useState(0);
+  const [width, setWidth] = useState(0);
+  useEffect(() => void strip.current?.scrollTo({ x: Math.max(0, width - room) / 2, animated: false }), [room, width]);
+  return (
+    <View style={{ maxWidth: '100%' }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <ScrollView
+        ref={strip}
+        horizontal
+        contentContainerStyle={{ paddingBottom: space(2) }}
+        onContentSizeChange={(next) => setWidth(next)}
+      >
+        <Spread {...branch} />
+      </ScrollView>
+    </View>
+  );
+}
+
 export function ChartDrawing({ tops, onOpen }: { tops: Branch<ChartUnit>[] } & Pick<BranchProps, 'onOpen'>) {
   if (!useIsWide()) return tops.map((unit) => <Hanging key={unit.id} unit={unit} onOpen={onOpen} />);
   return (
     <Row wrap gap={6} align="flex-start" justify="center">
       {tops.map((unit) => (
-        <View key={unit.id} style={{ maxWidth: '100%' }}>
-          <ScrollView horizontal contentContainerStyle={{ paddingBottom: space(2) }}>
-            <Spread unit={unit} onOpen={onOpen} />
-          </ScrollView>
-        </View>
+        <Centred key={unit.id} unit={unit} onOpen={onOpen} />
       ))}
     </Row>
   );

@@ -2,7 +2,7 @@ import type { RequestDetail } from '@cloud-hr/contract/requests';
 import { router } from 'expo-router';
 import { api, RecordScreen, useCompany, useRead, useSession } from '#data';
 import { describePerson } from '#features/people';
-import { Card, Chip, DecisionButtons, Divider, ListRow, Notice, Screen, Timeline, type Action } from '#ui';
+import { Card, DecisionButtons, Divider, ListRow, Notice, Screen, Timeline, type Action } from '#ui';
 import { describeStatus, nameOn, pathOfRequest } from './looks';
 import { RequestBody } from './RequestBody';
 import { text } from './text';
@@ -31,7 +31,7 @@ function RequestView({ request }: { request: RequestDetail }) {
       narrow
       back={back}
       title={text.request}
-      aside={<Chip {...describeStatus(request)} />}
+      status={describeStatus(request)}
       action={next ?? forms.reopening(request)}
     >
       {isOwn && request.awaitsConsent && (

@@ -6,7 +6,7 @@ import { useColors } from '../theme/Preferences';
 import { radius, space, type Tone } from '../theme/tokens';
 import { Text } from './Text';
 
-interface ChipProps {
+export interface ChipProps {
   label: Wording;
   tone?: Tone;
 }

@@ -8,11 +8,10 @@ export const NO_VALUE = '–';
 
 export type Fact = [label: Wording, value: Wording | number | ReactElement | null | undefined];
 
-/** About the width of a digit. */
-const CHARACTER_WIDTH = 8.5;
+/** Near enough, in the body type. */
+const widthOf = (word: string) => 5 * word.length + 3.6 * word.replace(/[fijlrt.,-]/g, '').length;
 
-const widthOfLongestWord = (words: string) =>
-  CHARACTER_WIDTH * Math.max(...words.split(/\s/).map(({ length }) => length));
+const widthOfLongestWord = (words: string) => Math.max(...words.split(/\s/).map(widthOf));
 
 /** A number or an address that has no room beside its label goes under it, and is not broken. */
 function Line({ fact: [label, value], labelWidth }: { fact: Fact; labelWidth: number }) {

@@ -8,6 +8,7 @@ import { IconButton } from '../actions/IconButton';
 import { Menu } from '../actions/Menu';
 import type { Action, Actions } from '../actions/Touchable';
 import { Avatar } from '../content/Avatar';
+import { Chip, type ChipProps } from '../content/Chip';
 import type { Glyph } from '../content/Icon';
 import { Text } from '../content/Text';
 import { startTabbingAt } from '../desktop';
@@ -35,7 +36,9 @@ interface ScreenProps {
   otherAction?: (Action & { icon: Glyph }) | false;
   /** Further actions, in a menu. */
   more?: Actions;
-  /** Sits beside the title: a status chip, a bell. */
+  /** Beside the title on a wide screen, and under it on a phone. */
+  status?: ChipProps | false;
+  /** Sits beside the title: a stepper, a bell. */
   aside?: ReactNode;
   /** For forms and reading. */
   narrow?: boolean;
@@ -70,6 +73,7 @@ export function Screen({
   action,
   otherAction,
   more = [],
+  status,
   aside,
   narrow,
   fill = false,
@@ -89,6 +93,7 @@ export function Screen({
     paddingHorizontal: margin,
   } as const;
   const body = { ...column, gap: space(4), paddingBottom: margin };
+  const chip = status && <Chip {...status} />;
   const primary = action && <Button variant="primary" {...action} />;
 
   return (
@@ -108,12 +113,16 @@ export function Screen({
           <Text variant={isWide || heading.length <= LONG_TITLE ? 'title' : 'heading'} headingLevel={1} lines={2}>
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <Text variant="small" color="muted" lines={3}>
-              {subtitle}
-            </Text>
-          )}
+          <Row wrap style={{ rowGap: space(0.5) }}>
+            {subtitle !== undefined && (
+              <Text variant="small" color="muted" lines={3}>
+                {subtitle}
+              </Text>
+            )}
+            {!isWide && chip}
+          </Row>
         </Stack>
+        {isWide && chip}
         {aside}
         {otherAction && (isWide ? <Button {...otherAction} /> : <IconButton {...otherAction} />)}
         <Menu actions={more} />

@@ -6,6 +6,7 @@ import { Touchable } from '../actions/Touchable';
 import { Text } from '../content/Text';
 import { arrowKeys } from '../desktop';
 import { Divider, Row } from '../layout/Stack';
+import { useIsWide } from '../layout/useIsWide';
 import { useColors } from '../theme/Preferences';
 import { space, TOUCH_SIZE } from '../theme/tokens';
 import { useUrlParam } from './useUrlParam';
@@ -25,6 +26,7 @@ export function useTabs<Key extends string>(labels: Record<Key, Wording | false>
 
 export function Tabs<Key extends string>({ tabs, current }: TabState<Key>) {
   const { accent } = useColors();
+  const isWide = useIsWide();
   const strip = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Partial<Record<Key, number>>>({});
   const start = starts[current] ?? 0;
@@ -45,7 +47,7 @@ export function Tabs<Key extends string>({ tabs, current }: TabState<Key>) {
               style={{
                 minHeight: TOUCH_SIZE,
                 justifyContent: 'center',
-                paddingHorizontal: space(3),
+                paddingHorizontal: space(isWide ? 3 : 2),
                 borderBottomWidth: 2,
                 borderColor: key === current ? accent : 'transparent',
               }}

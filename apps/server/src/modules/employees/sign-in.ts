@@ -1,5 +1,5 @@
 import { employeeLabels, employees, signInRefusals, type InvitationObstacle } from '@cloud-hr/contract/employees';
-import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { groupBy } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { isEmail } from '#modules/auth';
@@ -101,11 +101,7 @@ async function inviteEmployees(scope: Scope, employeeIds?: readonly string[]) {
   );
   await invite(scope, invitations);
   for (const { name, employeeId, address } of invitations)
-    audit(scope, {
-      subject: name,
-      employeeId,
-      changes: [{ field: employeeLabels.signInAddress, from: null, to: address }],
-    });
+    auditAddress(scope, { id: employeeId, fullName: name }, null, address);
   for (const { address, ...employee } of newcomers) if (address) await forwardAddress(scope, employee, null, address);
   return { invited: invitations.length, skipped: (named?.size ?? uninvited.length) - invitations.length };
 }

@@ -3,7 +3,7 @@ import { sum } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { useState } from 'react';
 import { api, RecordScreen } from '#data';
-import { Card, Chip, Columns, ListRow, Notice, Screen, Tabs, useTabs } from '#ui';
+import { Card, Columns, ListRow, Notice, Screen, Tabs, useTabs } from '#ui';
 import { describeAverage, DistributionCard } from '../review/DistributionCard';
 import { text as reviewText } from '../review/text';
 import { cycleTones, headingOf } from '../standing';
@@ -70,7 +70,7 @@ function CycleView({ cycle }: { cycle: AppraisalCycle }) {
       title={cycle.period}
       subtitle={cycle.templateName}
       back={CYCLES}
-      aside={<Chip label={cycleStatusLabels[cycle.status]} tone={cycleTones[cycle.status]} />}
+      status={{ label: cycleStatusLabels[cycle.status], tone: cycleTones[cycle.status] }}
       {...actions}
     >
       <Tabs {...tabs} />

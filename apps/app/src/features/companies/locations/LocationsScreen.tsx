@@ -19,7 +19,7 @@ const columns: Column<WorkLocation>[] = [
   },
   { title: locationLabels.regionName, value: ({ regionName }) => regionName, width: 1.5 },
   { title: locationLabels.timeZone, value: ({ timeZone }) => timeZone, tone: () => 'neutral', onPhone: 'aside' },
-  { title: locationLabels.nitku, value: ({ nitku }) => nitku, width: 2.3 },
+  { title: locationLabels.nitku, value: ({ nitku }) => nitku, width: 2.3, onPhone: 'hidden' },
 ];
 
 export function LocationsScreen() {

@@ -18,7 +18,7 @@ export function AssessmentResult({ assessment, heading }: { assessment: Assessme
     href: `/employees/${employee.id}?tab=history`,
   };
   return (
-    <Screen narrow {...heading} aside={<Chip {...describeResult(assessment)} />}>
+    <Screen narrow {...heading} status={describeResult(assessment)}>
       {type === 'acting' && result === 'pass' && (
         <Notice tone="success" action={promotion}>
           {text.promotionDrafted}

@@ -7,7 +7,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { api, RecordScreen, useAction, useCompany } from '#data';
 import { Progress } from '#features/talent';
-import { Card, Chip, commonText, deleteAction, editAction, EmptyCard, Facts, goBack, Screen, useEditor } from '#ui';
+import { Card, commonText, deleteAction, editAction, EmptyCard, Facts, goBack, Screen, useEditor } from '#ui';
 import { MentorshipDialog } from './MentorshipDialog';
 import { statusOf } from './MentorshipList';
 import { SessionCard } from './SessionCard';
@@ -50,7 +50,7 @@ function MentorshipView({ pair }: { pair: Mentorship }) {
       narrow
       title={text.mentoring}
       back={back}
-      aside={<Chip {...statusOf(pair)} />}
+      status={statusOf(pair)}
       action={mayWrite && { label: text.addSession, icon: Plus, onPress: editor.add }}
       more={[
         mayEdit && editAction(() => setEditing(true)),

@@ -5,19 +5,7 @@ import { useState } from 'react';
 import { api, RecordScreen, useAction, useCompany } from '#data';
 import { describePerson } from '#features/people';
 import { Progress } from '#features/talent';
-import {
-  Card,
-  Chip,
-  commonText,
-  DecisionButtons,
-  deleteAction,
-  Facts,
-  goBack,
-  ListRow,
-  Notice,
-  Screen,
-  Text,
-} from '#ui';
+import { Card, commonText, DecisionButtons, deleteAction, Facts, goBack, ListRow, Notice, Screen, Text } from '#ui';
 import { text as competencyText } from '../competencies/text';
 import { ActivityRow } from './ActivityRow';
 import { DeclineDialog, EvaluationDialog } from './ClosingDialogs';
@@ -105,7 +93,7 @@ function EnrollmentView({ enrollment }: { enrollment: Enrollment }) {
       title={enrollment.programName}
       subtitle={leads ? employee.fullName : undefined}
       back={back}
-      aside={!isRequest && <Chip label={enrollmentStatusLabels[status]} tone={enrollmentTones[status]} />}
+      status={!isRequest && { label: enrollmentStatusLabels[status], tone: enrollmentTones[status] }}
       action={leads && evaluate}
       more={[
         mayRemove &&

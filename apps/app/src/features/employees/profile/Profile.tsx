@@ -5,7 +5,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { api, useAction, useCompany } from '#data';
-import { Chip, commonText, deleteAction, goBack, Row, Screen, Stack, Tabs, useIsWide, useTabs } from '#ui';
+import { commonText, deleteAction, goBack, Row, Screen, Stack, Tabs, useTabs } from '#ui';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { ContactFields } from '../form/ContactFields';
 import { HistoryTab } from '../history/HistoryTab';
@@ -35,22 +35,15 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
   const [isEditingContact, setEditingContact] = useState(false);
   const remove = useAction(api.employees.delete, { done: commonText.deleted, onDone: () => goBack('/employees') });
   const hasSideColumn = useWindowDimensions().width >= SIDE_COLUMN.fromWindowWidth;
-  const isWide = useIsWide();
-  const standing = employmentOn(today, employee);
   const isOwn = id === employeeId;
 
   return (
     <Screen
       title={fullName}
-      subtitle={joinWordings([
-        !isWide && standing.label,
-        employee.number,
-        employee.positionTitle,
-        employee.orgUnitName,
-      ])}
+      subtitle={joinWordings([employee.number, employee.positionTitle, employee.orgUnitName])}
       avatar={fullName}
       back={back}
-      aside={isWide && <Chip {...standing} />}
+      status={employmentOn(today, employee)}
       action={isOwn ? { label: text.editContact, icon: Pencil, onPress: () => setEditingContact(true) } : moves.main}
       more={[
         isOwn && moves.main,
