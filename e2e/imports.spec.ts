@@ -7,13 +7,16 @@ async function choose(page: Page, button: string, text: string) {
   await chooser.setFiles({ name: 'data.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
+/** Holds a file over the page until the page would take it, and lets go. */
 async function drop(page: Page, text: string) {
-  const dataTransfer = await page.evaluateHandle((content) => {
-    const dragged = new DataTransfer();
-    dragged.items.add(new File([content], 'data.csv'));
-    return dragged;
+  await page.evaluate(async (content) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File([content], 'data.csv'));
+    const isTaken = (type: string) =>
+      !document.body.dispatchEvent(new DragEvent(type, { dataTransfer, bubbles: true, cancelable: true }));
+    while (!isTaken('dragover')) await new Promise(requestAnimationFrame);
+    isTaken('drop');
   }, text);
-  await page.getByText('Upload your file as it is').dispatchEvent('drop', { dataTransfer });
 }
 
 const messySheet = `\ufeffDATA KARYAWAN PT MAJU JAYA;;;;;;;;;

@@ -8,13 +8,16 @@ import { unpackRows } from './packing';
 const resourceLimits = { maxOldGenerationSizeMb: 1024 };
 const TIME_LIMIT_MS = 90_000;
 
+/** A thread keeps the memory that a large file took until it ends. */
+const idleTimeout = 5000;
+
 const isPastLimit = ({ code, name }: NodeJS.ErrnoException) =>
   code === 'ERR_WORKER_OUT_OF_MEMORY' || name === 'AbortError';
 
 async function decodeOnWorker(workers: Workers, file: Blob, maxRows: number): Promise<Decoded> {
   const bytes = new Uint8Array(await file.arrayBuffer());
   try {
-    const pool = workers.pool<typeof decodeSheets>('read-sheet', { resourceLimits });
+    const pool = workers.pool<typeof decodeSheets>('read-sheet', { resourceLimits, idleTimeout });
     return await pool.run({ bytes, maxRows }, { signal: AbortSignal.timeout(TIME_LIMIT_MS) });
   } catch (error) {
     if (error instanceof Error && isPastLimit(error)) return { fault: 'tooLarge' };
