@@ -48,19 +48,19 @@ const columnsWith = (isAnnual: boolean, totals?: { gross: number; tax: number })
     title: text.kind,
     value: ({ kind }) => kind,
     detail: ({ waitsFor }) => waitsFor,
-    width: 3,
+    width: 2.4,
     onPhone: isAnnual ? 'hidden' : undefined,
   },
   {
     title: commonText.status,
     value: ({ status }) => dueStatusLabels[status],
     tone: ({ status }) => tones[status],
-    width: 1.3,
+    width: 1.5,
     onPhone: 'aside',
   },
   { title: text.number, value: ({ latest }) => latest?.number, hidden: true },
-  { title: text.gross, value: ({ gross }) => gross, kind: 'money', width: 1.4, total: totals?.gross },
-  { title: text.tax, value: ({ tax }) => tax, kind: 'money', width: 1.2, total: totals?.tax },
+  { title: text.gross, value: ({ gross }) => gross, kind: 'money', onPhone: 'hidden', total: totals?.gross },
+  { title: text.tax, value: ({ tax }) => tax, kind: 'money', total: totals?.tax },
 ];
 
 function Progress({ issued, printed }: { issued: number; printed: number }) {
