@@ -5,6 +5,9 @@ import type { DemoCompany } from '../apps/server/dev/demo/group';
 import { fromServerRoot } from '../apps/server/dev/source-layout';
 import { expect, openAs, test, TODAY, violationsOn, whenLoaded } from './support';
 
+/** `SWEEP=deep` opens every tab of each route too, which takes half as long again. */
+const isThorough = process.env.SWEEP === 'deep';
+
 const files = readdirSync(fromServerRoot('../app/src/app'), { recursive: true, encoding: 'utf8' })
   .map((file) => file.replaceAll('\\', '/'))
   .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'));
@@ -66,7 +69,7 @@ async function checkOtherTabs(page: Page, route: string) {
   }
 }
 
-test('every route and tab opens on the demo data, with no axe violation', async ({ page, server }) => {
+test('every route opens on the demo data, with no axe violation', async ({ page, server }) => {
   test.slow();
   const { factory } = await seedDemo(server, TODAY);
   const parameters = await parametersIn(factory);
@@ -88,7 +91,7 @@ test('every route and tab opens on the demo data, with no axe violation', async 
         await former.waitForElementState('hidden');
       }
       await expectSound(page, route);
-      await checkOtherTabs(page, route);
+      if (isThorough) await checkOtherTabs(page, route);
     }
   }
 
