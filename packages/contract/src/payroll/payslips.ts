@@ -1,5 +1,5 @@
 import { runKinds, slipSections } from '@cloud-hr/rules/payslip';
-import { languages, type Texts } from '@cloud-hr/rules/text';
+import { languages, type Phrase, type Texts } from '@cloud-hr/rules/text';
 import { z } from 'zod';
 import { byId, field, operation, pageOf, paging, shown } from '../core';
 import { Person } from '../employees';
@@ -9,7 +9,6 @@ import { slipTotals } from './runs';
 
 export const payslipLabels = {
   payslip: { id: 'Slip gaji', en: 'Payslip' },
-  yearToDate: { id: 'Tahun berjalan', en: 'Year to date' },
   oldAgeContributions: { id: 'Iuran JHT dan pensiun', en: 'Old-age and pension contributions' },
   benefitsHint: {
     id: 'Dibayar perusahaan di luar gaji, dan tidak mengurangi gaji bersih.',
@@ -58,6 +57,13 @@ export const Payslip = PayslipSummary.extend({
     .nullable(),
 });
 export type Payslip = z.infer<typeof Payslip>;
+
+/** Severance is taxed on its own, so a last payslip can show more than its whole year. */
+export function titleOfYearToDate({ lines }: Payslip): Phrase {
+  return lines.some(({ componentId }) => componentId === 'finalTax')
+    ? { id: 'Tahun berjalan, tanpa pesangon', en: 'Year to date, without severance' }
+    : { id: 'Tahun berjalan', en: 'Year to date' };
+}
 
 export const payslipOperations = {
   listPayslips: operation({

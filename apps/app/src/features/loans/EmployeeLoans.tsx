@@ -8,11 +8,11 @@ import { text } from './text';
 import { useLoansOf } from './useLoansOf';
 
 /** It draws nothing where there are none for the reader to see. */
-export function EmployeeLoans({ employeeId }: { employeeId?: string }) {
+export function EmployeeLoans({ employeeId, titled }: { employeeId?: string; titled?: boolean }) {
   const loans = useLoansOf(employeeId);
   if (loans.length === 0) return null;
   return (
-    <Card title={text.loans} gap={1}>
+    <Card title={titled ? text.loans : undefined} gap={1}>
       {loans.map(({ id, purpose, remaining, status }) => (
         <ListRow
           key={id}

@@ -7,6 +7,9 @@ import { text } from './text';
 
 const empty = { icon: ChartColumn, title: commonText.none };
 
+/** A phone makes do with the charts of these. */
+const charted = { kind: 'number', total: true, width: 0.9, onPhone: 'hidden' } as const;
+
 interface FigureTablesProps {
   months: MonthFigures[];
   units: UnitFigures[];
@@ -22,6 +25,8 @@ export function FigureTables({ months, units, showsCost, isGroup }: FigureTables
       value: (row: MonthFigures | UnitFigures) => row.payrollCost || null,
       kind: 'money',
       total: true,
+      width: 1.6,
+      onPhone: 'aside',
     } as const);
   return (
     <>
@@ -34,7 +39,7 @@ export function FigureTables({ months, units, showsCost, isGroup }: FigureTables
           { title: peopleText.unit, value: ({ name }) => name },
           isGroup && { title: text.company, value: ({ companyName }) => companyName, width: 2 },
           { title: text.headcount, value: ({ headcount }) => headcount, kind: 'number', total: true },
-          cost,
+          units.some(({ payrollCost }) => payrollCost) && cost,
         ]}
       />
 
@@ -51,10 +56,10 @@ export function FigureTables({ months, units, showsCost, isGroup }: FigureTables
             width: 1.5,
           },
           { title: text.headcount, value: ({ headcount }) => headcount, kind: 'number' },
-          { title: text.joiners, value: ({ joiners }) => joiners, kind: 'number', total: true, width: 0.8 },
-          { title: text.leavers, value: ({ leavers }) => leavers, kind: 'number', total: true, width: 0.8 },
-          { title: text.overtime, value: ({ overtimeMinutes }) => overtimeMinutes / 60, kind: 'number', total: true },
-          { title: text.leave, value: ({ leaveDays }) => leaveDays, kind: 'number', total: true, width: 0.9 },
+          { ...charted, title: text.joiners, value: ({ joiners }) => joiners },
+          { ...charted, title: text.leavers, value: ({ leavers }) => leavers },
+          { ...charted, title: text.overtime, value: ({ overtimeMinutes }) => overtimeMinutes / 60 },
+          { ...charted, title: text.leave, value: ({ leaveDays }) => leaveDays },
           cost,
         ]}
       />

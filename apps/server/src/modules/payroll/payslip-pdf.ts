@@ -2,6 +2,7 @@ import {
   nameOfRun,
   payslipLabels,
   runLabels,
+  titleOfYearToDate,
   totalLabels,
   type Payslip,
   type PayslipLine,
@@ -126,7 +127,7 @@ export function payslipDocument(slip: Payslip, letterhead: Letterhead, language:
       ),
       netPay(slip, t),
       sideBySide(
-        amounts(payslipLabels.yearToDate, year, t),
+        amounts(titleOfYearToDate(slip), year, t),
         benefits.length > 0 ? totalled(slipSectionLabels.benefit, benefits, t) : '',
       ),
       workings(linesIn('earning', 'deduction', 'tax'), t),

@@ -35,9 +35,10 @@ function partsOf({ agency, programmes }: AgencyMonth) {
   );
 }
 
-function remarkOn({ bill, total, suspects, explained }: AgencyMonth) {
+function remarkOn({ bill, total, suspects, suspectCount, explained }: AgencyMonth) {
   if (bill === null || bill === total) return false;
   if (suspects.length === 0) return text.noSuspects;
+  if (suspectCount > suspects.length) return text.largestSuspects(suspects.length, suspectCount);
   return explained ? text.explained : text.suspects;
 }
 

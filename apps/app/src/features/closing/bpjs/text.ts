@@ -17,6 +17,10 @@ export const text = {
     id: 'Tagihan tidak memuat nama. Periksa dahulu perubahan dari bulan lalu ini:',
     en: 'A bill names nobody. Check these changes on last month first:',
   },
+  largestSuspects: (shown: number, count: number) => ({
+    id: `Selisih ini mungkin berasal dari ${groupDigits(count)} orang. Ini ${shown} yang terbesar:`,
+    en: `${groupDigits(count)} people may account for this. These are the ${shown} largest:`,
+  }),
   noSuspects: {
     id: 'Tidak ada satu orang pun yang menjelaskan selisih ini. Bandingkan iuran per orang dengan rincian dari BPJS.',
     en: "No one person accounts for this. Compare the contributions by person with BPJS's own list.",

@@ -29,7 +29,7 @@ export function PayTab({ employee, details, onChangeSalary }: PrivateTab & { onC
             </Row>
           )}
         </EditableCard>
-        <EmployeeLoans employeeId={employee.id} />
+        <EmployeeLoans titled employeeId={employee.id} />
       </Stack>
       <Stack>
         <EmployeePay employeeId={employee.id} />

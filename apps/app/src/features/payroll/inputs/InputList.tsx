@@ -62,7 +62,7 @@ export function InputList(sheet: SheetProps) {
         )}
       />
       <Divider />
-      <Row justify="space-between">
+      <Row justify="space-between" style={{ paddingBottom: space(2) }}>
         <Text strong>{commonText.total}</Text>
         <Text strong>{formatRupiah(totalOfColumn(sheet.rows, column))}</Text>
       </Row>

@@ -1,4 +1,4 @@
-import { payslipLabels, runLabels, totalLabels, type Payslip } from '@cloud-hr/contract/payroll';
+import { payslipLabels, runLabels, titleOfYearToDate, totalLabels, type Payslip } from '@cloud-hr/contract/payroll';
 import { formatRupiah } from '@cloud-hr/rules/money';
 import { slipSectionLabels, type SlipSection } from '@cloud-hr/rules/payslip';
 import { joinWordings } from '@cloud-hr/rules/text';
@@ -9,10 +9,10 @@ import { NetPayCard } from './NetPayCard';
 import { PayslipLines, type LineAction } from './PayslipLines';
 import { text } from './text';
 
-function YearToDate({ yearToDate, lines, decemberEstimate: estimate }: Payslip) {
-  const hasSeverance = lines.some(({ componentId }) => componentId === 'finalTax');
+function YearToDate({ slip }: { slip: Payslip }) {
+  const { yearToDate, decemberEstimate: estimate } = slip;
   return (
-    <Card title={payslipLabels.yearToDate} subtitle={hasSeverance ? text.withoutSeverance : undefined} gap={1}>
+    <Card title={titleOfYearToDate(slip)} gap={1}>
       <FigureTable
         rows={[
           { cells: [totalLabels.taxableGross, formatRupiah(yearToDate.taxableGross)] },
@@ -53,7 +53,7 @@ export function PayslipBody({ slip, actionFor }: { slip: Payslip; actionFor?: Li
       </Stack>
       <Stack>
         <PayslipLines {...part('benefit')} subtitle={payslipLabels.benefitsHint} />
-        <YearToDate {...slip} />
+        <YearToDate slip={slip} />
         <Card title={text.details}>
           <Facts
             facts={[

@@ -23,10 +23,6 @@ export const text = {
     id: 'Ini gaji terakhirnya, termasuk haknya saat keluar.',
     en: 'This is their last pay, with what they are owed on leaving.',
   },
-  withoutSeverance: {
-    id: 'Tanpa pesangon, yang pajaknya dihitung terpisah.',
-    en: 'Without severance, which is taxed separately.',
-  },
   openHint: {
     id: 'Buka sebuah baris untuk melihat cara menghitungnya.',
     en: 'Open a line to see how it was worked out.',

@@ -17,7 +17,8 @@ import { usePayslipColumns } from './usePayslipColumns';
 
 /** What must not wait until someone opens Checks. */
 function Advice({ run: { kind, scope, period, status, totals }, isOpen }: { run: PayrollRun; isOpen: boolean }) {
-  if (totals?.peopleWithErrors) {
+  if (!totals) return null;
+  if (totals.peopleWithErrors > 0) {
     return (
       <Notice tone="danger" action={{ label: text.seeErrors, onPress: () => showTab('checks') }}>
         {text.blocked(totals.peopleWithErrors)}

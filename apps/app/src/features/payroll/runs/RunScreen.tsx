@@ -6,6 +6,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { api, useCompany, useRead } from '#data';
 import { Button, Card, Chip, Loaded, Notice, ProgressBar, Screen, Tabs, Text, useIsWide, useTabs } from '#ui';
 import { InputsTab } from '../inputs/InputsTab';
@@ -21,6 +22,9 @@ import { showTab } from './showTab';
 import { statusOf } from './statusOf';
 import { text } from './text';
 import { useRunActions } from './useRunActions';
+
+/** In a lower window the totals and notices would leave the table a few rows, so the whole screen scrolls. */
+const TALL_WINDOW = 800;
 
 function describeRun(run: PayrollRun, zone: TimeZone) {
   return joinWordings([
@@ -43,6 +47,7 @@ function Progress({ done, total, stalled }: NonNullable<PayrollRun['progress']>)
 function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
   const { id, progress, notices } = run;
   const [isWide, { timeZone }] = [useIsWide(), useCompany()];
+  const isTall = useWindowDimensions().height >= TALL_WINDOW;
   const [isEditing, setEditing] = useState(false);
   // The lock names the revision whose figures were confirmed, whatever has been read since.
   const [toLock, setToLock] = useState<typeof run>();
@@ -63,7 +68,7 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
 
   return (
     <Screen
-      fill={tabs.current === 'inputs' || (isWide && tabs.current === 'payslips')}
+      fill={tabs.current === 'inputs' || (isWide && isTall && tabs.current === 'payslips')}
       back="/payroll"
       title={isWide ? nameOfRun(run) : formatPeriod(run.period)}
       subtitle={isWide ? describeRun(run, timeZone) : joinWordings([runKindLabels[run.kind], statusOf(run).label])}

@@ -5,8 +5,8 @@ import { showTab } from './showTab';
 import { text } from './text';
 
 export function emptyRun({ kind, totals, progress }: PayrollRun): EmptyProps {
-  if (!totals)
-    return { icon: Calculator, title: text.notCalculated, hint: progress ? undefined : text.notCalculatedHint };
+  if (progress) return { icon: Calculator, title: text.notFinished };
+  if (!totals) return { icon: Calculator, title: text.notCalculated, hint: text.notCalculatedHint };
   const action =
     kind === 'bonus' || kind === 'correction'
       ? { label: text.enterAmounts, onPress: () => showTab('inputs') }

@@ -32,8 +32,8 @@ export const text = {
   },
   modeHints: {
     auto: {
-      id: 'Mengambil kehadiran, cuti, lembur, klaim, dan pinjaman.',
-      en: 'Gathers attendance, leave, overtime, claims and loans.',
+      id: 'Mengambil kehadiran, cuti, dan lembur secara otomatis.',
+      en: 'Gathers attendance, leave and overtime by itself.',
     },
     manual: {
       id: 'Gaji dibayar penuh; lembur, ketidakhadiran, dan tunjangan harian Anda isi di tabel. BPJS, pajak, pinjaman, dan klaim tetap dihitung.',
@@ -119,6 +119,10 @@ export const text = {
   refunded: { id: 'Dikembalikan kepada karyawan', en: 'Refunded to employees' },
   grossOf: (amount: string) => ({ id: `Bruto ${amount}`, en: `Gross ${amount}` }),
   notCalculated: { id: 'Belum dihitung', en: 'Not calculated yet' },
+  notFinished: {
+    id: 'Slip gaji tampil setelah perhitungan selesai',
+    en: 'The payslips appear when the calculation ends',
+  },
   notCalculatedHint: { id: 'Tekan Hitung untuk melihat slip gajinya.', en: 'Press Calculate to see the payslips.' },
   nobody: { id: 'Belum ada yang dibayar', en: 'Nobody to pay yet' },
   nobodyHints: {
