@@ -1,4 +1,4 @@
-import { readPaste } from '../src/features/payroll/inputs/cells';
+import { readPaste } from '../src/features/payroll/inputs/readPaste';
 
 const rows = ['0007', '0012', '0030'].map((number) => ({
   employeeId: `e${number}`,
