@@ -1,9 +1,9 @@
 import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { commonText, Empty, Stack, useColors } from '#ui';
+import { commonText, Empty, PreferencesProvider, Stack, useColors } from '#ui';
 import { text } from './text';
 
-export function CrashScreen() {
+function Crash() {
   return (
     <Stack grow justify="center" style={{ backgroundColor: useColors().ground }}>
       <Empty
@@ -14,5 +14,14 @@ export function CrashScreen() {
         action={{ label: commonText.retry, onPress: reloadAppAsync }}
       />
     </Stack>
+  );
+}
+
+/** It takes the place of the root layout, and so of that layout's language and appearance. */
+export function CrashScreen() {
+  return (
+    <PreferencesProvider>
+      <Crash />
+    </PreferencesProvider>
   );
 }

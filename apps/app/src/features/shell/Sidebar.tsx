@@ -98,7 +98,7 @@ export function Sidebar() {
       </ScrollView>
       <Divider />
       <Stack padding={2} style={{ paddingHorizontal: space(4) }}>
-        <ListRow href="/account" avatar={name} title={name} detail={text.account} />
+        <ListRow href="/account" avatar={name} title={name} lines={1} detail={text.account} />
       </Stack>
     </Stack>
   );

@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 interface ListRowProps extends Target {
   title: Wording;
+  /** Cuts the title after this many. */
+  lines?: number;
   detail?: Wording | null;
   icon?: Glyph;
   /** Shows this name's initials in place of an icon. */
@@ -25,14 +27,16 @@ interface ListRowProps extends Target {
 const words = { flexGrow: 1, flexShrink: 1, flexBasis: 104 };
 
 /** One line of a short list in a card. */
-export function ListRow({ title, detail, icon, avatar, tone, aside, actions, ...target }: ListRowProps) {
+export function ListRow({ title, lines, detail, icon, avatar, tone, aside, actions, ...target }: ListRowProps) {
   const isPressable = Boolean(target.href ?? target.onPress);
   const content = (
     <Row gap={3} style={{ minHeight: TOUCH_SIZE, paddingVertical: space(1) }}>
       {(icon ?? avatar) !== undefined && <Avatar icon={icon} name={avatar} tone={tone} />}
       <Row grow wrap gap={3} style={{ rowGap: space(1) }}>
         <Stack gap={0} style={words}>
-          <Text strong>{title}</Text>
+          <Text strong lines={lines}>
+            {title}
+          </Text>
           {detail ? (
             <Text variant="small" color="muted">
               {detail}

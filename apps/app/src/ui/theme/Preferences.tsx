@@ -23,7 +23,6 @@ const fromDevice = (): Choices => ({
   appearance: 'system',
 });
 
-// The default serves the crash screen, which is drawn outside the provider.
 const PreferencesContext = createContext<Preferences>({ ...fromDevice(), scheme: 'light', choose: () => undefined });
 
 export function PreferencesProvider({ children }: { children: ReactNode }) {
