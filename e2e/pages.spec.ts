@@ -39,3 +39,14 @@ test('a form whose schemas cannot be fetched is checked by the server, and still
   await expect(page.getByRole('row', { name: 'Town hall' })).toBeVisible();
   expect(refused).not.toEqual([]);
 });
+
+test('a search in a list that was scrolled shows its first match', async ({ page, server }) => {
+  const { admin, hire } = await createCompany(server);
+  for (let n = 10; n < 50; n++) await hire({ fullName: `Operator ${n}` });
+  await openAs(page, admin, '/employees');
+  await page.getByText('Operator 10').hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(page.getByText('Operator 45')).toBeInViewport();
+  await fill(page, { Search: 'operator' });
+  await expect(page.getByText('Operator 10')).toBeInViewport();
+});

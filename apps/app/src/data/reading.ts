@@ -7,7 +7,7 @@ import {
   type OutputOf,
   type Page,
 } from '@cloud-hr/contract/core';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useUrlListView, type ListSource, type Loadable } from '#ui';
 import { failureOf } from './failures';
 import { useCall } from './useCall';
@@ -93,6 +93,7 @@ export function usePagedList<Op extends Endpoint>(
     firstPage,
     paged: {
       view,
+      queryKey: hashKey([input]),
       total: firstPage?.total ?? 0,
       totalIsCapped: firstPage?.totalIsCapped,
       loadMore: query.hasNextPage ? () => void query.fetchNextPage({ cancelRefetch: false }) : undefined,

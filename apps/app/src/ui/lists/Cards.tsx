@@ -9,7 +9,7 @@ import { useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
 import { Cell, contentOf } from './Cell';
 import { formatCell, type RowBehaviour } from './columns';
-import { Rows } from './Rows';
+import { Rows, type Listed } from './Rows';
 
 function ItemCard<Item>({
   item,
@@ -61,13 +61,9 @@ function ItemCard<Item>({
   );
 }
 
-export function Cards<Item>({
-  items,
-  loadMore,
-  ...row
-}: RowBehaviour<Item> & { items: readonly Item[]; loadMore?(): void }) {
+export function Cards<Item>({ items, queryKey, loadMore, ...row }: RowBehaviour<Item> & Listed<Item>) {
   return (
-    <Rows role="group" items={items} loadMore={loadMore}>
+    <Rows role="group" items={items} queryKey={queryKey} loadMore={loadMore}>
       {(item) => <ItemCard {...row} item={item} />}
     </Rows>
   );

@@ -62,7 +62,8 @@ export function DataList<Item>({
     .filter((column) => !!column)
     .map((column, place) => (paged ? column : { ...column, sort: String(place) }));
   const items = paged ? (source.data ?? []) : arrange(source.data ?? [], all, view[0], say);
-  const list = { ...row, items, columns: all.filter(({ hidden }) => !hidden), loadMore: paged?.loadMore };
+  const queryKey = paged?.queryKey ?? JSON.stringify(view[0]);
+  const list = { ...row, items, queryKey, columns: all.filter(({ hidden }) => !hidden), loadMore: paged?.loadMore };
   const isNarrowed = Boolean(search) || isFiltered;
   const nothing = <EmptyCard {...(isNarrowed ? noMatch : empty)} />;
   const hasExport = items.length > 0 && (isWide || searchable);

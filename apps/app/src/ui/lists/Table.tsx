@@ -17,7 +17,7 @@ import { sharedStyles } from '../theme/sharedStyles';
 import { space, TOUCH_SIZE } from '../theme/tokens';
 import { Cell, contentOf, type CellProps } from './Cell';
 import { formatCell, isNumeric, totalOf, type Column, type RowBehaviour } from './columns';
-import { Rows } from './Rows';
+import { Rows, type Listed } from './Rows';
 import type { ListViewState } from './source';
 import { fitColumns, minWidthOf, widthOf } from './widths';
 
@@ -129,14 +129,12 @@ function TableRow<Item>({ item, columns, onOpen, actions }: RowBehaviour<Item> &
   );
 }
 
-interface TableProps<Item> extends RowBehaviour<Item> {
+interface TableProps<Item> extends RowBehaviour<Item>, Listed<Item> {
   title: Wording;
-  items: readonly Item[];
   view: ListViewState;
-  loadMore?(): void;
 }
 
-export function Table<Item>({ title, items, view, loadMore, ...row }: TableProps<Item>) {
+export function Table<Item>({ title, items, queryKey, view, loadMore, ...row }: TableProps<Item>) {
   const { actions } = row;
   const [width, setWidth] = useState(Infinity);
   const margins = space(4) + (actions ? TOUCH_SIZE : 0);
@@ -162,7 +160,7 @@ export function Table<Item>({ title, items, view, loadMore, ...row }: TableProps
               <Heading key={place} column={column} style={cellStyle(column, place, columns)} view={view} />
             ))}
           </View>
-          <Rows role="rowgroup" items={items} isShort={isShort} loadMore={loadMore}>
+          <Rows role="rowgroup" items={items} queryKey={queryKey} isShort={isShort} loadMore={loadMore}>
             {(item) => <TableRow {...row} columns={columns} item={item} />}
           </Rows>
           {totals.some((total) => total !== undefined) && (

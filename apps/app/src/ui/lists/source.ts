@@ -23,6 +23,8 @@ export function useUrlListView(): ListViewState {
 export interface ListSource<Item> extends Loadable<readonly Item[]> {
   paged?: {
     view: ListViewState;
+    /** Changes with the filters, the search and the order. */
+    queryKey: string;
     total: number;
     totalIsCapped?: boolean;
     loadMore?(): void;
