@@ -5,14 +5,16 @@ import type { Db } from './tables';
 /** Some ids, or null for all. */
 export type Chosen = readonly string[] | null;
 
-export function isChosen(column: string, ids: Chosen): RawBuilder<boolean> {
-  return ids?.length ? isAnyOf(column, ids) : sql.lit(ids === null);
-}
-
 const WORTH_LISTING = 1000;
 
 /** Where reading too much does no harm. Reading all rows costs less than naming thousands of them. */
 export const ifFew = (ids: Chosen): Chosen => (ids && ids.length <= WORTH_LISTING ? ids : null);
+
+export function isChosen(column: string, ids: Chosen): RawBuilder<boolean> {
+  if (!ids?.length) return sql.lit(ids === null);
+  // A few are looked up in an index. Thousands are made a set, which spares the planner from weighing each.
+  return ifFew(ids) ? isAnyOf(column, ids) : sql`(${sql.ref(column)} in (select unnest(${ids}::uuid[]))) is true`;
+}
 
 /** A group's values, in the same order for each column. Ten thousand arrive several times faster so than as rows. */
 export function listOf<Value = string>(column: string): RawBuilder<Value[]> {
