@@ -6,7 +6,7 @@ import { instantAt, MINUTE_MS, type LocalDate, type Minutes } from '../time';
 import { timeInto, toStay, type DayClocks, type Stay } from './clocks';
 import { longestStay } from './order';
 import { leavePartOn, presenceRule, type AttendanceFacts, type Duty, type TimeAway } from './presence';
-import { minutesWorked, punctual, punctualityOf, type Punctuality } from './timekeeping';
+import { minutesWorked, punctual, punctualityRule, type Punctuality } from './timekeeping';
 
 export const dayStatuses = [
   'present',
@@ -66,11 +66,12 @@ export function verdictRule(duty: Duty): (day: CalendarDay) => (away: TimeAway, 
   return (day) => {
     const { date, shift, scheduled } = day;
     const [presenceOf, nowMs] = [presenceOn(day), timeInto(date, duty.now)];
-    const due = scheduled && shift && { shift, startMs: timeInto(date, instantAt(date, shift.start, duty.zone)) };
+    const punctualityOf =
+      scheduled && shift && punctualityRule(shift, timeInto(date, instantAt(date, shift.start, duty.zone)));
     return (away, stay) => {
       const presence = presenceOf(away, stay.firstIn !== null || stay.lastOut !== null);
       const came = presence === 'attended';
-      const punctuality = came && due ? punctualityOf(stay, due, leavePartOn(away.leave, date)) : punctual;
+      const punctuality = came && punctualityOf ? punctualityOf(stay, leavePartOn(away.leave, date)) : punctual;
       return {
         status: came ? attendedStatus(stay, punctuality, shift, nowMs) : presence,
         lateMinutes: punctuality.lateMinutes,

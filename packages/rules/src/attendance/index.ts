@@ -15,4 +15,4 @@ export * from './turnout';
 export * from './work-modes';
 export type { AttendanceFacts } from './presence';
 export type { ZonedCalendar } from './shift-edges';
-export { minutesClockedWithin, punctualityOf } from './timekeeping';
+export { minutesClockedWithin, punctualityRule } from './timekeeping';

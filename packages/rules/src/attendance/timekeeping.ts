@@ -9,27 +9,20 @@ export interface Punctuality {
   leftEarlyMinutes: Minutes;
 }
 
-interface DueShift {
-  shift: Shift;
-  /** Counted as a `Stay` is. */
-  startMs: number;
-}
-
 export const punctual: Punctuality = { lateMinutes: 0, leftEarlyMinutes: 0 };
 
 // The break follows four hours of work: UU 27/2026 Pasal 118(2).
 const WORK_BEFORE_BREAK: Minutes = 4 * 60;
 
-/** Seconds are dropped, as they are on screen: 08.00.59 is 08.00. */
-export function punctualityOf(
-  { firstIn, lastOut }: Stay,
-  { shift, startMs }: DueShift,
-  leave: DayPart | null,
-): Punctuality {
-  const { arriveBy, stayUntil } = hoursOwed(shift, leave);
-  const late = firstIn === null ? 0 : Math.floor((firstIn - startMs) / MINUTE_MS) - arriveBy;
-  const early = lastOut === null ? 0 : stayUntil - Math.floor((lastOut - startMs) / MINUTE_MS);
-  return { lateMinutes: late > shift.lateToleranceMinutes ? late : 0, leftEarlyMinutes: Math.max(early, 0) };
+/** `startMs` is counted as a `Stay` is. Seconds are dropped, as they are on screen: 08.00.59 is 08.00. */
+export function punctualityRule(shift: Shift, startMs: number): (stay: Stay, leave: DayPart | null) => Punctuality {
+  const wholeDay = hoursOwed(shift, null);
+  return ({ firstIn, lastOut }, leave) => {
+    const { arriveBy, stayUntil } = leave ? hoursOwed(shift, leave) : wholeDay;
+    const late = firstIn === null ? 0 : Math.floor((firstIn - startMs) / MINUTE_MS) - arriveBy;
+    const early = lastOut === null ? 0 : stayUntil - Math.floor((lastOut - startMs) / MINUTE_MS);
+    return { lateMinutes: late > shift.lateToleranceMinutes ? late : 0, leftEarlyMinutes: Math.max(early, 0) };
+  };
 }
 
 /** From first in to last out, less as much of the break as the stay reached. Null while either is missing. */

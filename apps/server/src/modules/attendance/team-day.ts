@@ -11,7 +11,7 @@ import {
   type DayStatus,
   type Stay,
 } from '@cloud-hr/rules/attendance';
-import { groupBy, idsOf, sumBy } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf, indexBy, sumBy } from '@cloud-hr/rules/lists';
 import { dayOf, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { employedDuring, findPeople, idsByName } from '#modules/employees';
@@ -76,10 +76,11 @@ async function daysOf(scope: Scope, ids: readonly string[], { date, crews, corre
         [toDayClocks(date, clocks)],
         corrections.get(id) ?? [],
       ))
-        days[ids.indexOf(id)] = { ...toDay(day), employee, zone: duty.zone };
+        days.push({ employee, zone: duty.zone, ...toDay(day) });
     }
   }
-  return days.flat();
+  const byId = indexBy(days, ({ employee }) => employee.id);
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
 export const teamDayHandlers = implement(attendance, {

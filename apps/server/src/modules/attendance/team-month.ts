@@ -24,7 +24,8 @@ function incompleteDays({ now }: Scope, team: Chosen, month: DateRange) {
     ), months as not materialized (
       select employee_id, last_in, last_out, unpaired from clock_months where ${monthsOf(among, month)}
     ), doubted as (
-      select employee_id, day from (select employee_id, last_in, unnest(unpaired) as day from months) unpaired
+      select employee_id, day
+      from (select employee_id, last_in, unnest(unpaired) as day from months where cardinality(unpaired) > 0) unpaired
       where coalesce(last_in[day] < ${dayAgo}, true)
       union all
       select employee_id, day from corrected

@@ -23,7 +23,7 @@ export function ofPeopleDuring(employeeIds: Chosen, { from, to }: DateRange): Ra
 /** A condition on `clock_months`. */
 export function monthsOf(employeeIds: Chosen, { from, to }: DateRange): RawBuilder<boolean> {
   const months = periodsBetween(periodOf(from), periodOf(to)).map((period) => rangeOfPeriod(period).from);
-  return sql`${isAnyOf('month', months)} and ${isChosen('employeeId', employeeIds)}`;
+  return sql`month in (${sql.join(months)}) and ${isChosen('employeeId', employeeIds)}`;
 }
 
 /** Selects the `Stay` on a day of the month from one person's `clock_months`. A later clock-in reopens the day. */

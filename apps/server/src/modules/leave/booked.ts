@@ -52,8 +52,10 @@ export async function approvedLeaveFinder(
   });
   const byEmployee = groupByEach(spans, (span) => span.employeeIds);
   return (employeeId, calendar) => {
-    const own = byEmployee.get(employeeId);
-    return own ? own.map(({ daysBy }) => daysBy(calendar)).reduce((days, more) => days.concat(more)) : NO_LEAVE;
+    let days = NO_LEAVE;
+    for (const { daysBy } of byEmployee.get(employeeId) ?? [])
+      days = days === NO_LEAVE ? daysBy(calendar) : days.concat(daysBy(calendar));
+    return days;
   };
 }
 

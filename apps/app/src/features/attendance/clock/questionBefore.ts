@@ -1,4 +1,4 @@
-import { punctualityOf } from '@cloud-hr/rules/attendance';
+import { punctualityRule, timeInto } from '@cloud-hr/rules/attendance';
 import { formatDuration, instantAt, type TimeZone } from '@cloud-hr/rules/time';
 import type { Question } from '#ui';
 import { wallTime } from '../describe';
@@ -11,7 +11,7 @@ export function questionBefore({ kind, now, date, day, clocks }: Workday, zone: 
   if (kind === 'in')
     return clocks?.lastOut ? { ...returning, body: returning.body(wallTime(clocks.lastOut, zone)) } : null;
   if (!day?.shift || !day.scheduled || day.leave === 'whole') return null;
-  const due = { shift: day.shift, startMs: Date.parse(instantAt(date, day.shift.start, zone)) };
-  const { leftEarlyMinutes } = punctualityOf({ firstIn: null, lastOut: Date.parse(now) }, due, day.leave);
+  const punctualityOf = punctualityRule(day.shift, timeInto(date, instantAt(date, day.shift.start, zone)));
+  const { leftEarlyMinutes } = punctualityOf({ firstIn: null, lastOut: timeInto(date, now) }, day.leave);
   return leftEarlyMinutes > 0 ? { ...leavingEarly, body: leavingEarly.body(formatDuration(leftEarlyMinutes)) } : null;
 }
