@@ -1,4 +1,4 @@
-import { employeeIdsOf, groupBy } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, keysOf } from '@cloud-hr/rules/lists';
 import { addDays, DAWN, FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
@@ -44,6 +44,19 @@ function termsFrom(movements: Movement[]): Terms[] {
   return spans.filter(({ validFrom, validTo }) => validFrom <= validTo);
 }
 
+/** Leaves alone the spans that stay, since each that is written is weighed against every payslip that it touches. */
+async function replaceTerms({ db }: Scope, employeeIds: readonly string[], terms: Terms[]): Promise<void> {
+  const starts = terms.map(({ validFrom }) => validFrom);
+  await sql`
+    delete from employee_terms where ${isAnyOf('employeeId', employeeIds)} and (employee_id, valid_from)
+      not in (select * from unnest(${employeeIdsOf(terms)}::uuid[], ${starts}::date[]))`.execute(db);
+  const columns = keysOf(terms[0] ?? {});
+  const row = (prefix: string) => sql`(${sql.join(columns.map((column) => sql.ref(prefix + column)))})`;
+  const ifOther = sql`on conflict on constraint employee_terms_pkey do update set ${row('')} = ${row('excluded.')}
+    where ${row('employeeTerms.')} is distinct from ${row('excluded.')}`;
+  await insertMany(db, 'employeeTerms', terms, ifOther);
+}
+
 /** Call after adding or removing movements. Derives these employees' dated terms and last day from them again. */
 export async function applyMovements(scope: Scope, employeeIds: readonly string[]): Promise<void> {
   const { db, now } = scope;
@@ -60,12 +73,8 @@ export async function applyMovements(scope: Scope, employeeIds: readonly string[
     .orderBy('effectiveDate')
     .orderBy('sequence')
     .execute();
-  await db.deleteFrom('employeeTerms').where(isAnyOf('employeeId', employeeIds)).execute();
-  await insertMany(
-    db,
-    'employeeTerms',
-    [...groupBy(movements, ({ employeeId }) => employeeId).values()].flatMap(termsFrom),
-  );
+  const terms = [...groupBy(movements, ({ employeeId }) => employeeId).values()].flatMap(termsFrom);
+  await replaceTerms(scope, employeeIds, terms);
   await employeesChanged.emit(scope, { employeeIds });
 }
 
