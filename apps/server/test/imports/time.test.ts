@@ -96,7 +96,7 @@ describe('a machine log', () => {
     const seen = await preview(admin, 'scans', `${sample('scans-attlog.dat')}13\t2027-01-01 08:00:00\t1\t0`);
     expect(changesIn(seen)).toContain('skipped PIN 99: Date: 1 Oct 2026 · Scans: 1');
     expect(problemsIn(seen)).toEqual([
-      expect.stringMatching(/^warning \[A] 3: No employee has this PIN/),
+      expect.stringMatching(/^warning \[A · Attendance machine PIN] 3: No employee has this PIN/),
       expect.stringMatching(/^warning \[] 8: Its time has not come/),
     ]);
   });
