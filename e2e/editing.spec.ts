@@ -58,7 +58,7 @@ test('the keyboard alone goes from a menu through a dialog and its picker, and e
   await keys(['Home', 'Enter'], 'Last day');
   await keys(['ControlOrMeta+a', ...'31/11/26', 'Tab', ...'Resig', 'Tab', 'Enter'], 'Search');
   await page.keyboard.type('sit');
-  await expect(page.getByRole('radio')).toHaveCount(1);
+  await expect(page.getByRole('radio')).toHaveText([/^Siti/]);
   await keys(['Enter'], /direct report: Siti/);
   await keys(['Tab', 'Enter'], 'Last day');
   await expect(page.getByText('Enter a real date.')).toBeVisible();

@@ -1,5 +1,6 @@
 import { useEffect, useState, type KeyboardEvent } from 'react';
 import type { View } from 'react-native';
+import { matchesSearch } from './inputs/matchesSearch';
 
 const ITEMS = ':is([role=menuitem], [role=tab], [role=radio]):not([aria-disabled=true])';
 const FIELDS = ':is(input, textarea, select, [aria-haspopup=dialog], [role=radio], [role=checkbox]):not(:disabled)';
@@ -10,7 +11,11 @@ const elementOf = (view: View | null) => view as unknown as HTMLElement | null;
 
 function nextItem(items: HTMLElement[], from: EventTarget, key: string): HTMLElement | undefined {
   // A search box keeps the other keys for its text.
-  if (from instanceof HTMLInputElement) return key === 'ArrowDown' || key === 'Enter' ? items[0] : undefined;
+  if (from instanceof HTMLInputElement) {
+    // The list follows the typing after a pause, and Enter must not take what was there before.
+    const isMatch = key === 'Enter' && from.value !== '' && matchesSearch(items[0]?.innerText ?? '', from.value);
+    return key === 'ArrowDown' || isMatch ? items[0] : undefined;
+  }
   if (key === 'Home' || key === 'End') return items.at(key === 'Home' ? 0 : -1);
   const step = steps[key];
   return step ? items.at((items.indexOf(from as HTMLElement) + step) % items.length) : undefined;

@@ -35,6 +35,7 @@ export * from './inputs/Choice';
 export * from './inputs/DateFilter';
 export * from './inputs/DateInput';
 export * from './inputs/input';
+export * from './inputs/matchesSearch';
 export * from './inputs/NumberInputs';
 export * from './inputs/Picker';
 export * from './inputs/SearchInput';

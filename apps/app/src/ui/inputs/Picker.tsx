@@ -16,7 +16,8 @@ import { useSay } from '../theme/Preferences';
 import { radius, TOUCH_SIZE } from '../theme/tokens';
 import type { InputProps, Option } from './input';
 import { InputButton } from './InputButton';
-import { matchesSearch, SearchInput } from './SearchInput';
+import { matchesSearch } from './matchesSearch';
+import { SearchInput } from './SearchInput';
 
 export interface SelectOptions<Value extends string> {
   options: readonly Option<Value>[];

@@ -38,10 +38,3 @@ export function SearchInput({ label = commonText.search, initial = '', onSearch 
     </ToolbarContext>
   );
 }
-
-export function matchesSearch(text: string, search: string): boolean {
-  return search
-    .toLowerCase()
-    .split(/\s+/)
-    .every((word) => text.toLowerCase().includes(word));
-}

@@ -1,5 +1,5 @@
 import type { Wording } from '@cloud-hr/rules/text';
-import { matchesSearch } from '../inputs/SearchInput';
+import { matchesSearch } from '../inputs/matchesSearch';
 import { formatCell, type CellValue, type Column } from './columns';
 import type { ListView } from './source';
 
