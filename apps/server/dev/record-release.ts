@@ -27,6 +27,7 @@ async function recordReads(connection: Connection) {
     await read(api.movements.list, { employeeId });
     await read(api.compensation.listAmounts, { employeeId });
     await read(api.leave.balances, { employeeId });
+    await read(api.tax.listSlips, { employeeId });
   }
   for (const { id, period } of (await read(api.payroll.listRuns, all)).items) {
     await read(api.payroll.getRun, { id });
@@ -44,7 +45,6 @@ async function recordReads(connection: Connection) {
   }
   for (const { id } of (await read(api.loans.list, all)).items) await read(api.loans.get, { id });
   await read(api.tax.listDue, { year: YEAR, ...all });
-  await read(api.tax.listSlips, all);
   await read(api.attendance.listRecords, all);
   await read(api.requests.list, all);
   await read(api.appraisal.list, all);
