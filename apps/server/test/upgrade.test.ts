@@ -9,11 +9,19 @@ import { startRehearsal } from '../dev/rehearsal';
 
 const folder = new URL('releases/', import.meta.url);
 
+/** Fields that are worked out differently now, as the changelog says. */
+const changedOnPurpose = ['usableFrom'];
+
+function readRelease(name) {
+  const text = brotliDecompressSync(readFileSync(new URL(name, folder)));
+  return JSON.parse(text, (key, value) => (changedOnPurpose.includes(key) ? undefined : value));
+}
+
 test.for(readdirSync(folder))(
   'the database in %s upgrades, and reads as it did in that release',
   { timeout: 300_000 },
   async (name, { onTestFinished }) => {
-    const { today, connection, sql, calls } = JSON.parse(brotliDecompressSync(readFileSync(new URL(name, folder))));
+    const { today, connection, sql, calls } = readRelease(name);
     const store = await createThrowawayStore();
     onTestFinished(store.remove);
     await withConnection(store.environment.DATABASE_URL, (client) => client.query(sql));
