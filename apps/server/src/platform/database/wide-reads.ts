@@ -13,7 +13,9 @@ export const ifFew = (ids: Chosen): Chosen => (ids && ids.length <= WORTH_LISTIN
 export function isChosen(column: string, ids: Chosen): RawBuilder<boolean> {
   if (!ids?.length) return sql.lit(ids === null);
   // A few are looked up in an index. Thousands are made a set, which spares the planner from weighing each.
-  return ifFew(ids) ? isAnyOf(column, ids) : sql`(${sql.ref(column)} in (select unnest(${ids}::uuid[]))) is true`;
+  return ifFew(ids)
+    ? isAnyOf(column, ids)
+    : sql`(${sql.ref(column)} in (select unnest(string_to_array(${ids.join()}, ',')::uuid[]))) is true`;
 }
 
 /** A group's values, in the same order for each column. Ten thousand arrive several times faster so than as rows. */
@@ -40,6 +42,9 @@ async function runWithout<Row>(plans: string[], db: Db, query: Query<Row>): Prom
  */
 export const inOnePass = <Row>(db: Db, query: Query<Row>) => runWithout(['enable_nestloop'], db, query);
 
-/** The same, for groups in no order. PostgreSQL expects a `listOf` to take much memory, and would sort to spare it. */
+/**
+ * The same, for groups in no order, so tables are read as they lie on disk. PostgreSQL expects a `listOf` to take much
+ * memory, and would otherwise sort to spare it.
+ */
 export const groupInOnePass = <Row>(db: Db, query: Query<Row>) =>
-  runWithout(['enable_nestloop', 'enable_sort'], db, query);
+  runWithout(['enable_nestloop', 'enable_sort', 'enable_indexscan'], db, query);
