@@ -23,6 +23,33 @@ test('when two admins edit one record the second is told, and both edits survive
   expect(await admin.organization.listPositions()).toMatchObject([{ title: 'Operator Mesin', grade: 5 }]);
 });
 
+test("a changed dialog asks before Escape, a reload or the browser's Back loses it", async ({ page, server }) => {
+  const { admin } = await createCompany(server);
+  await openAs(page, admin, '/loans');
+  for (const name of ['Payroll setup', 'Settings']) await press(page, name);
+  await page.getByRole('button', { name: 'Edit' }).first().click();
+  await fill(page, { 'Pay day': '25' });
+  const payDay = page.getByRole('combobox', { name: 'Pay day' });
+
+  await page.keyboard.press('Escape');
+  await press(page, 'Go back');
+  const warning = page.waitForEvent('dialog').then(async (dialog) => dialog.dismiss().then(() => dialog.type()));
+  await page.evaluate(() => location.reload());
+  expect(await warning).toBe('beforeunload');
+
+  // `page.goBack` would wait for a navigation that is being held.
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  const back = () => browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await back();
+  await press(page, 'Go back');
+  await expect(payDay).toHaveValue('25');
+  await back();
+  await press(page, 'Discard');
+  await expect(page.getByRole('heading', { name: 'Loans' })).toBeVisible();
+  expect(await admin.compensation.getSettings()).toMatchObject({ payDay: null });
+});
+
 test('a search survives a reload, and the export holds what it found', async ({ page, server }) => {
   const { admin, unitId } = await createCompany(server);
   await admin.organization.createPosition({ title: 'Teknisi', grade: 4, orgUnitId: unitId });

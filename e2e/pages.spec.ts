@@ -40,6 +40,21 @@ test('a form whose schemas cannot be fetched is checked by the server, and still
   expect(refused).not.toEqual([]);
 });
 
+test('a schedule waits for its schemas, and Retry saves it once they can be fetched', async ({ page, server }) => {
+  const { admin } = await createCompany(server);
+  await page.route('**/schemas-*.js', (route) => route.abort());
+  await openAs(page, admin, '/schedules?tab=schedules');
+  await press(page, 'Add schedule');
+  await page.getByRole('dialog').getByRole('textbox').first().fill('Gudang');
+  await press(page, 'Save');
+  await expect(page.getByText('The server cannot be reached.')).toBeVisible();
+
+  await page.unroute('**/schemas-*.js');
+  await press(page, 'Retry');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await admin.calendar.listSchedules()).toContainEqual(expect.objectContaining({ name: 'Gudang' }));
+});
+
 test('a search in a list that was scrolled shows its first match', async ({ page, server }) => {
   const { admin, hire } = await createCompany(server);
   for (let n = 10; n < 50; n++) await hire({ fullName: `Operator ${n}` });

@@ -56,6 +56,21 @@ test('acceptance 9: the grid saves what is typed and pasted, until the run is lo
   const typed = [{ overtime: 150_000, bonus: 700_000 }, { overtime: 250_000 }, { bonus: 900_000 }];
   expect(await entered()).toEqual(typed);
 
+  await page.route('**/inputs', (route) => route.abort());
+  await cell('Bonus, Citra').click();
+  await page.keyboard.type('950000\n');
+  await expect(page.getByText('1 cell not saved')).toBeVisible();
+  await press(page, 'Loans');
+  await expect(page.getByRole('heading', { name: 'Loans' })).toBeVisible();
+  await page.unroute('**/inputs');
+  await page.goBack();
+  await expect(cell('Bonus, Citra')).toHaveValue('950.000');
+  expect(await entered()).toEqual(typed);
+  await press(page, 'Retry');
+  await expect(page.getByText('All saved')).toBeVisible();
+  typed[2].bonus = 950_000;
+  expect(await entered()).toEqual(typed);
+
   await lock(admin, run);
   await cell('Bonus, Ani').click();
   await page.keyboard.type('5000000\n');

@@ -33,6 +33,8 @@ function createPersistence(key: string) {
       // A read whose refresh failed keeps its saved copy.
       shouldDehydrateQuery: ({ state, meta }: Query) =>
         state.dataUpdatedAt > Date.now() - WEEK_MS && meta?.saved !== false,
+      // A save that waits its turn would come back unable to run, and hold up those after it.
+      shouldDehydrateMutation: () => false,
     },
   };
 }

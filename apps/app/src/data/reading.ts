@@ -49,6 +49,14 @@ export function useRead<Op extends Endpoint>(
   return toLoadable(query.data, query);
 }
 
+export async function readEveryPage<Item>(
+  readPage: (paging: { offset: number; limit: number }) => Promise<Page<Item>>,
+  offset = 0,
+): Promise<Item[]> {
+  const { items, nextOffset } = await readPage({ offset, limit: MAX_PAGE_SIZE });
+  return nextOffset === null ? items : items.concat(await readEveryPage(readPage, nextOffset));
+}
+
 type ItemOf<Op extends Endpoint> = OutputOf<Op> extends Page<infer Item> ? Item : never;
 
 /** Feeds a `DataList` from a paged operation, adding the search and order that are in the address. */
@@ -72,17 +80,12 @@ export function usePagedList<Op extends Endpoint>(
     placeholderData: keepPreviousData,
   });
 
-  async function loadFrom(offset: number): Promise<ItemOf<Op>[]> {
-    const { items, nextOffset } = await readPage({ offset, limit: MAX_PAGE_SIZE });
-    return nextOffset === null ? items : items.concat(await loadFrom(nextOffset));
-  }
-
   const firstPage = query.data?.pages[0];
 
   async function loadAll(): Promise<ItemOf<Op>[]> {
     const counted = firstPage?.totalIsCapped ? await readPage({ offset: MAX_EXPORT_ROWS, limit: 1 }) : firstPage;
     if ((counted?.total ?? 0) > MAX_EXPORT_ROWS) throw refusals.tooManyRows();
-    return loadFrom(0);
+    return readEveryPage(readPage);
   }
 
   return {

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 export type Schemas = typeof import('@cloud-hr/contract/schemas');
 
-interface Checked extends Endpoint {
+export interface Checked extends Endpoint {
   formSchema?(schemas: Schemas): z.ZodType;
 }
 

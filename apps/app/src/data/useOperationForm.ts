@@ -7,7 +7,7 @@ import { get, useForm, type DefaultValues, type FieldPath, type FieldValues } fr
 import { useSay, type Failure, type Form } from '#ui';
 import { useWrite, type Outcome } from './actions';
 import { failureOf } from './failures';
-import { resolverFor } from './resolver';
+import { NO_SCHEMA, resolverFor } from './resolver';
 import { loadSchemaOf, loadSchemas } from './schemas';
 
 export type FormValues<Op extends Endpoint> = Extract<InputOf<Op>, FieldValues>;
@@ -68,6 +68,7 @@ export function useOperationForm<Op extends Endpoint>(
   }
 
   async function showUnplacedProblem(errors: object) {
+    if (NO_SCHEMA in errors) return setFailure(failureOf(undefined, whenUnreachable));
     if ([...shownFields].some((field) => get(errors, field))) return;
     const schema = await loadSchemaOf(op);
     const [issue] = schema?.safeParse(form.getValues(), { reportInput: true }).error?.issues ?? [];

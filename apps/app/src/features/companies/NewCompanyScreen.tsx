@@ -13,6 +13,7 @@ import {
   SelectField,
   submitAction,
   TextField,
+  useGuardedExit,
   useUrlParam,
 } from '#ui';
 import { RegionField } from './RegionField';
@@ -31,12 +32,13 @@ export function NewCompanyScreen() {
       router.replace('/');
     },
   });
+  const cancel = useGuardedExit(form.isChanged, () => goBack('/companies'));
 
   return (
     <Doorway
       title={text.create}
       subtitle={text.createIntro}
-      footer={<Button variant="plain" label={commonText.cancel} onPress={() => goBack('/companies')} />}
+      footer={<Button variant="plain" label={commonText.cancel} onPress={cancel} />}
     >
       <TextField form={form} name="name" kind="name" label={companyLabels.name} />
       <TextField form={form} name="npwp" kind="digits" label="NPWP" optional />

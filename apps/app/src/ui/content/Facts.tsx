@@ -1,10 +1,13 @@
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { isValidElement, type ReactElement } from 'react';
 import { Row, Stack } from '../layout/Stack';
+import { commonText } from '../text';
 import { useSay } from '../theme/Preferences';
 import { Text } from './Text';
 
 export const NO_VALUE = '–';
+
+export const yesOrNo = (value: boolean): Wording => (value ? commonText.yes : commonText.no);
 
 export type Fact = [label: Wording, value: Wording | number | ReactElement | null | undefined];
 

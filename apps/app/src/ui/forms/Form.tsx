@@ -7,10 +7,10 @@ import { Notice } from '../content/Notice';
 import { Stack } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
 import { Dialog } from '../overlays/Dialog';
-import { useOverlays } from '../overlays/Overlays';
 import type { Failure } from '../screen/Loaded';
-import { commonText, uiText } from '../text';
+import { commonText } from '../text';
 import { space } from '../theme/tokens';
+import { useGuardedExit } from './useGuardedExit';
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
   submit(): void;
@@ -31,7 +31,6 @@ export function FormFailure<Values extends FieldValues>({ form: { failure, submi
   );
 }
 
-/** For a form that is a whole screen: `<Screen action={submitAction(form)}>`. */
 export function submitAction<Values extends FieldValues>(form: Form<Values>, label: Wording = commonText.save) {
   return { label, busy: form.isSaving, onPress: form.submit };
 }
@@ -56,12 +55,7 @@ export function FormDialog<Values extends FieldValues>({
   onClose,
   ...dialog
 }: FormDialogProps<Values>) {
-  const { confirm } = useOverlays();
-
-  async function close() {
-    if (!form.isChanged || (await confirm({ ...uiText.discard, danger: true }))) onClose();
-  }
-
+  const close = useGuardedExit(form.isChanged, onClose);
   return (
     <Dialog
       {...dialog}

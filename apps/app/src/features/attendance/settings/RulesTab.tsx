@@ -1,45 +1,59 @@
-import { settingLabels, type AttendanceSettings } from '@cloud-hr/contract/attendance';
+import { settingLabels as labels, type AttendanceSettings } from '@cloud-hr/contract/attendance';
+import { formatDecimal } from '@cloud-hr/rules/money';
+import { useState } from 'react';
 import { api, useOperationForm, useRead } from '#data';
 import {
-  Button,
   Card,
   CheckboxField,
   Columns,
   commonText,
-  FormFailure,
+  editAction,
+  Facts,
+  FormDialog,
   Loaded,
   NumberField,
-  Row,
   Stack,
-  submitAction,
+  yesOrNo,
 } from '#ui';
 import { StartedCard } from './Start';
 import { text } from './text';
 
 const words = text.rules;
 
-function RulesForm({ settings }: { settings: AttendanceSettings }) {
-  const form = useOperationForm(api.attendance.updateSettings, { values: settings, done: commonText.saved });
+function RulesDialog({ settings, onClose }: { settings: AttendanceSettings; onClose(): void }) {
+  const form = useOperationForm(api.attendance.updateSettings, {
+    values: settings,
+    done: commonText.saved,
+    onDone: onClose,
+  });
   return (
-    <Card title={words.title} gap={4}>
-      <CheckboxField
-        form={form}
-        name="faceCheckRequired"
-        label={settingLabels.faceCheckRequired}
-        hint={words.faceHint}
-      />
+    <FormDialog form={form} title={words.title} onClose={onClose}>
+      <CheckboxField form={form} name="faceCheckRequired" label={labels.faceCheckRequired} hint={words.faceHint} />
       <CheckboxField
         form={form}
         name="offlineClockEnabled"
-        label={settingLabels.offlineClockEnabled}
+        label={labels.offlineClockEnabled}
         hint={words.offlineHint}
       />
-      <NumberField form={form} name="faceThreshold" label={settingLabels.faceThreshold} hint={words.thresholdHint} />
-      <NumberField form={form} name="retentionDays" label={settingLabels.retentionDays} hint={words.retentionHint} />
-      <FormFailure form={form} />
-      <Row justify="flex-end">
-        <Button variant="primary" {...submitAction(form)} />
-      </Row>
+      <NumberField form={form} name="faceThreshold" label={labels.faceThreshold} hint={words.thresholdHint} />
+      <NumberField form={form} name="retentionDays" label={labels.retentionDays} hint={words.retentionHint} />
+    </FormDialog>
+  );
+}
+
+function RulesCard({ settings }: { settings: AttendanceSettings }) {
+  const [isEditing, setEditing] = useState(false);
+  return (
+    <Card title={words.title} action={editAction(() => setEditing(true))}>
+      <Facts
+        facts={[
+          [labels.faceCheckRequired, yesOrNo(settings.faceCheckRequired)],
+          [labels.offlineClockEnabled, yesOrNo(settings.offlineClockEnabled)],
+          [labels.faceThreshold, formatDecimal(settings.faceThreshold)],
+          [labels.retentionDays, settings.retentionDays],
+        ]}
+      />
+      {isEditing && <RulesDialog settings={settings} onClose={() => setEditing(false)} />}
     </Card>
   );
 }
@@ -49,7 +63,7 @@ export function RulesTab() {
     <Loaded query={useRead(api.attendance.getSettings, {})}>
       {(settings) => (
         <Columns minWidth={340}>
-          <RulesForm key={settings.revision} settings={settings} />
+          <RulesCard settings={settings} />
           <Stack>{settings.attendanceFrom ? <StartedCard from={settings.attendanceFrom} /> : null}</Stack>
         </Columns>
       )}

@@ -1,14 +1,19 @@
-import type { Texts } from '@cloud-hr/rules/text';
-import { formatDateRange, formatPeriod, type DateRange, type Period } from '@cloud-hr/rules/time';
+import { attendanceWindowOf } from '@cloud-hr/rules/compensation';
+import { formatDecimal } from '@cloud-hr/rules/money';
+import { plural, type Texts } from '@cloud-hr/rules/text';
+import { formatDateRange, formatPeriod, type Period } from '@cloud-hr/rules/time';
 
 export const text = {
   month: { id: 'Siklus bulanan', en: 'The monthly cycle' },
   lastDay: { id: 'Akhir bulan', en: 'Last day of the month' },
   day: (day: number) => ({ id: `Tanggal ${day}`, en: `Day ${day}` }),
-  window: (period: Period, range: DateRange) => ({
-    id: `Gaji ${formatPeriod(period).id} memakai kehadiran ${formatDateRange(range).id}.`,
-    en: `Pay for ${formatPeriod(period).en} takes attendance from ${formatDateRange(range).en}.`,
-  }),
+  window(period: Period, cutOffDay: number | null) {
+    const [month, days] = [formatPeriod(period), formatDateRange(attendanceWindowOf({ cutOffDay }, period))];
+    return {
+      id: `Gaji ${month.id} memakai kehadiran ${days.id}.`,
+      en: `Pay for ${month.en} takes attendance from ${days.en}.`,
+    };
+  },
   payDayHint: { id: 'Dapat diubah di setiap penggajian.', en: 'Each run can have its own date.' },
   prorationHint: {
     id: 'Untuk karyawan yang masuk, berhenti, atau naik gaji di tengah bulan.',
@@ -30,6 +35,15 @@ export const text = {
     id: 'Menurut peraturan perusahaan atau PKB, misalnya saat mengundurkan diri. Jika batas bawah menurut undang-undang lebih besar, itulah yang dibayar.',
     en: 'What the company rules or collective agreement give, as on a resignation. The legal floor is paid where it is higher.',
   },
+  noSteps: { id: 'Belum ada jenjang', en: 'No steps yet' },
+  afterYears: (years: number) => ({
+    id: `Masa kerja mulai ${years} tahun`,
+    en: `From ${plural(years, 'year')} of service`,
+  }),
+  wages: (months: number) => ({
+    id: `${formatDecimal(months).id} bulan upah`,
+    en: `${plural(months, 'month')} of wage`,
+  }),
   fromYears: { id: 'Masa kerja mulai (tahun)', en: 'From years of service' },
   months: { id: 'Bulan upah', en: 'Months of wage' },
   addStep: { id: 'Tambah jenjang', en: 'Add a step' },

@@ -44,5 +44,3 @@ export function EditableCard({ subtitle, children, ...part }: Part & { subtitle?
     </Card>
   );
 }
-
-export const yesOrNo = (value: boolean): Wording => (value ? commonText.yes : commonText.no);

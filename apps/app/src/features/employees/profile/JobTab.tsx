@@ -11,10 +11,10 @@ import { router } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactNode } from 'react';
 import { api, useRead } from '#data';
-import { Card, Columns, Facts, ListRow, Notice, Stack } from '#ui';
+import { Card, Columns, Facts, ListRow, Notice, Stack, yesOrNo } from '#ui';
 import { EmploymentFields } from '../form/JobFields';
 import { ContractsCard } from './ContractsCard';
-import { EditableCard, yesOrNo } from './EditableCard';
+import { EditableCard } from './EditableCard';
 import { text } from './text';
 
 function OtherEmployments({ employee }: { employee: Employee }) {

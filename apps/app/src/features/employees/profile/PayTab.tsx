@@ -3,9 +3,9 @@ import { formatRupiah } from '@cloud-hr/rules/money';
 import { api } from '#data';
 import { EmployeePay } from '#features/compensation';
 import { EmployeeLoans } from '#features/loans';
-import { Button, Columns, Facts, Row, Stack, Text } from '#ui';
+import { Button, Columns, Facts, Row, Stack, Text, yesOrNo } from '#ui';
 import { PayFields } from '../form/PayFields';
-import { EditableCard, yesOrNo, type PrivateTab } from './EditableCard';
+import { EditableCard, type PrivateTab } from './EditableCard';
 import { text } from './text';
 
 export function PayTab({ employee, details, onChangeSalary }: PrivateTab & { onChangeSalary?(): void }) {

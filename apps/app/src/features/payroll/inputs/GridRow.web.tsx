@@ -1,8 +1,9 @@
-import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
-import { memo, useState } from 'react';
+import type { InputRow } from '@cloud-hr/contract/payroll';
+import { memo } from 'react';
 import { space, Text, typeScale, useColors, useSay } from '#ui';
-import { cellOf, editOf, type SheetProps } from './cells';
+import type { SheetProps } from './cells';
 import { boxOf, grid, nameBoxOf } from './gridShape.web';
+import { useRowCells } from './useRowCells';
 
 interface GridRowProps extends Pick<SheetProps, 'columns' | 'unsaved' | 'readOnly' | 'onEdit'> {
   row: InputRow;
@@ -11,17 +12,9 @@ interface GridRowProps extends Pick<SheetProps, 'columns' | 'unsaved' | 'readOnl
   tabStop: number | undefined;
 }
 
-export const GridRow = memo(function GridRow({
-  row,
-  index,
-  tabStop,
-  columns,
-  unsaved,
-  readOnly,
-  onEdit,
-}: GridRowProps) {
+export const GridRow = memo(function GridRow({ row, index, tabStop, columns, readOnly, ...edits }: GridRowProps) {
   const [colors, say] = [useColors(), useSay()];
-  const [draft, setDraft] = useState<{ column: InputColumn; text: string }>();
+  const { cellIn, setDraft, commit } = useRowCells(row, edits);
   const top = grid.headHeight + index * grid.rowHeight;
   return (
     <div
@@ -38,7 +31,7 @@ export const GridRow = memo(function GridRow({
         </Text>
       </div>
       {columns.map((column, place) => {
-        const { value, placeholder, isInvalid } = cellOf(row, column, unsaved);
+        const { value, placeholder, isInvalid } = cellIn(column);
         const background = isInvalid ? colors.wash.danger : value ? colors.wash.accent : 'transparent';
         return (
           <div key={column.id} role="gridcell" style={boxOf(colors, grid.cellWidth)}>
@@ -51,15 +44,12 @@ export const GridRow = memo(function GridRow({
               inputMode="numeric"
               autoComplete="off"
               readOnly={readOnly}
-              value={draft?.column === column ? draft.text : value}
+              value={value}
               placeholder={placeholder}
               onChange={({ target }) => setDraft({ column, text: target.value })}
               onKeyDown={({ key }) => key === 'Escape' && setDraft(undefined)}
               onPaste={() => setDraft(undefined)}
-              onBlur={() => {
-                if (draft && draft.text !== value) onEdit([editOf(row, column, draft.text)]);
-                setDraft(undefined);
-              }}
+              onBlur={commit}
               style={{
                 flex: 1,
                 minWidth: 0,

@@ -1,32 +1,22 @@
 import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
 import { formatRupiah } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { commonText, Divider, LongList, Row, Select, space, Stack, Text, TextInput, useUrlParam } from '#ui';
-import { cellOf, editOf, totalOfColumn, type SheetProps } from './cells';
+import { totalOfColumn, type SheetProps } from './cells';
+import { useRowCells } from './useRowCells';
 
-function AmountCell({ row, column, unsaved, readOnly, onEdit }: SheetProps & { row: InputRow; column: InputColumn }) {
-  const [draft, setDraft] = useState<string>();
-  const { value, placeholder, isInvalid } = cellOf(row, column, unsaved);
-
-  function commit() {
-    if (draft !== undefined && draft !== value) onEdit([editOf(row, column, draft)]);
-    setDraft(undefined);
-  }
-
-  // A row that scrolls out of view is reused without ever losing the focus.
-  const commitOnLeaving = useEffectEvent(commit);
-  useEffect(() => () => commitOnLeaving(), []);
-
+function AmountCell({ row, column, readOnly, ...edits }: SheetProps & { row: InputRow; column: InputColumn }) {
+  const { cellIn, setDraft, commit } = useRowCells(row, edits);
+  const { value, placeholder, isInvalid } = cellIn(column);
   return (
     <TextInput
       kind="signed"
       label={joinWordings([column.name, row.fullName], ', ')}
-      value={draft ?? value}
+      value={value}
       placeholder={placeholder}
       prefix={<Text color={isInvalid ? 'danger' : 'muted'}>{isInvalid ? '!' : 'Rp'}</Text>}
       disabled={readOnly}
-      onChange={(typed) => setDraft(typed ?? '')}
+      onChange={(typed) => setDraft({ column, text: typed ?? '' })}
       onBlur={commit}
     />
   );

@@ -18,6 +18,10 @@ export const text = {
   saving: { id: 'Menyimpan…', en: 'Saving…' },
   saved: { id: 'Semua tersimpan', en: 'All saved' },
   unsaved: (count: number) => ({ id: `${count} sel belum tersimpan`, en: `${plural(count, 'cell')} not saved` }),
+  leftOver: {
+    id: 'Sebagian angka yang Anda ketik sebelumnya belum sampai ke server. Kirim sekarang, atau buang.',
+    en: 'Some amounts that you typed earlier never reached the server. Send them now, or discard them.',
+  },
   unreadable: (count: number) => ({
     id: `${count} sel bukan jumlah rupiah`,
     en: `Not an amount: ${plural(count, 'cell')}`,

@@ -1,21 +1,22 @@
-import { MAX_PAGE_SIZE } from '@cloud-hr/contract/core';
-import { MAX_INPUTS_AT_ONCE, type InputRow } from '@cloud-hr/contract/payroll';
-import { groupBy } from '@cloud-hr/rules/lists';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
-import { api, failureOf, toLoadable, useCall } from '#data';
+import { MAX_INPUTS_AT_ONCE, type InputRow, type PayrollRun } from '@cloud-hr/contract/payroll';
+import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { useIsMutating, useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { api, failureOf, readEveryPage, toLoadable, useCall } from '#data';
+import { useReloadWarning } from '#ui';
 import { keyOf, type Edit, type Edits } from './cells';
+import { text } from './text';
 
 const sheetKey = (runId: string) => [api.payroll.listInputs.name, 'whole', runId];
+const unsavedKey = (runId: string) => ['draft', runId];
 
 /** Every row at once, so that a paste or a search reaches all of them. */
 export function useInputRows(id: string) {
   const call = useCall();
-  async function loadFrom(offset: number): Promise<InputRow[]> {
-    const { items, nextOffset } = await call(api.payroll.listInputs, { id, offset, limit: MAX_PAGE_SIZE });
-    return nextOffset === null ? items : items.concat(await loadFrom(nextOffset));
-  }
-  const query = useQuery({ queryKey: sheetKey(id), queryFn: () => loadFrom(0) });
+  const query = useQuery({
+    queryKey: sheetKey(id),
+    queryFn: () => readEveryPage((paging) => call(api.payroll.listInputs, { id, ...paging })),
+  });
   return toLoadable(query.data, query);
 }
 
@@ -33,44 +34,68 @@ function withSaved(rows: readonly InputRow[], saved: readonly Edit[]): InputRow[
   });
 }
 
-/** Saves cells as they are left, one request at a time. A cell stays in `unsaved` until the server has it. */
-export function useInputEdits(id: string) {
-  const [call, client] = [useCall(), useQueryClient()];
-  const [unsaved, setUnsaved] = useState<Edits>(new Map());
-  const { mutate, reset, isPending, error } = useMutation({
-    async mutationFn(edits: readonly Edit[]) {
-      const inputs = edits.map(({ employeeId, componentId, amount = null }) => ({ employeeId, componentId, amount }));
-      await call(api.payroll.setInputs, { id, inputs });
-      await client.cancelQueries({ queryKey: sheetKey(id) });
-      client.setQueryData<InputRow[]>(sheetKey(id), (rows) => rows && withSaved(rows, edits));
-      // The sheet is read again only when an emptied cell has a calculated amount to show.
-      const wasEmptied = inputs.some(({ amount }) => amount === null);
-      await client.invalidateQueries({
-        predicate: ({ queryKey }) => wasEmptied || queryKey[0] !== api.payroll.listInputs.name,
-      });
-      const saved = new Set(edits);
-      setUnsaved((all) => new Map([...all].filter(([, edit]) => !saved.has(edit))));
-    },
-  });
+const unsavedIn = (client: QueryClient, runId: string) => client.getQueryData<Edit[]>(unsavedKey(runId));
 
-  useEffect(() => {
-    const ready = [...unsaved.values()].filter(({ amount }) => amount !== undefined);
-    if (ready.length > 0 && !isPending && !error) mutate(ready.slice(0, MAX_INPUTS_AT_ONCE));
-  }, [unsaved, isPending, error, mutate]);
+const readyAmong = (edits: readonly Edit[] = []) => edits.filter(({ amount }) => amount !== undefined);
+
+/** Sends what is unsaved, one request at a time, and carries on if the screen is left. */
+function useSending(id: string) {
+  const [call, client] = [useCall(), useQueryClient()];
+  const mutationKey = unsavedKey(id);
+
+  async function sendAll(): Promise<void> {
+    const edits = readyAmong(unsavedIn(client, id)).slice(0, MAX_INPUTS_AT_ONCE);
+    if (edits.length === 0) return;
+    const inputs = edits.map(({ employeeId, componentId, amount = null }) => ({ employeeId, componentId, amount }));
+    await call(api.payroll.setInputs, { id, inputs });
+    await client.cancelQueries({ queryKey: sheetKey(id) });
+    client.setQueryData<InputRow[]>(sheetKey(id), (rows) => rows && withSaved(rows, edits));
+    // The sheet is read again only when an emptied cell has a calculated amount to show.
+    const wasEmptied = inputs.some(({ amount }) => amount === null);
+    await client.invalidateQueries({
+      predicate: ({ queryKey }) => wasEmptied || queryKey[0] !== api.payroll.listInputs.name,
+    });
+    const saved = indexBy(edits, keyOf);
+    client.setQueryData<Edit[]>(unsavedKey(id), (all) =>
+      all?.filter((one) => saved.get(keyOf(one))?.text !== one.text),
+    );
+    return sendAll();
+  }
+
+  const { mutate, reset, isPending, error } = useMutation({ mutationKey, scope: { id }, mutationFn: sendAll });
+  const isSending = useIsMutating({ mutationKey }) > 0 || isPending;
+  return { send: mutate, reset, isSending, error };
+}
+
+/** Saves cells as they are left. Until the server has one, it is kept among the saved reads, and so outlives the screen. */
+export function useInputEdits({ id, status }: PayrollRun) {
+  const client = useQueryClient();
+  const { send, reset, isSending, error } = useSending(id);
+  // A locked run shows what was paid, unless a cell has only just been refused.
+  const isTooLate = status === 'locked' && !isSending && !error;
+  const kept = useSyncExternalStore(client.getQueryCache().subscribe, () =>
+    isTooLate ? undefined : unsavedIn(client, id),
+  );
+  const unsaved: Edits = useMemo(() => indexBy(kept ?? [], keyOf), [kept]);
+  useReloadWarning(unsaved.size > 0);
 
   const edit = useCallback(
-    (edits: readonly Edit[]) =>
-      setUnsaved((all) => new Map([...all, ...edits.map((one) => [keyOf(one), one] as const)])),
-    [],
+    (edits: readonly Edit[]) => {
+      client.setQueryData<Edit[]>(unsavedKey(id), (all = []) => [...indexBy([...all, ...edits], keyOf).values()]);
+      send();
+    },
+    [client, id, send],
   );
 
   function discard() {
-    setUnsaved(new Map());
+    client.setQueryData(unsavedKey(id), []);
     reset();
     void client.invalidateQueries();
   }
 
-  return { unsaved, edit, discard, retry: reset, failure: error ? failureOf(error) : undefined };
+  // What an earlier visit could not save may be out of date, so it is not sent unasked.
+  const leftOver = !isSending && readyAmong(kept).length > 0 ? { message: text.leftOver, isPassing: true } : undefined;
+  return { unsaved, edit, discard, retry: () => send(), isSending, failure: error ? failureOf(error) : leftOver };
 }
 
 export type InputEdits = ReturnType<typeof useInputEdits>;

@@ -51,7 +51,7 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
   const [isEditing, setEditing] = useState(false);
   // The lock names the revision whose figures were confirmed, whatever has been read since.
   const [toLock, setToLock] = useState<typeof run>();
-  const edits = useInputEdits(id);
+  const edits = useInputEdits(run);
   const { primary, calculate, lock, remove, refusal } = useRunActions(run, {
     isSettled: edits.unsaved.size === 0,
     askToLock: () => setToLock(run),
@@ -90,6 +90,11 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
       {progress && <Progress {...progress} />}
       {run.requestId && <Notice tone="warning">{text.awaitingApprovalHint}</Notice>}
       {isOpen && refusal && <Notice tone="danger">{refusal}</Notice>}
+      {tabs.current !== 'inputs' && edits.unsaved.size > 0 && !edits.isSending && (
+        <Notice tone="danger" action={{ label: text.open, onPress: () => showTab('inputs') }}>
+          {text.inputsUnsaved}
+        </Notice>
+      )}
       <Tabs {...tabs} />
       {!isWide && tabs.current === 'payslips' && (
         <Text variant="small" color="muted">

@@ -103,6 +103,7 @@ export const text = {
     id: 'Hasil hitungan dan input manualnya ikut terhapus. Belum ada yang dibayar.',
     en: 'Its calculation and manual inputs go with it. Nothing has been paid.',
   },
+  inputsUnsaved: { id: 'Ada input yang belum tersimpan.', en: 'Some inputs are not saved.' },
   checks: { id: 'Temuan', en: 'Checks' },
   inputs: { id: 'Input', en: 'Inputs' },
   components: { id: 'Komponen', en: 'Components' },
