@@ -28,7 +28,7 @@ export const periodColumn: Column<AppraisalRow> = {
 export const raterColumn: Column<AppraisalRow> = {
   title: appraisalLabels.raterName,
   value: ({ raterName }) => raterName,
-  detail: ({ raterConcern }) => raterConcern && text.raterConcern[raterConcern],
+  detail: ({ raterConcern }) => (raterConcern && raterConcern !== 'missing' ? text.raterConcern[raterConcern] : null),
   width: 1.6,
 };
 

@@ -1,11 +1,13 @@
+import { groupBy } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { api, useCompany, useOperationForm, useRead, useValidInput } from '#data';
 import { PeopleField } from '#features/people';
-import { FormDialog, Notice } from '#ui';
+import { FormDialog, Notice, useSay } from '#ui';
 import { HoursFields } from './HoursFields';
 import { text } from './text';
 
 export function OrderDialog({ onClose }: { onClose(): void }) {
+  const say = useSay();
   const form = useOperationForm(api.overtime.order, {
     values: { date: useCompany().today },
     done: text.ordered,
@@ -13,13 +15,15 @@ export function OrderDialog({ onClose }: { onClose(): void }) {
   });
   const crew = useValidInput(api.overtime.previewOrder, form.watch());
   const warned = useRead(api.overtime.previewOrder, crew, { live: true }).data ?? [];
+  // A crew usually shares one warning, which is then said once.
+  const byWarning = groupBy(warned, ({ warnings }) => say(joinWordings(warnings, ' ')));
   return (
     <FormDialog form={form} title={text.order} submitLabel={text.sendOrder} onClose={onClose}>
       <PeopleField form={form} name="employeeIds" label={text.crew} hint={text.crewHint} managed />
       <HoursFields form={form} />
-      {warned.map(({ employeeName, warnings }, n) => (
-        <Notice key={n} tone="warning" title={employeeName}>
-          {joinWordings(warnings, ' ')}
+      {[...byWarning].map(([warning, people]) => (
+        <Notice key={warning} tone="warning" title={warning}>
+          {people.map(({ employeeName }) => employeeName).join(', ')}
         </Notice>
       ))}
     </FormDialog>

@@ -6,7 +6,7 @@ import { Progress } from './Progress';
 import { text } from './text';
 import type { DraftState } from './useDraft';
 
-export interface Prompt {
+interface Prompt {
   id: string;
   title: Wording;
   subtitle?: Wording;

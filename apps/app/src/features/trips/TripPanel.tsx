@@ -2,8 +2,8 @@ import { requestStatusLabels } from '@cloud-hr/contract/requests';
 import { formatRupiah } from '@cloud-hr/rules/money';
 import { useState } from 'react';
 import { api, useRead } from '#data';
-import { pathOfRequest, statusTones, subjectIcons } from '#features/requests';
-import { Button, Chip, commonText, Facts, ListRow, Loaded } from '#ui';
+import { pathOfRequest, subjectIcons } from '#features/requests';
+import { Button, commonText, Facts, ListRow, Loaded } from '#ui';
 import { SettlementDialog } from './ClaimDialog';
 import { text } from './text';
 
@@ -23,7 +23,7 @@ export function TripPanel({ requestId: id }: { requestId: string }) {
             <ListRow
               icon={subjectIcons.claim}
               title={text.settlement}
-              aside={<Chip label={requestStatusLabels[settlement.status]} tone={statusTones[settlement.status]} />}
+              detail={requestStatusLabels[settlement.status]}
               href={pathOfRequest(settlement.id)}
             />
           )}

@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useSession } from '#data';
 import type { KeptClock } from '#services';
-import { Button, Card, Columns, Notice, Screen, Stack, useOverlays } from '#ui';
+import { Button, Card, Columns, Notice, Screen, Stack, useIsWide, useOverlays } from '#ui';
 import { useCorrecting } from '../history/useCorrecting';
 import { useFeatureFlags } from '../useFeatureFlags';
 import { useWorkday } from '../useWorkday';
@@ -27,7 +27,7 @@ import { AreaCard, Standing } from './Whereabouts';
 export function Capture({ state, onKept }: { state: ClockState; onKept(clock: KeptClock): void }) {
   const [chosenKind, chooseKind] = useState<ClockKind>();
   const [showsPrivacy, setShowsPrivacy] = useState(false);
-  const { confirm } = useOverlays();
+  const [{ confirm }, isWide] = [useOverlays(), useIsWide()];
   const [workday, flags, position] = [useWorkday(state, chosenKind), useFeatureFlags(), usePosition()];
   const camera = useCameraAccess(Boolean(position.fix ?? position.problem));
   const { clock, isBusy, mishap } = useClocking(state, position, onKept);
@@ -61,7 +61,7 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
   ];
 
   return (
-    <Screen narrow title={text.title} subtitle={formatDay(today)} action={action} more={more}>
+    <Screen narrow title={text.title} subtitle={formatDay(today)} action={!isWide && action} more={more}>
       {mishap && (
         <Notice tone="danger" title={text.nothingRecorded}>
           {text.mishaps[mishap]}
@@ -79,6 +79,7 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
             {hasCamera && (
               <SelfieFrame isReady={camera.access === 'ready'} checksFace={flags.isEnabled('face_check_required')} />
             )}
+            {isWide && <Button variant="primary" {...action} />}
           </Card>
           {isBlocked && !isCutOff && (
             <Button variant="plain" label={text.cannotClock} onPress={correcting.action.onPress} />

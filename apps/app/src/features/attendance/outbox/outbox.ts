@@ -3,7 +3,7 @@ import { Refusal } from '@cloud-hr/contract/core';
 import { api, failureOf } from '#data';
 import type { KeptClock, Services } from '#services';
 
-export interface OutboxState {
+interface OutboxState {
   /** Oldest first. */
   kept: readonly KeptClock[];
   /** The clock whose first try its owner is watching. Only that one goes as an online clock. */

@@ -38,8 +38,9 @@ export function DecisionDialog(props: DecisionProps) {
   const fail = () =>
     complete.run(
       { ...props.scoring, result: 'fail' },
-      { title: text.confirmFail, body: text.failEffect, action: text.fail, danger: true },
+      { title: text.confirmFail, body: text.failEffect, action: text.recordFail, danger: true },
     );
+  if (chosen) return chosen === 'pass' ? <PassDialog {...props} /> : <ExtendDialog {...props} />;
   return (
     <Dialog title={text.decision} onClose={props.onClose}>
       <ListRow icon={Check} tone="success" title={text.pass} detail={text.passEffect} onPress={() => choose('pass')} />
@@ -51,8 +52,6 @@ export function DecisionDialog(props: DecisionProps) {
         onPress={() => choose('extend')}
       />
       <ListRow icon={X} tone="danger" title={text.fail} detail={text.failEffect} onPress={fail} />
-      {chosen === 'pass' && <PassDialog {...props} />}
-      {chosen === 'extend' && <ExtendDialog {...props} />}
     </Dialog>
   );
 }

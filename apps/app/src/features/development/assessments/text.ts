@@ -80,6 +80,7 @@ export const text = {
     id: 'Penugasan berakhir paling lambat hari ini, dan karyawan tetap di jabatannya.',
     en: 'The assignment ends by today, and the employee stays in their position.',
   },
+  recordFail: { id: 'Nyatakan tidak lulus', en: 'Record the fail' },
   confirmFail: { id: 'Nyatakan tidak lulus?', en: 'Record a fail?' },
   extend: { id: 'Perpanjang', en: 'Extend' },
   extendEffect: {

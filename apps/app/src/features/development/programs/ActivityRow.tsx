@@ -64,7 +64,7 @@ export function ActivityRow({ enrollment, activity }: ActivityProps) {
             onPress={fileName ? () => file.open(fileName, { id, evidenceId }) : undefined}
             actions={[
               isActive &&
-                deleteAction(text.thisEvidence, fileName ?? note ?? '', (question) =>
+                deleteAction(fileName ?? text.thisNote, text.deleteEvidenceEffect, (question) =>
                   remove.run({ id, evidenceId }, question),
                 ),
             ]}

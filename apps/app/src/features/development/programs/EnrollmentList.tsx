@@ -61,7 +61,7 @@ export function EnrollmentList({
       source={usePagedList(api.development.listEnrollments, { employeeId, programId, status })}
       columns={[
         ...(employeeId ? [] : personColumns<EnrollmentRow>(({ employee }) => employee)),
-        !programId && { title: text.program, value: ({ programName }) => programName, width: 2 },
+        !programId && { title: text.program, value: ({ programName }) => programName, width: 1.6 },
         ...progressColumns(today),
       ]}
       filters={

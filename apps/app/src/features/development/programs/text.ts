@@ -104,12 +104,16 @@ export const text = {
   doneOn: (date: Phrase) => ({ id: `Selesai ${date.id}`, en: `Done ${date.en}` }),
   addEvidence: { id: 'Tambah bukti', en: 'Add evidence' },
   addEvidenceTo: (title: string) => ({ id: `Tambah bukti untuk ${title}`, en: `Add evidence to ${title}` }),
-  thisEvidence: { id: 'bukti ini', en: 'this evidence' },
+  thisNote: { id: 'catatan ini', en: 'this note' },
+  deleteEvidenceEffect: {
+    id: 'Bukti ini dihapus permanen. Centang kegiatannya tidak berubah.',
+    en: "This evidence is deleted for good. The activity's tick does not change.",
+  },
   file: { id: 'Foto atau berkas', en: 'Photo or file' },
 
   evaluate: { id: 'Evaluasi', en: 'Evaluate' },
   evaluation: { id: 'Evaluasi', en: 'Evaluation' },
-  evaluateAndClose: { id: 'Simpan dan tutup program', en: 'Save and close the enrollment' },
+  evaluateAndClose: { id: 'Simpan dan selesaikan', en: 'Save and close the enrollment' },
   evaluationIsFinal: {
     id: 'Evaluasi menutup keikutsertaan ini, dan karyawan dapat membacanya.',
     en: 'The evaluation closes this enrollment, and the employee can read it.',
