@@ -129,6 +129,7 @@ describe('any run of requests, decisions and reversals as time passes', () => {
       approved: state.approved.slice(1),
     }),
   };
+  const cutiBersama = ['2026-02-16', '2026-03-18', '2026-05-15', '2026-05-28'];
   const step = fc.record({
     act: fc.constantFrom('submit', 'submit', 'approve', 'reject', 'reverse'),
     wait: fc.nat(60),
@@ -140,7 +141,7 @@ describe('any run of requests, decisions and reversals as time passes', () => {
     fc.assert(
       fc.property(fc.nat(700), fc.array(step, { minLength: 20, maxLength: 40 }), (joined, steps) => {
         let today = '2026-11-02';
-        let state = account({ quota: fiveUntilMarch, serviceFrom: addDays(today, -joined), approved: [] });
+        let state = account({ quota: fiveUntilMarch, serviceFrom: addDays(today, -joined), cutiBersama, approved: [] });
         for (const { act, wait, ahead, halves } of steps) {
           today = addDays(today, wait);
           state = upToDate(state, today, 2030);

@@ -26,7 +26,7 @@ export const subjectIcons: Record<RequestSubject, Glyph> = {
   payrollLock: Lock,
 };
 
-export const statusTones: Record<RequestStatus, Tone> = {
+const statusTones: Record<RequestStatus, Tone> = {
   draft: 'info',
   pending: 'warning',
   approved: 'success',

@@ -6,7 +6,7 @@ import { Row } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
 
 /** A browser makes a select as wide as its longest option, which would give each a line of its own. */
-const widthOf = (filter: ReactNode) => (isValidElement(filter) && filter.type === Select ? 140 : 'auto');
+const widthOf = (filter: ReactNode) => (isValidElement(filter) && filter.type === Select ? 150 : 'auto');
 
 /** A list's filters. On a phone they wrap, and share the width of each line. */
 export function Filters({ children }: PropsWithChildren) {
