@@ -102,6 +102,7 @@ test('clocks that meet a busy server and then no signal are sent in order, the f
   await press('Clock out');
   await expectText(/Your shift has 9 h 5 min to go/);
   await press('Yes, I am leaving');
+  await wait(1);
   await expectText('Saved on this device');
 
   failure = undefined;
