@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { findCalendars } from '#modules/calendar';
 import {
-  approvedLeave,
+  approvedLeaveFinder,
   recordLeavePayouts,
   reducedPayLeave,
   setOpeningBalances,
@@ -315,7 +315,11 @@ test('payroll reads sick notes that only a weekend separates as one absence', as
       { since: '2026-07-01' },
       { since: '2026-11-05' },
     ]);
-    const days = await approvedLeave(scope, ids, november, await findCalendars(scope, ids, november));
-    expect(days.get(employee.id).map(({ date }) => date)).toEqual(['2026-11-02', '2026-11-03', '2026-11-05']);
+    const [leaveOf, calendars] = [
+      await approvedLeaveFinder(scope, ids, november),
+      await findCalendars(scope, ids, november),
+    ];
+    const days = leaveOf(employee.id, calendars.daysOf(employee.id));
+    expect(days.map(({ date }) => date)).toEqual(['2026-11-02', '2026-11-03', '2026-11-05']);
   });
 });

@@ -72,7 +72,7 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
       <CameraBlocker {...camera} />
       <RefusedClocks />
       <Columns minWidth={300} gap={3}>
-        <Stack gap={1}>
+        <Stack gap={2}>
           <Card gap={2}>
             <TimeAndShift workday={workday} zone={state.zone} />
             {!position.problem && <Standing fix={position.fix} workday={workday} />}
@@ -81,6 +81,7 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
             )}
             {isWide && <Button variant="primary" {...action} />}
           </Card>
+          <WaitingClocks />
           {isBlocked && !isCutOff && (
             <Button variant="plain" label={text.cannotClock} onPress={correcting.action.onPress} />
           )}
@@ -90,7 +91,6 @@ export function Capture({ state, onKept }: { state: ClockState; onKept(clock: Ke
         </Stack>
         {position.fix && workday.places.length > 0 && <AreaCard fix={position.fix} workday={workday} />}
       </Columns>
-      <WaitingClocks />
       {correcting.dialog}
       {showsPrivacy && <PrivacyDialog state={state} onClose={() => setShowsPrivacy(false)} />}
     </Screen>
