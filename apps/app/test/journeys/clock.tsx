@@ -101,7 +101,7 @@ test('clocks that meet a busy server and then no signal are sent in order, the f
   await report(fixAt(40));
   await press('Clock out');
   await expectText(/Your shift has 9 h 5 min to go/);
-  await press('Yes, I am leaving');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Yes, I am leaving' })));
   await wait(1);
   await expectText('Saved on this device');
 
