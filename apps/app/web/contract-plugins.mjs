@@ -2,15 +2,15 @@
 import { build, RolldownMagicString } from 'rolldown';
 import { parseSync, Visitor } from 'rolldown/utils';
 
-/** Runs the module that derives the endpoints, and leaves only its result. */
-export const endpointsAsData = {
-  name: 'endpoints-as-data',
+/** Runs the module that lists the contract's routes, and leaves only its result. */
+export const routesAsData = {
+  name: 'routes-as-data',
   load: {
-    filter: { id: '**/packages/contract/src/endpoints/index.ts' },
+    filter: { id: '**/packages/contract/src/endpoints/routes.ts' },
     async handler(id) {
       const { output } = await build({ input: id, platform: 'node', write: false });
-      const { endpoints } = await import(`data:text/javascript,${encodeURIComponent(output[0].code)}`);
-      return `export const endpoints = ${JSON.stringify(endpoints)};`;
+      const { routes } = await import(`data:text/javascript,${encodeURIComponent(output[0].code)}`);
+      return `export const routes = ${JSON.stringify(routes)};`;
     },
   },
 };

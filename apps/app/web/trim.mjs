@@ -3,7 +3,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'rolldown';
-import { endpointsAsData, inputsOnly, pureDeclarations } from './contract-plugins.mjs';
+import { inputsOnly, pureDeclarations, routesAsData } from './contract-plugins.mjs';
 
 const SCHEMAS = '@cloud-hr/contract/schemas';
 
@@ -40,7 +40,7 @@ await build({
   ...options,
   input: entries(),
   external: (id) => id === SCHEMAS || options.external(id),
-  plugins: [endpointsAsData, pureDeclarations],
+  plugins: [routesAsData, pureDeclarations],
   output: {
     dir,
     cleanDir: true,

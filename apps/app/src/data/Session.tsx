@@ -1,12 +1,11 @@
 import type { Account, Membership, Session as OpenedSession } from '@cloud-hr/contract/auth';
 import { Refusal, refusals } from '@cloud-hr/contract/core';
 import { endpoints } from '@cloud-hr/contract/endpoints';
-import NetInfo from '@react-native-community/netinfo';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getLinkingURL } from 'expo-linking';
 import { createContext, use, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '#services';
+import { onFreshChance } from './onFreshChance';
 import { readSession, writeSession, type StoredSession } from './storage';
 
 interface Session {
@@ -25,9 +24,6 @@ interface Session {
 }
 
 const RECONNECT_MS = 10_000;
-
-// NetInfo would otherwise poll an outside address. Our own calls show whether the server is there.
-NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const SessionContext = createContext<Session | null>(null);
 
@@ -63,17 +59,8 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const isSignedIn = Boolean(stored?.account);
   useEffect(() => {
     if (!isSignedIn) return;
-    let wasConnected: boolean | null | undefined;
-    // NetInfo also calls a new listener at once, which checks the cached session at start.
-    const stopWatching = NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected !== wasConnected) void refresh();
-      wasConnected = isConnected;
-    });
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && void refresh());
-    return () => {
-      stopWatching();
-      foreground.remove();
-    };
+    void refresh();
+    return onFreshChance(refresh);
   }, [isSignedIn, refresh]);
 
   useEffect(() => {

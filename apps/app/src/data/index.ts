@@ -3,6 +3,7 @@ export * from './actions';
 export * from './company';
 export * from './DataProvider';
 export * from './failures';
+export * from './onFreshChance';
 export * from './reading';
 export * from './RecordScreen';
 export { checkInput, useValidInput, withFormSchema, type Schemas } from './schemas';

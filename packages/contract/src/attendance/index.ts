@@ -14,6 +14,7 @@ export * from './clock';
 export * from './consent';
 export * from './corrections';
 export * from './days';
+export * from './face-refusals';
 export * from './faces';
 export * from './records';
 export * from './scans';

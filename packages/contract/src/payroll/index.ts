@@ -5,6 +5,7 @@ import { previewOperations } from './preview';
 import { runOperations } from './runs';
 
 export * from './inputs';
+export * from './names';
 export * from './payslips';
 export * from './preview';
 export * from './refusals';

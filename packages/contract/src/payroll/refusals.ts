@@ -1,17 +1,7 @@
-import { plural, type Phrase } from '@cloud-hr/rules/text';
+import { plural } from '@cloud-hr/rules/text';
 import { formatPeriod, type Period } from '@cloud-hr/rules/time';
 import { refusal } from '../core';
-
-interface Named {
-  count: number;
-  /** The first few. */
-  names: string[];
-}
-
-export function listNames({ count, names }: Named): Phrase {
-  const [first, more] = [names.join(', '), count - names.length];
-  return more > 0 ? { id: `${first} dan ${more} lainnya`, en: `${first} and ${more} more` } : { id: first, en: first };
-}
+import { listNames, type Named } from './names';
 
 const conflict = { status: 409 };
 

@@ -2,8 +2,6 @@ import { getDistance } from 'geolib';
 
 export type Metres = number & { readonly unit?: 'metres' };
 
-export const siteRadiusM = { least: 20, usual: 100, most: 1000 } as const;
-
 export interface GeoPoint {
   lat: number;
   lng: number;

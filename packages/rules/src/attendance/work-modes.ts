@@ -1,6 +1,8 @@
 import type { Phrase } from '../text';
 import { weekdayOf, type LocalDate } from '../time';
-import { siteRadiusM, type Geofence, type GeoPoint } from './geofence';
+import type { Geofence, GeoPoint } from './geofence';
+
+export const siteRadiusM = { least: 20, usual: 100, most: 1000 } as const;
 
 export const workModes = ['WFO', 'WFH'] as const;
 export type WorkMode = (typeof workModes)[number];

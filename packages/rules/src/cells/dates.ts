@@ -79,7 +79,7 @@ function serialDate(serial: number | Date): LocalDate | null {
   return days >= 10_000 && days <= 73_050 ? addDays(EXCEL_EPOCH, days) : null;
 }
 
-function writtenDate(text: string, { order, today }: DateContext): LocalDate | null {
+export function writtenDate(text: string, { order, today }: DateContext): LocalDate | null {
   const words = text.split(/[-/., ]+/).filter((word) => !isWeekday(word));
   if (words.length !== 3) return null;
   const { year, month, day } = arrange(words, order);

@@ -18,15 +18,21 @@ export function readDecimal(cell: Cell): Reading<number> {
   return other === value ? accept(value) : ask('unclearSeparator');
 }
 
-/** Sen, which formulas leave behind, are rounded to the nearest rupiah. */
 export function readMoney(cell: Cell): Reading<Rupiah> {
-  if (isScientific(cell)) return refuse(cell, 'digitsCut');
+  const amount = amountIn(cell);
+  if (typeof amount === 'number') return accept(amount);
+  return amount === 'unclearSeparator' ? ask(amount) : refuse(cell, amount);
+}
+
+/** The amount, or why there is none. Sen, which formulas leave behind, are rounded to the nearest rupiah. */
+export function amountIn(cell: Cell): Rupiah | 'digitsCut' | 'notMoney' | 'unclearSeparator' {
+  if (isScientific(cell)) return 'digitsCut';
   const ways = waysToRead(typeof cell === 'string' ? bareAmount(textOf(cell)) : cell);
   // Rupiah never have three decimals, so `500.000` and `500,000` are both half a million.
   const digits = ways.find(({ fraction }) => fraction === '') ?? ways[0];
-  if (!digits) return refuse(cell, 'notMoney');
-  if (mayBeThousands(digits, cell)) return ask('unclearSeparator');
-  return accept(roundHalfUp(new Exact(BigInt(digits.whole + digits.fraction), 10n ** BigInt(digits.fraction.length))));
+  if (!digits) return 'notMoney';
+  if (mayBeThousands(digits, cell)) return 'unclearSeparator';
+  return roundHalfUp(new Exact(BigInt(digits.whole + digits.fraction), 10n ** BigInt(digits.fraction.length)));
 }
 
 /** `(Rp. 150.000,-)` becomes `-150.000`, and an accountant's dash becomes `0`. */

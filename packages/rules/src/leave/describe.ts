@@ -1,19 +1,8 @@
 import { formatDecimal } from '../money';
 import { joinWordings, plural, type Phrase } from '../text';
 import { monthName } from '../time';
-import {
-  firstYearRuleLabels,
-  quotaKindLabels,
-  type CarryOver,
-  type EventQuota,
-  type LeaveDays,
-  type LeaveQuota,
-} from './types';
-
-/** `1,5 hari` */
-export function formatLeaveDays(days: LeaveDays): Phrase {
-  return { id: `${formatDecimal(days).id} hari`, en: plural(days, 'day') };
-}
+import { formatLeaveDays } from './format';
+import { firstYearRuleLabels, quotaKindLabels, type CarryOver, type EventQuota, type LeaveQuota } from './types';
 
 export function describeQuota(quota: LeaveQuota): Phrase {
   switch (quota.kind) {

@@ -4,6 +4,7 @@ export * from './check';
 export * from './cuti-bersama';
 export * from './days';
 export * from './describe';
+export * from './format';
 export { regrantsDue } from './grants';
 export * from './ledger';
 export * from './spans';

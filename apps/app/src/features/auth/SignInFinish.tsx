@@ -4,7 +4,7 @@ import { useMutationState } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { Button, FormFailure, submitAction, TextField, type Form } from '#ui';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 
 /** How every way in ends: the second code once the server has asked for it, any failure, and the button. */
 export function SignInFinish<Values extends FieldValues>({ form, label }: { form: Form<Values>; label: Phrase }) {

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { api, useOperationForm } from '#data';
 import { Button, Divider, Doorway, Text, TextField } from '#ui';
 import { SignInFinish } from './SignInFinish';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 import { withAddress } from './useGivenAddress';
 import { useSignInOptions } from './useSignInOptions';
 

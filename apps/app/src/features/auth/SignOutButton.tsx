@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { failureOf, useSession } from '#data';
 import { Button, useOverlays } from '#ui';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 
 export function SignOutButton() {
   const { signOut } = useSession();

@@ -1,29 +1,18 @@
 import { CODE_MINUTES } from '@cloud-hr/contract/auth';
 import type { Texts } from '@cloud-hr/rules/text';
+import { firstScreenText } from './firstScreenText';
 
 export const text = {
-  signIn: { id: 'Masuk', en: 'Sign in' },
-  signInWithCode: { id: 'Masuk dengan kode', en: 'Sign in with a code' },
-  cannotSignIn: { id: 'Tidak dapat masuk, coba lagi.', en: 'Cannot sign in, retry.' },
-  noPasswordYet: { id: 'Baru diundang, atau belum punya kata sandi?', en: 'Just invited, or no password yet?' },
-  forgotPassword: { id: 'Lupa kata sandi?', en: 'Forgot your password?' },
+  ...firstScreenText,
   resetPassword: { id: 'Atur ulang kata sandi', en: 'Reset password' },
   register: { id: 'Buat akun', en: 'Create account' },
-  registerInvite: { id: 'Perusahaan baru? Buat akun', en: 'New company? Create an account' },
   backToSignIn: { id: 'Kembali ke halaman masuk', en: 'Back to sign in' },
-  address: { id: 'E-mail atau nomor HP', en: 'E-mail or mobile number' },
   email: { id: 'E-mail', en: 'E-mail' },
-  password: { id: 'Kata sandi', en: 'Password' },
   newPassword: { id: 'Kata sandi baru', en: 'New password' },
   currentPassword: { id: 'Kata sandi saat ini', en: 'Current password' },
   passwordHint: { id: 'Minimal 10 karakter.', en: 'At least 10 characters.' },
   yourName: { id: 'Nama Anda', en: 'Your name' },
   code: { id: 'Kode 6 digit', en: '6-digit code' },
-  secondCode: { id: 'Kode autentikator', en: 'Authenticator code' },
-  secondCodeHint: {
-    id: 'Masukkan 6 digit dari aplikasi autentikator Anda, atau satu kode pemulihan.',
-    en: 'Enter the 6 digits from your authenticator app, or a recovery code.',
-  },
   sendCode: { id: 'Kirim kode', en: 'Send code' },
   sendAgain: { id: 'Kirim ulang kode', en: 'Send a new code' },
   mistyped: { id: 'Salah ketik?', en: 'Wrong address?' },
@@ -49,5 +38,4 @@ export const text = {
   changePassword: { id: 'Ganti kata sandi', en: 'Change password' },
   setPassword: { id: 'Buat kata sandi', en: 'Set a password' },
   passwordDetail: { id: 'Perangkat Anda yang lain akan dikeluarkan.', en: 'Your other devices will be signed out.' },
-  signOut: { id: 'Keluar', en: 'Sign out' },
 } satisfies Texts;

@@ -2,7 +2,7 @@ import type { Session } from '@cloud-hr/contract/auth';
 import { api, useCall, useSession } from '#data';
 import { useServices } from '#services';
 import { usePreferences } from '#ui';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 
 /** The form options of every way in. */
 export function useSignInOptions(address?: string) {

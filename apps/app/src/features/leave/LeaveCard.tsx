@@ -3,8 +3,8 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState } from 'react';
 import { api, useCompany, useRead } from '#data';
 import { Card, ListRow, Text } from '#ui';
-import { LeaveDialog } from './LeaveDialog';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
+import { LeaveDialog } from './onDemand';
 
 export function LeaveCard() {
   const [balance] = useRead(api.leave.balances, useCompany().can('profile.own') ? {} : null).data ?? [];

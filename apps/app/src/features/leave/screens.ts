@@ -1,3 +1,4 @@
+export { LeaveDialog } from './LeaveDialog';
 export { LeavePanel } from './LeavePanel';
 export { LeaveScreen } from './LeaveScreen';
 export { TeamLeaveScreen } from './team/TeamLeaveScreen';

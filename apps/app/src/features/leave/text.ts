@@ -1,10 +1,10 @@
 import { formatLeaveDays as inDays } from '@cloud-hr/rules/leave';
 import { type Phrase, plural, type Texts } from '@cloud-hr/rules/text';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
+import { firstScreenText } from './firstScreenText';
 
 export const text = {
-  balance: { id: 'Saldo cuti', en: 'Leave balance' },
-  request: { id: 'Ajukan cuti', en: 'Request leave' },
+  ...firstScreenText,
   enter: { id: 'Catat cuti', en: 'Enter leave' },
   type: { id: 'Jenis cuti', en: 'Leave type' },
   attachment: { id: 'Lampiran', en: 'Attachment' },
@@ -57,17 +57,7 @@ export const text = {
     available: { id: 'Tersedia', en: 'Available' },
   },
   remaining: { id: 'Sisa', en: 'Remaining' },
-  daysLeft: (days: number) => ({ id: `Sisa ${inDays(days).id}`, en: `${inDays(days).en} left` }),
   daysAvailable: (days: number) => ({ id: `Tersedia ${inDays(days).id}`, en: `${inDays(days).en} available` }),
-  daysPending: (days: number) => ({ id: `${inDays(days).id} menunggu`, en: `${inDays(days).en} pending` }),
-  usableFrom: (date: LocalDate) => ({
-    id: `Dapat diambil mulai ${formatDate(date).id}.`,
-    en: `It can be taken from ${formatDate(date).en}.`,
-  }),
-  expiring: ({ days, lastDay }: { days: number; lastDay: LocalDate }) => ({
-    id: `Sisa tahun lalu ${inDays(days).id} hangus setelah ${formatDate(lastDay).id}.`,
-    en: `${inDays(days).en} carried from last year will lapse after ${formatDate(lastDay).en}.`,
-  }),
   noEntries: {
     id: 'Belum ada hak cuti ini pada tahun ini.',
     en: 'There is no entitlement to this leave in this year.',

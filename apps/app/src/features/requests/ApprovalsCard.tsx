@@ -4,7 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { api, useCompany, useRead } from '#data';
 import { Card, commonText, ListRow } from '#ui';
 import { kindOf, nameOn, pathOfRequest, subjectIcons } from './looks';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 
 export function ApprovalsCard() {
   const { can } = useCompany();

@@ -6,7 +6,7 @@ import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import { useAction, useOperationForm, type FormValues } from '#data';
 import { peopleText, PersonField } from '#features/people';
 import { Button, commonText, FormDialog, useIsWide, type Action, type Form } from '#ui';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 
 export interface RequestDialogProps {
   /** A draft's values with its `draftId`, or whatever else is already known. */

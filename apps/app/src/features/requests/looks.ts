@@ -14,7 +14,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Timer from 'lucide-react-native/icons/timer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { Glyph, Tone } from '#ui';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 
 export const subjectIcons: Record<RequestSubject, Glyph> = {
   leave: TreePalm,

@@ -1,6 +1,8 @@
 import type { Texts } from '@cloud-hr/rules/text';
+import { firstScreenText } from './firstScreenText';
 
 export const text = {
+  ...firstScreenText,
   requests: { id: 'Pengajuan', en: 'Requests' },
   request: { id: 'Pengajuan', en: 'Request' },
   kind: { id: 'Jenis', en: 'Kind' },
@@ -14,13 +16,6 @@ export const text = {
     en: 'Leave, trips, overtime and claims appear here with their status.',
   },
   createFirst: { id: 'Buat pengajuan cuti pertama', en: 'Create first leave request' },
-  ask: {
-    leave: { id: 'Ajukan cuti', en: 'Request leave' },
-    overtime: { id: 'Ajukan lembur', en: 'Request overtime' },
-    trip: { id: 'Ajukan dinas', en: 'Request a trip' },
-    claim: { id: 'Klaim biaya', en: 'Claim expenses' },
-    attendanceCorrection: { id: 'Koreksi kehadiran', en: 'Attendance correction' },
-  },
   askInAWord: {
     leave: { id: 'Cuti', en: 'Leave' },
     overtime: { id: 'Lembur', en: 'Overtime' },
@@ -28,22 +23,8 @@ export const text = {
     claim: { id: 'Klaim', en: 'Claim' },
     attendanceCorrection: { id: 'Koreksi', en: 'Correction' },
   },
-  enter: {
-    leave: { id: 'Catat cuti karyawan', en: 'Enter leave for someone' },
-    overtime: { id: 'Catat lembur karyawan', en: 'Enter overtime for someone' },
-    trip: { id: 'Catat dinas karyawan', en: 'Enter a trip for someone' },
-    claim: { id: 'Catat klaim karyawan', en: 'Enter a claim for someone' },
-  },
   orderOvertime: { id: 'Perintahkan lembur', en: 'Order overtime' },
 
-  send: { id: 'Kirim pengajuan', en: 'Send request' },
-  sent: { id: 'Pengajuan terkirim', en: 'Request sent' },
-  enteredHint: {
-    id: 'Yang Anda catat untuk orang lain langsung disetujui.',
-    en: 'What you enter for someone else is approved at once.',
-  },
-  saveDraft: { id: 'Simpan sebagai draf', en: 'Save as draft' },
-  draftSaved: { id: 'Draf tersimpan', en: 'Draft saved' },
   continueDraft: { id: 'Lanjutkan draf', en: 'Continue draft' },
   draftHint: {
     id: 'Draf ini belum dikirim, dan hanya Anda yang melihatnya.',
@@ -80,8 +61,6 @@ export const text = {
     reject: { id: 'Penolakan tercatat', en: 'Your rejection is recorded' },
   },
   comment: { id: 'Komentar', en: 'Comment' },
-  overtimeFrom: (name: string) => ({ id: `Perintah lembur dari ${name}`, en: `An overtime order from ${name}` }),
-  awaitsConsent: { id: 'Perlu kesediaan', en: 'Needs consent' },
   needsConsent: {
     id: 'Lembur ini hanya berlaku jika Anda bersedia.',
     en: 'This overtime counts only if you accept it.',
@@ -108,7 +87,4 @@ export const text = {
     en: `Waiting for ${names.join(' or ')}`,
   }),
   anyOf: (names: string[]) => ({ id: names.join(' atau '), en: names.join(' or ') }),
-
-  waiting: (count: number) => ({ id: `Perlu keputusan (${count})`, en: `Pending approvals (${count})` }),
-  nothingWaiting: { id: 'Tidak ada yang menunggu keputusan Anda', en: 'Nothing awaits your decision' },
 } satisfies Texts;

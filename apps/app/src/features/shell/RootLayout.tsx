@@ -1,9 +1,8 @@
 import { Slot } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountDataProvider, SessionProvider } from '#data';
-import { OverlaysProvider, PreferencesProvider, useColors, usePreferences } from '#ui';
+import { OverlaysProvider, PreferencesProvider, useColors } from '#ui';
 
 function Ground() {
   const { top, left, right } = useSafeAreaInsets();
@@ -11,7 +10,6 @@ function Ground() {
     <View
       style={{ flex: 1, backgroundColor: useColors().ground, paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      <StatusBar style={usePreferences().scheme === 'dark' ? 'light' : 'dark'} />
       <OverlaysProvider>
         <Slot />
       </OverlaysProvider>

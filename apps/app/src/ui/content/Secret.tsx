@@ -1,8 +1,7 @@
 import type { Texts, Wording } from '@cloud-hr/rules/text';
-import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform, Text as NativeText } from 'react-native';
 import { Button } from '../actions/Button';
 import { Row } from '../layout/Stack';
@@ -13,10 +12,14 @@ const text = { copy: { id: 'Salin', en: 'Copy' }, copied: { id: 'Tersalin', en: 
 
 const fontFamily = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
+const loadClipboard = () => import('expo-clipboard');
+
 /** A key or code to take elsewhere, character for character. */
 export function Secret({ label, value }: { label: Wording; value: string }) {
   const { ink, wash } = useColors();
   const [isCopied, setCopied] = useState(false);
+  // Fetched ahead, since a browser lets a page copy only right after the press.
+  useEffect(() => void loadClipboard().catch(() => undefined), []);
   return (
     <Row
       wrap
@@ -47,7 +50,7 @@ export function Secret({ label, value }: { label: Wording; value: string }) {
       <Button
         icon={isCopied ? Check : Copy}
         label={isCopied ? text.copied : text.copy}
-        onPress={() => setStringAsync(value).then(setCopied)}
+        onPress={async () => setCopied(await (await loadClipboard()).setStringAsync(value))}
       />
     </Row>
   );

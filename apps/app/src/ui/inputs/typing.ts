@@ -1,4 +1,4 @@
-import { readDate, readMoney } from '@cloud-hr/rules/cells';
+import { amountIn, textOf, writtenDate } from '@cloud-hr/rules/cells';
 import { groupDigits, type Rupiah } from '@cloud-hr/rules/money';
 import type { LocalDate, LocalTime } from '@cloud-hr/rules/time';
 
@@ -21,8 +21,8 @@ export function typedMoney(text: string, previous: string): Typed<Rupiah> {
     const digits = text.replaceAll('.', '');
     return { text: groupDigits(digits), value: Number(digits) };
   }
-  const reading = readMoney(text);
-  return { text, value: reading.ok ? reading.value : NaN };
+  const amount = amountIn(text);
+  return { text, value: typeof amount === 'number' ? amount : NaN };
 }
 
 export function typedDecimal(text: string): Typed<number> {
@@ -41,7 +41,6 @@ export const NO_SUCH_DATE = '0000-00-00';
 /** `17/8/45`, `17081945`, `17 Agustus 1945` and `1945-08-17` are all read. The day comes before the month. */
 export function typedDate(text: string, today: LocalDate): LocalDate | null {
   if (!text.trim()) return null;
-  const parted = text.trim().replace(/^(\d\d)(\d\d)(\d+)$/, '$1/$2/$3');
-  const reading = readDate(parted, { order: 'dayFirst', today });
-  return reading.ok ? reading.value : NO_SUCH_DATE;
+  const parted = textOf(text).replace(/^(\d\d)(\d\d)(\d+)$/, '$1/$2/$3');
+  return writtenDate(parted, { order: 'dayFirst', today }) ?? NO_SUCH_DATE;
 }

@@ -1,4 +1,5 @@
 import type { Language } from '@cloud-hr/rules/text';
+import { StatusBar } from 'expo-status-bar';
 import { Appearance } from 'react-native';
 
 export interface SystemLook {
@@ -7,7 +8,8 @@ export interface SystemLook {
   scheme: 'light' | 'dark';
 }
 
-/** Makes the system's own pickers and keyboard match the app. */
-export function applyToSystem({ appearance }: SystemLook): void {
+/** Makes the system's status bar, pickers and keyboard match the app. */
+export function applyToSystem({ appearance, scheme }: SystemLook): void {
   Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  StatusBar.setStyle(scheme === 'dark' ? 'light' : 'dark');
 }

@@ -1,8 +1,7 @@
 import { Camera, GeoJSONSource, Layer, Map } from '@maplibre/maplibre-react-native';
-import { useColors } from '#ui';
-import { areaLayer, boundsOf, MARGIN, pointLayer, shapesOf, type LiveMapProps } from './mapScene';
+import { areaLayer, MARGIN, pointLayer, type LiveMapProps } from './mapLayers';
 
-export function LiveMap({ styleUrl, onFail, onPick, ...scene }: LiveMapProps) {
+export function LiveMap({ shapes, bounds, styleUrl, onFail, onPick }: LiveMapProps) {
   const isMovable = onPick !== undefined;
   return (
     <Map
@@ -16,8 +15,8 @@ export function LiveMap({ styleUrl, onFail, onPick, ...scene }: LiveMapProps) {
       onDidFailLoadingMap={onFail}
       onPress={({ nativeEvent: { lngLat } }) => onPick?.({ lng: lngLat[0], lat: lngLat[1] })}
     >
-      <Camera bounds={boundsOf(scene)} padding={MARGIN} />
-      <GeoJSONSource id="scene" data={shapesOf(scene, useColors())}>
+      <Camera bounds={bounds} padding={MARGIN} />
+      <GeoJSONSource id="scene" data={shapes}>
         <Layer {...areaLayer} />
         <Layer {...pointLayer} />
       </GeoJSONSource>

@@ -1,7 +1,6 @@
 import { Map, NavigationControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useColors } from '#ui';
-import { areaLayer, boundsOf, MARGIN, pointLayer, shapesOf, type LiveMapProps } from './mapScene';
+import { areaLayer, MARGIN, pointLayer, type LiveMapProps } from './mapLayers';
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
@@ -15,16 +14,15 @@ function openMap(container: HTMLElement, style: string, interactive: boolean): M
   }
 }
 
-export function LiveMap({ styleUrl, onFail, onPick, ...scene }: LiveMapProps) {
+export function LiveMap({ shapes, bounds, styleUrl, onFail, onPick }: LiveMapProps) {
   const container = useRef<HTMLDivElement>(null);
   const [loaded, setLoaded] = useState<Map>();
-  const shapes = shapesOf(scene, useColors());
   const isMovable = onPick !== undefined;
   const fail = useEffectEvent(onFail);
   const pick = useEffectEvent((lat: number, lng: number) => onPick?.({ lat, lng }));
   const draw = useEffectEvent((map: Map) => {
     void map.getSource<GeoJSONSource>('scene')?.setData(shapes);
-    map.fitBounds(boundsOf(scene), { padding: MARGIN, animate: false });
+    map.fitBounds(bounds, { padding: MARGIN, animate: false });
   });
 
   useEffect(() => {
@@ -45,7 +43,7 @@ export function LiveMap({ styleUrl, onFail, onPick, ...scene }: LiveMapProps) {
     };
   }, [styleUrl, isMovable]);
 
-  const drawn = JSON.stringify(scene);
+  const drawn = JSON.stringify(shapes);
   useEffect(() => {
     if (loaded) draw(loaded);
   }, [loaded, drawn]);

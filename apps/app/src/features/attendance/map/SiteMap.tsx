@@ -2,7 +2,8 @@ import { lazy, Suspense, useEffect, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { api, useRead, useSession } from '#data';
 import { radius, Stack, Text, useColors, usePreferences } from '#ui';
-import type { LiveMapProps, Scene } from './mapScene';
+import type { LiveMapProps } from './mapLayers';
+import { boundsOf, shapesOf, type Scene } from './mapScene';
 import { Sketch } from './Sketch';
 
 const pinHint = { id: 'Ketuk peta untuk menaruh pin.', en: 'Tap the map to drop the pin.' };
@@ -23,7 +24,7 @@ const LiveMap = lazy<ComponentType<LiveMapProps>>(() =>
 /** A site's area on the map, or a sketch of it where the map is not set up or cannot be reached. */
 export function SiteMap(scene: Scene) {
   const styleUrl = useRead(api.attendance.getMap, {}).data?.styleUrl;
-  const [{ scheme }, { wash }, { isServerAway }] = [usePreferences(), useColors(), useSession()];
+  const [{ scheme }, colors, { isServerAway }] = [usePreferences(), useColors(), useSession()];
   const [hasFailed, setFailed] = useState(false);
   const sketch = scene.fence && <Sketch fence={scene.fence} position={scene.position} />;
   if (!styleUrl || hasFailed || isServerAway) return sketch;
@@ -35,11 +36,13 @@ export function SiteMap(scene: Scene) {
             height: scene.onPick ? 280 : 160,
             borderRadius: radius.control,
             overflow: 'hidden',
-            backgroundColor: wash.neutral,
+            backgroundColor: colors.wash.neutral,
           }}
         >
           <LiveMap
-            {...scene}
+            shapes={shapesOf(scene, colors)}
+            bounds={boundsOf(scene)}
+            onPick={scene.onPick}
             styleUrl={`${styleUrl}&color-scheme=${scheme === 'dark' ? 'Dark' : 'Light'}`}
             onFail={() => setFailed(true)}
           />

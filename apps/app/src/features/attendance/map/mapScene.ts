@@ -11,17 +11,10 @@ export interface Scene {
   onPick?(point: GeoPoint): void;
 }
 
-export interface LiveMapProps extends Scene {
-  styleUrl: string;
-  onFail(): void;
-}
-
-type Bounds = [west: number, south: number, east: number, north: number];
+export type Bounds = [west: number, south: number, east: number, north: number];
 
 const INDONESIA: Bounds = [95, -11, 141, 6];
 const CORNERS = 64;
-
-export const MARGIN = { top: 24, right: 24, bottom: 24, left: 24 };
 
 function ringOf(fence: Geofence): GeoPoint[] {
   return Array.from({ length: CORNERS + 1 }, (_, n) => {
@@ -47,14 +40,3 @@ export function shapesOf({ fence, position }: Scene, colors: Colors): FeatureCol
   ];
   return { type: 'FeatureCollection', features: features.filter((feature) => !!feature) };
 }
-
-const ownColor: ['get', string] = ['get', 'color'];
-const isPoint: ['==', ['geometry-type'], string] = ['==', ['geometry-type'], 'Point'];
-
-export const areaLayer = { id: 'area', type: 'fill' as const, paint: { 'fill-color': ownColor, 'fill-opacity': 0.25 } };
-export const pointLayer = {
-  id: 'points',
-  type: 'circle' as const,
-  filter: isPoint,
-  paint: { 'circle-color': ownColor, 'circle-radius': 7, 'circle-stroke-width': 2, 'circle-stroke-color': 'white' },
-};

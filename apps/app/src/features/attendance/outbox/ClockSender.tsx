@@ -1,10 +1,8 @@
 import type { ClockState } from '@cloud-hr/contract/attendance';
-import NetInfo from '@react-native-community/netinfo';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-import { api, useCompany, useRead, useSession } from '#data';
+import { api, onFreshChance, useCompany, useRead, useSession } from '#data';
 import { useFeatureFlags } from '../useFeatureFlags';
 import { interruption } from './interruption';
 import { useOutbox, useUserId } from './useOutbox';
@@ -44,16 +42,10 @@ function useRetries(): void {
   );
   useEffect(() => {
     if (!isWaiting) return;
-    let wasConnected = true;
-    const stopWatching = NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected && !wasConnected) void flush();
-      wasConnected = isConnected === true;
-    });
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && void flush());
+    const stopWatching = onFreshChance(flush);
     const timer = setInterval(flush, retryDelayMs());
     return () => {
       stopWatching();
-      foreground.remove();
       clearInterval(timer);
     };
   }, [isWaiting, flush]);

@@ -1,6 +1,6 @@
 import { MAX_AMOUNT } from '@cloud-hr/contract/core';
 import type { InputColumn, InputRow } from '@cloud-hr/contract/payroll';
-import { readMoney } from '@cloud-hr/rules/cells';
+import { amountIn } from '@cloud-hr/rules/cells';
 import { sumBy } from '@cloud-hr/rules/lists';
 import { groupDigits, type Rupiah } from '@cloud-hr/rules/money';
 
@@ -28,12 +28,12 @@ export const keyOf = (cell: Pick<Edit, 'employeeId' | 'componentId'>): string =>
 
 export function editOf({ employeeId }: InputRow, { id: componentId }: InputColumn, text: string): Edit {
   if (text.trim() === '') return { employeeId, componentId, text, amount: null };
-  const reading = readMoney(text);
+  const amount = amountIn(text);
   return {
     employeeId,
     componentId,
     text,
-    amount: reading.ok && Math.abs(reading.value) <= MAX_AMOUNT ? reading.value : undefined,
+    amount: typeof amount === 'number' && Math.abs(amount) <= MAX_AMOUNT ? amount : undefined,
   };
 }
 

@@ -1,5 +1,5 @@
 import type { InputRow } from '@cloud-hr/contract/payroll';
-import { readMoney } from '@cloud-hr/rules/cells';
+import { amountIn } from '@cloud-hr/rules/cells';
 import { groupBy, unique } from '@cloud-hr/rules/lists';
 import { editOf, type Edit, type SheetProps } from './cells';
 
@@ -26,7 +26,7 @@ export function readPaste(
   const personWith = finderByNumber(everyone);
   const keyed = lines.filter(([number = '', ...rest]) => rest.length > 0 && personWith(number));
   const hasNames = keyed.every(
-    ([, second = '', ...rest]) => rest.length > 0 && /\p{L}/u.test(second) && !readMoney(second).ok,
+    ([, second = '', ...rest]) => rest.length > 0 && /\p{L}/u.test(second) && typeof amountIn(second) !== 'number',
   );
   // An amount can happen to equal someone's number, but hardly half of them, each a different one.
   const isKeyed = unique(keyed.map(([number]) => number)).length * 2 >= lines.length;

@@ -1,0 +1,5 @@
+export function onConnectionChange(listener: () => void): () => void {
+  const listening = new AbortController();
+  for (const event of ['online', 'offline']) window.addEventListener(event, listener, { signal: listening.signal });
+  return () => listening.abort();
+}
