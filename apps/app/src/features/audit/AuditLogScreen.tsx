@@ -1,4 +1,4 @@
-import { auditTopicLabels, type AuditEntry, type AuditTopic } from '@cloud-hr/contract/audit';
+import { auditTopicLabels, type AuditEntry } from '@cloud-hr/contract/audit';
 import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
 import { formatInstant, periodOf, rangeOfPeriod, type Period, type TimeZone } from '@cloud-hr/rules/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -19,6 +19,7 @@ import {
   Select,
   Stack,
   Text,
+  useUrlChoice,
   useUrlParam,
   type Column,
 } from '#ui';
@@ -84,7 +85,7 @@ function MonthFilter({ month, onChange }: { month?: Period; onChange(month: Peri
 }
 
 export function AuditLogScreen() {
-  const [topic, setTopic] = useUrlParam<AuditTopic>('topic');
+  const [topic, setTopic] = useUrlChoice('topic', auditTopicLabels);
   const [employeeId, setEmployeeId] = useUrlParam('employeeId');
   const [month, setMonth] = useUrlParam('month');
   const entries = usePagedList(api.audit.list, { topic, employeeId, ...(month ? rangeOfPeriod(month) : {}) });

@@ -3,7 +3,6 @@ import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import type { Wording } from '@cloud-hr/rules/text';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Chip, FigureTable, ListRow, Row, Stack, Text, type FigureRow, type Tone } from '#ui';
-import { Footnote } from './Footnote';
 import { text } from './text';
 
 const [NAMES_AT_FIRST, NAMES_AT_A_TIME] = [5, 50];
@@ -78,7 +77,11 @@ export function Reconciliation({
           </Text>
           <Chip {...verdictOf(difference, differences)} />
         </Row>
-        {due ? <Footnote>{due}</Footnote> : null}
+        {due ? (
+          <Text variant="small" color="muted">
+            {due}
+          </Text>
+        ) : null}
       </Stack>
       <FigureTable
         rows={[
@@ -88,7 +91,11 @@ export function Reconciliation({
           Boolean(difference) && { ...amountRow(text.difference, difference ?? 0), strong: true, color: 'warning' },
         ]}
       />
-      {remark ? <Footnote>{remark}</Footnote> : null}
+      {remark ? (
+        <Text variant="small" color="muted">
+          {remark}
+        </Text>
+      ) : null}
       <Names differences={differences} />
       {children}
     </Card>

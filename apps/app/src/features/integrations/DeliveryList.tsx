@@ -10,7 +10,17 @@ import { formatInstant, type TimeZone } from '@cloud-hr/rules/time';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect } from 'react';
 import { api, useAction, useCompany, usePagedList, useRead } from '#data';
-import { type Column, commonText, DataList, type ListSource, optionsFrom, Select, type Tone, useUrlParam } from '#ui';
+import {
+  commonText,
+  DataList,
+  optionsFrom,
+  Select,
+  useUrlChoice,
+  useUrlParam,
+  type Column,
+  type ListSource,
+  type Tone,
+} from '#ui';
 import { text } from './text';
 
 const LOOK_AGAIN_MS = 1500;
@@ -62,7 +72,7 @@ function useResultsAsTheyCome({ data, reload }: ListSource<Delivery>): void {
 
 export function DeliveryList() {
   const [webhookId, setWebhookId] = useUrlParam('webhook');
-  const [status, setStatus] = useUrlParam<DeliveryStatus>('status');
+  const [status, setStatus] = useUrlChoice('status', tones);
   const webhooks = useRead(api.integrations.listWebhooks, {}).data ?? [];
   const deliveries = usePagedList(api.integrations.listDeliveries, { webhookId, status });
   const redeliver = useAction(api.integrations.redeliver, { done: text.queued });

@@ -1,13 +1,12 @@
 import { webhookEventLabels, webhookLabels, type Webhook } from '@cloud-hr/contract/integrations';
 import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
-import { router } from 'expo-router';
 import RotateCcwKey from 'lucide-react-native/icons/rotate-ccw-key';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Send from 'lucide-react-native/icons/send';
 import WebhookIcon from 'lucide-react-native/icons/webhook';
 import { useState } from 'react';
 import { api, useAction, useRead } from '#data';
-import { commonText, DataList, deleteAction, editAction, useEditor, type Column, type Tone } from '#ui';
+import { commonText, DataList, deleteAction, editAction, showTab, useEditor, type Column, type Tone } from '#ui';
 import { SecretDialog } from './SecretDialog';
 import { text } from './text';
 import { WebhookDialog } from './WebhookDialog';
@@ -33,8 +32,7 @@ const columns: Column<Webhook>[] = [
   },
 ];
 
-const showDeliveries = (webhook: string) =>
-  router.setParams({ tab: 'deliveries', webhook, status: undefined, sort: undefined });
+const showDeliveries = (webhook: string) => showTab('deliveries', { webhook, status: undefined });
 
 export function WebhookList({ onAdd }: { onAdd(): void }) {
   const webhooks = useRead(api.integrations.listWebhooks, {});

@@ -1,17 +1,22 @@
 import { loanEntryLabels, loanLabels as labels } from '@cloud-hr/contract/loans';
-import { addPeriods, periodOf, type Period } from '@cloud-hr/rules/time';
+import { addPeriods, periodOf } from '@cloud-hr/rules/time';
 import { api, useCompany, useOperationForm, useRead } from '#data';
 import { peopleText, PersonField } from '#features/people';
-import { Columns, commonText, DateField, FormDialog, MoneyField, MonthField, TextField } from '#ui';
+import { Columns, commonText, DateField, FormDialog, MoneyField, MonthField, TextField, useSuggestion } from '#ui';
 import { LoanPlan } from './LoanPlan';
 import { text } from './text';
 
-function NewLoanForm({ firstPeriod, onClose }: { firstPeriod: Period; onClose(): void }) {
+export function NewLoanDialog({ onClose }: { onClose(): void }) {
+  const { today } = useCompany();
+  const period = periodOf(today);
   const form = useOperationForm(api.loans.create, {
-    values: { grantedOn: useCompany().today, firstPeriod },
+    values: { grantedOn: today, firstPeriod: period },
     done: commonText.saved,
     onDone: onClose,
   });
+  // Late in a month its pay is already locked, so the first instalment comes from the next.
+  const locked = useRead(api.payroll.listRuns, { period, kind: 'regular', scope: 'all', status: 'locked' });
+  useSuggestion(form, 'firstPeriod', addPeriods(period, locked.data?.total ? 1 : 0));
   const { principal, repaidBefore, ...terms } = form.watch();
   return (
     <FormDialog form={form} title={text.add} onClose={onClose}>
@@ -33,13 +38,4 @@ function NewLoanForm({ firstPeriod, onClose }: { firstPeriod: Period; onClose():
       />
     </FormDialog>
   );
-}
-
-/** Late in a month its pay is already locked, so the first instalment comes from the next. */
-export function NewLoanDialog({ onClose }: { onClose(): void }) {
-  const period = periodOf(useCompany().today);
-  const locked = useRead(api.payroll.listRuns, { period, kind: 'regular', scope: 'all', status: 'locked' });
-  if (!locked.data && !locked.failure) return null;
-  const firstPeriod = locked.data?.total ? addPeriods(period, 1) : period;
-  return <NewLoanForm key={firstPeriod} firstPeriod={firstPeriod} onClose={onClose} />;
 }

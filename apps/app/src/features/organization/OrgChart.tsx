@@ -4,7 +4,7 @@ import type { LocalDate } from '@cloud-hr/rules/time';
 import Network from 'lucide-react-native/icons/network';
 import { useState } from 'react';
 import { api, useCompany, useRead, useUrlDate } from '#data';
-import { Button, DateFilter, Loaded, Row, Stack, Text, ToolbarContext } from '#ui';
+import { Button, DateFilter, Filters, Loaded, Row, Stack, Text } from '#ui';
 import { ChartDrawing } from './ChartDrawing';
 import { MembersDialog } from './MembersDialog';
 import { text } from './text';
@@ -15,13 +15,13 @@ function DayPicker({ date, onChange }: { date?: LocalDate; onChange(date: LocalD
     <Row gap={3}>
       <Text color="muted">{text.asOf}</Text>
       <Stack style={{ width: 150 }}>
-        <ToolbarContext value>
+        <Filters>
           <DateFilter
             label={text.asOf}
             value={date ?? today}
             onChange={(day) => day && onChange(day === today ? null : day)}
           />
-        </ToolbarContext>
+        </Filters>
       </Stack>
       {date !== undefined && <Button variant="plain" label={text.today} onPress={() => onChange(null)} />}
     </Row>

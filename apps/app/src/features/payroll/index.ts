@@ -1,6 +1,6 @@
 import { onDemand } from '#ui';
 
-export * from './latest/LatestPayslipCard';
+export * from './LatestPayslipCard';
 
 export const LockRequestPanel = onDemand(() => import('./screens'), 'LockRequestPanel');
 export const PayrollAgenda = onDemand(() => import('./screens'), 'PayrollAgenda');

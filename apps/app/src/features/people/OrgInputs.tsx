@@ -8,7 +8,7 @@ interface Blank {
   blank?: Wording;
 }
 
-function UnitInput(input: InputProps<string> & Blank) {
+export function UnitInput(input: InputProps<string> & Blank) {
   const units = useRead(api.organization.listUnits, {}).data ?? [];
   const [byId, byName] = [indexBy(units, ({ id }) => id), groupBy(units, ({ name }) => name)];
   // Two branches can each have a `Gudang`.

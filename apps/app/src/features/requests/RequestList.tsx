@@ -1,10 +1,4 @@
-import {
-  requestStatuses,
-  requestStatusLabels,
-  requestSubjectLabels,
-  requestSubjects,
-  type RequestSummary,
-} from '@cloud-hr/contract/requests';
+import { requestStatusLabels, requestSubjectLabels, type RequestSummary } from '@cloud-hr/contract/requests';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDateRange } from '@cloud-hr/rules/time';
 import { router } from 'expo-router';
@@ -22,7 +16,7 @@ import {
   Stack,
   Text,
   useIsWide,
-  useUrlParam,
+  useUrlChoice,
   type Action,
   type Column,
 } from '#ui';
@@ -87,13 +81,10 @@ interface RequestListProps {
 }
 
 export function RequestList({ employeeId, filter, createFirst }: RequestListProps) {
-  const [[chosenSubject, setSubject], [chosenStatus, setStatus]] = [useUrlParam('subject'), useUrlParam('status')];
-  const chosen = {
-    subject: requestSubjects.find((subject) => subject === chosenSubject),
-    status: requestStatuses.find((known) => known === chosenStatus),
-  };
-  const source = usePagedList(api.requests.list, { employeeId, ...chosen });
-  const isFiltered = Boolean(chosen.subject ?? chosen.status);
+  const [subject, setSubject] = useUrlChoice('subject', requestSubjectLabels);
+  const [status, setStatus] = useUrlChoice('status', requestStatusLabels);
+  const source = usePagedList(api.requests.list, { employeeId, subject, status });
+  const isFiltered = Boolean(subject ?? status);
   const filters = (
     <>
       {filter}
@@ -101,14 +92,14 @@ export function RequestList({ employeeId, filter, createFirst }: RequestListProp
         label={text.kind}
         blank={text.allKinds}
         options={optionsFrom(requestSubjectLabels).filter(({ value }) => !employeeId || value !== 'payrollLock')}
-        value={chosen.subject}
+        value={subject}
         onChange={setSubject}
       />
       <Select
         label={commonText.status}
         blank={commonText.allStatuses}
         options={optionsFrom(requestStatusLabels)}
-        value={chosen.status}
+        value={status}
         onChange={setStatus}
       />
     </>

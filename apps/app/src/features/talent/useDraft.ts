@@ -1,7 +1,7 @@
 import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { failureOf } from '#data';
-import type { Failure } from '#ui';
+import { useReloadWarning, type Failure } from '#ui';
 
 const PAUSE_MS = 600;
 
@@ -56,5 +56,6 @@ export function useDraft<Edits extends object>(id: string, save: (edits: Partial
     failure: error ? failureOf(error) : undefined,
     saveNow,
   };
+  useReloadWarning(state.status === 'saving');
   return { state, edits, edit };
 }

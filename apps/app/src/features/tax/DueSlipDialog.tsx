@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { api, useAction, useDownload, useOperationForm, useRead } from '#data';
-import { Button, commonText, Dialog, FigureTable, FormFailure, Notice, Row, submitAction, Text, TextField } from '#ui';
+import { Button, commonText, Dialog, FigureTable, FormDialog, Notice, Row, Text, TextField } from '#ui';
 import { CancelSlipDialog } from './CancelSlipDialog';
 import { SlipRow } from './issued/SlipRow';
 import { text } from './text';
@@ -24,16 +24,20 @@ function Versions({ latest }: { latest: TaxSlip }) {
     .map((slip) => <SlipRow key={slip.id} slip={slip} />);
 }
 
-function NumberForm({ slip: { id, number } }: { slip: TaxSlip }) {
-  const form = useOperationForm(api.tax.setSlipNumber, { values: { id, number }, done: commonText.saved });
+function NumberDialog({ slip: { id, number }, name, onClose }: { slip: TaxSlip; name: string; onClose(): void }) {
+  const form = useOperationForm(api.tax.setSlipNumber, {
+    values: { id, number },
+    done: commonText.saved,
+    onDone: onClose,
+  });
   return (
-    <>
+    <FormDialog form={form} title={name} onClose={onClose}>
       <TextField form={form} name="number" label={text.number} hint={text.numberHint} optional />
-      <FormFailure form={form} />
-      {form.isChanged && <Button {...submitAction(form, text.saveNumber)} />}
-    </>
+    </FormDialog>
   );
 }
+
+const forms = { number: NumberDialog, cancel: CancelSlipDialog };
 
 function Figures({ due: { gross, tax, latest, status } }: { due: DueSlip }) {
   if (gross === null || tax === null) return null;
@@ -68,7 +72,7 @@ function IssueButtons({ due: { employee, objectCode, status, latest }, set }: Du
 
 export function DueSlipDialog({ due, set, onClose }: DueSlipProps & { onClose(): void }) {
   const { employee, status, kind, canIssue, waitsFor, remedies, latest } = due;
-  const [isCancelling, setCancelling] = useState(false);
+  const [opened, open] = useState<keyof typeof forms>();
   const warning = waitsFor ?? warnings[status];
 
   function leaveFor(path: string) {
@@ -76,8 +80,8 @@ export function DueSlipDialog({ due, set, onClose }: DueSlipProps & { onClose():
     router.push(path);
   }
 
-  if (isCancelling && latest)
-    return <CancelSlipDialog slip={latest} name={employee.fullName} onClose={() => setCancelling(false)} />;
+  const Form = opened && forms[opened];
+  if (Form && latest) return <Form slip={latest} name={employee.fullName} onClose={() => open(undefined)} />;
   return (
     <Dialog title={employee.fullName} onClose={onClose} footer={canIssue && <IssueButtons due={due} set={set} />}>
       <Text color="muted">{kind}</Text>
@@ -94,17 +98,17 @@ export function DueSlipDialog({ due, set, onClose }: DueSlipProps & { onClose():
       <Figures due={due} />
       {latest && <Versions latest={latest} />}
       {latest && !latest.cancelReason && (
-        <>
-          {status !== 'notDue' && <NumberForm key={latest.id} slip={latest} />}
-          <Row>
-            <Button
-              danger
-              variant={status === 'notDue' ? 'primary' : 'outline'}
-              label={text.cancel}
-              onPress={() => setCancelling(true)}
-            />
-          </Row>
-        </>
+        <Row wrap>
+          {status !== 'notDue' && (
+            <Button label={latest.number ? text.changeNumber : text.enterNumber} onPress={() => open('number')} />
+          )}
+          <Button
+            danger
+            variant={status === 'notDue' ? 'primary' : 'outline'}
+            label={text.cancel}
+            onPress={() => open('cancel')}
+          />
+        </Row>
       )}
     </Dialog>
   );

@@ -9,7 +9,6 @@ import { api, useAction, useCompany, useDownload, usePagedList, useRead } from '
 import { personColumns } from '#features/people';
 import {
   Card,
-  type Column,
   commonText,
   DataList,
   MonthStepper,
@@ -19,10 +18,12 @@ import {
   Select,
   Tabs,
   Text,
-  type Tone,
   useTabs,
+  useUrlChoice,
   useUrlParam,
   YearStepper,
+  type Column,
+  type Tone,
 } from '#ui';
 import { DueSlipDialog } from './DueSlipDialog';
 import { text } from './text';
@@ -100,7 +101,7 @@ export function TaxSlipsScreen() {
   const tabs = useTabs(text.tabs);
   const isAnnual = tabs.current === 'annual';
   const { set, stepper } = useSlipSet(isAnnual);
-  const [status, setStatus] = useUrlParam<DueStatus>('status');
+  const [status, setStatus] = useUrlChoice('status', dueStatusLabels);
   const due = usePagedList(api.tax.listDue, { ...set, status });
   const progress = useRead(api.tax.getProgress, set, { pollWhile: ({ issued, printed }) => printed < issued }).data;
   const issue = useAction(api.tax.issue, { done: text.issued });

@@ -21,7 +21,7 @@ export interface FieldProps<Values extends FieldValues> {
   onChanged?(value: unknown): void;
 }
 
-export function FieldLabel({ label, optional }: { label: Wording; optional?: boolean }) {
+function FieldLabel({ label, optional }: { label: Wording; optional?: boolean }) {
   return (
     <Row>
       <Text variant="small" strong>

@@ -31,7 +31,6 @@ export function SearchInput({ label = commonText.search, initial = '', onSearch 
         label={label}
         placeholder={label}
         prefix={<Icon icon={Search} size={18} />}
-
         value={typed ?? initial}
         onChange={(text) => setTyped(text ?? '')}
       />

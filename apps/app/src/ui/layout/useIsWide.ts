@@ -8,7 +8,7 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= TABLET_WIDTH;
 }
 
-/** A table has room for six or seven amounts beside the sidebar. */
+/** Beside the sidebar there is room for a side column, or a table of six or seven amounts. */
 export function useIsVeryWide(): boolean {
   return useWindowDimensions().width >= LAPTOP_WIDTH;
 }

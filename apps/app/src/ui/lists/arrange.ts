@@ -1,7 +1,7 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { matchesSearch } from '../inputs/matchesSearch';
 import { formatCell, type CellValue, type Column } from './columns';
-import type { ListView } from './source';
+import { directions, type ListView } from './source';
 
 const collator = new Intl.Collator('id', { numeric: true });
 
@@ -12,7 +12,7 @@ export function arrange<Item>(
   view: ListView,
   say: (wording: Wording) => string,
 ): readonly Item[] {
-  const { search, sort, order } = view;
+  const { search, sort, order = 'asc' } = view;
   const textOf = (item: Item) =>
     columns
       .map(({ value, kind, detail }) => `${say(formatCell(value(item), kind))} ${say(detail?.(item) ?? '')}`)
@@ -25,5 +25,5 @@ export function arrange<Item>(
     typeof a === 'number' || typeof b === 'number'
       ? Number(a ?? 0) - Number(b ?? 0)
       : collator.compare(say(a ?? ''), say(b ?? ''));
-  return [...found].sort((a, b) => compare(column.value(a), column.value(b)) * (order === 'desc' ? -1 : 1));
+  return [...found].sort((a, b) => compare(column.value(a), column.value(b)) * directions[order]);
 }

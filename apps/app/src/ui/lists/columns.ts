@@ -17,7 +17,7 @@ export interface Column<Item> {
   kind?: 'text' | 'number' | 'money' | 'date';
   /** A quieter second line. */
   detail?(item: Item): Wording | null | undefined;
-  /** A name whose initials stand before the value, in a table. */
+  /** A name whose initials stand before the value. */
   avatar?(item: Item): string;
   /** Shows the value as a chip. */
   tone?(item: Item): Tone;

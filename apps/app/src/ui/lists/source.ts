@@ -1,21 +1,20 @@
 import { router } from 'expo-router';
 import type { Loadable } from '../screen/Loaded';
-import { useUrlParam } from '../screen/useUrlParam';
+import { useUrlChoice, useUrlParam } from '../screen/useUrlParam';
+
+export const directions = { asc: 1, desc: -1 };
 
 export interface ListView {
   search?: string;
   sort?: string;
-  order?: 'asc' | 'desc';
+  order?: keyof typeof directions;
 }
 
 export type ListViewState = readonly [ListView, (changes: ListView) => void];
 
 export function useUrlListView(): ListViewState {
-  const [[search], [sort], [order]] = [
-    useUrlParam('search'),
-    useUrlParam('sort'),
-    useUrlParam<'asc' | 'desc'>('order'),
-  ];
+  const [[search], [sort]] = [useUrlParam('search'), useUrlParam('sort')];
+  const [order] = useUrlChoice('order', directions);
   return [{ search, sort, order }, (changes) => router.setParams({ ...changes })];
 }
 

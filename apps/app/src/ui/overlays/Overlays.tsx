@@ -1,4 +1,5 @@
 import type { Wording } from '@cloud-hr/rules/text';
+import { usePathname } from 'expo-router';
 import { createContext, use, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +35,16 @@ const IOS_DISMISSAL_MS = 200;
 
 const CommandsContext = createContext<Commands | null>(null);
 const ShowingContext = createContext<Showing>({});
+
+/** A browser's Back can leave the screen that asked a question. */
+function NoOnLeaving({ answer }: OpenQuestion) {
+  const path = usePathname();
+  const [askedAt] = useState(path);
+  useEffect(() => {
+    if (path !== askedAt) answer(false);
+  }, [path, askedAt, answer]);
+  return null;
+}
 
 export function OverlaysProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast>();
@@ -79,6 +90,7 @@ export function OverlaysProvider({ children }: { children: ReactNode }) {
       <ShowingContext value={{ toast, question, topHost: hosts.at(-1) }}>
         {children}
         {hosts.length === 0 && <Overlays />}
+        {question && <NoOnLeaving {...question} />}
       </ShowingContext>
     </CommandsContext>
   );

@@ -21,10 +21,15 @@ export interface TabState<Key extends string> {
 
 /** Tabs kept in the address. `false` hides one, and the first is the default. */
 export function useTabs<Key extends string>(labels: Record<Key, Wording | false>): TabState<Key> {
-  const [chosen] = useUrlParam<Key>('tab');
+  const [chosen] = useUrlParam('tab');
   const tabs = Object.entries(labels).filter(([, label]) => label) as [Key, Wording][];
   const keys = tabs.map(([key]) => key);
   return { tabs, current: keys.find((key) => key === chosen) ?? (keys[0] as Key) };
+}
+
+/** A search or an order belongs to the list of the tab that is being left. */
+export function showTab(tab: string, filters?: Record<string, string | undefined>): void {
+  router.setParams({ tab, search: undefined, sort: undefined, order: undefined, ...filters });
 }
 
 const arrow = { width: space(7), height: TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' } as const;
@@ -66,8 +71,7 @@ export function Tabs<Key extends string>({ tabs, current }: TabState<Key>) {
                 role="tab"
                 aria-selected={key === current}
                 onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [key]: layout.x }))}
-                // A search or an order belongs to the list of the tab that is being left.
-                onPress={() => router.setParams({ tab: key, search: undefined, sort: undefined, order: undefined })}
+                onPress={() => showTab(key)}
                 style={{
                   minHeight: TOUCH_SIZE,
                   justifyContent: 'center',

@@ -1,12 +1,11 @@
 import { appraisalKindLabels, appraisalStatusLabels, type AppraisalCycle } from '@cloud-hr/contract/appraisal';
-import { router } from 'expo-router';
 import { useCompany } from '#data';
 import { Progress } from '#features/talent';
 import { describeDue } from '#features/tasks';
-import { Card, Columns, Notice } from '#ui';
+import { Card, Columns, Notice, showTab } from '#ui';
 import { text } from './text';
 
-const showThoseWithoutRater = () => router.setParams({ tab: 'people', status: 'withoutRater', unit: undefined });
+const showThoseWithoutRater = () => showTab('people', { status: 'withoutRater', unit: undefined });
 
 export function CycleProgress({ cycle }: { cycle: AppraisalCycle }) {
   const { dueDate, people, withoutRater } = cycle;

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { api, usePagedList } from '#data';
 import { UnitFilter } from '#features/people';
-import { commonText, DataList, optionsFrom, Select, useUrlParam } from '#ui';
+import { commonText, DataList, optionsFrom, Select, useUrlChoice, useUrlParam } from '#ui';
 import { employeeColumns, raterColumn, resultColumns } from '../columns';
 import { useReview } from '../review/useReview';
 import { text as appraisalText } from '../text';
@@ -18,7 +18,7 @@ const statuses = {
 };
 
 export function ParticipantList({ cycle }: { cycle: CycleRow }) {
-  const [status, setStatus] = useUrlParam<keyof typeof statuses>('status');
+  const [status, setStatus] = useUrlChoice('status', statuses);
   const [orgUnitId, setUnit] = useUrlParam('unit');
   const source = usePagedList(api.appraisal.list, { cycleId: cycle.id, status, orgUnitId, sort: 'fullName' });
   const review = useReview(source.data);

@@ -19,6 +19,7 @@ import {
   Touchable,
   useColors,
   useIsWide,
+  useUrlChoice,
   useUrlParam,
 } from '#ui';
 import { statusTones } from '../describe';
@@ -28,7 +29,7 @@ import { text } from './text';
 
 /** A head count that also narrows the list to those people. */
 function StatusCount({ status, people }: { status: DayStatus; people: number }) {
-  const [chosen, choose] = useUrlParam<DayStatus>('status');
+  const [chosen, choose] = useUrlChoice('status', dayStatusLabels);
   const [colors, tone, isChosen] = [useColors(), statusTones[status], chosen === status];
   return (
     <Touchable
@@ -51,7 +52,7 @@ export function DailyTab() {
   const { today } = useCompany();
   const [[date = today, setDate], [status], [orgUnitId, setUnit]] = [
     useUrlDate(),
-    useUrlParam<DayStatus>('status'),
+    useUrlChoice('status', dayStatusLabels),
     useUrlParam('unit'),
   ];
   const [opened, open] = useState<PersonDay>();

@@ -1,11 +1,11 @@
-import { reviewLabels, type ListedRecord, type ReviewState } from '@cloud-hr/contract/attendance';
-import { clockFlagLabels, clockKindLabels, type ClockFlag } from '@cloud-hr/rules/attendance';
+import { reviewLabels, type ListedRecord } from '@cloud-hr/contract/attendance';
+import { clockFlagLabels, clockKindLabels } from '@cloud-hr/rules/attendance';
 import { formatInstant } from '@cloud-hr/rules/time';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { api, usePagedList } from '#data';
 import { personColumns } from '#features/people';
-import { Chips, commonText, DataList, optionsFrom, Select, useUrlParam, type Column } from '#ui';
+import { Chips, commonText, DataList, optionsFrom, Select, useUrlChoice, type Column } from '#ui';
 import { describeDistance, describeFlags } from '../describe';
 import { chipOf } from '../FlagChips';
 import { text as historyText } from '../history/text';
@@ -37,8 +37,8 @@ const columns: Column<ListedRecord>[] = [
 
 export function FlaggedTab() {
   const [[review = 'pending', setReview], [flag, setFlag]] = [
-    useUrlParam<ReviewState>('review'),
-    useUrlParam<ClockFlag>('flag'),
+    useUrlChoice('review', reviewLabels),
+    useUrlChoice('flag', clockFlagLabels),
   ];
   const [opened, open] = useState<ListedRecord>();
   const clocks = usePagedList(api.attendance.listFlagged, { review, flag });

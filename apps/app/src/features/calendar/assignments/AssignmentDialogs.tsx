@@ -34,12 +34,7 @@ function TermFields<Values extends FieldValues>({ form, keptId }: { form: Form<V
           {text.noSchedules}
         </Notice>
       )}
-      <SelectField
-        {...at('scheduleId')}
-        label={assignmentLabels.scheduleName}
-
-        options={options ?? []}
-      />
+      <SelectField {...at('scheduleId')} label={assignmentLabels.scheduleName} options={options ?? []} />
       <Columns minWidth={160}>
         <DateField {...at('from')} label={assignmentLabels.from} />
         <DateField {...at('to')} label={assignmentLabels.to} hint={text.toHint} optional />

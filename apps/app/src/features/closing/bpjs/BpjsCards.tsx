@@ -3,8 +3,7 @@ import type { Period } from '@cloud-hr/rules/time';
 import { bpjsProgrammeLabels } from '@cloud-hr/rules/worker';
 import { useState } from 'react';
 import { api, useOperationForm, useRead } from '#data';
-import { Button, commonText, FormDialog, Loaded, MoneyField, Row } from '#ui';
-import { Footnote } from '../Footnote';
+import { Button, commonText, FormDialog, Loaded, MoneyField, Row, Text } from '#ui';
 import { amountRow, Reconciliation } from '../Reconciliation';
 import { AgencyFiles } from './AgencyFiles';
 import { text } from './text';
@@ -61,7 +60,9 @@ function AgencyCard({ period, month }: AgencyProps) {
         <Button variant="plain" label={text.byPerson} href={`/closing/bpjs?period=${period}`} />
       </Row>
       <AgencyFiles period={period} {...month} />
-      <Footnote>{text.untried[agency]}</Footnote>
+      <Text variant="small" color="muted">
+        {text.untried[agency]}
+      </Text>
       {isEntering && <BillDialog period={period} month={month} onClose={() => setEntering(false)} />}
     </Reconciliation>
   );

@@ -17,10 +17,10 @@ import {
   optionsFrom,
   Screen,
   Select,
+  Text,
   useIsVeryWide,
-  useUrlParam,
+  useUrlChoice,
 } from '#ui';
-import { Footnote } from '../Footnote';
 import { contributionColumns, payers, sumShares } from './contributionColumns';
 import { text } from './text';
 
@@ -38,16 +38,17 @@ function SharesDialog({ employee, wage, programmes: shares, onClose }: Contribut
           { cells: [commonText.total, ...figuresOf(bpjsProgrammes)], strong: true },
         ]}
       />
-      <Footnote>{text.onWage(wage)}</Footnote>
+      <Text variant="small" color="muted">
+        {text.onWage(wage)}
+      </Text>
     </Dialog>
   );
 }
 
 function Contributions({ period, onMonth }: { period: Period; onMonth(period: Period): void }) {
-  const [payer, setPayer] = useUrlParam('payer');
+  const [chosen, setPayer] = useUrlChoice('payer', text.payers);
   const [opened, setOpened] = useState<Contribution>();
   const contributions = usePagedList(api.closing.listContributions, { period });
-  const chosen = payers.find((one) => one === payer);
   const columns = contributionColumns({
     paidBy: chosen ? [chosen] : payers,
     totals: contributions.firstPage?.totals,

@@ -6,8 +6,7 @@ import { yearOf, type Period } from '@cloud-hr/rules/time';
 import Download from 'lucide-react-native/icons/download';
 import FileCode from 'lucide-react-native/icons/file-code';
 import { api, useCompany, useDownload, useRead } from '#data';
-import { commonText, IconButton, ListRow, Loaded, Notice } from '#ui';
-import { Footnote } from '../Footnote';
+import { commonText, IconButton, ListRow, Loaded, Notice, Text } from '#ui';
 import { Reconciliation } from '../Reconciliation';
 import { text } from './text';
 
@@ -63,7 +62,9 @@ export function CoretaxCard({ period }: { period: Period }) {
               {text.slipsDue(due.annualSlips)}
             </Notice>
           )}
-          <Footnote>{text.untried}</Footnote>
+          <Text variant="small" color="muted">
+            {text.untried}
+          </Text>
         </Reconciliation>
       )}
     </Loaded>

@@ -7,8 +7,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { api, usePagedList } from '#data';
-import { type Column, commonText, DataList, Chip, Notice, Screen, Text } from '#ui';
-import { Footnote } from '../Footnote';
+import { Chip, commonText, DataList, Notice, Screen, Text, type Column } from '#ui';
 import { text } from './text';
 import { useFileDownload } from './useFileDownload';
 import { WithdrawDialog } from './WithdrawDialog';
@@ -64,7 +63,14 @@ export function PaymentFileScreen() {
       action={standing && { ...downloadOf(standing), label: commonText.download }}
       more={[standing && withdraw()]}
     >
-      {file && (standing ? <Footnote>{text.untried}</Footnote> : <Notice>{text.allWithdrawn}</Notice>)}
+      {file &&
+        (standing ? (
+          <Text variant="small" color="muted">
+            {text.untried}
+          </Text>
+        ) : (
+          <Notice>{text.allWithdrawn}</Notice>
+        ))}
       <DataList
         searchable
         title={text.file}

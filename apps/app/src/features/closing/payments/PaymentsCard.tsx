@@ -4,8 +4,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
-import { Button, IconButton, ListRow, Notice, Row, Stack } from '#ui';
-import { Footnote } from '../Footnote';
+import { Button, IconButton, ListRow, Notice, Row, Stack, Text } from '#ui';
 import { amountRow, Reconciliation } from '../Reconciliation';
 import { NewFileDialog } from './NewFileDialog';
 import { text } from './text';
@@ -76,7 +75,9 @@ export function PaymentsCard({ payments }: { payments: MonthPayments }) {
       {runs.some((run) => run.unpaid > 0) && (
         <Button variant="primary" label={text.make} onPress={() => setMaking(true)} />
       )}
-      <Footnote>{text.untried}</Footnote>
+      <Text variant="small" color="muted">
+        {text.untried}
+      </Text>
       {isMaking && <NewFileDialog payments={payments} onClose={() => setMaking(false)} />}
     </Reconciliation>
   );

@@ -1,11 +1,11 @@
 import { userLabels, type CompanyUser } from '@cloud-hr/contract/companies';
-import { grantedRoles, roleLabels, roles, type GrantedRole, type Role } from '@cloud-hr/contract/core';
+import { grantedRoles, roleLabels, roles, type Role } from '@cloud-hr/contract/core';
 import { joinWordings } from '@cloud-hr/rules/text';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { api, useAction, usePagedList, useSession } from '#data';
-import { Chips, type Column, commonText, DataList, Screen, Select, type Tone, useEditor, useUrlParam } from '#ui';
+import { Chips, commonText, DataList, Screen, Select, useEditor, useUrlChoice, type Column, type Tone } from '#ui';
 import { text } from './text';
 import { InviteDialog, RolesDialog } from './UserDialogs';
 
@@ -38,7 +38,7 @@ const columns: Column<CompanyUser>[] = [
 ];
 
 export function UsersScreen() {
-  const [role, setRole] = useUrlParam<GrantedRole>('role');
+  const [role, setRole] = useUrlChoice('role', text.abilities);
   const users = usePagedList(api.companies.listUsers, { role });
   const editor = useEditor(users.data);
   const remove = useAction(api.companies.removeUser, { done: text.removed, onDone: useSession().refresh });

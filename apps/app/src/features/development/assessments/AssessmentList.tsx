@@ -1,14 +1,9 @@
-import {
-  assessmentLabels,
-  assessmentTypeLabels,
-  type AssessmentRow,
-  type AssessmentType,
-} from '@cloud-hr/contract/development';
+import { assessmentLabels, assessmentTypeLabels, type AssessmentRow } from '@cloud-hr/contract/development';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { api, usePagedList } from '#data';
 import { personColumns } from '#features/people';
-import { commonText, DataList, optionsFrom, Select, useUrlParam, type Action, type Column } from '#ui';
+import { commonText, DataList, optionsFrom, Select, useUrlChoice, type Action, type Column } from '#ui';
 import { describeResult, describeType } from './describe';
 import { text } from './text';
 
@@ -50,7 +45,7 @@ export function AssessmentList({
   create: Action | false;
   createActing: Action | false;
 }) {
-  const [type, setType] = useUrlParam<AssessmentType>('type');
+  const [type, setType] = useUrlChoice('type', assessmentTypeLabels);
   const filter = (
     <Select
       label={text.type}

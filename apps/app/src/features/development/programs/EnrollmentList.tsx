@@ -11,7 +11,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { api, useCompany, usePagedList } from '#data';
 import { personColumns } from '#features/people';
 import { progressColumn } from '#features/talent';
-import { type Action, type Column, commonText, DataList, optionsFrom, Select, type Tone, useUrlParam } from '#ui';
+import { commonText, DataList, optionsFrom, Select, useUrlChoice, type Action, type Column, type Tone } from '#ui';
 import { text } from './text';
 
 export const enrollmentTones: Record<EnrollmentStatus, Tone> = {
@@ -53,7 +53,7 @@ export function EnrollmentList({
   create: Action | false;
 }) {
   const { today } = useCompany();
-  const [status, setStatus] = useUrlParam<EnrollmentStatus>('status');
+  const [status, setStatus] = useUrlChoice('status', enrollmentStatusLabels);
   return (
     <DataList
       searchable={!employeeId}

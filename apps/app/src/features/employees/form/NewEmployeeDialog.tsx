@@ -1,6 +1,5 @@
 import { INDONESIA, payBasisLabels } from '@cloud-hr/contract/employees';
 import { ptkpLabels } from '@cloud-hr/rules/taxpayer';
-import { useEffect } from 'react';
 import { api, useCompany, useOperationForm, useRead, useSession, type FormValues } from '#data';
 import {
   CheckboxField,
@@ -16,10 +15,11 @@ import {
   Text,
   useOverlays,
   useSeries,
+  useSuggestion,
   type RecordSeries,
 } from '#ui';
 import { EmailAndPhoneFields } from './ContactFields';
-import { bind, type EmployeeForm } from './EmployeeForm';
+import { bind } from './EmployeeForm';
 import { NewJobFields } from './JobFields';
 import { BankFields } from './PayFields';
 import { PersonalFields } from './PersonalFields';
@@ -33,17 +33,6 @@ const usual = {
   taxMethod: 'gross',
   invite: true,
 } as const;
-
-/** Fills a field in once the server has answered, unless the user got there first. */
-function useSuggestion(
-  { getFieldState, setValue }: EmployeeForm,
-  name: 'number' | 'locationId',
-  value: string | undefined,
-) {
-  useEffect(() => {
-    if (value && !getFieldState(name).isTouched) setValue(name, value);
-  }, [getFieldState, setValue, name, value]);
-}
 
 type Values = FormValues<typeof api.employees.create>;
 

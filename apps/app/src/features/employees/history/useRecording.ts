@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import { api, useRead } from '#data';
-import { useOverlays } from '#ui';
+import { showTab, useOverlays } from '#ui';
 import { text } from './text';
 
 /** What a movement's button says and does, which depends on whether the company has a workflow for movements. */
@@ -10,7 +9,7 @@ export function useRecording(employeeId: string, onClose: () => void) {
 
   function showHistory() {
     onClose();
-    router.setParams({ tab: 'history' });
+    showTab('history');
   }
 
   return {

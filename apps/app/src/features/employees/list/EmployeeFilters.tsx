@@ -1,33 +1,14 @@
 import { employeeLabels as labels, workerTypeLabels } from '@cloud-hr/contract/employees';
 import type { Wording } from '@cloud-hr/rules/text';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useState, type ReactElement } from 'react';
+import { useState } from 'react';
 import { LocationInput } from '#features/companies';
-import { peopleText, PersonInput, PositionInput, UnitFilter } from '#features/people';
-import {
-  Button,
-  commonText,
-  DateFilter,
-  Dialog,
-  FieldLabel,
-  Filters,
-  optionsFrom,
-  Select,
-  Stack,
-  Text,
-  useIsWide,
-} from '#ui';
+import { peopleText, PersonInput, PositionInput, UnitFilter, UnitInput } from '#features/people';
+import { Button, commonText, DateFilter, Dialog, Filters, Labelled, optionsFrom, Select, useIsWide } from '#ui';
 import { text } from './text';
 import { useFilters, type FilterName } from './useFilters';
 
 const further: FilterName[] = ['positionId', 'managerId', 'locationId', 'workerType', 'asOf'];
-
-const labelled = (label: Wording, input: ReactElement) => (
-  <Stack gap={1}>
-    <FieldLabel label={label} />
-    {input}
-  </Stack>
-);
 
 function FiltersDialog({ names, onClose }: { names: FilterName[]; onClose(): void }) {
   const { bind, clear } = useFilters();
@@ -44,20 +25,26 @@ function FiltersDialog({ names, onClose }: { names: FilterName[]; onClose(): voi
   );
   return (
     <Dialog title={text.moreFilters} onClose={onClose} footer={footer}>
-      {names.includes('orgUnitId') && labelled(peopleText.unit, <UnitFilter {...bind('orgUnitId')} />)}
-      {labelled(labels.position, <PositionInput {...any('positionId', labels.position)} />)}
-      {labelled(labels.manager, <PersonInput {...any('managerId', labels.manager)} />)}
-      {labelled(labels.location, <LocationInput {...any('locationId', labels.location)} />)}
-      {labelled(
-        labels.workerType,
-        <Select {...any('workerType', labels.workerType)} options={optionsFrom(workerTypeLabels)} />,
+      {names.includes('orgUnitId') && (
+        <Labelled>
+          <UnitInput {...any('orgUnitId', peopleText.unit)} />
+        </Labelled>
       )}
-      <Stack gap={1}>
-        {labelled(text.asOf, <DateFilter label={text.asOf} {...bind('asOf')} />)}
-        <Text variant="small" color="muted">
-          {text.asOfHint}
-        </Text>
-      </Stack>
+      <Labelled>
+        <PositionInput {...any('positionId', labels.position)} />
+      </Labelled>
+      <Labelled>
+        <PersonInput {...any('managerId', labels.manager)} />
+      </Labelled>
+      <Labelled>
+        <LocationInput {...any('locationId', labels.location)} />
+      </Labelled>
+      <Labelled>
+        <Select {...any('workerType', labels.workerType)} options={optionsFrom(workerTypeLabels)} />
+      </Labelled>
+      <Labelled hint={text.asOfHint}>
+        <DateFilter label={text.asOf} {...bind('asOf')} />
+      </Labelled>
     </Dialog>
   );
 }

@@ -7,11 +7,10 @@ import {
 import { positionLabels } from '@cloud-hr/contract/organization';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatDate } from '@cloud-hr/rules/time';
-import { router } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactNode } from 'react';
 import { api, useRead } from '#data';
-import { Card, Columns, Facts, ListRow, Notice, Stack, yesOrNo } from '#ui';
+import { Card, Columns, Facts, ListRow, Notice, showTab, Stack, yesOrNo } from '#ui';
 import { EmploymentFields } from '../form/JobFields';
 import { ContractsCard } from './ContractsCard';
 import { EditableCard } from './EditableCard';
@@ -39,9 +38,7 @@ function ComingMovements({ employeeId }: { employeeId: string }) {
   if (coming.length === 0) return null;
   const lines = coming.map(({ title, effectiveDate }) => joinWordings([title, formatDate(effectiveDate)]));
   return (
-    <Notice action={{ label: text.seeHistory, onPress: () => router.setParams({ tab: 'history' }) }}>
-      {joinWordings(lines, '\n')}
-    </Notice>
+    <Notice action={{ label: text.seeHistory, onPress: () => showTab('history') }}>{joinWordings(lines, '\n')}</Notice>
   );
 }
 

@@ -3,9 +3,8 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { api, useAction, useCompany } from '#data';
-import { commonText, deleteAction, goBack, Row, Screen, Stack, Tabs, useTabs } from '#ui';
+import { commonText, deleteAction, goBack, Row, Screen, Stack, Tabs, useIsVeryWide, useTabs } from '#ui';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { ContactFields } from '../form/ContactFields';
 import { HistoryTab } from '../history/HistoryTab';
@@ -21,9 +20,6 @@ import { PersonalTab } from './PersonalTab';
 import { TaxTab } from './TaxTab';
 import { text } from './text';
 
-/** In a narrower window its cards go on the Job tab. */
-const SIDE_COLUMN = { width: 264, fromWindowWidth: 1260 };
-
 const managersTabs = { ...text.tabs, personal: false, pay: false, bank: false, tax: false, documents: false } as const;
 
 export function Profile({ employee, back }: { employee: Employee; back?: string }) {
@@ -34,7 +30,7 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
   const moves = useMovementActions(employee);
   const [isEditingContact, setEditingContact] = useState(false);
   const remove = useAction(api.employees.delete, { done: commonText.deleted, onDone: () => goBack('/employees') });
-  const hasSideColumn = useWindowDimensions().width >= SIDE_COLUMN.fromWindowWidth;
+  const hasSideColumn = useIsVeryWide();
   const isOwn = id === employeeId;
 
   return (
@@ -68,7 +64,7 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
           {tab === 'history' && <HistoryTab employee={employee} />}
         </Stack>
         {hasSideColumn && (
-          <Stack style={{ width: SIDE_COLUMN.width }}>
+          <Stack style={{ width: 264 }}>
             <AtAGlance employee={employee} />
           </Stack>
         )}

@@ -1,14 +1,15 @@
 import type { ImportPreview } from '@cloud-hr/contract/imports';
 import { useState } from 'react';
-import { Button, Columns, Dialog, Divider, NumberInput, optionsFrom, Select } from '#ui';
+import { Button, Columns, Dialog, Divider, Labelled, NumberInput, optionsFrom, Select, useGuardedExit } from '#ui';
 import { withColumn, type Choices } from './choices';
-import { Labelled } from './Labelled';
 import { MatchRow, nameOfColumn } from './MatchRow';
 import { text } from './text';
 import type { Import } from './useImport';
 
 export function ColumnsDialog({ preview, flow, onClose }: { preview: ImportPreview; flow: Import; onClose(): void }) {
-  const [draft, setDraft] = useState<Choices>({ ...flow.choices, headerRow: preview.headerRow });
+  const [start] = useState<Choices>({ ...flow.choices, headerRow: preview.headerRow });
+  const [draft, setDraft] = useState(start);
+  const close = useGuardedExit(draft !== start, onClose);
   const change = (changes: Partial<Choices>) => setDraft({ ...draft, ...changes });
 
   function apply(choices: Choices) {
@@ -20,7 +21,7 @@ export function ColumnsDialog({ preview, flow, onClose }: { preview: ImportPrevi
     <Dialog
       wide
       title={text.matchColumns}
-      onClose={onClose}
+      onClose={close}
       footer={<Button variant="primary" label={text.apply} onPress={() => apply(draft)} />}
     >
       <Columns minWidth={150}>

@@ -2,9 +2,8 @@ import type { ImportPreview } from '@cloud-hr/contract/imports';
 import { joinWordings } from '@cloud-hr/rules/text';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, ListRow, Row, Select, Stack } from '#ui';
+import { Button, Card, Labelled, ListRow, Row, Select, Stack } from '#ui';
 import { ColumnsDialog } from './ColumnsDialog';
-import { Labelled } from './Labelled';
 import { text } from './text';
 import type { Import } from './useImport';
 

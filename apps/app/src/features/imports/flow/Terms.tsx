@@ -4,8 +4,7 @@ import { nameOfRun } from '@cloud-hr/contract/payroll';
 import type { Phrase } from '@cloud-hr/rules/text';
 import { addPeriods, periodOf, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
 import { api, useCompany, useRead } from '#data';
-import { DateInput, Loaded, MonthStepper, Notice, Select, Stack, Text, useUrlParam } from '#ui';
-import { Labelled } from './Labelled';
+import { DateInput, Labelled, Loaded, MonthStepper, Notice, Select, Stack, Text, useUrlParam } from '#ui';
 import { text } from './text';
 
 interface Term {

@@ -1,7 +1,7 @@
 import { nameOfRun, type PayrollRun, type RunNotice } from '@cloud-hr/contract/payroll';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { api, useRead } from '#data';
-import { Button, commonText, Dialog, Notice, Text, useIsWide } from '#ui';
+import { Button, Dialog, Notice, Text, uiText, useIsWide } from '#ui';
 import { RunSummary } from './RunSummary';
 import { text } from './text';
 
@@ -31,7 +31,7 @@ export function LockDialog({ run, onLock, onSeeChecks, onClose }: LockDialogProp
       onClose={onClose}
       footer={
         <>
-          {useIsWide() && <Button label={commonText.cancel} onPress={onClose} />}
+          {useIsWide() && <Button label={uiText.goBack} onPress={onClose} />}
           <Button variant="primary" label={text.lock} disabled={obstacle !== undefined} onPress={closeAnd(onLock)} />
         </>
       }

@@ -5,13 +5,12 @@ import Diff from 'lucide-react-native/icons/diff';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { api, useAction, usePagedList } from '#data';
 import { ConfirmYearNotice } from '#features/law';
-import { DataList, Dialog, FigureTable, Notice, useEditor, useUrlListView } from '#ui';
+import { DataList, Dialog, FigureTable, Notice, showTab, useEditor, useUrlListView } from '#ui';
 import { usePdfActions } from '../payslips/usePdfActions';
 import { payrollText } from '../text';
 import { emptyRun } from './emptyRun';
 import { formatChange } from './formatChange';
 import { RunTotals } from './RunTotals';
-import { showTab } from './showTab';
 import { text } from './text';
 import { usePayslipColumns } from './usePayslipColumns';
 

@@ -1,17 +1,10 @@
-import {
-  nameOfRun,
-  runLabels,
-  runStatuses,
-  runStatusLabels,
-  totalLabels,
-  type PayrollRun,
-} from '@cloud-hr/contract/payroll';
-import { runKindLabels, runKinds } from '@cloud-hr/rules/payslip';
+import { nameOfRun, runLabels, runStatusLabels, totalLabels, type PayrollRun } from '@cloud-hr/contract/payroll';
+import { runKindLabels } from '@cloud-hr/rules/payslip';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
 import { api, usePagedList } from '#data';
-import { commonText, DataList, optionsFrom, Screen, Select, useUrlParam, type Column } from '#ui';
+import { commonText, DataList, optionsFrom, Screen, Select, useUrlChoice, type Column } from '#ui';
 import { payrollText } from '../text';
 import { NewRunDialog } from './NewRunDialog';
 import { reachOf } from './reachOf';
@@ -39,18 +32,13 @@ const columns: Column<PayrollRun>[] = [
   { title: totalLabels.employerCost, value: ({ totals }) => totals?.employerCost, kind: 'money', onPhone: 'hidden' },
 ];
 
-const asKind = (given?: string) => runKinds.find((kind) => kind === given);
-
 export function RunsScreen() {
-  const [[asked, ask], [kind, setKind], [status, setStatus]] = [
-    useUrlParam('new'),
-    useUrlParam('kind'),
-    useUrlParam('status'),
-  ];
-  const filters = { kind: asKind(kind), status: runStatuses.find((known) => known === status) };
-  const isFiltered = Object.values(filters).some(Boolean);
-  const runs = usePagedList(api.payroll.listRuns, filters);
-  const [newKind, monthly] = [asKind(asked), useMonthlyRuns()];
+  const [newKind, ask] = useUrlChoice('new', runKindLabels);
+  const [kind, setKind] = useUrlChoice('kind', runKindLabels);
+  const [status, setStatus] = useUrlChoice('status', runStatusLabels);
+  const isFiltered = Boolean(kind ?? status);
+  const runs = usePagedList(api.payroll.listRuns, { kind, status });
+  const monthly = useMonthlyRuns();
   const start = () => ask('regular');
   const close = () =>
     router.setParams({ new: undefined, holiday: undefined, period: undefined, employeeId: undefined });
@@ -68,14 +56,14 @@ export function RunsScreen() {
                 label={runLabels.kind}
                 blank={text.allKinds}
                 options={optionsFrom(runKindLabels)}
-                value={filters.kind}
+                value={kind}
                 onChange={setKind}
               />
               <Select
                 label={commonText.status}
                 blank={commonText.allStatuses}
                 options={optionsFrom(runStatusLabels)}
-                value={filters.status}
+                value={status}
                 onChange={setStatus}
               />
             </>

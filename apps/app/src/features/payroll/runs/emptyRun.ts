@@ -1,7 +1,6 @@
 import type { PayrollRun } from '@cloud-hr/contract/payroll';
 import Calculator from 'lucide-react-native/icons/calculator';
-import type { EmptyProps } from '#ui';
-import { showTab } from './showTab';
+import { showTab, type EmptyProps } from '#ui';
 import { text } from './text';
 
 export function emptyRun({ kind, totals, progress }: PayrollRun): EmptyProps {

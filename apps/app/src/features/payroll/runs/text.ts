@@ -1,6 +1,7 @@
 import { groupDigits } from '@cloud-hr/rules/money';
 import { plural, type Phrase, type Texts } from '@cloud-hr/rules/text';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
+import { firstScreenText } from '../firstScreenText';
 
 export const text = {
   run: { id: 'Penggajian', en: 'Run' },
@@ -96,7 +97,7 @@ export const text = {
   calculate: { id: 'Hitung', en: 'Calculate' },
   lockedBy: (name: string, at: Phrase) => ({ id: `Dikunci oleh ${name}, ${at.id}`, en: `Locked by ${name}, ${at.en}` }),
   calculatedAt: (at: Phrase) => ({ id: `Dihitung ${at.id}`, en: `Calculated ${at.en}` }),
-  payOn: (date: LocalDate) => ({ id: `Tanggal bayar ${formatDate(date).id}`, en: `Pay date ${formatDate(date).en}` }),
+  payOn: firstScreenText.payOn,
   payAndReport: { id: 'Bayar dan laporkan', en: 'Pay and report' },
   editRun: { id: 'Ubah tanggal bayar atau catatan', en: 'Edit pay date or note' },
   deleteEffect: {

@@ -1,13 +1,12 @@
 import { nameOfRun } from '@cloud-hr/contract/payroll';
 import { formatRupiah } from '@cloud-hr/rules/money';
-import { formatDate } from '@cloud-hr/rules/time';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { api, useCompany, useRead } from '#data';
 import { Card, commonText, IconButton, ListRow, Row, Text } from '#ui';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 
 /** Home is opened at the gate among colleagues, so the amount stays covered until asked for. */
 export function LatestPayslipCard() {
@@ -28,7 +27,7 @@ export function LatestPayslipCard() {
       <ListRow
         icon={ReceiptText}
         title={nameOfRun(slip)}
-        detail={text.payOn(formatDate(slip.payDate))}
+        detail={text.payOn(slip.payDate)}
         href={`/payslips/${slip.id}`}
       />
     </Card>
