@@ -6,6 +6,7 @@ import { addPeriods, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findPeople } from '#modules/employees';
 import type { Scope } from '#pipeline';
+import { listOf } from '#platform/database';
 import { contributionsIn, sharesOf } from './contributions';
 
 function reasonFor({ now, before }: Contributor): Phrase {
@@ -19,30 +20,34 @@ function reasonFor({ now, before }: Contributor): Phrase {
   };
 }
 
-/** Someone's total for each of `bpjsAgencies`, on one payslip. */
-type Paid = [employeeId: string, ...totals: Rupiah[]];
-
-/** As one JSON value, which is read several times faster than a row for each person. */
-async function readPaid(scope: Scope, period: Period): Promise<Paid[]> {
-  const totals = bpjsAgencies.map((agency) => sql.join(sharesOf(agency).map(sql.ref), sql` + `));
-  const everyone = sql<Paid[] | null>`json_agg(json_build_array(employee_id, ${sql.join(totals)}))`;
-  return (await contributionsIn(scope, period).select(everyone.as('paid')).executeTakeFirst())?.paid ?? [];
+/** For each payslip of the month: whose it is, and its total for each agency. */
+function readPaid(scope: Scope, period: Period) {
+  const totals = bpjsAgencies.map((agency) => sql.join(sharesOf(agency).map(sql.ref), sql` + `).as(agency));
+  return scope.db
+    .selectFrom(contributionsIn(scope, period).select('employeeId').select(totals).as('paid'))
+    .select(listOf('employeeId').as('employeeIds'))
+    .select(bpjsAgencies.map((agency) => listOf<Rupiah>(agency).as(agency)))
+    .executeTakeFirstOrThrow();
 }
 
 /** Gives the function that lists what each person paid an agency in the month and in the month before. */
 export async function readContributors(scope: Scope, period: Period) {
   const months = { now: await readPaid(scope, period), before: await readPaid(scope, addPeriods(period, -1)) };
-  return (agency: BpjsAgency) => {
-    const people = new Map<string, Contributor & { employeeId: string }>();
-    for (const month of ['now', 'before'] as const) {
-      for (const [employeeId, ...totals] of months[month]) {
-        const person = people.get(employeeId) ?? { employeeId, now: 0, before: months.before.length > 0 ? 0 : null };
-        person[month] = (person[month] ?? 0) + (totals[bpjsAgencies.indexOf(agency)] ?? 0);
-        people.set(employeeId, person);
-      }
-    }
-    return [...people.values()];
-  };
+  const unpaid = (employeeId: string) => ({
+    employeeId,
+    now: 0,
+    before: months.before.employeeIds.length > 0 ? 0 : null,
+  });
+  const people = new Map<string, Record<BpjsAgency, ReturnType<typeof unpaid>>>();
+  for (const month of ['now', 'before'] as const) {
+    months[month].employeeIds.forEach((id, place) => {
+      const paid = people.get(id) ?? { kesehatan: unpaid(id), ketenagakerjaan: unpaid(id) };
+      for (const agency of bpjsAgencies)
+        paid[agency][month] = (paid[agency][month] ?? 0) + (months[month][agency][place] ?? 0);
+      people.set(id, paid);
+    });
+  }
+  return (agency: BpjsAgency) => [...people.values()].map((paid) => paid[agency]);
 }
 
 export async function nameSuspects(scope: Scope, people: (Contributor & { employeeId: string })[], difference: Rupiah) {
