@@ -1,6 +1,7 @@
 import { localTimeAt } from '@cloud-hr/rules/time';
 import { describe, expect, test } from 'vitest';
 import { inCompany } from '#pipeline';
+import { approve, createTeam } from '../requests/support';
 import { setUpServer } from '../support';
 import { createKeyHolder } from '../support/keys';
 import { changesIn, createSampleCompany, load, preview, problemsIn, sample, workbook } from './support';
@@ -15,6 +16,59 @@ test('leave opens at what was left, in whole or half days, once', async () => {
   expect(problemsIn(await preview(admin, 'leave', 'NIP;Sisa Cuti\n001;7,3\n002;4 hari'))).toEqual([
     'error [B · Sisa Cuti] 2: Use whole or half days.',
   ]);
+});
+
+describe('an imported leave balance', () => {
+  const carryOver = { maxDays: 5, usableThroughMonth: 3 };
+
+  /** The company sets up 12 days a year in November 2026, and imports on `today`. */
+  async function movingIn(today, quota) {
+    const team = await createTeam(server, quota);
+    server.clock.set(today);
+    return {
+      ...team,
+      open: (days, date = today) => load(team.admin, 'leave', `Nama;Sisa Cuti\nSiti Rahayu;${days}`, { date }),
+      left: async (year) => (await team.balance(year)).remaining,
+      observe: (observed) => team.admin.calendar.chooseCutiBersama({ year: 2026, observed }),
+    };
+  }
+
+  test.each([
+    { days: 12, observed: false },
+    { days: 5, observed: true },
+  ])('of $days that changed nothing still outlasts a new choice of cuti bersama', async ({ days, observed }) => {
+    const { open, left, observe } = await movingIn('2026-11-16');
+    await observe(observed);
+    expect(await open(days)).toMatchObject({ unchanged: 1 });
+    await observe(!observed);
+    expect(await left(2026)).toBe(days);
+  });
+
+  test('in January gains nothing from a carry-over that is set up afterwards', async () => {
+    const { admin, open, left } = await movingIn('2027-01-11');
+    await open(14);
+    const [type] = await admin.leave.listTypes();
+    await admin.leave.updateType({ ...type, quota: { ...type.quota, carryOver } });
+    expect(await left(2027)).toBe(14);
+  });
+
+  test("in January loses in April only what it held beyond the year's 12", async () => {
+    const { open, left } = await movingIn('2027-01-11', { carryOver });
+    await open(14);
+    expect(await left(2027)).toBe(14);
+    server.clock.set('2027-04-01');
+    expect(await left(2027)).toBe(12);
+  });
+
+  test('as of 31 December is what carries over, also once new leave has been booked', async () => {
+    const { manager, askLeave, open, left } = await movingIn('2027-01-11', { carryOver });
+    await open(3, '2026-12-31');
+    expect(await left(2027)).toBe(12 + 3);
+    await approve(manager, await askLeave('2027-01-18'));
+    expect(await open(3, '2026-12-31')).toMatchObject({ unchanged: 1 });
+    await open(2, '2026-12-31');
+    expect([await left(2026), await left(2027)]).toEqual([0, 12 + 2 - 1]);
+  });
 });
 
 describe('a roster', () => {

@@ -1,9 +1,9 @@
 import type { Calendar } from '../calendar';
 import type { Dated } from '../law';
 import { unique } from '../lists';
-import { covers, DAWN, later, yearOf, type DateRange, type LocalDate } from '../time';
+import { covers, DAWN, yearOf, type DateRange, type LocalDate } from '../time';
 import type { LeaveDay } from './days';
-import { bearable, entriesOf, grantedIn, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
+import { bearable, entriesOf, grantedIn, openedOn, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
 
 const chargedToAnnualLeave: readonly Dated<boolean>[] = [
   { from: DAWN, to: '2026-10-27', value: true, source: 'SKB 3 Menteri, libur nasional dan cuti bersama' },
@@ -42,11 +42,10 @@ export function cutiBersamaDue(account: LeaveAccount, year: number): LeaveEntry[
   const charged = entriesOf(account, 'cutiBersama', year);
   if (taken.length + charged.length === 0) return [];
 
-  const openedOn = account.entries.flatMap(({ kind, date }) => (kind === 'opening' ? date : [])).reduce(later, DAWN);
   const isEntitledOn = (day: LocalDate) => sumDays(grantedIn(account, year).filter(({ date }) => date <= day)) > 0;
   const owedOn = (day: LocalDate) => (taken.includes(day) && isEntitledOn(day) ? -1 : 0);
   const changes = unique([...taken, ...charged.map(({ date }) => date)])
-    .filter((date) => date > openedOn)
+    .filter((date) => date > openedOn(account))
     .map((date) => ({ date, days: owedOn(date) - sumDays(charged.filter((entry) => entry.date === date)) }));
   return bearable(account, year, 'cutiBersama', changes);
 }

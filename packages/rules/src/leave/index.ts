@@ -1,5 +1,5 @@
 export * from './accrual';
-export { unspentCarried } from './carry-over';
+export { undoCarrySince, unspentCarried } from './carry-over';
 export * from './check';
 export * from './cuti-bersama';
 export * from './days';

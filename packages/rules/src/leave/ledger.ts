@@ -1,6 +1,6 @@
 import { sumBy } from '../lists';
 import type { Phrase } from '../text';
-import { yearOf, type LocalDate } from '../time';
+import { DAWN, later, yearOf, type LocalDate } from '../time';
 import type { LeaveCharge } from './days';
 import type { BalanceQuota, LeaveDays } from './types';
 
@@ -101,6 +101,11 @@ export function entriesOf(account: LeaveAccount, kind: LeaveEntryKind, year: num
 
 export function grantedIn(account: LeaveAccount, year: number): LeaveEntry[] {
   return [...entriesOf(account, 'granted', year), ...entriesOf(account, 'regranted', year)];
+}
+
+/** The date of the latest opening balance, which already allows for all that came before it. */
+export function openedOn({ entries }: LeaveAccount): LocalDate {
+  return entries.flatMap(({ kind, date }) => (kind === 'opening' ? date : [])).reduce(later, DAWN);
 }
 
 /** Entries for these changes to a year: those that add days first, then as much of the rest as its balance bears. */

@@ -1,5 +1,6 @@
 import { leave, leaveTypeRefusals } from '@cloud-hr/contract/leave';
 import { defineModule } from '#pipeline';
+import { adjustingHandlers } from './adjusting';
 import { balanceHandlers } from './balances';
 import { chargeDecidedLeave } from './charging';
 import { detailHandlers } from './details';
@@ -10,13 +11,20 @@ import { carryBalances } from './transfers';
 import { typeHandlers } from './types';
 
 export { leaveTypesOf } from './accounts';
-export { setOpeningBalances, usableDaysFinder } from './balances';
+export { setOpeningBalances, usableDaysFinder } from './adjusting';
 export { approvedLeaveFinder, reducedPayLeave } from './booked';
 export { recordLeavePayouts, unusedAnnualLeave } from './leavers';
 
 export const leaveModule = defineModule(
   leave,
-  { ...typeHandlers, ...requestingHandlers, ...detailHandlers, ...balanceHandlers, ...teamHandlers },
+  {
+    ...typeHandlers,
+    ...requestingHandlers,
+    ...detailHandlers,
+    ...balanceHandlers,
+    ...adjustingHandlers,
+    ...teamHandlers,
+  },
   {
     listeners: [chargeDecidedLeave, carryBalances, recountOnReturn],
     jobs: [recountNightly],

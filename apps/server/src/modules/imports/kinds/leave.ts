@@ -70,11 +70,12 @@ export const importLeave: Kind = async (scope, { date = scope.today }) => {
       const entries = await readEachPerson(scope, table, (row, { id: employeeId }) => {
         const openings = balances.flatMap((field) => {
           const days = field.isAnnual && !table.has(field) && table.has(taken) ? quotaLessTaken(row) : row.get(field);
-          const before = days === null ? null : usableDaysOf(employeeId, field.key);
-          return days === null || days === before ? [] : { field, before, employeeId, leaveTypeId: field.key, days };
+          if (days === null) return [];
+          return { field, before: usableDaysOf(employeeId, field.key), employeeId, leaveTypeId: field.key, days };
         });
-        const changes = () => openings.map(({ field, before, days }) => differenceIn(field, before, days));
-        return { openings, outcome: outcomeOf(openings), changes };
+        const differing = openings.filter(({ before, days }) => days !== before);
+        const changes = () => differing.map(({ field, before, days }) => differenceIn(field, before, days));
+        return { openings, outcome: outcomeOf(differing), changes };
       });
       const all = entries.flatMap(({ openings }) => openings);
       return { entries, steps: savingAs(scope, leave.adjust, all, (batch) => setOpeningBalances(scope, batch, date)) };
