@@ -202,3 +202,14 @@ test('a sign-in that is corrected or first given before a transfer opens the new
       'PT Adik Usaha': ['employee'],
     });
 });
+
+test('an HR Admin of the old company alone shuts a wrong sign-in out of the new one, and lets nobody in', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  await from.admin.movements.transfer(transfer);
+  const address = newAddress();
+  await (await from.inviteUser(['hrAdmin'])).employees.setSignInAddress({ id: siti.id, address });
+
+  expect(await rolesOf(siti)).toEqual({});
+  expect(await rolesOf(await server.signIn(address))).toEqual({ 'PT Maju Jaya': ['employee'] });
+  expect((await to.admin.employees.listUninvited({})).items).toMatchObject([{ address, obstacle: null }]);
+});

@@ -10,8 +10,8 @@ import { insertMany, type NewRow } from '#platform/database';
 import { confidential } from './audited';
 import { checkBank, checkDates } from './checks';
 import { employeesHired } from './events';
+import { inviteNewEmployee } from './inviting';
 import { holdersOfNik } from './people';
-import { inviteNewEmployee } from './sign-in';
 import type { EmployeeRecord } from './tables';
 import { applyHires } from './terms';
 

@@ -5,6 +5,7 @@ import { documentHandlers } from './documents';
 import { editingHandlers } from './editing';
 import { forwardEdits } from './forwarding';
 import { hiringHandlers } from './hiring';
+import { invitingHandlers } from './inviting';
 import { listHandlers } from './lists';
 import { profileHandlers } from './profile';
 import { ptkpHandlers } from './ptkp';
@@ -44,6 +45,7 @@ export const employeesModule = defineModule(
     ...profileHandlers,
     ...editingHandlers,
     ...ptkpHandlers,
+    ...invitingHandlers,
     ...signInHandlers,
     ...documentHandlers,
     ...contractHandlers,
