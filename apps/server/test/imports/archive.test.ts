@@ -19,6 +19,11 @@ async function attach(admin, employeeId: string, name: string) {
   return `files/${fileId} ${name}`;
 }
 
+function startDownload({ connection: { serverUrl, token, companyId } }) {
+  const headers = { authorization: `Bearer ${token}`, 'x-company-id': companyId, 'content-type': 'application/json' };
+  return fetch(`${serverUrl}/api/v1/data-exports`, { method: 'POST', headers, body: '{}' });
+}
+
 test("the archive holds the company's records and files, and no secret or sister's data", async () => {
   const { admin, hire, createSister } = await createCompany(server);
   await (await createSister()).hire({ fullName: 'Orang Sebelah' });
@@ -56,14 +61,11 @@ test("the archive holds the company's records and files, and no secret or sister
 test('the download starts before the archive is whole, and a failure on the way never passes for its end', async () => {
   const { admin, hire } = await createCompany(server);
   await attach(admin, await hire(), 'kontrak.pdf');
-  const { serverUrl, token, companyId } = admin.connection;
-  const headers = { authorization: `Bearer ${token}`, 'x-company-id': companyId, 'content-type': 'application/json' };
-  const download = () => fetch(`${serverUrl}/api/v1/data-exports`, { method: 'POST', headers, body: '{}' });
 
   let release;
   const held = new Promise((resolve) => (release = resolve));
   vi.spyOn(server.services.storage, 'read').mockReturnValueOnce(held);
-  const reader = (await download()).body.getReader();
+  const reader = (await startDownload(admin)).body.getReader();
   expect(strFromU8((await reader.read()).value.subarray(0, 2))).toBe('PK');
   release(Buffer.from('late'));
   while (!(await reader.read()).done);
@@ -73,8 +75,28 @@ test('the download starts before the archive is whole, and a failure on the way 
     snapshot(({ db, csvOf }) => work({ db, csvOf: () => csvOf(sql`select 1 / 0`) })),
   );
   const logged = vi.spyOn(server.services.log, 'error').mockReturnValueOnce();
-  await expect(download().then((reply) => reply.arrayBuffer())).rejects.toThrow();
+  await expect(startDownload(admin).then((reply) => reply.arrayBuffer())).rejects.toThrow();
   expect(logged).toHaveBeenCalledOnce();
+});
+
+test('a company has two downloads at once and a process three, and one that is abandoned frees its place', async () => {
+  const [ours, theirs] = [await createCompany(server), await createCompany(server)];
+  for (const { admin, hire } of [ours, theirs]) await attach(admin, await hire(), 'kontrak.pdf');
+  let release;
+  const read = vi.spyOn(server.services.storage, 'read').mockReturnValue(new Promise((resolve) => (release = resolve)));
+
+  const stalled = [await startDownload(ours.admin), await startDownload(ours.admin)];
+  await expectRefusal(ours.admin.imports.downloadArchive({}), 'imports.archiveBusy');
+  stalled.push(await startDownload(theirs.admin));
+  await expectRefusal(theirs.admin.imports.downloadArchive({}), 'imports.archiveBusy');
+  expect(stalled.map(({ status }) => status)).toEqual([200, 200, 200]);
+
+  await Promise.all(stalled.map(({ body }) => body.cancel()));
+  // More than a connection's buffers hold, so none of them can end by being sent.
+  release(Buffer.alloc(20 * 2 ** 20));
+  read.mockRestore();
+  const both = () => Promise.all([ours, ours].map(({ admin }) => contentsOf(admin.imports.downloadArchive({}))));
+  await vi.waitFor(both, { timeout: 20_000, interval: 200 });
 });
 
 test('it takes both admin roles', async () => {

@@ -60,6 +60,14 @@ export const importRefusals = {
     id: 'Berkas ini masih punya masalah atau pertanyaan. Tidak ada yang disimpan.',
     en: 'This file still has problems or open questions. Nothing was saved.',
   }),
+  archiveBusy: refusal(
+    'imports.archiveBusy',
+    {
+      id: 'Unduhan lain masih berjalan. Tunggu hingga selesai, lalu coba lagi.',
+      en: 'Other downloads are still under way. Wait for them to finish, then try again.',
+    },
+    { status: 429 },
+  ),
   outdated: refusal(
     'imports.outdated',
     {

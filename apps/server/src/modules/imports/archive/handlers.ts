@@ -4,9 +4,10 @@ import { sql } from 'kysely';
 import { findCompany } from '#modules/companies';
 import { readBytes } from '#modules/files';
 import { demand, enterAs, implement, type Scope } from '#pipeline';
-import { spool, writeZip, type ArchiveEntry } from '#platform/archives';
+import { spool, writeZip, type ArchiveEntry, type Write } from '#platform/archives';
 import type { Snapshot } from '#platform/database';
 import { StreamedFile } from '#platform/http';
+import { buildPlaces, downloadPlaces } from './places';
 import { tableEntries } from './tables';
 
 type Span = Pick<ArchivePart, 'from' | 'to'>;
@@ -50,18 +51,29 @@ async function* entriesOf(scope: Scope, snapshot: Snapshot, { from, to }: Span):
     yield { path: 'UNREADABLE-FILES.txt', content: Buffer.from(unreadable.join('')), compress: true };
 }
 
-/** Begins when it is first read, which is after the download's audit row has been committed. */
-async function* archiveOf({ services, now, companyId, actor }: Scope, span: Span): AsyncGenerator<Uint8Array> {
+async function build(asked: Scope, span: Span, write: Write): Promise<void> {
+  const { services, now, companyId, actor } = asked;
+  const free = buildPlaces(asked).take();
   try {
-    yield* spool((write) =>
-      services.database.snapshot(async (snapshot) => {
-        const scope = await enterAs({ services, db: snapshot.db, now }, companyId, actor);
-        await writeZip(entriesOf(scope, snapshot, span), write);
-      }),
-    );
+    await services.database.snapshot(async (snapshot) => {
+      const scope = await enterAs({ services, db: snapshot.db, now }, companyId, actor);
+      await writeZip(entriesOf(scope, snapshot, span), write);
+    });
+  } finally {
+    free();
+  }
+}
+
+/** Begins when it is first read, which is after the download's audit row has been committed. */
+async function* archiveOf(scope: Scope, span: Span): AsyncGenerator<Uint8Array> {
+  const free = downloadPlaces(scope).take();
+  try {
+    yield* spool((write) => build(scope, span, write));
   } catch (err) {
-    services.log.error({ err }, 'archive cut short');
+    scope.services.log.error({ err }, 'archive cut short');
     throw err;
+  } finally {
+    free();
   }
 }
 
@@ -83,11 +95,11 @@ export const archiveHandlers = implement(imports, {
 
   async downloadArchive(scope, span) {
     demand(scope, 'payroll.read');
-    const name = [(await findCompany(scope)).name, scope.today, span.from && `(${span.from.slice(0, 16)})`];
-    return new StreamedFile(
-      archiveOf(scope, span),
-      `${safeName(name.filter(Boolean).join(' '))}.zip`,
-      'application/zip',
-    );
+    // Once the reply has begun, a refusal can only cut it short.
+    downloadPlaces(scope).check();
+    buildPlaces(scope).check();
+    const title = [(await findCompany(scope)).name, scope.today, span.from && `(${span.from.slice(0, 16)})`];
+    const name = `${safeName(title.filter(Boolean).join(' '))}.zip`;
+    return new StreamedFile(archiveOf(scope, span), name, 'application/zip');
   },
 });
