@@ -24,3 +24,11 @@ test('an upload that nothing claims is gone after a day', async () => {
   await server.runDailyJobs();
   await expectRefusal(read(), 'notFound');
 });
+
+test.each(['KTP Siti (1).pdf', 'Ijazah; S1, 100%.pdf', '合同 é.pdf', 'Surat "sakit".pdf'])(
+  '%s keeps its name',
+  async (name) => {
+    const { admin } = await createCompany(server);
+    expect(await admin.files.upload({ file: new File([pdfFile()], name) })).toMatchObject({ name });
+  },
+);
