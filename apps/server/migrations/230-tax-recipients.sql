@@ -8,9 +8,13 @@ alter table employees
   add domicile_receipt text;
 
 -- A change of treatment had no date until now, but the locked payslips show when it took effect.
-with months as (
+-- A month whose salary is still to come takes the present treatment.
+with closed as materialized (
+  select company_id, max(period) as last from payroll_runs where status = 'locked' and kind = 'regular' group by company_id
+), months as (
   select distinct on (employee_id, period) employee_id, period, recipient ->> 'treatment' as treatment
-  from locked_payslips order by employee_id, period, lock_order desc
+  from locked_payslips join closed using (company_id) where period <= last
+  order by employee_id, period, lock_order desc
 ), followed as (
   select months.*, lead(treatment, 1, tax_treatment) over (partition by employee_id order by period) as next
   from months join employees on employees.id = employee_id

@@ -138,6 +138,8 @@ test('allowances follow a transfer, and so do the deductions that the new compan
   await give(await add(old, 'Proyek'), { amount: 900_000, to: '2026-08-31' });
   await give(await add(old, 'Koperasi', 'fixed', 'deduction'), { amount: 50_000 });
   await give(await add(old, 'Serikat', 'fixed', 'deduction'), { amount: 25_000 });
+  await give(await add(old, 'Pulsa'), { amount: 100_000 });
+  await sister.admin.compensation.createComponent({ name: 'Pulsa', kind: 'earning', source: 'fixed', nonCash: true });
   const [position] = [
     await add(sister, 'JABATAN'),
     await add(sister, 'Makan'),
@@ -151,13 +153,22 @@ test('allowances follow a transfer, and so do the deductions that the new compan
     effectiveDate: '2026-10-01',
     newSalary: 12_000_000,
   });
-  const meal = `Makan (${(await old.admin.companies.get()).name})`;
+  const { name: oldName } = await old.admin.companies.get();
+  const [meal, phone] = [`Makan (${oldName})`, `Pulsa (${oldName})`];
   const components = await sister.admin.compensation.listComponents();
-  expect(components.map(({ name }) => name).sort()).toEqual(['JABATAN', 'Koperasi', 'Makan', meal, 'Transport']);
+  expect(components.map(({ name }) => name).sort()).toEqual([
+    'JABATAN',
+    'Koperasi',
+    'Makan',
+    meal,
+    'Pulsa',
+    phone,
+    'Transport',
+  ]);
   expect(components.find(({ id }) => id === position.id).recipients).toBe(1);
 
   const october = await calculateRun(sister.admin, '2026-10');
-  expect(october.totals.gross).toBe(12_000_000 + 1_200_000 + 300_000 + 22 * 20_000);
+  expect(october.totals.gross).toBe(12_000_000 + 1_200_000 + 300_000 + 100_000 + 22 * 20_000);
   const { notices } = await sister.admin.payroll.getRun(october);
   expect(notices.find(({ code }) => code === 'arrivalsShort').message.en).toContain('Yusuf');
   await lock(sister.admin, october);

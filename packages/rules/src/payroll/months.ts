@@ -1,5 +1,5 @@
-import { isLastPeriod, lastPeriodBy, type Recipient } from '../tax';
-import { hasAnnualSlip, type TaxTreatment } from '../taxpayer';
+import { isLastPeriod, lastPeriodBy } from '../tax';
+import { hasAnnualSlip, treatmentIn, type TaxStatus, type TaxTreatment, type TreatmentHistory } from '../taxpayer';
 import { addPeriods, periodsBetween, yearOf, type Period } from '../time';
 import type { RunFacts } from './input';
 import type { Payslip } from './payslip';
@@ -13,9 +13,11 @@ export interface PaidMonths {
   latest: Period | null;
   /** Those in which the company has locked everyone's monthly pay, in order. */
   company: readonly Period[];
+  /** The run's own month `needsRetaxing`. */
+  isRetaxed: boolean;
 }
 
-type Employment = Pick<Recipient, 'treatment' | 'joinPeriod' | 'exitPeriod' | 'statusEndPeriod'>;
+export type ExitFacts = TreatmentHistory & Pick<TaxStatus, 'exitPeriod'>;
 type RunMonth = Pick<RunFacts, 'kind' | 'period'>;
 type Findings = Pick<Payslip, 'errors' | 'warnings'>;
 
@@ -29,7 +31,7 @@ export const paidEveryMonth: TaxTreatment[] = [
 ];
 
 /** Months are paid in order, and a year is settled only when all of it is known. */
-export function checkMonths(run: RunMonth, person: Employment, months: PaidMonths): Findings {
+export function checkMonths(run: RunMonth, person: TaxStatus, months: PaidMonths): Findings {
   const error = errorInMonths(run, person, months);
   if (error) return { errors: [error], warnings: [] };
   const mayBeEnteredLate =
@@ -48,17 +50,19 @@ export function checkMonths(run: RunMonth, person: Employment, months: PaidMonth
 export function settlesMonth(
   run: RunMonth,
   locked: Period,
-  { treatment, exitPeriod }: Omit<Employment, 'joinPeriod'>,
+  person: ExitFacts,
   company: PaidMonths['company'],
 ): boolean {
+  const { exitPeriod } = person;
   if (run.kind !== 'correction') return run.kind === 'regular' && locked < run.period;
   if (exitPeriod === null || exitPeriod > run.period) return locked <= run.period;
-  const belongsToExit = locked <= exitPeriod || (hasAnnualSlip(treatment) && yearOf(locked) === yearOf(exitPeriod));
+  const settlesYear = hasAnnualSlip(treatmentIn(exitPeriod, person));
+  const belongsToExit = locked <= exitPeriod || (settlesYear && yearOf(locked) === yearOf(exitPeriod));
   if (run.period === exitPeriod) return belongsToExit;
   return locked === run.period && !(belongsToExit && company.includes(exitPeriod));
 }
 
-function errorInMonths(run: RunMonth, person: Employment, months: PaidMonths): PayslipError | null {
+function errorInMonths(run: RunMonth, person: TaxStatus, months: PaidMonths): PayslipError | null {
   const { kind, period } = run;
   const { latest } = months;
   if (kind !== 'correction' && latest !== null && latest > period) return { code: 'laterMonthLocked', period: latest };
@@ -72,15 +76,20 @@ function errorInMonths(run: RunMonth, person: Employment, months: PaidMonths): P
   return kind === 'regular' ? null : settledElsewhere(period, person, months);
 }
 
-/** Once the last period is paid it answers for the whole year, any salary paid on past a backdated exit included. */
-function settledElsewhere(period: Period, person: Employment, { latest, company }: PaidMonths): PayslipError | null {
+/**
+ * Once the last period is paid it answers for the whole year, any salary paid on past a backdated exit included.
+ * But only a month's own correction can change how that month is reported.
+ */
+function settledElsewhere(period: Period, person: TaxStatus, months: PaidMonths): PayslipError | null {
+  const { latest, company, isRetaxed } = months;
   const last = lastPeriodBy(yearOf(period), person);
   if (latest === null || latest < last || period === last) return null;
+  if (isRetaxed && period < last) return null;
   const wasPaidPastExit = period <= latest && yearOf(last) === yearOf(period) && company.includes(last);
   return period < last || wasPaidPastExit ? { code: 'yearAlreadySettled', period: last } : null;
 }
 
-function startOfYear(period: Period, { joinPeriod }: Employment): Period {
+function startOfYear(period: Period, { joinPeriod }: TaxStatus): Period {
   const january = `${yearOf(period)}-01`;
   return joinPeriod > january ? joinPeriod : january;
 }

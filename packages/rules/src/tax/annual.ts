@@ -42,12 +42,13 @@ export function lastPeriodBy(year: number, { exitPeriod, statusEndPeriod }: Year
 }
 
 export function slipCoverage(year: number, recipient: Recipient): SlipCoverage {
-  const { joinPeriod, annualised } = recipient;
+  const { joinPeriod, annualised, changesResidence } = recipient;
   const [january, december] = [`${year}-01`, `${year}-12`];
   const to = within(lastPeriodBy(year, recipient), january, december);
   const from = within(joinPeriod, january, to);
   const months = monthOf(to) - monthOf(from) + 1;
-  const partYear = annualised ? 'Annualized' : 'PartialYear';
+  // PMK 168/2023 Pasal 15(3).
+  const partYear = annualised || changesResidence ? 'Annualized' : 'PartialYear';
   return { from, to, months, status: months === 12 ? 'FullYear' : partYear };
 }
 

@@ -1,22 +1,15 @@
 import type { BasisPoints, Explained, Rupiah } from '../money';
-import type { PtkpStatus, TaxMethod, TaxTreatment } from '../taxpayer';
+import type { PtkpStatus, TaxMethod, TaxStatus } from '../taxpayer';
 import type { Period } from '../time';
 import type { Filing } from './filing';
 import type { TaxWorking } from './working';
 
-export interface Recipient {
-  treatment: TaxTreatment;
+export interface Recipient extends TaxStatus {
   /** As on 1 January (PMK 168/2023 Pasal 9(4)). */
   ptkpStatus: PtkpStatus;
   method: TaxMethod;
   /** An NPWP or a valid NIK: either avoids the surcharge. */
   hasTaxId: boolean;
-  /** The first month worked for this employer, in whatever year. */
-  joinPeriod: Period;
-  /** The month of the last day worked. */
-  exitPeriod: Period | null;
-  /** The last month as a pegawai tetap, for someone who stays on this year as another kind of recipient. */
-  statusEndPeriod?: Period;
   /** Only when tax residence itself starts or ends in the year: arrival, departure for good, death. */
   annualised?: boolean;
   /** Lines 13 and 21 of this year's slip from an earlier employer, when merged. Its months count in annualising. */

@@ -1,6 +1,6 @@
 import type { Law } from '../law';
 import type { Explained, Rupiah } from '../money';
-import { hasAnnualSlip } from '../taxpayer';
+import { hasAnnualSlip, type TaxStatus } from '../taxpayer';
 import { monthOf, yearOf, type Period } from '../time';
 import { yearSettlement, type YearEnds } from './annual';
 import { dtpOfRun } from './dtp';
@@ -41,6 +41,11 @@ export function isLastPeriod(
   { treatment, exitPeriod, statusEndPeriod }: Pick<Recipient, 'treatment'> & YearEnds,
 ): boolean {
   return hasAnnualSlip(treatment) && (monthOf(period) === 12 || period === exitPeriod || period === statusEndPeriod);
+}
+
+/** Whether a month that was taxed under one status must be taxed and reported anew under another. */
+export function needsRetaxing(period: Period, taxed: TaxStatus, now: TaxStatus): boolean {
+  return taxed.treatment !== now.treatment || (isLastPeriod(period, taxed) && !isLastPeriod(period, now));
 }
 
 function settlesYear({ period, recipient, salaryStillDue }: TaxInput): boolean {

@@ -1,4 +1,5 @@
 export * from './ptkp';
 export * from './slip-lines';
+export * from './tax-status';
 export * from './treatment-history';
 export * from './treatments';

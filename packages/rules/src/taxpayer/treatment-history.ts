@@ -1,4 +1,4 @@
-import { addPeriods, monthOf, periodsBetween, yearOf, type Period } from '../time';
+import { addPeriods, monthOf, yearOf, type Period } from '../time';
 import { hasAnnualSlip, type TaxTreatment } from './treatments';
 
 export interface EarlierTreatment {
@@ -28,18 +28,10 @@ export function treatmentsBefore(from: Period, next: TaxTreatment, history: Trea
   return spans.filter(({ treatment }, n) => treatment !== (spans[n + 1]?.treatment ?? next));
 }
 
-/** The first month as a pegawai tetap of someone who begins the year as another kind of recipient. */
-export function statusStartIn(year: number, history: TreatmentHistory): Period | undefined {
-  const first = periodsBetween(`${year}-01`, `${year}-12`).find((month) => hasAnnualSlip(treatmentIn(month, history)));
-  return first === `${year}-01` ? undefined : first;
-}
-
-/** The last month as a pegawai tetap of someone who ends the year as another kind of recipient. */
-export function statusEndIn(year: number, history: TreatmentHistory): Period | undefined {
-  const ended = history.earlierTreatments.filter(
-    ({ treatment, until }) => hasAnnualSlip(treatment) && yearOf(until) === year,
-  );
-  return ended.length === 0 || hasAnnualSlip(treatmentIn(`${year}-12`, history)) ? undefined : ended.at(-1)?.until;
+/** The history as it was before the present treatment was set. */
+export function withoutLastChange(history: TreatmentHistory): TreatmentHistory {
+  const last = history.earlierTreatments.at(-1);
+  return last ? { earlierTreatments: history.earlierTreatments.slice(0, -1), taxTreatment: last.treatment } : history;
 }
 
 /** Whether the present treatment starts an annual slip in a year that already has one. */
@@ -47,10 +39,4 @@ export function startsSecondAnnualSlip({ earlierTreatments, taxTreatment }: Trea
   const last = earlierTreatments.at(-1)?.until;
   if (!last || !hasAnnualSlip(taxTreatment) || monthOf(last) === 12) return false;
   return earlierTreatments.some(({ treatment, until }) => hasAnnualSlip(treatment) && yearOf(until) === yearOf(last));
-}
-
-/** Tax residence ends with the status, so that year is annualised (PMK 168/2023 Pasal 15(3)). */
-export function becomesNonResidentIn(year: number, history: TreatmentHistory): boolean {
-  const last = statusEndIn(year, history);
-  return last !== undefined && treatmentIn(addPeriods(last, 1), history) === 'nonResident';
 }

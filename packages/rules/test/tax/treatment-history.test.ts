@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   startsSecondAnnualSlip,
-  statusEndIn,
   statusStartIn,
+  taxStatusIn,
   treatmentIn,
   treatmentsBefore,
   type TaxTreatment,
@@ -20,6 +20,8 @@ function historyOf(first: TaxTreatment, ...changes: [string, TaxTreatment][]): T
     { taxTreatment: first, earlierTreatments: [] },
   );
 }
+
+const employed = (history: TreatmentHistory, endDate = null) => ({ ...history, joinDate: '2024-05-01', endDate });
 
 test('each month has the treatment of the last change that reaches it', () => {
   const months = periodsBetween('2026-01', '2027-03');
@@ -40,8 +42,9 @@ test('a change that is taken back leaves no trace', () => {
 });
 
 test('a spell as permanent starts and ends only in its own year', () => {
-  const history = historyOf('nonEmployee', ['2026-03', 'permanent'], ['2026-07', 'nonEmployee']);
-  expect([2025, 2026, 2027].map((year) => [statusStartIn(year, history), statusEndIn(year, history)])).toEqual([
+  const person = employed(historyOf('nonEmployee', ['2026-03', 'permanent'], ['2026-07', 'nonEmployee']));
+  const endsIn = (year: number) => [statusStartIn(year, person), taxStatusIn(`${year}-12`, person).statusEndPeriod];
+  expect([2025, 2026, 2027].map(endsIn)).toEqual([
     [undefined, undefined],
     ['2026-03', '2026-06'],
     [undefined, undefined],
@@ -56,4 +59,14 @@ test('a year has room for one annual slip', () => {
     historyOf('permanent', ['2026-01', 'nonEmployee'], ['2026-09', 'permanent']),
   ];
   expect(histories.map(startsSecondAnnualSlip)).toEqual([true, true, false, false]);
+});
+
+test.for([
+  ['arrives in the year', historyOf('nonResident', ['2026-04', 'permanent']), null, true],
+  ['is resident from January', historyOf('nonResident', ['2026-01', 'permanent']), '2026-06-30', undefined],
+  ['departs on leaving', historyOf('permanent', ['2026-07', 'nonResident']), '2026-06-30', true],
+  ['departs months after leaving', historyOf('permanent', ['2026-10', 'nonResident']), '2026-06-30', undefined],
+  ['was a resident casual worker', historyOf('nonPermanentDaily', ['2026-04', 'permanent']), null, undefined],
+])('whether residence changes with the annual slip of someone who %s', ([, history, endDate, expected]) => {
+  expect(taxStatusIn('2026-06', employed(history, endDate)).changesResidence).toBe(expected);
 });

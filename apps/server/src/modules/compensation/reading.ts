@@ -7,7 +7,7 @@ import { incomeLines } from '@cloud-hr/rules/taxpayer';
 import { addDays, FOREVER, yearOf, type DateRange, type Period } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Scope } from '#pipeline';
-import { isAnyOf, type Tables } from '#platform/database';
+import { isAnyOf, json, type Tables } from '#platform/database';
 
 type EmployeeIds = readonly string[] | undefined;
 
@@ -75,17 +75,19 @@ export interface Opening {
   totals: SlipTaxTotals;
 }
 
-/** Opening figures from January of the period's year up to and including the period. */
+/** Opening figures up to and including the period, from its January or from the month that `starts` has for an id. */
 export async function readOpenings(
   { db }: Scope,
   upTo: Period,
   employeeIds?: EmployeeIds,
+  starts: Record<string, Period> = {},
 ): Promise<Map<string, Opening>> {
   const rows = await db
     .selectFrom('openingMonths')
     .select(['employeeId', sql<Period[]>`array_agg(period order by period)`.as('periods')])
     .select(openingFigures.map((figure) => sql<number>`sum(${sql.ref(figure)})`.as(figure)))
     .where('period', '>=', `${yearOf(upTo)}-01`)
+    .where('period', '>=', sql<Period>`coalesce(${json(starts)}::jsonb ->> employee_id::text, '')`)
     .where('period', '<=', upTo)
     .where(among('employeeId', employeeIds))
     .groupBy('employeeId')

@@ -22,8 +22,10 @@ async function readPayFrom(scope: Scope, employeeId: string, day: LocalDate) {
   });
 }
 
+const paidAlike = ['kind', 'source', 'nonCash'] as const;
+
 /**
- * The component here of the same name that is counted in the same way. A missing earning is added. A missing deduction
+ * The component here of the same name that is paid in the same way. A missing earning is added. A missing deduction
  * is not, since this company would withhold money for a cooperative, union or fund that it has no dealings with.
  */
 async function counterpartOf(scope: Scope, component: OwnComponent, fromCompany: string) {
@@ -31,7 +33,7 @@ async function counterpartOf(scope: Scope, component: OwnComponent, fromCompany:
   const own = Object.values(await readComponents(scope)).filter(({ archived }) => !archived);
   for (const name of [component.name, `${component.name} (${fromCompany})`]) {
     const namesake = own.find((other) => other.name.toLowerCase() === name.toLowerCase());
-    if (namesake?.kind === component.kind && namesake.source === component.source) return namesake;
+    if (namesake && paidAlike.every((trait) => namesake[trait] === component[trait])) return namesake;
     if (namesake || component.kind === 'deduction') continue;
     const copy = { ...component, id: randomUUID(), companyId: scope.companyId, name, archived: false, revision: 0 };
     await scope.db.insertInto('payComponents').values(copy).execute();

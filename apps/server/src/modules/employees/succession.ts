@@ -1,5 +1,6 @@
 import { NewEmployee } from '@cloud-hr/contract/employees';
-import { yearOf, type LocalDate } from '@cloud-hr/rules/time';
+import { treatmentIn } from '@cloud-hr/rules/taxpayer';
+import { earlier, periodOf, yearOf, type LocalDate } from '@cloud-hr/rules/time';
 import { randomUUID } from 'node:crypto';
 import { dropMember, invite } from '#modules/companies';
 import { readFile } from '#modules/files';
@@ -20,7 +21,8 @@ export async function readPredecessor(scope: Scope, id: string, day: LocalDate) 
       .where('employees.id', '=', id),
   );
   const laterPtkp = (await ptkpYearsOf(scope, id)).filter(({ fromYear }) => fromYear > yearOf(day));
-  return { ...employee, laterPtkp, signInAddress: await signInAddressOf(scope, id) };
+  const taxTreatment = treatmentIn(periodOf(earlier(day, employee.endDate ?? day)), employee);
+  return { ...employee, taxTreatment, laterPtkp, signInAddress: await signInAddressOf(scope, id) };
 }
 
 export type Predecessor = Awaited<ReturnType<typeof readPredecessor>>;

@@ -13,7 +13,6 @@ export { trialPayslips } from './calculating';
 export * from './events';
 export { salaryMonths } from './gathering/history';
 export { paysSalaryOf } from './gathering/missed-months';
-export { readYearStarts } from './gathering/year-starts';
 export { describeInputs } from './input-sheet';
 export { setManualInputs } from './inputs';
 export { ofMonth } from './locked-sums';

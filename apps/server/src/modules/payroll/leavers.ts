@@ -1,5 +1,6 @@
-import { unique } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, idsOf, unique } from '@cloud-hr/rules/lists';
 import { paidEveryMonth } from '@cloud-hr/rules/payroll';
+import { treatmentIn } from '@cloud-hr/rules/taxpayer';
 import { findClaimants } from '#modules/trips';
 import type { Scope } from '#pipeline';
 import { findMissedMonths } from './gathering/missed-months';
@@ -13,7 +14,7 @@ export async function findLeaversOwed(scope: Scope, ofRun: RunTerms): Promise<st
   const terms: RunTerms = { ...ofRun, run: { ...ofRun.run, kind: 'regular' } };
   const leavers = await scope.db.selectFrom('employees').select('id').where('endDate', '<', terms.month.from).execute();
   if (leavers.length === 0) return [];
-  const ids = leavers.map(({ id }) => id);
+  const ids = idsOf(leavers);
   const { rechecks, drift } = await readRechecks(scope, terms, ids);
   const changed = [...rechecks].flatMap(([id, own]) => {
     const { lines, warnings } = arrearsOf(own, terms.law);
@@ -22,8 +23,6 @@ export async function findLeaversOwed(scope: Scope, ofRun: RunTerms): Promise<st
   const harmless = drift.filter(({ employeeId }) => !changed.includes(employeeId));
   await clearDrift(scope, harmless);
   const missed = [...(await findMissedMonths(scope, terms, ids)).values()].flat();
-  const unpaid = missed
-    .filter(({ treatment }) => paidEveryMonth.includes(treatment))
-    .map(({ employeeId }) => employeeId);
-  return unique([...changed, ...unpaid, ...(await findClaimants(scope, ids))]);
+  const unpaid = missed.filter((month) => paidEveryMonth.includes(treatmentIn(month.period, month)));
+  return unique([...changed, ...employeeIdsOf(unpaid), ...(await findClaimants(scope, ids))]);
 }

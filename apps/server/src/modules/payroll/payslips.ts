@@ -41,13 +41,14 @@ function findSlip(scope: Scope, id: string) {
 type Slip = Awaited<ReturnType<typeof findSlip>>;
 
 async function sumYearTo(scope: Scope, { id, employeeId, period, lockOrder, recipient }: Slip): Promise<TaxTotals> {
+  const { from } = slipCoverage(yearOf(period), recipient);
+  const wasLockedBefore = sql`(
+    select lock_order < coalesce(${lockOrder}, lock_order + 1) from payroll_runs where id = run_id)`;
   const { rows } = await sql<TaxTotals>`
     select ${summedTaxTotals} from payslips
-    where employee_id = ${employeeId} and period between ${slipCoverage(yearOf(period), recipient).from} and ${period} and (id = ${id} or (
-      select lock_order < coalesce(${lockOrder}, lock_order + 1) from payroll_runs where id = run_id))`.execute(
-    scope.db,
-  );
-  const opening = (await readOpenings(scope, period, [employeeId])).get(employeeId);
+    where employee_id = ${employeeId} and period between ${from} and ${period}
+      and (id = ${id} or ${wasLockedBefore})`.execute(scope.db);
+  const opening = (await readOpenings(scope, period, [employeeId], { [employeeId]: from })).get(employeeId);
   return rows.reduce(addTaxTotals, opening?.totals ?? noTaxTotals);
 }
 

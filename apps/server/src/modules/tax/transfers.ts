@@ -1,4 +1,5 @@
 import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
+import { employeeIdsOf } from '@cloud-hr/rules/lists';
 import { periodsBetween, yearOf } from '@cloud-hr/rules/time';
 import { openingMonthsChanged, readEarlierEmployers, setEarlierEmployer } from '#modules/compensation';
 import { employeeTransferred } from '#modules/employees';
@@ -45,26 +46,18 @@ export async function handOver(scope: Scope, employeeIds: readonly string[]): Pr
       .executeTakeFirst();
     await inSisterCompany(scope, otherCompanyId, async (there) => {
       const held = (await readEarlierEmployers(there, year, [otherEmployeeId])).get(otherEmployeeId);
-      if (held?.origin !== 'entered')
-        await setEarlierEmployer(
-          there,
-          otherEmployeeId,
-          year,
-          figuresOf(taxYear, numberToMerge(issued, held?.slipNumber ?? null)),
-        );
+      if (held?.origin === 'entered') return;
+      const figures = figuresOf(taxYear, numberToMerge(issued, held?.slipNumber ?? null));
+      await setEarlierEmployer(there, otherEmployeeId, year, figures);
     });
   }
 }
 
-const idsOf = (rows: readonly { employeeId: string }[]) => rows.map(({ employeeId }) => employeeId);
-
 export const transferListeners = [
   employeeTransferred.listen((scope, { fromEmployeeId }) => handOver(scope, [fromEmployeeId])),
-  openingMonthsChanged.listen((scope, { months }) => handOver(scope, idsOf(months))),
-  runLocked.listen(async (scope, { runId }) =>
-    handOver(
-      scope,
-      idsOf(await scope.db.selectFrom('lockedPayslips').select('employeeId').where('runId', '=', runId).execute()),
-    ),
-  ),
+  openingMonthsChanged.listen((scope, { months }) => handOver(scope, employeeIdsOf(months))),
+  runLocked.listen(async (scope, { runId }) => {
+    const paid = await scope.db.selectFrom('lockedPayslips').select('employeeId').where('runId', '=', runId).execute();
+    await handOver(scope, employeeIdsOf(paid));
+  }),
 ];

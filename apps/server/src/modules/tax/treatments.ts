@@ -1,6 +1,7 @@
 import { groupBy } from '@cloud-hr/rules/lists';
 import { groupDigits } from '@cloud-hr/rules/money';
-import type { TaxTreatment } from '@cloud-hr/rules/taxpayer';
+import { needsRetaxing, type Recipient } from '@cloud-hr/rules/tax';
+import { taxStatusIn } from '@cloud-hr/rules/taxpayer';
 import type { Phrase, Texts } from '@cloud-hr/rules/text';
 import { addPeriods, formatPeriod, periodOf, yearOf, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
@@ -18,14 +19,31 @@ const text = {
 
 type Named = Pick<EmployeeRecord, 'id' | 'fullName'>;
 
-/** Each person's months in order, as their last payslip taxed them. */
+interface LockedMonth {
+  employeeId: string;
+  period: Period;
+  /** As the month's last payslip taxed them. */
+  recipient: Recipient;
+  /** No salary is still to come, which would tax the whole month again. */
+  isClosed: boolean;
+}
+
+/** In order, by employee id. */
 async function readLockedMonths({ db }: Scope, employeeIds: readonly string[]) {
-  const { rows } = await sql<{ employeeId: string; period: Period; treatment: TaxTreatment; hasSalary: boolean }>`
-    select employee_id, period, bool_or(kind = 'regular') as has_salary,
-      (array_agg(recipient ->> 'treatment' order by lock_order desc))[1] as treatment
+  const lastForEveryone = sql`(
+    select max(period) from payroll_runs where status = 'locked' and kind = 'regular' and employee_id is null)`;
+  const { rows } = await sql<LockedMonth>`
+    select employee_id, period, (array_agg(recipient order by lock_order desc))[1] as recipient,
+      bool_or(kind = 'regular') or period <= coalesce(${lastForEveryone}, '')
+        or period < max(period) over (partition by employee_id) as is_closed
     from locked_payslips where ${isAnyOf('employeeId', employeeIds)}
     group by employee_id, period order by period`.execute(db);
   return groupBy(rows, ({ employeeId }) => employeeId);
+}
+
+function firstOpenMonth({ joinDate }: EmployeeRecord, locked: readonly LockedMonth[] = []): Period {
+  const last = locked.at(-1);
+  return last ? addPeriods(last.period, last.isClosed ? 1 : 0) : periodOf(joinDate);
 }
 
 /** Whoever edits a profile may not run payroll, and no monthly run goes back to the tax of a locked month. */
@@ -47,24 +65,23 @@ async function askForSettlement(scope: Scope, period: Period, employeeIds: reado
   await askForCorrection(scope, period, unsettled, text.unsettled);
 }
 
+async function askForRetaxing(scope: Scope, person: EmployeeRecord, locked: readonly LockedMonth[] = []) {
+  for (const { period, recipient, isClosed } of locked)
+    if (isClosed && needsRetaxing(period, recipient, taxStatusIn(period, person)))
+      await askForCorrection(scope, period, [person], text.retaxed);
+}
+
 /** Unless a month is stated, a new treatment leaves locked pay as it was taxed. */
 export const dateNewTreatments = profilesEdited.listen(async (scope, edits) => {
   const changed = edits.filter((edit) => edit.treatmentFrom || edit.before.taxTreatment !== edit.after.taxTreatment);
   if (changed.length === 0) return;
   const idsIn = (some: typeof changed) => some.map(({ after }) => after.id);
-  const lockedMonths = await readLockedMonths(scope, idsIn(changed));
-  const dated = changed.map((edit) => {
-    const locked = lockedMonths.get(edit.after.id) ?? [];
-    const lastPaid = locked.findLast(({ hasSalary }) => hasSalary)?.period;
-    const from = edit.treatmentFrom ?? (lastPaid ? addPeriods(lastPaid, 1) : periodOf(edit.after.joinDate));
-    const retaxed = locked.filter(
-      ({ period, treatment, hasSalary }) => hasSalary && period >= from && treatment !== edit.after.taxTreatment,
-    );
-    return { ...edit, from, retaxed };
-  });
-  await dateTreatments(scope, dated);
+  const locked = await readLockedMonths(scope, idsIn(changed));
+  const dated = changed.map((edit) => ({
+    ...edit,
+    from: edit.treatmentFrom ?? firstOpenMonth(edit.after, locked.get(edit.after.id)),
+  }));
+  for (const person of await dateTreatments(scope, dated)) await askForRetaxing(scope, person, locked.get(person.id));
   for (const [from, some] of groupBy(dated, (edit) => edit.from))
     await askForSettlement(scope, addPeriods(from, -1), idsIn(some));
-  for (const { after, retaxed } of dated)
-    for (const { period } of retaxed) await askForCorrection(scope, period, [after], text.retaxed);
 });

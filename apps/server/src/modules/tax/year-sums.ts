@@ -13,6 +13,8 @@ const figures = [...incomeLines, ...deductionLines, 'tax'] as const;
 export interface YearSums extends Record<(typeof figures)[number], Rupiah> {
   employeeId: string;
   paidMonths: string;
+  /** The months that were last reported on a BP21 or BP26. */
+  reportedApart: Period[] | null;
   lastPeriodTax: Rupiah;
   lastPeriodDtp: Rupiah;
   /** As the last payslip taxed them. */
@@ -37,6 +39,8 @@ export async function readYearSums(scope: Scope, year: number, spans: readonly Y
   // Salary that was paid on past a backdated exit counts once the last period's correction has taken it back.
   const wasTakenBack = sql`leaves and period > last_period and period <= ${december} and filing ->> 'form' in ('BPMP', 'BPA1')
     and exists (select from locked_payslips where employee_id = people.id and period = last_period and kind = 'correction')`;
+  const isReportedApart = sql`filing ->> 'form' in ('BP21', 'BP26') and period between counted_from and last_period
+    and lock_order = (select max(lock_order) from locked_payslips where employee_id = people.id and period = slip.period)`;
   const { rows } = await sql<YearSums>`
     select people.id as employee_id, sums.*, (
       select recipient from locked_payslips where employee_id = people.id and period between ${january} and last_period
@@ -46,15 +50,15 @@ export async function readYearSums(scope: Scope, year: number, spans: readonly Y
       from json_to_recordset(${json(spans)}) span (id uuid, "from" text collate "C", "to" text collate "C", leaves boolean)
     ) people, lateral (
       select ${sql.join(figures.map((figure) => sql`${sumOf(figure)} as ${sql.ref(figure)}`))},
-        ${salaryMonths} as paid_months,
+        ${salaryMonths} as paid_months, array_agg(period) filter (where is_apart) as reported_apart,
         ${sumOf('tax', sql`period >= last_period`)} as last_period_tax,
         ${sumOf('dtp', sql`period >= last_period`)} as last_period_dtp
       from (
         select period, kind, missed_months, dtp, ${columns},
-          period between counted_from and last_period or ${wasTakenBack} as counts
-        from locked_payslips where employee_id = people.id and period >= ${january}
-        union all select period, 'regular', null, dtp, ${columns}, true
-        from opening_months where employee_id = people.id and period between ${january} and last_period
+          period between counted_from and last_period or ${wasTakenBack} as counts, ${isReportedApart} as is_apart
+        from locked_payslips slip where employee_id = people.id and period >= ${january}
+        union all select period, 'regular', null, dtp, ${columns}, true, false
+        from opening_months where employee_id = people.id and period between counted_from and last_period
       ) months
     ) sums`.execute(scope.db);
   return indexBy(rows, (row) => row.employeeId);

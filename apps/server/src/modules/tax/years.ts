@@ -2,13 +2,12 @@ import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
 import { MissingRule, type Law } from '@cloud-hr/rules/law';
 import { indexBy } from '@cloud-hr/rules/lists';
 import { annualSlipLines, lastPeriodBy, slipCoverage, type Recipient, type SlipInput } from '@cloud-hr/rules/tax';
-import { becomesNonResidentIn, hasAnnualSlip, statusEndIn, treatmentIn } from '@cloud-hr/rules/taxpayer';
+import { hasAnnualSlip, statusStartIn, taxStatusIn, treatmentIn } from '@cloud-hr/rules/taxpayer';
 import { periodOf, periodsBetween, rangeOfYear, yearOf, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { readEarlierEmployers } from '#modules/compensation';
 import { employedDuring } from '#modules/employees';
 import { readLaw } from '#modules/law';
-import { readYearStarts } from '#modules/payroll';
 import type { Scope } from '#pipeline';
 import type { Obstacle } from './obstacles';
 import { among, readParties, type Parties } from './parties';
@@ -24,39 +23,27 @@ export interface TaxYear extends Parties {
   obstacle?: Obstacle;
 }
 
-/** What can bring someone's last period forward from December. */
-export const yearEndsOf = (person: Parties['person'], year: number) => ({
-  exitPeriod: person.endDate && periodOf(person.endDate),
-  statusEndPeriod: statusEndIn(year, person),
-});
-
 /** None for someone who is no pegawai tetap or pensioner in any month that they work here. */
-function spansOf({ person }: Parties, year: number, from: Period = `${year}-01`): YearSpan[] {
-  const ends = yearEndsOf(person, year);
-  const to = lastPeriodBy(year, ends);
+function spansOf({ person }: Parties, year: number): YearSpan[] {
+  const ends = taxStatusIn(`${year}-12`, person);
+  const [from, to] = [statusStartIn(year, person) ?? `${year}-01`, lastPeriodBy(year, ends)];
   const hasSlip = to >= periodOf(person.joinDate) && hasAnnualSlip(treatmentIn(to, person));
   return hasSlip ? [{ id: person.id, from, to, leaves: to === ends.exitPeriod }] : [];
 }
 
 function recipientOf(
   { person, taxpayer }: Parties,
-  { from, to }: YearSpan,
+  lastPeriod: Period,
   taxed: Recipient | null,
   earlier?: EarlierEmployer,
 ): Recipient {
-  const { exitPeriod, statusEndPeriod } = yearEndsOf(person, yearOf(to));
-  const joined = periodOf(person.joinDate);
-  return {
-    treatment: treatmentIn(to, person),
+  return Object.assign(taxStatusIn(lastPeriod, person), {
     method: taxed?.method ?? person.taxMethod,
-    annualised: taxed?.annualised || becomesNonResidentIn(yearOf(to), person),
+    annualised: taxed?.annualised,
     ptkpStatus: person.ptkpStatus,
     hasTaxId: taxpayer.tin !== null,
-    joinPeriod: joined > from ? joined : from,
-    exitPeriod,
-    statusEndPeriod,
     previousEmployer: earlier,
-  };
+  });
 }
 
 function linesUnder(law: Law, input: SlipInput) {
@@ -93,16 +80,24 @@ function headingOf(
   };
 }
 
+/** Every month must be paid, and none may still have a slip of its own, which would credit its tax twice. */
+function obstacleInMonths({ person }: Parties, { from, to }: TaxYear['heading'], sums: YearSums): Obstacle | undefined {
+  const months = periodsBetween(from, to);
+  const unpaid = months.find((period) => !sums.paidMonths.includes(period));
+  if (unpaid) return { kind: 'monthNotLocked', period: unpaid };
+  const apart = months.find(
+    (month) => sums.reportedApart?.includes(month) && hasAnnualSlip(treatmentIn(month, person)),
+  );
+  return apart ? { kind: 'taxedOtherwise', period: apart } : undefined;
+}
+
 function outcomeOf(
   heading: TaxYear['heading'],
   recipient: Recipient,
   sums: YearSums,
   law: Law,
 ): Pick<TaxYear, 'slip' | 'obstacle'> {
-  const { from, to } = heading;
-  const unpaid = periodsBetween(from, to).find((period) => !sums.paidMonths.includes(period));
-  if (unpaid) return { obstacle: { kind: 'monthNotLocked', period: unpaid } };
-
+  const { to } = heading;
   const { salary, taxAllowance, otherAllowances, honorarium, insurance, natura, bonus, oldAgeContributions, zakat } =
     sums;
   const income = { salary, taxAllowance, otherAllowances, honorarium, insurance, natura, bonus };
@@ -123,16 +118,17 @@ export async function readTaxYears(scope: Scope, year: number, employeeIds?: rea
     await readParties(scope, range.to, sql`${employedDuring(range)} and ${among('employees.id', employeeIds)}`),
     ({ person }) => person.id,
   );
-  const starts = await readYearStarts(scope, `${year}-12`, [...people.keys()]);
-  const spans = [...people].flatMap(([id, parties]) => spansOf(parties, year, starts[id]));
+  const spans = [...people.values()].flatMap((parties) => spansOf(parties, year));
   const allSums = await readYearSums(scope, year, spans);
   const employers = await readEarlierEmployers(scope, year, employeeIds);
   const law = await readLaw(scope);
   return spans.flatMap((span) => {
     const [parties, sums, earlier] = [people.get(span.id), allSums.get(span.id), employers.get(span.id)];
     if (!parties || !sums) return [];
-    const recipient = recipientOf(parties, span, sums.recipient, earlier);
+    const recipient = recipientOf(parties, span.to, sums.recipient, earlier);
     const heading = headingOf(parties, year, recipient, sums);
-    return [Object.assign({ earlier, heading }, parties, outcomeOf(heading, recipient, sums, law))];
+    const obstacle = obstacleInMonths(parties, heading, sums);
+    const outcome = obstacle ? { obstacle } : outcomeOf(heading, recipient, sums, law);
+    return [Object.assign({ earlier, heading }, parties, outcome)];
   });
 }

@@ -1,14 +1,15 @@
 import type { NaturaLimits } from '@cloud-hr/rules/law';
-import { groupBy, indexBy } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
 import type { Rupiah } from '@cloud-hr/rules/money';
 import { addTaxTotals, noTaxTotals, subtractTaxTotals, type TaxTotals } from '@cloud-hr/rules/tax';
+import { statusStartIn } from '@cloud-hr/rules/taxpayer';
 import { addPeriods, monthOf, yearOf, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { readOpenings } from '#modules/compensation';
 import type { Scope } from '#pipeline';
 import { isAnyOf, json } from '#platform/database';
+import type { PaidPerson } from './people';
 import type { RunTerms } from './terms';
-import { readYearStarts } from './year-starts';
 
 type Of<Row> = Row & { employeeId: string };
 
@@ -27,10 +28,19 @@ export const summedTaxTotals = sql`sum(taxable_gross) as gross, sum(old_age_cont
 export const salaryMonths = sql<string>`concat_ws(' ', string_agg(period, ' ') filter (where kind = 'regular'),
   string_agg(missed_months, ' '))`;
 
+/** Each month before someone became a pegawai tetap had a slip of its own, so their year leaves it out. */
+function yearStartsOf(people: readonly PaidPerson[], through: Period): Record<string, Period> {
+  const starts = people.flatMap((person) => {
+    const start = statusStartIn(yearOf(through), person);
+    return start && start <= through ? [[person.id, start] as const] : [];
+  });
+  return Object.fromEntries(starts);
+}
+
 /** This tax year's locked pay: one row for the run's own month, and one for the others. */
 async function readLockedYear(
   { db }: Scope,
-  { run }: RunTerms,
+  { run, month }: RunTerms,
   ids: readonly string[],
   starts: Record<string, Period>,
 ) {
@@ -38,7 +48,7 @@ async function readLockedYear(
   const through = run.isTrial ? addPeriods(run.period, -1) : `${year}-12`;
   // A later month is part of the year only if it was paid as salary, before a backdated exit was known.
   const counts = sql`(period <= ${run.period} or filing ->> 'form' in ('BPMP', 'BPA1')
-    and period > (select to_char(end_date, 'YYYY-MM') from employees where id = employee_id))`;
+    and (select end_date <= ${month.to} from employees where id = employee_id))`;
   const { rows } = await sql<Of<TaxTotals & { isThisMonth: boolean; months: string; annualised: boolean | null }>>`
     select employee_id, period = ${run.period} as is_this_month, ${summedTaxTotals},
       ${salaryMonths} as months,
@@ -124,10 +134,10 @@ async function readNaturaGiven({ db }: Scope, { run, facts }: RunTerms, ids: rea
 }
 
 /** What these people have been paid so far, here or by the system before this one, by employee id. */
-export async function readHistory(scope: Scope, terms: RunTerms, ids: readonly string[]) {
+export async function readHistory(scope: Scope, terms: RunTerms, people: readonly PaidPerson[]) {
   const { period, kind } = terms.run;
   const lastMonth = addPeriods(period, -1);
-  const starts = await readYearStarts(scope, period, ids);
+  const [ids, starts] = [idsOf(people), yearStartsOf(people, period)];
   const locked = await readLockedYear(scope, terms, ids, starts);
   const missedLastYear = await readMissedLastYear(scope, terms, ids);
   const taxedAs = await readTaxedAs(scope, terms, ids);
@@ -135,8 +145,8 @@ export async function readHistory(scope: Scope, terms: RunTerms, ids: readonly s
   const severance = await readEarlierSeverance(scope, terms, ids);
   const thr = await readThrYears(scope, terms, ids);
   const natura = await readNaturaGiven(scope, terms, ids);
-  const openedBefore = await readOpenings(scope, lastMonth, ids);
-  const openedByNow = kind === 'regular' ? null : await readOpenings(scope, period, ids);
+  const openedBefore = await readOpenings(scope, lastMonth, ids, starts);
+  const openedByNow = kind === 'regular' ? null : await readOpenings(scope, period, ids, starts);
 
   return (id: string) => {
     const thisMonth = locked.get(id)?.find((row) => row.isThisMonth);
@@ -151,7 +161,6 @@ export async function readHistory(scope: Scope, terms: RunTerms, ids: readonly s
       earlierRuns: addTaxTotals(thisMonth ?? noTaxTotals, openingNow),
       earlierMonths: addTaxTotals(otherMonths ?? noTaxTotals, opening),
       paidMonths: [...paidHere, ...(before?.periods ?? [])],
-      yearStart: starts[id],
       taxedAs: taxedAs.get(id),
       isSalaryPaid: paidHere.includes(period) || Boolean(byNow?.periods.includes(period)),
       wasAnnualised: Boolean(thisMonth?.annualised),

@@ -1,6 +1,5 @@
 import { groupBy } from '@cloud-hr/rules/lists';
-import { settlesMonth } from '@cloud-hr/rules/payroll';
-import type { Recipient } from '@cloud-hr/rules/tax';
+import { settlesMonth, type ExitFacts } from '@cloud-hr/rules/payroll';
 import { addPeriods } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '#pipeline';
@@ -15,7 +14,7 @@ const LATE_ENTRY_REACH = 3;
 export const paysSalaryOf = (period: RawBuilder<unknown>) =>
   sql<boolean>`(kind = 'regular' and period = ${period} or strpos(missed_months, ${period}) > 0)`;
 
-export interface MissedMonth extends Pick<Run, 'period' | 'mode'>, Pick<Recipient, 'treatment' | 'exitPeriod'> {
+export interface MissedMonth extends Pick<Run, 'period' | 'mode'>, ExitFacts {
   employeeId: string;
   runId: string;
 }
@@ -28,9 +27,10 @@ export async function findMissedMonths({ db }: Scope, { run, lockedMonths }: Run
   const recent = lockedMonths.filter((month) => !run.isTrial && month >= addPeriods(run.period, -LATE_ENTRY_REACH));
   const named = run.kind === 'correction' && run.employeeId ? run.period : null;
   const { rows } = await sql<MissedMonth>`
-    select person.id as employee_id, treatment, exit_period, locked.id as run_id, locked.period, mode
+    select person.id as employee_id, tax_treatment, earlier_treatments, exit_period,
+      locked.id as run_id, locked.period, mode
     from (
-      select id, tax_treatment as treatment,
+      select id, tax_treatment, earlier_treatments,
         to_char(join_date, 'YYYY-MM') as join_period, to_char(end_date, 'YYYY-MM') as exit_period
       from employees
       where ${isAnyOf('id', ids)} and (${named !== null} or to_char(join_date, 'YYYY-MM') = any(${recent})) offset 0

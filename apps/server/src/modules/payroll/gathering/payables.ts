@@ -1,4 +1,5 @@
 import { attendanceWindowOf } from '@cloud-hr/rules/compensation';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { addDays, addPeriods, yearOf, type DateRange, type Period } from '@cloud-hr/rules/time';
 import type { Scope } from '#pipeline';
 import type { SlipBasis } from '../tables';
@@ -44,14 +45,10 @@ export async function readPayables(scope: Scope, terms: RunTerms, ids: readonly 
   const { run, month, settings } = terms;
   const people = await readPeople(scope, ids, month);
   const entriesOf = await readEntries(scope, run.id, ids);
-  const historyOf = await readHistory(scope, terms, ids);
+  const historyOf = await readHistory(scope, terms, people);
   const missed = await findMissedMonths(scope, terms, ids);
   const owedAverage = people.filter((person) => person.payBasis === 'daily' && thrHolidayOf(terms, person));
-  const dailyEarnings = await readDailyEarnings(
-    scope,
-    terms,
-    owedAverage.map(({ id }) => id),
-  );
+  const dailyEarnings = await readDailyEarnings(scope, terms, idsOf(owedAverage));
   const usual = run.kind === 'regular' && run.mode === 'auto' ? attendanceWindowOf(settings, run.period) : undefined;
 
   return people.map((person) => {

@@ -1,6 +1,6 @@
 import { employeeIdsOf, groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
-import { settlesMonth } from '@cloud-hr/rules/payroll';
-import { noTaxTotals, type Recipient } from '@cloud-hr/rules/tax';
+import { settlesMonth, type ExitFacts } from '@cloud-hr/rules/payroll';
+import { noTaxTotals } from '@cloud-hr/rules/tax';
 import { rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
@@ -16,8 +16,7 @@ import type { RunTerms } from './terms';
 
 type Settled = Pick<StoredSlip, 'id' | 'runId' | 'employeeId' | 'basis' | 'recipient' | 'lines'>;
 
-interface DriftRow
-  extends Pick<StoredSlip, 'runId' | 'employeeId' | 'period'>, Pick<Recipient, 'treatment' | 'exitPeriod'> {
+interface DriftRow extends Pick<StoredSlip, 'runId' | 'employeeId' | 'period'>, ExitFacts {
   hasDrifted: boolean;
   ids: number[];
 }
@@ -29,7 +28,7 @@ export async function readDrift({ db }: Scope, { run, lockedMonths }: RunTerms, 
       select run_id, employee_id, sum(drift) <> 0 as has_drifted, jsonb_agg(id) as ids
       from payslip_drift where ${isAnyOf('employeeId', ids)} and run_id <> ${run.id} group by 1, 2
     ) drifted join payroll_runs on payroll_runs.id = run_id, lateral (
-      select tax_treatment as treatment, to_char(end_date, 'YYYY-MM') as exit_period
+      select tax_treatment, earlier_treatments, to_char(end_date, 'YYYY-MM') as exit_period
       from employees where id = drifted.employee_id offset 0
     ) person
     where status = 'locked'`.execute(db);
@@ -38,7 +37,7 @@ export async function readDrift({ db }: Scope, { run, lockedMonths }: RunTerms, 
 
 async function readInputsOf(scope: Scope, terms: RunTerms, run: Run, slips: readonly Settled[]) {
   const month = rangeOfPeriod(run.period);
-  const ids = slips.map(({ employeeId }) => employeeId);
+  const ids = employeeIdsOf(slips);
   const people = indexBy(await readPeople(scope, ids, month), ({ id }) => id);
   const entriesOf = await readEntries(scope, run.id, ids);
   const subjects = slips.flatMap((slip) => {
@@ -83,7 +82,7 @@ async function readAgain(scope: Scope, terms: RunTerms, slips: readonly Settled[
   const settling = await scope.db
     .selectFrom('payslips')
     .select(['employeeId', 'arrears'])
-    .where(lockedSlipsOf(unique(slips.map(({ employeeId }) => employeeId))))
+    .where(lockedSlipsOf(unique(employeeIdsOf(slips))))
     .where('arrears', 'is not', null)
     .execute();
   const settled = groupBy(settling, ({ employeeId }) => employeeId);
@@ -142,14 +141,6 @@ export type Drift = DriftRow[];
 
 /** Only the rows that were read go, so a change that came in the meantime is still noticed. */
 export async function clearDrift({ db }: Scope, drift: Drift): Promise<void> {
-  if (drift.length > 0)
-    await db
-      .deleteFrom('payslipDrift')
-      .where(
-        isAnyOf(
-          'id',
-          drift.flatMap(({ ids }) => ids),
-        ),
-      )
-      .execute();
+  const ids = drift.flatMap((row) => row.ids);
+  if (ids.length > 0) await db.deleteFrom('payslipDrift').where(isAnyOf('id', ids)).execute();
 }

@@ -3,7 +3,7 @@ import type { Law } from '@cloud-hr/rules/law';
 import { indexBy } from '@cloud-hr/rules/lists';
 import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
 import { asImported, isLastPeriod } from '@cloud-hr/rules/tax';
-import { deductionLines, incomeLines } from '@cloud-hr/rules/taxpayer';
+import { deductionLines, incomeLines, taxStatusIn } from '@cloud-hr/rules/taxpayer';
 import type { Phrase, Texts } from '@cloud-hr/rules/text';
 import { periodOf, yearOf, type Period } from '@cloud-hr/rules/time';
 import { readLaw } from '#modules/law';
@@ -11,7 +11,7 @@ import type { Scope } from '#pipeline';
 import { readWithholdings, type Withholding } from '../months';
 import { correctionRunPath, openingPath, refusalFor, remediesFor, type Obstacle } from '../obstacles';
 import type { NonResident } from '../tables';
-import { readTaxYears, yearEndsOf, type TaxYear } from '../years';
+import { readTaxYears, type TaxYear } from '../years';
 import { annualRecord, isForeign, monthlyRecords } from './records';
 import type { XmlRecord } from './xml';
 
@@ -119,9 +119,8 @@ function review(paid: Withholding, year: TaxYear | undefined, law: Law): Reviewe
 
 /** A last period never has a BPMP, even if it was taxed before it was known to be the last or its salary is still to come. */
 function withFormDue(paid: Withholding): Withholding {
-  const { form, period, recipient, person } = paid;
-  const now = Object.assign(yearEndsOf(person, yearOf(period)), { treatment: recipient.treatment });
-  return form === 'BPMP' && isLastPeriod(period, now) ? { ...paid, form: 'BPA1' } : paid;
+  const { form, period, person } = paid;
+  return form === 'BPMP' && isLastPeriod(period, taxStatusIn(period, person)) ? { ...paid, form: 'BPA1' } : paid;
 }
 
 /** Everything that the month must report, each with its records and whatever is wrong with it. */
