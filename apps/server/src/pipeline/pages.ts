@@ -1,41 +1,57 @@
 import { COUNTED_AHEAD, type Page, type Paging } from '@cloud-hr/contract/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { inOnePass } from '#platform/database';
-import { findPage } from './records';
 import type { Scope } from './scope';
 
+/** For a page whose items and total are already known. */
+export function toPage<Item>(items: Item[], total: number, { limit, offset }: Paging): Page<Item> {
+  return { items, total, nextOffset: offset + limit < total ? offset + limit : null };
+}
+
 /** One page of a list that had to be worked out whole. */
-export function pageFrom<Item>(all: readonly Item[], { limit, offset }: Paging): Page<Item> {
-  const end = offset + limit;
-  return { items: all.slice(offset, end), total: all.length, nextOffset: end < all.length ? end : null };
+export function pageFrom<Item>(all: readonly Item[], paging: Paging): Page<Item> {
+  return toPage(all.slice(paging.offset, paging.offset + paging.limit), all.length, paging);
+}
+
+const countAll = sql<number>`count(*)`.as('total');
+
+/** One page of a query, whose order must end in a unique column. `counted` may be a cheaper query for the total. */
+export async function findPage<Schema, From extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  { limit, offset }: Paging,
+  counted: { executeTakeFirstOrThrow(): Promise<{ total: number }> } = query
+    .clearSelect()
+    .clearOrderBy()
+    .select(countAll)
+    .$castTo<{ total: number }>(),
+): Promise<Page<Row>> {
+  const items = (await query.limit(limit).offset(offset).execute()) as Row[];
+  const isLastPage = items.length < limit && (items.length > 0 || offset === 0);
+  const total = isLastPage ? offset + items.length : (await counted.executeTakeFirstOrThrow()).total;
+  return toPage(items, total, { limit, offset });
 }
 
 /** One page of an ordered query that is too costly to run again for its total. Its rows arrive as JSON. */
 export async function findPageInOnePass<Row>(
   { db }: Scope,
   query: RawBuilder<Row>,
-  { limit, offset }: Paging,
+  paging: Paging,
 ): Promise<Page<Row>> {
-  const end = offset + limit;
+  const { limit, offset } = paging;
   const sliced = sql<{ items: Row[]; total: number }>`
-    select to_json(found[${offset + 1}:${end}]) as items, cardinality(found) as total
+    select to_json(found[${offset + 1}:${offset + limit}]) as items, cardinality(found) as total
     from (select array(select listed from (${query}) listed) as found offset 0) whole`;
-  const [{ items, total } = { items: [], total: 0 }] = await inOnePass(db, sliced);
-  return { items, total, nextOffset: end < total ? end : null };
+  const [found] = await inOnePass(db, sliced);
+  return toPage(found?.items ?? [], found?.total ?? 0, paging);
 }
 
 /** How many rows of a log to count: one more than its `total` may say. */
 export const reachOf = ({ offset }: Paging): number => offset + COUNTED_AHEAD + 1;
 
-/** `counted` stopped at `reachOf`, if not before. */
-export function longPage<Item>(items: Item[], counted: number, paging: Paging): Page<Item> {
-  const [end, most] = [paging.offset + paging.limit, reachOf(paging) - 1];
-  return {
-    items,
-    total: Math.min(counted, most),
-    totalIsCapped: counted > most || undefined,
-    nextOffset: end < counted ? end : null,
-  };
+/** `toPage` for a `longPageOf`, whose counting stopped at `reachOf` if not before. */
+export function toLongPage<Item>(items: Item[], counted: number, paging: Paging): Page<Item> {
+  const page = toPage(items, counted, paging);
+  return counted < reachOf(paging) ? page : { ...page, total: reachOf(paging) - 1, totalIsCapped: true };
 }
 
 /** `findPage` for a `longPageOf`. */
@@ -45,7 +61,6 @@ export async function findLongPage<Schema, From extends keyof Schema, Row>(
   paging: Paging,
 ): Promise<Page<Row>> {
   const reached = query.clearSelect().clearOrderBy().limit(reachOf(paging));
-  const counted = db.selectFrom(sql`${reached}`.as('reached')).select(sql<number>`count(*)`.as('total'));
-  const { items, total } = await findPage(query, paging, counted);
-  return longPage(items, total, paging);
+  const { items, total } = await findPage(query, paging, db.selectFrom(sql`${reached}`.as('reached')).select(countAll));
+  return toLongPage(items, total, paging);
 }

@@ -1,5 +1,5 @@
-import { refusals, type Page, type Paging } from '@cloud-hr/contract/core';
-import { sql, type Kysely, type SelectQueryBuilder, type Selectable, type Updateable } from 'kysely';
+import { refusals } from '@cloud-hr/contract/core';
+import type { Kysely, Selectable, Updateable } from 'kysely';
 import type { RevisedRecord, Tables } from '#platform/database';
 import type { Scope } from './scope';
 
@@ -8,23 +8,6 @@ export async function findOne<Row>(query: { executeTakeFirst(): Promise<Row | un
   const row = await query.executeTakeFirst();
   if (row === undefined) throw refusals.notFound();
   return row;
-}
-
-/** One page of a query, whose order must end in a unique column. `counted` may be a cheaper query for the total. */
-export async function findPage<Schema, From extends keyof Schema, Row>(
-  query: SelectQueryBuilder<Schema, From, Row>,
-  { limit, offset }: Paging,
-  counted: { executeTakeFirstOrThrow(): Promise<{ total: number }> } = query
-    .clearSelect()
-    .clearOrderBy()
-    .select(sql<number>`count(*)`.as('total'))
-    .$castTo<{ total: number }>(),
-): Promise<Page<Row>> {
-  const items = (await query.limit(limit).offset(offset).execute()) as Row[];
-  const end = offset + items.length;
-  const isLastPage = items.length < limit && (items.length > 0 || offset === 0);
-  const total = isLastPage ? end : (await counted.executeTakeFirstOrThrow()).total;
-  return { items, total, nextOffset: end < total ? end : null };
 }
 
 type Revised = Pick<RevisedRecord, 'revision'>;

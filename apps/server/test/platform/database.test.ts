@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { inCompany } from '#pipeline';
+import { insertMany } from '#platform/database';
 import { createCompany, setUpServer } from '../support';
 
 const server = setUpServer();
@@ -41,4 +42,21 @@ test('a row cannot be written into another company', async () => {
     db.insertInto('orgUnits').values({ companyId: theirs.id, name: 'Gudang' }).execute(),
   );
   await expect(write).rejects.toMatchObject({ code: '42501' });
+});
+
+test("a bulk insert never gives one row another's value", async () => {
+  const alike = { label: 'sama', tags: ['a', 'b,"c"'], details: 'teks' };
+  const rows = [
+    { ...alike, place: 1, firstOnly: 'x', amount: 0 },
+    { ...alike, place: 2, firstOnly: null, amount: null },
+    { ...alike, place: 3, lastOnly: { id: null } },
+  ];
+  const stored = await server.services.database.transaction(async (db) => {
+    await sql`create temporary table samples (place int, label text, tags text[], details jsonb, first_only text,
+      last_only jsonb, amount int) on commit drop`.execute(db);
+    await insertMany(db, 'samples', rows);
+    await insertMany(db, 'samples', rows.slice(2));
+    return db.selectFrom('samples').selectAll().orderBy('place').execute();
+  });
+  expect(stored).toEqual([...rows, rows[2]].map((row) => ({ firstOnly: null, lastOnly: null, amount: null, ...row })));
 });

@@ -5,7 +5,7 @@ import { idsOf } from '@cloud-hr/rules/lists';
 import { sql, type InferResult, type Selectable } from 'kysely';
 import { visibleTo } from '#modules/employees';
 import { findOne, findPage, implement, type Scope } from '#pipeline';
-import { containsWords, isAnyOf, type Tables } from '#platform/database';
+import { asSet, containsWords, isAnyOf, type Tables } from '#platform/database';
 
 export const hasLeft = ({ today }: Scope, column: string) =>
   sql<boolean>`(${sql.ref(column)} in (select id from employees where end_date < ${today}))`;
@@ -36,13 +36,12 @@ const personAppraised = ({ today }: Scope) => sql<Appraised>`(
   where employees.id = appraisals.employee_id and coalesce(cycle.closed_on, ${today}) between valid_from and valid_to
   limit 1)`;
 
-const appraisedIn = (
-  { today }: Scope,
-  orgUnitId: string,
-) => sql<boolean>`((appraisals.cycle_id, appraisals.employee_id) in (
-  select held.id, employee_id from appraisal_cycles held, employee_terms
-  where position_id = any(array(select id from positions where org_unit_id = ${orgUnitId}))
-    and coalesce(held.closed_on, ${today}) between valid_from and valid_to)) is true`;
+function appraisedIn({ today }: Scope, orgUnitId: string) {
+  return asSet(sql`(appraisals.cycle_id, appraisals.employee_id) in (
+    select held.id, employee_id from appraisal_cycles held, employee_terms
+    where position_id = any(array(select id from positions where org_unit_id = ${orgUnitId}))
+      and coalesce(held.closed_on, ${today}) between valid_from and valid_to)`);
+}
 
 const named = sql<{ searchText: string }>`(
   select (select search_text from employees where id = appraisals.employee_id))`;

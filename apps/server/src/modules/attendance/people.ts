@@ -1,22 +1,10 @@
 import type { Paging } from '@cloud-hr/contract/core';
 import { groupBy, idsOf } from '@cloud-hr/rules/lists';
-import { FOREVER, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
+import { FOREVER, type DateRange } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import {
-  conditionsOf,
-  employedDuring,
-  findVisibleIds,
-  pageOfPeople,
-  visibleTo,
-  type PeopleFilter,
-} from '#modules/employees';
+import { conditionsOf, employedDuring, pageOfPeople, visibleTo, type PeopleFilter } from '#modules/employees';
 import { can, type Scope } from '#pipeline';
-import { isAnyOf, type Chosen } from '#platform/database';
-
-/** Those whom the actor may see and who pass the filter on a day, employed then or not. */
-export function findTeam(scope: Scope, filter: PeopleFilter, day: LocalDate): Promise<Chosen> {
-  return findVisibleIds(scope, 'job', conditionsOf(filter, day));
-}
+import { isAnyOf } from '#platform/database';
 
 /** By name, those whom the actor may see and who were employed in a range, as they stood at its end. */
 export function pageOfTeam(scope: Scope, range: DateRange, input: PeopleFilter & Paging, asOf = range.to) {

@@ -3,11 +3,11 @@ import { recapOf, timeInto } from '@cloud-hr/rules/attendance';
 import { idsOf } from '@cloud-hr/rules/lists';
 import { MINUTE_MS, MINUTES_PER_DAY, rangeOfPeriod, type DateRange } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { withPeople } from '#modules/employees';
+import { findTeam, withPeople } from '#modules/employees';
 import { findPageInOnePass, implement, type Scope } from '#pipeline';
 import { ifFew, isChosen, type Chosen } from '#platform/database';
 import { attendanceDaysOf, attendanceOn } from './days';
-import { findTeam, pageOfTeam } from './people';
+import { pageOfTeam } from './people';
 import { monthsOf, ofPeopleDuring, type EmployeeDay } from './times';
 
 /**
@@ -15,7 +15,7 @@ import { monthsOf, ofPeopleDuring, type EmployeeDay } from './times';
  * Only a day that one source left unpaired, or that was corrected, is looked at.
  */
 function incompleteDays({ now }: Scope, team: Chosen, month: DateRange) {
-  const [among, date] = [ifFew(team), sql`${month.from}::date + day - 1`];
+  const among = ifFew(team);
   const dayAgo = sql`(${timeInto(month.from, now)}::bigint - day * ${MINUTES_PER_DAY * MINUTE_MS}::bigint)`;
   return sql<EmployeeDay>`
     with corrected (employee_id, day, last_in, closes) as (
@@ -30,7 +30,7 @@ function incompleteDays({ now }: Scope, team: Chosen, month: DateRange) {
       union all
       select employee_id, day from corrected
     ), incomplete as (
-      select employee_id, ${date} as date from (
+      select employee_id, ${month.from}::date + day - 1 as date from (
         select employee_id, day, last_in[day], false as closes, last_out[day] from doubted join months using (employee_id)
         union all
         select *, null from corrected

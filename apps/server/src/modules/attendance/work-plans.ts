@@ -5,7 +5,7 @@ import { workModeLabels } from '@cloud-hr/rules/attendance';
 import { idsOf, unique } from '@cloud-hr/rules/lists';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { FOREVER, formatDateRange } from '@cloud-hr/rules/time';
-import { checkManages, conditionsOf, employedDuring, findPeople, findVisibleIds } from '#modules/employees';
+import { checkManages, conditionsOf, employedDuring, findEmployeeIds, findPeople, visibleTo } from '#modules/employees';
 import { audit, findOne, implement, type Change, type Scope } from '#pipeline';
 import { isAnyOf, takeTurn } from '#platform/database';
 import { pageOfCurrentTeam } from './people';
@@ -19,11 +19,12 @@ async function gather(scope: Scope, { employeeIds, orgUnitId, everyone }: Audien
   await checkManages(scope, 'job', employeeIds);
   if (orgUnitId) await findOne(scope.db.selectFrom('orgUnits').select('id').where('id', '=', orgUnitId));
   const inGroup = [
+    visibleTo(scope, 'job', 'id'),
     employedDuring({ from: scope.today, to: FOREVER }),
     ...conditionsOf(everyone ? {} : { orgUnitId }, scope.today),
   ];
-  const others = everyone || orgUnitId ? await findVisibleIds(scope, 'job', inGroup) : [];
-  return [...(await findPeople(scope, [...employeeIds, ...(others ?? [])])).values()];
+  const others = everyone || orgUnitId ? await findEmployeeIds(scope, inGroup) : [];
+  return [...(await findPeople(scope, [...employeeIds, ...others])).values()];
 }
 
 async function describeSites({ db }: Scope, siteIds: readonly string[]): Promise<Wording> {

@@ -6,7 +6,7 @@ import { addDays, instantAt, type Instant } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { z } from 'zod';
 import { findVisibleIds, visibleTo } from '#modules/employees';
-import { longPage, reachOf, type Scope } from '#pipeline';
+import { reachOf, toLongPage, type Scope } from '#pipeline';
 import { containsWords, isAnyOf, isChosen, json, type Chosen, type Tables } from '#platform/database';
 
 type Filters = z.output<typeof audit.list.input>;
@@ -72,7 +72,8 @@ const newest = (keys: Keys, count: number) =>
 
 /** The page's keys and how many entries were counted, with one pass over the changes. */
 function keysOfPage(clocks: Keys, changes: Keys, paging: Paging) {
-  const [{ limit, offset }, reach] = [paging, reachOf(paging)];
+  const { limit, offset } = paging;
+  const reach = reachOf(paging);
   // If clocks fill the count, the latest are soon met and no older change matters. A few may lie anywhere.
   const recentChanges = changes.where('at', '>=', sql<Instant>`(select coalesce(min(at), '-infinity') from latest)`);
   return sql<{ keys: { at: string; id: number }[]; counted: number }>`
@@ -90,13 +91,14 @@ function keysOfPage(clocks: Keys, changes: Keys, paging: Paging) {
 
 /** A page of the entries of these operations that the actor may read, newest first. */
 export async function findEntries(scope: Scope, operations: Operation[], filters: Filters) {
-  const [within, words] = [keysWithin(scope, filters), await readWords(scope, operations, filters.search)];
+  const within = keysWithin(scope, filters);
+  const words = await readWords(scope, operations, filters.search);
   const clocks = await clocksAmong(within, scope, operations, words);
-  const [found] = (await keysOfPage(clocks, changesAmong(within, scope, operations, words), filters).execute(scope.db))
-    .rows;
+  const changes = changesAmong(within, scope, operations, words);
+  const [found] = (await keysOfPage(clocks, changes, filters).execute(scope.db)).rows;
   const { rows } = await sql<Selectable<Tables['auditEntries']>>`
     select entry.* from json_to_recordset(${json(found?.keys)}) page (at timestamptz, id bigint),
       lateral (select * from audit_entries where (at, id) = (page.at, page.id) limit 1) entry
     order by at desc, id desc`.execute(scope.db);
-  return longPage(rows, found?.counted ?? 0, filters);
+  return toLongPage(rows, found?.counted ?? 0, filters);
 }

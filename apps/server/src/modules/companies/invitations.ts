@@ -71,14 +71,13 @@ export async function invite(scope: Scope, invitations: readonly Invitation[]): 
   );
 
   const company = await findCompany(scope);
+  const linkFor = (address: string) => `${services.settings.APP_URL}/sign-in-with-code#${encodeURIComponent(address)}`;
   const messages = users.map(({ address, language }) => ({
     to: address,
     sender: company.name,
     button: text.signIn[language],
     subject: text.subject(company.name)[language],
-    text: text.body(company.name, `${services.settings.APP_URL}/sign-in-with-code#${encodeURIComponent(address)}`)[
-      language
-    ],
+    text: text.body(company.name, linkFor(address))[language],
   }));
   await sendMessageLater.enqueue(scope, messages);
 }

@@ -5,16 +5,14 @@ import type { LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { inOrBelowUnit } from '#modules/organization';
 import { findPage, type Scope } from '#pipeline';
-import { containsWords } from '#platform/database';
+import { asSet, containsWords, type Chosen } from '#platform/database';
 import { findPeople } from './people';
+import { findVisibleIds } from './visibility';
 
 export interface PeopleFilter {
   search?: string;
   orgUnitId?: string | null;
 }
-
-/** Keeps an `in` a hashed set. As a join it is quadratic until the tables are analysed, and slow for a large team. */
-const asSet = (condition: RawBuilder<unknown>) => sql<boolean>`(${condition}) is true`;
 
 function worksInOrBelow(orgUnitId: string, day: LocalDate): RawBuilder<boolean> {
   const positions = sql`select id from positions where ${inOrBelowUnit('orgUnitId', orgUnitId)}`;
@@ -28,6 +26,11 @@ export function conditionsOf({ search, orgUnitId }: PeopleFilter, day: LocalDate
     ...(search ? [containsWords('searchText', search)] : []),
     ...(orgUnitId ? [worksInOrBelow(orgUnitId, day)] : []),
   ];
+}
+
+/** Those whose job the actor may see and who pass the filter on a day, employed then or not. */
+export function findTeam(scope: Scope, filter: PeopleFilter, day = scope.today): Promise<Chosen> {
+  return findVisibleIds(scope, 'job', conditionsOf(filter, day));
 }
 
 export function idsByName({ db }: Scope, conditions: RawBuilder<boolean>[]) {

@@ -17,7 +17,7 @@ export { auditEmployee, confidential } from './audited';
 export { editEmployees, type EmployeeEdit } from './bulk-edits';
 export { checkDates } from './checks';
 export * from './events';
-export { conditionsOf, idsByName, pageOfPeople, type PeopleFilter } from './filters';
+export { conditionsOf, findTeam, idsByName, pageOfPeople, type PeopleFilter } from './filters';
 export { hireEmployees, suggestNumber } from './hiring';
 export { moveJoinDate } from './join-date';
 export {
@@ -34,7 +34,16 @@ export { copyDocuments, hireSuccessor, readPredecessor, type Predecessor } from 
 export type { EmployeeRecord } from './tables';
 export { applyMovements } from './terms';
 export { dateTreatments } from './treatments';
-export { checkManages, checkVisible, findVisibleIds, managedBy, ownedBy, seesPersonal, visibleTo } from './visibility';
+export {
+  checkManages,
+  checkVisible,
+  findEmployeeIds,
+  findVisibleIds,
+  managedBy,
+  ownedBy,
+  seesPersonal,
+  visibleTo,
+} from './visibility';
 
 export const employeesModule = defineModule(
   employees,

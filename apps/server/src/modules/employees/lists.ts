@@ -5,8 +5,8 @@ import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/ru
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import { inOrBelowUnit, positionsOn, unitsOn } from '#modules/organization';
-import { implement, type Scope } from '#pipeline';
-import { containsWords, prepared } from '#platform/database';
+import { implement, toPage, type Scope } from '#pipeline';
+import { asSet, containsWords, prepared } from '#platform/database';
 import { employedDuring, findPeople } from './people';
 import { seesPersonal, managedBy, visibleTo } from './visibility';
 
@@ -49,9 +49,8 @@ function holdsJob(
     .map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
   if (orgUnitId) conditions.push(holdsPositionIn(scope, orgUnitId, day));
   if (conditions.length === 0) return sql`true`;
-  // `is true` keeps this a hashed set. As a join it is quadratic until the tables are analysed.
-  return sql`(id in (select employee_id from employee_terms
-    where ${day} between valid_from and valid_to and ${sql.join(conditions, sql` and `)})) is true`;
+  return asSet(sql`id in (select employee_id from employee_terms
+    where ${day} between valid_from and valid_to and ${sql.join(conditions, sql` and `)})`);
 }
 
 /** A movement changes the employee on its date, with no write to show for it. */
@@ -78,19 +77,18 @@ function idsMatching(scope: Scope, filters: Filters, day: LocalDate) {
 
 /** The page and the total come from one pass, where `findPage` would make two. */
 async function pageOfIds({ db }: Scope, matching: Expression<{ id: string }>, { limit, offset }: Paging) {
-  const end = offset + limit;
   const { ids, total } = await db
     .selectFrom(sql`(select array${matching} as ids offset 0)`.as('matching'))
-    .select([sql<string[]>`ids[${offset + 1}:${end}]`.as('ids'), sql<number>`cardinality(ids)`.as('total')])
+    .select([sql<string[]>`ids[${offset + 1}:${offset + limit}]`.as('ids'), sql<number>`cardinality(ids)`.as('total')])
     .executeTakeFirstOrThrow();
-  return { ids, total, nextOffset: end < total ? end : null };
+  return toPage(ids, total, { limit, offset });
 }
 
 export const listHandlers = implement(employees, {
   async list(scope, filters) {
     const day = filters.asOf ?? scope.today;
-    const { ids, ...page } = await pageOfIds(scope, idsMatching(scope, filters, day), filters);
-    const rows = await rowsOn(scope, ids, day);
+    const page = await pageOfIds(scope, idsMatching(scope, filters, day), filters);
+    const rows = await rowsOn(scope, page.items, day);
     const items = rows.map((row) =>
       seesPersonal(scope, row.id) ? row : { ...row, baseSalary: undefined, nik: undefined },
     );

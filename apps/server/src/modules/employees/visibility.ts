@@ -43,6 +43,12 @@ export function visibleTo(scope: Scope, aspect: Aspect, column: string): RawBuil
   return sql`(${own} or ${managedBy(scope, aspect, column)})`;
 }
 
+/** Those who meet conditions on `employees`. Checks no access. */
+export async function findEmployeeIds({ db }: Scope, conditions: RawBuilder<boolean>[]): Promise<string[]> {
+  const matching = db.selectFrom('employees').where(({ and }) => and(conditions));
+  return (await matching.select(listOf('id').as('ids')).executeTakeFirstOrThrow()).ids;
+}
+
 /**
  * `visibleTo` spelled out, for those who also meet any conditions on `employees`; null if that is everyone. A query on
  * a large table takes these ids, so that it is planned for a team of ten or of thousands, whichever it is.
@@ -53,12 +59,7 @@ export async function findVisibleIds(
   conditions: RawBuilder<boolean>[] = [],
 ): Promise<Chosen> {
   if (conditions.length === 0 && seesEveryone(scope, aspect)) return null;
-  const { ids } = await scope.db
-    .selectFrom('employees')
-    .select(listOf('id').as('ids'))
-    .where(({ and }) => and([visibleTo(scope, aspect, 'id'), ...conditions]))
-    .executeTakeFirstOrThrow();
-  return ids;
+  return findEmployeeIds(scope, [visibleTo(scope, aspect, 'id'), ...conditions]);
 }
 
 /** For leaving the confidential fields out of a record that the actor may otherwise read. */
@@ -66,13 +67,8 @@ export function seesPersonal(scope: Scope, employeeId: string): boolean {
   return seesEveryone(scope, 'personal') || scope.actor.employeeId === employeeId;
 }
 
-async function checkAll({ db }: Scope, employeeIds: readonly string[], condition: RawBuilder<boolean>): Promise<void> {
-  const found = await db
-    .selectFrom('employees')
-    .select('id')
-    .where(isAnyOf('id', employeeIds))
-    .where(condition)
-    .execute();
+async function checkAll(scope: Scope, employeeIds: readonly string[], condition: RawBuilder<boolean>): Promise<void> {
+  const found = await findEmployeeIds(scope, [isAnyOf('id', employeeIds), condition]);
   if (found.length !== unique(employeeIds).length) throw refusals.notFound();
 }
 

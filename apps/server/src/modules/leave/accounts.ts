@@ -14,7 +14,7 @@ import { earlier, yearOf, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { takeApplicantsTurn } from '#modules/requests';
 import type { Scope } from '#pipeline';
-import { insertMany, isAnyOf } from '#platform/database';
+import { insertMany, isAnyOf, type Chosen } from '#platform/database';
 import { leaveOf } from './booked';
 import { findCutiBersamaTaken } from './cuti-bersama';
 import type { LeaveTypeRow } from './tables';
@@ -51,7 +51,7 @@ const lastDayBeforeRehire = sql<LocalDate | null>`(
 /** The ledgers as they are saved, for those of the types that keep one. Pass each through `asOf` before reading it. */
 export async function loadAccounts(
   scope: Scope,
-  employeeIds: readonly string[] | null,
+  employeeIds: Chosen,
   types: readonly LeaveTypeRow[],
 ): Promise<Account[]> {
   const employees = await scope.db

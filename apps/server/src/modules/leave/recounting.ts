@@ -6,13 +6,13 @@ import { findCalendars } from '#modules/calendar';
 import { exitWithdrawn } from '#modules/employees';
 import { retitleRequest, STANDING } from '#modules/requests';
 import { defineDailyJob, type Scope } from '#pipeline';
-import { json } from '#platform/database';
+import { json, type Chosen } from '#platform/database';
 import { adding, leaveTypesOf, loadAccounts, saveAccounts } from './accounts';
 import { leaveOf, leaveTitle } from './booked';
 import type { LeaveTypeRow } from './tables';
 
 /** Standing leave whose days differ from those it was booked with, by today's calendar and last day of employment. */
-async function findMiscounted(scope: Scope, employeeIds: readonly string[] | null, since: LocalDate) {
+async function findMiscounted(scope: Scope, employeeIds: Chosen, since: LocalDate) {
   const standing = await leaveOf(scope, { statuses: STANDING, employeeIds, range: { from: since, to: FOREVER } })
     .innerJoin('employees', 'employees.id', 'requests.employeeId')
     .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
@@ -72,7 +72,7 @@ const RECOUNT_DAYS = 62;
 /** A holiday declared late, a changed roster or an exit changes what leave costs. */
 export async function recountLeave(
   scope: Scope,
-  employeeIds: readonly string[] | null,
+  employeeIds: Chosen,
   since = addDays(scope.today, -RECOUNT_DAYS),
 ): Promise<void> {
   const types = await leaveTypesOf(scope).forNoKeyUpdate().execute();

@@ -4,7 +4,7 @@ import { idsOf, indexBy } from '@cloud-hr/rules/lists';
 import { datesIn, rangeOfPeriod, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findHolidays } from '#modules/calendar';
-import { conditionsOf, findVisibleIds, withPeople } from '#modules/employees';
+import { findTeam, withPeople } from '#modules/employees';
 import { STANDING } from '#modules/requests';
 import { findPageInOnePass, implement, type Scope } from '#pipeline';
 import { inOnePass, isAnyOf, isChosen, type Chosen } from '#platform/database';
@@ -38,9 +38,8 @@ async function findAway(scope: Scope, requestIds: readonly string[]): Promise<Ma
 }
 
 export async function pageOfAway(scope: Scope, team: Chosen, range: DateRange, paging: Paging) {
-  const requests = sql<{
-    id: string;
-  }>`select distinct on (from_date, sequence) id from ${daysAway(team, range)} away order by from_date, sequence`;
+  const requests = sql<{ id: string }>`
+    select distinct on (from_date, sequence) id from ${daysAway(team, range)} away order by from_date, sequence`;
   const page = await findPageInOnePass(scope, requests, paging);
   const away = await findAway(scope, idsOf(page.items));
   return { ...page, items: page.items.flatMap(({ id }) => away.get(id) ?? []) };
@@ -56,12 +55,9 @@ function countAway({ db }: Scope, team: Chosen, range: DateRange) {
   return inOnePass(db, days);
 }
 
-const findTeam = (scope: Scope, orgUnitId?: string) =>
-  findVisibleIds(scope, 'job', conditionsOf({ orgUnitId }, scope.today));
-
 export const teamHandlers = implement(leave, {
   listAway: async (scope, { orgUnitId, from, to, ...paging }) =>
-    pageOfAway(scope, await findTeam(scope, orgUnitId), { from, to }, paging),
+    pageOfAway(scope, await findTeam(scope, { orgUnitId }), { from, to }, paging),
 
   async teamCalendar(scope, { period, orgUnitId }) {
     const month = rangeOfPeriod(period);
@@ -69,7 +65,7 @@ export const teamHandlers = implement(leave, {
       (await findHolidays(scope, month)).filter(({ observed }) => observed),
       ({ date }) => date,
     );
-    const days = await countAway(scope, await findTeam(scope, orgUnitId), month);
+    const days = await countAway(scope, await findTeam(scope, { orgUnitId }), month);
     const away = await findAway(
       scope,
       days.flatMap(({ firstIds }) => firstIds),

@@ -55,7 +55,6 @@ function movementsOf({ db }: Scope, employeeIds: readonly string[]) {
     .selectAll('movements')
     .select([
       'positions.grade',
-
       // Two managers can share a name, and a move between them is still a change.
       sql<string | null>`(select full_name || ' (' || number || ')' from employees where id = to_manager_id)`.as(
         'manager',

@@ -45,9 +45,7 @@ export const overviewHandlers = implement(reports, {
   },
 
   async attendance(scope, { period, withCompanyIds }) {
-    return addUpBy(
-      'date',
-      (await inEachCompany(scope, withCompanyIds, (company) => readTurnout(company, period))).flat(),
-    );
+    const turnouts = await inEachCompany(scope, withCompanyIds, (company) => readTurnout(company, period));
+    return addUpBy('date', turnouts.flat());
   },
 });

@@ -1,7 +1,7 @@
 import type { RequestStatus, RequestSubject } from '@cloud-hr/contract/requests';
 import type { DateRange } from '@cloud-hr/rules/time';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
+import { isAnyOf, type Chosen } from '#platform/database';
 
 /** The requests that hold their dates, days or money. */
 export const STANDING: readonly RequestStatus[] = ['pending', 'approved'];
@@ -9,8 +9,7 @@ export const STANDING: readonly RequestStatus[] = ['pending', 'approved'];
 export interface RequestFilter {
   subject: RequestSubject;
   statuses: readonly RequestStatus[];
-  /** Null for everyone. */
-  employeeIds: readonly string[] | null;
+  employeeIds: Chosen;
   /** Keeps those that touch these dates. */
   range?: DateRange;
 }

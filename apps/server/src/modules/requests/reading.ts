@@ -1,9 +1,9 @@
 import { requests, type RequestSummary } from '@cloud-hr/contract/requests';
 import { sql, type RawBuilder } from 'kysely';
-import { findPeople } from '#modules/employees';
+import { findEmployeeIds, findPeople } from '#modules/employees';
 import { readFile } from '#modules/files';
 import { can, findLongPage, findOne, implement, type Scope } from '#pipeline';
-import { containsWords, ifFew, isChosen, listOf } from '#platform/database';
+import { containsWords, ifFew, isChosen } from '#platform/database';
 import { attachmentsOf } from './attachments';
 import { currentAssignment, loadAssigner } from './directory';
 import { awaitsConsent } from './notices';
@@ -33,13 +33,8 @@ export async function summarizer(
 async function aboutPeopleNamed(scope: Scope, search?: string): Promise<RawBuilder<boolean>> {
   const concerned = ifFew(await findPeopleConcerned(scope));
   if (!search) return sql`(employee_id is null or ${isChosen('employeeId', concerned)})`;
-  const { ids } = await scope.db
-    .selectFrom('employees')
-    .select(listOf('id').as('ids'))
-    .where(isChosen('id', concerned))
-    .where(containsWords('searchText', search))
-    .executeTakeFirstOrThrow();
-  return isChosen('employeeId', ids);
+  const named = await findEmployeeIds(scope, [isChosen('id', concerned), containsWords('searchText', search)]);
+  return isChosen('employeeId', named);
 }
 
 export const readingHandlers = implement(requests, {

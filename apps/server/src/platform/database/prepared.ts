@@ -1,9 +1,5 @@
 import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
-import type { Db } from './tables';
-
-interface Query<Row> {
-  compile(db: Db): CompiledQuery<Row>;
-}
+import type { Db, Query } from './tables';
 
 /** Each connection keeps every plan, so a query whose text varies after all must not add to them for ever. */
 const MAX_STATEMENTS = 200;

@@ -1,4 +1,4 @@
-import type { ColumnType, Generated, Kysely } from 'kysely';
+import type { ColumnType, CompiledQuery, Generated, Kysely } from 'kysely';
 
 /** Each area adds its own tables to this, in its `tables.ts`. Names are camelCase here and snake_case in SQL. */
 export interface Tables {
@@ -6,6 +6,11 @@ export interface Tables {
 }
 
 export type Db = Kysely<Tables>;
+
+/** Built with Kysely, or written in SQL. */
+export interface Query<Row> {
+  compile(db: Db): CompiledQuery<Row>;
+}
 
 /** The database fills in the open company. */
 export interface Owned {

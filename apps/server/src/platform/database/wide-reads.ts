@@ -1,30 +1,30 @@
-import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { isAnyOf } from './queries';
-import type { Db } from './tables';
+import type { Db, Query } from './tables';
 
 /** Some ids, or null for all. */
 export type Chosen = readonly string[] | null;
 
 const WORTH_LISTING = 1000;
 
-/** Where reading too much does no harm. Reading all rows costs less than naming thousands of them. */
+/** Widens thousands to everyone, which costs less than naming them. So it must never decide what an actor is shown. */
 export const ifFew = (ids: Chosen): Chosen => (ids && ids.length <= WORTH_LISTING ? ids : null);
 
+/** Keeps an `in` a hashed set. As a join it is quadratic until the tables are analysed, and slow for a large team. */
+export const asSet = (condition: RawBuilder<unknown>) => sql<boolean>`(${condition}) is true`;
+
 export function isChosen(column: string, ids: Chosen): RawBuilder<boolean> {
-  if (!ids?.length) return sql.lit(ids === null);
+  if (ids === null) return sql`true`;
+  if (ids.length === 0) return sql`false`;
   // A few are looked up in an index. Thousands are made a set, which spares the planner from weighing each.
   return ifFew(ids)
     ? isAnyOf(column, ids)
-    : sql`(${sql.ref(column)} in (select unnest(string_to_array(${ids.join()}, ',')::uuid[]))) is true`;
+    : asSet(sql`${sql.ref(column)} in (select unnest(string_to_array(${ids.join()}, ',')::uuid[]))`);
 }
 
 /** A group's values, in the same order for each column. Ten thousand arrive several times faster so than as rows. */
 export function listOf<Value = string>(column: string): RawBuilder<Value[]> {
   return sql`coalesce(json_agg(${sql.ref(column)}), '[]')`;
-}
-
-interface Query<Row> {
-  compile(db: Db): CompiledQuery<Row>;
 }
 
 async function runWithout<Row>(plans: string[], db: Db, query: Query<Row>): Promise<Row[]> {
