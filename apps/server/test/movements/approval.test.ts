@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { draftPromotion } from '#modules/movements';
 import { inCompany } from '#pipeline';
+import { load } from '../imports/support';
 import { createCompany, expectRefusal, setUpServer } from '../support';
 
 const server = setUpServer();
@@ -49,6 +50,26 @@ test('a promotion counts only once approved, by a manager who is shown the posit
   await admin.movements.withdraw({ id });
   expect((await history()).movements).toHaveLength(1);
   expect(await admin.requests.get({ id: requestId })).toMatchObject({ status: 'cancelled' });
+});
+
+test('imported raises each go to their own manager, and count one by one', async () => {
+  const { admin, manager, siti, hireUser } = await companyWithWorkflow();
+  const other = await hireUser();
+  const wati = await hireUser({ fullName: 'Wati', managerId: other.id });
+  await load(admin, 'pay', 'Nama,Gaji Pokok\nSiti,11000000\nWati,12000000');
+
+  const inboxes = [(await manager.requests.inbox()).items, (await other.requests.inbox()).items];
+  expect(inboxes).toMatchObject([[{ employee: { id: siti.id } }], [{ employee: { id: wati.id } }]]);
+  const [, [{ id }]] = inboxes;
+  expect((await admin.requests.get({ id })).history).toMatchObject([
+    { action: 'submitted', actorName: 'Ratna Kusuma' },
+  ]);
+  expect(JSON.stringify(await admin.movements.getProposal({ requestId: id }))).toContain('Rp12.000.000');
+  expect(JSON.stringify(await server.messagesTo(other.address))).toContain(`/requests/${id}`);
+
+  await other.requests.act({ ids: [id], action: 'approve' });
+  const salaryOf = async ({ id }) => (await admin.employees.get({ id })).details.baseSalary;
+  expect([await salaryOf(siti), await salaryOf(wati)]).toEqual([10_000_000, 12_000_000]);
 });
 
 test('a rejected movement changes nothing, and an impossible one never reaches the approver', async () => {

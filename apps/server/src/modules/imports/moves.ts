@@ -63,7 +63,7 @@ export async function gatherMoves(scope: Scope, employeeIds?: readonly string[])
       const all = [...origins.keys()];
       const batches = inMovementBatches(all);
       const steps = [...before, ...batches.map(recording), ...after];
-      const mustBeTried = all.some(({ type }) => hasWorkflow || type !== 'salaryChange');
+      const mustBeTried = all.some(({ type }) => type !== 'salaryChange');
       return {
         steps,
         rehearsal: mustBeTried ? steps : batches.map(checking),

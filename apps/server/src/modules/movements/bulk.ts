@@ -6,7 +6,7 @@ import { needsApproval } from '#modules/requests';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import { auditMovement } from './history';
-import { propose } from './proposing';
+import { propose, rehearse, sendForApproval } from './proposing';
 import { attempt, checkTiming, recordMoves } from './recording';
 import { takeMovementsTurn } from './settling';
 
@@ -21,6 +21,41 @@ async function lockMoves({ db }: Scope, movements: readonly NewMovement[]) {
   });
 }
 
+type Refused = [NewMovement, Refusal][];
+
+const touchesOthers = ({ type, toManagerId, clearsManager }: NewMovement) =>
+  type === 'termination' || toManagerId !== null || clearsManager;
+
+async function proposeEach(scope: Scope, movements: readonly NewMovement[]): Promise<Refused> {
+  const refused: Refused = [];
+  for (const movement of movements) {
+    const outcome = await attempt(() => propose(scope, movement));
+    if (outcome instanceof Refusal) refused.push([movement, outcome]);
+  }
+  return refused;
+}
+
+async function recordTogether(scope: Scope, movements: readonly NewMovement[]): Promise<Refused> {
+  const refused: Refused = [];
+  for (const [{ employee, movement }, outcome] of await recordMoves(scope, await lockMoves(scope, movements))) {
+    if (outcome instanceof Refusal) refused.push([movement, outcome]);
+    else auditMovement(scope, employee, outcome);
+  }
+  return refused;
+}
+
+async function proposeTogether(scope: Scope, movements: readonly NewMovement[]): Promise<Refused> {
+  const moves = await lockMoves(scope, movements);
+  const refused: Refused = [];
+  const sound = [];
+  for (const [{ movement, identity }, outcome] of await rehearse(scope, (stage) => recordMoves(stage, moves))) {
+    if (outcome instanceof Refusal) refused.push([movement, outcome]);
+    else sound.push({ id: identity.id, requestId: randomUUID(), details: movement, summary: outcome });
+  }
+  await sendForApproval(scope, sound);
+  return refused;
+}
+
 /**
  * Records any number of movements within the company, or proposes them where a workflow is set. Gives every refusal
  * and not just the first: if there is one, the caller must roll back. Checks no access.
@@ -30,29 +65,21 @@ export async function recordMovements(
   movements: readonly NewMovement[],
 ): Promise<Map<NewMovement, Refusal>> {
   await takeMovementsTurn(scope);
-  const refused = new Map<NewMovement, Refusal>();
   const hasWorkflow = await needsApproval(scope, 'movement');
+  const byPerson = groupBy(movements, ({ employeeId }) => employeeId);
+  // Each proposal is decided by itself, so none may be tried beside one that bears on it.
+  const bearsOnAnother = (one: NewMovement) => touchesOthers(one) || byPerson.get(one.employeeId)?.length !== 1;
+  const goesAlone = (one: NewMovement) =>
+    one.type === 'hire' || one.reportsGoToId !== null || (hasWorkflow && bearsOnAnother(one));
+  const others = movements.filter((one) => !goesAlone(one));
   // A corrected join date goes first, since the same person's other movements are checked against it.
-  const goesAlone = ({ type, reportsGoToId }: NewMovement) => hasWorkflow || type === 'hire' || reportsGoToId !== null;
-  for (const movement of movements.filter(goesAlone)) {
-    const outcome = await attempt(() => propose(scope, movement));
-    if (outcome instanceof Refusal) refused.set(movement, outcome);
-  }
-  const others = await lockMoves(
-    scope,
-    movements.filter((movement) => !goesAlone(movement)),
-  );
-  for (const [{ employee, movement }, outcome] of await recordMoves(scope, others)) {
-    if (outcome instanceof Refusal) refused.set(movement, outcome);
-    else auditMovement(scope, employee, outcome);
-  }
-  return refused;
+  return new Map([
+    ...(await proposeEach(scope, movements.filter(goesAlone))),
+    ...(await (hasWorkflow ? proposeTogether : recordTogether)(scope, others)),
+  ]);
 }
 
 const PEOPLE_AT_ONCE = 1000;
-
-const touchesOthers = ({ type, toManagerId, clearsManager }: NewMovement) =>
-  type === 'termination' || toManagerId !== null || clearsManager;
 
 /** Batches to record in turn. Exits and changes of manager stay in one, since some are only sound together. */
 export function inMovementBatches(movements: readonly NewMovement[]): NewMovement[][] {
@@ -72,7 +99,8 @@ export async function checkSalaryChanges(
     .select(['id', 'joinDate', 'endDate'])
     .where(isAnyOf('id', employeeIdsOf(changes)))
     .execute();
-  const [byPerson, refused] = [groupBy(changes, ({ employeeId }) => employeeId), new Map<NewMovement, Refusal>()];
+  const byPerson = groupBy(changes, ({ employeeId }) => employeeId);
+  const refused = new Map<NewMovement, Refusal>();
   for (const employment of employments)
     for (const change of byPerson.get(employment.id) ?? []) {
       const outcome = await attempt(() => checkTiming(employment, change));

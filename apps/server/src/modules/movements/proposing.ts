@@ -1,14 +1,15 @@
+import { Refusal } from '@cloud-hr/contract/core';
 import { movements } from '@cloud-hr/contract/movements';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { EmployeeRecord } from '#modules/employees';
-import { draftRequest, needsApproval, requestClosed, submitRequest } from '#modules/requests';
+import { needsApproval, requestClosed, submitForApproval } from '#modules/requests';
 import { findOne, implement, type Scope } from '#pipeline';
-import { json } from '#platform/database';
+import { insertMany } from '#platform/database';
 import { takeDraft } from './drafts';
 import { handOverReports } from './handover';
 import { auditMovement } from './history';
-import { recordMovement, type Identity } from './recording';
+import { attempt, recordMovement, type Identity } from './recording';
 import { lockForMovement } from './settling';
 import type { Proposal, Summary } from './tables';
 import { carryRecordsOver, recordTransfer } from './transfers';
@@ -31,43 +32,47 @@ async function enact(scope: Scope, proposal: Proposal, identity: Identity): Prom
   auditMovement(scope, employee, summary);
 }
 
-/** Records it and takes it back, so that the proposer meets today the refusals that an approval would. */
-async function rehearse(scope: Scope, proposal: Proposal, id: string): Promise<Summary> {
-  const employee = await lockForMovement(scope, proposal.employeeId);
+/** Records and takes back, so that the proposer meets today the refusals that an approval would. */
+export async function rehearse<Result>(scope: Scope, work: (stage: Scope) => Promise<Result>): Promise<Result> {
   await sql`savepoint rehearsal`.execute(scope.db);
-  const { summary } = await record({ ...scope, auditNotes: [] }, employee, proposal, { id, requestId: null });
+  const outcome = await attempt(() => work({ ...scope, auditNotes: [] }));
   await sql`rollback to savepoint rehearsal`.execute(scope.db);
   // Or each of an import's thousands would nest in the one before, and hold a lock.
   await sql`release savepoint rehearsal`.execute(scope.db);
-  return summary;
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }
 
-export async function propose(scope: Scope, proposal: Proposal, id: string = randomUUID()): Promise<Identity> {
-  if (!(await needsApproval(scope, 'movement'))) {
-    await enact(scope, proposal, { id, requestId: null });
-    return { id, requestId: null };
-  }
-  const { employeeId, effectiveDate } = proposal;
-  const summary = await rehearse(scope, proposal, id);
-  const requestId = await draftRequest(scope, {
-    subject: 'movement',
+interface Rehearsed {
+  id: string;
+  requestId: string;
+  details: Proposal;
+  summary: Summary;
+}
+
+export async function sendForApproval(scope: Scope, proposals: readonly Rehearsed[]): Promise<void> {
+  const requests = proposals.map(({ requestId, details: { employeeId, effectiveDate }, summary }) => ({
+    id: requestId,
     employeeId,
     title: summary.title,
     from: effectiveDate,
     to: effectiveDate,
-  });
-  await scope.db
-    .insertInto('movementProposals')
-    .values({
-      id,
-      employeeId,
-      requestId,
-      details: json(proposal),
-      summary: json(summary),
-      proposedBy: scope.actor.name,
-    })
-    .execute();
-  await submitRequest(scope, requestId);
+  }));
+  await submitForApproval(scope, 'movement', requests);
+  const rows = proposals.map((one) => ({ ...one, employeeId: one.details.employeeId, proposedBy: scope.actor.name }));
+  await insertMany(scope.db, 'movementProposals', rows);
+}
+
+export async function propose(scope: Scope, details: Proposal, id: string = randomUUID()): Promise<Identity> {
+  const identity = { id, requestId: null };
+  if (!(await needsApproval(scope, 'movement'))) {
+    await enact(scope, details, identity);
+    return identity;
+  }
+  const employee = await lockForMovement(scope, details.employeeId);
+  const { summary } = await rehearse(scope, (stage) => record(stage, employee, details, identity));
+  const requestId = randomUUID();
+  await sendForApproval(scope, [{ id, requestId, details, summary }]);
   return { id, requestId };
 }
 

@@ -1,4 +1,4 @@
-import { unique } from '@cloud-hr/rules/lists';
+import { groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
 import {
   stepAssigner,
   type Assignment,
@@ -58,18 +58,30 @@ export function currentAssignment(request: RequestRow, assignStep: StepAssigner)
   return step ? assignStep(step, request) : { deciders: [], escalation: null };
 }
 
-export async function reportingLineOf(scope: Scope, employeeId: string | null): Promise<ReportingLine> {
-  const terms = await employeesOn(scope, scope.today)
-    .select(['terms.managerId', 'positions.orgUnitId'])
-    .where('employees.id', '=', employeeId)
-    .executeTakeFirst();
-  if (!terms) return { managerId: null, unitHeadIds: [] };
-  const { rows } = await sql<{ headEmployeeId: string | null }>`
+/** Gives who stands above each of these people today. Someone who is no employee has nobody. */
+export async function reportingLineFinder(scope: Scope, employeeIds: readonly string[]) {
+  const jobs = await employeesOn(scope, scope.today)
+    .select(['employees.id', 'terms.managerId', 'positions.orgUnitId'])
+    .where(isAnyOf('employees.id', employeeIds))
+    .execute();
+  const { rows } = await sql<{ unitId: string; headEmployeeId: string | null }>`
     with recursive line as (
-      select parent_id, head_employee_id, 0 as height from org_units where id = ${terms.orgUnitId}
+      select id as unit_id, parent_id, head_employee_id, 0 as height from org_units
+      where ${isAnyOf('id', unique(jobs.map(({ orgUnitId }) => orgUnitId)))}
       union all
-      select above.parent_id, above.head_employee_id, height + 1 from org_units above join line on above.id = line.parent_id
+      select unit_id, above.parent_id, above.head_employee_id, height + 1
+      from org_units above join line on above.id = line.parent_id
     )
-    select head_employee_id from line order by height`.execute(scope.db);
-  return { managerId: terms.managerId, unitHeadIds: rows.map(({ headEmployeeId }) => headEmployeeId) };
+    select unit_id, head_employee_id from line order by height`.execute(scope.db);
+  const jobOf = indexBy(jobs, ({ id }): string | null => id);
+  const unitsAbove = groupBy(rows, ({ unitId }) => unitId);
+  return (employeeId: string | null): ReportingLine => {
+    const job = jobOf.get(employeeId);
+    const units = (job && unitsAbove.get(job.orgUnitId)) ?? [];
+    return { managerId: job?.managerId ?? null, unitHeadIds: units.map(({ headEmployeeId }) => headEmployeeId) };
+  };
+}
+
+export async function reportingLineOf(scope: Scope, employeeId: string | null): Promise<ReportingLine> {
+  return (await reportingLineFinder(scope, employeeId ? [employeeId] : []))(employeeId);
 }

@@ -10,7 +10,7 @@ export { requestClosed, type Outcome } from './events';
 export { applicantOf, checkEmployed, checkNoClash, fileRequest, takeApplicantsTurn } from './filing';
 export { withdrawRequest } from './progress';
 export { pendingRequests, requestsOf, STANDING, type RequestFilter } from './queries';
-export { draftRequest, needsApproval, retitleRequest, submitRequest } from './submitting';
+export { draftRequest, needsApproval, retitleRequest, submitForApproval, submitRequest } from './submitting';
 export type { RequestRow } from './tables';
 export { findRequest, mayDecide } from './visibility';
 

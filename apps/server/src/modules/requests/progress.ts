@@ -23,14 +23,21 @@ const auditedFields: AuditedFields<Pick<RequestRow, 'status'>> = {
   status: { label: { id: 'Status', en: 'Status' }, show: (status) => requestStatusLabels[status] },
 };
 
-function auditRequest(scope: Scope, before: RequestRow, after: RequestRow): void {
+export function auditRequest(scope: Scope, before: RequestRow | null, after: RequestRow): void {
   const { subject, title, fromDate, toDate, employeeId } = after;
   audit(scope, {
     subject: joinWordings([requestSubjectLabels[subject], title, formatDateRange({ from: fromDate, to: toDate })]),
     employeeId: employeeId ?? undefined,
     needs: subject === 'payrollLock' ? 'payroll.read' : undefined,
-    changes: changesBetween(before.status === 'draft' ? null : before, after, auditedFields),
+    changes: changesBetween(before?.status === 'draft' ? null : before, after, auditedFields),
   });
+}
+
+type Happening = Partial<HistoryEntry> & { action: RequestAction };
+
+export function historyEntry({ actor, now }: Scope, happened: Happening): HistoryEntry {
+  const entry = { step: null, comment: null, onBehalfOf: null, escalation: null, ...happened };
+  return { ...entry, actorId: actor.id, actorName: actor.name, at: now };
 }
 
 type Progress = Partial<Pick<RequestRow, 'steps' | 'currentStep'>> & { status: Exclude<RequestRow['status'], 'draft'> };
@@ -40,11 +47,10 @@ export async function advance(
   scope: Scope,
   before: RequestRow,
   progress: Progress,
-  happened: Partial<HistoryEntry> & { action: RequestAction },
+  happened: Happening,
 ): Promise<RequestRow> {
-  const { db, actor, now, today } = scope;
-  const entry = { step: null, comment: null, onBehalfOf: null, escalation: null, ...happened };
-  const history = [...before.history, { ...entry, actorId: actor.id, actorName: actor.name, at: now }];
+  const { db, now, today } = scope;
+  const history = [...before.history, historyEntry(scope, happened)];
   const request = { ...before, ...progress, history, updatedAt: now };
   const { id, status, steps, currentStep } = request;
   await db

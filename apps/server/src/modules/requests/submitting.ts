@@ -1,12 +1,15 @@
+import { refusals } from '@cloud-hr/contract/core';
 import type { RequestSubject, Submitted } from '@cloud-hr/contract/requests';
+import { employeeIdsOf, idsOf } from '@cloud-hr/rules/lists';
 import type { Wording } from '@cloud-hr/rules/text';
 import type { DateRange } from '@cloud-hr/rules/time';
 import { copySteps, stepsOfOrder, type RequestStep } from '@cloud-hr/rules/workflow';
 import { findOne, type Scope } from '#pipeline';
-import { json } from '#platform/database';
+import { insertMany, isAnyOf, json } from '#platform/database';
 import { setAttachments } from './attachments';
-import { reportingLineOf } from './directory';
-import { advance, lockRequest } from './progress';
+import { reportingLineFinder, reportingLineOf } from './directory';
+import { tellDeciders } from './notices';
+import { advance, auditRequest, historyEntry, lockRequest } from './progress';
 import type { RequestRow } from './tables';
 import { workflowOf } from './workflows';
 
@@ -78,6 +81,42 @@ export async function submitRequest(scope: Scope, id: string, how: Submission = 
     { action: status === 'approved' && how === 'submitted' ? 'passed' : how },
   );
   return { id, status };
+}
+
+/** Files any number of requests for a subject that `needsApproval`, in a fixed number of queries. */
+export async function submitForApproval(
+  scope: Scope,
+  subject: RequestSubject,
+  requests: readonly (DateRange & { id: string; employeeId: string; title: Wording })[],
+): Promise<void> {
+  const { db, actor, now, today } = scope;
+  const workflow = await workflowOf(scope, subject);
+  if (workflow.steps.length === 0) throw refusals.collided();
+  const lineOf = await reportingLineFinder(scope, employeeIdsOf(requests));
+  const rows = requests.map(({ from, to, ...request }) => ({
+    ...request,
+    subject,
+    status: 'pending' as const,
+    requesterId: actor.id,
+    requesterName: actor.name,
+    fromDate: from,
+    toDate: to,
+    payload: {},
+    steps: copySteps(workflow.steps, lineOf(request.employeeId)),
+    history: [historyEntry(scope, { action: 'submitted' })],
+    notifiedOn: today,
+    createdAt: now,
+    updatedAt: now,
+  }));
+  await insertMany(db, 'requests', rows);
+  const filed = await db
+    .selectFrom('requests')
+    .selectAll()
+    .where(isAnyOf('id', idsOf(rows)))
+    .orderBy('sequence')
+    .execute();
+  for (const request of filed) auditRequest(scope, null, request);
+  await tellDeciders(scope, filed, 'waiting');
 }
 
 export async function needsApproval(scope: Scope, subject: RequestSubject): Promise<boolean> {
