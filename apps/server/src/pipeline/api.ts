@@ -27,10 +27,11 @@ const COMPRESS_FROM_BYTES = 32 * 1024;
 const REPLY_HEADERS = { 'cache-control': 'no-store', 'content-security-policy': "default-src 'none'" };
 
 /** oRPC states the length of any file, and passes a bare stream on as it comes. */
-function toStream(file: StreamedFile, caller: Caller) {
+async function toStream(file: StreamedFile, caller: Caller) {
+  const stream = await file.begin();
   caller.setHeader('content-type', file.type);
   caller.setHeader('content-disposition', generateContentDisposition(file.name));
-  return file.stream();
+  return stream;
 }
 
 function routeTo(services: Services, endpoint: Endpoint) {

@@ -19,8 +19,8 @@ import { assignToHires } from './work-assignments';
 import { workPlanHandlers } from './work-plans';
 
 export { clocksRecorded } from './events';
-export { loadPlans, type Plans } from './facts';
-export { previewScans, recordScans, type Scan } from './scans';
+export { loadPlans } from './facts';
+export { previewScans, recordScans } from './scans';
 export { tallyAttendanceOf, type Tally } from './tally';
 export { clockedTimesOn } from './times';
 export { readTurnout } from './turnout';

@@ -6,7 +6,7 @@ import { inboxHandlers, remindDeciders } from './inbox';
 import { readingHandlers } from './reading';
 import { workflowHandlers } from './workflows';
 
-export { requestClosed, type Outcome } from './events';
+export { requestClosed } from './events';
 export { applicantOf, checkEmployed, checkNoClash, fileRequest, takeApplicantsTurn } from './filing';
 export { withdrawRequest } from './progress';
 export { pendingRequests, requestsOf, STANDING, type RequestFilter } from './queries';

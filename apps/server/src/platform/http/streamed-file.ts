@@ -10,7 +10,18 @@ export class StreamedFile extends File {
     super([], name, { type });
   }
 
-  override stream() {
-    return ReadableStream.from(this.content) as ReturnType<File['stream']>;
+  /** Waits for the first bytes, so that a failure before them is still answered like any other. */
+  async begin(): Promise<ReadableStream<Uint8Array>> {
+    const chunks = this.content[Symbol.asyncIterator]();
+    let ahead: IteratorResult<Uint8Array> | null = await chunks.next();
+    return new ReadableStream({
+      async pull(controller) {
+        const chunk = ahead ?? (await chunks.next());
+        ahead = null;
+        if (chunk.done) controller.close();
+        else controller.enqueue(chunk.value);
+      },
+      cancel: async () => void (await chunks.return?.()),
+    });
   }
 }

@@ -95,7 +95,7 @@ export const archiveHandlers = implement(imports, {
 
   async downloadArchive(scope, span) {
     demand(scope, 'payroll.read');
-    // Once the reply has begun, a refusal can only cut it short.
+    // Also asked here, so that a refused download leaves no audit row.
     downloadPlaces(scope).check();
     buildPlaces(scope).check();
     const title = [(await findCompany(scope)).name, scope.today, span.from && `(${span.from.slice(0, 16)})`];
