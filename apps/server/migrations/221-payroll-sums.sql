@@ -90,3 +90,15 @@ begin
     execute format('create trigger keep_whole before truncate on %I execute function refuse_change_to_locked_run()', part);
   end loop;
 end $$;
+
+-- A process of the release before, still running, would lock a run without them, and the journal would leave it out.
+create function require_sums() returns trigger language plpgsql as $$
+begin
+  if not exists (select from payroll_unit_sums where run_id = new.id) then
+    raise check_violation using message = 'A payroll run cannot be locked without its sums';
+  end if;
+  return new;
+end $$;
+
+create trigger require_sums before update of status on payroll_runs
+  for each row when (new.status = 'locked') execute function require_sums();

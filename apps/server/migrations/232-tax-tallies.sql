@@ -35,6 +35,7 @@ create table tax_changes (
   -- Set when only an open run of that year has changed.
   open_year int
 );
+create index on tax_changes (company_id);
 
 call own_by_company('tax_tallies', 'tax_standings', 'tax_changes');
 
@@ -58,10 +59,6 @@ call watch_for_tax('employees', 'id');
 call watch_for_tax('ptkp_statuses', 'employee_id');
 call watch_for_tax('opening_months', 'employee_id');
 call watch_for_tax('earlier_employers', 'employee_id');
-
--- What a slip says never changes.
-create trigger tax_insert after insert on tax_slips referencing new table as changed
-  execute function note_tax_change('employee_id');
 
 -- Payslips change only together with their run.
 create function note_tax_change_of_run() returns trigger language plpgsql as $$

@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '@cloud-hr/rules/lists';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { inCompany } from '#pipeline';
 import { withConnection } from '#platform/database';
 import { fromServerRoot } from '../../dev/source-layout';
 import { createCompany, setUpServer } from '../support';
@@ -19,6 +20,16 @@ test("a run's components are summed over its people, beside last month's", async
   expect(of('jhtEmployee')).toMatchObject({ section: 'deduction', people: 2, amount: 320_000, previous: 200_000 });
 });
 
+test('the database refuses a lock that stores no sums', async () => {
+  const company = await createCompany(server);
+  await company.hire();
+  await calculateRun(company.admin, '2026-10');
+  const locking = inCompany(server.services, company.id, ({ db }) =>
+    db.updateTable('payrollRuns').set({ status: 'locked', lockOrder: 1 }).execute(),
+  );
+  await expect(locking).rejects.toThrow('without its sums');
+});
+
 const storedSums = `
   select 'run', id::text, sum from payroll_runs, jsonb_array_elements(component_sums) sum
   union all select 'unit', concat(run_id, org_unit_id), sum from payroll_unit_sums, jsonb_array_elements(component_sums) sum
@@ -33,6 +44,7 @@ function sumsBothWays() {
     await client.query(
       'drop table payroll_unit_sums, bpjs_contributions; alter table payroll_runs drop component_sums',
     );
+    await client.query('drop function require_sums cascade');
     await client.query(await readFile(fromServerRoot('migrations/221-payroll-sums.sql'), 'utf8'));
     return { stored: stored.rows, fromLines: (await client.query(storedSums)).rows };
   });

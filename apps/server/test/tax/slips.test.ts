@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { inCompany } from '#pipeline';
 import { coretaxTally } from '../../src/modules/tax/coretax/handlers';
 import { slipTally } from '../../src/modules/tax/due-list';
+import { takeInChanges } from '../../src/modules/tax/tallies';
 import { calculateRun, enter, lock, lockRun } from '../payroll/support';
 import { createCompany, expectRefusal, setUpServer, textOfPdf } from '../support';
 import { linesOfPdf } from './support';
@@ -157,10 +158,24 @@ test('the counts follow every kind of change, also one that another screen has s
   await expectCounts({ waiting: 1 });
 });
 
+test('a change that no screen has seen is still counted after the night, which keeps such changes from piling up', async () => {
+  const { company, admin } = await movedInForDecember();
+  await lockRun(admin, '2026-12');
+  await admin.tax.listDue(year);
+  await company.hire();
+  await takeInChanges.run(server.services, { companyId: company.id });
+  expect(
+    await inCompany(server.services, company.id, ({ db }) => db.selectFrom('taxChanges').selectAll().execute()),
+  ).toEqual([]);
+  await admin.tax.issue(year);
+  expect((await admin.tax.listDue(year)).counts).toMatchObject({ ready: 0, issued: 1, waiting: 1 });
+});
+
 test('every table behind the counts is watched, or is known not to need it', async () => {
   const unwatched = {
     inTheBasis: ['companies', 'law_rows'],
     changingWithTheirRun: ['payslips'],
+    talliedByTheirWriter: ['tax_slips'],
     onlyPrinted: ['employee_terms', 'positions', 'org_units', 'work_locations'],
   };
   const { company, admin, employeeId } = await movedInForDecember();

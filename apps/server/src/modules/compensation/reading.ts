@@ -7,11 +7,9 @@ import { incomeLines } from '@cloud-hr/rules/taxpayer';
 import { addDays, FOREVER, yearOf, type DateRange, type Period } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Scope } from '#pipeline';
-import { isAnyOf, json, type Tables } from '#platform/database';
+import { among, json, type Tables } from '#platform/database';
 
 type EmployeeIds = readonly string[] | undefined;
-
-const among = (column: string, ids: EmployeeIds): RawBuilder<boolean> => (ids ? isAnyOf(column, ids) : sql`true`);
 
 export async function readPayrollSettings({ db }: Scope): Promise<PayrollSettings & { revision: number }> {
   const saved = await db.selectFrom('payrollSettings').selectAll().executeTakeFirst();

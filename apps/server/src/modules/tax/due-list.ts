@@ -6,14 +6,15 @@ import {
   type DueStatus,
   type SlipSet,
 } from '@cloud-hr/contract/tax';
-import { employeeIdsOf, indexBy, sumBy } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, indexBy, sumBy } from '@cloud-hr/rules/lists';
 import { taxObjectLabels } from '@cloud-hr/rules/tax';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { findPage, implement, type Scope } from '#pipeline';
-import { containsWords } from '#platform/database';
+import { containsWords, isChosen } from '#platform/database';
+import { keyOfDraft } from './drafts';
 import { canIssue, readDueSlips, type Due } from './due';
-import { showSlip } from './issued';
+import { keyOfSlip, showSlip, type SlipKey } from './issued';
 import { refusalFor, remediesFor } from './obstacles';
 import { bringUpToDate, standingsOf, type Tally } from './tallies';
 
@@ -30,6 +31,17 @@ export const slipTally = (scope: Scope, set: SlipSet): Tally => ({
       tax: slip?.totals.tax ?? 0,
     })),
 });
+
+/** Spares the next reader from working everyone out again. The tallies must be held since the slips were drafted. */
+export async function tallyAsIssued(scope: Scope, set: SlipSet, slips: readonly SlipKey[]): Promise<void> {
+  for (const [objectCode, some] of groupBy(slips, (slip) => slip.objectCode))
+    await scope.db
+      .updateTable('taxStandings')
+      .set({ status: 'issued' satisfies DueStatus })
+      .where(({ and }) => and({ tally: slipTally(scope, set).name, kind: objectCode }))
+      .where(isChosen('employeeId', employeeIdsOf(some)))
+      .execute();
+}
 
 function showDue(due: Due): DueSlip {
   const { person, objectCode, heading, status, slip, obstacle, latest } = due;
@@ -49,39 +61,41 @@ function showDue(due: Due): DueSlip {
   };
 }
 
+/** The counts are of everyone, and the other figures of those found. */
+async function addUp(scope: Scope, tally: Tally, isFound: RawBuilder<boolean>) {
+  const sumFound = (figure: string) => sql<number>`coalesce(sum(${sql.ref(figure)}) filter (where ${isFound}), 0)`;
+  const groups = await standingsOf(scope, tally)
+    .select(({ fn }) => [
+      'status',
+      fn.countAll<number>().as('count'),
+      fn.countAll<number>().filterWhere(isFound).as('found'),
+    ])
+    .select([sumFound('gross').as('gross'), sumFound('tax').as('tax')])
+    .groupBy('status')
+    .execute();
+  const counts = dueStatuses.map((status) => [status, groups.find((group) => group.status === status)?.count ?? 0]);
+  return {
+    counts: Object.fromEntries(counts) as Record<DueStatus, number>,
+    total: sumBy(groups, (group) => group.found),
+    gross: sumBy(groups, (group) => group.gross),
+    tax: sumBy(groups, (group) => group.tax),
+  };
+}
+
 export const dueListHandlers = implement(tax, {
   async listDue(scope, { search, status, limit, offset, ...set }) {
     const tally = slipTally(scope, set);
     await bringUpToDate(scope, tally);
-    const standings = standingsOf(scope, tally);
     const isFound = sql<boolean>`${containsWords('searchText', search)} and status = coalesce(${status ?? null}, status)`;
-    const sumFound = (figure: string) => sql<number>`coalesce(sum(${sql.ref(figure)}) filter (where ${isFound}), 0)`;
-    const groups = await standings
-      .select(({ fn }) => [
-        'status',
-        fn.countAll<number>().as('count'),
-        fn.countAll<number>().filterWhere(isFound).as('found'),
-      ])
-      .select([sumFound('gross').as('gross'), sumFound('tax').as('tax')])
-      .groupBy('status')
-      .execute();
-    const found = standings
-      .select(['employeeId', 'kind'])
+    const sums = await addUp(scope, tally, isFound);
+    const found = standingsOf(scope, tally)
+      .select(['employeeId', 'kind as objectCode'])
       .where(isFound)
       .orderBy('searchText')
       .orderBy('employeeId')
       .orderBy('kind');
-    const total = sumBy(groups, (group) => group.found);
-    const page = await findPage(found, { limit, offset }, { executeTakeFirstOrThrow: async () => ({ total }) });
-    const shown = await readDueSlips(scope, set, employeeIdsOf(page.items));
-    const byKey = indexBy(shown.map(showDue), ({ employee, objectCode }) => employee.id + objectCode);
-    const counts = dueStatuses.map((one) => [one, groups.find((group) => group.status === one)?.count ?? 0]);
-    return {
-      ...page,
-      items: page.items.flatMap(({ employeeId, kind }) => byKey.get(employeeId + kind) ?? []),
-      counts: Object.fromEntries(counts) as Record<DueStatus, number>,
-      gross: sumBy(groups, (group) => group.gross),
-      tax: sumBy(groups, (group) => group.tax),
-    };
+    const page = await findPage(found, { limit, offset }, { executeTakeFirstOrThrow: async () => sums });
+    const dueByKey = indexBy(await readDueSlips(scope, set, employeeIdsOf(page.items)), keyOfDraft);
+    return { ...page, ...sums, items: page.items.flatMap((key) => dueByKey.get(keyOfSlip(key)) ?? []).map(showDue) };
   },
 });

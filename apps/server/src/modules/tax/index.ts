@@ -6,6 +6,7 @@ import { dueListHandlers } from './due-list';
 import { refuseMonthsPaidHere } from './opening';
 import { printingHandlers, printSlips } from './printing';
 import { slipHandlers } from './slips';
+import { takeInChanges } from './tallies';
 import { transferListeners } from './transfers';
 import { dateNewTreatments } from './treatments';
 
@@ -13,7 +14,7 @@ export const taxModule = defineModule(
   tax,
   { ...dueListHandlers, ...slipHandlers, ...printingHandlers, ...coretaxHandlers },
   {
-    jobs: [printSlips, tallyAhead],
+    jobs: [printSlips, tallyAhead, takeInChanges],
     listeners: [refuseMonthsPaidHere, dateNewTreatments, tallyAfterLock, ...transferListeners],
   },
 );

@@ -5,6 +5,14 @@ import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
 import type { IssuedSlip } from './tables';
 
+/** Within a set, each person has one slip for each object code. */
+export interface SlipKey {
+  employeeId: string;
+  objectCode: string;
+}
+
+export const keyOfSlip = ({ employeeId, objectCode }: SlipKey): string => employeeId + objectCode;
+
 // A hashed set of the few corrections. A look-up for each slip is quadratic just after a year's are issued.
 export const isSuperseded = sql<boolean>`((tax_slips.employee_id, year, coalesce(month, 0), object_code, version + 1) in (
   select employee_id, year, coalesce(month, 0), object_code, version from tax_slips where version > 0))`;
@@ -18,13 +26,12 @@ export const latestSlips = ({ db }: Scope, { year, month }: SlipSet) =>
 
 export function showSlip({ content, ...slip }: IssuedSlip & { superseded?: boolean }): TaxSlip {
   const months = { fromMonth: monthOf(content.from), toMonth: monthOf(content.to) };
-  const totals = { ...content.totals };
   return {
     superseded: false,
     ...slip,
     ...content,
     ...months,
-    totals,
+    totals: { ...content.totals },
     pdfUrl: `${API_PREFIX}/tax-slips/${slip.id}/pdf`,
   };
 }

@@ -4,8 +4,9 @@ import type { Filing, Recipient, ReportedPay } from '@cloud-hr/rules/tax';
 import { incomeLines, treatmentIn } from '@cloud-hr/rules/taxpayer';
 import { later, rangeOfPeriod, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import type { Scope } from '#pipeline';
+import { among } from '#platform/database';
 import type { Obstacle } from './obstacles';
-import { among, readParties, type Parties } from './parties';
+import { readParties, type Parties } from './parties';
 import type { NonResident } from './tables';
 
 /** What one person was paid in a month under one tax object code, over all of its runs. */
@@ -55,47 +56,50 @@ function nonResidentOf({ person }: Parties, { treatyRate }: Recipient): NonResid
   return { tin: foreignTin, country, birthDate, birthPlace, kitasNumber, hasTreatyRate, domicileReceipt };
 }
 
+type Slip = Awaited<ReturnType<typeof readSlips>>[number];
+type Figures = Pick<Slip, 'taxableGross' | 'tax' | 'dtp' | 'daysWorked' | 'final' | 'finalTax'>;
+
+/** One for the month's pay and one for any severance. `slips` are one person's, the last locked first. */
+function withholdingsOf(parties: Parties, period: Period, slips: readonly Slip[], elsewhere?: Figures): Withholding[] {
+  const [last] = slips;
+  if (!last) return [];
+  const { person, withholder, taxpayer } = parties;
+  const { recipient, payDate } = last;
+  const total = (figure: keyof Figures) => sumBy(slips, (slip) => slip[figure]) + (elsewhere?.[figure] ?? 0);
+  const isTaxedAsSet = treatmentIn(period, person) === recipient.treatment;
+  const under = (filing: Filing, gross: Rupiah, tax: Rupiah, dtp: Rupiah): Withholding => ({
+    person,
+    withholder,
+    taxpayer,
+    period,
+    recipient,
+    gross,
+    tax,
+    dtp,
+    date: later(payDate, `${period}-01`),
+    daysWorked: total('daysWorked'),
+    nonResident: filing.form === 'BP26' ? nonResidentOf(parties, recipient) : undefined,
+    obstacle: isTaxedAsSet ? undefined : { kind: 'taxedOtherwise', period },
+    ...filing,
+  });
+  const severance = slips.find((slip) => slip.severanceFiling)?.severanceFiling;
+  return [
+    last.filing && under(last.filing, total('taxableGross'), total('tax'), total('dtp')),
+    severance && under(severance, total('final'), total('finalTax'), 0),
+  ].filter((withholding) => !!withholding);
+}
+
 export async function readWithholdings(
   scope: Scope,
   period: Period,
   employeeIds?: readonly string[],
 ): Promise<Withholding[]> {
-  const month = rangeOfPeriod(period);
-  const slipsByPerson = groupBy(await readSlips(scope, period, employeeIds), (slip) => slip.employeeId);
-  const paidIds = [...slipsByPerson.keys()];
+  const slipsOf = groupBy(await readSlips(scope, period, employeeIds), (slip) => slip.employeeId);
+  const paidIds = [...slipsOf.keys()];
   const paidElsewhere = await readPaidElsewhere(scope, period, paidIds);
-  const people = await readParties(scope, month.to, among('employees.id', paidIds));
-
+  const people = await readParties(scope, rangeOfPeriod(period).to, among('employees.id', paidIds));
   return people.flatMap((parties) => {
-    const { person, withholder, taxpayer } = parties;
-    const slips = slipsByPerson.get(person.id) ?? [];
-    const [last] = slips;
-    if (!last) return [];
-    const { recipient } = last;
-    const total = (figure: 'taxableGross' | 'tax' | 'dtp' | 'daysWorked' | 'final' | 'finalTax') =>
-      sumBy(slips, (slip) => slip[figure]) + (paidElsewhere.get(person.id)?.[figure] ?? 0);
-    const isTaxedAsSet = treatmentIn(period, person) === recipient.treatment;
-    const under = (filing: Filing, gross: Rupiah, tax: Rupiah, dtp: Rupiah): Withholding => {
-      const paid: Omit<Withholding, keyof Filing> = {
-        person,
-        withholder,
-        taxpayer,
-        period,
-        recipient,
-        gross,
-        tax,
-        dtp,
-        date: later(last.payDate, month.from),
-        daysWorked: total('daysWorked'),
-        nonResident: filing.form === 'BP26' ? nonResidentOf(parties, recipient) : undefined,
-        obstacle: isTaxedAsSet ? undefined : { kind: 'taxedOtherwise', period },
-      };
-      return Object.assign(paid, filing);
-    };
-    const severance = slips.find((slip) => slip.severanceFiling)?.severanceFiling;
-    return [
-      last.filing && under(last.filing, total('taxableGross'), total('tax'), total('dtp')),
-      severance && under(severance, total('final'), total('finalTax'), 0),
-    ].filter((withholding) => !!withholding);
+    const { id } = parties.person;
+    return withholdingsOf(parties, period, slipsOf.get(id) ?? [], paidElsewhere.get(id));
   });
 }

@@ -1,15 +1,11 @@
 import { indexBy } from '@cloud-hr/rules/lists';
 import { headOfficeNitku, sixteenDigits } from '@cloud-hr/rules/tax';
 import { yearOf, type LocalDate } from '@cloud-hr/rules/time';
-import { sql, type RawBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import { findCompany } from '#modules/companies';
 import { employeesOn, personColumns, ptkpStatusIn } from '#modules/employees';
 import type { Scope } from '#pipeline';
-import { isAnyOf } from '#platform/database';
 import type { Taxpayer, Withholder } from './tables';
-
-/** Holds for everyone unless ids are given. */
-export const among = (column: string, ids?: readonly string[]) => (ids ? isAnyOf(column, ids) : sql<boolean>`true`);
 
 /** The people who meet a condition, by name, each with both sides of their slip as of a day. */
 export async function readParties(scope: Scope, day: LocalDate, condition: RawBuilder<boolean>) {

@@ -4,20 +4,20 @@ import type { Texts } from '@cloud-hr/rules/text';
 import { randomUUID } from 'node:crypto';
 import { checkVisible, ownedBy, visibleTo } from '#modules/employees';
 import { audit, changesBetween, findOne, implement, type Change, type Scope } from '#pipeline';
-import { insertMany, takeTurn } from '#platform/database';
+import { insertMany } from '#platform/database';
 import { canIssue, nextVersion, readDueSlips, type Due } from './due';
+import { tallyAsIssued } from './due-list';
 import { isSuperseded, showSlip } from './issued';
 import { refusalFor } from './obstacles';
 import { printLater } from './printing';
 import type { IssuedSlip } from './tables';
+import { holdTallies, outdateStandings } from './tallies';
 import { handOver } from './transfers';
 
 const labels = {
   number: { id: 'Nomor Coretax', en: 'Coretax number' },
   reason: { id: 'Alasan pembatalan', en: 'Reason for cancelling' },
 } satisfies Texts;
-
-const takeSlipsTurn = ({ db, companyId }: Scope) => takeTurn(db, 'taxSlips', companyId);
 
 const isPending = ({ status }: Due) => status === 'ready' || status === 'outdated';
 
@@ -26,10 +26,11 @@ function auditSlip(scope: Scope, slip: Pick<IssuedSlip, 'employeeId' | 'year' | 
   audit(scope, { employeeId, changes, subject: `${content.taxpayer.name} · ${slipFormNames[content.form]} ${year}` });
 }
 
+// Whoever adds a version holds the tallies, so no two add the same one.
 export const slipHandlers = implement(tax, {
   async issue(scope, { employeeId, objectCode: onlyCode, ...set }) {
     if (employeeId) await checkVisible(scope, 'payroll', [employeeId]);
-    await takeSlipsTurn(scope);
+    await holdTallies(scope);
     const all = await readDueSlips(scope, set, employeeId ? [employeeId] : undefined);
     const due = all.filter(({ objectCode }) => !onlyCode || objectCode === onlyCode);
     const rows = due.filter(employeeId ? canIssue : isPending).flatMap(({ person, objectCode, slip, latest }) => {
@@ -40,13 +41,14 @@ export const slipHandlers = implement(tax, {
     if (rows.length === 0) throw obstacles[0] ? refusalFor(obstacles[0]) : slipRefusals.nothingToIssue();
 
     await insertMany(scope.db, 'taxSlips', rows);
+    await tallyAsIssued(scope, set, rows);
     for (const row of rows) auditSlip(scope, row);
     await printLater(scope, idsOf(rows));
     return { ids: idsOf(rows), waiting: obstacles.length };
   },
 
   async cancelSlip(scope, { id, reason }) {
-    await takeSlipsTurn(scope);
+    await holdTallies(scope);
     const { superseded, ...slip } = await findOne(
       scope.db.selectFrom('taxSlips').selectAll().select(isSuperseded.as('superseded')).where('id', '=', id),
     );
@@ -60,6 +62,7 @@ export const slipHandlers = implement(tax, {
       fileId: null,
     };
     await insertMany(scope.db, 'taxSlips', [cancellation]);
+    await outdateStandings(scope, [slip.employeeId]);
     auditSlip(scope, slip, changesBetween(null, { reason }, { reason: labels.reason }));
     await printLater(scope, [cancellation.id]);
     await handOver(scope, [slip.employeeId]);

@@ -9,8 +9,9 @@ import { readEarlierEmployers } from '#modules/compensation';
 import { employedDuring } from '#modules/employees';
 import { readLaw } from '#modules/law';
 import type { Scope } from '#pipeline';
+import { among } from '#platform/database';
 import type { Obstacle } from './obstacles';
-import { among, readParties, type Parties } from './parties';
+import { readParties, type Parties } from './parties';
 import type { AnnualSlip } from './tables';
 import { readYearSums, type YearSpan, type YearSums } from './year-sums';
 
