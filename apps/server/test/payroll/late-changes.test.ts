@@ -241,3 +241,14 @@ test('every table that a calculation reads is watched for late changes, or has a
     rows.map(({ relname }) => relname).filter((table) => !Object.values(unwatched).flat().includes(table)),
   ).toEqual([]);
 });
+
+test('an overpayment that monthly pay is taking back in parts is taken whole only by a correction of their own', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ baseSalary: 15_000_000, bpjsEnrolment: {} });
+  await lockRun(admin, '2026-09');
+  await raise(admin, employeeId, '2026-09-01', 4_000_000);
+  expect((await lockRun(admin, '2026-10')).totals.net).toBe(2_000_000);
+  expect((await calculateRun(admin, '2026-10', { kind: 'correction' })).totals.people).toBe(0);
+  expect((await calculateRun(admin, '2026-10', { kind: 'correction', employeeId })).totals.net).toBe(-9_000_000);
+  expect((await lockRun(admin, '2026-11')).totals.net).toBe(2_000_000);
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lockRun, slipOf } from '../payroll/support';
+import { calculateRun, lock, lockRun, slipOf } from '../payroll/support';
 import { approve } from '../requests/support';
 import { createCompany, expectRefusal, setUpServer } from '../support';
 
@@ -50,4 +50,35 @@ test('an advance waits for its settlement, and what is unspent comes back at hal
   await expectRefusal(admin.requests.reverse({ id: settlement.id, reason: 'Salah' }), 'trips.paid');
   expect(await netIn('2026-10')).toBe(3_500_000);
   expect(await netIn('2026-11')).toBe(5_000_000);
+});
+
+test('across a transfer in manual mode, advances come before the loan, and each is taken exactly once', async () => {
+  server.clock.set('2026-12-28');
+  const { admin, hire, createSister } = await createCompany(server);
+  const sister = await createSister();
+  const employeeId = await hire({ joinDate: '2026-09-01', baseSalary: 5_000_000, bpjsEnrolment: {} });
+  const loan = { purpose: 'Motor', principal: 2_200_000, installment: 1_000_000, firstPeriod: '2026-09' };
+  await admin.loans.create({ employeeId, ...loan });
+  const tripOn = (from: string) =>
+    admin.trips.request({ employeeId, from, to: from, destination: 'Medan', purpose: 'Audit', advance: 3_000_000 });
+  const settle = ({ id: tripId }, amount: number, perDiem: number) => {
+    const receipts = [{ date: '2026-09-07', description: 'Hotel', amount }];
+    return admin.trips.claim({ employeeId, tripId, description: 'Medan', perDiem, receipts });
+  };
+  const netIn = async (payer, period: string) => (await lockRun(payer, period, { mode: 'manual' })).totals.net;
+  const [settled, open] = [await tripOn('2026-09-07'), await tripOn('2026-09-14')];
+
+  // The ceiling of 2.500.000 takes the 2.000.000 unspent, and half an instalment.
+  await settle(settled, 700_000, 300_000);
+  expect(await netIn(admin, '2026-09')).toBe(2_500_000);
+  const move = { toCompanyId: sister.id, toPositionId: sister.positionId, effectiveDate: '2026-11-01' };
+  await admin.movements.transfer({ employeeId, ...move });
+  expect(await netIn(admin, '2026-10')).toBe(2_500_000);
+
+  await settle(open, 2_000_000, 400_000);
+  const corrections = await Promise.all([1, 2].map(() => calculateRun(admin, '2026-10', { kind: 'correction' })));
+  const outcomes = await Promise.allSettled(corrections.map((run) => lock(admin, run)));
+  expect(outcomes.flatMap(({ value }) => value?.totals.net ?? [])).toEqual([2_500_000 - 600_000]);
+  expect(await netIn(sister.admin, '2026-11')).toBe(4_000_000);
+  expect(await netIn(sister.admin, '2026-12')).toBe(4_300_000);
 });

@@ -21,8 +21,14 @@ interface DriftRow extends Pick<StoredSlip, 'runId' | 'employeeId' | 'period'>, 
   ids: number[];
 }
 
-/** The drift of the locked payslips that this run settles. */
+/** Their monthly pay goes on, and is taking an overpayment back in parts. */
+const isRepaying = sql`(
+  select warnings @> '[{"code": "overpaymentCut"}]' and (exit_period is null or exit_period > period)
+  from locked_payslips where employee_id = drifted.employee_id and kind = 'regular' order by period desc limit 1)`;
+
+/** The drift of the locked payslips that this run settles. A correction for everyone leaves a repayment to run on. */
 export async function readDrift({ db }: Scope, { run, lockedMonths }: RunTerms, ids: readonly string[]) {
+  const isLeftOut = run.kind === 'correction' && !run.employeeId ? isRepaying : sql`false`;
   const { rows } = await sql<DriftRow>`
     select drifted.*, period, person.* from (
       select run_id, employee_id, sum(drift) <> 0 as has_drifted, jsonb_agg(id) as ids
@@ -31,7 +37,7 @@ export async function readDrift({ db }: Scope, { run, lockedMonths }: RunTerms, 
       select tax_treatment, earlier_treatments, to_char(end_date, 'YYYY-MM') as exit_period
       from employees where id = drifted.employee_id offset 0
     ) person
-    where status = 'locked'`.execute(db);
+    where status = 'locked' and ${isLeftOut} is not true`.execute(db);
   return rows.filter((row) => settlesMonth(run, row.period, row, lockedMonths));
 }
 
