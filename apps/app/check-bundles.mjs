@@ -4,7 +4,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-const FIRST_SCREEN_MAX_KB = 420;
+const FIRST_SCREEN_MAX_KB = 390;
 
 const dist = join(import.meta.dirname, 'dist');
 const read = (...path) => readFileSync(join(dist, ...path), 'utf8');

@@ -52,6 +52,10 @@ export const uiText = {
   optional: { id: 'opsional', en: 'optional' },
   loading: { id: 'Memuat', en: 'Loading' },
   loadFailed: { id: 'Data tidak dapat dimuat', en: 'This could not be loaded' },
+  partMissing: {
+    id: 'Bagian ini gagal dimuat. Coba lagi, atau muat ulang halaman.',
+    en: 'This part did not load. Try again, or reload the page.',
+  },
   noMatch: { id: 'Tidak ada yang cocok', en: 'Nothing matches' },
   noMatchHint: { id: 'Ubah kata pencarian atau filternya.', en: 'Change the search or the filters.' },
   showMore: { id: 'Tampilkan lebih banyak', en: 'Show more' },

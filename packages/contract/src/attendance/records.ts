@@ -9,7 +9,7 @@ const reviewStates = ['pending', 'accepted', 'rejected'] as const;
 export type ReviewState = (typeof reviewStates)[number];
 
 export const reviewLabels: Record<ReviewState, Phrase> = {
-  pending: { id: 'Menunggu tinjauan', en: 'To review' },
+  pending: { id: 'Perlu ditinjau', en: 'To review' },
   accepted: { id: 'Diterima', en: 'Accepted' },
   rejected: { id: 'Ditolak', en: 'Rejected' },
 };

@@ -1,4 +1,7 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { use, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { Notice } from '../content/Notice';
+import { OnCardContext } from '../layout/useCardStyle';
+import { commonText, uiText } from '../text';
 
 /**
  * A component whose code a browser fetches when it is first drawn. `lazy` would do the same, but React then holds the
@@ -16,14 +19,21 @@ export function onDemand<Module, Name extends keyof Module>(
       Component: loaded,
     });
     useEffect(() => {
-      if (Component) return;
+      if (Component || error) return;
       load().then(
         (module) => setOutcome({ Component: (loaded = module[name] as ComponentType) }),
         (error: unknown) => setOutcome({ error }),
       );
-    }, [Component]);
-    if (error) throw error;
-    return Component ? <Component {...props} /> : fallback;
+    }, [Component, error]);
+    if (Component) return <Component {...props} />;
+    if (!error) return fallback;
+    if (!use(OnCardContext)) throw error;
+    // The crash screen would take a half-filled form with it.
+    return (
+      <Notice tone="warning" action={{ label: commonText.retry, onPress: () => setOutcome({}) }}>
+        {uiText.partMissing}
+      </Notice>
+    );
   }
 
   return OnDemand as Module[Name];

@@ -8,7 +8,7 @@ import {
   Columns,
   commonText,
   editAction,
-  Facts,
+  FigureTable,
   FormDialog,
   Loaded,
   NumberField,
@@ -45,12 +45,12 @@ function RulesCard({ settings }: { settings: AttendanceSettings }) {
   const [isEditing, setEditing] = useState(false);
   return (
     <Card title={words.title} action={editAction(() => setEditing(true))}>
-      <Facts
-        facts={[
-          [labels.faceCheckRequired, yesOrNo(settings.faceCheckRequired)],
-          [labels.offlineClockEnabled, yesOrNo(settings.offlineClockEnabled)],
-          [labels.faceThreshold, formatDecimal(settings.faceThreshold)],
-          [labels.retentionDays, settings.retentionDays],
+      <FigureTable
+        rows={[
+          { cells: [labels.faceCheckRequired, yesOrNo(settings.faceCheckRequired)] },
+          { cells: [labels.offlineClockEnabled, yesOrNo(settings.offlineClockEnabled)] },
+          { cells: [labels.faceThreshold, formatDecimal(settings.faceThreshold)] },
+          { cells: [labels.retentionDays, String(settings.retentionDays)] },
         ]}
       />
       {isEditing && <RulesDialog settings={settings} onClose={() => setEditing(false)} />}

@@ -10,7 +10,12 @@ import { text } from './text';
 function SettingsCard({ children, ...part }: PropsWithChildren<SettingsPart>) {
   const [isEditing, setEditing] = useState(false);
   return (
-    <Card title={part.title} subtitle={part.subtitle} action={editAction(() => setEditing(true))}>
+    <Card title={part.title} action={editAction(() => setEditing(true))}>
+      {part.hint !== undefined && (
+        <Text variant="small" color="muted">
+          {part.hint}
+        </Text>
+      )}
       {children}
       {isEditing && <SettingsDialog {...part} onClose={() => setEditing(false)} />}
     </Card>
@@ -41,7 +46,7 @@ export function PayrollSettings() {
               </Text>
             </SettingsCard>
             <Stack>
-              <SettingsCard title={text.dtp} subtitle={text.dtpHint} settings={settings} Fields={DtpFields}>
+              <SettingsCard title={text.dtp} hint={text.dtpHint} settings={settings} Fields={DtpFields}>
                 {dtpFrom === null ? (
                   <Text>{text.noDtp}</Text>
                 ) : (
@@ -58,7 +63,7 @@ export function PayrollSettings() {
               </SettingsCard>
               <SettingsCard
                 title={labels.uangPisah}
-                subtitle={text.uangPisahHint}
+                hint={text.uangPisahHint}
                 settings={settings}
                 Fields={UangPisahFields}
               >

@@ -21,6 +21,7 @@ import {
   optionsFrom,
   Row,
   Select,
+  space,
   Stack,
   Text,
   type Form,
@@ -35,7 +36,7 @@ interface FieldGroup {
 
 export interface SettingsPart {
   title: Wording;
-  subtitle?: Wording;
+  hint?: Wording;
   settings: Settings;
   Fields: ComponentType<FieldGroup>;
 }
@@ -103,14 +104,16 @@ export function UangPisahFields({ form }: FieldGroup) {
   return (
     <>
       {steps.fields.map(({ id }, n) => (
-        <Row key={id} gap={3} align="flex-end">
+        <Row key={id} gap={3} align="flex-start">
           <Stack grow>
             <NumberField form={form} name={`uangPisah.${n}.fromYears`} label={text.fromYears} />
           </Stack>
           <Stack grow>
             <NumberField form={form} name={`uangPisah.${n}.months`} label={text.months} />
           </Stack>
-          <IconButton icon={X} label={text.removeStep(n + 1)} onPress={() => steps.remove(n)} />
+          <Stack style={{ marginTop: space(5.5) }}>
+            <IconButton icon={X} label={text.removeStep(n + 1)} onPress={() => steps.remove(n)} />
+          </Stack>
         </Row>
       ))}
       <Row>
@@ -121,7 +124,7 @@ export function UangPisahFields({ form }: FieldGroup) {
 }
 
 /** Edits one part, and saves the settings whole. */
-export function SettingsDialog({ title, subtitle, settings, Fields, onClose }: SettingsPart & { onClose(): void }) {
+export function SettingsDialog({ title, hint, settings, Fields, onClose }: SettingsPart & { onClose(): void }) {
   const form = useOperationForm(api.compensation.saveSettings, {
     values: settings,
     done: commonText.saved,
@@ -129,7 +132,7 @@ export function SettingsDialog({ title, subtitle, settings, Fields, onClose }: S
   });
   return (
     <FormDialog form={form} title={title} onClose={onClose}>
-      {subtitle !== undefined && <Text color="muted">{subtitle}</Text>}
+      {hint !== undefined && <Text color="muted">{hint}</Text>}
       <Fields form={form} />
     </FormDialog>
   );

@@ -37,14 +37,14 @@ export const text = {
   },
   noSteps: { id: 'Belum ada jenjang', en: 'No steps yet' },
   afterYears: (years: number) => ({
-    id: `Masa kerja mulai ${years} tahun`,
+    id: `Mulai ${years} tahun kerja`,
     en: `From ${plural(years, 'year')} of service`,
   }),
   wages: (months: number) => ({
     id: `${formatDecimal(months).id} bulan upah`,
     en: `${plural(months, 'month')} of wage`,
   }),
-  fromYears: { id: 'Masa kerja mulai (tahun)', en: 'From years of service' },
+  fromYears: { id: 'Masa kerja (tahun)', en: 'Years of service' },
   months: { id: 'Bulan upah', en: 'Months of wage' },
   addStep: { id: 'Tambah jenjang', en: 'Add a step' },
   removeStep: (n: number) => ({ id: `Hapus jenjang ${n}`, en: `Remove step ${n}` }),
