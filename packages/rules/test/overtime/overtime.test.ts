@@ -19,6 +19,10 @@ test.each([
   expect(pay([day(hours, kind)], { daysPerWeek }).amount).toBe(amount);
 });
 
+test.each(['2026-10-27', '2026-10-28'])('an hour is the wage / 173 under either act, as on %s', (date) => {
+  expect(pay([day(1, 'workday', date)], { wage: 5_173_000 }).amount).toBe(44_853);
+});
+
 test('bands restart each day, and the total is rounded once', () => {
   // 2 × 44,852.60 is 89,705.20; rounding each day would give 89,706.
   expect(pay([day(1), day(1, 'workday', '2027-01-12')], { wage: 5_173_000 }).amount).toBe(89_705);

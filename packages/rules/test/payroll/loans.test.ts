@@ -32,6 +32,10 @@ test('an instalment cut by the ceiling is flagged', () => {
   expect(warnings).toEqual([{ code: 'instalmentCut', unpaid: 600_000 }]);
 });
 
+test('the ceiling on an odd amount is rounded down, so never more than half is taken', () => {
+  expect(amountOf(payslip({ salary: 5_000_001, loans: [loan(3_000_000, 9_000_000)] }), 'loan')).toBe(2_500_000);
+});
+
 test('a repaid expense does not raise the ceiling', () => {
   const settlements = [{ id: 'hotel', kind: 'claim', amount: 2_000_000, description: 'Hotel' }];
   expect(amountOf(payslip({ ...modestPay, settlements, loans: [loan(3_000_000, 9_000_000)] }), 'loan')).toBe(2_400_000);

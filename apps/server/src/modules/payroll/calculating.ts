@@ -1,20 +1,11 @@
 import { payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
 import { idsOf } from '@cloud-hr/rules/lists';
-import {
-  addSums,
-  subtractSums,
-  sumComponents,
-  type ComponentSum,
-  type EnteredAmount,
-  type Payslip,
-} from '@cloud-hr/rules/payroll';
-import type { Period } from '@cloud-hr/rules/time';
+import { addSums, subtractSums, sumComponents, type ComponentSum } from '@cloud-hr/rules/payroll';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { checkVisible } from '#modules/employees';
 import { defineTask, implement, inCompany, type Scope, type Services } from '#pipeline';
 import { isAnyOf, json } from '#platform/database';
-import { forEachYielding } from '#platform/yielding';
 import { asCalculated, calculateBatch, FEW_PEOPLE, forEachBatch } from './batches';
 import { findProvisional, noteChangedFigures } from './figures';
 import { gatherOrders } from './gathering/orders';
@@ -31,7 +22,6 @@ import {
   sharePayrollTurn,
   takePayrollTurn,
 } from './run-records';
-import { payslipFor } from './slip-rows';
 import type { Run, RunTotals } from './tables';
 
 async function storeRows({ db }: Scope, rows: string): Promise<void> {
@@ -161,27 +151,6 @@ async function calculateEveryone(scope: Scope, run: Run): Promise<void> {
   const terms = await begin(scope, run);
   await dropSlips(scope, run).execute();
   await finish(scope, terms, await calculateAndStore(scope, terms, ids));
-}
-
-/** A month's regular pay for these people, as if nothing had been paid in it yet. Stores nothing and checks no access. */
-export async function trialPayslips(
-  scope: Scope,
-  period: Period,
-  employeeIds: readonly string[],
-  mode: Run['mode'] = 'auto',
-  entries = new Map<string, EnteredAmount[]>(),
-) {
-  const everyone = { kind: 'regular', employeeId: null, thrHoliday: null, thrForEveryone: false } as const;
-  const terms = await readRunTerms(scope, { ...everyone, id: randomUUID(), period, mode, isTrial: true });
-  const payslips = new Map<string, Payslip>();
-  await forEachBatch(employeeIds, async (batch) => {
-    const { orders } = await gatherOrders(scope, terms, batch);
-    await forEachYielding(orders, (order) => {
-      const input = { ...order.input, entered: entries.get(order.employeeId) ?? [] };
-      payslips.set(order.employeeId, payslipFor({ ...order, input }, terms.law).slip);
-    });
-  });
-  return payslips;
 }
 
 export const calculationHandlers = implement(payroll, {

@@ -1,4 +1,5 @@
 import { payrollRefusals } from '@cloud-hr/contract/payroll';
+import { idsOf } from '@cloud-hr/rules/lists';
 import { periodOf } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { employeeDeleting, employeesChanged, exitWithdrawn } from '#modules/employees';
@@ -38,12 +39,7 @@ export const dropPreviews = employeeDeleting.listen(async (scope, { employeeId }
   const previews = db
     .deleteFrom('payslips')
     .where('employeeId', '=', employeeId)
-    .where(
-      isAnyOf(
-        'runId',
-        open.map(({ id }) => id),
-      ),
-    );
+    .where(isAnyOf('runId', idsOf(open)));
   for (const { runId } of await previews.returning('runId').execute())
     await returnToDraft(scope, await holdOpenRun(scope, runId));
 });

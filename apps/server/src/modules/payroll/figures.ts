@@ -16,7 +16,7 @@ import { findHolidays } from '#modules/calendar';
 import type { Scope } from '#pipeline';
 import { insertMany } from '#platform/database';
 import type { RunTerms } from './gathering/terms';
-import { digestOf } from './slip-rows';
+import { digestOf } from './slip-ids';
 
 /** The subject of the figures that bear on everyone. The other subjects are work locations. */
 const EVERYONE = 'everyone';

@@ -9,7 +9,6 @@ import { previewHandlers } from './preview';
 import { runHandlers } from './runs';
 import { thrHandlers } from './thr';
 
-export { trialPayslips } from './calculating';
 export * from './events';
 export { salaryMonths } from './gathering/history';
 export { paysSalaryOf } from './gathering/missed-months';
@@ -18,6 +17,7 @@ export { setManualInputs } from './inputs';
 export { ofMonth } from './locked-sums';
 export { takePayrollTurn } from './run-records';
 export type { PayeeDetails, StoredSlip } from './tables';
+export { trialPayslips } from './trial';
 
 export const payrollModule = defineModule(
   payroll,

@@ -6,7 +6,7 @@ import type { Scope } from '#pipeline';
 import { findMissedMonths } from './gathering/missed-months';
 import { clearDrift, readRechecks } from './gathering/rechecks';
 import type { RunTerms } from './gathering/terms';
-import { arrearsOf } from './slip-rows';
+import { arrearsOf } from './slip-orders';
 
 /** Those who left before the month and have pay or a claim to settle. No monthly run will reach them. */
 export async function findLeaversOwed(scope: Scope, ofRun: RunTerms): Promise<string[]> {

@@ -1,4 +1,5 @@
 import { nameOfRun, payroll, payrollRefusals } from '@cloud-hr/contract/payroll';
+import { employeeIdsOf } from '@cloud-hr/rules/lists';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
@@ -17,7 +18,7 @@ import { readRunTerms } from './gathering/terms';
 import { createSumsWriter, type LockedSums } from './locked-sums';
 import { findEarlierOpenRun } from './notices';
 import { auditRun, changeRun, findShownRun, holdOpenRun, nameSome, takePayrollTurn } from './run-records';
-import { payslipIdOf } from './slip-rows';
+import { payslipIdOf } from './slip-ids';
 import type { Run } from './tables';
 
 async function checkLockable(scope: Scope, run: Run): Promise<void> {
@@ -32,12 +33,7 @@ async function checkLockable(scope: Scope, run: Run): Promise<void> {
     .where('runId', '=', run.id)
     .where(sql<boolean>`errors <> '[]'`)
     .execute();
-  throw payrollRefusals.hasErrors(
-    await nameSome(
-      scope,
-      faulty.map(({ employeeId }) => employeeId),
-    ),
-  );
+  throw payrollRefusals.hasErrors(await nameSome(scope, employeeIdsOf(faulty)));
 }
 
 const leavesCorrectionsOpen = sql<boolean>`
@@ -56,7 +52,7 @@ async function verify(scope: Scope, run: Run, withSums?: (ofBatch: LockedSums) =
     .execute();
 
   const unmatched = new Map(slips.map(({ employeeId, digest }) => [employeeId, digest]));
-  const incomplete = new Set(slips.filter((slip) => slip.isIncomplete).map(({ employeeId }) => employeeId));
+  const incomplete = new Set(employeeIdsOf(slips.filter((slip) => slip.isIncomplete)));
   const found = { settledDrift: [] as Drift, toLookAtAgain: [] as string[], withAccounts: [] as string[] };
   await forEachBatch(await findPayees(scope, terms), async (batch) => {
     const { orders, drift } = await gatherOrders(asCalculated(scope, run), terms, batch);
@@ -74,7 +70,7 @@ async function verify(scope: Scope, run: Run, withSums?: (ofBatch: LockedSums) =
     }
   });
   if (unmatched.size > 0) throw payrollRefusals.previewOutdated(await nameSome(scope, [...unmatched.keys()]));
-  return { ...found, terms, paid: slips.map(({ employeeId }) => employeeId) };
+  return { ...found, terms, paid: employeeIdsOf(slips) };
 }
 
 function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promise<void> {

@@ -68,13 +68,14 @@ function particularsOf({ recipient, payee, basis }: Slip): Payslip['particulars'
 /** The choices that can change this payslip. */
 function choicesOffered({ kind, period, recipient, arrears, lines }: Slip): (keyof PayChoices)[] {
   const leaves = kind === 'regular' && recipient.exitPeriod === period;
+  const isPartYear = leaves || yearOf(recipient.joinPeriod) === yearOf(period);
   const applies: Record<keyof PayChoices, boolean> = {
     daysWorked: recipient.treatment === 'nonPermanentDaily',
     companyUangPisah: leaves,
     pensionBenefit: leaves,
     pensionEmployerShare: leaves,
     pkwtTax: lines.some(({ working }) => working.kind === 'pkwtCompensation'),
-    annualised: isLastPeriod(period, recipient) && (leaves || yearOf(recipient.joinPeriod) === yearOf(period)),
+    annualised: isLastPeriod(period, recipient) && isPartYear && !recipient.changesResidence,
     waiveArrears: arrears !== null,
   };
   return keysOf(applies).filter((choice) => applies[choice]);

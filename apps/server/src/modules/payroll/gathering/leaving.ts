@@ -1,6 +1,6 @@
 import { companyUangPisah } from '@cloud-hr/rules/compensation';
 import { completedYears } from '@cloud-hr/rules/employment';
-import { groupBy } from '@cloud-hr/rules/lists';
+import { groupBy, idsOf } from '@cloud-hr/rules/lists';
 import { wageOn, type EndedTerm, type Leaving, type Payee, type PayslipInput } from '@cloud-hr/rules/payroll';
 import { covers, earlier, FOREVER, later, rangeOfPeriod, type DateRange } from '@cloud-hr/rules/time';
 import { unusedAnnualLeave } from '#modules/leave';
@@ -38,19 +38,11 @@ export async function readEndings(
   const contracts = await scope.db
     .selectFrom('contracts')
     .select(['employeeId', 'startDate as from', 'endDate as to'])
-    .where(
-      isAnyOf(
-        'employeeId',
-        staff.map(({ id }) => id),
-      ),
-    )
+    .where(isAnyOf('employeeId', idsOf(staff)))
     .orderBy('startDate')
     .execute();
   const contractsOf = groupBy(contracts, ({ employeeId }) => employeeId);
-  const unusedLeave = await unusedAnnualLeave(
-    scope,
-    staff.filter((person) => leavesIn(month, person)).map(({ id }) => id),
-  );
+  const unusedLeave = await unusedAnnualLeave(scope, idsOf(staff.filter((person) => leavesIn(month, person))));
 
   function leavingOf(person: PaidPerson, employee: Payee, choices: Entries['choices']): Leaving | null {
     const { id, endDate, serviceDate, leavingReason } = person;

@@ -3,7 +3,7 @@ import { addPeriods, yearOf } from '@cloud-hr/rules/time';
 import type { Tally } from '#modules/attendance';
 import { readEarlierEmployers } from '#modules/compensation';
 import type { Scope } from '#pipeline';
-import type { SlipOrder } from '../slip-rows';
+import type { SlipOrder } from '../slip-orders';
 import type { PayeeDetails, SlipBasis } from '../tables';
 import { readDues } from './dues';
 import { daysRead, readEarnings } from './earnings';
