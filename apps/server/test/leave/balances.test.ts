@@ -274,6 +274,16 @@ describe('cuti bersama', () => {
     expect(owed.get(employee.id)).toBe(12 - 5);
   });
 
+  test('takes nothing back from a leaver whose days were already paid out', async () => {
+    const { company, admin, employee, terminate } = await createTeam(server);
+    await terminate(employee.id, '2026-10-30');
+    const payouts = [{ employeeId: employee.id, days: 12 }];
+    await inCompany(server.services, company.id, (scope) => recordLeavePayouts(scope, payouts));
+    await observe(admin);
+    const owed = await inCompany(server.services, company.id, (scope) => unusedAnnualLeave(scope, [employee.id]));
+    expect(owed.get(employee.id)).toBe(12);
+  });
+
   test('is charged by each company of a transfer for its own months', async () => {
     const { company, admin, employee } = await createTeam(server);
     const sister = await company.createSister();

@@ -32,8 +32,10 @@ export async function unusedAnnualLeave(scope: Scope, employeeIds: readonly stri
   const accounts = await loadAccounts(scope, employeeIds, await annualType(scope).execute());
   const owed = (await withoutLeaveAfterExit(scope, accounts)).map((account) => {
     const lastDay = account.lastDay ?? scope.today;
-    const unpaid = { ...account, pending: [], entries: account.entries.filter(({ kind }) => kind !== 'paidOut') };
-    return [account.employeeId, Math.max(daysUsableOn(asOf(unpaid, lastDay), lastDay), 0)] as const;
+    // The payout is set aside only afterwards, so that nothing is charged to days that have been paid.
+    const current = asOf({ ...account, pending: [] }, lastDay);
+    const unpaid = { ...current, entries: current.entries.filter(({ kind }) => kind !== 'paidOut') };
+    return [account.employeeId, Math.max(daysUsableOn(unpaid, lastDay), 0)] as const;
   });
   return new Map(owed);
 }
