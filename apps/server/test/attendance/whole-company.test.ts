@@ -1,3 +1,4 @@
+import { NewEmployee } from '@cloud-hr/contract/employees';
 import { correctedClocks, summarizeClocks } from '@cloud-hr/rules/attendance';
 import { groupBy } from '@cloud-hr/rules/lists';
 import { addMinutes, datesIn, instantAt } from '@cloud-hr/rules/time';
@@ -6,6 +7,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { loadPlans, tallyAttendanceOf } from '#modules/attendance';
+import { hireEmployees } from '#modules/employees';
 import { inCompany } from '#pipeline';
 import { insertMany } from '#platform/database';
 import { createCompany, problemsOf, setUpServer } from '../support';
@@ -216,6 +218,36 @@ test(
     await fc.assert(fc.asyncProperty(clocks, corrections, play), { seed: 2101, numRuns: 4, endOnFailure: true });
   },
 );
+
+test('a manager of over a thousand, whose lists read the whole company, sees nobody outside their team', async () => {
+  const { company, admin, manager, employee } = await createWorkplace(server);
+  const hires = Array.from({ length: 1000 }, () => ({
+    id: randomUUID(),
+    ...NewEmployee.parse(company.newEmployee({ managerId: manager.id })),
+  }));
+  await inCompany(server.services, company.id, (scope) => hireEmployees(scope, hires));
+  const { id: leaveTypeId } = await admin.leave.createType({ name: 'Izin', quota: { kind: 'none' } });
+  const [period, dayOff] = ['2026-11', { from: '2026-11-03', to: '2026-11-03' }];
+  server.clock.set('2026-11-05');
+  for (const employeeId of [employee.id, await company.hire({ fullName: 'Siti Sebelah' })]) {
+    await admin.attendance.sendScans({ scans: [{ employeeId, at: '2026-11-02T07:50:00' }] });
+    await admin.leave.request({ employeeId, leaveTypeId, ...dayOff });
+  }
+
+  async function countsSeenBy({ attendance, leave, requests }) {
+    const pages = [
+      await attendance.listTeamDay({ date: '2026-11-02', status: 'missingClockOut' }),
+      await attendance.listIncompleteDays({ period }),
+      await attendance.listRecords({}),
+      await leave.listAway(dayOff),
+      await requests.list({}),
+      await requests.list({ search: 'siti' }),
+    ];
+    return new Set([...pages.map(({ total }) => total), (await leave.teamCalendar({ period }))[2].count]);
+  }
+  expect(await countsSeenBy(admin)).toEqual(new Set([2]));
+  expect(await countsSeenBy(manager)).toEqual(new Set([1]));
+});
 
 const waitForBlockedQuery = () =>
   expect

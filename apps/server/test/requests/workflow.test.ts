@@ -46,6 +46,19 @@ test('a rejection ends it, and only a pending request can be cancelled, though n
   await expectRefusal(approve(manager, cancelled), 'requests.notPending', { status: 'cancelled' });
 });
 
+test('a former manager goes on reading what they approved or rejected, and nothing else', async () => {
+  const { company, admin, manager, employee, askLeave } = await createTeam(server);
+  const [approved, rejected] = [await askLeave('2026-11-09'), await askLeave('2026-11-10')];
+  await approve(manager, approved);
+  await reject(manager, rejected);
+  const move = { employeeId: employee.id, type: 'mutation', effectiveDate: '2026-11-02' };
+  await admin.movements.record({ ...move, toManagerId: await company.hire() });
+
+  await expectRefusal(manager.requests.get(await askLeave('2026-11-11')), 'notFound');
+  for (const filter of [{}, { search: 'siti' }, { employeeId: employee.id }])
+    expect((await manager.requests.list(filter)).items.map(({ id }) => id)).toEqual([rejected.id, approved.id]);
+});
+
 test('a request keeps the steps it was sent with, and with no steps it passes at once', async () => {
   const { admin, manager, askLeave, setWorkflow, balance } = await createTeam(server);
   const earlier = await askLeave('2026-11-09');

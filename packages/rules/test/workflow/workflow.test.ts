@@ -24,6 +24,12 @@ test('the last approval approves, and a rejection stays on its step', () => {
   expect(afterDecision({ steps, currentStep: 0 }, 'reject')).toEqual({ status: 'rejected', currentStep: 0 });
 });
 
+test('a step that nobody holds goes to the HR Admins, and not to a Payroll Admin', () => {
+  const admins = [member('dimas', 'payrollAdmin'), member('ratna', 'hrAdmin')];
+  for (const approverId of [null, 'gone'])
+    expect(assign(person(approverId), ownRequest('siti'), admins)[0]).toEqual(['ratna']);
+});
+
 test("the only HR Admin's own request goes to a Payroll Admin before it comes back to her", () => {
   const ratna = member('ratna', 'hrAdmin');
   expect(assign(role('hrAdmin'), ownRequest('ratna'), [ratna, member('dimas', 'payrollAdmin')])).toEqual([
