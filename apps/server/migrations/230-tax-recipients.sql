@@ -15,9 +15,17 @@ with closed as materialized (
   select distinct on (employee_id, period) employee_id, period, recipient ->> 'treatment' as treatment
   from locked_payslips join closed using (company_id) where period <= last
   order by employee_id, period, lock_order desc
+), placed as (
+  -- A year has one annual slip. A month taxed otherwise amid its months becomes one of them, and awaits its correction.
+  select months.*, tax_treatment, not is_annual and bool_or(is_annual) over (in_year order by period)
+    and (bool_or(is_annual) over (in_year order by period desc) or tax_treatment in ('permanent', 'pensioner')
+      and max(period) over (partition by employee_id) < left(period, 4) || '-12') as is_amid
+  from months join employees on employees.id = employee_id,
+    lateral (select treatment in ('permanent', 'pensioner') as is_annual) kind
+  window in_year as (partition by employee_id, left(period, 4))
 ), followed as (
-  select months.*, lead(treatment, 1, tax_treatment) over (partition by employee_id order by period) as next
-  from months join employees on employees.id = employee_id
+  select placed.*, lead(treatment, 1, tax_treatment) over (partition by employee_id order by period) as next
+  from placed where not is_amid
 ), histories as (
   select employee_id, jsonb_agg(jsonb_build_object('treatment', treatment, 'until', period) order by period) as earlier
   from followed where treatment <> next group by employee_id

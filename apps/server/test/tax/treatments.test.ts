@@ -1,6 +1,9 @@
+import { sql } from 'kysely';
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { editEmployees } from '#modules/employees';
 import { inCompany } from '#pipeline';
+import { fromServerRoot } from '../../dev/source-layout';
 import { calculateRun, findingsOf, lock, lockRun, slipOf, terminate } from '../payroll/support';
 import { createCompany, expectRefusal, setUpServer } from '../support';
 import { changeTax } from './support';
@@ -199,4 +202,32 @@ test("under gross-up, a bonus in the last permanent month bears TER and the mont
   expect((await lockRun(admin, october)).totals.net).toBe(40_000_000);
   // The least allowance that is 5% of (38.000.000 + itself), rounded down to a thousand: 5% of 39.999.000.
   expect((await admin.tax.listDue(year)).items).toMatchObject([{ gross: 94_999_950, tax: 1_999_950 }]);
+});
+
+test('undated changes from before the upgrade are dated by their payslips, with room for one annual slip', async () => {
+  const company = await createCompany(server);
+  const { admin } = company;
+  const directly = (statement) => inCompany(server.services, company.id, ({ db }) => statement.execute(db));
+  const taxAs = (treatment: string, ...ids: string[]) =>
+    directly(sql`update employees set tax_treatment = ${treatment} where id = any(${ids})`);
+  const hire = () => company.hire({ joinDate: '2026-09-01' });
+  const [promoted, restored, changedAfterBonus] = [await hire(), await hire(), await hire()];
+  await taxAs('nonEmployee', promoted);
+  await lockRun(admin, september);
+  await taxAs('nonEmployee', restored);
+  await lockRun(admin, october);
+  await taxAs('permanent', promoted, restored);
+  const inputs = [{ employeeId: changedAfterBonus, componentId: 'bonus', amount: 1_000_000 }];
+  await lockRun(admin, november, { kind: 'bonus', inputs });
+  await taxAs('nonEmployee', changedAfterBonus);
+
+  const migration = await readFile(fromServerRoot('migrations/230-tax-recipients.sql'), 'utf8');
+  await directly(sql.raw(/^with [^;]*/m.exec(migration)[0]));
+  const historyOf = async (id: string) => (await admin.employees.get({ id })).details.earlierTreatments;
+  expect(await Promise.all([promoted, restored, changedAfterBonus].map(historyOf))).toEqual([
+    [{ treatment: 'nonEmployee', until: october }],
+    [],
+    [{ treatment: 'permanent', until: october }],
+  ]);
+  await expectRefusal(admin.tax.issue({ ...year, month: 10, employeeId: restored }), 'tax.taxedOtherwise');
 });

@@ -82,13 +82,11 @@ function headingOf(
 }
 
 /** Every month must be paid, and none may still have a slip of its own, which would credit its tax twice. */
-function obstacleInMonths({ person }: Parties, { from, to }: TaxYear['heading'], sums: YearSums): Obstacle | undefined {
+function obstacleInMonths({ from, to }: TaxYear['heading'], sums: YearSums): Obstacle | undefined {
   const months = periodsBetween(from, to);
   const unpaid = months.find((period) => !sums.paidMonths.includes(period));
   if (unpaid) return { kind: 'monthNotLocked', period: unpaid };
-  const apart = months.find(
-    (month) => sums.reportedApart?.includes(month) && hasAnnualSlip(treatmentIn(month, person)),
-  );
+  const apart = months.find((period) => sums.reportedApart?.includes(period));
   return apart ? { kind: 'taxedOtherwise', period: apart } : undefined;
 }
 
@@ -128,7 +126,7 @@ export async function readTaxYears(scope: Scope, year: number, employeeIds?: rea
     if (!parties || !sums) return [];
     const recipient = recipientOf(parties, span.to, sums.recipient, earlier);
     const heading = headingOf(parties, year, recipient, sums);
-    const obstacle = obstacleInMonths(parties, heading, sums);
+    const obstacle = obstacleInMonths(heading, sums);
     const outcome = obstacle ? { obstacle } : outcomeOf(heading, recipient, sums, law);
     return [Object.assign({ earlier, heading }, parties, outcome)];
   });
