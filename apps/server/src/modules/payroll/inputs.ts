@@ -22,7 +22,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { sql } from 'kysely';
 import { readComponents } from '#modules/compensation';
 import { checkVisible } from '#modules/employees';
-import { audit, changesBetween, implement, type AuditedFields, type Scope } from '#pipeline';
+import { audit, changesBetween, implement, toPage, type AuditedFields, type Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
 import { refreshPeople } from './calculating';
 import { readEntries } from './gathering/entries';
@@ -144,7 +144,7 @@ export const inputHandlers = implement(payroll, {
       ),
       calculated: calculated.get(employeeId) ?? {},
     }));
-    return { items, total: everyone.length, nextOffset: offset + limit < everyone.length ? offset + limit : null };
+    return toPage(items, everyone.length, { limit, offset });
   },
 
   setInputs: (scope, { id, inputs }) => setManualInputs(scope, id, inputs),

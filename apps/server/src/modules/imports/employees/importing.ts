@@ -60,21 +60,10 @@ export const importEmployees: Kind = async (scope, { date = scope.today }) => {
         ],
         savingAs(scope, employees.updatePersonal, edits, (batch) => editEmployees(scope, batch)),
       );
-      return {
-        entries,
-        ...saving,
-        notices: [
-          ...noticeOf(
-            text.newUnits,
-            newUnits.map(({ name }) => name),
-          ),
-          ...noticeOf(
-            text.newPositions,
-            newPositions.map(({ title }) => title),
-          ),
-          ...notices,
-        ],
-      };
+      const units = newUnits.map(({ name }) => name);
+      const positions = newPositions.map(({ title }) => title);
+      const additions = [...noticeOf(text.newUnits, units), ...noticeOf(text.newPositions, positions)];
+      return { entries, ...saving, notices: [...additions, ...notices] };
     },
   };
 };

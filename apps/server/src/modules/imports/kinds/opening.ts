@@ -17,7 +17,7 @@ import { mapYielding } from '#platform/yielding';
 import { differenceIn, nothingPlanned, savingAs, type Kind } from '../kind';
 import { checkTotal, otherNamesOf, totals } from '../pay-columns';
 import { listPeople, nameOf, namesPeople, personFields, personFinder, repeatGuard, type Known } from '../people';
-import { asMoney, checkedBy, defineFields, type Naming, type Row } from '../table';
+import { asMoney, checkedBy, defineFields, type Naming, type Row, type Table } from '../table';
 import { asMonth, asYear, periodFrom } from './months';
 import { text } from './text';
 
@@ -101,6 +101,19 @@ async function readRecords({ db }: Scope, periods: Period[]) {
   return { opened: indexBy(opened, keyOf), paidHere: new Set(paid.map(keyOf)) };
 }
 
+async function readMonths(scope: Scope, table: Table, usual?: Period) {
+  const [findPerson, checkOnce] = [personFinder(await listPeople(scope)), repeatGuard()];
+  return table.read((row) => {
+    const person = figures.some((field) => table.columnsOf(field).some((column) => row.has(column)))
+      ? findPerson(row)
+      : null;
+    const period = person && periodIn(row, table.has(when.month), usual);
+    if (!period) return null;
+    checkOnce(row, person.id + period);
+    return { row, person, month: monthIn(scope, row, person, period) };
+  });
+}
+
 const among = (keys: readonly OpeningFigure[]) => figures.filter(({ key }) => keys.includes(key));
 
 export const importOpening: Kind = (scope, { period: usual }) => ({
@@ -118,17 +131,7 @@ export const importOpening: Kind = (scope, { period: usual }) => ({
     for (const field of among(['insurance', 'oldAgeContributions']))
       if (!table.has(field)) table.findings.aboutFile('warning', text.opening.missing, field.label);
 
-    const [findPerson, checkOnce] = [personFinder(await listPeople(scope)), repeatGuard()];
-    const read = await table.read((row) => {
-      const person = figures.some((field) => table.columnsOf(field).some((column) => row.has(column)))
-        ? findPerson(row)
-        : null;
-      const period = person && periodIn(row, table.has(when.month), usual);
-      if (!period) return null;
-      checkOnce(row, person.id + period);
-      return { row, person, month: monthIn(scope, row, person, period) };
-    });
-
+    const read = await readMonths(scope, table, usual);
     const { opened, paidHere } = await readRecords(scope, unique(read.map(({ month }) => month.period)));
     const entries = await mapYielding(read, ({ row, person, month }) => {
       const { period } = month;

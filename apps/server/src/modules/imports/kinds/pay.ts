@@ -1,6 +1,7 @@
 import { compensation } from '@cloud-hr/contract/compensation';
 import { field as schemas } from '@cloud-hr/contract/core';
 import { effectiveDateLabel } from '@cloud-hr/contract/movements';
+import type { Rupiah } from '@cloud-hr/rules/money';
 import { standardComponents } from '@cloud-hr/rules/payroll';
 import { covers, DAWN, FOREVER, later, type LocalDate } from '@cloud-hr/rules/time';
 import {
@@ -10,7 +11,7 @@ import {
   setRecurringAmounts,
   type OwnComponent,
 } from '#modules/compensation';
-import { can } from '#pipeline';
+import { can, type Scope } from '#pipeline';
 import { differenceIn, nothingPlanned, outcomeOf, savingAs, type Kind } from '../kind';
 import { gatherMoves } from '../moves';
 import { checkingFields, checkTotals, payField, type PayField } from '../pay-columns';
@@ -37,6 +38,23 @@ function recurringField(component: OwnComponent): PayField {
     perhaps: `${component.name}|${field.names}`,
     example: 25_000,
   };
+}
+
+interface AmountChange {
+  field: PayField;
+  employeeId: string;
+  componentId: string;
+  from: LocalDate;
+  before: Rupiah | null;
+  amount: Rupiah;
+}
+
+function saveAmounts(scope: Scope, changes: readonly AmountChange[]) {
+  for (const { employeeId, field, before, amount, from: day } of changes) {
+    const was = before === null ? undefined : { amount: before, rate: null };
+    auditPay(scope, employeeId, field.label, from.show(day), [was, { amount, rate: null }]);
+  }
+  return setRecurringAmounts(scope, changes);
 }
 
 export const importPay: Kind = async (scope, { date = scope.today }) => {
@@ -82,18 +100,8 @@ export const importPay: Kind = async (scope, { date = scope.today }) => {
         return { own, outcome: outcomeOf(all), changes };
       });
 
-      const amountSteps = savingAs(
-        scope,
-        compensation.setAmounts,
-        entries.flatMap(({ own }) => own),
-        (batch) => {
-          for (const { employeeId, field, before, amount, from: day } of batch) {
-            const was = before === null ? undefined : { amount: before, rate: null };
-            auditPay(scope, employeeId, field.label, from.show(day), [was, { amount, rate: null }]);
-          }
-          return setRecurringAmounts(scope, batch);
-        },
-      );
+      const changed = entries.flatMap(({ own }) => own);
+      const amountSteps = savingAs(scope, compensation.setAmounts, changed, (batch) => saveAmounts(scope, batch));
       return { entries, ...moves.planned(amountSteps) };
     },
   };

@@ -18,13 +18,14 @@ import {
   rangeOfPeriod,
   weekdayOf,
   type LocalDate,
+  type Period,
 } from '@cloud-hr/rules/time';
 import { changeRoster, findRosterDays } from '#modules/calendar';
 import type { Scope } from '#pipeline';
 import { mapYielding } from '#platform/yielding';
 import { nothingPlanned, outcomeOf, savingAs, type Kind } from '../kind';
 import { listPeople, nameOf, namesPeople, personFields, personFinder, repeatGuard, type Known } from '../people';
-import { asChoice, asDate, defineFields, type Column, type Row } from '../table';
+import { asChoice, asDate, defineFields, type Column, type Row, type Table } from '../table';
 import { datesOfHeadings, isDayHeading } from './day-columns';
 import { text } from './text';
 
@@ -47,10 +48,74 @@ function asShift(shifts: readonly Shift[]) {
   );
 }
 
+async function listShifts(scope: Scope): Promise<Shift[]> {
+  const schedules = await scope.db
+    .selectFrom('workSchedules')
+    .select('cycle')
+    .where('archived', '=', false)
+    .orderBy('name')
+    .execute();
+  return distinctShifts(schedules.flatMap(({ cycle }) => cycle));
+}
+
+function rosterFields(shifts: readonly Shift[], today: LocalDate) {
+  return defineFields({
+    day: {
+      ...asShift(shifts),
+      label: text.roster.day,
+      heads: (heading) => isDayHeading(heading, today),
+      many: true,
+    },
+    date: { ...asDate, label: text.roster.date },
+    shift: {
+      ...asShift(shifts),
+      label: text.roster.shift,
+      names: 'Nama shift|Kode shift|Jadwal|Jam kerja|Shift name|Shift code',
+    },
+  });
+}
+
+interface Layout {
+  fields: ReturnType<typeof rosterFields>;
+  shifts: readonly Shift[];
+  period: Period;
+}
+
 interface Line {
   row: Row;
   person: Known;
   days: RosterException[];
+}
+
+async function readLines(scope: Scope, table: Table, { fields, shifts, period }: Layout): Promise<Line[]> {
+  const byKey = indexBy(shifts, shiftKey);
+  const dayColumns = table.columnsOf(fields.day);
+  const dates = datesOfHeadings(
+    dayColumns.map(({ cell }) => cell),
+    period,
+    table.dates,
+  );
+  const [findPerson, checkOnce] = [personFinder(await listPeople(scope)), repeatGuard()];
+
+  function dayIn(row: Row, employeeId: string, column: Column, date: LocalDate | null): RosterException[] {
+    if (!row.has(column)) return [];
+    const key = row.get(column.field?.key === 'day' ? fields.day : fields.shift, column);
+    if (key === null || key === AS_IT_IS) return [];
+    if (!date && row.isSound) row.refuse(column, text.roster.notADay);
+    return date ? [{ employeeId, date, shift: byKey.get(key) ?? null }] : [];
+  }
+
+  return table.read((row) => {
+    const isWeekdayRow = row.number === table.sheet.header.row + 1 && !personFields.some((field) => row.has(field));
+    const person = isWeekdayRow ? null : findPerson(row);
+    if (!person) return null;
+    const days =
+      dayColumns.length > 0
+        ? dayColumns.flatMap((column, n) => dayIn(row, person.id, column, dates[n] ?? null))
+        : table.columnsOf(fields.shift).flatMap((column) => dayIn(row, person.id, column, row.need(fields.date)));
+    for (const { date } of days) if (row.isSound) checkOnce(row, person.id + date);
+    return { row, person, days };
+  });
 }
 
 async function entriesOf(scope: Scope, lines: Line[]) {
@@ -76,36 +141,8 @@ async function entriesOf(scope: Scope, lines: Line[]) {
 }
 
 export const importRoster: Kind = async (scope, { period = periodOf(scope.today) }) => {
-  const schedules = await scope.db
-    .selectFrom('workSchedules')
-    .select('cycle')
-    .where('archived', '=', false)
-    .orderBy('name')
-    .execute();
-  const shifts = distinctShifts(schedules.flatMap(({ cycle }) => cycle));
-  const byKey = indexBy(shifts, shiftKey);
-  const fields = defineFields({
-    day: {
-      ...asShift(shifts),
-      label: text.roster.day,
-      heads: (heading) => isDayHeading(heading, scope.today),
-      many: true,
-    },
-    date: { ...asDate, label: text.roster.date },
-    shift: {
-      ...asShift(shifts),
-      label: text.roster.shift,
-      names: 'Nama shift|Kode shift|Jadwal|Jam kerja|Shift name|Shift code',
-    },
-  });
-
-  function dayIn(row: Row, employeeId: string, column: Column, date: LocalDate | null): RosterException[] {
-    if (!row.has(column)) return [];
-    const key = row.get(column.field?.key === 'day' ? fields.day : fields.shift, column);
-    if (key === null || key === AS_IT_IS) return [];
-    if (!date && row.isSound) row.refuse(column, text.roster.notADay);
-    return date ? [{ employeeId, date, shift: byKey.get(key) ?? null }] : [];
-  }
+  const shifts = await listShifts(scope);
+  const fields = rosterFields(shifts, scope.today);
 
   const exampleOn = (date: LocalDate) => (weekdayOf(date) > 5 ? null : shifts[0]?.name) ?? dayOffLabel;
   return {
@@ -120,27 +157,7 @@ export const importRoster: Kind = async (scope, { period = periodOf(scope.today)
     ],
     async plan(table) {
       if (!namesPeople(table) || !table.needs(fields.shift, fields.day)) return nothingPlanned;
-      const dayColumns = table.columnsOf(fields.day);
-      const dates = datesOfHeadings(
-        dayColumns.map(({ cell }) => cell),
-        period,
-        table.dates,
-      );
-      const [findPerson, checkOnce] = [personFinder(await listPeople(scope)), repeatGuard()];
-
-      const lines = await table.read((row) => {
-        const isWeekdayRow = row.number === table.sheet.header.row + 1 && !personFields.some((field) => row.has(field));
-        const person = isWeekdayRow ? null : findPerson(row);
-        if (!person) return null;
-        const days =
-          dayColumns.length > 0
-            ? dayColumns.flatMap((column, n) => dayIn(row, person.id, column, dates[n] ?? null))
-            : table.columnsOf(fields.shift).flatMap((column) => dayIn(row, person.id, column, row.need(fields.date)));
-        for (const { date } of days) if (row.isSound) checkOnce(row, person.id + date);
-        return { row, person, days };
-      });
-
-      const entries = await entriesOf(scope, lines);
+      const entries = await entriesOf(scope, await readLines(scope, table, { fields, shifts, period }));
       const byPerson = groupBy(
         entries.flatMap(({ changed }) => changed.map(({ day }) => day)),
         ({ employeeId }) => employeeId,
