@@ -19,6 +19,16 @@ test('bad input is named field by field', async () => {
   });
 });
 
+test('a number is refused with what is wrong, and its limit is written as each language would', async () => {
+  const { admin, hire } = await createCompany(server);
+  expect(await problemsOf(hire({ baseSalary: '5,5jt' }))).toEqual({ baseSalary: 'Enter a number.' });
+  expect(await problemsOf(hire({ baseSalary: 5.5 }))).toEqual({ baseSalary: 'Enter a whole number.' });
+  const settings = { ...(await admin.attendance.getSettings()), faceThreshold: 2 };
+  await expect(admin.attendance.updateSettings(settings)).rejects.toMatchObject({
+    body: { problems: [{ message: { id: 'Maksimal 0,8.', en: 'Must be at most 0.8.' } }] },
+  });
+});
+
 test('an NPWP may have its dots and dashes, and an employee number may not repeat', async () => {
   const company = await createCompany(server);
   await company.hire({ number: '007', npwp: '01.234.567.8-901.000' });
