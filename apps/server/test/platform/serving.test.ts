@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -62,11 +64,12 @@ test('metrics count calls and jobs, for the holder of the token alone', async ()
   expect(text).toContain('cloud_hr_jobs{state="failed"} 0');
 });
 
-test('a stop lets the request that has begun finish', async () => {
+test('a stop lets the request that has begun finish, and closes a connection that was never used', async () => {
   let stopped;
   const storage = { write: async () => void (stopped = stopping.stop()) };
   const stopping = await startTestServer({ surroundings: { storage } });
+  const unusedClosed = once(connect(Number(new URL(stopping.url).port), '127.0.0.1'), 'close');
   const { admin } = await createCompany(stopping);
   await expect(admin.files.upload({ file: pdfFile() })).resolves.toHaveProperty('id');
-  await stopped;
+  await Promise.all([stopped, unusedClosed]);
 });

@@ -1,5 +1,6 @@
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import type { Socket } from 'node:net';
 import type { Settings } from '../settings';
 
 export type Http = FastifyInstance;
@@ -9,6 +10,23 @@ export const MAX_MULTIPART_BYTES = 32 * 1024 * 1024;
 
 /** Long enough for the largest upload on a weak signal. */
 const RECEIVE_WITHIN_MS = 300_000;
+
+/**
+ * Two kinds would hold up the stop: one that is busy now and kept alive after its reply, and one that a client opened
+ * ahead and never used, which Node does not count as idle.
+ */
+function closeIdleConnectionsOnStop(http: Http): void {
+  const sockets = new Set<Socket>();
+  http.server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+  function closeIdle() {
+    http.server.closeIdleConnections();
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+  http.addHook('preClose', async () => {
+    const sweep = setInterval(closeIdle, 100).unref();
+    http.server.once('close', () => clearInterval(sweep));
+  });
+}
 
 /** `refuseUrl` answers an address that cannot be decoded, and so reaches no route. */
 export async function createHttp(
@@ -30,10 +48,6 @@ export async function createHttp(
     // A map key can be restricted to the site that it is used from.
     referrerPolicy: { policy: 'strict-origin' },
   });
-  http.addHook('preClose', async () => {
-    // A connection that is busy now would otherwise be kept alive after its reply, and hold up the stop.
-    const sweep = setInterval(() => http.server.closeIdleConnections(), 100).unref();
-    http.server.once('close', () => clearInterval(sweep));
-  });
+  closeIdleConnectionsOnStop(http);
   return http;
 }
