@@ -4,7 +4,8 @@ import { eraseBytes } from './store';
 import { eraseStrays } from './strays';
 import { discardUnclaimed, uploadHandlers } from './uploads';
 
-export { discardFiles, readBytes, readFile, readFiles, storeBytes, storeFile, type FileBytes } from './store';
+export { discardFiles, readBytes, readFile, storeBytes, storeFile, type FileBytes } from './store';
 export { claimUpload, openUpload } from './uploads';
+export { zipFiles } from './zipping';
 
 export const filesModule = defineModule(files, uploadHandlers, { jobs: [eraseBytes, eraseStrays, discardUnclaimed] });

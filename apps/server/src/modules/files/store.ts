@@ -58,12 +58,6 @@ export async function readFile(scope: Scope, id: string): Promise<File> {
   return loadFile(scope, await findOne(storedFiles(scope).where('id', '=', id)));
 }
 
-/** Many files by name, fetched a few at a time. Checks no access either. */
-export async function* readFiles(scope: Scope, ids: readonly string[]): AsyncGenerator<File> {
-  for (const batch of inBatches(await storedFiles(scope).where(isAnyOf('id', ids)).orderBy('name').execute(), 16))
-    yield* await Promise.all(batch.map((file) => loadFile(scope, file)));
-}
-
 /** The bytes go only once the transaction has committed. */
 export async function discardFiles(scope: Scope, ids: readonly string[]): Promise<void> {
   await scope.db.deleteFrom('files').where(isAnyOf('id', ids)).execute();

@@ -2,10 +2,9 @@ import { refusals } from '@cloud-hr/contract/core';
 import { slipFormNames, slipRefusals, tax, type SlipSet } from '@cloud-hr/contract/tax';
 import { idsOf, inBatches } from '@cloud-hr/rules/lists';
 import type { Texts } from '@cloud-hr/rules/text';
-import { Zip, ZipPassThrough } from 'fflate';
 import { sql } from 'kysely';
 import { visibleTo } from '#modules/employees';
-import { readFile, readFiles, storeFile } from '#modules/files';
+import { readFile, storeFile, zipFiles } from '#modules/files';
 import { notify } from '#modules/notifications';
 import { defineTask, findOne, implement, inCompany, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
@@ -83,22 +82,6 @@ export function printLater(scope: Scope, ids: readonly string[]): Promise<void> 
   return printSlips.enqueue(scope, jobs, { lane: `tax-slips:${companyId}` });
 }
 
-/** PDFs are compressed already, so they are only stored. */
-async function zipOf(name: string, files: AsyncIterable<File>): Promise<File> {
-  const chunks: Uint8Array<ArrayBuffer>[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk as Uint8Array<ArrayBuffer>);
-  });
-  for await (const file of files) {
-    const entry = new ZipPassThrough(file.name);
-    zip.add(entry);
-    entry.push(new Uint8Array(await file.arrayBuffer()), true);
-  }
-  zip.end();
-  return new File([Buffer.concat(chunks)], name, { type: 'application/zip' });
-}
-
 export const printingHandlers = implement(tax, {
   getProgress: (scope, set) =>
     findOne(
@@ -130,6 +113,6 @@ export const printingHandlers = implement(tax, {
     const fileIds = slips.flatMap(({ fileId }) => fileId ?? []);
     if (fileIds.length === 0 || fileIds.length < slips.length) throw slipRefusals.notPrinted();
     const name = set.month ? `Bukti potong ${set.year}-${String(set.month).padStart(2, '0')}` : `1721-A1 ${set.year}`;
-    return zipOf(`${name}.zip`, readFiles(scope, fileIds));
+    return zipFiles(scope, `${name}.zip`, fileIds);
   },
 });
