@@ -7,7 +7,7 @@ import { incomeLines } from '@cloud-hr/rules/taxpayer';
 import { addDays, FOREVER, yearOf, type DateRange, type Period } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Scope } from '#pipeline';
-import { among, json, type Tables } from '#platform/database';
+import { isChosen, json, type Tables } from '#platform/database';
 
 type EmployeeIds = readonly string[] | undefined;
 
@@ -56,7 +56,7 @@ export async function readRecurringAmounts(
     select * from (
       select dated.employee_id, component_id, coalesce(amount, base_salary) as amount, rate,
         greatest(dated.valid_from, terms.valid_from) as "from", least(dated.valid_to, terms.valid_to) as "to"
-      from ${amountSpans(among('employeeId', employeeIds))} dated
+      from ${amountSpans(isChosen('employeeId', employeeIds))} dated
       left join lateral (
         select valid_from, valid_to, base_salary from employee_terms
         where rate is not null and employee_id = dated.employee_id offset 0
@@ -87,7 +87,7 @@ export async function readOpenings(
     .where('period', '>=', `${yearOf(upTo)}-01`)
     .where('period', '>=', sql<Period>`coalesce(${json(starts)}::jsonb ->> employee_id::text, '')`)
     .where('period', '<=', upTo)
-    .where(among('employeeId', employeeIds))
+    .where(isChosen('employeeId', employeeIds))
     .groupBy('employeeId')
     .execute();
   return new Map(
@@ -105,7 +105,7 @@ export async function readEarlierEmployers({ db }: Scope, year: number, employee
     .selectFrom('earlierEmployers')
     .select(['employeeId', 'origin', 'name', 'slipNumber', 'months', 'net', 'tax'])
     .where('year', '=', year)
-    .where(among('employeeId', employeeIds))
+    .where(isChosen('employeeId', employeeIds))
     .execute();
   return indexBy(rows, (row) => row.employeeId);
 }

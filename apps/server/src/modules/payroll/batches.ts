@@ -4,6 +4,7 @@ import type { Scope, Services } from '#pipeline';
 import { makeSlipRows, type SlipBatch, type SlipTask } from './slip-rows';
 import type { Run } from './tables';
 
+/** No more than `isChosen` looks up in an index, or each batch would read whole tables. */
 const BATCH_SIZE = 1000;
 
 /** While two batches are calculated, the next is read and the last is stored. */

@@ -4,7 +4,7 @@ import type { TaxObjectCode } from '@cloud-hr/rules/tax';
 import { dateOf, periodOf, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
-import { among } from '#platform/database';
+import { isChosen } from '#platform/database';
 import { keyOfSlip } from './issued';
 import { readWithholdings, type Withholding } from './months';
 import type { Obstacle } from './obstacles';
@@ -30,7 +30,7 @@ async function readOpenMonths({ db }: Scope, year: number, employeeIds: Ids): Pr
   const { rows } = await sql<{ employeeId: string; period: Period }>`
     select employee_id, min(period) as period from payslips
     where run_id = any(array(select id from payroll_runs where status <> 'locked' and period like ${`${year}-%`}))
-      and ${among('employeeId', employeeIds)}
+      and ${isChosen('employeeId', employeeIds)}
     group by employee_id`.execute(db);
   return new Map(rows.map(({ employeeId, period }) => [employeeId, period]));
 }
@@ -71,7 +71,7 @@ async function monthlyDrafts(scope: Scope, period: Period, employeeIds: Ids): Pr
     .selectFrom('lockedPayslips')
     .select('employeeId')
     .where('period', '=', period)
-    .where(among('employeeId', employeeIds))
+    .where(isChosen('employeeId', employeeIds))
     .where(sql<boolean>`(filing ->> 'form' in ('BP21', 'BP26') or severance_filing is not null)`)
     .execute();
   return (await readWithholdings(scope, period, employeeIdsOf(concerned))).flatMap((paid) => {

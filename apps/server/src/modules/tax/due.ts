@@ -3,7 +3,7 @@ import { employeeIdsOf, indexBy } from '@cloud-hr/rules/lists';
 import { rangeOfYear } from '@cloud-hr/rules/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { Scope } from '#pipeline';
-import { among } from '#platform/database';
+import { isChosen } from '#platform/database';
 import { keyOfDraft, readDrafts, type Draft } from './drafts';
 import { keyOfSlip, latestSlips } from './issued';
 import { readParties } from './parties';
@@ -31,7 +31,7 @@ function statusOf({ slip, obstacle }: Draft, latest?: IssuedSlip): DueStatus {
 /** Slips whose pay has since been taken back, or taxed under another code. */
 async function readNoLongerDue(scope: Scope, year: number, issued: readonly IssuedSlip[]): Promise<Draft[]> {
   if (issued.length === 0) return [];
-  const parties = await readParties(scope, rangeOfYear(year).to, among('employees.id', employeeIdsOf(issued)));
+  const parties = await readParties(scope, rangeOfYear(year).to, isChosen('employees.id', employeeIdsOf(issued)));
   const byId = indexBy(parties, ({ person }) => person.id);
   return issued.flatMap(({ employeeId, objectCode, content }) => {
     const person = byId.get(employeeId)?.person;
@@ -42,7 +42,7 @@ async function readNoLongerDue(scope: Scope, year: number, issued: readonly Issu
 /** Every slip of a set that is due or has been issued, for some people or for everyone. */
 export async function readDueSlips(scope: Scope, set: SlipSet, employeeIds?: readonly string[]): Promise<Due[]> {
   const drafts = await readDrafts(scope, set, employeeIds);
-  const issued = await latestSlips(scope, set).selectAll().where(among('employeeId', employeeIds)).execute();
+  const issued = await latestSlips(scope, set).selectAll().where(isChosen('employeeId', employeeIds)).execute();
   const [drafted, latestOf] = [new Set(drafts.map(keyOfDraft)), indexBy(issued, keyOfSlip)];
   const others = issued.filter((slip) => !drafted.has(keyOfSlip(slip)));
   return [...drafts, ...(await readNoLongerDue(scope, set.year, others))].map((draft) => {

@@ -4,7 +4,7 @@ import type { Filing, Recipient, ReportedPay } from '@cloud-hr/rules/tax';
 import { incomeLines, treatmentIn } from '@cloud-hr/rules/taxpayer';
 import { later, rangeOfPeriod, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import type { Scope } from '#pipeline';
-import { among } from '#platform/database';
+import { isChosen } from '#platform/database';
 import type { Obstacle } from './obstacles';
 import { readParties, type Parties } from './parties';
 import type { NonResident } from './tables';
@@ -25,7 +25,7 @@ function readSlips({ db }: Scope, period: Period, employeeIds?: readonly string[
     .select(['employeeId', 'payDate', 'filing', 'severanceFiling', 'recipient'])
     .select(['taxableGross', 'tax', 'dtp', 'daysWorked', 'final', 'finalTax'])
     .where('period', '=', period)
-    .where(among('employeeId', employeeIds))
+    .where(isChosen('employeeId', employeeIds))
     .orderBy('lockOrder', 'desc')
     .execute();
 }
@@ -36,7 +36,7 @@ async function readPaidElsewhere({ db }: Scope, period: Period, employeeIds: rea
     .selectFrom('openingMonths')
     .selectAll()
     .where('period', '=', period)
-    .where(among('employeeId', employeeIds))
+    .where(isChosen('employeeId', employeeIds))
     .execute();
   const parts = months.map((month) => ({
     ...month,
@@ -97,7 +97,7 @@ export async function readWithholdings(
   const slipsOf = groupBy(await readSlips(scope, period, employeeIds), (slip) => slip.employeeId);
   const paidIds = [...slipsOf.keys()];
   const paidElsewhere = await readPaidElsewhere(scope, period, paidIds);
-  const people = await readParties(scope, rangeOfPeriod(period).to, among('employees.id', paidIds));
+  const people = await readParties(scope, rangeOfPeriod(period).to, isChosen('employees.id', paidIds));
   return people.flatMap((parties) => {
     const { id } = parties.person;
     return withholdingsOf(parties, period, slipsOf.get(id) ?? [], paidElsewhere.get(id));

@@ -9,7 +9,7 @@ import { readEarlierEmployers } from '#modules/compensation';
 import { employedDuring } from '#modules/employees';
 import { readLaw } from '#modules/law';
 import type { Scope } from '#pipeline';
-import { among } from '#platform/database';
+import { isChosen } from '#platform/database';
 import type { Obstacle } from './obstacles';
 import { readParties, type Parties } from './parties';
 import type { AnnualSlip } from './tables';
@@ -114,7 +114,7 @@ export async function readTaxYears(scope: Scope, year: number, employeeIds?: rea
   if (employeeIds?.length === 0) return [];
   const range = rangeOfYear(year);
   const people = indexBy(
-    await readParties(scope, range.to, sql`${employedDuring(range)} and ${among('employees.id', employeeIds)}`),
+    await readParties(scope, range.to, sql`${employedDuring(range)} and ${isChosen('employees.id', employeeIds)}`),
     ({ person }) => person.id,
   );
   const spans = [...people.values()].flatMap((parties) => spansOf(parties, year));

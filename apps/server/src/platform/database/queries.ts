@@ -12,9 +12,6 @@ export function isAnyOf(column: string, values: readonly (string | number)[]): R
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
-/** Holds for every row unless ids are given. */
-export const among = (column: string, ids?: readonly string[]) => (ids ? isAnyOf(column, ids) : sql<boolean>`true`);
-
 /** Whether a lower-case column holds every word of a search. `%` and `_` are ordinary characters. */
 export function containsWords(column: string, search = ''): RawBuilder<boolean> {
   const words = search.split(/\s+/).filter(Boolean);

@@ -13,7 +13,7 @@ export const ifFew = (ids: Chosen): Chosen => (ids && ids.length <= WORTH_LISTIN
 /** Keeps an `in` a hashed set. As a join it is quadratic until the tables are analysed, and slow for a large team. */
 export const asSet = (condition: RawBuilder<unknown>) => sql<boolean>`(${condition}) is true`;
 
-export function isChosen(column: string, ids: Chosen): RawBuilder<boolean> {
+export function isChosen(column: string, ids: Chosen = null): RawBuilder<boolean> {
   if (ids === null) return sql`true`;
   if (ids.length === 0) return sql`false`;
   // A few are looked up in an index. Thousands are made a set, which spares the planner from weighing each.
