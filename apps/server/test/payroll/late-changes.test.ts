@@ -130,6 +130,28 @@ test("a daily worker's back-paid days count as days, so they do not raise the ta
   expect((await lockRun(admin, '2026-10')).totals).toMatchObject({ gross: 8 * 400_000, pph21: 0 });
 });
 
+test("a daily worker's THR averages the wage of whole months, with fixed allowances and corrections", async () => {
+  const { admin, hire } = await createCompany(server);
+  const from = '2026-08-31';
+  const employeeId = await hire({
+    payBasis: 'daily',
+    baseSalary: 400_000,
+    bpjsEnrolment: {},
+    joinDate: from,
+    religion: 'katolik',
+  });
+  const allowance = await admin.compensation.createComponent({ name: 'Keahlian', kind: 'earning', source: 'fixed' });
+  await admin.compensation.setAmounts({ componentId: allowance.id, employeeIds: [employeeId], from, amount: 200_000 });
+  await admin.attendance.start({ from });
+  await attend(admin, employeeId, [...weekdays(from, '2026-09-14'), ...weekdays('2026-10-01', '2026-10-14')]);
+  for (const period of ['2026-08', '2026-09', '2026-10']) await lockRun(admin, period);
+  await attend(admin, employeeId, ['2026-09-15', '2026-09-16']);
+  await lockRun(admin, '2026-10', { kind: 'correction' });
+  const run = await calculateRun(admin, '2026-11', { kind: 'thr' });
+  // Three months to Natal. September's 12 days and October's 10 average 11, and August's one day is no month.
+  expect(run.totals.gross).toBe((3 / 12) * (11 * 400_000 + 200_000));
+});
+
 test('a waived correction does not come back', async () => {
   const { admin, hire } = await createCompany(server);
   const employeeId = await hire();

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { editEmployees } from '#modules/employees';
 import { inCompany } from '#pipeline';
 import { fromServerRoot } from '../../dev/source-layout';
-import { calculateRun, findingsOf, lock, lockRun, slipOf, terminate } from '../payroll/support';
+import { calculateRun, enter, findingsOf, lock, lockRun, slipOf, terminate } from '../payroll/support';
 import { createCompany, expectRefusal, setUpServer } from '../support';
 import { changeTax } from './support';
 
@@ -148,6 +148,15 @@ test('a non-resident who becomes a resident has the rest of the year annualised'
   expect((await admin.tax.listDue(year)).items).toMatchObject([{ status: 'ready', tax: 12_333_333 }]);
 });
 
+test('someone who was permanent last year, and is again after a break, has an annual slip from their return', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ bpjsEnrolment: {}, baseSalary: 40_000_000 });
+  await changeTax(admin, employeeId, { taxTreatment: 'nonEmployee', treatmentFrom: '2026-01' });
+  await changeTax(admin, employeeId, { taxTreatment: 'permanent', treatmentFrom: november });
+  for (const period of [october, november, december]) await lockRun(admin, period);
+  expect((await admin.tax.listDue(year)).items).toMatchObject([{ status: 'ready', gross: 80_000_000, tax: 1_250_000 }]);
+});
+
 test('a change can be put off to a later month', async () => {
   const { admin, employeeId, taxOf } = await paidThrough(september);
   await changeTax(admin, employeeId, { taxTreatment: 'nonEmployee', treatmentFrom: october });
@@ -179,6 +188,71 @@ test('a locked month that is to be taxed by the day needs its days', async () =>
   await admin.payroll.setChoices({ id: run.id, employeeId, daysWorked: 20 });
   // 0.5% of Rp2.000.000 a day.
   expect((await lock(admin, run)).totals.pph21).toBe(20 * 10_000 - 6_400_000);
+});
+
+test('severance follows a change of residence that is dated back to its month, either way', async () => {
+  const { admin, employeeId, taxOf } = await paidThrough();
+  await terminate(admin, employeeId, '2026-09-30', 'closureWithoutLoss');
+  // One month's pay is under the PTKP, and pesangon of one wage is in the nil slice.
+  expect(await taxOf(september)).toBe(0);
+  const slipsDue = async (month?: number) =>
+    (await admin.tax.listDue({ ...year, month })).items.map(({ objectCode, gross, tax }) => [objectCode, gross, tax]);
+
+  await changeTax(admin, employeeId, { taxTreatment: 'nonResident', treatmentFrom: september });
+  const correction = await calculateRun(admin, september, { kind: 'correction', employeeId });
+  expect(correction.totals).toMatchObject({ gross: 0, pph21: 16_000_000 });
+  await enter(admin, correction, employeeId, 'shortfall', 16_000_000);
+  await lock(admin, correction);
+  expect(await slipsDue(9)).toEqual([['27-100-99', 80_000_000, 16_000_000]]);
+
+  await changeTax(admin, employeeId, { taxTreatment: 'permanent', treatmentFrom: september });
+  expect(await taxOf(september, { kind: 'correction', employeeId })).toBe(-16_000_000);
+  expect(await slipsDue(9)).toEqual([['21-401-01', 40_000_000, 0]]);
+  expect(await slipsDue()).toEqual([['21-100-01', 40_000_000, 0]]);
+});
+
+test.each([
+  { before: 'permanent', after: 'nonEmployee', isRetaxed: false },
+  { before: 'permanent', after: 'nonEmployee', isRetaxed: true },
+  { before: 'nonEmployee', after: 'permanent', isRetaxed: false },
+])(
+  'pay as $after, past a backdated exit as $before, is taken back in its own month (retaxed: $isRetaxed)',
+  async ({ before, after, isRetaxed }) => {
+    const { admin, employeeId } = await paidThrough();
+    const correct = async (period: string) => (await lockRun(admin, period, { kind: 'correction', employeeId })).totals;
+    await changeTax(admin, employeeId, { taxTreatment: before });
+    await lockRun(admin, september);
+    if (isRetaxed) await lockRun(admin, october);
+    await changeTax(admin, employeeId, { taxTreatment: after, treatmentFrom: october });
+    await (isRetaxed ? correct(october) : lockRun(admin, october));
+    await terminate(admin, employeeId, '2026-09-30', 'closureWithoutLoss');
+
+    // Pesangon is one wage. One month's pay is under the PTKP, so its TER comes back.
+    const pph21 = before === 'permanent' ? -6_400_000 : 0;
+    expect(await correct(september)).toMatchObject({ gross: 40_000_000, taxableGross: 0, pph21 });
+    const run = await calculateRun(admin, october, { kind: 'correction', employeeId });
+    expect(run.totals).toMatchObject({ gross: -40_000_000, pph21: after === 'permanent' ? -6_400_000 : -1_000_000 });
+    await enter(admin, run, employeeId, 'shortfall', -run.totals.net);
+    await lock(admin, run);
+    expect(await admin.tax.checkCoretax({ period: october })).toMatchObject({
+      withheld: 0,
+      files: [],
+      differences: [],
+    });
+    expect((await admin.tax.listDue(year)).items).toMatchObject(
+      before === 'permanent' ? [{ gross: 40_000_000, tax: 0 }] : [],
+    );
+  },
+);
+
+test('severance that is first paid when a non-resident month turns resident bears the final tax', async () => {
+  const { admin, employeeId } = await paidThrough();
+  await changeTax(admin, employeeId, { taxTreatment: 'nonResident' });
+  await lockRun(admin, september);
+  await changeTax(admin, employeeId, { taxTreatment: 'permanent', treatmentFrom: september });
+  await terminate(admin, employeeId, '2026-09-30', 'closureWithoutLoss');
+  const { totals } = await calculateRun(admin, september, { kind: 'correction', employeeId });
+  expect(totals).toMatchObject({ gross: 40_000_000, taxableGross: 0, pph21: -8_000_000 });
 });
 
 test('a leaver who is then marked a former employee is settled, and rehired, as they were employed', async () => {

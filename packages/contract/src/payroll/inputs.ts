@@ -37,7 +37,10 @@ export const pkwtTaxLabels: Record<(typeof pkwtTaxes)[number], Phrase> = {
 };
 
 export const choiceLabels = {
-  daysWorked: { id: 'Hari kerja untuk pajak harian', en: 'Days worked, for the daily tax' },
+  daysWorked: {
+    id: 'Hari kerja untuk pajak harian, tanpa rapel',
+    en: 'Days worked, for the daily tax, without back pay',
+  },
   companyUangPisah: { id: 'Uang pisah menurut perusahaan', en: "The company's separation pay" },
   pensionBenefit: { id: 'Manfaat dana pensiun', en: 'Pension fund benefit' },
   pensionEmployerShare: { id: 'Bagian iuran perusahaan', en: "Employer's share of contributions" },

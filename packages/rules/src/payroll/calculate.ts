@@ -38,7 +38,7 @@ function calculate(slip: SlipContext): Payslip {
   const beforeLoans = [...taxed, ...advanceLines(slip, taxed)];
   const lines = inSlipOrder([...beforeLoans, ...loanLines(slip, beforeLoans)]);
   const totals = totalsOf(slip, lines);
-  const [errors, warnings] = [errorsOf(slip, totals), warningsOf(slip, lines)];
+  const [errors, warnings] = [errorsOf(slip, own, totals), warningsOf(slip, lines)];
   return { lines, taxTotals, filing, severanceFiling, errors, warnings, ...totals };
 }
 

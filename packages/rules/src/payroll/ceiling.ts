@@ -9,10 +9,12 @@ import { effectOnNet } from './totals';
 export function ceilingUse(slip: SlipContext, lines: readonly PayLine[]): { ceiling: DeductionCeiling; used: Rupiah } {
   const overpaid = overpaymentLines(slip, lines);
   const capped = lines.filter((line) => overpaid.includes(line) || isCapped(slip, line));
-  const pay = lines.filter((line) => !capped.includes(line) && shapesPay(slip, line));
+  const pay = sumBy(lines, (line) => (!capped.includes(line) && shapesPay(slip, line) ? effectOnNet(line) : 0));
+  const used = sumBy(capped, (line) => -effectOnNet(line));
   return {
-    ceiling: deductionCeiling(sumBy(pay, effectOnNet), slip.month.to, slip.law),
-    used: sumBy(capped, (line) => -effectOnNet(line)),
+    ceiling: deductionCeiling(pay, slip.month.to, slip.law),
+    // A refunded advance frees room, but only once it has met the tax that the pay does not cover.
+    used: used < 0 && pay < 0 ? Math.min(0, used - pay) : used,
   };
 }
 

@@ -11,14 +11,15 @@ import { terminationOf } from './lines/leaving';
 import { loansDue, loansFallDue } from './lines/loans';
 import { deferredBy } from './lines/overpayments';
 import { payableOvertime } from './lines/overtime';
-import { daysWorked } from './lines/tax';
+import { ownDaysWorked } from './lines/tax';
 import type { PayLine, SlipTotals } from './payslip';
 import type { PayslipError, PayslipWarning } from './problems';
 import { totalWhere } from './totals';
 import { basePayOn, wageOn } from './wage';
 
-export function errorsOf(slip: SlipContext, totals: SlipTotals): PayslipError[] {
-  const errors = paysSalary(slip) ? salaryErrors(slip, totals) : [];
+/** `own` are the lines before back pay, tax and debts. */
+export function errorsOf(slip: SlipContext, own: readonly PayLine[], totals: SlipTotals): PayslipError[] {
+  const errors = paysSalary(slip) ? salaryErrors(slip, own) : [];
   if (slip.run.kind === 'thr' && isEmployee(slip) && !slip.thr && !isEntered(slip, 'thr')) {
     errors.push({ code: 'missingThrHoliday' });
   }
@@ -26,10 +27,14 @@ export function errorsOf(slip: SlipContext, totals: SlipTotals): PayslipError[] 
   return errors;
 }
 
-function salaryErrors(slip: SlipContext, { taxableGross }: SlipTotals): PayslipError[] {
+function salaryErrors(slip: SlipContext, own: readonly PayLine[]): PayslipError[] {
   const errors: PayslipError[] = [];
   if (isEmployee(slip) && slip.employee.minimumWage === null) errors.push({ code: 'missingMinimumWage' });
-  if (slip.tax.recipient.treatment === 'nonPermanentDaily' && taxableGross > 0 && daysWorked(slip) === 0) {
+  const earned = totalWhere(
+    own,
+    ({ section, taxLine }) => section === 'earning' && taxLine !== null && taxLine !== 'final',
+  );
+  if (slip.tax.recipient.treatment === 'nonPermanentDaily' && earned > 0 && ownDaysWorked(slip) === 0) {
     errors.push({ code: 'missingDaysWorked' });
   }
   const termination = terminationOf(slip);

@@ -10,7 +10,14 @@ import { explainThr } from '../thr';
 import { dayOf, formatDate, formatPeriod, periodOf, periodsBetween, type Period } from '../time';
 import type { PayLine, Working } from './payslip';
 import { isStandardComponent, standardComponents, type ComponentId } from './standard-components';
-import type { AdvanceWorking, ArrearsWorking, NaturaWorking, PerDayWorking, UnpaidDays } from './workings';
+import type {
+  AdvanceWorking,
+  ArrearsWorking,
+  NaturaWorking,
+  PerDayWorking,
+  RetaxedWorking,
+  UnpaidDays,
+} from './workings';
 
 /** `ownName` is the name of a component that the company made itself. */
 export function nameOfComponent(id: ComponentId, ownName = ''): Phrase {
@@ -82,6 +89,8 @@ export function explainWorking(working: Working): Phrase[] {
       return explainAdvance(working);
     case 'entered':
       return [joinWordings([{ id: 'Diisi oleh admin penggajian', en: 'Entered by the payroll admin' }, working.note])];
+    case 'retaxed':
+      return explainRetaxed(working);
     case 'natura':
       return explainNatura(working);
     case 'arrears':
@@ -122,11 +131,24 @@ function explainUnpaidDays({ dates, half, monthly, daysInMonth, unpaidRate }: Un
   const count = half ? dates.length / 2 : dates.length;
   const days = { id: `${formatDecimal(count).id} hari`, en: plural(count, 'day') };
   const share = unpaidRate < HUNDRED_PERCENT && formatRate(unpaidRate);
-  const dayPay = {
+  const monthsShare = {
     id: `${formatRupiah(monthly)} / ${daysInMonth} hari kerja`,
     en: `${formatRupiah(monthly)} / ${daysInMonth} working days`,
   };
+  const dayPay = daysInMonth === 1 ? formatRupiah(monthly) : monthsShare;
   return [joinWordings([days, share, dayPay], ' × '), joinWordings(dates.map(formatDate), ', ')];
+}
+
+function explainRetaxed({ isFinal }: RetaxedWorking): Phrase[] {
+  const tax = isFinal
+    ? { id: 'pajak final atas pesangon', en: 'the final tax on severance' }
+    : { id: 'PPh 26', en: 'PPh 26' };
+  return [
+    {
+      id: `Sudah dibayarkan. Kedua barisnya saling meniadakan, dan membuatnya kini dikenai ${tax.id}.`,
+      en: `This is already paid. Its two lines cancel out, and make it bear ${tax.en} instead.`,
+    },
+  ];
 }
 
 function explainAdvance({ destination, advance, accountedFor, recovered, remaining, room }: AdvanceWorking): Phrase[] {

@@ -13,4 +13,4 @@ export * from './schedule';
 export * from './standard-components';
 export * from './sums';
 export { employerCostOf } from './totals';
-export { wageOn } from './wage';
+export { wageComponentIds, wageOn } from './wage';

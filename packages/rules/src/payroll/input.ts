@@ -177,10 +177,12 @@ export interface Leaving {
 /** `earlierRuns` and `earlierMonths` are sums of other payslips' `taxTotals`. */
 export interface TaxFacts extends Pick<TaxInput, 'earlierRuns' | 'earlierMonths' | 'salaryStillDue'> {
   recipient: Omit<Recipient, 'joinPeriod' | 'exitPeriod'>;
-  /** For someone taxed by the day, when no attendance is gathered. */
+  /** For someone taxed by the day, in place of the days attended. Back-paid days come on top. */
   daysWorked?: number;
   /** Benefits in kind on other payslips of the month or year that each limit spans. */
   naturaGivenEarlier?: Partial<NaturaLimits>;
+  /** The lines of the month's other payslips. Needed only if tax residence has changed since one of them. */
+  earlierLines?: readonly PayLine[];
   /** Severance already paid for the same exit. */
   earlierSeverance?: LumpSum['earlier'];
 }

@@ -15,9 +15,17 @@ export interface PaidMonths {
   company: readonly Period[];
   /** The run's own month `needsRetaxing`. */
   isRetaxed: boolean;
+  /** The run's own month `isTakenBackAtExit`. */
+  isTakenBack: boolean;
 }
 
 export type ExitFacts = TreatmentHistory & Pick<TaxStatus, 'exitPeriod'>;
+export interface LockedMonth extends ExitFacts {
+  period: Period;
+  /** Its last payslip reported it on a BPMP or BPA1. Read only for a month after the exit. */
+  isOnAnnualSlip?: boolean | null;
+}
+
 type RunMonth = Pick<RunFacts, 'kind' | 'period'>;
 type Findings = Pick<Payslip, 'errors' | 'warnings'>;
 
@@ -43,21 +51,22 @@ export function checkMonths(run: RunMonth, person: TaxStatus, months: PaidMonths
   return { errors: [], warnings: periods.length > 0 ? [{ code: 'unpaidMonths', periods }] : [] };
 }
 
+/** Salary paid on past a backdated exit goes with the last period, unless either month has a slip of its own. */
+export function isTakenBackAtExit(month: LockedMonth): boolean {
+  const { period, exitPeriod, isOnAnnualSlip } = month;
+  if (exitPeriod === null || period <= exitPeriod || yearOf(period) !== yearOf(exitPeriod)) return false;
+  return Boolean(isOnAnnualSlip) && hasAnnualSlip(treatmentIn(exitPeriod, month));
+}
+
 /**
  * Whether a run is the one to pay what has changed in a locked month. A leaver's year is settled in the month they
  * left, so that month's correction takes in all of it, even salary that was paid on past a backdated exit.
  */
-export function settlesMonth(
-  run: RunMonth,
-  locked: Period,
-  person: ExitFacts,
-  company: PaidMonths['company'],
-): boolean {
-  const { exitPeriod } = person;
+export function settlesMonth(run: RunMonth, month: LockedMonth, company: PaidMonths['company']): boolean {
+  const { period: locked, exitPeriod } = month;
   if (run.kind !== 'correction') return run.kind === 'regular' && locked < run.period;
   if (exitPeriod === null || exitPeriod > run.period) return locked <= run.period;
-  const settlesYear = hasAnnualSlip(treatmentIn(exitPeriod, person));
-  const belongsToExit = locked <= exitPeriod || (settlesYear && yearOf(locked) === yearOf(exitPeriod));
+  const belongsToExit = locked <= exitPeriod || isTakenBackAtExit(month);
   if (run.period === exitPeriod) return belongsToExit;
   return locked === run.period && !(belongsToExit && company.includes(exitPeriod));
 }
@@ -66,6 +75,9 @@ function errorInMonths(run: RunMonth, person: TaxStatus, months: PaidMonths): Pa
   const { kind, period } = run;
   const { latest } = months;
   if (kind !== 'correction' && latest !== null && latest > period) return { code: 'laterMonthLocked', period: latest };
+  const { exitPeriod } = person;
+  if (kind !== 'regular' && months.isTakenBack && exitPeriod && months.company.includes(exitPeriod))
+    return { code: 'yearAlreadySettled', period: exitPeriod };
   if (!hasAnnualSlip(person.treatment)) return null;
 
   const next = kind === 'regular' && latest !== null ? addPeriods(latest, 1) : period;
@@ -77,16 +89,14 @@ function errorInMonths(run: RunMonth, person: TaxStatus, months: PaidMonths): Pa
 }
 
 /**
- * Once the last period is paid it answers for the whole year, any salary paid on past a backdated exit included.
+ * Once the last period is paid it answers for the whole year.
  * But only a month's own correction can change how that month is reported.
  */
 function settledElsewhere(period: Period, person: TaxStatus, months: PaidMonths): PayslipError | null {
-  const { latest, company, isRetaxed } = months;
+  const { latest, isRetaxed } = months;
   const last = lastPeriodBy(yearOf(period), person);
-  if (latest === null || latest < last || period === last) return null;
-  if (isRetaxed && period < last) return null;
-  const wasPaidPastExit = period <= latest && yearOf(last) === yearOf(period) && company.includes(last);
-  return period < last || wasPaidPastExit ? { code: 'yearAlreadySettled', period: last } : null;
+  const isSettled = latest !== null && latest >= last && period < last;
+  return isSettled && !isRetaxed ? { code: 'yearAlreadySettled', period: last } : null;
 }
 
 function startOfYear(period: Period, { joinPeriod }: TaxStatus): Period {

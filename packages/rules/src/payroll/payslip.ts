@@ -15,6 +15,7 @@ import type {
   EnteredWorking,
   NaturaWorking,
   PerDayWorking,
+  RetaxedWorking,
   SettlementWorking,
   UnpaidDaysWorking,
   WholeMonthWorking,
@@ -29,6 +30,7 @@ export type Working =
   | SettlementWorking
   | AdvanceWorking
   | EnteredWorking
+  | RetaxedWorking
   | NaturaWorking
   | ArrearsWorking<Working>
   | BpjsWorking

@@ -3,8 +3,9 @@ import { ruleOn } from '../law';
 import { sumBy } from '../lists';
 import type { Rupiah } from '../money';
 import { covers, type LocalDate } from '../time';
-import type { WageClass } from './components';
+import type { PayComponent, WageClass } from './components';
 import { componentOf, type SlipContext } from './context';
+import { standardComponents, type ComponentId } from './standard-components';
 
 /** BPJS and severance each count their own number of daily wages to a month. */
 type DaysTable = 'bpjsDaysPerMonth' | 'severanceDaysPerMonth';
@@ -17,8 +18,12 @@ export function wageOn(slip: WageTerms, date: LocalDate, daysTable?: DaysTable):
 }
 
 export function basePayOn(slip: WageTerms, date: LocalDate, daysTable?: DaysTable): Rupiah {
-  const salary = slip.employee.salary.find((terms) => covers(terms, date))?.amount ?? 0;
-  return salary * paymentsPerMonth(slip, date, daysTable) + fixedEarningsOn(slip, date, 'base');
+  return salaryOn(slip, date) * paymentsPerMonth(slip, date, daysTable) + fixedEarningsOn(slip, date, 'base');
+}
+
+/** For a month or for a day, by the pay basis. */
+export function salaryOn({ employee }: WageTerms, date: LocalDate): Rupiah {
+  return employee.salary.find((terms) => covers(terms, date))?.amount ?? 0;
 }
 
 function paymentsPerMonth({ employee, law }: WageTerms, date: LocalDate, daysTable?: DaysTable): number {
@@ -31,4 +36,13 @@ function fixedEarningsOn(slip: WageTerms, date: LocalDate, wanted: WageClass): R
     const { source, wageClass, nonCash } = componentOf(slip, terms.componentId);
     return wageClass === wanted && source === 'fixed' && !nonCash && covers(terms, date) ? terms.amount : 0;
   });
+}
+
+/** The components that make up the wage paid for a month: base pay and fixed allowances, less salary never earned. */
+export function wageComponentIds({ components }: SlipContext['run']): ComponentId[] {
+  const isPartOfWage = ({ kind, wageClass, taxLine, nonCash }: PayComponent) =>
+    kind === 'deduction' ? taxLine === 'salary' : !nonCash && (wageClass === 'base' || wageClass === 'fixedAllowance');
+  return Object.entries({ ...standardComponents, ...components }).flatMap(([id, own]) =>
+    isPartOfWage(own) ? [id] : [],
+  );
 }

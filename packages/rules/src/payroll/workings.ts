@@ -16,6 +16,7 @@ export interface UnpaidDays {
   dates: LocalDate[];
   /** Each date counts as half a day. */
   half: boolean;
+  /** For a daily worker, these two are the day's wage and 1. */
   monthly: Rupiah;
   daysInMonth: number;
   unpaidRate: BasisPoints;
@@ -53,6 +54,12 @@ export interface AdvanceWorking extends AdvanceBalance {
 export interface EnteredWorking {
   kind: 'entered';
   note?: string;
+}
+
+/** One of two lines that cancel out, and move severance that is already paid to another tax line. */
+export interface RetaxedWorking {
+  kind: 'retaxed';
+  isFinal: boolean;
 }
 
 export interface NaturaWorking {

@@ -23,9 +23,10 @@ export interface TaxStatus {
 /** The month in which someone who was another kind of recipient here becomes a pegawai tetap, if it is in the year. */
 export function statusStartIn(year: number, person: TaxedEmployment): Period | undefined {
   if (person.earlierTreatments.length === 0) return undefined;
-  const months = periodsBetween(`${year - 1}-12`, `${year}-12`).filter((month) => month >= periodOf(person.joinDate));
-  const first = months.find((month) => hasAnnualSlip(treatmentIn(month, person)));
-  return first === months[0] ? undefined : first;
+  const joined = periodOf(person.joinDate);
+  const isAnnual = (month: Period) => hasAnnualSlip(treatmentIn(month, person));
+  const first = periodsBetween(`${year}-01`, `${year}-12`).find((month) => month >= joined && isAnnual(month));
+  return first && first > joined && !isAnnual(addPeriods(first, -1)) ? first : undefined;
 }
 
 function statusEndIn(year: number, history: TreatmentHistory): Period | undefined {

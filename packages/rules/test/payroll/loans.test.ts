@@ -55,3 +55,18 @@ test('a loan falls due on leaving, within the ceiling, but follows a transfer in
   });
   expect(leave('groupTransfer')).toMatchObject({ deductions: 500_000, warnings: [] });
 });
+
+test("a leaver's loan takes a refunded advance only after the tax on their per diem", () => {
+  const trip = { id: 'trip', description: 'Medan', destination: 'Medan', from: '2026-11-02' };
+  const slip = payslip({
+    run: { kind: 'correction' },
+    recipient: { treatment: 'nonResident' },
+    settlements: [
+      { ...trip, kind: 'perDiem', amount: 1_000_000 },
+      { ...trip, kind: 'tripCosts', amount: -1_000_000 },
+    ],
+    advances: [{ ...trip, advance: 3_000_000, accountedFor: 1_000_000, recovered: 3_000_000, remaining: -1_000_000 }],
+    loans: [{ id: 'loan', instalment: 500_000, remaining: 5_000_000 }],
+  });
+  expect([slip.pph21, amountOf(slip, 'loan'), slip.net]).toEqual([200_000, 800_000, 0]);
+});

@@ -99,6 +99,13 @@ describe('pay that follows attendance', () => {
     expect(amounts).toEqual([1_730_000, 0, 1.5 * 21_000, 86_500]);
   });
 
+  test("a daily worker loses half a day's wage for half a day of unpaid leave, and nothing more for a day away", () => {
+    const leave = [{ pay: 'unpaid', from: '2026-11-17', to: '2026-11-19', halfDays: ['2026-11-17', '2026-11-19'] }];
+    const attendance = { attended: ['2026-11-16', '2026-11-17'], leave };
+    const slip = payslip({ salary: 200_000, employee: { payBasis: 'daily' }, attendance });
+    expect(slip).toMatchObject({ gross: 400_000, deductions: 100_000, taxableGross: 300_000 });
+  });
+
   test('attended dates are each paid at the daily wage of that date', () => {
     const salary = [since('2020-01-01', 150_000, '2026-11-17'), since('2026-11-18', 200_000)];
     const attendance = { attended: ['2026-11-16', '2026-11-17', '2026-11-18'] };

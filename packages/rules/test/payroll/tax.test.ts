@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { arrearsBetween } from '../../src/payroll';
 import { allBpjs, always, amountOf, payMonths, payslip, since, someDays } from './slips';
 
 test('a year on Rp10.000.000 with every BPJS programme (PMK 168/2023 Pasal 5, 10, 15)', () => {
@@ -80,6 +81,42 @@ test('a worker paid by the day is taxed by the day, at 0.5% of Rp500.000 (Pasal 
   expect(payslip({ ...daily, attendance: { attended: someDays(10) } }).pph21).toBe(25_000);
   expect(payslip({ ...daily, entered, tax: { daysWorked: 10 } }).pph21).toBe(25_000);
   expect(payslip({ ...daily, entered }).errors).toEqual([{ code: 'missingDaysWorked' }]);
+});
+
+describe('the days of a worker who is taxed by the day', () => {
+  const daily = { salary: 400_000, employee: { payBasis: 'daily' }, recipient: { treatment: 'nonPermanentDaily' } };
+  const entered = [{ componentId: 'baseSalary', amount: 7 * 400_000 }];
+  const unpaid = { id: 'october', period: '2026-10', lines: [], laterArrears: [] };
+  const arrears = arrearsBetween(unpaid, payslip({ ...daily, attendance: { attended: someDays(1) } }));
+
+  test('take in a back-paid day on top of those entered, so Rp400.000 a day stays untaxed', () => {
+    expect(payslip({ ...daily, entered, arrears, tax: { daysWorked: 7 } })).toMatchObject({
+      gross: 3_200_000,
+      pph21: 0,
+    });
+  });
+
+  test('are still asked for when only back pay has any', () => {
+    expect(payslip({ ...daily, entered, arrears }).errors).toEqual([{ code: 'missingDaysWorked' }]);
+  });
+
+  test('are not asked for in a month with BPJS and no work', () => {
+    const idle = payslip({
+      ...daily,
+      employee: { payBasis: 'daily', bpjs: { jkk: allBpjs.jkk } },
+      attendance: { attended: [] },
+    });
+    expect(idle).toMatchObject({ taxableGross: 24_000, errors: [] });
+  });
+});
+
+test("a casual worker's gross-up does not take them over the DTP limit in the month's second run", () => {
+  const casual = { salary: 9_900_000, recipient: { treatment: 'nonPermanentMonthly', method: 'grossUp' } };
+  const first = payslip({ ...casual, run: { dtp: true } });
+  // 2.25% of Rp10.127.877.
+  expect(amountOf(first, 'dtp')).toBe(227_877);
+  const second = payslip({ ...casual, run: { dtp: true, kind: 'correction' }, tax: { earlierRuns: first.taxTotals } });
+  expect(second).toMatchObject({ gross: 0, net: 0 });
 });
 
 test('a non-resident pays PPh 26 of 20% (Pasal 14)', () => {

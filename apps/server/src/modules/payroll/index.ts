@@ -10,7 +10,7 @@ import { runHandlers } from './runs';
 import { thrHandlers } from './thr';
 
 export * from './events';
-export { salaryMonths } from './gathering/history';
+export { isOnAnnualSlip, salaryMonths } from './gathering/history';
 export { paysSalaryOf } from './gathering/missed-months';
 export { describeInputs } from './input-sheet';
 export { setManualInputs } from './inputs';

@@ -104,7 +104,7 @@ async function readCalculatedAmounts({ db }: Scope, runId: string, ids: readonly
     select employee_id, jsonb_object_agg(line ->> 'componentId', line -> 'amount') as amounts
     from payslips, jsonb_array_elements(lines) line
     where run_id = ${runId} and ${isAnyOf('employeeId', ids)}
-      and line -> 'working' ->> 'kind' not in ('entered', 'arrears', 'bpjs')
+      and line -> 'working' ->> 'kind' not in ('entered', 'arrears', 'retaxed', 'bpjs')
     group by employee_id`.execute(db);
   return new Map(rows.map(({ employeeId, amounts }) => [employeeId, amounts]));
 }

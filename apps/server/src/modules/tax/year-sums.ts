@@ -4,7 +4,7 @@ import type { Recipient } from '@cloud-hr/rules/tax';
 import { deductionLines, incomeLines } from '@cloud-hr/rules/taxpayer';
 import type { Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
-import { salaryMonths } from '#modules/payroll';
+import { isOnAnnualSlip, salaryMonths } from '#modules/payroll';
 import type { Scope } from '#pipeline';
 import { json } from '#platform/database';
 
@@ -37,7 +37,8 @@ export async function readYearSums(scope: Scope, year: number, spans: readonly Y
   const sumOf = (figure: string, only = sql`true`) =>
     sql`coalesce(sum(${sql.ref(figure)}) filter (where counts and ${only}), 0)`;
   // Salary that was paid on past a backdated exit counts once the last period's correction has taken it back.
-  const wasTakenBack = sql`leaves and period > last_period and period <= ${december} and filing ->> 'form' in ('BPMP', 'BPA1')
+  const wasTakenBack = sql`leaves and period > last_period and period <= ${december}
+    and ${isOnAnnualSlip('people.id', 'slip.period')}
     and exists (select from locked_payslips where employee_id = people.id and period = last_period and kind = 'correction')`;
   const isReportedApart = sql`filing ->> 'form' in ('BP21', 'BP26') and period between counted_from and last_period
     and lock_order = (select max(lock_order) from locked_payslips where employee_id = people.id and period = slip.period)`;

@@ -1,4 +1,4 @@
-import { sumBy } from '../../lists';
+import { groupBy, sumBy } from '../../lists';
 import type { Rupiah } from '../../money';
 import {
   qualifiesForDtp,
@@ -12,7 +12,7 @@ import {
 import { later, periodOf, rangeOfYear, yearOf } from '../../time';
 import { daysPaidBy } from '../arrears';
 import type { TaxLine } from '../components';
-import { lineOf, linesOf, paysSalary, type SlipContext } from '../context';
+import { componentOf, lineOf, linesOf, paysSalary, type SlipContext } from '../context';
 import type { PayLine, Payslip, SlipTaxTotals } from '../payslip';
 import { taxableGrossOf, totalsByTaxLine, totalWhere } from '../totals';
 import { wageOn } from '../wage';
@@ -21,7 +21,7 @@ export type TaxedLines = Pick<Payslip, 'lines' | 'taxTotals' | 'filing' | 'sever
 
 export function withTax(slip: SlipContext, untaxed: readonly PayLine[]): TaxedLines {
   const nonResident = slip.tax.recipient.treatment === 'nonResident';
-  const pay = nonResident ? untaxed.map(withoutFinalTax) : untaxed;
+  const pay = untaxed.map((line) => placedByResidence(slip, line)).concat(retaxedSeverance(slip));
   const totals = totalsByTaxLine(pay);
   const income = taxOnIncome(slip, taxablePayOf(slip, totals));
   const severance = taxOnSeverance(slip, totals.final);
@@ -45,16 +45,34 @@ export function taxTotalsOf(lines: readonly PayLine[], withheld: TaxTotals): Sli
   return Object.assign(totalsByTaxLine(lines), withheld, { finalTax });
 }
 
+/** The days behind the run's own pay. */
+export function ownDaysWorked(slip: SlipContext): number {
+  return slip.tax.daysWorked ?? (slip.attendance && paysSalary(slip) ? slip.attendance.attended.length : 0);
+}
+
 /** Back-paid days count too, or their pay would raise the average day's and so its tax. */
-export function daysWorked(slip: SlipContext): number {
-  const attended = slip.attendance && paysSalary(slip) ? slip.attendance.attended.length : 0;
+function daysWorked(slip: SlipContext): number {
   const backPaid = sumBy(slip.arrears ?? [], (line) => (line.componentId === 'baseSalary' ? daysPaidBy(line) : 0));
-  return slip.tax.daysWorked ?? attended + backPaid;
+  return ownDaysWorked(slip) + backPaid;
 }
 
 // PPh 26 covers all of a non-resident's pay, severance too (PMK 168/2023 Pasal 14).
-function withoutFinalTax(line: PayLine): PayLine {
-  return line.taxLine === 'final' ? { ...line, taxLine: 'bonus' } : line;
+function placedByResidence(slip: SlipContext, line: PayLine): PayLine {
+  if (slip.tax.recipient.treatment === 'nonResident')
+    return line.taxLine === 'final' ? { ...line, taxLine: 'bonus' } : line;
+  const boreArticle26 = line.taxLine === 'bonus' && componentOf(slip, line.componentId).taxLine === 'final';
+  return boreArticle26 ? { ...line, taxLine: 'final' } : line;
+}
+
+/** Severance follows a change of tax residence that reaches back to the month in which it was paid. */
+function retaxedSeverance(slip: SlipContext): PayLine[] {
+  const misplaced = slip.tax.earlierLines?.filter((line) => placedByResidence(slip, line) !== line);
+  if (!misplaced) return [];
+  return [...groupBy(misplaced, (line) => line.componentId).values()].flatMap((own) => {
+    const paid = own.reduce((all, line) => ({ ...all, amount: all.amount + line.amount }));
+    const moved = { ...paid, working: { kind: 'retaxed', isFinal: paid.taxLine !== 'final' } } as const;
+    return [{ ...moved, amount: -paid.amount }, placedByResidence(slip, moved)];
+  });
 }
 
 function taxOnIncome(slip: SlipContext, pay: TaxablePay): Withholding {
@@ -91,6 +109,8 @@ function getsDtp(slip: SlipContext, recipient: Recipient, runPay: TaxablePay): b
   const { earlierRuns } = slip.tax;
   const newYear = rangeOfYear(yearOf(period)).from;
   const fixedPay = wageOn(slip, later(newYear, slip.employee.salary[0]?.from ?? newYear));
-  const pay = { gross: earlierRuns.gross + runPay.gross, daysWorked: earlierRuns.daysWorked + runPay.daysWorked };
+  // Before any gross-up, so that a month's second run tests the same pay as its first.
+  const gross = earlierRuns.gross - earlierRuns.grossUpAllowance + runPay.gross;
+  const pay = { gross, daysWorked: earlierRuns.daysWorked + runPay.daysWorked };
   return qualifiesForDtp({ period, recipient, fixedPay, pay }, slip.law);
 }

@@ -1,11 +1,11 @@
 import { absencePayRate, scheduledDaysIn } from '../../employment';
 import { groupBy, unique } from '../../lists';
-import { exact, HUNDRED_PERCENT, roundHalfUp, type Exact, type Explained } from '../../money';
+import { exact, HUNDRED_PERCENT, roundHalfUp, type Exact, type Explained, type Rupiah } from '../../money';
 import { covers, periodOf, rangeOfPeriod, type LocalDate } from '../../time';
 import { linesOf, type SlipContext } from '../context';
 import type { GatheredAttendance, ReducedPayLeave } from '../input';
 import type { PayLine } from '../payslip';
-import { basePayOn, wageOn } from '../wage';
+import { basePayOn, salaryOn, wageOn } from '../wage';
 import type { UnpaidDays, UnpaidDaysWorking } from '../workings';
 
 interface DayAway {
@@ -15,12 +15,16 @@ interface DayAway {
   half: boolean;
 }
 
-/** A daily worker is paid only for days attended, so has nothing to deduct. */
 export function unpaidDayLines(slip: SlipContext): PayLine[] {
   const { attendance, employee } = slip;
-  if (!attendance || employee.payBasis === 'daily') return [];
+  if (!attendance) return [];
   const onLeave = attendance.leave.flatMap((span) => daysOf(slip, span, attendance));
   const unpaid = onLeave.filter((day) => day.pay === 'unpaid');
+  if (employee.payBasis === 'daily') {
+    // Only days attended are paid, so all that can be deducted is the unpaid half of one.
+    const halves = unpaid.filter(({ date, half }) => half && attendance.attended.includes(date));
+    return linesOf(slip, 'unpaidLeave', deductionFor(slip, halves));
+  }
   const partPaid = onLeave.filter((day) => day.pay !== 'unpaid');
   return [
     ...linesOf(slip, 'absence', deductionFor(slip, daysAbsent(attendance))),
@@ -58,12 +62,17 @@ function deductionFor(slip: SlipContext, days: readonly DayAway[]): Explained<Un
   };
 }
 
-// A fixed allowance does not depend on attendance, but the law's part pay is a share of the whole wage.
 function priceOf(slip: SlipContext, { date, pay, since, half }: DayAway): { part: UnpaidDays; source: string } {
   const { rate, source } = absencePayRate(pay, since, date, slip.law);
-  const monthly = pay === 'unpaid' ? basePayOn(slip, date) : wageOn(slip, date);
-  const daysInMonth = scheduledDaysIn(rangeOfPeriod(periodOf(date)), slip.employee.schedule.scheduledDates);
+  const [monthly, daysInMonth] = payForDays(slip, date, pay);
   return { part: { dates: [date], half, monthly, daysInMonth, unpaidRate: HUNDRED_PERCENT - rate }, source };
+}
+
+// A fixed allowance does not depend on attendance, but the law's part pay is a share of the whole wage.
+function payForDays(slip: SlipContext, date: LocalDate, pay: DayAway['pay']): [pay: Rupiah, days: number] {
+  if (slip.employee.payBasis === 'daily') return [salaryOn(slip, date), 1];
+  const days = scheduledDaysIn(rangeOfPeriod(periodOf(date)), slip.employee.schedule.scheduledDates);
+  return [pay === 'unpaid' ? basePayOn(slip, date) : wageOn(slip, date), days];
 }
 
 function mergeAlike(parts: readonly UnpaidDays[]): UnpaidDays[] {

@@ -1,8 +1,8 @@
 import type { NaturaLimits } from '@cloud-hr/rules/law';
-import { groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
 import type { Rupiah } from '@cloud-hr/rules/money';
 import { addTaxTotals, noTaxTotals, subtractTaxTotals, type TaxTotals } from '@cloud-hr/rules/tax';
-import { statusStartIn } from '@cloud-hr/rules/taxpayer';
+import { statusStartIn, treatmentIn } from '@cloud-hr/rules/taxpayer';
 import { addPeriods, monthOf, yearOf, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { readOpenings } from '#modules/compensation';
@@ -28,6 +28,11 @@ export const summedTaxTotals = sql`sum(taxable_gross) as gross, sum(old_age_cont
 export const salaryMonths = sql<string>`concat_ws(' ', string_agg(period, ' ') filter (where kind = 'regular'),
   string_agg(missed_months, ' '))`;
 
+/** Whether a month is reported on a BPMP or BPA1. Its last payslip speaks for all of it. Takes two column names. */
+export const isOnAnnualSlip = (employeeId: string, period: string) => sql<boolean>`(
+  select filing ->> 'form' in ('BPMP', 'BPA1') from locked_payslips
+  where employee_id = ${sql.ref(employeeId)} and period = ${sql.ref(period)} order by lock_order desc limit 1)`;
+
 /** Each month before someone became a pegawai tetap had a slip of its own, so their year leaves it out. */
 function yearStartsOf(people: readonly PaidPerson[], through: Period): Record<string, Period> {
   const starts = people.flatMap((person) => {
@@ -47,8 +52,8 @@ async function readLockedYear(
   const year = yearOf(run.period);
   const through = run.isTrial ? addPeriods(run.period, -1) : `${year}-12`;
   // A later month is part of the year only if it was paid as salary, before a backdated exit was known.
-  const counts = sql`(period <= ${run.period} or filing ->> 'form' in ('BPMP', 'BPA1')
-    and (select end_date <= ${month.to} from employees where id = employee_id))`;
+  const counts = sql`(period <= ${run.period} or (select end_date <= ${month.to} from employees where id = employee_id)
+    and ${isOnAnnualSlip('payslips.employee_id', 'payslips.period')})`;
   const { rows } = await sql<Of<TaxTotals & { isThisMonth: boolean; months: string; annualised: boolean | null }>>`
     select employee_id, period = ${run.period} as is_this_month, ${summedTaxTotals},
       ${salaryMonths} as months,
@@ -93,6 +98,18 @@ async function readTaxedAs({ db }: Scope, { run }: RunTerms, ids: readonly strin
     .orderBy('lockOrder');
   const slips = run.kind === 'correction' ? await latest.execute() : [];
   return new Map(slips.map(({ employeeId, recipient }) => [employeeId, recipient]));
+}
+
+/** The month's lines so far, for those whom a payslip of it taxed as a resident and who are none, or the reverse. */
+async function readLinesToRetax({ db }: Scope, { run }: RunTerms, people: readonly PaidPerson[]) {
+  const abroad = people.filter((person) => treatmentIn(run.period, person) === 'nonResident');
+  const ofMonth = (ids: readonly string[]) =>
+    db.selectFrom('payslips').select('employeeId').where(lockedSlipsOf(ids)).where('period', '=', run.period);
+  const moved = await ofMonth(run.isTrial ? [] : idsOf(people))
+    .where(sql<boolean>`(filing ->> 'form' = 'BP26') <> (${isAnyOf('employeeId', idsOf(abroad))})`)
+    .execute();
+  const slips = moved.length > 0 ? await ofMonth(employeeIdsOf(moved)).select('lines').orderBy('id').execute() : [];
+  return groupBy(slips, ({ employeeId }) => employeeId);
 }
 
 async function readEarlierSeverance({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
@@ -143,6 +160,7 @@ export async function readHistory(scope: Scope, terms: RunTerms, people: readonl
   const taxedAs = await readTaxedAs(scope, terms, ids);
   const latest = await readLatestSalary(scope, terms, ids);
   const severance = await readEarlierSeverance(scope, terms, ids);
+  const toRetax = await readLinesToRetax(scope, terms, people);
   const thr = await readThrYears(scope, terms, ids);
   const natura = await readNaturaGiven(scope, terms, ids);
   const openedBefore = await readOpenings(scope, lastMonth, ids, starts);
@@ -165,6 +183,7 @@ export async function readHistory(scope: Scope, terms: RunTerms, people: readonl
       isSalaryPaid: paidHere.includes(period) || Boolean(byNow?.periods.includes(period)),
       wasAnnualised: Boolean(thisMonth?.annualised),
       latest: latest.get(id),
+      earlierLines: toRetax.get(id)?.flatMap(({ lines }) => lines),
       earlierSeverance: severance.get(id),
       thrYears: [...(thr.get(id) ?? []), ...(terms.earlierThr.get(id) ?? [])].map(({ thrYear }) => thrYear),
       naturaGivenEarlier: natura.get(id),
@@ -173,15 +192,3 @@ export async function readHistory(scope: Scope, terms: RunTerms, people: readonl
 }
 
 export type History = ReturnType<Awaited<ReturnType<typeof readHistory>>>;
-
-/** The wages of each daily worker's last twelve months, on whose average their THR rests (Permenaker 6/2016 Pasal 3). */
-export async function readDailyEarnings({ db }: Scope, { run }: RunTerms, ids: readonly string[]) {
-  if (ids.length === 0) return new Map<string, Rupiah[]>();
-  const lastYear = sql`period between ${addPeriods(run.period, -12)} and ${addPeriods(run.period, -1)}`;
-  const { rows } = await sql<Of<{ wages: Rupiah[] }>>`
-    select employee_id, jsonb_agg(salary order by period collate "C") as wages from (
-      select employee_id, period, salary from payslips where ${lockedSlipsOf(ids)} and kind = 'regular' and ${lastYear}
-      union all select employee_id, period, salary from opening_months where ${isAnyOf('employeeId', ids)} and ${lastYear}
-    ) months group by 1`.execute(db);
-  return new Map(rows.map(({ employeeId, wages }) => [employeeId, wages]));
-}

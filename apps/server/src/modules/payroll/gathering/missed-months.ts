@@ -45,7 +45,7 @@ export async function findMissedMonths({ db }: Scope, { run, lockedMonths }: Run
       and not exists (select from opening_months where employee_id = person.id and period >= locked.period offset 0)
     order by locked.period`.execute(db);
   return groupBy(
-    rows.filter((month) => settlesMonth(run, month.period, month, lockedMonths)),
+    rows.filter((month) => settlesMonth(run, month, lockedMonths)),
     ({ employeeId }) => employeeId,
   );
 }

@@ -1,5 +1,5 @@
 import { employeeIdsOf, groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
-import { settlesMonth, type ExitFacts } from '@cloud-hr/rules/payroll';
+import { settlesMonth, type LockedMonth } from '@cloud-hr/rules/payroll';
 import { noTaxTotals } from '@cloud-hr/rules/tax';
 import { rangeOfPeriod } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
@@ -10,14 +10,14 @@ import type { Recheck } from '../slip-orders';
 import type { Run, StoredSlip } from '../tables';
 import { readEarnings } from './earnings';
 import { readEntries } from './entries';
-import { lockedSlipsOf } from './history';
+import { isOnAnnualSlip, lockedSlipsOf } from './history';
 import { leavesIn } from './leaving';
 import { programmesIn, readPeople } from './people';
 import type { RunTerms } from './terms';
 
 type Settled = Pick<StoredSlip, 'id' | 'runId' | 'employeeId' | 'basis' | 'recipient' | 'lines'>;
 
-interface DriftRow extends Pick<StoredSlip, 'runId' | 'employeeId' | 'period'>, ExitFacts {
+interface DriftRow extends Pick<StoredSlip, 'runId' | 'employeeId'>, LockedMonth {
   hasDrifted: boolean;
   ids: number[];
 }
@@ -31,7 +31,9 @@ const isRepaying = sql`(
 export async function readDrift({ db }: Scope, { run, lockedMonths }: RunTerms, ids: readonly string[]) {
   const isLeftOut = run.kind === 'correction' && !run.employeeId ? isRepaying : sql`false`;
   const { rows } = await sql<DriftRow>`
-    select drifted.*, period, person.* from (
+    select drifted.*, period, person.*,
+      case when period > exit_period then ${isOnAnnualSlip('drifted.employee_id', 'payroll_runs.period')} end as is_on_annual_slip
+    from (
       select run_id, employee_id, sum(drift) <> 0 as has_drifted, jsonb_agg(id) as ids
       from payslip_drift where ${isAnyOf('employeeId', ids)} and run_id <> ${run.id} group by 1, 2
     ) drifted join payroll_runs on payroll_runs.id = run_id, lateral (
@@ -39,7 +41,7 @@ export async function readDrift({ db }: Scope, { run, lockedMonths }: RunTerms, 
       from employees where id = drifted.employee_id offset 0
     ) person
     where status = 'locked' and ${isLeftOut} is not true`.execute(db);
-  return rows.filter((row) => settlesMonth(run, row.period, row, lockedMonths));
+  return rows.filter((row) => settlesMonth(run, row, lockedMonths));
 }
 
 async function readInputsOf(scope: Scope, terms: RunTerms, run: Run, slips: readonly Settled[]) {

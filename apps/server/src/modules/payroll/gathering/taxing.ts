@@ -1,7 +1,7 @@
 import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
-import { checkMonths, type PayslipError, type TaxFacts } from '@cloud-hr/rules/payroll';
+import { checkMonths, isTakenBackAtExit, type PayslipError, type TaxFacts } from '@cloud-hr/rules/payroll';
 import { isLastPeriod, needsRetaxing, type Recipient } from '@cloud-hr/rules/tax';
-import { taxStatusIn } from '@cloud-hr/rules/taxpayer';
+import { hasAnnualSlip, taxStatusIn } from '@cloud-hr/rules/taxpayer';
 import type { Payable } from './payables';
 import type { RunSpec, RunTerms } from './terms';
 
@@ -23,6 +23,7 @@ function taxFactsOf({ kind }: RunSpec, { history, choices }: Payable, recipient:
     recipient,
     earlierRuns: history.earlierRuns,
     earlierMonths: history.earlierMonths,
+    earlierLines: history.earlierLines,
     earlierSeverance: history.earlierSeverance,
     naturaGivenEarlier: history.naturaGivenEarlier,
     salaryStillDue: (kind === 'thr' || kind === 'bonus') && !history.isSalaryPaid,
@@ -33,6 +34,17 @@ function taxFactsOf({ kind }: RunSpec, { history, choices }: Payable, recipient:
 /** A month that was not taxed by the day kept no count of days, so all of its pay would be taxed as one day's. */
 function lacksDays({ recipient, earlierRuns, daysWorked }: TaxFacts): boolean {
   return recipient.treatment === 'nonPermanentDaily' && earlierRuns.gross > 0 && !earlierRuns.daysWorked && !daysWorked;
+}
+
+function isTakenBack({ period }: RunSpec, { person, history }: Payable, { exitPeriod, treatment }: Recipient): boolean {
+  const { latest, taxedAs } = history;
+  if (exitPeriod === null || !latest || latest.period < period) return false;
+  return isTakenBackAtExit({
+    ...person,
+    period,
+    exitPeriod,
+    isOnAnnualSlip: hasAnnualSlip(taxedAs?.treatment ?? treatment),
+  });
 }
 
 /** How the run taxes one person, and whatever in their year stands in the way. */
@@ -46,6 +58,7 @@ export function taxingOf({ run, lockedMonths }: RunTerms, payable: Payable, earl
     latest: latest?.period ?? null,
     company: lockedMonths,
     isRetaxed,
+    isTakenBack: isTakenBack(run, payable, recipient),
   });
   const errors: PayslipError[] = [...months.errors];
   if (isRetaxed && lacksDays(facts)) errors.push({ code: 'missingDaysWorked' });
