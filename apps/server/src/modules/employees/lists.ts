@@ -1,8 +1,7 @@
-import type { Paging } from '@cloud-hr/contract/core';
 import { employees, type EmployeeRow } from '@cloud-hr/contract/employees';
 import { idsOf } from '@cloud-hr/rules/lists';
 import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/rules/time';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import { inOrBelowUnit, positionsOn, unitsOn } from '#modules/organization';
 import { implement, toPage, type Scope } from '#pipeline';
@@ -16,23 +15,33 @@ const SUGGESTIONS = 20;
 
 const sortColumns = { fullName: 'searchText', number: 'number', joinDate: 'joinDate' } as const;
 
-/** These employees, in this order, with their job on a day. Each `limit 1` keeps a join a look-up by key. */
-export function rowsOn(scope: Scope, ids: readonly string[], day: LocalDate): Promise<Required<EmployeeRow>[]> {
-  const query = sql<Required<EmployeeRow>>`
-    select wanted.id, employee.*, terms.*, held.*,
+type Row = Required<EmployeeRow>;
+
+/** As one JSON value, which arrives sooner than fifty wide rows. Each `limit 1` keeps a join a look-up by key. */
+function rowsOf(scope: Scope, ids: RawBuilder<unknown>, day: LocalDate) {
+  return sql<Row[]>`to_json(array(select listed from (
+    select wanted.id, number, full_name as "fullName", nik, email, phone, join_date as "joinDate", end_date as "endDate",
+      position_id as "positionId", title as "positionTitle", grade, org_unit_id as "orgUnitId", manager_id as "managerId",
+      location_id as "locationId", worker_type as "workerType", base_salary as "baseSalary",
       case when end_date < ${day} then 'inactive' else 'active' end as status,
-      (select name from ${unitsOn(scope, day)} units where id = held.org_unit_id) as org_unit_name,
-      (select name from work_locations where id = terms.location_id) as location_name,
-      (select full_name from employees where id = terms.manager_id) as manager_name
-    from unnest(${ids}::uuid[]) with ordinality wanted (id, place),
+      (select name from ${unitsOn(scope, day)} units where id = held.org_unit_id) as "orgUnitName",
+      (select name from work_locations where id = terms.location_id) as "locationName",
+      (select full_name from employees where id = terms.manager_id) as "managerName"
+    from unnest(${ids}) with ordinality wanted (id, place),
       lateral (select number, full_name, nik, email, phone, join_date, end_date from employees
         where id = wanted.id limit 1) employee,
       lateral (select position_id, manager_id, location_id, worker_type, base_salary from employee_terms
         where employee_id = wanted.id and ${day} between valid_from and valid_to limit 1) terms,
-      lateral (select title as position_title, grade, org_unit_id from ${positionsOn(scope, day)} positions
+      lateral (select title, grade, org_unit_id from ${positionsOn(scope, day)} positions
         where id = terms.position_id limit 1) held
-    order by place`;
-  return prepared(scope.db, query);
+    order by place) listed))`;
+}
+
+/** These employees, in this order, with their job on a day. */
+export async function rowsOn(scope: Scope, ids: readonly string[], day: LocalDate): Promise<Row[]> {
+  const rows = rowsOf(scope, sql`${ids}::uuid[]`, day);
+  const [found] = await prepared(scope.db, sql<{ rows: Row[] }>`select ${rows} as rows`);
+  return found?.rows ?? [];
 }
 
 const holdsPositionIn = (scope: Scope, unitId: string, day: LocalDate) => sql`position_id = any(array(
@@ -63,36 +72,36 @@ function changedAfter({ today, timeZone }: Scope, since: Instant): RawBuilder<bo
 /** Reads ids alone, so that a page, a search and a count all stay inside one index. */
 function idsMatching(scope: Scope, filters: Filters, day: LocalDate) {
   const { search, status, asOf, changedSince, sort, order } = filters;
-  let query = scope.db
-    .selectFrom('employees')
-    .select('id')
-    .where(visibleTo(scope, 'job', 'id'))
-    .where(containsWords('searchText', search))
-    .where(holdsJob(scope, filters, day));
-  if (status) query = query.where(sql`coalesce(end_date < ${day}, false)`, '=', status === 'inactive');
-  if (asOf) query = query.where('joinDate', '<=', asOf);
-  if (changedSince) query = query.where(changedAfter(scope, changedSince));
-  return query.orderBy(sortColumns[sort], order).orderBy('searchText', order);
+  const conditions = [
+    visibleTo(scope, 'job', 'id'),
+    containsWords('searchText', search),
+    holdsJob(scope, filters, day),
+  ];
+  if (status) conditions.push(status === 'active' ? sql`(end_date < ${day}) is not true` : sql`end_date < ${day}`);
+  if (asOf) conditions.push(sql`join_date <= ${asOf}`);
+  if (changedSince) conditions.push(changedAfter(scope, changedSince));
+  const direction = order === 'desc' ? sql`desc` : sql`asc`;
+  return sql`select id from employees where ${sql.join(conditions, sql` and `)}
+    order by ${sql.ref(sortColumns[sort])} ${direction}, search_text ${direction}`;
 }
 
-/** The page and the total come from one pass, where `findPage` would make two. */
-async function pageOfIds({ db }: Scope, matching: Expression<{ id: string }>, { limit, offset }: Paging) {
-  const { ids, total } = await db
-    .selectFrom(sql`(select array${matching} as ids offset 0)`.as('matching'))
-    .select([sql<string[]>`ids[${offset + 1}:${offset + limit}]`.as('ids'), sql<number>`cardinality(ids)`.as('total')])
-    .executeTakeFirstOrThrow();
-  return toPage(ids, total, { limit, offset });
+/** One query and one pass give the page and the total, where `findPage` would make two. */
+async function findListed(scope: Scope, filters: Filters) {
+  const { limit, offset, asOf: day = scope.today } = filters;
+  const query = sql<{ rows: Row[]; total: number }>`
+    select ${rowsOf(scope, sql`ids[${offset + 1}:${offset + limit}]`, day)} as rows, cardinality(ids) as total
+    from (select array(${idsMatching(scope, filters, day)}) as ids offset 0) matching`;
+  const [{ rows, total } = { rows: [], total: 0 }] = await prepared(scope.db, query);
+  return { rows, total };
 }
 
 export const listHandlers = implement(employees, {
   async list(scope, filters) {
-    const day = filters.asOf ?? scope.today;
-    const page = await pageOfIds(scope, idsMatching(scope, filters, day), filters);
-    const rows = await rowsOn(scope, page.items, day);
+    const { rows, total } = await findListed(scope, filters);
     const items = rows.map((row) =>
       seesPersonal(scope, row.id) ? row : { ...row, baseSalary: undefined, nik: undefined },
     );
-    return { ...page, items };
+    return toPage(items, total, filters);
   },
 
   async search(scope, { search, ids, managed }) {

@@ -1,22 +1,22 @@
 import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Db, Query } from './tables';
 
-/** Each connection keeps every plan, so a query whose text varies after all must not add to them for ever. */
-const MAX_STATEMENTS = 200;
+/** Each connection keeps every plan, so queries whose text varies must not add to them for ever. */
+const MAX_STATEMENTS = 80;
 
 const namesByText = new Map<string, string>();
 
 export const statementNameOf = (text: string): string | undefined => namesByText.get(text);
 
-async function runNamed<Row>(db: Db, compiled: CompiledQuery<Row>): Promise<Row[]> {
-  if (!namesByText.has(compiled.sql) && namesByText.size < MAX_STATEMENTS)
-    namesByText.set(compiled.sql, `statement_${namesByText.size}`);
-  return (await db.executeQuery(compiled)).rows;
+function nameStatement(text: string): void {
+  if (!namesByText.has(text)) namesByText.set(text, `statement_${namesByText.size}`);
 }
 
 /** Runs a busy query that has only a few texts as a named statement, which each connection parses and plans once. */
-export function prepared<Row>(db: Db, query: Query<Row>): Promise<Row[]> {
-  return runNamed(db, query.compile(db));
+export async function prepared<Row>(db: Db, query: Query<Row>): Promise<Row[]> {
+  const compiled = query.compile(db);
+  if (namesByText.size < MAX_STATEMENTS) nameStatement(compiled.sql);
+  return (await db.executeQuery(compiled)).rows;
 }
 
 /** Stands for values that are given later. */
@@ -33,11 +33,12 @@ function slotsFor<Values extends object>(values: Values): Slots<Values> {
 /** Like `prepared`, for what runs on every request or clock: the query is also built only once. */
 export function statement<Values extends object, Row>(build: (db: Db, slots: Slots<Values>) => Query<Row>) {
   const byNames = new Map<string, CompiledQuery<Row>>();
-  return (db: Db, values: Values): Promise<Row[]> => {
+  return async (db: Db, values: Values): Promise<Row[]> => {
     const names = Object.keys(values).join();
     const compiled = byNames.get(names) ?? build(db, slotsFor(values)).compile(db);
     byNames.set(names, compiled);
+    nameStatement(compiled.sql);
     const parameters = compiled.parameters.map((one) => (one instanceof Slot ? values[one.name as keyof Values] : one));
-    return runNamed(db, { ...compiled, parameters });
+    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
   };
 }

@@ -15,7 +15,9 @@ export function isAnyOf(column: string, values: readonly (string | number)[]): R
 /** Whether a lower-case column holds every word of a search. `%` and `_` are ordinary characters. */
 export function containsWords(column: string, search = ''): RawBuilder<boolean> {
   const words = search.split(/\s+/).filter(Boolean);
-  return sql.join([sql`true`, ...words.map((word) => sql`strpos(${sql.ref(column)}, lower(${word})) > 0`)], sql` and `);
+  // In a prepared statement, a bare `lower` would run again for every row.
+  const holds = (word: string) => sql`strpos(${sql.ref(column)}, (select lower(${word}))) > 0`;
+  return sql.join([sql`true`, ...words.map(holds)], sql` and `);
 }
 
 const toSnakeCase = (name: string) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
