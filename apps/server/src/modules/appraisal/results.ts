@@ -53,18 +53,19 @@ const selfAppraisal = sql<Pick<AppraisalRow, 'status' | 'autoScore'>>`(
   select status, auto_score from appraisals own
   where (cycle_id, employee_id, kind) = (appraisals.cycle_id, appraisals.employee_id, 'self') limit 1)`;
 
-const visibleAppraisals = (scope: Scope) =>
+const isVisible = (scope: Scope) =>
+  sql<boolean>`(appraisals.rater_id = ${scope.actor.employeeId} or ${visibleTo(scope, 'talent', 'appraisals.employeeId')})`;
+
+const visibleAppraisals = (scope: Scope, visible = isVisible(scope)) =>
   scope.db
     .selectFrom('appraisals')
     .innerJoin('appraisalCycles as cycle', 'cycle.id', 'appraisals.cycleId')
     .where('appraisals.kind', '=', 'manager')
-    .where(
-      sql<boolean>`(appraisals.rater_id = ${scope.actor.employeeId} or ${visibleTo(scope, 'talent', 'appraisals.employeeId')})`,
-    );
+    .where(visible);
 
 /** Managers' appraisals, each with the person as they are today, or as they were when the cycle closed. */
-const visibleResults = (scope: Scope) =>
-  visibleAppraisals(scope)
+const visibleResults = (scope: Scope, visible = isVisible(scope)) =>
+  visibleAppraisals(scope, visible)
     .crossJoinLateral(personAppraised(scope).as('person'))
     .leftJoinLateral(rater.as('rater'), (join) => join.onTrue())
     .leftJoinLateral(selfAppraisal.as('self'), (join) => join.onTrue())
@@ -120,7 +121,7 @@ export const resultHandlers = implement(appraisal, {
     }[sort];
     const page = await findPage(sorted.orderBy('searchText').orderBy('appraisals.id'), paging);
     const ids = idsOf(page.items);
-    const results = visibleResults(scope).where(isAnyOf('appraisals.id', ids));
+    const results = visibleResults(scope, isAnyOf('appraisals.id', ids));
     const inOrder = await results.orderBy(sql`array_position(${ids}::uuid[], appraisals.id)`).execute();
     return { ...page, items: inOrder.map((result) => toRow(scope, result)) };
   },

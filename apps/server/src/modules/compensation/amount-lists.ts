@@ -3,7 +3,7 @@ import { groupBy } from '@cloud-hr/rules/lists';
 import { FOREVER } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { checkVisible, employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
-import { findOne, findPage, implement } from '#pipeline';
+import { findOne, implement, toPage } from '#pipeline';
 import { containsWords } from '#platform/database';
 import { readComponents } from './reading';
 
@@ -39,9 +39,14 @@ export const amountListHandlers = implement(compensation, {
       .$if(sort === 'recipientsFirst', (query) => query.orderBy(sql`${amount} is null`))
       .orderBy(sort === 'amount' ? sql`coalesce(${amount}, 0)` : 'searchText', order)
       .orderBy('employees.id');
-    const page = await findPage(rows, paging);
-    const { sum } = await findOne(people.select(sql<number>`coalesce(sum(${amount}), 0)`.as('sum')));
-    return { ...page, sum, items: page.items.map((row) => ({ ...row, employee: row })) };
+    const items = (await rows.limit(paging.limit).offset(paging.offset).execute()).map((row) => ({
+      ...row,
+      employee: row,
+    }));
+    const { total, sum } = await findOne(
+      people.select([sql<number>`count(*)`.as('total'), sql<number>`coalesce(sum(${amount}), 0)`.as('sum')]),
+    );
+    return { ...toPage(items, total, paging), sum };
   },
 
   async listAmounts(scope, { employeeId }) {

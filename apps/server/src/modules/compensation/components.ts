@@ -12,6 +12,7 @@ import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { employedDuring } from '#modules/employees';
 import { audit, changesBetween, findOne, implement, updateRecord, type Scope } from '#pipeline';
+import { asSet } from '#platform/database';
 import { insertMany } from '#platform/database';
 import { amountSpans, readComponents, type OwnComponent } from './reading';
 import { standardSet } from './standard-set';
@@ -36,7 +37,7 @@ async function countRecipients({ db, today }: Scope): Promise<Map<string, number
   const { rows } = await sql<{ componentId: string; people: number }>`
     select component_id, count(distinct employee_id) as people from ${amountSpans()} spans
     where valid_to >= ${today} and amount is distinct from 0
-      and (select ${employedDuring({ from: today, to: FOREVER })} from employees where id = employee_id)
+      and ${asSet(sql`employee_id in (select id from employees where ${employedDuring({ from: today, to: FOREVER })})`)}
     group by component_id`.execute(db);
   return new Map(rows.map(({ componentId, people }) => [componentId, people]));
 }
