@@ -27,8 +27,8 @@ const COMPRESS_FROM_BYTES = 32 * 1024;
 const REPLY_HEADERS = { 'cache-control': 'no-store', 'content-security-policy': "default-src 'none'" };
 
 /** oRPC states the length of any file, and passes a bare stream on as it comes. */
-async function toStream(file: StreamedFile, caller: Caller) {
-  const stream = await file.begin();
+async function toStream({ log }: Services, file: StreamedFile, caller: Caller) {
+  const stream = await file.begin(log);
   caller.setHeader('content-type', file.type);
   caller.setHeader('content-disposition', generateContentDisposition(file.name));
   return stream;
@@ -45,7 +45,7 @@ function routeTo(services: Services, endpoint: Endpoint) {
       // A query string and a multipart body hold only text, and so does a path.
       const isTyped = call.isJson && !operation.route.includes('{');
       const output = await perform(services, endpoint, call.caller, isTyped ? input : fromText(input));
-      return output instanceof StreamedFile ? toStream(output, call.caller) : output;
+      return output instanceof StreamedFile ? toStream(services, output, call.caller) : output;
     });
 }
 

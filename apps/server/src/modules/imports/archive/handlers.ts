@@ -69,9 +69,6 @@ async function* archiveOf(scope: Scope, span: Span): AsyncGenerator<Uint8Array> 
   const free = downloadPlaces(scope).take();
   try {
     yield* spool((write) => build(scope, span, write));
-  } catch (err) {
-    scope.services.log.error({ err }, 'archive cut short');
-    throw err;
   } finally {
     free();
   }
