@@ -2,38 +2,16 @@ import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { inCompany } from '#pipeline';
-import { coretaxTally } from '../../src/modules/tax/coretax/handlers';
-import { slipTally } from '../../src/modules/tax/due-list';
-import { takeInChanges } from '../../src/modules/tax/tallies';
-import { calculateRun, enter, lock, lockRun } from '../payroll/support';
+import { calculateRun, lock, lockRun } from '../payroll/support';
 import { createCompany, expectRefusal, setUpServer, textOfPdf } from '../support';
-import { linesOfPdf } from './support';
+import { linesOfPdf, movedInForDecember, noBpjs } from './support';
 
 const server = setUpServer({ today: '2027-01-08' });
 
 const year = { year: 2026 };
-const noBpjs = { bpjsEnrolment: {} };
-
-/** Rp10.000.000 a month for a TK/0 employee: TER takes 2%, and the year's tax is 5% of Rp60.000.000. */
-async function movedInForDecember() {
-  const company = await createCompany(server, { npwp: '099887766554000' });
-  const employee = await company.hireUser({
-    ...noBpjs,
-    fullName: 'Nguyễn <Thị> & Dewi, S.E.',
-    nik: '0171990101900001',
-  });
-  await company.admin.compensation.saveOpening({
-    employeeId: employee.id,
-    from: '2026-01',
-    to: '2026-11',
-    salary: 10_000_000,
-    tax: 200_000,
-  });
-  return { company, admin: company.admin, employee, employeeId: employee.id };
-}
 
 test('a slip names the month that is not locked, and once it is covers the months paid elsewhere too', async () => {
-  const { admin, employee, employeeId } = await movedInForDecember();
+  const { admin, employee, employeeId } = await movedInForDecember(server);
   const december = await calculateRun(admin, '2026-12');
   await expectRefusal(admin.tax.issue({ ...year, employeeId }), 'tax.monthNotLocked', { period: '2026-12' });
   await lock(admin, december);
@@ -62,7 +40,7 @@ test('a slip names the month that is not locked, and once it is covers the month
 });
 
 test('issuing twice at once gives one slip, which never changes; a correction is a new version', async () => {
-  const { company, admin, employee, employeeId } = await movedInForDecember();
+  const { company, admin, employee, employeeId } = await movedInForDecember(server);
   await lockRun(admin, '2026-12');
   const outcomes = await Promise.allSettled([admin.tax.issue(year), admin.tax.issue(year)]);
   expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
@@ -94,7 +72,7 @@ test('issuing twice at once gives one slip, which never changes; a correction is
 });
 
 test('a slip is cancelled once, with its reason, and the one issued after it is a new slip', async () => {
-  const { admin, employee, employeeId } = await movedInForDecember();
+  const { admin, employee, employeeId } = await movedInForDecember(server);
   await lockRun(admin, '2026-12');
   expect(await textOfPdf(await admin.tax.previewSlip({ ...year, employeeId }))).toMatch(/PRATINJAU[^]*3\.000\.000/);
   const [id] = (await admin.tax.issue(year)).ids;
@@ -118,80 +96,8 @@ test('a slip is cancelled once, with its reason, and the one issued after it is 
   expect(await textOfPdf(await employee.tax.downloadSlip(fresh))).toMatch(/NORMAL[^]*Dengan ini saya menyatakan/);
 });
 
-test('the counts follow every kind of change, also one that another screen has seen first', async () => {
-  const { company, admin, employeeId: id } = await movedInForDecember();
-  await lockRun(admin, '2026-12');
-  async function expectCounts(expected: object) {
-    await admin.tax.checkCoretax({ period: '2026-12' });
-    const { counts } = await admin.tax.listDue(year);
-    expect(Object.fromEntries(Object.entries(counts).filter(([, count]) => count > 0))).toEqual(expected);
-  }
-  await expectCounts({ ready: 1 });
-  await admin.tax.issue(year);
-  await expectCounts({ issued: 1 });
-
-  const { revision, details } = await admin.employees.get({ id });
-  await admin.employees.updatePersonal({ ...details, id, revision, fullName: 'Dewi' });
-  await expectCounts({ outdated: 1 });
-  await admin.tax.issue(year);
-  await expectCounts({ issued: 1 });
-  await admin.companies.update({ ...(await admin.companies.get()), npwp: '0099887755443000' });
-  await expectCounts({ outdated: 1 });
-
-  const run = await admin.payroll.createRun({ period: '2026-12', kind: 'bonus' });
-  await enter(admin, run, id, 'bonus', 1_000_000);
-  await admin.payroll.calculate(run);
-  await expectCounts({ waiting: 1 });
-  await admin.payroll.deleteRun(run);
-  await expectCounts({ outdated: 1 });
-
-  const hired = await company.hire();
-  await expectCounts({ outdated: 1, waiting: 1 });
-  await admin.employees.delete({ id: hired });
-  await expectCounts({ outdated: 1 });
-  await admin.law.addRow({
-    table: 'biayaJabatan',
-    from: '2026-01-01',
-    source: 'Uji',
-    value: { rate: 400, capPerMonth: 500_000 },
-  });
-  await expectCounts({ waiting: 1 });
-});
-
-test('a change that no screen has seen is still counted after the night, which keeps such changes from piling up', async () => {
-  const { company, admin } = await movedInForDecember();
-  await lockRun(admin, '2026-12');
-  await admin.tax.listDue(year);
-  await company.hire();
-  await takeInChanges.run(server.services, { companyId: company.id });
-  expect(
-    await inCompany(server.services, company.id, ({ db }) => db.selectFrom('taxChanges').selectAll().execute()),
-  ).toEqual([]);
-  await admin.tax.issue(year);
-  expect((await admin.tax.listDue(year)).counts).toMatchObject({ ready: 0, issued: 1, waiting: 1 });
-});
-
-test('every table behind the counts is watched, or is known not to need it', async () => {
-  const unwatched = {
-    inTheBasis: ['companies', 'law_rows'],
-    changingWithTheirRun: ['payslips'],
-    talliedByTheirWriter: ['tax_slips'],
-    onlyPrinted: ['employee_terms', 'positions', 'org_units', 'work_locations'],
-  };
-  const { company, admin, employeeId } = await movedInForDecember();
-  await lockRun(admin, '2026-12');
-  const { rows } = await inCompany(server.services, company.id, async (scope) => {
-    for (const tally of [slipTally(scope, year), coretaxTally(scope, '2026-12')]) await tally.workOut([employeeId]);
-    return sql`
-      select distinct relname from pg_locks join pg_class on pg_class.oid = relation
-      where pid = pg_backend_pid() and relkind = 'r' and relnamespace = 'public'::regnamespace
-        and not exists (select from pg_trigger where tgrelid = relation and tgname like 'tax%')`.execute(scope.db);
-  });
-  expect(rows.map(({ relname }) => relname).sort()).toEqual(Object.values(unwatched).flat().sort());
-});
-
 test('figures that change after December hold the slip back until a correction run settles the tax', async () => {
-  const { admin, employeeId } = await movedInForDecember();
+  const { admin, employeeId } = await movedInForDecember(server);
   await lockRun(admin, '2026-12');
   await admin.compensation.saveOpening({
     employeeId,
