@@ -1,99 +1,51 @@
-import { API_PREFIX, refusals, routeOf, type Refusal } from '@cloud-hr/contract/core';
+import { API_PREFIX, refusals, routeOf } from '@cloud-hr/contract/core';
 import compress from '@fastify/compress';
-import { OpenAPIHandler } from '@orpc/openapi/fastify';
-import { ORPCError, os } from '@orpc/server';
-import { generateContentDisposition } from '@orpc/standard-server';
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import { MAX_MULTIPART_BYTES, StreamedFile, type Http } from '#platform/http';
+import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { MAX_MULTIPART_BYTES, type Http } from '#platform/http';
 import type { Metrics } from '#platform/metrics';
 import { toRefusal } from './failures';
 import type { Endpoint } from './module';
 import { readMultipart } from './multipart';
 import { perform } from './perform';
 import { serveReference } from './reference';
+import { bodyOfFile, refuse } from './replies';
+import { requestReader } from './requests';
 import type { Caller } from './scope';
 import type { Services } from './services';
-import { textReader } from './text-input';
-
-interface Call {
-  caller: Caller;
-  isJson: boolean;
-  operation: string;
-}
 
 /** Anything smaller arrives in a round trip or two as it is. */
 const COMPRESS_FROM_BYTES = 32 * 1024;
 
 const REPLY_HEADERS = { 'cache-control': 'no-store', 'content-security-policy': "default-src 'none'" };
 
-/** oRPC states the length of any file, and passes a bare stream on as it comes. */
-async function toStream({ log }: Services, file: StreamedFile, caller: Caller) {
-  const stream = await file.begin(log);
-  caller.setHeader('content-type', file.type);
-  caller.setHeader('content-disposition', generateContentDisposition(file.name));
-  return stream;
-}
-
-function routeTo(services: Services, endpoint: Endpoint) {
+function routeTo(endpoint: Endpoint, services: Services, metrics: Metrics): RouteOptions {
   const { operation } = endpoint;
-  const fromText = textReader(operation.input);
-  return os
-    .$context<{ call: Call }>()
-    .route(routeOf(operation))
-    .handler(async ({ context: { call }, input }) => {
-      call.operation = operation.name;
-      // A query string and a multipart body hold only text, and so does a path.
-      const isTyped = call.isJson && !operation.route.includes('{');
-      const output = await perform(services, endpoint, call.caller, isTyped ? input : fromText(input));
-      return output instanceof StreamedFile ? toStream(services, output, call.caller) : output;
-    });
-}
+  const { method, path } = routeOf(operation);
+  const read = requestReader(operation);
 
-function createHandler(services: Services) {
-  const endpoints = services.modules.flatMap((module) => module.endpoints);
-  const router = Object.fromEntries(
-    endpoints.map((endpoint) => [endpoint.operation.name, routeTo(services, endpoint)]),
-  );
-  return new OpenAPIHandler<{ call: Call }>(router, {
-    interceptors: [
-      ({ next, request, context }) =>
-        next().catch((error: unknown) => {
-          const { body } = toRefusal(services, error, request.method);
-          const { caller } = context.call;
-          const { retryAfterSeconds } = body.facts;
-          if (typeof retryAfterSeconds === 'number') caller.setHeader('retry-after', `${retryAfterSeconds}`);
-          if (body.status === 401) caller.setHeader('www-authenticate', 'Bearer');
-          throw new ORPCError(body.code, { status: body.status, data: body });
-        }),
-    ],
-    customErrorResponseBodyEncoder: (error): unknown => error.data,
-  });
-}
-
-const refuse = (reply: FastifyReply, { body }: Refusal) => reply.code(body.status).send(body);
-
-export const refuseAsMalformed = (reply: FastifyReply) => refuse(reply, refusals.malformed());
-
-export async function serveApi(http: Http, services: Services, metrics: Metrics): Promise<void> {
-  const handler = createHandler(services);
-
-  async function answer(request: FastifyRequest, reply: FastifyReply) {
+  async function handler(request: FastifyRequest, reply: FastifyReply) {
     const started = performance.now();
-    const { body, ip, headers } = request;
+    const { ip, headers } = request;
     const caller: Caller = { ip, headers, setHeader: (name, value) => void reply.header(name, value) };
-    const call: Call = { caller, isJson: body !== undefined && !(body instanceof FormData), operation: 'unread' };
     reply.headers(REPLY_HEADERS);
-    const { matched } = await handler.handle(request, reply, { prefix: API_PREFIX, context: { call } });
-    if (!matched) return refuse(reply, refusals.notFound());
+    try {
+      const output = await perform(services, endpoint, caller, read(request));
+      reply.send(output instanceof File ? await bodyOfFile(reply, output, services.log) : output);
+    } catch (error) {
+      refuse(reply, toRefusal(services, error, method));
+    }
 
     // The address is left out, as its query can hold a name.
-    const outcome = { operation: call.operation, status: reply.statusCode };
-    const ms = performance.now() - started;
-    metrics.countCall(outcome, ms / 1000);
-    services.log.info({ ...outcome, ms: Math.round(ms) }, 'request');
+    const [status, ms] = [reply.statusCode, performance.now() - started];
+    metrics.countCall({ operation: operation.name, status }, ms / 1000);
+    services.log.info({ operation: operation.name, status, ms: Math.round(ms) }, 'request');
     return reply;
   }
 
+  return { method, url: API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'), exposeHeadRoute: false, handler };
+}
+
+export async function serveApi(http: Http, services: Services, metrics: Metrics): Promise<void> {
   await http.register(async (api) => {
     await api.register(compress, {
       threshold: COMPRESS_FROM_BYTES,
@@ -101,14 +53,16 @@ export async function serveApi(http: Http, services: Services, metrics: Metrics)
       globalDecompression: false,
     });
     api.removeContentTypeParser('text/plain');
-    // Read here and not by oRPC, so that the limit holds for a body that gives no length too.
+    // Read whole, so that the limit holds for a body that gives no length too.
     api.addContentTypeParser(
       'multipart/form-data',
       { parseAs: 'buffer', bodyLimit: MAX_MULTIPART_BYTES },
       readMultipart,
     );
     api.setErrorHandler((error, request, reply) => refuse(reply, toRefusal(services, error, request.method)));
-    api.all(`${API_PREFIX}/*`, answer);
+    for (const { endpoints } of services.modules)
+      for (const endpoint of endpoints) api.route(routeTo(endpoint, services, metrics));
+    api.all(`${API_PREFIX}/*`, (_request, reply) => refuse(reply.headers(REPLY_HEADERS), refusals.notFound()));
     await serveReference(api, services.settings);
   });
 }

@@ -11,6 +11,7 @@ export * from './jobs';
 export * from './module';
 export * from './pages';
 export * from './records';
+export { refuseAsMalformed } from './replies';
 export * from './scope';
 export type * from './services';
 export * from './sisters';

@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import helmet from 'helmet';
 import type { Socket } from 'node:net';
 import type { Settings } from '../settings';
 
@@ -38,9 +38,11 @@ export async function createHttp(
     requestTimeout: RECEIVE_WITHIN_MS,
     trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
     return503OnClosing: false,
+    routerOptions: { ignoreTrailingSlash: true, maxParamLength: 1000 },
     frameworkErrors: (_error, _request, reply) => refuseUrl(reply),
   });
-  await http.register(helmet, {
+  // Fastify's own plugin for Helmet builds this again for every request.
+  const addSafeHeaders = helmet({
     // Pages and API replies each state their own.
     contentSecurityPolicy: false,
     strictTransportSecurity: APP_URL.startsWith('https:') && { includeSubDomains: false },
@@ -48,6 +50,7 @@ export async function createHttp(
     // A map key can be restricted to the site that it is used from.
     referrerPolicy: { policy: 'strict-origin' },
   });
+  http.addHook('onRequest', ({ raw }, reply, done) => addSafeHeaders(raw, reply.raw, () => done()));
   closeIdleConnectionsOnStop(http);
   return http;
 }
