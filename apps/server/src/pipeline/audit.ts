@@ -4,7 +4,7 @@ import type { Phrase, Wording } from '@cloud-hr/rules/text';
 import type { Instant } from '@cloud-hr/rules/time';
 import type { Generated } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
-import { insertMany, insertStatement, json, type Json, type OptionalJson, type Owned } from '#platform/database';
+import { insertMany, insertCommand, json, type Json, type OptionalJson, type Owned } from '#platform/database';
 import type { Scope } from './scope';
 
 export interface Change {
@@ -52,7 +52,7 @@ export function auditNothing({ auditNotes }: Scope): void {
   auditNotes.push(NO_ENTRY);
 }
 
-const insertEntry = insertStatement('auditEntries');
+const insertEntry = insertCommand('auditEntries');
 
 export async function writeAudit({ db, now, actor, auditNotes }: Scope, operation: string): Promise<void> {
   const notes: AuditNote[] = auditNotes.length > 0 ? auditNotes.splice(0).filter((note) => note !== NO_ENTRY) : [{}];

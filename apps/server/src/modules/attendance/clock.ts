@@ -15,7 +15,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { covers, formatInstant, localDateAt, type DateRange, type Instant } from '@cloud-hr/rules/time';
 import { storeBytes, type FileBytes } from '#modules/files';
 import { audit, auditNothing, defineSlowWork, implement, ownEmployeeId, type Scope } from '#pipeline';
-import { insertStatement, json } from '#platform/database';
+import { insertCommand, json } from '#platform/database';
 import { FACE_MODEL, faceDistance, readFacesInPool, type FaceReading } from '#platform/faces';
 import { findClocker, type Clocker } from './clocker';
 import { takePersonsTurn } from './consent';
@@ -131,7 +131,7 @@ async function accept(scope: Scope, attempt: Attempt): Promise<RecordRow> {
   };
 }
 
-const insertRecord = insertStatement('clockRecords');
+const insertRecord = insertCommand('clockRecords');
 
 export const clockHandlers = implement(attendance, {
   async clock(scope, clock) {

@@ -2,7 +2,7 @@ import type { StoredFile } from '@cloud-hr/contract/files';
 import { inBatches } from '@cloud-hr/rules/lists';
 import { randomUUID } from 'node:crypto';
 import { defineTask, findOne, type Scope } from '#pipeline';
-import { afterRollback, insertStatement, isAnyOf } from '#platform/database';
+import { afterRollback, insertCommand, isAnyOf } from '#platform/database';
 
 const MAX_NAME_LENGTH = 150;
 
@@ -28,7 +28,7 @@ export interface FileBytes {
   bytes: Uint8Array;
 }
 
-const insertFile = insertStatement('files');
+const insertFile = insertCommand('files');
 
 /** The bytes are written first, so that no row ever names a file that is not there. */
 export async function storeBytes(scope: Scope, file: FileBytes, heldFor: string | null = null): Promise<StoredFile> {

@@ -50,14 +50,14 @@ function prepare(url: string, migrationsFolder: string, log: Log): Promise<strin
   });
 }
 
-export async function openDatabase(settings: Settings, migrationsFolder: string, log: Log): Promise<Database> {
-  const role = await prepare(settings.DATABASE_URL, migrationsFolder, log);
+function openPool(settings: Settings, role: string | null, log: Log, { pipeline }: { pipeline: boolean }): pg.Pool {
   const pool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_CONNECTIONS,
     connectionTimeoutMillis: 30_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    pipeline,
     types,
     // A statement, since `options` in the address would replace options given here, and the role with them.
     onConnect: async (client) => {
@@ -66,12 +66,18 @@ export async function openDatabase(settings: Settings, migrationsFolder: string,
       await client.query(`${SESSION_SETTINGS} set role ${role ?? 'none'}`);
     },
   });
-  pool.on('error', () => undefined);
-  const db = queryBuilderOn(pool);
+  return pool.on('error', () => undefined);
+}
+
+export async function openDatabase(settings: Settings, migrationsFolder: string, log: Log): Promise<Database> {
+  const role = await prepare(settings.DATABASE_URL, migrationsFolder, log);
+  const db = queryBuilderOn(openPool(settings, role, log, { pipeline: true }));
+  // A pipelined connection cannot COPY.
+  const forSnapshots = openPool(settings, role, log, { pipeline: false });
   return {
     db,
     transaction: (work) => inTransaction(db, log, work),
-    snapshot: (work) => inSnapshot(pool, work),
-    close: () => db.destroy(),
+    snapshot: (work) => inSnapshot(forSnapshots, work),
+    close: async () => void (await Promise.all([db.destroy(), forSnapshots.end()])),
   };
 }

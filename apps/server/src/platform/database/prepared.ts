@@ -30,8 +30,10 @@ function slotsFor<Values extends object>(values: Values): Slots<Values> {
   return Object.fromEntries(Object.keys(values).map((name) => [name, sql.val(new Slot(name))])) as Slots<Values>;
 }
 
+type Build<Values, Row> = (db: Db, slots: Slots<Values>) => Query<Row>;
+
 /** Like `prepared`, for what runs on every request or clock: the query is also built only once. */
-export function statement<Values extends object, Row>(build: (db: Db, slots: Slots<Values>) => Query<Row>) {
+export function statement<Values extends object, Row>(build: Build<Values, Row>) {
   const byNames = new Map<string, CompiledQuery<Row>>();
   return async (db: Db, values: Values): Promise<Row[]> => {
     const names = Object.keys(values).join();
@@ -41,4 +43,21 @@ export function statement<Values extends object, Row>(build: (db: Db, slots: Slo
     const parameters = compiled.parameters.map((one) => (one instanceof Slot ? values[one.name as keyof Values] : one));
     return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
   };
+}
+
+const commandTexts = new Set<string>();
+
+export const isCommand = (text: string): boolean => commandTexts.has(text);
+
+/**
+ * A `statement` whose answer nobody reads. In a transaction it is sent with the next query or the commit, and runs
+ * before it. So that is also where it fails.
+ */
+export function command<Values extends object>(build: Build<Values, unknown>) {
+  const run = statement<Values, unknown>((db, slots) => {
+    const query = build(db, slots);
+    commandTexts.add(query.compile(db).sql);
+    return query;
+  });
+  return async (db: Db, values: Values): Promise<void> => void (await run(db, values));
 }

@@ -1,6 +1,6 @@
 import { inBatches } from '@cloud-hr/rules/lists';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
-import { statement, type Slots } from './prepared';
+import { command, type Slots } from './prepared';
 import type { Db, JsonText, Tables } from './tables';
 
 export function json<Value>(value: Value): JsonText<Value> {
@@ -74,16 +74,16 @@ export async function insertMany<Table extends keyof Tables>(
   }
 }
 
-/** Gives the function that inserts one row into a table that is written all the time. */
-export function insertStatement<Table extends keyof Tables>(table: Table) {
-  return statement((db, row: Slots<Insertable<Tables[Table]>>) => db.insertInto(table).values(row as never));
+/** Gives the `command` that inserts one row into a table that is written all the time. */
+export function insertCommand<Table extends keyof Tables>(table: Table) {
+  return command((db, row: Slots<Insertable<Tables[Table]>>) => db.insertInto(table).values(row as never));
 }
 
-const lockName = statement(
+const lockName = command(
   (_db, { name }: Slots<{ name: string }>) => sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
 );
 
-/** Makes transactions that name the same thing take turns. Held until the transaction ends. */
-export async function takeTurn(db: Db, ...name: string[]): Promise<void> {
-  await lockName(db, { name: name.join(':') });
+/** Makes transactions that name the same thing take turns, from their next query until they end. */
+export function takeTurn(db: Db, ...name: string[]): Promise<void> {
+  return lockName(db, { name: name.join(':') });
 }

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PluginTransformResultArgs, type PostgresPool } from 'kysely';
 import type pg from 'pg';
-import { statementNameOf } from './prepared';
+import { isCommand, statementNameOf } from './prepared';
+import { inFewRoundTrips, type Client } from './round-trips';
 import type { Db, Tables } from './tables';
 
 /** Names a result's columns once, where the plugin itself would copy and rename every row. */
@@ -9,7 +10,7 @@ class CamelCaseColumns extends CamelCasePlugin {
     return result;
   }
 
-  rowsOf({ fields, rows }: pg.QueryArrayResult): Record<string, unknown>[] {
+  rowsOf({ fields, rows }: Pick<pg.QueryArrayResult, 'fields' | 'rows'>): Record<string, unknown>[] {
     const names = fields.map(({ name }) => this.camelCase(name));
     const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
     return rows.map((values) => {
@@ -21,7 +22,7 @@ class CamelCaseColumns extends CamelCasePlugin {
 }
 
 interface Pool {
-  connect(): Promise<Pick<pg.PoolClient, 'query' | 'release'>>;
+  connect(): Promise<Client & Pick<pg.PoolClient, 'release'>>;
   end(): Promise<void>;
 }
 
@@ -29,11 +30,12 @@ export function queryBuilderOn(pool: Pool): Db {
   const columns = new CamelCaseColumns();
   async function connect() {
     const client = await pool.connect();
+    const run = inFewRoundTrips(client, isCommand);
     return {
       release: client.release,
       async query(text: string, values: unknown[]) {
         // Kysely cannot name a statement itself.
-        const result = await client.query({ name: statementNameOf(text), text, values, rowMode: 'array' });
+        const result = await run({ name: statementNameOf(text), text, values, rowMode: 'array' });
         return { command: result.command, rowCount: result.rowCount, rows: columns.rowsOf(result) };
       },
     };

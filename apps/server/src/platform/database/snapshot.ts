@@ -13,7 +13,7 @@ export interface Snapshot {
 
 export async function inSnapshot<Result>(pool: pg.Pool, work: (snapshot: Snapshot) => Promise<Result>) {
   const client = await pool.connect();
-  const lent = { query: client.query.bind(client), release() {} };
+  const lent = { query: client.query.bind(client), connection: client.connection, release() {} };
   const db = queryBuilderOn({ connect: async () => lent, end: async () => undefined });
   const csvOf: Snapshot['csvOf'] = (query) =>
     client.query(copyTo(`copy (${query.compile(db).sql}) to stdout (format csv, header)`));

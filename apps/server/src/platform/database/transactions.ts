@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Log } from '../log';
+import { isEarlierFailure } from './round-trips';
 import type { Db } from './tables';
 
 type Undo = () => Promise<void>;
@@ -30,7 +31,7 @@ export async function inTransaction<Result>(pool: Db, log: Log, work: (db: Db) =
       return result;
     });
   } catch (error) {
-    if (!commit.wasSent || isRefusedCommit(error))
+    if (!commit.wasSent || isEarlierFailure(error) || isRefusedCommit(error))
       for (const undo of undos) await undo().catch((err: unknown) => log.error({ err }, 'not undone after a rollback'));
     throw error;
   }
