@@ -46,13 +46,14 @@ function differenceIn(
   const taxFreeIn = (lines: readonly PayLine[]) => sumBy(own(lines), (line) => line.taxFree ?? 0);
   const days = sumBy(own(owedLines), daysPaidBy) - sumBy(own(paidLines), daysPaidBy);
   const causes = own(owedLines).map((line) => line.working);
+  const notes = { ...(days !== 0 && { days }), ...(componentId === 'shortfall' && { isMovedBack: true as const }) };
   return {
     componentId,
     section,
     taxLine,
     amount: owed - paid,
     taxFree: taxFreeIn(owedLines) - taxFreeIn(paidLines),
-    working: { kind: 'arrears', slipId, period, owed, paid, causes, ...(days !== 0 && { days }) },
+    working: { kind: 'arrears', slipId, period, owed, paid, causes, ...notes },
   };
 }
 

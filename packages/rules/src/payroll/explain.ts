@@ -94,7 +94,7 @@ export function explainWorking(working: Working): Phrase[] {
     case 'natura':
       return explainNatura(working);
     case 'arrears':
-      return explainArrears(working);
+      return working.isMovedBack ? explainMovedBack(working.period) : explainArrears(working);
     case 'bpjs':
       return explainBpjs(working);
     case 'instalment':
@@ -183,6 +183,16 @@ function explainNatura(working: NaturaWorking): Phrase[] {
     {
       id: `Dari nilai ${value}, yang melebihi batas bebas pajak dan dikenai pajak adalah ${taxable}.`,
       en: `Of its value of ${value}, ${taxable} is over the tax-free limit and is taxed.`,
+    },
+  ];
+}
+
+function explainMovedBack(period: Period): Phrase[] {
+  const month = formatPeriod(period);
+  return [
+    {
+      id: `Kelebihan bayar ${month.id} kini dikoreksi di bulan itu sendiri, bukan di bulan keluar. Jumlahnya tidak dibayarkan lagi dan tidak ditarik dua kali.`,
+      en: `The overpayment for ${month.en} is now corrected in that month, not in the month of leaving. It is neither paid again nor taken back twice.`,
     },
   ];
 }

@@ -7,6 +7,7 @@ export * from './december';
 export * from './explain';
 export type * from './input';
 export * from './months';
+export * from './moved-back';
 export * from './payslip';
 export * from './problems';
 export * from './schedule';

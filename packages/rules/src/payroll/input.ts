@@ -181,7 +181,7 @@ export interface TaxFacts extends Pick<TaxInput, 'earlierRuns' | 'earlierMonths'
   daysWorked?: number;
   /** Benefits in kind on other payslips of the month or year that each limit spans. */
   naturaGivenEarlier?: Partial<NaturaLimits>;
-  /** The lines of the month's other payslips. Needed only if tax residence has changed since one of them. */
+  /** The lines of the month's other payslips. Needed only if the tax treatment has changed since one of them. */
   earlierLines?: readonly PayLine[];
   /** Severance already paid for the same exit. */
   earlierSeverance?: LumpSum['earlier'];

@@ -80,6 +80,8 @@ export interface ArrearsWorking<Cause> {
   days?: number;
   /** The part of an overpayment that the ceiling leaves for later payslips. */
   deferred?: Rupiah;
+  /** One of the `movedBackLines`, or the line with which the later month settles their debt. */
+  isMovedBack?: true;
   /** How `owed` comes about. */
   causes: Cause[];
 }

@@ -13,7 +13,7 @@ import { runLocked } from './events';
 import { findProvisional, noteChangedFigures, rememberFigures } from './figures';
 import { gatherOrders } from './gathering/orders';
 import { findPayees } from './gathering/payees';
-import { clearDrift, type Drift } from './gathering/rechecks';
+import { clearDrift, reopenAfter, type Drift } from './gathering/rechecks';
 import { readRunTerms } from './gathering/terms';
 import { createSumsWriter, type LockedSums } from './locked-sums';
 import { findEarlierOpenRun } from './notices';
@@ -53,7 +53,12 @@ async function verify(scope: Scope, run: Run, withSums?: (ofBatch: LockedSums) =
 
   const unmatched = new Map(slips.map(({ employeeId, digest }) => [employeeId, digest]));
   const incomplete = new Set(employeeIdsOf(slips.filter((slip) => slip.isIncomplete)));
-  const found = { settledDrift: [] as Drift, toLookAtAgain: [] as string[], withAccounts: [] as string[] };
+  const found = {
+    settledDrift: [] as Drift,
+    toLookAtAgain: [] as string[],
+    withAccounts: [] as string[],
+    movingBack: [] as string[],
+  };
   await forEachBatch(await findPayees(scope, terms), async (batch) => {
     const { orders, drift } = await gatherOrders(asCalculated(scope, run), terms, batch);
     const task = { companyId: scope.companyId, runId: run.id, orders, law: terms.law };
@@ -64,7 +69,8 @@ async function verify(scope: Scope, run: Run, withSums?: (ofBatch: LockedSums) =
       else unmatched.set(employeeId, digest);
     }
     found.settledDrift = found.settledDrift.concat(drift.filter(({ employeeId }) => !incomplete.has(employeeId)));
-    for (const { employeeId, hasDaysToCome, input } of orders) {
+    for (const { employeeId, hasDaysToCome, input, movedBack } of orders) {
+      if (movedBack.length > 0) found.movingBack.push(employeeId);
       if (hasDaysToCome || incomplete.has(employeeId)) found.toLookAtAgain.push(employeeId);
       if (input.loans ?? input.settlements ?? input.advances ?? input.leaving) found.withAccounts.push(employeeId);
     }
@@ -90,7 +96,7 @@ function publish(scope: Scope, run: Run, employeeIds: readonly string[]): Promis
 async function lockRun(scope: Scope, run: Run): Promise<void> {
   const { db, actor, now } = scope;
   const sums = createSumsWriter(scope, run.id);
-  const { terms, paid, settledDrift, toLookAtAgain, withAccounts } = await verify(scope, run, sums.add);
+  const { terms, paid, settledDrift, toLookAtAgain, withAccounts, movingBack } = await verify(scope, run, sums.add);
   await sums.finish();
   const { last } = await findOne(
     db.selectFrom('payrollRuns').select(sql<number>`coalesce(max(lock_order), 0)`.as('last')),
@@ -111,6 +117,7 @@ async function lockRun(scope: Scope, run: Run): Promise<void> {
     'payslipDrift',
     toLookAtAgain.map((employeeId) => ({ runId: run.id, employeeId, drift: 1 })),
   );
+  await reopenAfter(scope, run.period, movingBack);
   await rememberFigures(scope, terms);
   await postToAccounts(scope, run, withAccounts);
   await publish(scope, run, paid);

@@ -28,6 +28,7 @@ export interface SlipOrder extends Pick<StoredSlip, Known> {
   rechecks: Recheck[];
   /** One for each month of `basis.missed`, as a locked payslip that paid nothing. */
   missed: Recheck[];
+  movedBack: PayLine[];
   /** The correction changes how the month is reported, even where no amount changes. */
   isRetaxed: boolean;
   waivesArrears: boolean;
@@ -54,7 +55,7 @@ export function payslipFor(order: SlipOrder, law: Law): { slip: Payslip; arrears
   try {
     const [missed, corrections] = [arrearsOf(order.missed, law), arrearsOf(order.rechecks, law)];
     // A missed month counts as paid from here on, so it can be neither waived nor left incomplete.
-    const paid = order.waivesArrears ? missed.lines : [...missed.lines, ...corrections.lines];
+    const paid = [...order.movedBack, ...missed.lines, ...(order.waivesArrears ? [] : corrections.lines)];
     const slip = calculatePayslip(paid.length === 0 ? order.input : { ...order.input, arrears: paid }, law);
     slip.errors.push(
       ...order.errors,

@@ -7,7 +7,8 @@ import { text } from './text';
 
 export function SlipProblems({ slip: { id, runId, employeeId, lines, net, preview } }: { slip: Payslip }) {
   const { run, busy } = useAction(api.payroll.setInputs);
-  const amount = (lines.find(({ componentId }) => componentId === 'shortfall')?.amount ?? 0) - net;
+  const entered = lines.find(({ componentId, corrects }) => componentId === 'shortfall' && corrects.length === 0);
+  const amount = (entered?.amount ?? 0) - net;
   const question = {
     title: text.collectQuestion(formatRupiah(amount)),
     body: text.collectEffect,

@@ -2,7 +2,7 @@ import type { NaturaLimits } from '@cloud-hr/rules/law';
 import { employeeIdsOf, groupBy, idsOf, indexBy } from '@cloud-hr/rules/lists';
 import type { Rupiah } from '@cloud-hr/rules/money';
 import { addTaxTotals, noTaxTotals, subtractTaxTotals, type TaxTotals } from '@cloud-hr/rules/tax';
-import { statusStartIn, treatmentIn } from '@cloud-hr/rules/taxpayer';
+import { hasAnnualSlip, statusStartIn, treatmentIn, type TaxTreatment } from '@cloud-hr/rules/taxpayer';
 import { addPeriods, monthOf, yearOf, type LocalDate, type Period } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { readOpenings } from '#modules/compensation';
@@ -100,13 +100,25 @@ async function readTaxedAs({ db }: Scope, { run }: RunTerms, ids: readonly strin
   return new Map(slips.map(({ employeeId, recipient }) => [employeeId, recipient]));
 }
 
-/** The month's lines so far, for those whom a payslip of it taxed as a resident and who are none, or the reverse. */
-async function readLinesToRetax({ db }: Scope, { run }: RunTerms, people: readonly PaidPerson[]) {
-  const abroad = people.filter((person) => treatmentIn(run.period, person) === 'nonResident');
+/**
+ * The month's lines so far, for those whom a payslip of it taxed as a resident and who are none, or the reverse, and
+ * for those whose year it settled and who no longer have an annual slip.
+ */
+async function readLinesToRetax({ db }: Scope, { run, month }: RunTerms, people: readonly PaidPerson[]) {
+  const isTaxed = (how: (treatment: TaxTreatment) => boolean) =>
+    isAnyOf('employeeId', idsOf(people.filter((person) => how(treatmentIn(run.period, person)))));
   const ofMonth = (ids: readonly string[]) =>
-    db.selectFrom('payslips').select('employeeId').where(lockedSlipsOf(ids)).where('period', '=', run.period);
+    db
+      .selectFrom('payslips')
+      .select('employeeId')
+      .where(lockedSlipsOf(ids))
+      .where('readsTo', '>=', month.from)
+      .where('period', '=', run.period);
   const moved = await ofMonth(run.isTrial ? [] : idsOf(people))
-    .where(sql<boolean>`(filing ->> 'form' = 'BP26') <> (${isAnyOf('employeeId', idsOf(abroad))})`)
+    .where(
+      sql<boolean>`((filing ->> 'form' = 'BP26') <> (${isTaxed((treatment) => treatment === 'nonResident')})
+        or filing ->> 'form' = 'BPA1' and ${isTaxed((treatment) => !hasAnnualSlip(treatment))})`,
+    )
     .execute();
   const slips = moved.length > 0 ? await ofMonth(employeeIdsOf(moved)).select('lines').orderBy('id').execute() : [];
   return groupBy(slips, ({ employeeId }) => employeeId);

@@ -51,7 +51,11 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
     const { person, basis, history, choices } = payable;
     const [{ id }, { latest }] = [person, history];
     const { input, tally } = earningsOf(payable);
-    const { recipient, facts, isRetaxed, errors, warnings } = taxingOf(terms, payable, earlierEmployers.get(id));
+    const { recipient, facts, isRetaxed, movedBack, errors, warnings } = taxingOf(
+      terms,
+      payable,
+      earlierEmployers.get(id),
+    );
     const thrYear = yearOf(thrHolidayOf(terms, person) ?? run.period);
     return {
       employeeId: id,
@@ -63,6 +67,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
       }),
       rechecks: rechecks.get(id) ?? [],
       missed: [],
+      movedBack,
       isRetaxed,
       waivesArrears: choices?.waiveArrears ?? false,
       errors: [...errors, ...thrErrors(terms, payable, thrYear)],

@@ -1,7 +1,7 @@
 import { employeeIdsOf, groupBy, indexBy, unique } from '@cloud-hr/rules/lists';
 import { settlesMonth, type LockedMonth } from '@cloud-hr/rules/payroll';
 import { noTaxTotals } from '@cloud-hr/rules/tax';
-import { rangeOfPeriod } from '@cloud-hr/rules/time';
+import { rangeOfPeriod, type Period } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
@@ -147,6 +147,14 @@ export async function readRechecks(scope: Scope, terms: RunTerms, ids: readonly 
 }
 
 export type Drift = DriftRow[];
+
+/** Has later runs look again at what these people were paid after a month. */
+export async function reopenAfter({ db }: Scope, period: Period, employeeIds: readonly string[]): Promise<void> {
+  if (employeeIds.length === 0) return;
+  await sql`
+    insert into payslip_drift (run_id, employee_id, drift)
+    select run_id, employee_id, 1 from payslips where ${lockedSlipsOf(employeeIds)} and period > ${period}`.execute(db);
+}
 
 /** Only the rows that were read go, so a change that came in the meantime is still noticed. */
 export async function clearDrift({ db }: Scope, drift: Drift): Promise<void> {

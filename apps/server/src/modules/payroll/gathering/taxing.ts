@@ -1,5 +1,11 @@
 import type { EarlierEmployer } from '@cloud-hr/contract/compensation';
-import { checkMonths, isTakenBackAtExit, type PayslipError, type TaxFacts } from '@cloud-hr/rules/payroll';
+import {
+  checkMonths,
+  isTakenBackAtExit,
+  movedBackLines,
+  type PayslipError,
+  type TaxFacts,
+} from '@cloud-hr/rules/payroll';
 import { isLastPeriod, needsRetaxing, type Recipient } from '@cloud-hr/rules/tax';
 import { hasAnnualSlip, taxStatusIn } from '@cloud-hr/rules/taxpayer';
 import type { Payable } from './payables';
@@ -64,5 +70,7 @@ export function taxingOf({ run, lockedMonths }: RunTerms, payable: Payable, earl
   if (isRetaxed && lacksDays(facts)) errors.push({ code: 'missingDaysWorked' });
   if (earlier?.origin === 'awaited' && run.kind === 'regular' && isLastPeriod(run.period, recipient))
     errors.push({ code: 'earlierEmployerAwaited', name: earlier.name });
-  return { recipient, facts, isRetaxed, errors, warnings: months.warnings };
+  const standsAlone = run.kind === 'correction' && !hasAnnualSlip(recipient.treatment);
+  const movedBack = standsAlone ? movedBackLines(run.period, facts.earlierLines ?? []) : [];
+  return { recipient, facts, isRetaxed, movedBack, errors, warnings: months.warnings };
 }
