@@ -1,3 +1,4 @@
+import { remembering } from '@cloud-hr/rules/lists';
 import type { Scope } from './scope';
 
 export interface Listener {
@@ -14,10 +15,12 @@ export interface AreaEvent<Facts> {
 
 /** Lets an area tell the areas built on it that something happened, without importing them. */
 export function defineEvent<Facts>(): AreaEvent<Facts> {
+  const listenersIn = remembering((modules: Scope['services']['modules']) =>
+    modules.flatMap(({ listeners = [] }) => listeners).filter((listener) => listener.event === event),
+  );
   const event: AreaEvent<Facts> = {
     async emit(scope, facts) {
-      const listeners = scope.services.modules.flatMap((module) => module.listeners ?? []);
-      for (const listener of listeners) if (listener.event === event) await listener.handle(scope, facts);
+      for (const listener of listenersIn(scope.services.modules)) await listener.handle(scope, facts);
     },
     listen: (handle) => ({ event, handle }),
   };

@@ -1,5 +1,5 @@
 import { COUNTED_AHEAD, type Page, type Paging } from '@cloud-hr/contract/core';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { inOnePass } from '#platform/database';
 import type { Scope } from './scope';
 
@@ -31,17 +31,24 @@ export async function findPage<Schema, From extends keyof Schema, Row>(
   return toPage(items, total, { limit, offset });
 }
 
+/** A table of one row: the `page` of an ordered query of one column, as an array, and its `total`. It runs once. */
+export function pageAndTotalOf(query: RawBuilder<unknown>, { limit, offset }: Paging): RawBuilder<unknown> {
+  return sql`(
+    select found[${offset + 1}:${offset + limit}] as page, cardinality(found) as total
+    from (select array(${query}) as found offset 0) whole) sliced`;
+}
+
 /** One page of an ordered query that is too costly to run again for its total. Its rows arrive as JSON. */
 export async function findPageInOnePass<Row>(
   { db }: Scope,
-  query: RawBuilder<Row>,
+  query: Expression<Row>,
   paging: Paging,
 ): Promise<Page<Row>> {
-  const { limit, offset } = paging;
-  const sliced = sql<{ items: Row[]; total: number }>`
-    select to_json(found[${offset + 1}:${offset + limit}]) as items, cardinality(found) as total
-    from (select array(select listed from (${query}) listed) as found offset 0) whole`;
-  const [found] = await inOnePass(db, sliced);
+  const sliced = pageAndTotalOf(sql`select listed from (${query}) listed`, paging);
+  const [found] = await inOnePass(
+    db,
+    sql<{ items: Row[]; total: number }>`select to_json(page) as items, total from ${sliced}`,
+  );
   return toPage(found?.items ?? [], found?.total ?? 0, paging);
 }
 

@@ -4,7 +4,7 @@ import { isDisclosed } from '@cloud-hr/rules/appraisal';
 import { idsOf } from '@cloud-hr/rules/lists';
 import { sql, type InferResult, type Selectable } from 'kysely';
 import { visibleTo } from '#modules/employees';
-import { findOne, findPage, implement, type Scope } from '#pipeline';
+import { findOne, findPageInOnePass, implement, type Scope } from '#pipeline';
 import { asSet, containsWords, isAnyOf, type Tables } from '#platform/database';
 
 export const hasLeft = ({ today }: Scope, column: string) =>
@@ -42,9 +42,6 @@ function appraisedIn({ today }: Scope, orgUnitId: string) {
     where position_id = any(array(select id from positions where org_unit_id = ${orgUnitId}))
       and coalesce(held.closed_on, ${today}) between valid_from and valid_to)`);
 }
-
-const named = sql<{ searchText: string }>`(
-  select (select search_text from employees where id = appraisals.employee_id))`;
 
 const rater = sql<{ fullName: string }>`(
   select id, full_name, end_date from employees where id = appraisals.rater_id limit 1)`;
@@ -97,7 +94,7 @@ const toSheet = ({ actor }: Scope, sheet: Selectable<Tables['appraisals']>): She
 export const resultHandlers = implement(appraisal, {
   async list(scope, { cycleId, employeeId, raterId, orgUnitId, status, search, sort, order, ...paging }) {
     let query = visibleAppraisals(scope)
-      .leftJoinLateral(named.as('named'), (join) => join.onTrue())
+      .innerJoin('employees', 'employees.id', 'appraisals.employeeId')
       .select('appraisals.id')
       .where(({ and }) =>
         and({
@@ -119,7 +116,7 @@ export const resultHandlers = implement(appraisal, {
       fullName: query.orderBy('searchText', order),
       score: query.orderBy(scoreShown(scope), (by) => by[order]().nullsLast()),
     }[sort];
-    const page = await findPage(sorted.orderBy('searchText').orderBy('appraisals.id'), paging);
+    const page = await findPageInOnePass(scope, sorted.orderBy('searchText').orderBy('appraisals.id'), paging);
     const ids = idsOf(page.items);
     const results = visibleResults(scope, isAnyOf('appraisals.id', ids));
     const inOrder = await results.orderBy(sql`array_position(${ids}::uuid[], appraisals.id)`).execute();

@@ -4,7 +4,7 @@ import { FOREVER, localDateAt, type Instant, type LocalDate } from '@cloud-hr/ru
 import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import { inOrBelowUnit, positionsOn, unitsOn } from '#modules/organization';
-import { implement, toPage, type Scope } from '#pipeline';
+import { implement, pageAndTotalOf, toPage, type Scope } from '#pipeline';
 import { asSet, containsWords, prepared } from '#platform/database';
 import { employedDuring, findPeople } from './people';
 import { seesPersonal, managedBy, visibleTo } from './visibility';
@@ -85,12 +85,11 @@ function idsMatching(scope: Scope, filters: Filters, day: LocalDate) {
     order by ${sql.ref(sortColumns[sort])} ${direction}, search_text ${direction}`;
 }
 
-/** One query and one pass give the page and the total, where `findPage` would make two. */
+/** `findPageInOnePass` would turn off the look-ups that `rowsOf` is made of. */
 async function findListed(scope: Scope, filters: Filters) {
-  const { limit, offset, asOf: day = scope.today } = filters;
+  const day = filters.asOf ?? scope.today;
   const query = sql<{ rows: Row[]; total: number }>`
-    select ${rowsOf(scope, sql`ids[${offset + 1}:${offset + limit}]`, day)} as rows, cardinality(ids) as total
-    from (select array(${idsMatching(scope, filters, day)}) as ids offset 0) matching`;
+    select ${rowsOf(scope, sql`page`, day)} as rows, total from ${pageAndTotalOf(idsMatching(scope, filters, day), filters)}`;
   const [{ rows, total } = { rows: [], total: 0 }] = await prepared(scope.db, query);
   return { rows, total };
 }

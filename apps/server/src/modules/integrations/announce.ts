@@ -30,5 +30,6 @@ export async function announce<Event extends WebhookEvent>(
   event: Event,
   messages: readonly WebhookData<Event>[],
 ): Promise<void> {
-  await queueDeliveries(scope, await findListening(scope.db, { event }), event, messages);
+  const webhooks = await findListening(scope.db, { event });
+  if (webhooks.length > 0) await queueDeliveries(scope, webhooks, event, messages);
 }

@@ -24,8 +24,11 @@ import {
 } from './run-records';
 import type { Run, RunTotals } from './tables';
 
-async function storeRows({ db }: Scope, rows: string): Promise<void> {
-  await sql`insert into payslips select * from jsonb_populate_recordset(null::payslips, ${rows})`.execute(db);
+/** Takes a line of JSON for each payslip. PostgreSQL parses those much faster than one array of them all. */
+export async function storeRows({ db }: Scope, rows: string): Promise<void> {
+  await sql`
+    insert into payslips select slip.*
+    from string_to_table(${rows}, chr(10)) line, jsonb_populate_record(null::payslips, line::jsonb) slip`.execute(db);
 }
 
 async function calculateAndStore(scope: Scope, terms: RunTerms, ids: readonly string[]): Promise<ComponentSum[]> {

@@ -22,11 +22,11 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { sql } from 'kysely';
 import { readComponents } from '#modules/compensation';
 import { checkVisible } from '#modules/employees';
-import { audit, changesBetween, implement, toPage, type AuditedFields, type Scope } from '#pipeline';
+import { audit, changesBetween, implement, type AuditedFields, type Scope } from '#pipeline';
 import { insertMany, isAnyOf } from '#platform/database';
 import { refreshPeople } from './calculating';
 import { readEntries } from './gathering/entries';
-import { findPopulation } from './gathering/population';
+import { findPopulation, pageOfPopulation } from './gathering/population';
 import { readRunTerms, type RunTerms } from './gathering/terms';
 import { findRun, holdOpenRun, nameSome } from './run-records';
 
@@ -128,14 +128,13 @@ export async function inputColumnsOf(scope: Scope, id: string) {
 export const inputHandlers = implement(payroll, {
   listInputColumns: (scope, { id }) => inputColumnsOf(scope, id),
 
-  async listInputs(scope, { id, limit, offset }) {
+  async listInputs(scope, { id, ...paging }) {
     const run = await findRun(scope, id);
-    const everyone = await findPopulation(scope, await readRunTerms(scope, run));
-    const people = everyone.slice(offset, offset + limit);
-    const ids = people.map((person) => person.id);
+    const page = await pageOfPopulation(scope, await readRunTerms(scope, run), paging);
+    const ids = page.items.map((person) => person.id);
     const entriesOf = await readEntries(scope, id, ids);
     const calculated = await readCalculatedAmounts(scope, id, ids);
-    const items = people.map(({ id: employeeId, number, fullName }) => ({
+    const items = page.items.map(({ id: employeeId, number, fullName }) => ({
       employeeId,
       number,
       fullName,
@@ -144,7 +143,7 @@ export const inputHandlers = implement(payroll, {
       ),
       calculated: calculated.get(employeeId) ?? {},
     }));
-    return toPage(items, everyone.length, { limit, offset });
+    return { ...page, items };
   },
 
   setInputs: (scope, { id, inputs }) => setManualInputs(scope, id, inputs),

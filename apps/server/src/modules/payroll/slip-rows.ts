@@ -106,7 +106,7 @@ function store(task: SlipTask) {
     const rest = { company_id: task.companyId, digest, warnings, previous_net: order.previousNet };
     return `${substance.slice(0, -1)},${JSON.stringify(rest).slice(1)}`;
   });
-  return { rows: `[${rows.join()}]`, sums: sumComponents(slips), failures };
+  return { rows: rows.join('\n'), sums: sumComponents(slips), failures };
 }
 
 /** What the journal and BPJS need of these payslips' lines. */

@@ -30,9 +30,10 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
 // PostgreSQL's usual page cost and working memory make it scan whole tables, and spill to disk, for a large payroll.
+// Starting a parallel worker takes longer than the reads that it would share.
 // The keepalives free, within a minute, the locks of a machine that vanished without closing its connections.
 const SESSION_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set app.all_companies = 'off';
-  set random_page_cost = 1.1; set work_mem = '32MB';
+  set random_page_cost = 1.1; set work_mem = '32MB'; set max_parallel_workers_per_gather = 0;
   set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3;`;
 
 /** Brings the schema up to date, one process at a time, and says which role requests must take. */

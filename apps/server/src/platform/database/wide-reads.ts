@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { command, type Slots } from './prepared';
 import { isAnyOf } from './queries';
 import type { Db, Query } from './tables';
 
@@ -27,12 +28,15 @@ export function listOf<Value = string>(column: string): RawBuilder<Value[]> {
   return sql`coalesce(json_agg(${sql.ref(column)}), '[]')`;
 }
 
+const switchPlans = command(
+  (_db, { plans, value }: Slots<{ plans: string[]; value: 'off' | null }>) =>
+    sql`select set_config(name, ${value}, true) from unnest(${plans}::text[]) name`,
+);
+
 async function runWithout<Row>(plans: string[], db: Db, query: Query<Row>): Promise<Row[]> {
-  const setTo = (value: 'off' | null) =>
-    sql`select set_config(name, ${value}, true) from unnest(${plans}::text[]) name`.execute(db);
-  await setTo('off');
+  await switchPlans(db, { plans, value: 'off' });
   const { rows } = await db.executeQuery(query.compile(db));
-  await setTo(null);
+  await switchPlans(db, { plans, value: null });
   return rows;
 }
 

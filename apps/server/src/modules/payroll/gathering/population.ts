@@ -1,8 +1,9 @@
+import type { Paging } from '@cloud-hr/contract/core';
 import { addMonths, addPeriods, rangeOfPeriod, type LocalDate } from '@cloud-hr/rules/time';
 import type { Religion } from '@cloud-hr/rules/worker';
 import { sql } from 'kysely';
 import { employedDuring } from '#modules/employees';
-import type { Scope } from '#pipeline';
+import { findPage, pageFrom, type Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import type { RunTerms } from './terms';
 
@@ -51,10 +52,17 @@ function candidates({ db }: Scope, { run, month }: RunTerms) {
     union all select employee_id from opening_months where period = ${run.period})`);
 }
 
+const goesByHoliday = ({ run }: RunTerms) => run.kind === 'thr' && !run.employeeId;
+
 /** Those whom the run may pay, by name. Monthly pay leaves out anyone paid in a run of their own or another system. */
 export async function findPopulation(scope: Scope, terms: RunTerms, among?: readonly string[]) {
   const query = candidates(scope, terms);
   const people = await (among ? query.where(isAnyOf('id', among)) : query).execute();
-  const { kind, employeeId } = terms.run;
-  return kind === 'thr' && !employeeId ? people.filter((person) => thrHolidayOf(terms, person)) : people;
+  return goesByHoliday(terms) ? people.filter((person) => thrHolidayOf(terms, person)) : people;
+}
+
+export async function pageOfPopulation(scope: Scope, terms: RunTerms, paging: Paging) {
+  return goesByHoliday(terms)
+    ? pageFrom(await findPopulation(scope, terms), paging)
+    : findPage(candidates(scope, terms), paging);
 }
