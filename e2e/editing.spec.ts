@@ -1,3 +1,4 @@
+import { datesIn } from '@cloud-hr/rules/time';
 import { createCompany, download, expect, expectAccessible, fill, openAs, press, test } from './support';
 
 test('when two admins edit one record the second is told, and both edits survive', async ({ page, server }) => {
@@ -91,4 +92,23 @@ test('the keyboard alone goes from a menu through a dialog and its picker, and e
   await expect(page.getByText('Enter a real date.')).toBeVisible();
   await keys(['ControlOrMeta+a', ...'4/12/26', 'Enter'], 'More actions');
   expect(await admin.employees.get({ id: employeeId })).toMatchObject({ endDate: '2026-12-04' });
+});
+
+test('a column that the server does not order by sorts every page, and dates sort by time', async ({
+  page,
+  server,
+}) => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ fullName: 'Siti', joinDate: '2026-01-01' });
+  // The list comes newest first, so the earliest trip is past its first fifty rows.
+  for (const day of datesIn({ from: '2026-07-31', to: '2026-09-20' }))
+    await admin.trips.request({ employeeId, from: day, to: day, destination: 'Medan', purpose: 'Audit' });
+  await openAs(page, admin, '/approvals?tab=all');
+  const firstRow = page.getByRole('row').nth(1);
+  await press(page, 'Dates');
+  await expect(firstRow).toContainText('31 Jul');
+  await page.reload();
+  await expect(firstRow).toContainText('31 Jul');
+  await press(page, 'Dates');
+  await expect(firstRow).toContainText('20 Sep');
 });

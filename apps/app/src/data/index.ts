@@ -4,6 +4,7 @@ export * from './company';
 export * from './DataProvider';
 export * from './failures';
 export * from './onFreshChance';
+export * from './paging';
 export * from './reading';
 export * from './RecordScreen';
 export { checkInput, useValidInput, withFormSchema, type Schemas } from './schemas';

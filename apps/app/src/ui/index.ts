@@ -56,7 +56,7 @@ export * from './lists/exporting';
 export * from './lists/Filters';
 export { LongList } from './lists/LongList';
 export * from './lists/ShowMore';
-export { useUrlListView, type ListSource } from './lists/source';
+export { isColumnPlace, useUrlListView, type ListSource } from './lists/source';
 export * from './overlays/Dialog';
 export * from './overlays/Overlays';
 export type { Question } from './overlays/QuestionBox';

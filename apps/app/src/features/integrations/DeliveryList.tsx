@@ -50,6 +50,7 @@ const columnsIn = (zone: TimeZone): Column<Delivery>[] => [
   {
     title: text.nextAttempt,
     value: ({ nextAttemptAt }) => nextAttemptAt && formatInstant(nextAttemptAt, zone),
+    sortValue: ({ nextAttemptAt }) => nextAttemptAt,
     width: 1.4,
   },
   {

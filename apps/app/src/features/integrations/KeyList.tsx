@@ -32,7 +32,12 @@ export function KeyList({ onAdd }: { onAdd(): void }) {
       onPhone: 'hidden',
     },
     { title: text.createdBy, value: creatorOf, width: 1.3, onPhone: 'hidden' },
-    { title: text.lastUsed, value: (key) => lastUseOf(key, timeZone), width: 1.8 },
+    {
+      title: text.lastUsed,
+      value: (key) => lastUseOf(key, timeZone),
+      sortValue: ({ lastUsedAt }) => lastUsedAt,
+      width: 1.8,
+    },
     { title: keyLabels.expiresOn, value: expiryOf, width: 1.2 },
     {
       title: commonText.status,

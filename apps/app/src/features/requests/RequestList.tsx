@@ -67,7 +67,7 @@ function columnsFor(showsPeople: boolean, isWide: boolean): Column<RequestSummar
       render: (request) => <Heading request={request} showsName={showsPeople} />,
       width: 2.4,
     },
-    { title: text.dates, value: formatDateRange, width: 1.2, onPhone: 'hidden' },
+    { title: text.dates, value: formatDateRange, sortValue: ({ from }) => from, width: 1.2, onPhone: 'hidden' },
     status,
     { title: commonText.reason, value: ({ reason }) => reason, hidden: true },
   ];

@@ -27,7 +27,7 @@ export function UnsettledNotices({ employeeId }: { employeeId: string }) {
 const columns: Column<UnsettledTrip>[] = [
   ...personColumns<UnsettledTrip>(({ employee }) => employee),
   { title: text.destination, value: ({ destination }) => destination },
-  { title: text.dates, value: formatDateRange },
+  { title: text.dates, value: formatDateRange, sortValue: ({ from }) => from },
   { title: text.outstanding, value: ({ advance, recovered }) => advance - recovered, kind: 'money', onPhone: 'aside' },
 ];
 

@@ -58,10 +58,11 @@ export function DataList<Item>({
   const view = paged?.view ?? (fill ? urlView : ownView);
   const [{ search }, changeView] = view;
 
+  const sortsOnDevice = !paged || (fill && paged.sortsOnDevice);
   const all = given
     .filter((column) => !!column)
-    .map((column, place) => (paged ? column : { ...column, sort: String(place) }));
-  const items = paged ? (source.data ?? []) : arrange(source.data ?? [], all, view[0], say);
+    .map((column, place) => (!sortsOnDevice || (paged && column.sort) ? column : { ...column, sort: String(place) }));
+  const items = arrange(source.data ?? [], all, { ...view[0], search: paged ? undefined : search }, say);
   const queryKey = paged?.queryKey ?? JSON.stringify(view[0]);
   const list = { ...row, items, queryKey, columns: all.filter(({ hidden }) => !hidden), loadMore: paged?.loadMore };
   const isNarrowed = Boolean(search) || isFiltered;

@@ -1,11 +1,11 @@
 import type { Wording } from '@cloud-hr/rules/text';
 import { matchesSearch } from '../inputs/matchesSearch';
 import { formatCell, type CellValue, type Column } from './columns';
-import { directions, type ListView } from './source';
+import { directions, isColumnPlace, type ListView } from './source';
 
 const collator = new Intl.Collator('id', { numeric: true });
 
-/** Searches and sorts a whole list. `view.sort` is the column's place. */
+/** Searches and sorts a whole list. An order of the server's is left as it came. */
 export function arrange<Item>(
   items: readonly Item[],
   columns: Column<Item>[],
@@ -19,11 +19,15 @@ export function arrange<Item>(
       .join(' ');
   const found = search ? items.filter((item) => matchesSearch(textOf(item), search)) : items;
 
-  const column = columns[Number(sort)];
+  const column = isColumnPlace(sort) && columns.find((one) => one.sort === sort);
   if (!column) return found;
+  const { sortValue = column.value } = column;
   const compare = (a: CellValue, b: CellValue) =>
     typeof a === 'number' || typeof b === 'number'
       ? Number(a ?? 0) - Number(b ?? 0)
       : collator.compare(say(a ?? ''), say(b ?? ''));
-  return [...found].sort((a, b) => compare(column.value(a), column.value(b)) * directions[order]);
+  return found
+    .map((item) => ({ item, key: sortValue(item) }))
+    .sort((a, b) => compare(a.key, b.key) * directions[order])
+    .map(({ item }) => item);
 }

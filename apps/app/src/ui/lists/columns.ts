@@ -22,8 +22,10 @@ export interface Column<Item> {
   /** Shows the value as a chip. */
   tone?(item: Item): Tone;
   render?(item: Item): ReactNode;
-  /** For a paged list, the server's key for this order. A whole list sorts by any column. */
+  /** For a paged list, the server's key for this order. Without one, the device sorts. */
   sort?: string;
+  /** What to sort by, where the value's words would give the wrong order. */
+  sortValue?(item: Item): CellValue;
   /** `true` adds up a whole list; a paged one gives the server's figure. */
   total?: true | number;
   /** Relative to the other columns. 1 unless stated, and 2 for the first. */

@@ -6,9 +6,12 @@ export const directions = { asc: 1, desc: -1 };
 
 export interface ListView {
   search?: string;
+  /** The server's key for an order, or the place of a column that the device sorts by. */
   sort?: string;
   order?: keyof typeof directions;
 }
+
+export const isColumnPlace = (sort = '') => /^\d+$/.test(sort);
 
 export type ListViewState = readonly [ListView, (changes: ListView) => void];
 
@@ -24,6 +27,8 @@ export interface ListSource<Item> extends Loadable<readonly Item[]> {
     view: ListViewState;
     /** Changes with the filters, the search and the order. */
     queryKey: string;
+    /** It is short enough to be read whole, for an order that the server does not offer. */
+    sortsOnDevice: boolean;
     total: number;
     totalIsCapped?: boolean;
     loadMore?(): void;

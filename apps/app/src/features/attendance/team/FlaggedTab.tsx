@@ -19,12 +19,14 @@ const columns: Column<ListedRecord>[] = [
   {
     title: words.clock,
     value: ({ at, zone }) => formatInstant(at, zone),
+    sortValue: ({ at }) => at,
     detail: ({ kind }) => clockKindLabels[kind],
     width: 2,
   },
   {
     title: historyText.evidence.place,
     value: ({ distanceM, siteName }) => (distanceM === null ? null : describeDistance(distanceM, siteName)),
+    sortValue: ({ distanceM }) => distanceM,
     width: 2,
   },
   {

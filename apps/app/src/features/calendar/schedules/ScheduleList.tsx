@@ -53,7 +53,12 @@ const columns: Column<Schedule>[] = [
     render: (schedule) => <Chips chips={workedRuns(schedule)} />,
     width: 4,
   },
-  { title: text.weekly, value: ({ cycle }) => formatDuration(weeklyMinutes(cycle)), onPhone: 'hidden' },
+  {
+    title: text.weekly,
+    value: ({ cycle }) => formatDuration(weeklyMinutes(cycle)),
+    sortValue: ({ cycle }) => weeklyMinutes(cycle),
+    onPhone: 'hidden',
+  },
   {
     title: commonText.status,
     value: (schedule) => statusOf(schedule).label,

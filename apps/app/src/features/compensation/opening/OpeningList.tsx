@@ -21,7 +21,11 @@ function describeMonths(periods: Period[]) {
 
 const columns: Column<OpeningSummary>[] = [
   ...personColumns((row: OpeningSummary) => row.employee),
-  { title: text.months, value: ({ periods }) => (periods.length > 0 ? describeMonths(periods) : null) },
+  {
+    title: text.months,
+    value: ({ periods }) => (periods.length > 0 ? describeMonths(periods) : null),
+    sortValue: ({ periods }) => periods.length,
+  },
   { title: text.earlierEmployer, value: ({ earlierEmployer }) => earlierEmployer?.name, width: 1.5 },
   { title: text.gross, value: ({ gross }) => gross, kind: 'money' },
   { title: text.tax, value: ({ tax }) => tax, kind: 'money' },

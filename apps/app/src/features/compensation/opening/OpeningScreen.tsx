@@ -15,7 +15,7 @@ import { text } from './text';
 const money = { kind: 'money', total: true } as const;
 
 const columns: Column<OpeningMonth>[] = [
-  { title: text.month, value: ({ period }) => formatPeriod(period) },
+  { title: text.month, value: ({ period }) => formatPeriod(period), sortValue: ({ period }) => period },
   { title: text.gross, value: (month) => sumBy(incomeLines, (line) => month[line]), ...money },
   { title: text.contributions, value: (month) => month.oldAgeContributions + month.zakat, ...money },
   { title: text.tax, value: ({ tax }) => tax, ...money },

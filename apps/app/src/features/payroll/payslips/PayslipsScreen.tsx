@@ -23,6 +23,7 @@ function PayslipList({ employeeId }: { employeeId?: string }) {
         {
           title: payslipLabels.payslip,
           value: ({ period }) => formatPeriod(period),
+          sortValue: ({ period }) => period,
           detail: ({ kind, payDate }) => joinWordings([runKindLabels[kind], formatDate(payDate)]),
         },
         { title: totalLabels.gross, value: ({ gross }) => gross, kind: 'money', onPhone: 'hidden' },

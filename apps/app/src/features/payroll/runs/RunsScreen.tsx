@@ -16,6 +16,7 @@ const columns: Column<PayrollRun>[] = [
   {
     title: text.run,
     value: nameOfRun,
+    sortValue: ({ period }) => period,
     detail: reachOf,
     width: 2.6,
   },

@@ -13,7 +13,7 @@ const columns: Column<Delegation>[] = [
     detail: ({ approverName }) => requestText.standingInFor(approverName),
   },
   { title: text.approver, value: ({ approverName }) => approverName, hidden: true },
-  { title: requestText.dates, value: formatDateRange },
+  { title: requestText.dates, value: formatDateRange, sortValue: ({ from }) => from },
 ];
 
 interface DelegationsProps {
