@@ -27,7 +27,7 @@ function fromDatabase({ modules }: Services, { code, constraint = '' }: pg.Datab
   }
 }
 
-/** Fastify and oRPC refuse a body that is too large or unreadable before any operation sees it. */
+/** Fastify refuses a body that is too large or unreadable before any operation sees it. */
 function fromTransport(error: unknown): Refusal | null {
   const { status, statusCode = status } = Object(error) as { status?: number; statusCode?: number };
   if (statusCode === 413) return refusals.tooLarge();

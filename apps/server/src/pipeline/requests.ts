@@ -1,14 +1,15 @@
 import { refusals, type Operation } from '@cloud-hr/contract/core';
 import { StandardBracketNotationSerializer } from '@orpc/openapi-client/standard';
 import type { FastifyRequest } from 'fastify';
+import { MultipartBody } from './multipart';
 import { textReader } from './text-input';
 
 /** Reads `ids[0]=a` and `filter[name]=b` as the contract's client writes them. */
 const brackets = new StandardBracketNotationSerializer();
 
-function valuesOf(fields: URLSearchParams | FormData): unknown {
+function valuesOf(sent: URLSearchParams | MultipartBody): unknown {
   try {
-    return brackets.deserialize([...fields]);
+    return brackets.deserialize(sent instanceof MultipartBody ? sent.fields : [...sent]);
   } catch {
     throw refusals.malformed();
   }
@@ -22,7 +23,7 @@ export function requestReader({ route, input }: Operation): (request: FastifyReq
   const hasParameters = route.includes('{');
   return (request) => {
     const sent = request.method === 'GET' ? queryOf(request) : request.body;
-    const isText = sent instanceof URLSearchParams || sent instanceof FormData;
+    const isText = sent instanceof URLSearchParams || sent instanceof MultipartBody;
     const given = isText ? valuesOf(sent) : sent;
     if (!hasParameters) return isText ? fromText(given) : given;
     const isRecord = typeof given === 'object' && !Array.isArray(given);

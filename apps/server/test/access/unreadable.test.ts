@@ -48,6 +48,7 @@ test.each(
     'a query that sets a prototype': get('/employees?__proto__[limit]=1&constructor[prototype][limit]=1&limit=x'),
     'multipart with no boundary': multipart(`${part('file')}--b--`, 'multipart/form-data'),
     'multipart that is cut short': multipart(part('file')),
+    'multipart with a broken escape': multipart(`${part('file"; filename*=utf-8\'\'%zz; x="')}--b--`),
     'multipart nested a million deep': multipart(`${part(`file${'[9999]'.repeat(1_000_000)}`)}--b--`),
     'multipart of half a million parts': multipart(`${part('file').repeat(500_000)}--b--`),
   }),
