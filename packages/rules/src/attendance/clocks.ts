@@ -46,7 +46,7 @@ export function toDayClocks(date: LocalDate, { firstIn, lastOut }: Stay): DayClo
 }
 
 export function inTimeOrder(records: readonly ClockRecord[]): ClockRecord[] {
-  return [...records].sort((a, b) => a.at.localeCompare(b.at));
+  return [...records].sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at));
 }
 
 /**

@@ -27,9 +27,9 @@ const DAY_WITHOUT_SHIFT: Minutes = 8 * 60;
 
 /** Which of the stored clocks, oldest first, a resend or a double tap repeats. Answer with it before any check. */
 export function findRepeated<Stored extends ClockTap>(tap: ClockTap, stored: readonly Stored[]): Stored | null {
-  const justBefore = stored
-    .filter(({ deviceTime }) => Math.abs(minutesBetween(deviceTime, tap.deviceTime)) <= DOUBLE_TAP)
-    .at(-1);
+  const justBefore = [...stored]
+    .reverse()
+    .find(({ deviceTime }) => Math.abs(minutesBetween(deviceTime, tap.deviceTime)) <= DOUBLE_TAP);
   return stored.find(({ id }) => id === tap.id) ?? (justBefore?.kind === tap.kind ? justBefore : null);
 }
 

@@ -27,12 +27,12 @@ const selectClocker = statement((db, { employeeId, ...range }: Slots<DateRange &
       rotaDuring(range).as('rota'),
       workplacesDuring(range, 'usable').as('workplaces'),
       sql<ClockRules | null>`(select rules from attendance_settings)`.as('rules'),
-      sql<(Clock & ClockTap & { counts: boolean })[]>`to_jsonb(array(
-          select jsonb_build_object('id', id, 'date', date, 'kind', kind, 'at', ${at}, 'deviceTime', ${deviceTime},
+      sql<(Clock & ClockTap & { counts: boolean })[]>`to_json(array(
+          select json_build_object('id', id, 'date', date, 'kind', kind, 'at', ${at}, 'deviceTime', ${deviceTime},
             'counts', review is distinct from 'rejected')
           from clock_records where ${own} order by at, device_time))`.as('stored'),
-      sql<Clock[]>`to_jsonb(array(
-          select jsonb_build_object('id', id, 'date', date, 'kind', kind, 'at', ${at})
+      sql<Clock[]>`to_json(array(
+          select json_build_object('id', id, 'date', date, 'kind', kind, 'at', ${at})
           from attendance_corrections, lateral (values ('in', first_in), ('out', last_out)) ends (kind, at)
           where ${own} and at is not null order by sequence))`.as('corrected'),
     ])

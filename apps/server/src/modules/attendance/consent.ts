@@ -15,7 +15,7 @@ interface Answer {
 
 /** A column for a query on `employees`. */
 export const latestAnswer = sql<Answer | null>`(
-  select jsonb_build_object('given', given, 'retentionDays', retention_days, 'at', at) from clock_consents
+  select json_build_object('given', given, 'retentionDays', retention_days, 'at', at) from clock_consents
   where employee_id = employees.id order by sequence desc limit 1)`.as('answer');
 
 export function consentStateOf(answer: Answer | null, { retentionDays }: { retentionDays: number }): ConsentState {

@@ -19,22 +19,22 @@ const unitsUpward = sql`array(
 
 /** A column for a query on `employees`. A whole calendar takes five queries, too many for every clock. */
 export function rotaDuring({ from, to }: Slots<DateRange>): RawBuilder<Rota> {
-  return sql`jsonb_build_object(
+  return sql`json_build_object(
     'postings', array(
-      select jsonb_build_object('from', valid_from, 'to', valid_to, 'zone', time_zone, 'orgUnitIds', ${unitsUpward})
+      select json_build_object('from', valid_from, 'to', valid_to, 'zone', time_zone, 'orgUnitIds', ${unitsUpward})
       from employee_terms join work_locations on work_locations.id = location_id
       where employee_id = employees.id and valid_from <= ${to} and valid_to >= ${from}),
     'wasReorganized', exists (select from past_org_units where until >= ${from})
       or exists (select from past_positions where until >= ${from}),
     'assignments', array(
-      select jsonb_build_object('employeeId', employee_id, 'orgUnitId', org_unit_id, 'from', valid_from, 'to', valid_to,
+      select json_build_object('employeeId', employee_id, 'orgUnitId', org_unit_id, 'from', valid_from, 'to', valid_to,
         'scope', case when employee_id is not null then 'employee' when org_unit_id is null then 'company' else 'unit' end,
-        'schedule', jsonb_build_object('cycle', cycle, 'anchor', anchor, 'superseded', superseded,
+        'schedule', json_build_object('cycle', cycle, 'anchor', anchor, 'superseded', superseded,
           'daysPerWeek', days_per_week, 'worksOnHolidays', works_on_holidays))
       from schedule_assignments join work_schedules on work_schedules.id = schedule_id
       where (employee_id = employees.id or employee_id is null) and valid_from <= ${to} and coalesce(valid_to >= ${from}, true)),
     'exceptions', array(
-      select jsonb_build_object('employeeId', employee_id, 'date', date, 'shift', shift) from roster_days
+      select json_build_object('employeeId', employee_id, 'date', date, 'shift', shift) from roster_days
       where employee_id = employees.id and date between ${from} and ${to}))`;
 }
 

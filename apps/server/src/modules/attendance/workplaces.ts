@@ -15,13 +15,13 @@ export function workplacesDuring(
   { from, to }: DateRange | Slots<DateRange>,
   sites: keyof typeof siteFilters,
 ): RawBuilder<Omit<WorkPlan, 'employee'>> {
-  return sql`jsonb_build_object(
+  return sql`json_build_object(
     'homeWeekdays', coalesce((select home_weekdays from work_plans where employee_id = employees.id), '{}'),
     'home', (select home from work_plans where employee_id = employees.id),
     'exceptions', array(
-      select jsonb_build_object('date', date, 'mode', mode) from work_mode_exceptions
+      select json_build_object('date', date, 'mode', mode) from work_mode_exceptions
       where employee_id = employees.id and date between ${from} and ${to} order by date),
     'sites', array(
-      select jsonb_build_object('id', id, 'name', name, 'lat', lat, 'lng', lng, 'radiusM', radius_m) from sites
+      select json_build_object('id', id, 'name', name, 'lat', lat, 'lng', lng, 'radiusM', radius_m) from sites
       where ${siteFilters[sites]} order by name))`;
 }
