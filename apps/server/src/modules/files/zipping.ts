@@ -1,6 +1,6 @@
 import { inBatches } from '@cloud-hr/rules/lists';
 import type { Scope } from '#pipeline';
-import { spool, writeZip, type ArchiveEntry } from '#platform/archives';
+import { zipped, type ArchiveEntry } from '#platform/archives';
 import { isAnyOf } from '#platform/database';
 import { StreamedFile } from '#platform/http';
 import { readBytes, storedFiles } from './store';
@@ -16,6 +16,5 @@ export async function zipFiles(scope: Scope, name: string, ids: readonly string[
         batch.map(async (file) => ({ path: file.name, content: await readBytes(scope, file.id), compress: false })),
       );
   }
-  const bytes = spool((write) => writeZip(entries(), write));
-  return new StreamedFile(bytes, name, 'application/zip');
+  return new StreamedFile(zipped(entries()), name, 'application/zip');
 }

@@ -1,2 +1,2 @@
 export { spool, type Write } from './spool';
-export { writeZip, type ArchiveEntry } from './zip';
+export { zipped, type ArchiveEntry } from './zip';

@@ -1,7 +1,6 @@
 import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
-import type { Write } from './spool';
 
 export interface ArchiveEntry {
   path: string;
@@ -24,14 +23,11 @@ async function addEach(zip: ZipFile, entries: AsyncIterable<ArchiveEntry>): Prom
   zip.end();
 }
 
-async function writeEach(output: AsyncIterable<Uint8Array>, write: Write): Promise<void> {
-  for await (const bytes of output) await write(bytes);
-}
-
-/** Zips one entry at a time, so that memory does not grow with the archive. */
-export async function writeZip(entries: AsyncIterable<ArchiveEntry>, write: Write): Promise<void> {
+/** Zips one entry at a time and no faster than it is read, so that memory does not grow with the archive. */
+export async function* zipped(entries: AsyncIterable<ArchiveEntry>): AsyncGenerator<Uint8Array> {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
-  zip.on('error', (error: Error) => output.destroy(error));
-  await Promise.all([writeEach(output, write), addEach(zip, entries)]);
+  const fail = (error: Error) => output.destroy(error);
+  addEach(zip.on('error', fail), entries).catch(fail);
+  yield* output;
 }

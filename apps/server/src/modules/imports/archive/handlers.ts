@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { findCompany } from '#modules/companies';
 import { readBytes } from '#modules/files';
 import { demand, enterAs, implement, type Scope } from '#pipeline';
-import { spool, writeZip, type ArchiveEntry, type Write } from '#platform/archives';
+import { spool, zipped, type ArchiveEntry, type Write } from '#platform/archives';
 import type { Snapshot } from '#platform/database';
 import { StreamedFile } from '#platform/http';
 import { buildPlaces, downloadPlaces } from './places';
@@ -57,7 +57,7 @@ async function build(asked: Scope, span: Span, write: Write): Promise<void> {
   try {
     await services.database.snapshot(async (snapshot) => {
       const scope = await enterAs({ services, db: snapshot.db, now }, companyId, actor);
-      await writeZip(entriesOf(scope, snapshot, span), write);
+      for await (const bytes of zipped(entriesOf(scope, snapshot, span))) await write(bytes);
     });
   } finally {
     free();
