@@ -1,7 +1,6 @@
 import { Refusal, refusals } from '@cloud-hr/contract/core';
 import type { FastifyRequest } from 'fastify';
 import { decodeField, make as makeParser, type PartInfo } from 'multipasta';
-import { MIMEType } from 'node:util';
 
 // A body is read before its sender is known, and these two are what make reading it slow.
 const [MAX_PARTS, MAX_NAME_LENGTH] = [100, 100];
@@ -17,10 +16,10 @@ const toFile = (chunks: Uint8Array[], { filename = '', contentType }: PartInfo) 
   new File(chunks as Uint8Array<ArrayBuffer>[], filename.replaceAll('%22', '"'), { type: contentType });
 
 /** Node's own `Response.formData` adds a tenth to the work of a clock, and refuses what .NET sends. */
-function fieldsOf(bytes: Buffer, type: MIMEType): Field[] {
+function fieldsOf(bytes: Buffer, contentType: string): Field[] {
   const read = { fields: [] as Field[], isWhole: false };
   makeParser({
-    headers: { 'content-type': type.toString() },
+    headers: { 'content-type': contentType },
     maxParts: MAX_PARTS,
     isFile: ({ filename }) => filename !== undefined,
     onField: (part, value) => read.fields.push([part.name, decodeField(part, value)]),
@@ -39,7 +38,7 @@ function fieldsOf(bytes: Buffer, type: MIMEType): Field[] {
 
 export async function readMultipart({ headers }: FastifyRequest, bytes: Buffer): Promise<MultipartBody> {
   try {
-    return new MultipartBody(fieldsOf(bytes, new MIMEType(headers['content-type'] ?? '')));
+    return new MultipartBody(fieldsOf(bytes, headers['content-type'] ?? ''));
   } catch (error) {
     throw error instanceof Refusal ? error : refusals.malformed();
   }

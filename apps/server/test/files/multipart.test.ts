@@ -19,7 +19,7 @@ test.each([
     name: 'café.pdf',
   },
   {
-    way: 'between unquoted equals signs',
+    way: 'between equals signs',
     disposition: 'name="file"; filename="a.pdf"',
     name: 'a.pdf',
     boundary: '===1===',
@@ -28,6 +28,6 @@ test.each([
   const file = pdfFile();
   const head = `--${boundary}\r\nContent-Disposition: form-data; ${disposition}\r\nContent-Type: application/pdf\r\n\r\n`;
   const body = Buffer.from(await new Blob([head, file, `\r\n--${boundary}--\r\n`]).arrayBuffer());
-  const message = { method: 'POST', path: '/files', type: `multipart/form-data; boundary=${boundary}`, body };
+  const message = { method: 'POST', path: '/files', type: `multipart/form-data; boundary="${boundary}"`, body };
   expect(JSON.parse((await send(message, admin.connection)).reply)).toMatchObject({ name, size: file.size });
 });

@@ -72,8 +72,9 @@ test('returning the salary pays nothing out, happens once, and is named until it
 
   const again = await calculateRun(admin, september, { kind: 'correction', employeeId });
   expect(again.totals.people).toBe(0);
-  expect((await admin.payroll.getRun(again)).notices.map(({ code }) => code)).toContain('leaversOwed');
   await admin.payroll.deleteRun(again);
+  const { notices } = await admin.payroll.getRun(await calculateRun(admin, '2026-11'));
+  expect(notices.map(({ code }) => code)).toContain('leaversOwed');
   expect((await correct(october)).totals).toMatchObject({ gross: 0, taxableGross: -40_000_000, net: 6_400_000 });
 });
 
