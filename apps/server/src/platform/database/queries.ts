@@ -1,5 +1,6 @@
 import { inBatches } from '@cloud-hr/rules/lists';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { inDatabase } from './column-names';
 import { command, type Slots } from './prepared';
 import type { Db, JsonText, Tables } from './tables';
 
@@ -20,8 +21,6 @@ export function containsWords(column: string, search = ''): RawBuilder<boolean> 
   return sql.join([sql`true`, ...words.map(holds)], sql` and `);
 }
 
-const toSnakeCase = (name: string) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
-
 type PlainRow<Row> = {
   [Column in keyof Row]: NonNullable<Row[Column]> extends JsonText<infer Value> ? Value : Row[Column];
 };
@@ -36,8 +35,8 @@ function toRecords(rows: readonly Fields[]) {
   const [shared, varying]: [Fields, [key: string, column: string][]] = [{}, []];
   for (const key of keys) {
     const first = rows[0]?.[key];
-    if (rows.every((row) => row[key] === first)) shared[toSnakeCase(key)] = first;
-    else varying.push([key, toSnakeCase(key)]);
+    if (rows.every((row) => row[key] === first)) shared[inDatabase(key)] = first;
+    else varying.push([key, inDatabase(key)]);
   }
   // Copies of one blank record share a shape, which makes them faster to fill and to serialise.
   const blank: Fields = Object.fromEntries(varying.map(([, column]) => [column, undefined]));
