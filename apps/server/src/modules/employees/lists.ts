@@ -24,16 +24,17 @@ function rowsOf(scope: Scope, ids: RawBuilder<unknown>, day: LocalDate) {
       position_id as "positionId", title as "positionTitle", grade, org_unit_id as "orgUnitId", manager_id as "managerId",
       location_id as "locationId", worker_type as "workerType", base_salary as "baseSalary",
       case when end_date < ${day} then 'inactive' else 'active' end as status,
-      (select name from ${unitsOn(scope, day)} units where id = held.org_unit_id) as "orgUnitName",
-      (select name from work_locations where id = terms.location_id) as "locationName",
+      unit_name as "orgUnitName", location.name as "locationName",
       (select full_name from employees where id = terms.manager_id) as "managerName"
     from unnest(${ids}) with ordinality wanted (id, place),
       lateral (select number, full_name, nik, email, phone, join_date, end_date from employees
         where id = wanted.id limit 1) employee,
       lateral (select position_id, manager_id, location_id, worker_type, base_salary from employee_terms
         where employee_id = wanted.id and ${day} between valid_from and valid_to limit 1) terms,
-      lateral (select title, grade, org_unit_id from ${positionsOn(scope, day)} positions
-        where id = terms.position_id limit 1) held
+      lateral (select title, grade, org_unit_id,
+          (select name from ${unitsOn(scope, day)} units where id = org_unit_id limit 1) as unit_name
+        from ${positionsOn(scope, day)} positions where id = terms.position_id limit 1) held,
+      lateral (select name from work_locations where id = terms.location_id limit 1) location
     order by place) listed))`;
 }
 
