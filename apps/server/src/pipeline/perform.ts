@@ -1,11 +1,11 @@
-import type { Operation } from '@cloud-hr/contract/core';
-import type { Db } from '#platform/database';
+import type { Operation, Permission } from '@cloud-hr/contract/core';
 import { admitToAccount, admitToCompany } from './admission';
 import { writeAudit } from './audit';
 import { atMostOnce, idempotencyKeyOf } from './idempotency';
 import { readInput } from './input';
 import { admitKey, presentKey } from './keys';
 import type { Endpoint } from './module';
+import { tryQuickRead } from './quick-reads';
 import { demand, type Caller, type PublicScope, type Scope } from './scope';
 import type { Services } from './services';
 import { allowingSlowWork } from './slow-work';
@@ -21,18 +21,26 @@ export async function perform(services: Services, endpoint: Endpoint, caller: Ca
     services.allowances.countCall(scope.userId, scope.now);
     return handle(endpoint, scope, readInput(operation, given));
   }
+  return performInCompany(endpoint, arrival, access, given);
+}
 
+async function performInCompany(endpoint: Endpoint, arrival: PublicScope, access: Permission, given: unknown) {
+  const [{ operation }, { services, caller }] = [endpoint, arrival];
   const apiKey = await presentKey(arrival);
-  // After slow work there is a second attempt. It is the same call, with the very same input.
-  let input: unknown;
-  const attempt = async (db: Db) => {
-    const scope = await (apiKey ? admitKey({ ...arrival, db }, apiKey) : admitToCompany({ ...arrival, db }));
-    if (!apiKey && !input) services.allowances.countCall(scope.actor.id, scope.now);
+  // There can be a second attempt. It is the same call, with the very same input.
+  let [input, isCounted]: [unknown, boolean] = [undefined, apiKey !== null];
+  function proceed(scope: Scope): Promise<unknown> {
+    if (!isCounted) services.allowances.countCall(scope.actor.id, scope.now);
+    isCounted = true;
     demand(scope, access);
     input ??= acceptInput(scope, operation, given);
     return operation.route.startsWith('GET') ? handle(endpoint, scope, input) : write(endpoint, scope, caller, input);
-  };
-  return allowingSlowWork(() => services.database.transaction(attempt));
+  }
+
+  const quick = apiKey ? null : await tryQuickRead(arrival, operation, proceed);
+  if (quick) return quick.output;
+  const admit = (scope: PublicScope) => (apiKey ? admitKey(scope, apiKey) : admitToCompany(scope));
+  return allowingSlowWork(() => services.database.transaction(async (db) => proceed(await admit({ ...arrival, db }))));
 }
 
 function write(endpoint: Endpoint, scope: Scope, caller: Caller, input: unknown): Promise<unknown> {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { inCompany } from '#pipeline';
-import { afterRollback, insertCommand, takeTurn } from '#platform/database';
+import { afterRollback, command, insertCommand, takeTurn } from '#platform/database';
 import { createCompany, setUpServer } from '../support';
 
 const server = setUpServer();
@@ -81,4 +81,17 @@ test('a turn is held before the query that follows it reads anything', async () 
 
 test('outside a transaction a command runs, and fails, at once', async () => {
   await expect(addUnit(server.services.database.db, { name: 'Gudang' })).rejects.toMatchObject({ code: '42501' });
+});
+
+test.each([
+  { after: 'no query', goOn: () => undefined },
+  { after: 'a query whose error it ignored', goOn: (db) => sql`select 1`.execute(db).catch(() => undefined) },
+])('a read-only transaction whose command fails gives no result after $after', async ({ goOn }) => {
+  const check = command((_db, { holds }) => sql`select expect(${holds})`);
+  const read = async (db) => {
+    await check(db, { holds: false });
+    await goOn(db);
+    return 'private';
+  };
+  await expect(server.services.database.transaction(read, { readOnly: true })).rejects.toThrow();
 });

@@ -19,6 +19,8 @@ interface Definition<Needs extends Access, Input extends z.ZodType, Output exten
   output: Output;
   /** Everything but a GET leaves an audit row, unless it changes nothing of the company's: a preview, a draft. */
   audited?: false;
+  /** A GET that keeps what it works out. Any other is tried in a transaction that cannot write. */
+  storesWork?: true;
 }
 
 /** What it takes to call an operation. It has the types of the schemas, without their weight. */

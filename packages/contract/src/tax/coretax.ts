@@ -55,6 +55,7 @@ export const coretaxOperations = {
     route: 'GET /tax-periods/{period}/coretax',
     summary: { id: 'Periksa data Coretax', en: "Check a month's Coretax files against its payslips" },
     access: 'payroll.read',
+    storesWork: true,
     input: z.object({ period: field.period }),
     output: CoretaxCheck,
   }),

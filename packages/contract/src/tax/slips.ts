@@ -132,6 +132,7 @@ export const slipOperations = {
     route: 'GET /tax-years/{year}/due-slips',
     summary: { id: 'Daftar bukti potong yang harus terbit', en: 'List who is due a tax slip, and where each stands' },
     access: 'payroll.read',
+    storesWork: true,
     input: SlipSet.extend({ search: field.search, status: z.enum(dueStatuses).optional(), ...paging }),
     output: pageOf(DueSlip).extend({
       counts: z.record(z.enum(dueStatuses), z.int()),

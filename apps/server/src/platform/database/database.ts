@@ -13,7 +13,8 @@ import { inTransaction } from './transactions';
 export interface Database {
   /** Outside a transaction no company is open, so this sees no company's rows. */
   db: Db;
-  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** One that is `readOnly` gives its result without waiting for the commit. */
+  transaction<Result>(work: (db: Db) => Promise<Result>, options?: { readOnly: boolean }): Promise<Result>;
   snapshot<Result>(work: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
@@ -77,7 +78,8 @@ export async function openDatabase(settings: Settings, migrationsFolder: string,
   const forSnapshots = openPool(settings, role, log, { pipeline: false });
   return {
     db,
-    transaction: (work) => inTransaction(db, log, work),
+    transaction: (work, options) =>
+      options?.readOnly ? db.transaction().setAccessMode('read only').execute(work) : inTransaction(db, log, work),
     snapshot: (work) => inSnapshot(forSnapshots, work),
     close: async () => void (await Promise.all([db.destroy(), forSnapshots.end()])),
   };

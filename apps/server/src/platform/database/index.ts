@@ -1,6 +1,6 @@
 export * from './connect';
 export * from './database';
-export { prepared, statement, type Slots } from './prepared';
+export { command, prepared, statement, type Slots } from './prepared';
 export * from './queries';
 export type { Snapshot } from './snapshot';
 export type * from './tables';

@@ -1,21 +1,19 @@
 import { Kysely, type PostgresPool } from 'kysely';
-import type pg from 'pg';
 import { rowsOf, SnakeCaseDialect } from './column-names';
-import { isCommand, statementNameOf } from './prepared';
+import { statementNameOf } from './prepared';
 import { inFewRoundTrips, type Client } from './round-trips';
 import type { Db, Tables } from './tables';
 
 interface Pool {
-  connect(): Promise<Client & Pick<pg.PoolClient, 'release'>>;
+  connect(): Promise<Client>;
   end(): Promise<void>;
 }
 
 export function queryBuilderOn(pool: Pool): Db {
   async function connect() {
-    const client = await pool.connect();
-    const run = inFewRoundTrips(client, isCommand);
+    const { run, release } = inFewRoundTrips(await pool.connect());
     return {
-      release: client.release,
+      release,
       async query(text: string, values: unknown[]) {
         // Kysely cannot name a statement itself.
         const result = await run({ name: statementNameOf(text), text, values, rowMode: 'array' });
