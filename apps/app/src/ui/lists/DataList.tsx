@@ -62,7 +62,9 @@ export function DataList<Item>({
   const all = given
     .filter((column) => !!column)
     .map((column, place) => (!sortsOnDevice || (paged && column.sort) ? column : { ...column, sort: String(place) }));
-  const items = arrange(source.data ?? [], all, { ...view[0], search: paged ? undefined : search }, say);
+  const arranged = (rows: readonly Item[]) =>
+    arrange(rows, all, { ...view[0], search: paged ? undefined : search }, say);
+  const items = arranged(source.data ?? []);
   const queryKey = paged?.queryKey ?? JSON.stringify(view[0]);
   const list = { ...row, items, queryKey, columns: all.filter(({ hidden }) => !hidden), loadMore: paged?.loadMore };
   const isNarrowed = Boolean(search) || isFiltered;
@@ -76,7 +78,7 @@ export function DataList<Item>({
           {paged?.totalIsCapped ? uiText.rowCountOver(paged.total) : uiText.rowCount(paged?.total ?? items.length)}
         </Text>
       )}
-      <ExportMenu title={title} columns={all} loadAll={paged?.loadAll ?? (() => Promise.resolve(items))} />
+      <ExportMenu title={title} columns={all} loadAll={async () => (paged ? arranged(await paged.loadAll()) : items)} />
     </Row>
   );
 
