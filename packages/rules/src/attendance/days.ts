@@ -95,6 +95,7 @@ export function attendanceDays(
     const { date, shift } = planned;
     const ownCorrections = correctionsByDate.get(date) ?? [];
     const clocks = correctedClocks(date, recordedByDate.get(date), ownCorrections);
+    const { status, lateMinutes, leftEarlyMinutes } = verdictOn(planned)(facts, toStay(clocks));
     return {
       date,
       planned,
@@ -103,7 +104,9 @@ export function attendanceDays(
       lastOut: clocks.lastOut,
       workedMinutes: minutesWorked(clocks, shift),
       correctedBy: ownCorrections.at(-1)?.by ?? null,
-      ...verdictOn(planned)(facts, toStay(clocks)),
+      status,
+      lateMinutes,
+      leftEarlyMinutes,
     };
   });
 }
