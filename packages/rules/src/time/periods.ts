@@ -19,5 +19,7 @@ export function addPeriods(period: Period, months: number): Period {
 /** Both ends are included; empty when `to` comes first. */
 export function periodsBetween(from: Period, to: Period): Period[] {
   const length = (yearOf(to) - yearOf(from)) * 12 + monthOf(to) - monthOf(from) + 1;
-  return Array.from({ length }, (_, offset) => addPeriods(from, offset));
+  const periods: Period[] = [];
+  while (periods.length < length) periods.push(addPeriods(from, periods.length));
+  return periods;
 }

@@ -122,10 +122,9 @@ async function calculateInBatches(services: Services, { companyId, runId, calcul
   if (!plan) return;
   const { terms, ids, run } = plan;
   const stored: ComponentSum[] = [];
-  await forEachBatch(ids, async (batch) => {
-    const { orders } = await inCompany(services, companyId, (scope) =>
-      gatherOrders(asCalculated(scope, run), terms, batch),
-    );
+  const gather = (batch: string[]) =>
+    inCompany(services, companyId, (scope) => gatherOrders(asCalculated(scope, run), terms, batch));
+  await forEachBatch(ids, gather, async ({ orders }, batch) => {
     const { rows, sums } = await calculateBatch(services, {
       companyId,
       runId,

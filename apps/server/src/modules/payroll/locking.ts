@@ -59,8 +59,8 @@ async function verify(scope: Scope, run: Run, withSums?: (ofBatch: LockedSums) =
     withAccounts: [] as string[],
     movingBack: [] as string[],
   };
-  await forEachBatch(await findPayees(scope, terms), async (batch) => {
-    const { orders, drift } = await gatherOrders(asCalculated(scope, run), terms, batch);
+  const gather = (batch: string[]) => gatherOrders(asCalculated(scope, run), terms, batch);
+  await forEachBatch(await findPayees(scope, terms), gather, async ({ orders, drift }) => {
     const task = { companyId: scope.companyId, runId: run.id, orders, law: terms.law };
     const made = await calculateBatch(scope.services, { ...task, purpose: 'lock' });
     await withSums?.(made.sums);

@@ -20,8 +20,8 @@ export async function trialPayslips(
   const everyone = { kind: 'regular', employeeId: null, thrHoliday: null, thrForEveryone: false } as const;
   const terms = await readRunTerms(scope, { ...everyone, id: randomUUID(), period, mode, isTrial: true });
   const payslips = new Map<string, Payslip>();
-  await forEachBatch(employeeIds, async (batch) => {
-    const { orders } = await gatherOrders(scope, terms, batch);
+  const gather = (batch: string[]) => gatherOrders(scope, terms, batch);
+  await forEachBatch(employeeIds, gather, async ({ orders }) => {
     await forEachYielding(orders, (order) => {
       const input = { ...order.input, entered: entries.get(order.employeeId) ?? [] };
       payslips.set(order.employeeId, payslipFor({ ...order, input }, terms.law).slip);

@@ -9,6 +9,7 @@ import {
   rangeOfYear,
   yearOf,
   type DateRange,
+  type Period,
 } from '@cloud-hr/rules/time';
 import type { Tally } from '#modules/attendance';
 import { findCalendars } from '#modules/calendar';
@@ -50,6 +51,13 @@ function scheduleSharer(): (calendar: Calendar) => PaySchedule {
   };
 }
 
+function enrolledIn(programmes: SlipBasis['programmes'], period: Period): Payee['bpjs'] {
+  const month = { from: period, to: period };
+  const enrolment: Payee['bpjs'] = {};
+  for (const programme of programmes) enrolment[programme] = month;
+  return enrolment;
+}
+
 /** The dated facts behind these people's pay in one run, as they stand now. A locked run is worked out again with it too. */
 export async function readEarnings(scope: Scope, terms: RunTerms, run: FrozenFacts, subjects: readonly Subject[]) {
   const month = rangeOfPeriod(run.period);
@@ -69,7 +77,6 @@ export async function readEarnings(scope: Scope, terms: RunTerms, run: FrozenFac
   const attended = await readAttendance(scope, attenders, { range, calendars, capsOvertime: run.capsOvertime });
   const endingsOf = run.kind === 'regular' ? await readEndings(scope, terms, run, people) : null;
   const scheduleOf = scheduleSharer();
-  const thisMonth = { from: run.period, to: run.period };
 
   return ({ person, basis, entered, choices }: Subject): { input: Omit<PayslipInput, 'tax'>; tally?: Tally } => {
     const { id, job, endDate } = person;
@@ -83,7 +90,7 @@ export async function readEarnings(scope: Scope, terms: RunTerms, run: FrozenFac
       recurring: [...(recurring.get(id) ?? []), ...(acting.get(id) ?? [])],
       schedule: scheduleOf(calendars.daysOf(id)),
       minimumWage: terms.minimumWages.on(job.locationId, earlier(month.to, endDate ?? FOREVER))?.value ?? null,
-      bpjs: Object.fromEntries(basis.programmes.map((programme) => [programme, thisMonth])),
+      bpjs: enrolledIn(basis.programmes, run.period),
       extraHealthMembers: basis.extraHealthMembers,
       overtimeExempt: basis.overtimeExempt,
       foreign: basis.foreign,

@@ -181,9 +181,10 @@ export async function readHistory(scope: Scope, terms: RunTerms, people: readonl
   return (id: string) => {
     const thisMonth = locked.get(id)?.find((row) => row.isThisMonth);
     const otherMonths = locked.get(id)?.find((row) => !row.isThisMonth);
-    const paidHere = [...(locked.get(id) ?? []), ...(missedLastYear.get(id) ?? [])].flatMap(({ months }) =>
-      months.split(' '),
-    );
+    const paidHere = [...(locked.get(id) ?? []), ...(missedLastYear.get(id) ?? [])]
+      .map(({ months }) => months)
+      .join(' ')
+      .split(' ');
     const [before, byNow] = [openedBefore.get(id), openedByNow?.get(id)];
     const opening = before && yearOf(lastMonth) === yearOf(period) ? before.totals : noTaxTotals;
     const openingNow = byNow ? subtractTaxTotals(byNow.totals, opening) : noTaxTotals;

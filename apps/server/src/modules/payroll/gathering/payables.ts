@@ -56,12 +56,14 @@ export async function readPayables(scope: Scope, terms: RunTerms, ids: readonly 
     const history = historyOf(person.id);
     const holiday = thrHolidayOf(terms, person);
     const isThrOwed = holiday !== null && !history.thrYears.includes(yearOf(holiday));
-    const basis: SlipBasis = {
-      ...basisIn(run.period, person, usual && windowOf(terms, usual, person, history)),
-      thr: isThrOwed ? { holiday, monthlyEarnings: dailyEarnings.get(person.id) } : undefined,
-      naturaGivenEarlier: history.naturaGivenEarlier,
-      missed: missed.get(person.id)?.map((late) => missedPart(terms, person, late)),
-    };
+    const basis: SlipBasis = Object.assign(
+      basisIn(run.period, person, usual && windowOf(terms, usual, person, history)),
+      {
+        thr: isThrOwed ? { holiday, monthlyEarnings: dailyEarnings.get(person.id) } : undefined,
+        naturaGivenEarlier: history.naturaGivenEarlier,
+        missed: missed.get(person.id)?.map((late) => missedPart(terms, person, late)),
+      },
+    );
     const { entered, choices } = entriesOf(person.id);
     return { person, basis, history, entered, choices };
   });
