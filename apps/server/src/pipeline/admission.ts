@@ -1,31 +1,12 @@
-import { authRefusals } from '@cloud-hr/contract/auth';
-import { permissionsOf, refusals, type Permission, type Role } from '@cloud-hr/contract/core';
-import type { Instant, TimeZone } from '@cloud-hr/rules/time';
+import { refusals } from '@cloud-hr/contract/core';
+import type { Instant } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { command, prepared, statement, type Slots } from '#platform/database';
+import { command, statement, type Slots } from '#platform/database';
 import { hashToken } from '#platform/secrets';
-import { openCompany } from './companies';
 import { companyIdOf, tokenOf } from './credentials';
-import { companyScope, demand, type AccountScope, type BaseScope, type PublicScope, type Scope } from './scope';
-
-/** A row of the database function `enter_as_member`. */
-export interface Member {
-  name: string;
-  employeeId: string | null;
-  roles: Role[];
-  companyName: string;
-  groupId: string | null;
-  timeZone: TimeZone;
-  lacksTwoStep: boolean;
-}
-
-function memberScope(base: BaseScope, userId: string, companyId: string, member: Member): Scope {
-  if (member.lacksTwoStep) throw authRefusals.twoStepRequired({ companyName: member.companyName });
-  const { name, employeeId, roles, timeZone } = member;
-  const permissions = permissionsOf(roles);
-  return companyScope(base, companyId, timeZone, { id: userId, kind: 'user', name, employeeId, roles, permissions });
-}
+import { memberScope, type Member } from './membership';
+import type { AccountScope, PublicScope, Scope } from './scope';
 
 interface Presented {
   tokenHash: Buffer;
@@ -99,34 +80,4 @@ export async function admitToCompany(scope: PublicScope): Promise<Scope> {
 export async function admitAsBefore(scope: PublicScope, { tokenHash, companyId, member }: Admission): Promise<Scope> {
   await enterUnlessChanged(scope.db, { tokenHash, now: scope.now, companyId, asText: member.asText });
   return memberScope(scope, member.userId, companyId, member);
-}
-
-/** Opens the company if the user is its member. `db` is a transaction. */
-export async function openAsMember({ db, now }: BaseScope, userId: string, companyId: string) {
-  const [member] = await prepared(db, sql<Member>`select * from enter_as_member(${userId}, ${companyId}, ${now})`);
-  return member;
-}
-
-/** Opens a company in which the user holds a permission. `base.db` is a transaction. */
-export async function enterAsMember(base: BaseScope, userId: string, companyId: string, needs: Permission) {
-  const member = await openAsMember(base, userId, companyId);
-  if (!member) throw refusals.notFound();
-  const scope = memberScope(base, userId, companyId, member);
-  demand(scope, needs);
-  return scope;
-}
-
-/**
- * Does part of an operation in another company, in the same transaction, if the user holds the permission there.
- * The outer scope must not be used until this returns.
- */
-export async function inOtherCompany<Result>(
-  scope: Scope,
-  companyId: string,
-  needs: Permission,
-  work: (other: Scope) => Promise<Result>,
-): Promise<Result> {
-  const result = await work(await enterAsMember(scope, scope.actor.id, companyId, needs));
-  await openCompany(scope.db, scope.companyId);
-  return result;
 }

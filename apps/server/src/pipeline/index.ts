@@ -1,4 +1,3 @@
-export * from './admission';
 export { createAllowances } from './allowances';
 export * from './api';
 export * from './attempts';
@@ -8,6 +7,7 @@ export * from './credentials';
 export * from './events';
 export { forgetIdempotentCalls } from './idempotency';
 export * from './jobs';
+export { enterAsMember, inOtherCompany, openAsMember, type Member } from './membership';
 export * from './module';
 export * from './pages';
 export * from './records';

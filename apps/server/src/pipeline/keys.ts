@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import { prepared } from '#platform/database';
 import { hashToken } from '#platform/secrets';
-import { openAsMember } from './admission';
+import { openAsMember } from './membership';
 import { bearerOf, companyIdOf, headerOf } from './credentials';
 import { companyScope, type PublicScope, type Scope } from './scope';
 
