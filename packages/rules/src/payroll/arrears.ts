@@ -18,16 +18,16 @@ export interface LockedSlip {
 export function arrearsBetween(locked: LockedSlip, recalculated: Pick<Payslip, 'lines' | 'errors'>): PayLine[] {
   if (!isComparable(recalculated)) return [];
 
-  const settled = locked.laterArrears.filter(
-    ({ working }) => working.kind === 'arrears' && working.slipId === locked.id,
-  );
-  const paidLines = [...locked.lines.filter(isCorrectable), ...settled];
+  const paidLines = [...locked.lines.filter(isCorrectable), ...correctionsTo(locked.id, locked.laterArrears)];
   const owedLines = recalculated.lines.filter(isCorrectable);
   const oneOfEach = indexBy([...paidLines, ...owedLines], (line) => line.componentId);
   return [...oneOfEach.values()]
     .map((line) => differenceIn(line, locked, paidLines, owedLines))
     .filter((line) => line.amount !== 0);
 }
+
+export const correctionsTo = (slipId: string, lines: readonly PayLine[]): PayLine[] =>
+  lines.filter(({ working }) => working.kind === 'arrears' && working.slipId === slipId);
 
 // A slip that lacks a figure is incomplete, and comparing with it would take back real pay.
 function isComparable({ errors }: Pick<Payslip, 'errors'>): boolean {

@@ -36,7 +36,8 @@ export function nameOfLine(line: PayLine, ownName = '', months = monthsCorrected
   const { id, en } = nameOfComponent(line.componentId, ownName);
   if (months.length === 0) return { id, en };
   const month = listMonths(months);
-  return line.section === 'earning' && line.amount > 0
+  const isMovedBack = line.working.kind === 'arrears' && line.working.isMovedBack;
+  return line.section === 'earning' && line.amount > 0 && !isMovedBack
     ? { id: `${id} (rapel ${month.id})`, en: `${en} (back pay for ${month.en})` }
     : { id: `${id} (koreksi ${month.id})`, en: `${en} (correction for ${month.en})` };
 }

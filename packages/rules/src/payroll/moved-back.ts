@@ -1,6 +1,6 @@
-import { groupBy, sumBy } from '../lists';
+import { groupBy, indexBy, sumBy } from '../lists';
 import type { Period } from '../time';
-import { daysPaidBy } from './arrears';
+import { correctionsTo, daysPaidBy } from './arrears';
 import type { PayLine } from './payslip';
 import { effectOnNet } from './totals';
 
@@ -30,17 +30,10 @@ function undo(lines: readonly PayLine[], corrected: Corrected): PayLine[] {
  * undo that, and each later month then takes back its own. A line of debt carries the money over, so none changes hands.
  */
 export function movedBackLines(period: Period, linesOfMonth: readonly PayLine[]): PayLine[] {
-  const ofLaterMonths = linesOfMonth.flatMap((line) =>
-    line.working.kind === 'arrears' && line.working.period > period ? { line, corrected: line.working } : [],
+  const corrected = linesOfMonth.flatMap(({ working }) =>
+    working.kind === 'arrears' && working.period > period ? working : [],
   );
-  return [...groupBy(ofLaterMonths, ({ corrected }) => corrected.slipId).values()]
-    .flatMap((own) =>
-      own[0]
-        ? undo(
-            own.map(({ line }) => line),
-            own[0].corrected,
-          )
-        : [],
-    )
+  return [...indexBy(corrected, ({ slipId }) => slipId).values()]
+    .flatMap((slip) => undo(correctionsTo(slip.slipId, linesOfMonth), slip))
     .filter(({ amount }) => amount !== 0);
 }
