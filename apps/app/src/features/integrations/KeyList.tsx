@@ -38,7 +38,7 @@ export function KeyList({ onAdd }: { onAdd(): void }) {
       sortValue: ({ lastUsedAt }) => lastUsedAt,
       width: 1.8,
     },
-    { title: keyLabels.expiresOn, value: expiryOf, width: 1.2 },
+    { title: keyLabels.expiresOn, value: expiryOf, sortValue: ({ expiresOn }) => expiresOn, width: 1.2 },
     {
       title: commonText.status,
       value: (key) => (isLimited(key) ? text.limited : keyStatusLabels[key.status]),
