@@ -29,7 +29,7 @@ function fromDatabase({ modules }: Services, { code, constraint = '' }: pg.Datab
 
 /** Fastify refuses a body that is too large or unreadable before any operation sees it. */
 function fromTransport(error: unknown): Refusal | null {
-  const { status, statusCode = status } = Object(error) as { status?: number; statusCode?: number };
+  const { statusCode } = Object(error) as { statusCode?: number };
   if (statusCode === 413) return refusals.tooLarge();
   return statusCode === 400 || statusCode === 415 ? refusals.malformed() : null;
 }

@@ -7,7 +7,7 @@ export * from './credentials';
 export * from './events';
 export { forgetIdempotentCalls } from './idempotency';
 export * from './jobs';
-export { enterAsMember, inOtherCompany, openAsMember, type Member } from './membership';
+export { enterAsMember, inOtherCompany, type Member } from './membership';
 export * from './module';
 export * from './pages';
 export * from './records';

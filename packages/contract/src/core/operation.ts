@@ -63,7 +63,7 @@ export function routeOf({ route }: Endpoint): { method: Method; path: `/${string
   return { method, path };
 }
 
-/** The operation as oRPC routes, calls and documents it. */
+/** The operation as oRPC documents it. */
 export function toProcedure(op: Operation) {
   const route = { ...routeOf(op), operationId: op.name, summary: op.summary.en, tags: op.name.split('.', 1) };
   return oc.route(route).input(op.input).output(op.output);

@@ -12,8 +12,7 @@ import { FOREVER } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { employedDuring } from '#modules/employees';
 import { audit, changesBetween, findOne, implement, updateRecord, type Scope } from '#pipeline';
-import { asSet } from '#platform/database';
-import { insertMany } from '#platform/database';
+import { asSet, insertMany } from '#platform/database';
 import { amountSpans, readComponents, type OwnComponent } from './reading';
 import { standardSet } from './standard-set';
 
