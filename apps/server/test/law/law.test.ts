@@ -101,5 +101,12 @@ test('a table that is too long for the list shows the range of its figures', asy
     terA: '0% – 34%',
     ptkp: 'Rp54.000.000 – Rp72.000.000',
     terCategories: undefined,
+    pesangonScale: 'Months of wage: 1 – 9',
+    thrTerms: undefined,
   });
+  expect(tables.find(({ table }) => table === 'thrTerms').current.figure.en.split('\n')).toEqual([
+    'Months of service for full THR: 12',
+    'Due (days before the holiday): 7',
+    'Still owed to a leaver (days before the holiday): 30',
+  ]);
 });

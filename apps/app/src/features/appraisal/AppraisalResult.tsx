@@ -4,6 +4,7 @@ import {
   appraisalStatusLabels,
   ratingLabels,
   type Appraisal,
+  type Question,
 } from '@cloud-hr/contract/appraisal';
 import { bandOf, formatScore } from '@cloud-hr/rules/appraisal';
 import { keysOf } from '@cloud-hr/rules/lists';
@@ -63,24 +64,31 @@ function NoScore({ appraisal: { selfScore, cycleStatus, employee } }: { appraisa
   );
 }
 
+function Answers({ appraisal, question, place }: { appraisal: Appraisal; question: Question; place: number }) {
+  const given = keysOf(appraisalKindLabels).flatMap((kind) => {
+    const rating = appraisal[kind]?.answers[question.id];
+    return rating === undefined ? [] : { kind, rating, comment: appraisal[kind]?.comments[question.id] };
+  });
+  return (
+    <Card {...headingOf(question, place)}>
+      {given.length > 0 && (
+        <Columns minWidth={100}>
+          {given.map((answer) => (
+            <Answer key={answer.kind} {...answer} />
+          ))}
+        </Columns>
+      )}
+    </Card>
+  );
+}
+
 export function AppraisalResult({ appraisal }: { appraisal: Appraisal }) {
   const { score, questions } = appraisal;
   return (
     <>
       {score === null ? <NoScore appraisal={appraisal} /> : <Scores score={score} appraisal={appraisal} />}
-      {questions.map((question, n) => (
-        <Card key={question.id} {...headingOf(question, n)}>
-          <Columns minWidth={100}>
-            {keysOf(appraisalKindLabels).map((kind) => {
-              const rating = appraisal[kind]?.answers[question.id];
-              return (
-                rating !== undefined && (
-                  <Answer key={kind} kind={kind} rating={rating} comment={appraisal[kind]?.comments[question.id]} />
-                )
-              );
-            })}
-          </Columns>
-        </Card>
+      {questions.map((question, place) => (
+        <Answers key={question.id} {...{ appraisal, question, place }} />
       ))}
     </>
   );

@@ -33,12 +33,12 @@ function Month({ period, payments }: { period: Period; payments: MonthPayments }
         <Stack>
           <PaymentsCard payments={payments} />
           <CoretaxCard period={period} />
-          <BooksCard period={period} />
         </Stack>
         <Stack>
           <BpjsCards period={period} />
         </Stack>
       </Columns>
+      <BooksCard period={period} />
     </>
   );
 }

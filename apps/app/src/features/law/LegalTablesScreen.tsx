@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
 import { api, useCompany, useRead } from '#data';
 import { MinimumWages } from '#features/companies';
-import { commonText, DataList, Screen, Tabs, useTabs, type Column, type Tone } from '#ui';
+import { commonText, DataList, NO_VALUE, Screen, Tabs, Text, useIsWide, useTabs, type Column, type Tone } from '#ui';
 import { ConfirmYearNotice, FigureNotice, LEGAL_TABLES } from './notices/FiguresToConfirm';
 import { text } from './text';
 
@@ -16,10 +16,17 @@ function statusOf({ lapsesOn, provisionalFrom, current }: LegalTableSummary): [P
   return current.origin === 'company' ? [text.origins.company, 'info'] : [text.inForce, 'success'];
 }
 
+const figureOf = ({ current }: LegalTableSummary) => current?.figure ?? current?.range;
+
+/** In full, where a plain cell would end after three lines. */
+function Figure(table: LegalTableSummary) {
+  return <Text align={useIsWide() ? 'left' : 'right'}>{figureOf(table) ?? NO_VALUE}</Text>;
+}
+
 const columns: Column<LegalTableSummary>[] = [
   { title: text.table, value: ({ title }) => title, detail: ({ current }) => current?.source, width: 3 },
   { title: text.source, value: ({ current }) => current?.source, hidden: true },
-  { title: text.figure, value: ({ current }) => current?.figure ?? current?.range, width: 2.2 },
+  { title: text.figure, value: figureOf, render: Figure, width: 3 },
   { title: text.from, value: ({ current }) => current?.from, kind: 'date', onPhone: 'hidden' },
   { title: text.lastConfirmed, value: ({ confirmedOn }) => confirmedOn, kind: 'date', onPhone: 'hidden' },
   {

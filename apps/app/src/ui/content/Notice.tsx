@@ -37,8 +37,12 @@ export function Notice({ tone = 'info', title, children, action, otherAction }: 
           <Text>{children}</Text>
         </Stack>
       </Row>
-      {otherAction && <Button {...otherAction} />}
-      {action && <Button {...action} />}
+      {(action || otherAction) && (
+        <Row wrap justify="flex-end" style={{ maxWidth: '100%' }}>
+          {otherAction && <Button {...otherAction} />}
+          {action && <Button {...action} />}
+        </Row>
+      )}
     </Row>
   );
 }

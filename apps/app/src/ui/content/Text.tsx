@@ -28,6 +28,9 @@ const textStyle = sharedStyles(
   }),
 );
 
+/** A line breaks before or after a date, and not inside it. */
+const withWholeDates = (words: string) => words.replace(/(\d) ([A-Z][a-z]{2}) (\d{4})/g, '$1\u00a0$2\u00a0$3');
+
 export function Text({
   children,
   variant = 'body',
@@ -46,7 +49,7 @@ export function Text({
       numberOfLines={lines}
       style={textStyle(variant, useColors()[color], align, strong)}
     >
-      {typeof children === 'number' ? children : say(children)}
+      {typeof children === 'number' ? children : withWholeDates(say(children))}
     </NativeText>
   );
 }

@@ -13,13 +13,14 @@ interface SectionProps {
   subtitle?: Wording;
   action?: Action | false;
   gap?: number;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A titled part of a screen or of a card. */
-export function Section({ title, subtitle, action, gap = 3, children }: SectionProps) {
+export function Section({ title, subtitle, action, gap = 3, style, children }: SectionProps) {
   return (
-    <Stack gap={gap}>
+    <Stack gap={gap} style={style}>
       {title !== undefined && (
         <Row style={gap < 3 && { marginBottom: space(1) }}>
           <Stack grow gap={0}>
@@ -45,15 +46,11 @@ export function Section({ title, subtitle, action, gap = 3, children }: SectionP
   );
 }
 
-export function Card({
-  padding = 4,
-  style,
-  ...section
-}: SectionProps & { padding?: number; style?: StyleProp<ViewStyle> }) {
+export function Card({ padding = 4, style, ...section }: SectionProps & { padding?: number }) {
   return (
     <Stack padding={padding} style={[useCardStyle(), style]}>
       <OnCardContext value>
-        <Section {...section} />
+        <Section {...section} style={{ flexGrow: 1 }} />
       </OnCardContext>
     </Stack>
   );

@@ -1,14 +1,15 @@
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Menu } from '../actions/Menu';
 import { Touchable } from '../actions/Touchable';
 import { Avatar } from '../content/Avatar';
 import { Text } from '../content/Text';
 import { Row, Stack } from '../layout/Stack';
 import { useCardStyle } from '../layout/useCardStyle';
-import { useSay } from '../theme/Preferences';
+import { commonText } from '../text';
+import { useColors, useSay } from '../theme/Preferences';
 import { space } from '../theme/tokens';
 import { Cell, contentOf } from './Cell';
-import { formatCell, type RowBehaviour } from './columns';
+import { formatCell, totalOf, type Column, type RowBehaviour } from './columns';
 import { Rows, type Listed } from './Rows';
 
 function ItemCard<Item>({
@@ -16,7 +17,8 @@ function ItemCard<Item>({
   columns: [heading, ...columns],
   onOpen,
   actions,
-}: RowBehaviour<Item> & { item: Item }) {
+  style,
+}: RowBehaviour<Item> & { item: Item; style?: ViewStyle }) {
   const say = useSay();
   const filled = columns.filter(({ value }) => (value(item) ?? null) !== null);
   const offered = actions?.(item).filter(Boolean) ?? [];
@@ -52,7 +54,7 @@ function ItemCard<Item>({
     </Stack>
   );
   return (
-    <View style={[useCardStyle(), { marginBottom: space(2) }]}>
+    <View style={[useCardStyle(), { marginBottom: space(2) }, style]}>
       {onOpen ? <Touchable onPress={() => onOpen(item)}>{content}</Touchable> : content}
       <View style={{ position: 'absolute', top: 0, right: 0 }}>
         <Menu subject={formatCell(heading?.value(item), heading?.kind)} actions={offered} />
@@ -61,10 +63,30 @@ function ItemCard<Item>({
   );
 }
 
+/** A table's last row. It comes first, since a long list of cards has no end in view. */
+function Totals<Item>({ items, columns }: { items: readonly Item[]; columns: Column<Item>[] }) {
+  const backgroundColor = useColors().wash.neutral;
+  const sums = columns
+    .filter(({ total, onPhone }) => total !== undefined && onPhone !== 'hidden')
+    .map((column) => ({
+      title: column.title,
+      kind: column.kind,
+      onPhone: column.onPhone,
+      value: () => totalOf(column, items),
+    }));
+  const heading = { title: commonText.total, value: () => commonText.total };
+  return sums.length > 0 && <ItemCard item={null} columns={[heading, ...sums]} style={{ backgroundColor }} />;
+}
+
 export function Cards<Item>({ items, queryKey, loadMore, ...row }: RowBehaviour<Item> & Listed<Item>) {
   return (
     <Rows role="group" items={items} queryKey={queryKey} loadMore={loadMore}>
-      {(item) => <ItemCard {...row} item={item} />}
+      {(item) => (
+        <>
+          {item === items[0] && items.length > 1 && <Totals items={items} columns={row.columns} />}
+          <ItemCard {...row} item={item} />
+        </>
+      )}
     </Rows>
   );
 }

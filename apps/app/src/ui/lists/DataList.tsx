@@ -11,6 +11,7 @@ import { FillContext } from '../screen/FillContext';
 import { Loaded } from '../screen/Loaded';
 import { uiText } from '../text';
 import { useSay } from '../theme/Preferences';
+import { TOUCH_SIZE } from '../theme/tokens';
 import { arrange } from './arrange';
 import { Cards } from './Cards';
 import type { Column, RowBehaviour } from './columns';
@@ -85,18 +86,20 @@ export function DataList<Item>({
   return (
     <Stack gap={hasToolbar || !isWide ? 3 : 0} grow={fill}>
       {hasToolbar && (
-        <Row wrap={isWide}>
-          {showsTitle && (
-            <Text variant="heading" headingLevel={2}>
-              {title}
-            </Text>
-          )}
-          {searchable && (
-            <View style={isWide ? { flexBasis: 160, flexGrow: 1, maxWidth: 280 } : { flex: 1 }}>
-              <SearchInput initial={search} onSearch={(typed) => changeView({ search: typed })} />
-            </View>
-          )}
-          {isWide && <Filters>{filters}</Filters>}
+        <Row align="flex-start">
+          <Row grow wrap={isWide} style={{ minHeight: TOUCH_SIZE }}>
+            {showsTitle && (
+              <Text variant="heading" headingLevel={2}>
+                {title}
+              </Text>
+            )}
+            {searchable && (
+              <View style={isWide ? { flexBasis: 120, flexGrow: 1, maxWidth: 280 } : { flex: 1 }}>
+                <SearchInput initial={search} onSearch={(typed) => changeView({ search: typed })} />
+              </View>
+            )}
+            {isWide && <Filters>{filters}</Filters>}
+          </Row>
           {exporting}
         </Row>
       )}

@@ -1,3 +1,4 @@
+import { sum } from '@cloud-hr/rules/lists';
 import type { Wording } from '@cloud-hr/rules/text';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -19,7 +20,7 @@ import { Cell, contentOf, type CellProps } from './Cell';
 import { formatCell, isNumeric, totalOf, type Column, type RowBehaviour } from './columns';
 import { Rows, type Listed } from './Rows';
 import type { ListViewState } from './source';
-import { fitColumns, minWidthOf, widthOf } from './widths';
+import { fitColumns, leastWidthOf, widthOf } from './widths';
 
 const FEW_ROWS = 15;
 
@@ -30,15 +31,17 @@ const rowStyle: ViewStyle = {
   paddingHorizontal: space(2),
 };
 
-const boxStyle = sharedStyles((flex: number, isRight: boolean, followsRight: boolean) => ({
+const boxStyle = sharedStyles((flex: number, minWidth: number, isRight: boolean, followsRight: boolean) => ({
   flex,
+  minWidth,
   padding: space(2),
   ...(isRight ? { alignItems: 'flex-end' } : followsRight && { marginLeft: space(4) }),
 }));
 
 function cellStyle(column: Column<never>, place: number, columns: Column<never>[]): ViewStyle {
   const before = columns[place - 1];
-  return boxStyle(widthOf(column, place), isNumeric(column), before !== undefined && isNumeric(before));
+  const followsRight = before !== undefined && isNumeric(before);
+  return boxStyle(widthOf(column, place), leastWidthOf(column, place), isNumeric(column), followsRight);
 }
 
 function Heading({
@@ -152,7 +155,7 @@ export function Table<Item>({ title, items, queryKey, view, loadMore, ...row }: 
       <ScrollView
         horizontal
         tabIndex={0}
-        contentContainerStyle={{ width: '100%', minWidth: minWidthOf(columns) + margins }}
+        contentContainerStyle={{ width: '100%', minWidth: sum(columns.map(leastWidthOf)) + margins }}
       >
         <View role="table" aria-label={useSay()(title)} style={{ flex: 1 }}>
           <View role="row" style={band}>

@@ -60,10 +60,16 @@ export function checkedValue(layout: Layout, value: unknown): unknown {
   return parsed.data.value;
 }
 
-/** A value of one or two figures. A longer one has no brief form. */
+/** One amount or rate for each of many cases. Counts are never alike: one is of days, and the next of months. */
+const isOneEach = ({ shape, figures }: Layout) =>
+  shape === 'object' &&
+  figures.length > 2 &&
+  figures.every(({ unit }) => unit !== 'count' && unit === figures[0]?.unit);
+
+/** A value of a few figures. A longer one has no brief form. */
 export function briefValue(layout: Layout, value: unknown): Phrase | null {
   if (layout.shape === 'single') return describeValue(layout, value);
-  if (layout.shape !== 'object' || layout.figures.length > 2) return null;
+  if (layout.shape !== 'object' || isOneEach(layout)) return null;
   const values = value as Record<string, unknown>;
   return joinWordings(
     layout.figures.map((figure) => joinWordings([figure.label, showFigure(figure, values[figure.key])], ': ')),
@@ -72,11 +78,9 @@ export function briefValue(layout: Layout, value: unknown): Phrase | null {
 }
 
 /** What a list of bands gives, or all the figures of a long object if they are alike. */
-function comparableFigures({ shape, figures }: Layout): Figure[] {
-  if (shape === 'list' || shape === 'lists') return figures.slice(-1);
-  return shape === 'object' && figures.length > 2 && figures.every(({ unit }) => unit === figures[0]?.unit)
-    ? figures
-    : [];
+function comparableFigures(layout: Layout): Figure[] {
+  if (layout.shape === 'list' || layout.shape === 'lists') return layout.figures.slice(-1);
+  return isOneEach(layout) ? layout.figures : [];
 }
 
 export function rangeOfValue(layout: Layout, value: unknown): Phrase | null {
@@ -88,7 +92,7 @@ export function rangeOfValue(layout: Layout, value: unknown): Phrase | null {
   const [figure] = figures;
   if (!figure || amounts.length === 0) return null;
   const ends = unique([Math.min(...amounts), Math.max(...amounts)]).map((amount) => showFigure(figure, amount));
-  return joinWordings(ends, ' – ');
+  return joinWordings([figure.unit === 'count' && figure.label, joinWordings(ends, ' – ')], ': ');
 }
 
 /** Every figure of a value, on one line. */

@@ -61,7 +61,7 @@ export function DailyTab() {
   const counts = status && !found.some((count) => count.status === status) ? [{ status, people: 0 }, ...found] : found;
   return (
     <>
-      <View>
+      <View style={days.firstPage && counts.length === 0 && { display: 'none' }}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <Row style={{ minHeight: TOUCH_SIZE }}>
             {counts.map((count) => (
@@ -77,7 +77,7 @@ export function DailyTab() {
         columns={dayColumns({ isWide: useIsWide(), showsDate: false })}
         onOpen={open}
         isFiltered={Boolean(status ?? orgUnitId)}
-        empty={{ icon: Users, title: text.nobody }}
+        empty={{ icon: Users, ...text.nobody }}
         filters={
           <>
             <Stepper

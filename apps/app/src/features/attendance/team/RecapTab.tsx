@@ -55,7 +55,7 @@ export function RecapTab() {
       source={usePagedList(api.attendance.listRecap, { period, orgUnitId })}
       columns={[...(useIsWide() ? people : people.map((column) => ({ ...column, detail: summaryOf }))), ...figures]}
       onOpen={({ employee }) => router.push(`/attendance?employeeId=${employee.id}&period=${period}`)}
-      empty={{ icon: Users, title: text.nobody }}
+      empty={{ icon: Users, ...text.nobody }}
     />
   );
 }

@@ -4,7 +4,10 @@ export const text = {
   title: { id: 'Kehadiran tim', en: 'Team attendance' },
   rules: { id: 'Aturan kehadiran', en: 'Attendance rules' },
   importLog: { id: 'Impor log mesin absen', en: 'Import a machine log' },
-  nobody: { id: 'Belum ada karyawan di tim Anda', en: 'There is nobody in your team yet' },
+  nobody: {
+    title: { id: 'Belum ada karyawan di tim Anda', en: 'There is nobody in your team yet' },
+    hint: { id: 'Karyawan tampil di sini sejak tanggal masuknya.', en: 'People appear here from their join date.' },
+  },
   day: {
     tab: { id: 'Harian', en: 'Daily' },
     previous: { id: 'Hari sebelumnya', en: 'Previous day' },

@@ -35,7 +35,7 @@ export const text = {
   }),
   programme: { id: 'Program', en: 'Programme' },
   payers: { employer: { id: 'Perusahaan', en: 'Employer' }, employee: { id: 'Karyawan', en: 'Employee' } },
-  bothPayers: { id: 'Perusahaan dan karyawan', en: 'Employer and employee' },
+  bothPayers: { id: 'Perusahaan + karyawan', en: 'Employer and employee' },
   payer: { id: 'Bagian', en: 'Share' },
   lists: {
     kesehatan: { id: 'Daftar peserta dan upah', en: 'Members and wages' },

@@ -8,7 +8,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Users from 'lucide-react-native/icons/users';
 import { Linking } from 'react-native';
 import { useCompany } from '#data';
-import { Card, commonText, Divider, IconButton, ListRow, Row, Stack } from '#ui';
+import { Card, commonText, IconButton, ListRow, Row, Stack } from '#ui';
 import { useReportCount } from '../useReportCount';
 import { LinksCard } from './LinksCard';
 import { text } from './text';
@@ -16,7 +16,7 @@ import { text } from './text';
 function WaysToReach({ email, phone }: Employee) {
   const opening = (url: string) => ({ onPress: () => Linking.openURL(url) });
   return (
-    <Row justify="space-evenly">
+    <Row gap={4}>
       {email !== null && <IconButton icon={Mail} label={text.writeTo(email)} {...opening(`mailto:${email}`)} />}
       {phone !== null && (
         <>
@@ -60,13 +60,12 @@ export function AtAGlance({ employee }: { employee: Employee }) {
             href={`/employees?managerId=${id}`}
           />
         )}
-        {id !== employeeId && (email ?? phone) !== null && (
-          <>
-            <Divider />
-            <WaysToReach {...employee} />
-          </>
-        )}
       </Card>
+      {id !== employeeId && (email ?? phone) !== null && (
+        <Card title={text.reach(employee.fullName)} gap={0}>
+          <WaysToReach {...employee} />
+        </Card>
+      )}
       <LinksCard employee={employee} />
     </Stack>
   );

@@ -32,6 +32,7 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
   const remove = useAction(api.employees.delete, { done: commonText.deleted, onDone: () => goBack('/employees') });
   const hasSideColumn = useIsVeryWide();
   const isOwn = id === employeeId;
+  const editContact = { label: text.editContact, icon: Pencil, onPress: () => setEditingContact(true) };
 
   return (
     <Screen
@@ -40,7 +41,7 @@ export function Profile({ employee, back }: { employee: Employee; back?: string 
       avatar={fullName}
       back={back}
       status={employmentOn(today, employee)}
-      action={isOwn ? { label: text.editContact, icon: Pencil, onPress: () => setEditingContact(true) } : moves.main}
+      action={isOwn ? tab === 'personal' && editContact : moves.main}
       more={[
         isOwn && moves.main,
         ...moves.further,

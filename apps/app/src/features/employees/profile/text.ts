@@ -20,6 +20,7 @@ export const text = {
 
   personal: { id: 'Data pribadi', en: 'Personal data' },
   contact: { id: 'Kontak', en: 'Contact details' },
+  reach: (name: string) => ({ id: `Hubungi ${name}`, en: `Contact ${name}` }),
   editContact: { id: 'Ubah kontak', en: 'Edit contact details' },
   noDependants: { id: 'Belum ada anggota keluarga yang dicatat.', en: 'No family member is recorded.' },
   signIn: { id: 'Akses aplikasi', en: 'App access' },

@@ -1,7 +1,7 @@
 import type { CSSProperties } from 'react';
 import { space, TOUCH_SIZE, type Colors } from '#ui';
 
-export const grid = { rowHeight: TOUCH_SIZE, headHeight: space(16), nameWidth: space(56), cellWidth: space(34) };
+export const grid = { rowHeight: TOUCH_SIZE, headHeight: space(16), nameWidth: space(56), cellWidth: space(36) };
 
 export const boxOf = ({ line }: Colors, width: number): CSSProperties => ({
   boxSizing: 'border-box',

@@ -8,7 +8,21 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { api, useCompany, useRead } from '#data';
-import { Button, Card, Chip, Loaded, Notice, ProgressBar, Screen, showTab, Tabs, Text, useIsWide, useTabs } from '#ui';
+import {
+  Button,
+  Card,
+  Chip,
+  Loaded,
+  Notice,
+  ProgressBar,
+  Screen,
+  showTab,
+  Tabs,
+  Text,
+  useIsVeryWide,
+  useIsWide,
+  useTabs,
+} from '#ui';
 import { InputsTab } from '../inputs/InputsTab';
 import { useInputEdits } from '../inputs/useInputEdits';
 import { LockDialog } from '../locking/LockDialog';
@@ -45,7 +59,7 @@ function Progress({ done, total, stalled }: NonNullable<PayrollRun['progress']>)
 
 function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
   const { id, progress, notices } = run;
-  const [isWide, { timeZone }] = [useIsWide(), useCompany()];
+  const [isWide, isVeryWide, { timeZone }] = [useIsWide(), useIsVeryWide(), useCompany()];
   const isTall = useWindowDimensions().height >= TALL_WINDOW;
   const [isEditing, setEditing] = useState(false);
   // The lock names the revision whose figures were confirmed, whatever has been read since.
@@ -64,13 +78,14 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
   });
   const isOpen = run.status !== 'locked' && !run.requestId;
   const canRecalculate = isOpen && primary !== calculate;
+  const brief = isWide ? undefined : joinWordings([runKindLabels[run.kind], statusOf(run).label]);
 
   return (
     <Screen
       fill={tabs.current === 'inputs' || (isWide && isTall && tabs.current === 'payslips')}
       back="/payroll"
       title={isWide ? nameOfRun(run) : formatPeriod(run.period)}
-      subtitle={isWide ? describeRun(run, timeZone) : joinWordings([runKindLabels[run.kind], statusOf(run).label])}
+      subtitle={isVeryWide ? describeRun(run, timeZone) : brief}
       aside={
         isWide && (
           <>
@@ -95,7 +110,7 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
         </Notice>
       )}
       <Tabs {...tabs} />
-      {!isWide && tabs.current === 'payslips' && (
+      {!isVeryWide && tabs.current === 'payslips' && (
         <Text variant="small" color="muted">
           {describeRun(run, timeZone)}
         </Text>

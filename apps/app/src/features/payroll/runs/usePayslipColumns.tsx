@@ -48,7 +48,7 @@ const comparison: Column<PreviewRow>[] = [
     kind: 'money',
     sort: 'change',
     render: Change,
-    width: 1.6,
+    width: 1.9,
   },
   {
     title: text.causes,

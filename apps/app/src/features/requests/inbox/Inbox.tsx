@@ -61,7 +61,9 @@ function InboxCard({
       </Row>
       {onBehalfOf !== null && <Chip tone="info" label={requestText.standingInFor(onBehalfOf)} />}
       {request.awaitsConsent && <Chip tone="info" label={requestText.overtimeFrom(request.requesterName)} />}
-      <RequestBody request={request} />
+      <Stack style={{ flexGrow: 1 }}>
+        <RequestBody request={request} />
+      </Stack>
       {selected.length === 0 && <DecisionButtons no={button('reject', [request])} yes={button('approve', [request])} />}
     </Card>
   );
