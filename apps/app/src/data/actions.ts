@@ -1,4 +1,4 @@
-import type { Endpoint, InputOf, OutputOf } from '@cloud-hr/contract/core';
+import { isRead, type Endpoint, type InputOf, type OutputOf } from '@cloud-hr/contract/core';
 import type { Wording } from '@cloud-hr/rules/text';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
@@ -49,7 +49,7 @@ export function useAction<Op extends Endpoint>(op: Op, outcome?: Outcome<Op>) {
 /** An operation that gives a file, which is then downloaded or shared. */
 export function useDownload<Op extends Endpoint>(op: Op) {
   const { files } = useServices();
-  return useAction(op, { quiet: op.route.startsWith('GET'), onDone: (file) => files.save(file as File) });
+  return useAction(op, { quiet: isRead(op), onDone: (file) => files.save(file as File) });
 }
 
 /** Gives the action that prints an operation's PDF, on a device that can print. */

@@ -1,4 +1,4 @@
-import { refusal, shown, type Operation } from '@cloud-hr/contract/core';
+import { isDownload, isRead, refusal, type Operation } from '@cloud-hr/contract/core';
 import { addMinutes, MINUTES_PER_DAY } from '@cloud-hr/rules/time';
 import { createHmac } from 'node:crypto';
 import type { Owned } from '#platform/database';
@@ -21,8 +21,7 @@ const keyReused = refusal('idempotencyKeyReused', {
 });
 
 /** A reply that is a file is made afresh each time. */
-export const takesIdempotencyKey = ({ route, output }: Operation): boolean =>
-  !route.startsWith('GET') && output.type !== shown.download.type;
+export const takesIdempotencyKey = (operation: Operation): boolean => !isRead(operation) && !isDownload(operation);
 
 export function idempotencyKeyOf(operation: Operation, caller: Caller): string | undefined {
   return takesIdempotencyKey(operation) ? headerOf(caller, IDEMPOTENCY_HEADER) : undefined;

@@ -1,4 +1,4 @@
-import type { Operation, Permission } from '@cloud-hr/contract/core';
+import { isRead, type Operation, type Permission } from '@cloud-hr/contract/core';
 import { admitToAccount, admitToCompany } from './admission';
 import { writeAudit } from './audit';
 import { atMostOnce, idempotencyKeyOf } from './idempotency';
@@ -34,7 +34,7 @@ async function performInCompany(endpoint: Endpoint, arrival: PublicScope, access
     isCounted = true;
     demand(scope, access);
     input ??= acceptInput(scope, operation, given);
-    return operation.route.startsWith('GET') ? handle(endpoint, scope, input) : write(endpoint, scope, caller, input);
+    return isRead(operation) ? handle(endpoint, scope, input) : write(endpoint, scope, caller, input);
   }
 
   const quick = apiKey ? null : await tryQuickRead(arrival, operation, proceed);

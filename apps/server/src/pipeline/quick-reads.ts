@@ -1,11 +1,10 @@
-import { shown, type Operation } from '@cloud-hr/contract/core';
+import { isDownload, isRead, type Operation } from '@cloud-hr/contract/core';
 import type { Db } from '#platform/database';
 import { admitAsBefore, forgetAdmission, lastAdmissionOf } from './admission';
 import type { PublicScope, Scope } from './scope';
 
 /** A download is too much work to risk doing twice. */
-const onlyReads = ({ route, output, storesWork }: Operation) =>
-  route.startsWith('GET') && output.type !== shown.download.type && !storesWork;
+const onlyReads = (operation: Operation) => isRead(operation) && !isDownload(operation) && !operation.storesWork;
 
 /**
  * Tries a read for someone whom this process has admitted before, with no round trip to admit them or to commit.

@@ -16,8 +16,7 @@ export const refuseAsMalformed = (reply: FastifyReply) => refuse(reply, refusals
 
 /** Also sets the headers that name the file. */
 export async function bodyOfFile(reply: FastifyReply, file: File, log: Log): Promise<Readable | Buffer> {
-  const body =
-    file instanceof StreamedFile ? Readable.fromWeb(await file.begin(log)) : Buffer.from(await file.arrayBuffer());
+  const body = file instanceof StreamedFile ? await file.begin(log) : Buffer.from(await file.arrayBuffer());
   reply.headers({ 'content-type': file.type, 'content-disposition': generateContentDisposition(file.name) });
   // Fastify would never read, and so never free, a stream whose caller has already gone.
   if (body instanceof Readable && reply.raw.destroyed) body.destroy();

@@ -58,6 +58,10 @@ export function area<Ops extends Operations>(areaName: string, operations: Ops):
   return Object.fromEntries(named) as Ops;
 }
 
+export const isRead = ({ route }: Endpoint): boolean => route.startsWith('GET');
+
+export const isDownload = ({ output }: Operation): boolean => output.type === 'file';
+
 export function routeOf({ route }: Endpoint): { method: Method; path: `/${string}` } {
   const [method, path] = route.split(' ') as [Method, `/${string}`];
   return { method, path };

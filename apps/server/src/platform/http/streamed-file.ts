@@ -1,4 +1,5 @@
-import { ReadableStream } from 'node:stream/web';
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
 import type { Log } from '../log';
 
 /** A download that is made while it is sent, so its size is not known. A failure on the way cuts the connection. */
@@ -12,21 +13,9 @@ export class StreamedFile extends File {
   }
 
   /** Waits for the first bytes, so that a failure before them is still answered like any other. */
-  async begin(log: Log): Promise<ReadableStream<Uint8Array>> {
-    const chunks = this.content[Symbol.asyncIterator]();
-    let ahead: IteratorResult<Uint8Array> | null = await chunks.next();
-    function logAndRethrow(err: unknown): never {
-      log.error({ err }, 'download cut short');
-      throw err;
-    }
-    return new ReadableStream({
-      async pull(controller) {
-        const chunk = ahead ?? (await chunks.next().catch(logAndRethrow));
-        ahead = null;
-        if (chunk.done) controller.close();
-        else controller.enqueue(chunk.value);
-      },
-      cancel: async () => void (await chunks.return?.()),
-    });
+  async begin(log: Log): Promise<Readable> {
+    const body = Readable.from(this.content, { objectMode: false });
+    await once(body, 'readable');
+    return body.on('error', (err) => log.error({ err }, 'download cut short'));
   }
 }
