@@ -81,7 +81,9 @@ export function leaveHandlers(desk: Desk): Handler[] {
       ];
     }),
     on(api.leave.listBalances, ({ year }, { today }) =>
-      wholePage(colleagues.map((employee) => ({ employee, ...leaveBalance(accountOf(employee, today, year), year) }))),
+      wholePage(
+        colleagues.map((employee) => ({ employee, ...leaveStatement(accountOf(employee, today, year), year, today) })),
+      ),
     ),
     on(api.leave.preview, (span, visit) => ({
       days: countLeaveDays(daysIn(span)),

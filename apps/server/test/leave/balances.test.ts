@@ -166,3 +166,39 @@ test('payroll reads sick notes that only a weekend separates as one absence', as
     expect(days.map(({ date }) => date)).toEqual(['2026-11-02', '2026-11-03', '2026-11-05']);
   });
 });
+
+test.each(['saved', 'not saved'])(
+  'a grant that falls after the last day is not given, if it was %s by then',
+  async (state) => {
+    const { company, admin, leaveTypeId, balance, terminate } = await createTeam(server, {
+      firstYear: 'afterTwelveMonths',
+    });
+    const employeeId = await company.hire({ joinDate: '2025-12-01' });
+    expect(await balance(2026, employeeId)).toMatchObject({ remaining: 12, usableFrom: '2026-12-01' });
+    if (state === 'saved')
+      for (const days of [1, -1])
+        await admin.leave.adjust({ employeeId, leaveTypeId, year: 2026, days, reason: 'Uji' });
+    await terminate(employeeId, '2026-11-20');
+    for (const day of ['2026-11-03', '2026-12-15']) {
+      server.clock.set(day);
+      expect(await balance(2026, employeeId)).toMatchObject({ remaining: 0, usableFrom: null });
+    }
+  },
+);
+
+test('from October, a balance says how many days will not carry over', async () => {
+  const { balance, employee, terminate } = await createTeam(server, { carryOver });
+  const lostOn = async (day) => {
+    server.clock.set(day);
+    return (await balance(2026)).lostAtYearEnd;
+  };
+  // Five of the twelve carry over.
+  const seven = { days: 7, lastDay: '2026-12-31' };
+  expect([await lostOn('2026-09-30'), await lostOn('2026-10-01'), await lostOn('2027-01-04')]).toEqual([
+    null,
+    seven,
+    seven,
+  ]);
+  await terminate(employee.id, '2026-12-31');
+  expect(await lostOn('2026-12-01')).toBeNull();
+});

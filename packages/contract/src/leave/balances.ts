@@ -23,6 +23,8 @@ export const LedgerEntry = z.object({
 });
 export type LedgerEntry = z.infer<typeof LedgerEntry>;
 
+const lapse = z.object({ days: z.number(), lastDay: shown.date }).nullable();
+
 export const LeaveBalance = z.object({
   leaveTypeId: shown.id,
   name: shown.wording,
@@ -31,13 +33,15 @@ export const LeaveBalance = z.object({
   /** When a grant that the figures include can first be used, if that lies ahead. */
   usableFrom: shown.date.nullable(),
   /** Carried days that lapse unless they are taken by then. */
-  expiring: z.object({ days: z.number(), lastDay: shown.date }).nullable(),
+  expiring: lapse,
+  /** From October on, the days that do not carry over into the next year. */
+  lostAtYearEnd: lapse,
   /** Oldest first. They add up to `remaining`. */
   entries: z.array(LedgerEntry),
 });
 export type LeaveBalance = z.infer<typeof LeaveBalance>;
 
-export const BalanceRow = z.object({ employee: Person, ...figures });
+export const BalanceRow = z.object({ employee: Person, ...figures, usableFrom: LeaveBalance.shape.usableFrom });
 export type BalanceRow = z.infer<typeof BalanceRow>;
 
 export const balanceOperations = {

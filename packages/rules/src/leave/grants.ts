@@ -1,5 +1,5 @@
 import { unique } from '../lists';
-import { addMonths, DAWN, later, monthOf, rangeOfYear, yearOf, type LocalDate } from '../time';
+import { addMonths, DAWN, FOREVER, later, monthOf, rangeOfYear, yearOf, type LocalDate } from '../time';
 import { bearable, grantedIn, sumDays, type LeaveAccount, type LeaveEntry } from './ledger';
 import type { LeaveDays, LongServiceQuota, YearlyQuota } from './types';
 
@@ -20,8 +20,17 @@ export function regrantsDue(account: LeaveAccount, year: number): LeaveEntry[] {
   return bearable(account, year, 'regranted', changes);
 }
 
-function grantsBy({ quota, serviceFrom, keptFromYear = 0, grantedThrough }: LeaveAccount, year: number): LeaveEntry[] {
-  const isOwed = ({ date }: LeaveEntry) => date > (grantedThrough ?? DAWN);
+/** Takes back a grant that was saved before it was known that the person would leave ahead of its day. */
+export function grantsForfeited(account: LeaveAccount): LeaveEntry[] {
+  const { lastDay } = account;
+  if (!lastDay) return [];
+  const late = grantedIn(account, yearOf(lastDay)).filter(({ date }) => date > lastDay);
+  return late[0] ? bearable(account, yearOf(lastDay), 'regranted', [{ date: late[0].date, days: -sumDays(late) }]) : [];
+}
+
+function grantsBy(account: LeaveAccount, year: number): LeaveEntry[] {
+  const { quota, serviceFrom, keptFromYear = 0, grantedThrough, lastDay } = account;
+  const isOwed = ({ date }: LeaveEntry) => date > (grantedThrough ?? DAWN) && date <= (lastDay ?? FOREVER);
   if (quota.kind === 'longService') return longServiceGrants(quota, serviceFrom, year).filter(isOwed);
   return year < keptFromYear ? [] : yearlyGrants(quota, serviceFrom, year).filter(isOwed);
 }

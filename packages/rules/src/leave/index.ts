@@ -5,7 +5,7 @@ export * from './cuti-bersama';
 export * from './days';
 export * from './describe';
 export * from './format';
-export { regrantsDue } from './grants';
+export { grantsForfeited, regrantsDue } from './grants';
 export * from './ledger';
 export * from './spans';
 export * from './standard';

@@ -33,7 +33,7 @@ export const leaveEntryKindLabels: Record<LeaveEntryKind, Phrase> = {
   cutiBersama: { id: 'Cuti bersama', en: 'Collective leave' },
   adjusted: { id: 'Penyesuaian', en: 'Adjustment' },
   replacedByLongRest: { id: 'Diganti istirahat panjang', en: 'Replaced by long rest' },
-  transferred: { id: 'Mutasi antarperusahaan', en: 'Transfer within the group' },
+  transferred: { id: 'Pindah dalam grup', en: 'Transfer within the group' },
   paidOut: { id: 'Diuangkan', en: 'Paid out' },
 };
 
@@ -57,6 +57,8 @@ export interface LeaveAccount {
   keptFromYear?: number;
   /** The last day before a rehire. The earlier employment had the grants up to it, even where service runs on. */
   grantedThrough?: LocalDate | null;
+  /** The last day of employment. Nothing is granted after it. */
+  lastDay?: LocalDate | null;
   /** The cuti bersama that cost this person a day each. Only annual leave has any. */
   cutiBersama?: readonly LocalDate[];
   /** The whole ledger, of every year. */

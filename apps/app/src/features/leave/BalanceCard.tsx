@@ -32,12 +32,10 @@ function LedgerRow({ kind, date, days, note, authorName, requestId }: LedgerEntr
 
 export function BalanceCard({ employeeId, balance }: { employeeId: string; balance: LeaveBalance }) {
   const [isAdjusting, setAdjusting] = useState(false);
-  const { name, quota, remaining, usableFrom, expiring, entries } = balance;
+  const { name, quota, remaining, usableFrom, expiring, lostAtYearEnd, entries } = balance;
+  const { can, today } = useCompany();
   return (
-    <Card
-      title={name}
-      action={useCompany().can('requests.manage') && { label: text.adjust, onPress: () => setAdjusting(true) }}
-    >
+    <Card title={name} action={can('requests.manage') && { label: text.adjust, onPress: () => setAdjusting(true) }}>
       {entries.length === 0 ? (
         <Text color="muted">{usableFrom ? text.usableFrom(usableFrom) : text.noEntries}</Text>
       ) : (
@@ -56,6 +54,11 @@ export function BalanceCard({ employeeId, balance }: { employeeId: string; balan
           </Row>
           {usableFrom !== null && <Notice>{text.usableFrom(usableFrom)}</Notice>}
           {expiring && <Notice tone="warning">{text.expiring(expiring)}</Notice>}
+          {lostAtYearEnd && (
+            <Notice tone="warning">
+              {(lostAtYearEnd.lastDay < today ? text.lapsed : text.lapsing)(lostAtYearEnd)}
+            </Notice>
+          )}
           <Divider />
           <Stack gap={0}>
             {entries.map((entry, n) => (

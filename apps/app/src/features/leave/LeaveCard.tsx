@@ -10,8 +10,9 @@ export function LeaveCard() {
   const [balance] = useRead(api.leave.balances, useCompany().can('profile.own') ? {} : null).data ?? [];
   const [isAsking, setAsking] = useState(false);
   if (!balance) return null;
-  const { name, remaining, pending, expiring, usableFrom } = balance;
-  const note = expiring ? text.expiring(expiring) : usableFrom && text.usableFrom(usableFrom);
+  const { name, remaining, pending, expiring, lostAtYearEnd, usableFrom } = balance;
+  const warning = expiring ? text.expiring(expiring) : lostAtYearEnd && text.lapsing(lostAtYearEnd);
+  const note = warning ?? (usableFrom && text.usableFrom(usableFrom));
   return (
     <Card gap={1} title={text.balance} action={{ label: text.request, onPress: () => setAsking(true) }}>
       <ListRow
@@ -21,7 +22,7 @@ export function LeaveCard() {
         href="/leave"
       />
       {note ? (
-        <Text variant="small" color={expiring ? 'warning' : 'muted'}>
+        <Text variant="small" color={warning ? 'warning' : 'muted'}>
           {note}
         </Text>
       ) : null}

@@ -1,4 +1,4 @@
-import type { LeaveDates, LeaveType } from '@cloud-hr/contract/leave';
+import type { LeaveBalance, LeaveDates, LeaveType } from '@cloud-hr/contract/leave';
 import { describeQuota } from '@cloud-hr/rules/leave';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { useEffect } from 'react';
@@ -24,6 +24,9 @@ function Cost({ dates, refusal = '' }: { dates: LeaveDates; refusal?: Wording })
     </Notice>
   );
 }
+
+const describeBalance = ({ available, usableFrom }: LeaveBalance) =>
+  joinWordings([text.daysAvailable(available), usableFrom && text.usableFrom(usableFrom)]);
 
 export function LeaveDialog(dialog: RequestDialogProps) {
   const { employeeId } = useCompany();
@@ -61,7 +64,7 @@ export function LeaveDialog(dialog: RequestDialogProps) {
               name="leaveTypeId"
               label={text.type}
               options={open.map(asOption)}
-              hint={balance ? text.daysAvailable(balance.available) : type && describeQuota(type.quota)}
+              hint={balance ? describeBalance(balance) : type && describeQuota(type.quota)}
               onChanged={() => setHalfDays([])}
             />
             <DateRangeFields form={form} onChanged={() => setHalfDays([])} />

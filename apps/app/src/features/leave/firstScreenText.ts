@@ -16,4 +16,8 @@ export const firstScreenText = {
     id: `Sisa tahun lalu ${inDays(days).id} hangus setelah ${formatDate(lastDay).id}.`,
     en: `${inDays(days).en} carried from last year will lapse after ${formatDate(lastDay).en}.`,
   }),
+  lapsing: ({ days, lastDay }: { days: number; lastDay: LocalDate }) => ({
+    id: `${inDays(days).id} hangus jika tidak diambil sampai ${formatDate(lastDay).id}.`,
+    en: `${inDays(days).en} will lapse unless taken by ${formatDate(lastDay).en}.`,
+  }),
 } satisfies Texts;

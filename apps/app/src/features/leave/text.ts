@@ -58,6 +58,11 @@ export const text = {
   },
   remaining: { id: 'Sisa', en: 'Remaining' },
   daysAvailable: (days: number) => ({ id: `Tersedia ${inDays(days).id}`, en: `${inDays(days).en} available` }),
+  lapsed: ({ days, lastDay }: { days: number; lastDay: LocalDate }) => ({
+    id: `${inDays(days).id} tidak terpakai dan hangus setelah ${formatDate(lastDay).id}.`,
+    en: `${inDays(days).en} went unused, and lapsed after ${formatDate(lastDay).en}.`,
+  }),
+  from: (date: LocalDate) => ({ id: `Mulai ${formatDate(date).id}`, en: `From ${formatDate(date).en}` }),
   noEntries: {
     id: 'Belum ada hak cuti ini pada tahun ini.',
     en: 'There is no entitlement to this leave in this year.',

@@ -3,6 +3,7 @@ import {
   chargesByYear,
   cutiBersamaDue,
   entriesDue,
+  grantsForfeited,
   keepsBalance,
   regrantsDue,
   type LeaveAccount,
@@ -108,7 +109,7 @@ export function asOf(
   const until = lastDay ? earlier(day, lastDay) : day;
   const lastYear = Math.min(Math.max(throughYear, yearOf(until)), lastDay ? yearOf(lastDay) : Infinity);
   let current = adding(account, entriesDue(account, until, lastYear, charges));
-  if (until < day) return current;
+  if (until < day) return adding(current, grantsForfeited(current));
   for (let year = yearOf(day); year <= lastYear; year++) {
     current = adding(current, regrantsDue(current, year));
     current = adding(current, cutiBersamaDue(current, year));

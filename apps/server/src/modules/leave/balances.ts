@@ -1,13 +1,16 @@
 import { leave } from '@cloud-hr/contract/leave';
-import { leaveBalance, leaveStatement } from '@cloud-hr/rules/leave';
+import { leaveStatement } from '@cloud-hr/rules/leave';
 import { idsOf, indexBy } from '@cloud-hr/rules/lists';
 import { rangeOfYear, yearOf } from '@cloud-hr/rules/time';
 import { employedDuring, employeesOn, personColumns, visibleTo } from '#modules/employees';
 import { inOrBelowUnit } from '#modules/organization';
-import { findOne, findPage, implement, ownEmployeeId } from '#pipeline';
+import { findOne, findPage, implement, ownEmployeeId, type Scope } from '#pipeline';
 import { containsWords } from '#platform/database';
-import { asOf, leaveTypesOf, loadAccounts } from './accounts';
+import { asOf, leaveTypesOf, loadAccounts, type Account } from './accounts';
 import { typesOpenTo } from './types';
+
+const statementOf = ({ today }: Scope, account: Account, year: number) =>
+  leaveStatement(asOf(account, today, year), year, today);
 
 export const balanceHandlers = implement(leave, {
   async balances(scope, { employeeId = ownEmployeeId(scope), year = yearOf(scope.today) }) {
@@ -15,7 +18,7 @@ export const balanceHandlers = implement(leave, {
     return accounts.map((account) => ({
       leaveTypeId: account.leaveTypeId,
       name: account.type.name,
-      ...leaveStatement(asOf(account, scope.today, year), year, scope.today),
+      ...statementOf(scope, account, year),
     }));
   },
 
@@ -32,7 +35,7 @@ export const balanceHandlers = implement(leave, {
     const accounts = indexBy(await loadAccounts(scope, idsOf(page.items), [type]), ({ employeeId }) => employeeId);
     const items = page.items.flatMap((employee) => {
       const account = accounts.get(employee.id);
-      return account ? { employee, ...leaveBalance(asOf(account, scope.today, year), year) } : [];
+      return account ? { employee, ...statementOf(scope, account, year) } : [];
     });
     return { ...page, items };
   },

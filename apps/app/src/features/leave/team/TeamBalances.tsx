@@ -27,11 +27,19 @@ const columns: Column<BalanceRow>[] = [
     value: ({ remaining }) => remaining,
     kind: 'number',
     onPhone: 'aside',
-    render: ({ remaining }) => (
-      <Text strong align="right">
-        {formatLeaveDays(remaining)}
-      </Text>
+    render: ({ remaining, usableFrom }) => (
+      <>
+        <Text strong align="right">
+          {formatLeaveDays(remaining)}
+        </Text>
+        {usableFrom !== null && (
+          <Text variant="small" color="muted" align="right">
+            {leaveText.from(usableFrom)}
+          </Text>
+        )}
+      </>
     ),
+    width: 1.4,
   },
 ];
 

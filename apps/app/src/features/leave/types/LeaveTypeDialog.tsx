@@ -102,7 +102,7 @@ export function LeaveTypeDialog({ type, annualId, onClose }: { type?: LeaveType;
   return (
     <FormDialog form={form} title={type ? text.edit : text.add} onClose={onClose}>
       {type?.source ? <Notice>{text.legalFloor(type.source)}</Notice> : null}
-      <TextField form={form} name="name" label={labels.name} autoFocus={!type} />
+      <TextField form={form} name="name" label={labels.name} />
       <SelectField
         form={form}
         name="quota.kind"
