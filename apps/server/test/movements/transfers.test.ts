@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { addDocument } from '../employees/support';
+import { calculateRun, slipOf } from '../payroll/support';
 import { createCompany, expectRefusal, newAddress, setUpServer } from '../support';
 
 const server = setUpServer();
@@ -212,4 +213,14 @@ test('an HR Admin of the old company alone shuts a wrong sign-in out of the new 
   expect(await rolesOf(siti)).toEqual({});
   expect(await rolesOf(await server.signIn(address))).toEqual({ 'PT Maju Jaya': ['employee'] });
   expect((await to.admin.employees.listUninvited({})).items).toMatchObject([{ address, obstacle: null }]);
+});
+
+test('the month of a transfer bears BPJS once, at the company that began it', async () => {
+  const { from, to, siti, transfer } = await groupWithSiti();
+  await from.admin.movements.transfer({ ...transfer, effectiveDate: '2026-11-18' });
+  const ownShare = async ({ admin }, period) => (await calculateRun(admin, period)).totals.bpjsEmployee;
+  const slip = await slipOf(from.admin, await calculateRun(from.admin, '2026-11'), siti.id);
+  // 1% each for health and JP, and 2% for JHT. JP stops at a wage of Rp11.086.300.
+  expect(slip.deductions).toBe(400_000);
+  expect([await ownShare(to, '2026-11'), await ownShare(to, '2026-12')]).toEqual([0, 360_000 + 110_863]);
 });

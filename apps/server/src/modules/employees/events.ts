@@ -19,6 +19,9 @@ export const profilesEdited = defineEvent<readonly ProfileEdit[]>();
 /** Also for a rehire, and for the new employment of a transfer. */
 export const employeesHired = defineEvent<{ employeeIds: readonly string[] }>();
 
+/** Names the new employment. */
+export const employeeRehired = defineEvent<{ employeeId: string }>();
+
 export interface Transfer {
   fromEmployeeId: string;
   toEmployeeId: string;

@@ -1,7 +1,14 @@
 import type { NewEmployee } from '@cloud-hr/contract/employees';
 import { movementRefusals, movements, type NextEmployment } from '@cloud-hr/contract/movements';
 import { addDays } from '@cloud-hr/rules/time';
-import { copyDocuments, hireSuccessor, readPredecessor, suggestNumber, type Predecessor } from '#modules/employees';
+import {
+  copyDocuments,
+  employeeRehired,
+  hireSuccessor,
+  readPredecessor,
+  suggestNumber,
+  type Predecessor,
+} from '#modules/employees';
 import { findOne, implement, type Scope } from '#pipeline';
 import { takeTurn } from '#platform/database';
 import { checkManager } from './settling';
@@ -64,6 +71,7 @@ export const rehireHandlers = implement(movements, {
     });
     await scope.db.updateTable('movements').set({ note: next.note }).where('employeeId', '=', id).execute();
     await copyDocuments(scope, before.id, id);
+    await employeeRehired.emit(scope, { employeeId: id });
     return { id };
   },
 });

@@ -1,5 +1,7 @@
+import { asPeriod } from '@cloud-hr/contract/core';
+import type { BpjsEnrolment } from '@cloud-hr/contract/employees';
 import { movementRefusals, movements, type GroupTransfer } from '@cloud-hr/contract/movements';
-import { addDays } from '@cloud-hr/rules/time';
+import { addDays, addPeriods, dayOf, periodOf, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findCompany } from '#modules/companies';
 import {
@@ -30,6 +32,16 @@ function doorTo(scope: Scope, companyId: string, operation: string) {
     });
 }
 
+/** A month of BPJS is charged in full, so the month of the move stays with the company that began it. */
+function enrolmentAfter(enrolment: BpjsEnrolment, firstDay: LocalDate): BpjsEnrolment {
+  const next = asPeriod(addPeriods(periodOf(firstDay), 1));
+  if (dayOf(firstDay) === 1 || !next) return enrolment;
+  const running = Object.entries(enrolment).filter(([, { to }]) => to === null || to >= next);
+  return Object.fromEntries(
+    running.map(([programme, { from, to }]) => [programme, { from: from && from > next ? from : next, to }]),
+  );
+}
+
 /** Ends one employment and opens the linked one. It touches only the database, so it can be rehearsed. */
 export async function recordTransfer(
   scope: Scope,
@@ -47,7 +59,10 @@ export async function recordTransfer(
   const { sister, arrival } = await inNewCompany(async (there) => {
     const sister = await findCompany(there);
     if (!here.groupId || sister.groupId !== here.groupId || sister.id === here.id) throw movementRefusals.notASister();
-    const id = await openNextEmployment(there, before, transfer, { machinePin: null });
+    const id = await openNextEmployment(there, before, transfer, {
+      machinePin: null,
+      bpjsEnrolment: enrolmentAfter(before.bpjsEnrolment, effectiveDate),
+    });
     await there.db
       .updateTable('movements')
       .set({ otherCompanyId: here.id, otherCompanyName: here.name, otherEmployeeId: employee.id, note })

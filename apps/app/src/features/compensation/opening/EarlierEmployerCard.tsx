@@ -32,7 +32,7 @@ function EmployerDialog({ employeeId, year, employer, onClose }: EmployerProps &
   });
   return (
     <FormDialog form={form} title={text.earlierEmployer} onClose={onClose}>
-      <TextField form={form} name="name" label={labels.name} autoFocus />
+      <TextField form={form} name="name" label={labels.name} />
       <TextField form={form} name="slipNumber" label={labels.slipNumber} hint={text.slipNumberHint} optional />
       <NumberField form={form} name="months" label={labels.months} />
       <MoneyField form={form} name="net" label={labels.net} />

@@ -58,12 +58,12 @@ export const text = {
   },
   origins: {
     awaited: {
-      id: 'Angkanya terisi sendiri setelah perusahaan grup ini mengunci gaji terakhir karyawan di sana.',
-      en: "The figures arrive by themselves once this group company locks the employee's last pay there.",
+      id: 'Angkanya terisi sendiri setelah perusahaan itu mengunci gaji terakhir karyawan di sana.',
+      en: "The figures arrive by themselves once that company locks the employee's last pay there.",
     },
     group: {
-      id: 'Diambil otomatis dari penggajian perusahaan grup ini, dan ikut diperbarui bila dikoreksi di sana.',
-      en: "Taken from this group company's payroll, and updated if it is corrected there.",
+      id: 'Diambil otomatis dari penggajian masa kerja sebelumnya, dan ikut diperbarui bila dikoreksi di sana.',
+      en: "Taken from the earlier employment's payroll, and updated if it is corrected there.",
     },
   },
 } satisfies Texts;

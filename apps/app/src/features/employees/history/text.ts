@@ -47,8 +47,8 @@ export const text = {
     en: 'Such as the number of the decision letter. Only admins see it.',
   },
   backdated: {
-    id: 'Ini langsung berlaku dan tidak dapat dibatalkan. Selisih untuk bulan yang sudah dikunci masuk ke penggajian berikutnya.',
-    en: 'This takes effect at once and cannot be withdrawn. Any difference for a locked month goes into the next payroll.',
+    id: 'Begitu dicatat atau disetujui, ini langsung berlaku dan tidak dapat dibatalkan. Selisih untuk bulan yang sudah dikunci masuk ke penggajian berikutnya.',
+    en: 'Once it is recorded or approved, this takes effect at once and cannot be withdrawn. Any difference for a locked month goes into the next payroll.',
   },
   hireHint: {
     id: 'Untuk salah input saat karyawan ditambahkan. Isi hanya yang keliru; koreksi berlaku sejak hari pertama.',
@@ -78,8 +78,8 @@ export const text = {
     en: 'The employment here ends the day before. Sign-in, personal data, documents, service date, allowances, leave and loans go along.',
   },
   rehireEffect: {
-    id: 'Ini membuka masa kerja baru dengan akses masuk, data pribadi, dan dokumen yang sama.',
-    en: 'This opens a new employment with the same sign-in, personal data and documents.',
+    id: 'Ini membuka masa kerja baru dengan akses masuk, data pribadi, dan dokumen yang sama. Tunjangan dan potongan perlu ditetapkan lagi.',
+    en: 'This opens a new employment with the same sign-in, personal data and documents. Allowances and deductions must be set again.',
   },
   keepsService: (day: LocalDate) => ({
     id: `Hitung masa kerja sejak ${formatDate(day).id}`,
