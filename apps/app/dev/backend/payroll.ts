@@ -91,7 +91,7 @@ export function payrollHandlers(): Handler[] {
   return [
     on(api.payroll.listThrDeadlines, () => []),
     on(api.payroll.listRuns, () => wholePage([run])),
-    on(api.payroll.getRun, () => ({ ...run, notices: [] })),
+    on(api.payroll.getRun, () => ({ ...run, notices: [], lockNeedsApproval: false })),
     on(api.payroll.listProblems, () => ({ ...wholePage([]), kinds: [] })),
     on(api.payroll.listRunPayslips, ({ search = '' }) =>
       wholePage(

@@ -2,7 +2,7 @@ import { slipSections } from '@cloud-hr/rules/payslip';
 import { z } from 'zod';
 import { byId, field, operation, pageOf, paging, shown, sorting } from '../core';
 import { Person } from '../employees';
-import { slipTotals } from './runs';
+import { ProblemCount, slipTotals } from './runs';
 
 export const SlipProblem = z.object({
   code: z.string(),
@@ -59,7 +59,7 @@ export const previewOperations = {
     access: 'payroll.read',
     input: byId.extend({ ...paging, code: field.text(60).optional(), search: field.search }),
     output: pageOf(RunProblem).extend({
-      kinds: z.array(z.object({ code: z.string(), title: shown.phrase, count: z.int() })),
+      kinds: z.array(ProblemCount),
     }),
   }),
   listComponentTotals: operation({

@@ -96,6 +96,9 @@ export const RunNotice = z.object({
 });
 export type RunNotice = z.infer<typeof RunNotice>;
 
+export const ProblemCount = z.object({ code: z.string(), title: shown.phrase, count: z.int() });
+export type ProblemCount = z.infer<typeof ProblemCount>;
+
 const ThrDeadline = z.object({
   holiday: shown.date,
   name: shown.phrase,
@@ -128,7 +131,7 @@ export const runOperations = {
     summary: { id: 'Lihat penggajian', en: 'Read a payroll run' },
     access: 'payroll.read',
     input: byId,
-    output: PayrollRun.extend({ notices: z.array(RunNotice) }),
+    output: PayrollRun.extend({ notices: z.array(RunNotice), lockNeedsApproval: z.boolean() }),
   }),
   createRun: operation({
     route: 'POST /payroll-runs',
@@ -184,8 +187,11 @@ export const runOperations = {
     summary: { id: 'Lihat penggajian yang diajukan', en: 'Read the run behind a request to lock it' },
     access: 'requests.read',
     input: byId,
-    /** An approver who may not see pay is given no totals. */
-    output: PayrollRun.pick({ id: true, period: true, kind: true, payDate: true, totals: true }),
+    /** An approver who may not see pay is given no totals or problems. Notices, which name people, need `payroll.read`. */
+    output: PayrollRun.pick({ id: true, period: true, kind: true, payDate: true, totals: true }).extend({
+      problems: z.array(ProblemCount),
+      notices: z.array(RunNotice),
+    }),
   }),
   listThrDeadlines: operation({
     route: 'GET /thr-deadlines',

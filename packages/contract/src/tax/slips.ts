@@ -15,8 +15,8 @@ export const slipVariants = ['final', 'notFinal'] as const;
 export type SlipVariant = (typeof slipVariants)[number];
 
 export const slipVariantLabels: Record<SlipVariant, Phrase> = {
-  final: { id: 'Final (akhir tahun atau berhenti)', en: 'Final (year end or exit)' },
-  notFinal: { id: 'Tidak final (pindah dalam grup)', en: 'Not final (transfer within the group)' },
+  final: { id: 'Akhir tahun atau berhenti', en: 'Year end or exit' },
+  notFinal: { id: 'Pindah dalam grup', en: 'Transfer within the group' },
 };
 
 export const TaxSlip = z.object({
@@ -83,8 +83,8 @@ export const slipRefusals = {
   notSettled: refusal(
     'tax.notSettled',
     ({ period, due, withheld }: { period: Period; due: Rupiah; withheld: Rupiah }) => ({
-      id: `Pajak setahun kini ${formatRupiah(due)}, tetapi yang dipotong ${formatRupiah(withheld)}. Periksa saldo awalnya, atau buat penggajian koreksi untuk ${formatPeriod(period).id}.`,
-      en: `The year's tax is now ${formatRupiah(due)}, but ${formatRupiah(withheld)} was withheld. Check the opening figures, or make a correction run for ${formatPeriod(period).en}.`,
+      id: `Menurut slip yang terkunci, pajak setahun ${formatRupiah(due)}, tetapi yang dipotong ${formatRupiah(withheld)}. Periksa saldo awalnya jika ada, lalu buat penggajian koreksi untuk ${formatPeriod(period).id}.`,
+      en: `By the locked payslips the year's tax is ${formatRupiah(due)}, but ${formatRupiah(withheld)} was withheld. Check any opening figures, then make a correction run for ${formatPeriod(period).en}.`,
     }),
     { status: 409 },
   ),

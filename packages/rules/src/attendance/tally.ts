@@ -10,12 +10,16 @@ export interface AttendanceTally {
   attendedDates: LocalDate[];
   /** Scheduled days that are not over and have no record yet. */
   daysToCome: number;
-  /** Absent, with no record on any day. That is more often a missing import than a missing person. */
+  /** Absent, with no record on any day, not even a rejected one. That is more often a missing import than a missing person. */
   neverClocked: boolean;
 }
 
 /** `clockedDates` are the calendar's work dates that have an accepted record or an approved correction. */
-export function tallyAttendance(facts: AttendanceFacts, clockedDates: readonly LocalDate[]): AttendanceTally {
+export function tallyAttendance(
+  facts: AttendanceFacts,
+  clockedDates: readonly LocalDate[],
+  rejectedClocks = 0,
+): AttendanceTally {
   const presenceOn = presenceRule(facts);
   const clocked = new Set(clockedDates);
   const missed: LocalDate[] = [];
@@ -32,6 +36,6 @@ export function tallyAttendance(facts: AttendanceFacts, clockedDates: readonly L
     halfAbsentDates: missed.filter((date) => leavePartOn(facts.leave, date) !== null),
     attendedDates,
     daysToCome,
-    neverClocked: clocked.size === 0 && missed.length > 0,
+    neverClocked: clocked.size + rejectedClocks === 0 && missed.length > 0,
   };
 }

@@ -13,6 +13,7 @@ export type PayslipError =
   | { code: 'missingMinimumWage' }
   | { code: 'missingThrHoliday' }
   | { code: 'missingDaysWorked' }
+  | { code: 'missingDailyWage'; days: number; daily: Rupiah }
   | { code: 'missingAgreedSeverance'; reason: LeavingReason }
   | { code: 'missingMonths'; periods: Period[] }
   | { code: 'laterMonthLocked' | 'yearAlreadySettled'; period: Period }
@@ -28,7 +29,10 @@ export type PayslipWarning =
   | { code: 'instalmentCut' | 'leavesWithLoan' | 'overpaymentCut'; unpaid: Rupiah }
   | { code: 'advanceUnsettled' | 'advanceCut' | 'leavesWithAdvance' | 'tripAfterExit'; unpaid: Rupiah }
   | { code: 'noBankAccount' }
-  | { code: 'pendingRequests' | 'unreviewedClocks' | 'neverClocked' | 'daysToCome'; count: number }
+  | {
+      code: 'pendingRequests' | 'unreviewedClocks' | 'neverClocked' | 'neverClockedDaily' | 'daysToCome';
+      count: number;
+    }
   | { code: 'unpaidMonths' | 'paidLate'; periods: Period[] }
   | { code: 'recheckIncomplete'; period: Period; cause: PayslipError };
 
@@ -61,6 +65,14 @@ export function describeError(error: PayslipError): Phrase {
         id: 'Pajak pekerja harian dihitung per hari, tetapi tidak ada hari kerja yang tercatat.',
         en: 'A daily worker is taxed by the day, but no days worked are recorded.',
       };
+    case 'missingDailyWage': {
+      const { days, daily } = error;
+      const wage = `${days} × ${formatRupiah(daily)} = ${formatRupiah(days * daily)}`;
+      return {
+        id: `Hari kerjanya sudah diisi, tetapi tanpa absensi upah hariannya tidak dibayar. Isi gaji pokoknya: ${wage}.`,
+        en: `The days worked are entered, but with no attendance no daily wage is paid. Enter the base salary: ${wage}.`,
+      };
+    }
     case 'missingAgreedSeverance': {
       const reason = leavingReasonLabels[error.reason];
       return {
@@ -199,8 +211,13 @@ export function describeWarning(warning: PayslipWarning): Phrase {
       };
     case 'neverClocked':
       return {
-        id: `Tidak ada absensi sama sekali pada ${warning.count} hari kerja, dan gaji tidak dipotong. Impor absensinya, atau isi potongan tidak hadir.`,
-        en: `There is no clock record at all in ${plural(warning.count, 'working day')}, and nothing was deducted. Import the records, or enter an absence deduction.`,
+        id: `Tidak ada absensi sama sekali pada ${warning.count} hari kerja, dan gaji tidak dipotong. Minta HR mengimpor absensinya, atau isi potongan tidak hadir.`,
+        en: `There is no clock record at all in ${plural(warning.count, 'working day')}, and nothing was deducted. Have HR import the records, or enter an absence deduction.`,
+      };
+    case 'neverClockedDaily':
+      return {
+        id: `Tidak ada absensi sama sekali pada ${warning.count} hari kerja, jadi upah hari itu tidak dibayar. Minta HR mengimpor absensinya, atau isi gaji pokoknya.`,
+        en: `There is no clock record at all in ${plural(warning.count, 'working day')}, so no wage is paid for them. Have HR import the records, or enter the base salary.`,
       };
     case 'daysToCome':
       return {

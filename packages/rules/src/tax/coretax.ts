@@ -1,6 +1,6 @@
 import type { Law } from '../law';
 import { exact, type Rupiah } from '../money';
-import { addPeriods, rangeOfPeriod, type Period } from '../time';
+import { addMonths, addPeriods, rangeOfPeriod, yearOf, type LocalDate, type Period } from '../time';
 import { slicesOf, taxOnSlices } from './bands';
 import type { Filing, TaxObjectCode } from './filing';
 import { taxedDays } from './monthly';
@@ -50,3 +50,8 @@ export function taxDueDates(period: Period) {
 export const sixteenDigits = (npwp: string): string => npwp.padStart(16, '0');
 
 export const headOfficeNitku = (taxNumber: string): string => `${sixteenDigits(taxNumber)}000000`;
+
+const MONTHS_OF_FILING = 3;
+
+/** Last year's slips are the work at hand until returns are due, at the end of March. */
+export const slipYearOn = (today: LocalDate): number => yearOf(addMonths(today, -MONTHS_OF_FILING));

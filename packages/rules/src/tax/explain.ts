@@ -30,6 +30,8 @@ function stepsOf(working: TaxWorking): Step[] {
       return dtpSteps(working);
     case 'tax.lumpSum':
       return lumpSumSteps(working);
+    case 'tax.lastPeriod':
+      return [...monthSteps(working), ...settlingSteps(working)];
     default:
       return [
         ...monthSteps(working),
@@ -41,11 +43,26 @@ function stepsOf(working: TaxWorking): Step[] {
   }
 }
 
+/** The year's balance and the month's earlier runs can each go either way, so the outcome is spelled out. */
+function settlingSteps({ lines, alreadyWithheld = 0 }: LastPeriodWorking): Step[] {
+  if (alreadyWithheld === 0) return [];
+  const onSlip = lines.lastPeriodTax - alreadyWithheld;
+  const earlier =
+    alreadyWithheld < 0
+      ? { id: 'Sudah dikembalikan bulan ini', en: 'Already refunded this month' }
+      : { id: 'Sudah dipotong bulan ini', en: 'Already withheld this month' };
+  const outcome =
+    onSlip < 0
+      ? { id: 'Dikembalikan di slip ini', en: 'Refunded on this payslip' }
+      : { id: 'Dipotong di slip ini', en: 'Withheld on this payslip' };
+  return [step(earlier, rp(Math.abs(alreadyWithheld))), step(outcome, rp(Math.abs(onSlip)))];
+}
+
 function monthSteps(working: MonthWorking): Step[] {
   const surcharge = surchargeStep(working.surcharge);
   switch (working.kind) {
     case 'tax.ter':
-      return [monthGross(working.gross), terStep(working), surcharge];
+      return [step(wholeMonthsGross, rp(working.gross)), terStep(working), surcharge];
     case 'tax.lastPeriod':
       return [...netIncomeSteps(working), ...annualTaxSteps(working)];
     case 'tax.dailyTer':
@@ -63,6 +80,12 @@ function monthSteps(working: MonthWorking): Step[] {
     }
   }
 }
+
+/** The figure is on no one payslip, which puzzles most in a month with THR. */
+const wholeMonthsGross: Phrase = {
+  id: 'Bruto kena pajak bulan ini, termasuk THR, bonus, dan premi dari perusahaan',
+  en: 'Taxable gross this month, with any THR, bonus and premiums that the company pays',
+};
 
 function terStep({ category, ptkpStatus, gross, rate }: TerWorking): Phrase {
   const table = `${category} (${formatPtkp(ptkpStatus)})`;

@@ -8,11 +8,11 @@ const read = (language, { working }) => explainTax(working).map((step) => step[l
 test('an ordinary month, in both languages', () => {
   const { tax } = payOnce(10_454_000);
   expect(read('id', tax)).toEqual([
-    'Penghasilan bruto bulan ini: Rp10.454.000',
+    'Bruto kena pajak bulan ini, termasuk THR, bonus, dan premi dari perusahaan: Rp10.454.000',
     'TER kategori A (TK/0): 2,5% × Rp10.454.000',
   ]);
   expect(read('en', tax)).toEqual([
-    'Taxable gross this month: Rp10.454.000',
+    'Taxable gross this month, with any THR, bonus and premiums that the company pays: Rp10.454.000',
     'TER category A (TK/0): 2.5% × Rp10.454.000',
   ]);
   expect(tax.working.source).toBe('PP 58/2023 Lampiran A');
@@ -21,10 +21,20 @@ test('an ordinary month, in both languages', () => {
 test('a second run names the surcharge and what the first withheld', () => {
   const run = { period: '2026-03', gross: 10_000_000 };
   expect(read('en', payRuns([run, run], { hasTaxId: false }).last.tax)).toEqual([
-    'Taxable gross this month: Rp20.000.000',
+    'Taxable gross this month, with any THR, bonus and premiums that the company pays: Rp20.000.000',
     'TER category A (TK/0): 9% × Rp20.000.000',
     'Without an NPWP or a valid NIK: × 120%',
     'Less already withheld this month: Rp240.000',
+  ]);
+});
+
+test("a last period's second run ends on the amount of its payslip", () => {
+  // The year's tax is 5% of 60.000.000, and then 15% of the bonus.
+  const runs = [...eachMonth('2026-01', '2026-12', { gross: 10_000_000 }), { period: '2026-12', gross: 2_000_000 }];
+  expect(read('en', payRuns(runs).last.tax).slice(-3)).toEqual([
+    'Tax for this month: Rp1.100.000',
+    'Already withheld this month: Rp800.000',
+    'Withheld on this payslip: Rp300.000',
   ]);
 });
 

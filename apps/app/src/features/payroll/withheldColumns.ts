@@ -25,5 +25,14 @@ export function withheldColumns({ apart, totals, sortable }: Shown): Column<With
     hidden: !apart,
   }));
   if (apart) return each;
-  return [...each, { ...money, title: payrollText.withheld, value: sumOf, total: totals ? sumOf(totals) : undefined }];
+  return [
+    ...each,
+    {
+      ...money,
+      keepsInTable: true,
+      title: payrollText.withheld,
+      value: sumOf,
+      total: totals ? sumOf(totals) : undefined,
+    },
+  ];
 }

@@ -1,6 +1,7 @@
 import { dueStatuses, dueStatusLabels, type DueSlip, type DueStatus } from '@cloud-hr/contract/tax';
 import { groupDigits } from '@cloud-hr/rules/money';
-import { addMonths, monthOf, periodOf, yearOf } from '@cloud-hr/rules/time';
+import { slipYearOn } from '@cloud-hr/rules/tax';
+import { monthOf, periodOf, yearOf } from '@cloud-hr/rules/time';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileText from 'lucide-react-native/icons/file-text';
 import Stamp from 'lucide-react-native/icons/stamp';
@@ -28,9 +29,6 @@ import {
 import { DueSlipDialog } from './DueSlipDialog';
 import { text } from './text';
 import { useClosingMonth } from './useClosingMonth';
-
-/** Last year's slips are the work at hand until returns are due, at the end of March. */
-const MONTHS_OF_FILING = 3;
 
 const tones: Record<DueStatus, Tone> = {
   ready: 'info',
@@ -88,7 +86,7 @@ function useSlipSet(isAnnual: boolean) {
   const { today } = useCompany();
   const [chosenYear, chooseYear] = useUrlParam('year');
   const [{ data: period = periodOf(today) }, choosePeriod] = useClosingMonth();
-  const year = Number(chosenYear) || yearOf(addMonths(today, -MONTHS_OF_FILING));
+  const year = Number(chosenYear) || slipYearOn(today);
   return isAnnual
     ? { set: { year }, stepper: <YearStepper value={year} onChange={(next) => chooseYear(String(next))} /> }
     : {

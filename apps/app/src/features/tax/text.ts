@@ -51,7 +51,7 @@ export const text = {
     id: 'Penerima melihatnya di samping bukti potongnya. Nomor 1721-A1 diperlukan pemberi kerja berikutnya.',
     en: "The recipient sees it beside their slip. A next employer needs a 1721-A1's number.",
   },
-  enterNumber: { id: 'Isi nomor', en: 'Enter the number' },
+  enterNumber: { id: 'Isi nomor Coretax', en: 'Enter the Coretax number' },
   changeNumber: { id: 'Ubah nomor', en: 'Change the number' },
   preview: { id: 'Pratinjau', en: 'Preview' },
   figure: { id: 'Angka', en: 'Figure' },

@@ -35,6 +35,8 @@ export interface Column<Item> {
    * A table that is short of room leaves out hidden ones too.
    */
   onPhone?: 'aside' | 'hidden';
+  /** Hidden on a phone, but the other columns of a table would mislead without it. */
+  keepsInTable?: boolean;
   /** Only in the export. */
   hidden?: boolean;
 }

@@ -22,7 +22,9 @@ export function leastWidthOf(column: Column<never>, place: number): number {
 
 /** Leaves out the columns that a phone does without, from the last, until the rest fit with ease. */
 export function fitColumns<Item>(columns: Column<Item>[], room: number): Column<Item>[] {
-  const spare = columns.filter(({ onPhone, width = 1 }) => onPhone === 'hidden' && width < PROSE_WIDTH).at(-1);
+  const spare = columns
+    .filter(({ onPhone, keepsInTable, width = 1 }) => onPhone === 'hidden' && !keepsInTable && width < PROSE_WIDTH)
+    .at(-1);
   if (!spare || sum(columns.map(widthOf)) * UNIT.easy <= room) return columns;
   return fitColumns(
     columns.filter((column) => column !== spare),

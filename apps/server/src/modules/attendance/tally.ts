@@ -19,28 +19,36 @@ export interface Tally extends AttendanceTally {
   unreviewedClocks: number;
 }
 
-/** One row for each person and month. */
+interface ClockedMonth {
+  employeeId: string;
+  month: LocalDate;
+  days: DayBits;
+  unreviewed: number;
+  rejected: number;
+}
+
 async function findClockedDays({ db, now, today }: Scope, employeeIds: readonly string[], window: DateRange) {
   const inWindow = ofPeopleDuring(employeeIds, window);
   // A run is checked again as of when it was calculated, and that day's later clocks must not unsettle it.
   const wasKnown = (column: string) => sql`(date < ${today} or ${sql.ref(column)} <= ${now})`;
   const beforeToday = sql`~(-1 << least(greatest(${today} - month, 0), 31))`;
   const fromToday = overlapOf(window, { from: today, to: FOREVER });
-  const { rows } = await sql<{ employeeId: string; month: LocalDate; days: DayBits; unreviewed: number }>`
-    select employee_id, month, bit_or(days) as days, sum(unreviewed) as unreviewed
+  const { rows } = await sql<ClockedMonth>`
+    select employee_id, month, bit_or(days) as days, count(*) filter (where review = 'pending') as unreviewed,
+      count(*) filter (where review = 'rejected') as rejected
     from (
-      select employee_id, month, clocked & ${beforeToday}, 0 from clock_months where ${monthsOf(employeeIds, window)}
+      select employee_id, month, clocked & ${beforeToday}, null from clock_months where ${monthsOf(employeeIds, window)}
       union all
-      select employee_id, month_of(date), day_bit(day_of(date)), 0 from clock_records
+      select employee_id, month_of(date), day_bit(day_of(date)), null from clock_records
       where ${fromToday ? ofPeopleDuring(employeeIds, fromToday) : false} and ${wasKnown('receivedAt')}
         and review is distinct from 'rejected'
       union all
-      select employee_id, month_of(date), day_bit(day_of(date)), 0 from attendance_corrections
+      select employee_id, month_of(date), day_bit(day_of(date)), null from attendance_corrections
       where ${inWindow} and ${wasKnown('recordedAt')}
       union all
-      select employee_id, month_of(date), 0, 1 from clock_records
-      where ${inWindow} and ${wasKnown('receivedAt')} and review = 'pending'
-    ) clocked (employee_id, month, days, unreviewed)
+      select employee_id, month_of(date), 0, review from clock_records
+      where ${inWindow} and ${wasKnown('receivedAt')} and review in ('pending', 'rejected')
+    ) clocked (employee_id, month, days, review)
     group by employee_id, month`.execute(db);
   return groupBy(rows, ({ employeeId }) => employeeId);
 }
@@ -64,10 +72,8 @@ export async function tallyAttendanceOf(
       const clockedDates: LocalDate[] = [];
       for (const { month, days } of months)
         for (const { date, bit } of daysOfMonth.get(month) ?? []) if (days & bit) clockedDates.push(date);
-      return [
-        id,
-        { unreviewedClocks: sumBy(months, ({ unreviewed }) => unreviewed), ...tallyAttendance(own, clockedDates) },
-      ];
+      const total = (clocks: 'unreviewed' | 'rejected') => sumBy(months, (month) => month[clocks]);
+      return [id, { unreviewedClocks: total('unreviewed'), ...tallyAttendance(own, clockedDates, total('rejected')) }];
     }),
   );
 }

@@ -11,6 +11,7 @@ import { carryPay } from './transfers';
 export { auditPay, setRecurringAmounts, type NewAmount } from './amounts';
 export { setEarlierEmployer } from './earlier-employers';
 export * from './events';
+export { findJoinersLeftOut } from './joiners';
 export { auditMonth, checkOpeningMonth, saveOpeningMonths, type NewOpeningMonth } from './opening';
 export * from './reading';
 

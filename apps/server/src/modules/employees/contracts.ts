@@ -1,6 +1,7 @@
 import { contractRefusals, employeeLabels, employees } from '@cloud-hr/contract/employees';
 import { explainPkwtBreach, pkwtBreaches } from '@cloud-hr/rules/employment';
 import { findRule, type Law } from '@cloud-hr/rules/law';
+import { employeeIdsOf } from '@cloud-hr/rules/lists';
 import type { Phrase } from '@cloud-hr/rules/text';
 import { formatDate, type LocalDate } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
@@ -32,6 +33,13 @@ export const hasNoSequel = sql<boolean>`not exists (
     select from contracts next where next.employee_id = contracts.employee_id and next.start_date > contracts.start_date offset 0
   ) and 'contract' = (
     select worker_type from employee_terms where employee_id = contracts.employee_id order by valid_from desc limit 1)`;
+
+/** Those who work on past a term that ends by a day, with nothing to say on what footing. Checks no access. */
+export async function findUndecidedContracts({ db }: Scope, through: LocalDate): Promise<string[]> {
+  const terms = db.selectFrom('contracts').select('employeeId').where('endDate', '<=', through).where(hasNoSequel);
+  const staysOn = sql<boolean>`(select end_date is null from employees where id = employee_id)`;
+  return employeeIdsOf(await terms.where(staysOn).execute());
+}
 
 export function termsOf({ db }: Scope, employeeId: string) {
   const isCutShort = sql<boolean>`exists (select from employee_terms

@@ -16,6 +16,7 @@ import { signInHandlers } from './sign-in';
 export { auditEmployee, confidential } from './audited';
 export { editEmployees, type EmployeeEdit } from './bulk-edits';
 export { checkDates } from './checks';
+export { findUndecidedContracts } from './contracts';
 export * from './events';
 export { conditionsOf, findTeam, idsByName, pageOfPeople, type PeopleFilter } from './filters';
 export { hireEmployees, suggestNumber } from './hiring';

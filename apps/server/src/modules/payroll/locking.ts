@@ -16,7 +16,8 @@ import { findPayees } from './gathering/payees';
 import { clearDrift, reopenAfter, type Drift } from './gathering/rechecks';
 import { readRunTerms } from './gathering/terms';
 import { createSumsWriter, type LockedSums } from './locked-sums';
-import { findEarlierOpenRun } from './notices';
+import { findEarlierOpenRun, findNotices } from './notices';
+import { countProblems } from './preview';
 import { auditRun, changeRun, findShownRun, holdOpenRun, nameSome, takePayrollTurn } from './run-records';
 import { payslipIdOf } from './slip-ids';
 import type { Run } from './tables';
@@ -165,6 +166,13 @@ export const lockHandlers = implement(payroll, {
         .where(sql<string>`id::text`, '=', String(payload.runId)),
     );
     // The totals of a run for one person are that person's payslip.
-    return { ...run, totals: can(scope, run.totals?.people === 1 ? 'payroll.read' : 'pay.read') ? run.totals : null };
+    const seesTotals = can(scope, run.totals?.people === 1 ? 'payroll.read' : 'pay.read');
+    const isAwaited = run.requestId === id;
+    return {
+      ...run,
+      totals: seesTotals ? run.totals : null,
+      problems: isAwaited && seesTotals ? await countProblems(scope, run) : [],
+      notices: isAwaited && can(scope, 'payroll.read') ? await findNotices(scope, run) : [],
+    };
   },
 });

@@ -1,58 +1,21 @@
 import { listNames, nameOfRun, payrollRefusals, type RunNotice } from '@cloud-hr/contract/payroll';
 import { attendanceWindowOf } from '@cloud-hr/rules/compensation';
-import { joinWordings, type Phrase, type Texts } from '@cloud-hr/rules/text';
-import { formatDate, periodOf, rangeOfPeriod, rangeOfYear, yearOf } from '@cloud-hr/rules/time';
+import { joinWordings, type Phrase } from '@cloud-hr/rules/text';
+import { formatDate, periodOf, rangeOfPeriod, rangeOfYear, yearOf, type DateRange } from '@cloud-hr/rules/time';
 import { sql } from 'kysely';
 import { findHolidays } from '#modules/calendar';
 import { findCompany } from '#modules/companies';
-import { readPayrollSettings } from '#modules/compensation';
-import { employedDuring } from '#modules/employees';
+import { findJoinersLeftOut, readPayrollSettings } from '#modules/compensation';
+import { employedDuring, findUndecidedContracts } from '#modules/employees';
 import { isYearConfirmed } from '#modules/law';
+import { requestsOf } from '#modules/requests';
 import type { Scope } from '#pipeline';
 import { isAnyOf } from '#platform/database';
 import { asCalculated } from './batches';
 import { findArrivalsShortOfPay } from './gathering/arrivals';
+import { text } from './notice-text';
 import { nameSome } from './run-records';
 import type { Run } from './tables';
-
-const text = {
-  ownRuns: (names: Phrase) => ({
-    id: `Sudah punya penggajian sendiri bulan ini, jadi tidak diikutkan: ${names.id}.`,
-    en: `Left out, as they have a run of their own this month: ${names.en}.`,
-  }),
-  sharedMonth: (name: Phrase) => ({
-    id: `"${name.id}" juga belum dikunci. Pajak dihitung dari total sebulan, jadi hitung ulang yang dikunci belakangan.`,
-    en: `"${name.en}" is open too. Tax is on the month's total, so recalculate whichever is locked second.`,
-  }),
-  leaversOwed: (names: Phrase) => ({
-    id: `Ada selisih gaji atau klaim karyawan yang sudah keluar: ${names.id}. Buat koreksi untuk bulan keluarnya, lalu untuk bulan sesudahnya yang masih berselisih.`,
-    en: `Pay or a claim is unsettled for people who have left: ${names.en}. Make a correction for the month they left, then for any later month that still differs.`,
-  }),
-  arrivalsShort: (names: Phrase) => ({
-    id: `Tunjangan atau potongannya lebih sedikit daripada di perusahaan asal: ${names.id}. Potongan hanya ikut pindah jika di sini ada yang bernama sama.`,
-    en: `Fewer allowances or deductions than at their earlier company: ${names.en}. A deduction follows a transfer only if one here has the same name.`,
-  }),
-  provisional: (titles: Phrase) => ({
-    id: `Memakai angka sementara: ${titles.id}. Selisihnya diselesaikan setelah angka resminya diisi.`,
-    en: `Uses provisional figures: ${titles.en}. A later run settles the difference once the real ones are in.`,
-  }),
-  yearUnconfirmed: (year: number) => ({
-    id: `Tabel pajak dan BPJS untuk ${year} belum dikonfirmasi.`,
-    en: `The tax and BPJS tables for ${year} have not been confirmed.`,
-  }),
-  noHolidays: (year: number) => ({
-    id: `Hari libur nasional ${year} belum diisi, jadi dihitung sebagai hari kerja.`,
-    en: `The national holidays of ${year} have not been entered, so they count as working days.`,
-  }),
-  beforeCutOff: (date: Phrase) => ({
-    id: `Dihitung sebelum kehadiran ditutup pada ${date.id}. Tunjangan harian dan ketidakhadiran pada sisa harinya masuk penggajian berikutnya.`,
-    en: `Calculated before attendance closes on ${date.en}. Daily allowances and absences of the days left go into the next run.`,
-  }),
-  noReligion: (names: Phrase) => ({
-    id: `Tidak diikutkan karena hari rayanya belum diketahui: ${names.id}. Isi agamanya, atau bayarkan per orang.`,
-    en: `Left out, as their holiday is unknown: ${names.en}. Enter their religion, or pay them one by one.`,
-  }),
-} satisfies Texts;
 
 type Finder = (scope: Scope, run: Run) => Promise<RunNotice | false | undefined>;
 
@@ -106,15 +69,44 @@ const leaversOwed: Finder = async (scope, { leaversOwed: ids }) => {
   return notice('leaversOwed', 'warning', text.leaversOwed(listNames(await nameSome(scope, ids))), link);
 };
 
-const arrivalsShort: Finder = async (scope, { kind, period, employeeId }) => {
-  const all = kind === 'regular' ? await findArrivalsShortOfPay(scope, rangeOfPeriod(period)) : [];
-  const ids = all.filter((id) => id === (employeeId ?? id));
-  if (ids.length === 0) return false;
+/** Warns of some people in monthly pay, and leads to a tab of the first one's record. */
+function ofPeople(
+  code: 'arrivalsShort' | 'contractsUndecided' | 'joinersLeftOut',
+  tab: string,
+  find: (scope: Scope, month: DateRange) => Promise<string[]>,
+): Finder {
+  return async (scope, { kind, period, employeeId }) => {
+    const all = kind === 'regular' ? await find(scope, rangeOfPeriod(period)) : [];
+    const ids = all.filter((id) => id === (employeeId ?? id));
+    if (ids.length === 0) return false;
+    return notice(
+      code,
+      'warning',
+      text[code](listNames(await nameSome(scope, ids))),
+      `/employees/${ids[0]}?tab=${tab}`,
+    );
+  };
+}
+
+const lockRejected: Finder = async (scope, { id, period, requestId }) => {
+  if (requestId) return false;
+  const latest = await requestsOf(scope, {
+    subject: 'payrollLock',
+    statuses: ['rejected'],
+    employeeIds: null,
+    range: rangeOfPeriod(period),
+  })
+    .select('history')
+    .where(sql<string>`payload ->> 'runId'`, '=', id)
+    .orderBy('sequence', 'desc')
+    .executeTakeFirst();
+  const decision = latest?.history.at(-1);
+  if (!latest || !decision) return false;
   return notice(
-    'arrivalsShort',
-    'warning',
-    text.arrivalsShort(listNames(await nameSome(scope, ids))),
-    `/employees/${ids[0]}?tab=pay`,
+    'lockRejected',
+    'info',
+    text.lockRejected(decision.actorName, decision.comment),
+    `/requests/${latest.requestId}`,
   );
 };
 
@@ -150,8 +142,11 @@ const noReligion: Finder = async (scope, run) => {
 
 const finders = [
   earlierRun,
+  lockRejected,
   leaversOwed,
-  arrivalsShort,
+  ofPeople('contractsUndecided', 'job', (scope, month) => findUndecidedContracts(scope, month.to)),
+  ofPeople('arrivalsShort', 'pay', findArrivalsShortOfPay),
+  ofPeople('joinersLeftOut', 'pay', findJoinersLeftOut),
   noReligion,
   yearUnconfirmed,
   noHolidays,

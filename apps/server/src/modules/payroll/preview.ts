@@ -60,6 +60,17 @@ function problemsOf(scope: Scope, run: Run) {
   return slipsOf(scope, run).innerJoinLateral(found.as('found'), (join) => join.onTrue());
 }
 
+/** How many of each kind the run's payslips have, the gravest first. */
+export async function countProblems(scope: Scope, run: Run) {
+  const counts = await problemsOf(scope, run)
+    .select(['code', sql<number>`count(*)`.as('count')])
+    .groupBy('code')
+    .execute();
+  return keysOf(problemTitles).flatMap((known) =>
+    counts.filter((kind) => kind.code === known).map((kind) => ({ ...kind, title: problemTitles[known] })),
+  );
+}
+
 async function readLastMonthsSums({ db }: Scope, { kind, period, employeeId, status }: Run): Promise<ComponentSum[]> {
   if (kind !== 'regular' || employeeId || status === 'draft') return [];
   const runs = await db
@@ -98,13 +109,10 @@ export const previewHandlers = implement(payroll, {
   },
 
   async listProblems(scope, { id, code, search, ...paging }) {
-    const all = problemsOf(scope, await findRun(scope, id));
-    const counts = await all
-      .select(['code', sql<number>`count(*)`.as('count')])
-      .groupBy('code')
-      .execute();
+    const run = await findRun(scope, id);
+    const all = problemsOf(scope, run);
     const query = (code ? all.where(sql<string>`code`, '=', code) : all)
-      .select(['id', 'runId', 'employeeId', 'payee', 'isError', 'problem'])
+      .select(['id', 'runId', 'employeeId', 'period', 'payee', 'isError', 'problem'])
       .where(containsWords('fullName', search))
       .orderBy('isError', 'desc')
       .orderBy('fullName')
@@ -115,10 +123,7 @@ export const previewHandlers = implement(payroll, {
       payslipId: slip.id,
       employee: { ...payee, id: slip.employeeId },
     }));
-    const kinds = keysOf(problemTitles).flatMap((known) =>
-      counts.filter((kind) => kind.code === known).map((kind) => ({ ...kind, title: problemTitles[known] })),
-    );
-    return { ...page, items, kinds };
+    return { ...page, items, kinds: await countProblems(scope, run) };
   },
 
   async listComponentTotals(scope, { id }) {

@@ -5,7 +5,7 @@ import { yearOf } from '@cloud-hr/rules/time';
 import type { StoredSlip } from './tables';
 
 export type Problem = PayslipError | PayslipWarning;
-type SlipKey = Pick<StoredSlip, 'id' | 'runId' | 'employeeId'>;
+type SlipKey = Pick<StoredSlip, 'id' | 'runId' | 'employeeId' | 'period'>;
 
 export const problemTitles: Record<Problem['code'], Phrase> = {
   negativeNet: { id: 'Gaji bersih negatif', en: 'Negative net pay' },
@@ -13,6 +13,7 @@ export const problemTitles: Record<Problem['code'], Phrase> = {
   missingMinimumWage: { id: 'Upah minimum belum diisi', en: 'Missing minimum wage' },
   missingThrHoliday: { id: 'Hari raya belum diketahui', en: 'Unknown holiday' },
   missingDaysWorked: { id: 'Hari kerja belum diisi', en: 'Missing days worked' },
+  missingDailyWage: { id: 'Upah harian belum diisi', en: 'Missing daily wage' },
   missingAgreedSeverance: { id: 'Pesangon belum diisi', en: 'Missing severance' },
   missingMonths: { id: 'Bulan sebelumnya belum lengkap', en: 'Missing earlier months' },
   laterMonthLocked: { id: 'Bulan berikutnya sudah dikunci', en: 'Later month locked' },
@@ -37,6 +38,7 @@ export const problemTitles: Record<Problem['code'], Phrase> = {
   pendingRequests: { id: 'Pengajuan belum diputuskan', en: 'Pending requests' },
   unreviewedClocks: { id: 'Absensi belum ditinjau', en: 'Unreviewed clocks' },
   neverClocked: { id: 'Tanpa absensi', en: 'No clock records' },
+  neverClockedDaily: { id: 'Pekerja harian tanpa absensi', en: 'Daily worker with no clock records' },
   daysToCome: { id: 'Hari kerja belum dijalani', en: 'Days still to come' },
   unpaidMonths: { id: 'Ada bulan yang belum digaji', en: 'Unpaid months' },
   paidLate: { id: 'Gaji bulan lalu dirapel', en: 'Earlier months paid now' },
@@ -75,7 +77,7 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
     case 'noBankAccount':
       return `/employees/${employeeId}?tab=bank`;
     case 'earlierEmployerAwaited':
-      return `/employees/${employeeId}?tab=history`;
+      return `/payroll-setup/opening/${employeeId}?year=${yearOf(slip.period)}`;
     case 'instalmentCut':
     case 'leavesWithLoan':
       return `/payslips?employeeId=${employeeId}&tab=loans`;

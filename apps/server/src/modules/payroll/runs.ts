@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { readOpenings } from '#modules/compensation';
 import { checkVisible } from '#modules/employees';
+import { needsApproval } from '#modules/requests';
 import { changesBetween, findOne, findPage, implement, type Scope } from '#pipeline';
 import { refreshPeople } from './calculating';
 import { paysSalaryOf } from './gathering/missed-months';
@@ -94,7 +95,8 @@ export const runHandlers = implement(payroll, {
 
   async getRun(scope, { id }) {
     const run = await findOne(namedRuns(scope).where('id', '=', id));
-    return { ...showRun(scope, run), notices: run.calculationId ? [] : await findNotices(scope, run) };
+    const notices = run.calculationId ? [] : await findNotices(scope, run);
+    return { ...showRun(scope, run), notices, lockNeedsApproval: await needsApproval(scope, 'payrollLock') };
   },
 
   async createRun(scope, { payDate, note, ...input }) {

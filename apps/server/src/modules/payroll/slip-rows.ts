@@ -21,7 +21,8 @@ function isWorthKeeping(
   arrears: readonly PayLine[],
 ): boolean {
   if (isRetaxed || (input.run.kind === 'regular' && hasAnnualSlip(recipient.treatment))) return true;
-  const needsAttention = slip.errors.length > 0 || slip.warnings.some(({ code }) => code === 'neverClocked');
+  const needsAttention =
+    slip.errors.length > 0 || slip.warnings.some(({ code }) => code === 'neverClockedDaily' || code === 'neverClocked');
   return needsAttention || arrears.length > 0 || slip.lines.some(({ amount }) => amount !== 0);
 }
 

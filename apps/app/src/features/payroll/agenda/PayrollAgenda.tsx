@@ -27,7 +27,7 @@ export function PayrollAgenda() {
           key={duty.href}
           {...duty}
           icon={isWide ? icon : undefined}
-          aside={<TimeLeft days={daysBetween(today, dueOn)} />}
+          aside={dueOn !== null && <TimeLeft days={daysBetween(today, dueOn)} />}
         />
       ))}
     </Card>

@@ -18,6 +18,7 @@ export const text = {
     id: `Lapor PPh 21 paling lambat ${formatDate(date).id}`,
     en: `File PPh 21 by ${formatDate(date).en}`,
   }),
+  issueSlips: (count: number) => ({ id: `Terbitkan ${count} bukti potong`, en: `Issue ${plural(count, 'tax slip')}` }),
   daysLeft: (days: number) => ({ id: `${days} hari lagi`, en: `${plural(days, 'day')} left` }),
   dueToday: { id: 'Hari ini', en: 'Today' },
   overdue: { id: 'Terlambat', en: 'Overdue' },

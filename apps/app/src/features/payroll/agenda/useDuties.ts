@@ -1,9 +1,23 @@
 import { nameOfRun, type PayrollRun } from '@cloud-hr/contract/payroll';
+import type { SlipSet } from '@cloud-hr/contract/tax';
 import { payDateOf } from '@cloud-hr/rules/compensation';
+import { slipYearOn, taxDueDates } from '@cloud-hr/rules/tax';
 import { joinWordings, type Wording } from '@cloud-hr/rules/text';
-import { addDays, addPeriods, daysBetween, later, periodOf, type LocalDate } from '@cloud-hr/rules/time';
+import {
+  addDays,
+  addPeriods,
+  daysBetween,
+  FOREVER,
+  formatPeriod,
+  later,
+  monthOf,
+  periodOf,
+  yearOf,
+  type LocalDate,
+} from '@cloud-hr/rules/time';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BookCheck from 'lucide-react-native/icons/book-check';
+import FileText from 'lucide-react-native/icons/file-text';
 import Gift from 'lucide-react-native/icons/gift';
 import { api, useCompany, useRead } from '#data';
 import { commonText, type Glyph } from '#ui';
@@ -19,7 +33,7 @@ interface Duty {
   icon: Glyph;
   title: Wording;
   detail: Wording;
-  dueOn: LocalDate;
+  dueOn: LocalDate | null;
   href: string;
 }
 
@@ -31,11 +45,12 @@ const lockingOf = (run: PayrollRun): Duty => ({
   href: `/payroll/${run.id}`,
 });
 
-/** The first run of all is asked for by the set-up checklist. */
 function useMonthToStart(): Duty[] {
-  const { today } = useCompany();
-  const latest = useMonthlyRuns()?.latest;
-  const period = latest && latest < periodOf(today) && addPeriods(latest, 1);
+  const { today, can } = useCompany();
+  const runs = useMonthlyRuns();
+  // An HR Admin is asked for the first run by the set-up checklist.
+  const first = runs && !can('company.manage') && periodOf(today);
+  const period = runs?.latest ? runs.latest < periodOf(today) && addPeriods(runs.latest, 1) : first;
   const settings = useRead(api.compensation.getSettings, period ? {} : null).data;
   if (!period || !settings) return [];
   const dueOn = payDateOf(settings, period);
@@ -74,9 +89,41 @@ function useMonthToClose(): Duty[] {
   return [{ ...next, icon: BookCheck, title: text.close(period), href: `/closing?period=${period}` }];
 }
 
+function useSlipsToIssue(set: SlipSet | null, duty: Pick<Duty, 'detail' | 'dueOn' | 'href'>): Duty[] {
+  const counts = useRead(api.tax.listDue, set && { ...set, limit: 1 }).data?.counts;
+  const count = counts ? counts.ready + counts.outdated : 0;
+  return count > 0 ? [{ ...duty, icon: FileText, title: text.issueSlips(count) }] : [];
+}
+
+/** During the year the annual slips are leavers', each with a day of its own. */
+function useTaxSlips(): Duty[] {
+  const { today } = useCompany();
+  const period = useMonthlyRuns()?.latestLocked ?? '';
+  const year = slipYearOn(today);
+  const dueOn = year < yearOf(today) ? taxDueDates(`${year}-12`).annualSlips : null;
+  return [
+    ...useSlipsToIssue(period ? { year } : null, {
+      detail: joinWordings([`1721-A1 ${year}`, dueOn && text.dueBy(dueOn)]),
+      dueOn,
+      href: `/tax-slips?year=${year}`,
+    }),
+    ...useSlipsToIssue(period ? { year: yearOf(period), month: monthOf(period) } : null, {
+      detail: joinWordings(['BP21, BP26', period && formatPeriod(period)]),
+      dueOn: null,
+      href: `/tax-slips?tab=monthly&period=${period}`,
+    }),
+  ];
+}
+
 /** What a Payroll Admin has to do, the soonest first. */
 export function useDuties(): Duty[] {
   const open = useRead(api.payroll.listRuns, {}).data?.items.filter(({ status }) => status !== 'locked') ?? [];
-  const duties = [...open.map(lockingOf), ...useMonthToStart(), ...useThrToStart(open), ...useMonthToClose()];
-  return duties.sort((a, b) => daysBetween(b.dueOn, a.dueOn));
+  const duties = [
+    ...open.map(lockingOf),
+    ...useMonthToStart(),
+    ...useThrToStart(open),
+    ...useMonthToClose(),
+    ...useTaxSlips(),
+  ];
+  return duties.sort((a, b) => (a.dueOn ?? FOREVER).localeCompare(b.dueOn ?? FOREVER));
 }

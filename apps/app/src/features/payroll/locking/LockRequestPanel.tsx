@@ -1,6 +1,7 @@
 import { api, useCompany, useRead } from '#data';
 import { Button, Loaded, Row, Stack } from '#ui';
 import { RunSummary } from './RunSummary';
+import { RunWarnings } from './RunWarnings';
 import { text } from './text';
 
 export function LockRequestPanel({ requestId }: { requestId: string }) {
@@ -10,6 +11,7 @@ export function LockRequestPanel({ requestId }: { requestId: string }) {
       {(run) => (
         <Stack>
           <RunSummary {...run} />
+          <RunWarnings {...run} />
           {can('payroll.read') && (
             <Row>
               <Button label={text.openRun} href={`/payroll/${run.id}`} />

@@ -57,7 +57,13 @@ export function NetPayCard({ net, gross, deductions, pph21 }: Payslip) {
         ]}
       />
       <PartRow label={slipSectionLabels.earning} amount={gross} />
-      {deductions !== 0 && <PartRow label={slipSectionLabels.deduction} amount={-deductions} tone="warning" />}
+      {deductions !== 0 && (
+        <PartRow
+          label={deductions < 0 ? text.deductionsRefund : slipSectionLabels.deduction}
+          amount={-deductions}
+          tone="warning"
+        />
+      )}
       <PartRow label={pph21 < 0 ? text.taxRefund : slipSectionLabels.tax} amount={0 - pph21} tone="info" />
     </Card>
   );

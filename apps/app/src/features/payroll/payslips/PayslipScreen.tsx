@@ -48,7 +48,7 @@ export function PayslipScreen() {
         ...(slip && slip.employeeId !== reader ? linksFor(slip) : []),
       ]}
     >
-      {slip && <SlipProblems slip={slip} />}
+      {slip && <SlipProblems slip={slip} editing={editing} />}
       {isLastPay && <Notice action={editing?.choose}>{text.lastPay}</Notice>}
       <Loaded query={query}>
         {(loaded) => <PayslipBody key={loaded.id} slip={loaded} actionFor={editing?.change} />}

@@ -29,6 +29,7 @@ export const text = {
   },
   source: (article: string) => ({ id: `Dasar hukum: ${article}`, en: `Legal basis: ${article}` }),
   details: { id: 'Keterangan', en: 'Details' },
+  deductionsRefund: { id: 'Pengembalian potongan', en: 'Deductions refunded' },
   taxRefund: { id: 'Pengembalian pajak', en: 'Tax refund' },
   decemberTax: { id: 'Perkiraan PPh 21 Desember', en: "Estimate of December's PPh 21" },
   decemberRefund: { id: 'Perkiraan pajak yang dikembalikan pada Desember', en: "Estimate of December's tax refund" },
@@ -58,7 +59,10 @@ export const text = {
   note: { id: 'Catatan pada slip', en: 'Note on the payslip' },
   choices: { id: 'Pilihan perhitungan', en: 'Calculation choices' },
   choiceHints: {
-    daysWorked: { id: 'Kosongkan untuk memakai data kehadiran.', en: 'Leave it empty to use attendance.' },
+    daysWorked: {
+      id: 'Tidak mengubah upah. Kosongkan untuk memakai data kehadiran.',
+      en: 'It does not change the wage. Leave it empty to use attendance.',
+    },
     companyUangPisah: {
       id: 'Kosongkan untuk mengikuti pengaturan penggajian.',
       en: 'Leave it empty to follow the payroll settings.',

@@ -1,4 +1,5 @@
-import { nameOfRun, type PayrollRun, type RunNotice } from '@cloud-hr/contract/payroll';
+import type { OutputOf } from '@cloud-hr/contract/core';
+import { nameOfRun, type PayrollRun } from '@cloud-hr/contract/payroll';
 import { runKindLabels } from '@cloud-hr/rules/payslip';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { formatInstant, formatPeriod, type TimeZone } from '@cloud-hr/rules/time';
@@ -57,7 +58,7 @@ function Progress({ done, total, stalled }: NonNullable<PayrollRun['progress']>)
   );
 }
 
-function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
+function Run({ run }: { run: OutputOf<typeof api.payroll.getRun> }) {
   const { id, progress, notices } = run;
   const [isWide, isVeryWide, { timeZone }] = [useIsWide(), useIsVeryWide(), useCompany()];
   const isTall = useWindowDimensions().height >= TALL_WINDOW;
@@ -77,6 +78,7 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
     components: text.components,
   });
   const isOpen = run.status !== 'locked' && !run.requestId;
+  const rejection = tabs.current === 'payslips' && notices.find(({ code }) => code === 'lockRejected');
   const canRecalculate = isOpen && primary !== calculate;
   const brief = isWide ? undefined : joinWordings([runKindLabels[run.kind], statusOf(run).label]);
 
@@ -103,6 +105,7 @@ function Run({ run }: { run: PayrollRun & { notices: RunNotice[] } }) {
     >
       {progress && <Progress {...progress} />}
       {run.requestId && <Notice tone="warning">{text.awaitingApprovalHint}</Notice>}
+      {rejection && <Notice tone="warning">{rejection.message}</Notice>}
       {isOpen && refusal && <Notice tone="danger">{refusal}</Notice>}
       {tabs.current !== 'inputs' && edits.unsaved.size > 0 && !edits.isSending && (
         <Notice tone="danger" action={{ label: text.open, onPress: () => showTab('inputs') }}>

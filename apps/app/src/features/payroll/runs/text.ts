@@ -27,8 +27,8 @@ export const text = {
     },
     bonus: { id: 'Hanya membayar jumlah yang Anda isi.', en: 'Pays only the amounts that you enter.' },
     correction: {
-      id: 'Untuk karyawan yang sudah keluar atau tahun pajak yang sudah ditutup. Pilih bulan terkunci yang dikoreksi.',
-      en: 'For a leaver or a closed tax year. Choose the locked month that it corrects.',
+      id: 'Membetulkan bulan yang sudah dikunci tanpa menunggu gaji berikutnya, juga bagi yang sudah keluar. Pilih bulan yang dikoreksi.',
+      en: 'Puts a locked month right without waiting for the next pay, also for a leaver. Choose the month that it corrects.',
     },
   },
   modeHints: {
@@ -119,7 +119,10 @@ export const text = {
   bpjsShare: (amount: string) => ({ id: `Perusahaan ${amount}`, en: `Company ${amount}` }),
   taxedOn: (amount: string) => ({ id: `Bruto pajak ${amount}`, en: `Taxable gross ${amount}` }),
   refunded: { id: 'Dikembalikan kepada karyawan', en: 'Refunded to employees' },
-  grossOf: (amount: string) => ({ id: `Bruto ${amount}`, en: `Gross ${amount}` }),
+  grossOf: (amount: string) => ({
+    id: `Bruto ${amount} + iuran − hari tak dibayar`,
+    en: `Gross ${amount} + benefits − unpaid days`,
+  }),
   notCalculated: { id: 'Belum dihitung', en: 'Not calculated yet' },
   notFinished: {
     id: 'Slip gaji tampil setelah perhitungan selesai',

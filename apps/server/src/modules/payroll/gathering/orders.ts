@@ -19,13 +19,26 @@ function thrErrors({ run }: RunTerms, { entered, history }: Payable, year: numbe
   return isSecond ? [{ code: 'thrAlreadyPaid', year }] : [];
 }
 
+/** Days that are entered count only for the tax, which is easily taken for paying them. */
+function dailyWageErrors(
+  { run }: RunTerms,
+  { basis, person, entered, choices }: Payable,
+  tally?: Tally,
+): PayslipError[] {
+  const [days, daily] = [choices?.daysWorked, person.job.baseSalary];
+  if (run.kind !== 'regular' || basis.payBasis !== 'daily' || !days) return [];
+  const isPaid = tally?.attendedDates.length || entered.some(({ componentId }) => componentId === 'baseSalary');
+  return isPaid ? [] : [{ code: 'missingDailyWage', days, daily }];
+}
+
 function payeeOf({ number, fullName, position, bankBic, bankAccount }: Payable['person']): PayeeDetails {
   return { number, fullName, positionTitle: position.title, orgUnitName: position.orgUnitName, bankBic, bankAccount };
 }
 
 function attendanceWarnings({ payBasis }: SlipBasis, tally: Tally, pending: number): PayslipWarning[] {
+  const unrecorded = tally.neverClocked ? tally.absentDates.length + tally.halfAbsentDates.length : 0;
   const counts = [
-    { code: 'neverClocked', count: tally.neverClocked ? tally.absentDates.length + tally.halfAbsentDates.length : 0 },
+    { code: payBasis === 'daily' ? 'neverClockedDaily' : 'neverClocked', count: unrecorded },
     { code: 'pendingRequests', count: pending },
     { code: 'unreviewedClocks', count: tally.unreviewedClocks },
     { code: 'daysToCome', count: payBasis === 'daily' ? tally.daysToCome : 0 },
@@ -70,7 +83,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
       movedBack,
       isRetaxed,
       waivesArrears: choices?.waiveArrears ?? false,
-      errors: [...errors, ...thrErrors(terms, payable, thrYear)],
+      errors: [...errors, ...thrErrors(terms, payable, thrYear), ...dailyWageErrors(terms, payable, tally)],
       warnings: [...warnings, ...(tally ? attendanceWarnings(basis, tally, pending?.get(id)?.length ?? 0) : [])],
       hasDaysToCome: (tally?.daysToCome ?? 0) > 0,
       thrYear,

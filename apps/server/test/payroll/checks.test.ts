@@ -1,0 +1,114 @@
+import { expect, test } from 'vitest';
+import { createWorkplace, metresAway } from '../attendance/workplace';
+import { reject } from '../requests/support';
+import { createCompany, expectRefusal, setUpServer } from '../support';
+import { calculateRun, enter, findingsOf, lock, slipOf } from './support';
+
+const server = setUpServer({ today: '2026-12-01' });
+
+async function noticeOn(admin, { id }, wanted) {
+  return (await admin.payroll.getRun({ id })).notices.find(({ code }) => code === wanted)?.message.en;
+}
+
+test('a daily worker with no clocks is said to be unpaid, and days entered for the tax ask for their wage', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({
+    payBasis: 'daily',
+    baseSalary: 280_000,
+    taxTreatment: 'nonPermanentDaily',
+    bpjsEnrolment: {},
+  });
+  await admin.attendance.start({ from: '2026-11-01' });
+  const run = await calculateRun(admin, '2026-11');
+  expect(findingsOf(await slipOf(admin, run, employeeId))).toEqual(['neverClockedDaily']);
+
+  await admin.payroll.setChoices({ id: run.id, employeeId, daysWorked: 18 });
+  const [error] = (await slipOf(admin, run, employeeId)).preview.problems;
+  expect(error).toMatchObject({ code: 'missingDailyWage', message: { en: expect.stringContaining('Rp5.040.000') } });
+  await expectRefusal(lock(admin, run), 'payroll.hasErrors');
+  await enter(admin, run, employeeId, 'baseSalary', 5_040_000);
+  expect((await lock(admin, run)).totals.net).toBe(5_040_000);
+});
+
+test("the rejection of someone's only clock leaves them absent, and not excused as never recorded", async () => {
+  server.clock.set('2026-11-02');
+  const { admin, manager, employee, clockAt } = await createWorkplace(server);
+  const { id } = await clockAt('2026-11-02', '07:55', 'in', metresAway(5000));
+  await manager.attendance.reviewClock({ id, decision: 'rejected', note: 'Tidak ada di pabrik' });
+  server.clock.set('2026-12-01');
+  const slip = await slipOf(admin, await calculateRun(admin, '2026-11'), employee.id);
+  expect(slip.amounts.Absence).toBe(10_000_000);
+  expect(findingsOf(slip)).not.toContain('neverClocked');
+});
+
+test('a contract that runs out undecided is named from its last month on, until it is extended or ended', async () => {
+  const { admin, hire } = await createCompany(server);
+  const term = { workerType: 'contract', joinDate: '2025-11-01', contractEnd: '2026-10-31' };
+  const [extended, ended] = [await hire({ ...term, fullName: 'Agus' }), await hire({ ...term, fullName: 'Maria' })];
+  const [september, october, november] = await Promise.all(
+    ['2026-09', '2026-10', '2026-11'].map((period) => admin.payroll.createRun({ period })),
+  );
+  expect(await noticeOn(admin, september, 'contractsUndecided')).toBeUndefined();
+  for (const run of [october, november])
+    expect(await noticeOn(admin, run, 'contractsUndecided')).toMatch(/Agus.*Maria/);
+
+  await admin.employees.addContract({ employeeId: extended, startDate: '2026-11-01', endDate: '2027-10-31' });
+  expect(await noticeOn(admin, october, 'contractsUndecided')).toMatch(/: Maria/);
+  await admin.movements.record({
+    employeeId: ended,
+    type: 'termination',
+    effectiveDate: '2026-10-31',
+    leavingReason: 'contractEnd',
+  });
+  expect(await noticeOn(admin, october, 'contractsUndecided')).toBeUndefined();
+});
+
+test('a joiner is named who lacks an allowance that everyone has, or everyone in their position', async () => {
+  const { admin, hire, unitId, positionId } = await createCompany(server);
+  const clerk = await admin.organization.createPosition({ title: 'Staf', grade: 3, orgUnitId: unitId });
+  const [operator] = [await hire(), await hire(), await hire({ positionId: clerk.id })];
+  async function give(name, audience) {
+    const { id: componentId } = await admin.compensation.createComponent({ name, kind: 'earning', source: 'fixed' });
+    const setFor = (whom, amount = 100_000) =>
+      admin.compensation.setAmounts({ componentId, from: '2026-01-01', amount, ...whom });
+    await setFor(audience);
+    return setFor;
+  }
+  await give('Pulsa', { employeeIds: [operator] });
+  const setShift = await give('Sif', { audience: 'position', positionId });
+  const setMeal = await give('Makan', { audience: 'everyone' });
+
+  const joinDate = '2026-11-16';
+  const [ani, budi] = [
+    await hire({ fullName: 'Ani', joinDate }),
+    await hire({ fullName: 'Budi', joinDate, positionId: clerk.id }),
+  ];
+  const run = await admin.payroll.createRun({ period: '2026-11' });
+  expect(await noticeOn(admin, run, 'joinersLeftOut')).toMatch(/Ani.*Budi/);
+  await setMeal({ employeeIds: [ani, budi] });
+  expect(await noticeOn(admin, run, 'joinersLeftOut')).toMatch(/: Ani( \(\w+\))?\.$/);
+  await setShift({ employeeIds: [ani] });
+  expect(await noticeOn(admin, run, 'joinersLeftOut')).toBeUndefined();
+});
+
+test("a lock's approver sees the warnings that their role may, and a rejection stays on the run", async () => {
+  const { admin, hire, inviteUser } = await createCompany(server);
+  await Promise.all([hire(), hire()]);
+  const [officer, hr] = [await inviteUser(['payrollAdmin']), await inviteUser(['hrAdmin'], 'Dewi')];
+  const steps = [{ approverType: 'role', role: 'hrAdmin' }];
+  await admin.requests.saveWorkflow({ subject: 'payrollLock', revision: 0, steps });
+  const run = await calculateRun(officer, '2026-11');
+  expect((await officer.payroll.getRun({ id: run.id })).lockNeedsApproval).toBe(true);
+  const request = { id: (await lock(officer, run)).requestId };
+
+  const problems = [{ code: 'noBankAccount', count: 2 }];
+  expect(await admin.payroll.getLockRequest(request)).toMatchObject({
+    problems,
+    notices: [{ code: 'yearUnconfirmed' }],
+  });
+  expect(await hr.payroll.getLockRequest(request)).toMatchObject({ problems, notices: [] });
+  await reject(hr, request, 'Lengkapi rekening');
+  expect(await noticeOn(officer, run, 'lockRejected')).toBe('Dewi rejected the lock: "Lengkapi rekening"');
+  await lock(officer, run);
+  expect(await noticeOn(officer, run, 'lockRejected')).toBeUndefined();
+});
