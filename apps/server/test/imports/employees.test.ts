@@ -72,18 +72,20 @@ describe('new employees', () => {
     const sheet = [HEADER, person(1), person(2)].join('\n').replaceAll('Tetap,TK/0', 'Harian,');
     const request = await upload(admin, 'employees', sheet);
     expect((await admin.imports.preview(request)).questions).toMatchObject([
+      { field: 'payBasis', text: '', rows: 2, answer: null },
       { field: 'workerType', text: 'Harian', rows: 2, answer: null },
       { field: 'ptkpStatus', text: '', rows: 2, answer: null },
     ]);
     const answering = (value) => [
       { field: 'workerType', text: 'Harian', value },
       { field: 'ptkpStatus', text: '', value: 'K2' },
+      { field: 'payBasis', text: '', value: 'daily' },
     ];
     await expectRefusal(admin.imports.save({ ...request, answers: answering('boss') }), 'imports.hasProblems');
     await admin.imports.save({ ...request, answers: answering('contract') });
     expect((await admin.employees.list({})).items).toMatchObject([
-      { workerType: 'contract' },
-      { workerType: 'contract' },
+      { workerType: 'contract', payBasis: 'daily' },
+      { workerType: 'contract', payBasis: 'daily' },
     ]);
   });
 

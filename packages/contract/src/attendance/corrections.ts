@@ -33,7 +33,10 @@ const givesATime = [
 export const correctionRefusals = {
   outBeforeIn: refusal(
     'attendance.outBeforeIn',
-    { id: 'Jam pulang harus setelah jam masuk.', en: 'The time out must come after the time in.' },
+    {
+      id: 'Jam pulang harus setelah jam masuk. Jam 5 sore ditulis 17.00.',
+      en: 'The time out must come after the time in. Write 5 p.m. as 17.00.',
+    },
     { field: 'clockOut' },
   ),
   inTheFuture: refusal('attendance.inTheFuture', { id: 'Waktu itu belum tiba.', en: 'That time has not come yet.' }),

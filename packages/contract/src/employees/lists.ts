@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { field, operation, pageOf, paging, shown, sorting } from '../core';
+import { payBases } from './labels';
 import { Person, workerTypes } from './person';
 
 /** Inactive from the day after the last day. Someone who has yet to start is active. */
@@ -19,8 +20,9 @@ export const EmployeeRow = Person.extend({
   endDate: shown.date.nullable(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
-  /** These two are left out for a caller who may not see pay. */
+  /** These three are left out for a caller who may not see pay. */
   baseSalary: shown.rupiah.optional(),
+  payBasis: z.enum(payBases).optional(),
   nik: z.string().nullable().optional(),
 });
 export type EmployeeRow = z.infer<typeof EmployeeRow>;

@@ -21,8 +21,8 @@ export const scopeLabels: Record<KeyScope, Phrase> = {
   'requests.read': { id: 'Baca pengajuan dan saldo cuti', en: 'Read requests and leave balances' },
   'requests.manage': { id: 'Kelola pengajuan dan cuti', en: 'Manage requests and leave' },
   'payroll.read': { id: 'Baca penggajian, slip, dan pinjaman', en: 'Read payroll, slips and loans' },
-  'payroll.manage': { id: 'Siapkan dan hitung payroll', en: 'Prepare and calculate payroll' },
-  'payroll.lock': { id: 'Kunci payroll', en: 'Lock payroll' },
+  'payroll.manage': { id: 'Siapkan dan hitung penggajian', en: 'Prepare and calculate payroll' },
+  'payroll.lock': { id: 'Kunci penggajian', en: 'Lock payroll' },
   'talent.use': { id: 'Baca pengembangan dan penilaian', en: 'Read development and appraisals' },
   'talent.manage': { id: 'Kelola pengembangan dan penilaian', en: 'Manage development and appraisals' },
 };

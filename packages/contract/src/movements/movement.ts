@@ -11,7 +11,7 @@ export const movementTypeLabels: Record<MovementType, Phrase> = {
   transfer: { id: 'Pindah tugas', en: 'Transfer' },
   promotion: { id: 'Promosi', en: 'Promotion' },
   demotion: { id: 'Demosi', en: 'Demotion' },
-  mutation: { id: 'Mutasi', en: 'Mutation' },
+  mutation: { id: 'Mutasi', en: 'Reassignment' },
   salaryChange: { id: 'Perubahan gaji', en: 'Salary change' },
   termination: { id: 'Berhenti bekerja', en: 'Termination' },
 };

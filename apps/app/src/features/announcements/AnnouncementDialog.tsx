@@ -14,7 +14,7 @@ export function AnnouncementDialog({ announcement, onClose }: { announcement?: A
   const wasSent = announcement?.notified;
   return (
     <FormDialog form={form} title={announcement ? text.edit : text.add} onClose={onClose}>
-      <TextField form={form} name="title" label={labels.title} autoFocus />
+      <TextField form={form} name="title" label={labels.title} />
       <TextField form={form} name="body" kind="multiline" label={labels.body} />
       <Columns minWidth={160}>
         <DateField form={form} name="from" label={labels.from} />

@@ -22,7 +22,7 @@ export function NewKeyDialog({ onClose }: { onClose(): void }) {
   return (
     <FormDialog wide form={{ ...form, failure }} title={text.createKey} submitLabel={text.createKey} onClose={onClose}>
       <Columns>
-        <TextField form={form} name="label" label={keyLabels.label} hint={text.keyLabelHint} autoFocus />
+        <TextField form={form} name="label" label={keyLabels.label} hint={text.keyLabelHint} />
         <DateField form={form} name="expiresOn" label={keyLabels.expiresOn} optional />
       </Columns>
       <ScopesField form={form} name="scopes" label={keyLabels.scopes} />

@@ -17,7 +17,7 @@ export function WebhookDialog({ webhook, onClose }: { webhook?: Webhook; onClose
   if (secret) return <SecretDialog of="webhook" secret={secret} onClose={onClose} />;
   return (
     <FormDialog form={form} title={webhook ? text.editWebhook : text.addWebhook} onClose={onClose}>
-      <TextField form={form} name="label" label={webhookLabels.label} autoFocus />
+      <TextField form={form} name="label" label={webhookLabels.label} />
       <TextField form={form} name="url" kind="url" label={webhookLabels.url} placeholder="https://" />
       <CheckboxGroupField form={form} name="events" label={webhookLabels.events} options={eventOptions} />
       {webhook && <CheckboxField form={form} name="active" label={webhookLabels.active} hint={text.activeHint} />}

@@ -38,7 +38,7 @@ export function PositionDialog({ position, orgUnitId, onCreated, onClose }: Posi
   if (isAddingUnit) return <NewUnitDialog onCreated={(id) => form.setValue('orgUnitId', id)} onClose={leaveUnit} />;
   return (
     <FormDialog form={form} title={position ? text.editPosition : text.addPosition} onClose={onClose}>
-      <TextField form={form} name="title" label={positionLabels.title} autoFocus />
+      <TextField form={form} name="title" label={positionLabels.title} />
       <NumberField form={form} name="grade" label={positionLabels.grade} hint={text.gradeHint} />
       <Stack gap={0}>
         <UnitField

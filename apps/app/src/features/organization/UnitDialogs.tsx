@@ -42,7 +42,7 @@ export function NewUnitDialog({ parentId, onCreated, onClose }: NewUnitDialogPro
   });
   return (
     <FormDialog form={form} title={text.addUnit} onClose={onClose}>
-      <TextField form={form} name="name" kind="name" label={unitLabels.name} hint={text.unitHint} autoFocus />
+      <TextField form={form} name="name" kind="name" label={unitLabels.name} hint={text.unitHint} />
       {/* A company with no unit has no employee to head one either. */}
       {parents.length > 0 && (
         <>
@@ -58,7 +58,7 @@ export function EditUnitDialog({ unit, onClose }: { unit: OrgUnit; onClose(): vo
   const form = useOperationForm(api.organization.updateUnit, { values: unit, done: commonText.saved, onDone: onClose });
   return (
     <FormDialog form={form} title={text.editUnit} onClose={onClose}>
-      <TextField form={form} name="name" kind="name" label={unitLabels.name} autoFocus />
+      <TextField form={form} name="name" kind="name" label={unitLabels.name} />
       <PersonField form={form} {...headField} />
     </FormDialog>
   );

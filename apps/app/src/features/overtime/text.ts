@@ -1,4 +1,4 @@
-import type { Texts } from '@cloud-hr/rules/text';
+import type { Phrase, Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   start: { id: 'Mulai', en: 'Start' },
@@ -10,6 +10,7 @@ export const text = {
   estimate: { id: 'Perkiraan upah', en: 'Estimated pay' },
   beforeTax: (amount: string) => ({ id: `${amount} sebelum pajak`, en: `${amount} before tax` }),
   order: { id: 'Perintahkan lembur', en: 'Order overtime' },
+  countsAs: (duration: Phrase) => ({ id: `Dihitung ${duration.id} per orang`, en: `Counts as ${duration.en} each` }),
   sendOrder: { id: 'Kirim perintah', en: 'Send order' },
   crew: { id: 'Anggota', en: 'Crew' },
   crewHint: {

@@ -19,7 +19,11 @@ const series: Series[] = [
 function barsOf(figures: DayFigures[], dates: LocalDate[]): Bar[] {
   return dates.map((date) => {
     const { attended = 0, onLeave = 0, absent = 0 } = figures.find((day) => day.date === date) ?? {};
-    return { label: String(dayOf(date)), values: [attended, onLeave, absent], caption: String(attended) };
+    return {
+      label: String(dayOf(date)),
+      values: [attended, onLeave, absent],
+      caption: attended > 0 ? String(attended) : '',
+    };
   });
 }
 

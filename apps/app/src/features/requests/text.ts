@@ -30,6 +30,8 @@ export const text = {
     id: 'Draf ini belum dikirim, dan hanya Anda yang melihatnya.',
     en: 'This draft has not been sent, and only you can see it.',
   },
+  nameStandIn: { id: 'Tunjuk pengganti penyetuju', en: 'Name a stand-in for the approver' },
+  askHrToReverse: { id: 'Rencana berubah? Minta HR membatalkannya.', en: 'Plans changed? Ask HR to reverse it.' },
   thisDraft: { id: 'draf ini', en: 'this draft' },
   deleteDraftEffect: { id: 'Isian dan lampirannya ikut terhapus.', en: 'Its details and attachments go with it.' },
 

@@ -3,14 +3,16 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany } from '#data';
-import { Icon, radius, Row, space, Stack, Text, Touchable, useColors, useSay } from '#ui';
+import { Icon, radius, Row, space, Stack, Text, Touchable, useColors, useIsWide, useSay } from '#ui';
 import { isOffered, isWithin, type Destination } from './destination';
 import { approvals, clock, employees, home, payroll, payslips, requests } from './navigation';
 import { text } from './text';
 
 const menu: Destination = { href: '/menu', label: text.menu, icon: LayoutGrid, needs: () => true };
 
-/** The first four that a role is offered become its tabs. For an employee, Clock lands in the middle. */
+const TABS_ON_PHONE = 4;
+
+/** Those that a role is offered become its tabs, as far as they fit. For an employee, Clock lands in the middle. */
 const candidates = [home, requests, clock, approvals, payslips, employees, payroll];
 
 const Tab = memo(function Tab({ href, label, icon, isCurrent }: Destination & { isCurrent: boolean }) {
@@ -43,7 +45,8 @@ export function TabBar() {
   const company = useCompany();
   const path = usePathname();
   const { card, line } = useColors();
-  const tabs = [...candidates.filter((destination) => isOffered(company, destination)).slice(0, 4), menu];
+  const room = useIsWide() ? candidates.length : TABS_ON_PHONE;
+  const tabs = [...candidates.filter((destination) => isOffered(company, destination)).slice(0, room), menu];
   const current = tabs.find(({ href }) => isWithin(href, path)) ?? menu;
   return (
     <Row

@@ -1,5 +1,6 @@
 import type { AppraisalTask } from '@cloud-hr/contract/appraisal';
 import type { DevelopmentTask } from '@cloud-hr/contract/development';
+import { formatRupiah } from '@cloud-hr/rules/money';
 import { joinWordings } from '@cloud-hr/rules/text';
 import { FOREVER } from '@cloud-hr/rules/time';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -8,6 +9,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { api, useCompany, useRead } from '#data';
+import { pathOfRequest, subjectIcons } from '#features/requests';
 import { Card, ListRow } from '#ui';
 import { describeDue } from './due';
 import type { Task } from './task';
@@ -45,6 +47,21 @@ function fromAppraisal({ kind, count, appraisalId, fullName, period, dueDate }: 
   };
 }
 
+function useTripsToSettle(): Task[] {
+  const { can, employeeId, today } = useCompany();
+  const trips =
+    useRead(api.trips.listUnsettled, can('profile.own') && employeeId ? { employeeId } : null).data?.items ?? [];
+  return trips
+    .filter(({ to }) => to < today)
+    .map(({ id, destination, advance }) => ({
+      icon: subjectIcons.trip,
+      title: text.settleTrip(destination),
+      context: text.advance(formatRupiah(advance)),
+      dueDate: null,
+      href: pathOfRequest(id),
+    }));
+}
+
 export function OpenTasksCard() {
   const { can, today } = useCompany();
   const [isExpanded, setExpanded] = useState(false);
@@ -53,7 +70,7 @@ export function OpenTasksCard() {
     ...(useRead(api.appraisal.listTasks, input).data ?? []).map(fromAppraisal),
     ...(useRead(api.development.listTasks, input).data ?? []).map(fromDevelopment),
   ].sort((a, b) => (a.dueDate ?? FOREVER).localeCompare(b.dueDate ?? FOREVER));
-  const tasks = [...useAttendanceTasks(), ...talentTasks];
+  const tasks = [...useAttendanceTasks(), ...useTripsToSettle(), ...talentTasks];
   if (tasks.length === 0) return null;
 
   const shown = isExpanded ? tasks : tasks.slice(0, SHOWN_AT_FIRST);

@@ -23,6 +23,8 @@ export const text = {
   assessment: (name: string) => ({ id: `Isi asesmen ${name}`, en: `Assess ${name}` }),
   joinRequest: (name: string) => ({ id: `${name} minta ikut program`, en: `${name} asks to join a program` }),
   evaluation: (name: string) => ({ id: `Evaluasi ${name}`, en: `Evaluate ${name}` }),
+  settleTrip: (to: string) => ({ id: `Selesaikan biaya dinas ke ${to}`, en: `Settle the trip to ${to}` }),
+  advance: (amount: string) => ({ id: `Uang muka ${amount}`, en: `Advance of ${amount}` }),
   mentoring: { id: 'Mentoring', en: 'Mentoring' },
   appraiseSelf: { id: 'Isi penilaian diri', en: 'Fill in your self-appraisal' },
   appraise: (name: string) => ({ id: `Nilai kinerja ${name}`, en: `Appraise ${name}` }),

@@ -36,15 +36,17 @@ function checkMaySetPay(scope: Scope, ...versions: Pay[]): void {
     demand(scope, 'pay.manage');
 }
 
-/** A fail ends the trial that day, and a pass drafts the promotion. Gives what that changes on the assessment. */
+/** Ends the mentoring. A fail ends the trial that day, and a pass drafts the promotion. Gives the assessment's changes. */
 export async function concludeActing(
   scope: Scope,
-  { employeeId, positionId, startsOn, dueDate, promotionSalary }: StoredAssessment,
+  { employeeId, positionId, startsOn, dueDate, promotionSalary, mentorshipId }: StoredAssessment,
   { result, promotionDate }: { result: 'pass' | 'fail' | null; promotionDate: LocalDate | null },
 ) {
   if (startsOn === null || positionId === null) throw refusals.notFound();
   if (result === null) throw developmentRefusals.resultNeeded();
   if (scope.today < startsOn) throw developmentRefusals.notStarted({ from: startsOn });
+  const pair = scope.db.updateTable('mentorships').where('id', '=', mentorshipId).where('endedOn', 'is', null);
+  await pair.set({ endedOn: scope.today }).execute();
   if (result === 'fail') return { result, dueDate: earlier(dueDate, scope.today) };
 
   const effectiveDate = promotionDate ?? usualPromotionDate(dueDate, scope.today);

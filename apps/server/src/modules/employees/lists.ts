@@ -23,11 +23,12 @@ function rowsOf(scope: Scope, ids: RawBuilder<unknown>, day: LocalDate) {
     select wanted.id, number, full_name as "fullName", nik, email, phone, join_date as "joinDate", end_date as "endDate",
       position_id as "positionId", title as "positionTitle", grade, org_unit_id as "orgUnitId", manager_id as "managerId",
       location_id as "locationId", worker_type as "workerType", base_salary as "baseSalary",
+      pay_basis as "payBasis",
       case when end_date < ${day} then 'inactive' else 'active' end as status,
       unit_name as "orgUnitName", location.name as "locationName",
       (select full_name from employees where id = terms.manager_id) as "managerName"
     from unnest(${ids}) with ordinality wanted (id, place),
-      lateral (select number, full_name, nik, email, phone, join_date, end_date from employees
+      lateral (select number, full_name, nik, email, phone, join_date, end_date, pay_basis from employees
         where id = wanted.id limit 1) employee,
       lateral (select position_id, manager_id, location_id, worker_type, base_salary from employee_terms
         where employee_id = wanted.id and ${day} between valid_from and valid_to limit 1) terms,
@@ -99,7 +100,7 @@ export const listHandlers = implement(employees, {
   async list(scope, filters) {
     const { rows, total } = await findListed(scope, filters);
     const items = rows.map((row) =>
-      seesPersonal(scope, row.id) ? row : { ...row, baseSalary: undefined, nik: undefined },
+      seesPersonal(scope, row.id) ? row : { ...row, baseSalary: undefined, payBasis: undefined, nik: undefined },
     );
     return toPage(items, total, filters);
   },

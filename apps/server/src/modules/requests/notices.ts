@@ -9,7 +9,7 @@ import { withDeciders } from './directory';
 import type { Outcome } from './events';
 import type { RequestRow } from './tables';
 
-type News = Outcome | 'advanced';
+type News = Outcome | 'advanced' | 'declined';
 
 const titles: Record<News | 'waiting' | 'consent' | 'reminder', Phrase> = {
   waiting: { id: 'Pengajuan menunggu keputusan Anda', en: 'A request awaits your decision' },
@@ -18,11 +18,12 @@ const titles: Record<News | 'waiting' | 'consent' | 'reminder', Phrase> = {
   advanced: { id: 'Pengajuan Anda maju ke tahap berikutnya', en: 'Your request has moved to the next step' },
   approved: { id: 'Pengajuan Anda disetujui', en: 'Your request was approved' },
   rejected: { id: 'Pengajuan Anda ditolak', en: 'Your request was rejected' },
+  declined: { id: 'Karyawan tidak bersedia lembur', en: 'An overtime order was declined' },
   cancelled: { id: 'Pengajuan Anda dibatalkan', en: 'Your request was cancelled' },
   reversed: { id: 'Persetujuan atas pengajuan Anda dibatalkan', en: 'Your approved request was reversed' },
 };
 
-/** Leaves out the title: a kind of leave can tell of someone's health, and this goes out by mail and push. */
+/** Leaves out the title of a person's request: a kind of leave can tell of someone's health, and this goes out by mail and push. */
 async function send(scope: Scope, notices: { request: RequestRow; title: Phrase; to: Notification['to'] }[]) {
   const people = await findPeople(
     scope,
@@ -34,7 +35,10 @@ async function send(scope: Scope, notices: { request: RequestRow; title: Phrase;
     return {
       to,
       title,
-      body: joinWordings([name, requestSubjectLabels[request.subject], dates]),
+      body: joinWordings([
+        name,
+        ...(request.subject === 'payrollLock' ? [request.title] : [requestSubjectLabels[request.subject], dates]),
+      ]),
       link: `/requests/${request.id}`,
     };
   });

@@ -10,7 +10,7 @@ import { formatDateRange } from '@cloud-hr/rules/time';
 import { audit, changesBetween, findOne, type AuditedFields, type Scope } from '#pipeline';
 import { json } from '#platform/database';
 import { requestClosed } from './events';
-import { tellDeciders, tellParties } from './notices';
+import { awaitsConsent, tellDeciders, tellParties } from './notices';
 import type { RequestRow } from './tables';
 import { noteDecider } from './visibility';
 
@@ -66,7 +66,7 @@ export async function advance(
     if (before.status === 'pending') await tellParties(scope, request, 'advanced');
   } else {
     const outcome = happened.action === 'reversed' ? 'reversed' : status;
-    await tellParties(scope, request, outcome);
+    await tellParties(scope, request, outcome === 'rejected' && awaitsConsent(before) ? 'declined' : outcome);
     await requestClosed.emit(scope, { ...request, outcome });
   }
   return request;

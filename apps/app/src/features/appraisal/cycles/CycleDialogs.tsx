@@ -43,7 +43,7 @@ export function OpenCycleDialog({ templates, onClose }: { templates: AppraisalTe
   });
   return (
     <FormDialog form={form} title={text.open} submitLabel={text.openAndTell} onClose={onClose}>
-      <TextField form={form} name="period" label={cycleLabels.period} hint={text.periodHint} autoFocus />
+      <TextField form={form} name="period" label={cycleLabels.period} hint={text.periodHint} />
       <SelectField
         form={form}
         name="templateId"

@@ -71,7 +71,7 @@ export function TemplateDialog({
   return (
     <FormDialog wide form={form} title={title} onClose={onClose}>
       {template && <Notice>{text.cyclesKeepCopy}</Notice>}
-      <TextField form={form} name="name" label={templateLabels.name} autoFocus />
+      <TextField form={form} name="name" label={templateLabels.name} />
       {list.fields.map(({ id }, n) => (
         <Row key={id} wrap align="flex-start">
           <Stack style={{ flexGrow: 20, flexBasis: 260 }}>

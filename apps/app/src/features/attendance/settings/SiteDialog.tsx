@@ -18,7 +18,7 @@ export function SiteDialog({ site, onClose }: { site?: Site; onClose(): void }) 
   const isDrawable = radiusM > 0 && radiusM <= siteRadiusM.most;
   return (
     <FormDialog form={form} title={site ? words.edit : words.add} onClose={onClose}>
-      <TextField form={form} name="name" label={siteLabels.name} autoFocus />
+      <TextField form={form} name="name" label={siteLabels.name} />
       <NumberField form={form} name="radiusM" label={siteLabels.radiusM} hint={words.radiusHint} />
       <PointFields offersMyLocation form={form} radiusM={isDrawable ? radiusM : siteRadiusM.usual} />
     </FormDialog>

@@ -18,7 +18,7 @@ export function CompleteDialog({ listed, onClose }: { listed: PersonDay[]; onClo
   return (
     <FormDialog form={form} title={words.completeTitle} submitLabel={words.complete} onClose={onClose}>
       <Text>{words.effect(days.length)}</Text>
-      <TextField form={form} name="reason" label={correctionLabels.reason} autoFocus />
+      <TextField form={form} name="reason" label={correctionLabels.reason} />
     </FormDialog>
   );
 }

@@ -25,7 +25,7 @@ function RejectDialog({ record: { id, review }, onDecided, onClose }: ReviewDial
   return (
     <FormDialog danger form={form} title={words.rejectTitle} submitLabel={words.reject} onClose={onClose}>
       <Text>{words.rejectEffect}</Text>
-      <TextField form={form} name="note" label={commonText.reason} autoFocus />
+      <TextField form={form} name="note" label={commonText.reason} />
     </FormDialog>
   );
 }

@@ -39,7 +39,7 @@ function OneHoliday({ holiday, series }: { holiday?: Holiday; series: RecordSeri
   return (
     <FormDialog {...dialog} title={holiday ? text.edit : text.add} otherAction={!holiday && dialog.otherAction}>
       {series.kept && <Notice tone="success">{text.lastAdded(series.kept.name)}</Notice>}
-      <TextField form={form} name="name" label={holidayLabels.name} autoFocus={!holiday} />
+      <TextField form={form} name="name" label={holidayLabels.name} />
       <DateField form={form} name="date" label={holidayLabels.date} />
       <SelectField
         form={form}

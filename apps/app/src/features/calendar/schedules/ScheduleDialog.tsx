@@ -122,7 +122,7 @@ export function ScheduleDialog({ schedule, model, onClose }: ScheduleDialogProps
   return (
     <FormDialog wide form={form} title={schedule ? text.edit : text.add} onClose={onClose}>
       <Columns minWidth={300}>
-        <TextField form={form} name="name" label={scheduleLabels.name} autoFocus={!schedule} />
+        <TextField form={form} name="name" label={scheduleLabels.name} />
         <ChoiceField form={form} name="pattern" label={text.pattern} options={optionsFrom(text.patterns)} />
       </Columns>
       {form.watch('pattern') === 'rotation' && <RotationFields form={form} />}

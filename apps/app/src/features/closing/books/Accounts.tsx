@@ -27,7 +27,7 @@ function AccountDialog({
   });
   return (
     <FormDialog form={form} title={label} onClose={onClose}>
-      <TextField form={form} name="code" label={text.code} autoFocus />
+      <TextField form={form} name="code" label={text.code} />
       <TextField form={form} name="name" label={text.account} />
       <CheckboxField form={form} name="withOthers" label={text.withOthers(code)} />
     </FormDialog>

@@ -66,7 +66,7 @@ export function PaymentsCard({ payments }: { payments: MonthPayments }) {
       ours={[text.net, net]}
       theirs={inFiles === 0 && net > 0 ? null : [text.inFiles, inFiles]}
       differences={byPerson(differences)}
-      remark={differences.length > 0 && text.leftOut}
+      remark={differences.length > 0 && (inFiles === 0 ? text.notTransferable : text.leftOut)}
     >
       {changedAccounts > 0 && <Notice tone="warning">{text.changedAccounts(changedAccounts)}</Notice>}
       {files.map((file) => (

@@ -14,7 +14,7 @@ export function WithdrawDialog({ id, payment, onClose }: { id: string; payment?:
   return (
     <FormDialog danger form={form} title={payment?.name ?? label} submitLabel={label} onClose={onClose}>
       <Notice tone="warning">{text.withdrawWarning}</Notice>
-      <TextField form={form} name="reason" label={commonText.reason} autoFocus />
+      <TextField form={form} name="reason" label={commonText.reason} />
     </FormDialog>
   );
 }

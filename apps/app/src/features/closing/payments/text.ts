@@ -11,6 +11,10 @@ export const text = {
     id: 'Masih perlu dibayar, lewat berkas lain atau lembar biasa untuk tunai:',
     en: 'Still to be paid, by another file or by a plain sheet for cash:',
   },
+  notTransferable: {
+    id: 'Belum dapat ditransfer. Lengkapi rekeningnya, atau bayar tunai dengan lembar biasa:',
+    en: 'These cannot be transferred yet. Complete their account, or pay cash by a plain sheet:',
+  },
   untried: {
     id: 'Format berkas ini belum pernah diuji di bank. Cocokkan totalnya sebelum menyetujui transfer.',
     en: 'These layouts have not been tried against the banks. Check the totals before you release a transfer.',

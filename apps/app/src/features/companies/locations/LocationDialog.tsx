@@ -16,7 +16,7 @@ export function LocationDialog({ place, onClose }: { place?: WorkLocation; onClo
   });
   return (
     <FormDialog form={form} title={place ? text.edit : text.add} onClose={onClose}>
-      <TextField form={form} name="name" kind="name" label={locationLabels.name} autoFocus />
+      <TextField form={form} name="name" kind="name" label={locationLabels.name} />
       <RegionField
         form={form}
         name="regionCode"

@@ -9,7 +9,10 @@ export const text = {
   identityHint: { id: 'Tercetak di kepala slip gaji.', en: 'Printed at the head of each payslip.' },
   tax: { id: 'Pajak', en: 'Tax' },
   taxHint: { id: 'Dipakai di bukti potong dan berkas Coretax.', en: 'Used on tax slips and in Coretax files.' },
-  nitkuHint: { id: '16 digit NPWP, lalu 000000.', en: 'The 16-digit NPWP, followed by 000000.' },
+  nitkuHint: {
+    id: 'NPWP 16 digit (awali dengan 0 jika 15), lalu 000000.',
+    en: 'The 16-digit NPWP (put 0 before one of 15), then 000000.',
+  },
   bpjsHint: { id: 'Dipakai untuk iuran dan berkas BPJS.', en: 'Used for contributions and BPJS files.' },
   riskClassHint: {
     id: 'Ditetapkan oleh BPJS Ketenagakerjaan. Berlaku untuk penggajian yang belum dikunci.',

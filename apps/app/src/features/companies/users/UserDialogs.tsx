@@ -16,7 +16,7 @@ export function InviteDialog({ onClose }: { onClose(): void }) {
   return (
     <FormDialog form={form} title={text.invite} submitLabel={text.send} onClose={onClose}>
       <Text color="muted">{text.inviteHint}</Text>
-      <TextField form={form} name="name" kind="name" label={userLabels.name} autoFocus />
+      <TextField form={form} name="name" kind="name" label={userLabels.name} />
       <TextField form={form} name="address" kind="email" label={userLabels.address} />
       <CheckboxGroupField form={form} name="roles" label={userLabels.roles} options={roleOptions} />
     </FormDialog>

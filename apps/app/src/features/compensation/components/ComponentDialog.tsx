@@ -50,7 +50,7 @@ export function ComponentDialog({ component, onClose }: { component?: Component;
   const nature = { form, disabled: component !== undefined, onChanged: takeUsualTreatment };
   return (
     <FormDialog form={form} title={component ? text.edit : text.add} onClose={onClose}>
-      <TextField form={form} name="name" label={labels.name} autoFocus />
+      <TextField form={form} name="name" label={labels.name} />
       <ChoiceField {...nature} name="kind" label={labels.kind} options={optionsFrom(componentKindLabels)} />
       <ChoiceField
         {...nature}

@@ -20,7 +20,7 @@ const headingFor = (personId: string): Column<AssessmentRow> => ({
 });
 
 const columns: Column<AssessmentRow>[] = [
-  { title: assessmentLabels.assessor, value: ({ assessor }) => assessor.fullName, width: 1.2 },
+  { title: assessmentLabels.assessor, value: ({ assessor }) => assessor.fullName, width: 1.6 },
   {
     title: commonText.date,
     value: ({ dueDate, decidedOn }) => decidedOn ?? dueDate,
@@ -31,7 +31,7 @@ const columns: Column<AssessmentRow>[] = [
     title: assessmentLabels.result,
     value: (row) => describeResult(row).label,
     tone: (row) => describeResult(row).tone,
-    width: 1.4,
+    width: 1.7,
     onPhone: 'aside',
   },
 ];

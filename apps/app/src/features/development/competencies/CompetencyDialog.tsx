@@ -2,7 +2,7 @@ import { competencyLabels, MAX_LEVELS, MIN_LEVELS, type Competency } from '@clou
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { api, useOperationForm } from '#data';
-import { Button, commonText, FormDialog, Row, TextField, useSay } from '#ui';
+import { Button, commonText, FormDialog, Row, TextField, useSay, useIsWide } from '#ui';
 import { text, usualLevels } from './text';
 
 export function CompetencyDialog({ competency, onClose }: { competency?: Competency; onClose(): void }) {
@@ -12,14 +12,21 @@ export function CompetencyDialog({ competency, onClose }: { competency?: Compete
     done: commonText.saved,
     onDone: onClose,
   });
+  const isWide = useIsWide();
   const levels = form.watch('levelDescriptions');
   const setLevels = (next: string[]) => form.setValue('levelDescriptions', next, { shouldDirty: true });
   return (
     <FormDialog form={form} title={competency ? text.edit : text.add} onClose={onClose}>
-      <TextField form={form} name="name" label={competencyLabels.name} autoFocus />
+      <TextField form={form} name="name" label={competencyLabels.name} />
       <TextField form={form} name="description" label={competencyLabels.description} kind="multiline" optional />
       {levels.map((_, n) => (
-        <TextField key={n} form={form} name={`levelDescriptions.${n}`} label={text.level(n + 1)} />
+        <TextField
+          key={n}
+          form={form}
+          name={`levelDescriptions.${n}`}
+          label={text.level(n + 1)}
+          kind={isWide ? undefined : 'multiline'}
+        />
       ))}
       <Row wrap>
         {levels.length < MAX_LEVELS && (
@@ -29,7 +36,7 @@ export function CompetencyDialog({ competency, onClose }: { competency?: Compete
           <Button
             variant="plain"
             icon={Minus}
-            label={text.removeLevel}
+            label={text.removeLevel(levels.length)}
             onPress={() => setLevels(levels.slice(0, -1))}
           />
         )}

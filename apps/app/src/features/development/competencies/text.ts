@@ -15,7 +15,7 @@ export const text = {
   inUse: { id: 'Aktif', en: 'In use' },
   level: (level: number) => ({ id: `Level ${level}`, en: `Level ${level}` }),
   addLevel: { id: 'Tambah level', en: 'Add a level' },
-  removeLevel: { id: 'Hapus level teratas', en: 'Remove the top level' },
+  removeLevel: (level: number) => ({ id: `Hapus level ${level}`, en: `Remove level ${level}` }),
 
   targets: { id: 'Target kompetensi', en: 'Competency targets' },
   targetsOf: (title: string) => ({ id: `Target untuk ${title}`, en: `Targets for ${title}` }),

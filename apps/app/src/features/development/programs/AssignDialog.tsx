@@ -1,6 +1,6 @@
 import { api, useCompany, useOperationForm, useRead } from '#data';
 import { PeopleField } from '#features/people';
-import { FormDialog, Notice, SelectField } from '#ui';
+import { FormDialog, Notice, SelectField, useSuggestion } from '#ui';
 import { text } from './text';
 
 export function AssignDialog({
@@ -18,6 +18,7 @@ export function AssignDialog({
     done: text.assigned,
     onDone: onClose,
   });
+  useSuggestion(form, 'programId', programs?.length === 1 && !programId ? programs[0]?.id : undefined);
   const createFirst = useCompany().can('talent.manage') && {
     label: text.createFirst,
     href: '/development-setup?tab=programs',

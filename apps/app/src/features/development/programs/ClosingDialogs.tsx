@@ -14,7 +14,7 @@ export function DeclineDialog({ enrollment: { id }, onClose }: ClosingProps) {
   const form = useOperationForm(api.development.answerJoinRequest, { values: { id, accept: false }, onDone: onClose });
   return (
     <FormDialog danger form={form} title={text.declineRequest} submitLabel={text.decline} onClose={onClose}>
-      <TextField form={form} name="note" label={commonText.reason} kind="multiline" optional autoFocus />
+      <TextField form={form} name="note" label={commonText.reason} kind="multiline" optional />
     </FormDialog>
   );
 }

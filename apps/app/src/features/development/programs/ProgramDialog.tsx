@@ -33,7 +33,7 @@ export function ProgramDialog({ program, onClose }: { program?: DevProgram; onCl
     .map(({ id, name }) => ({ value: id, label: name }));
   return (
     <FormDialog wide form={form} title={program ? text.edit : text.add} onClose={onClose}>
-      <TextField form={form} name="name" label={programLabels.name} autoFocus />
+      <TextField form={form} name="name" label={programLabels.name} />
       <TextField form={form} name="description" label={programLabels.description} kind="multiline" optional />
       <Section title={programLabels.activities} subtitle={text.activitiesHint}>
         {activities.fields.map(({ id }, n) => (

@@ -1,4 +1,9 @@
-import { employeeLabels as labels, workerTypeLabels, type EmployeeRow } from '@cloud-hr/contract/employees';
+import {
+  employeeLabels as labels,
+  payBasisLabels,
+  workerTypeLabels,
+  type EmployeeRow,
+} from '@cloud-hr/contract/employees';
 import { positionLabels } from '@cloud-hr/contract/organization';
 import type { LocalDate } from '@cloud-hr/rules/time';
 import { peopleText, personColumns } from '#features/people';
@@ -29,7 +34,14 @@ export function employeeColumns(
       tone: (row) => employmentOn(day, row).tone,
       onPhone: 'aside',
     },
-    seesPay && { title: labels.baseSalary, value: (row) => row.baseSalary, kind: 'money', width: 1.1, onPhone },
+    seesPay && {
+      title: labels.baseSalary,
+      value: (row) => row.baseSalary,
+      detail: ({ payBasis }) => (payBasis === 'daily' ? payBasisLabels.daily : null),
+      kind: 'money',
+      width: 1.1,
+      onPhone,
+    },
     { title: positionLabels.grade, value: (row) => row.grade, kind: 'number', hidden: true },
     { title: labels.location, value: (row) => row.locationName, hidden: true },
     { title: labels.endDate, value: (row) => row.endDate, kind: 'date', hidden: true },

@@ -21,7 +21,7 @@ function AddressDialog({ employee: { id, email, phone }, address, onClose }: Sig
   });
   return (
     <FormDialog form={form} title={text.signIn} submitLabel={text.invite} onClose={onClose}>
-      <TextField form={form} name="address" label={text.emailOrPhone} hint={text.addressHint} kind="email" autoFocus />
+      <TextField form={form} name="address" label={text.emailOrPhone} hint={text.addressHint} kind="email" />
       {address !== null && form.watch('address') !== address && (
         <Notice tone="warning">{text.oldAddress(address)}</Notice>
       )}

@@ -104,7 +104,7 @@ function Review({ kind, flow, setting }: StepProps) {
         <Notice key={notice.en}>{notice}</Notice>
       ))}
       {isReady && !isCompared && counts.added + counts.changed === 0 && (
-        <Notice tone="success">{text.nothingNew}</Notice>
+        <Notice tone={counts.skipped > 0 ? 'warning' : 'success'}>{text.nothingNew}</Notice>
       )}
       <PreviewRows preview={preview} request={request} />
     </>

@@ -73,7 +73,8 @@ export const profile = {
   probationEnd: formField('probationEnd', asDate, { names: 'Akhir percobaan|Probation end' }),
   mustClock: formField('mustClock', asYesNo),
   machinePin: formField('machinePin', asText, {
-    names: 'PIN|Device PIN|Barcode|AC-No|PIN mesin|ID mesin|No absen|ID finger',
+    names:
+      'PIN|Device PIN|Barcode|AC-No|PIN mesin|PIN absen|PIN absensi|PIN finger|ID mesin|ID absen|No absen|ID finger',
     example: '17',
   }),
   payBasis: formField('payBasis', asChoice(payBasisLabels, { monthly: 'Bulanan', daily: 'Harian|Per hari' }), {

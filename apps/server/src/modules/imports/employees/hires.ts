@@ -1,4 +1,5 @@
 import { NewEmployee } from '@cloud-hr/contract/employees';
+import { textOf } from '@cloud-hr/rules/cells';
 import { indexBy, keysOf } from '@cloud-hr/rules/lists';
 import { nikWarnings } from '@cloud-hr/rules/worker';
 import { checkDates } from '#modules/employees';
@@ -24,6 +25,9 @@ export function planHire(context: Context, row: Row, person: Identity): HireEntr
   const [values, position] = [profileIn(row, null), structure.positionIn(row)];
   if (!row.has(profile.fullName)) row.need(profile.fullName);
   if (!row.has(job.baseSalary)) row.warn(job.baseSalary, text.noSalary);
+  // Some write "Harian" beside a day's wage, and some beside a month's.
+  if (/harian|daily/i.test(textOf(row.cell(job.workerType))))
+    values.payBasis ??= row.need(profile.payBasis) ?? undefined;
   const terms = {
     joinDate: row.need(job.joinDate),
     workerType: row.need(job.workerType),
