@@ -39,25 +39,32 @@ function addTo(turnout: Turnout, presence: Presence, { leave }: TimeAway, people
   else if (presence === 'absent') turnout.absent += people;
 }
 
+function countCrew(days: Turnout[], range: DateRange, { duty, members }: Crew<{ clocks: DayBits }>): void {
+  const presenceOn = presenceRule(duty);
+  const counters = duty.calendar.map((day, place) => {
+    const turnout = days[place];
+    if (!turnout) throw new RangeError('The calendar is longer than the range');
+    return { turnout, presenceOf: presenceOn(day), bit: dayBitOf(day.date), came: 0, didNot: 0 };
+  });
+  for (const member of members) {
+    const [clocked, away] = [member.clocks, daysAway(member, range)];
+    for (const counter of counters) {
+      const { bit } = counter;
+      if (away & bit) addTo(counter.turnout, counter.presenceOf(member, (clocked & bit) !== 0), member, 1);
+      else if (clocked & bit) counter.came++;
+      else counter.didNot++;
+    }
+  }
+  // Those who are not away differ only in whether they clocked.
+  for (const { turnout, presenceOf, came, didNot } of counters) {
+    addTo(turnout, presenceOf(NEVER_AWAY, true), NEVER_AWAY, came);
+    addTo(turnout, presenceOf(NEVER_AWAY, false), NEVER_AWAY, didNot);
+  }
+}
+
 /** Counts people on each day of a range within one month. The crews' calendars are of that range. */
 export function countTurnout(range: DateRange, crews: readonly Crew<{ clocks: DayBits }>[]): Turnout[] {
   const days = datesIn(range).map((date) => ({ date, attended: 0, onLeave: 0, absent: 0 }));
-  for (const { duty, members } of crews) {
-    const presenceOn = presenceRule(duty);
-    const people = members.map((member) => ({ member, clocked: member.clocks, away: daysAway(member, range) }));
-    duty.calendar.forEach((day, place) => {
-      const [turnout, presenceOf, bit] = [days[place], presenceOn(day), dayBitOf(day.date)];
-      if (!turnout) throw new RangeError('The calendar is longer than the range');
-      // Those who are not away differ only in whether they clocked.
-      let [came, didNot] = [0, 0];
-      for (const { member, clocked, away } of people) {
-        if (away & bit) addTo(turnout, presenceOf(member, (clocked & bit) !== 0), member, 1);
-        else if (clocked & bit) came++;
-        else didNot++;
-      }
-      addTo(turnout, presenceOf(NEVER_AWAY, true), NEVER_AWAY, came);
-      addTo(turnout, presenceOf(NEVER_AWAY, false), NEVER_AWAY, didNot);
-    });
-  }
+  for (const crew of crews) countCrew(days, range, crew);
   return days;
 }

@@ -36,12 +36,11 @@ async function loadTeamDay(scope: Scope, team: Chosen, date: LocalDate): Promise
   const among = ifFew(team);
   const range = { from: date, to: date };
   const stays = sql<{ employeeId: string }>`(
-    select employee_id, ${endsOf(sql.lit(dayOf(date)))} from clock_months where ${monthsOf(among, range)} group by employee_id)`;
-  const query = staffDuring(scope, range)
-    .leftJoin(stays.as('stays'), 'stays.employeeId', 'employees.id')
+    select employee_id, ${endsOf(sql.lit(dayOf(date)))} from clock_months where ${monthsOf(team, range)} group by employee_id)`;
+  const query = staffDuring(scope, among, range)
+    .leftJoin(stays.as('stays'), 'stays.employeeId', 'terms.employeeId')
     .select([listOf<number | null>('firstIn').as('firstIns'), listOf<number | null>('lastOut').as('lastOuts')])
-    .where(isChosen('employees.id', team))
-    .where(isChosen('terms.employeeId', among));
+    .where(isChosen('terms.employeeId', team));
   const staff = await groupInOnePass(scope.db, query);
   const crews = await formCrews(scope, { among, range }, staff, ({ firstIns, lastOuts }, place) => ({
     firstIn: firstIns[place] ?? null,

@@ -19,10 +19,10 @@ export async function readTurnout(scope: Scope, period: Period): Promise<Turnout
       union all
       select employee_id, day_bit(day_of(date)) from attendance_corrections where ${ofPeopleDuring(null, range)}
     ) clocked (employee_id, days) group by employee_id)`;
-  const query = staffDuring(scope, range)
-    .leftJoin(clocked.as('clocked'), 'clocked.employeeId', 'employees.id')
+  const query = staffDuring(scope, null, range)
+    .leftJoin(clocked.as('clocked'), 'clocked.employeeId', 'terms.employeeId')
     .select(listOf<DayBits | null>('days').as('days'))
-    .where('mustClock', '=', true);
+    .where('mustClock', 'is not', false);
   const staff = await groupInOnePass(scope.db, query);
   const crews = await formCrews(scope, { among: null, range }, staff, ({ days }, place) => days[place] ?? 0);
   return countTurnout(range, crews);

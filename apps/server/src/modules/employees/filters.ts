@@ -1,10 +1,9 @@
 import type { Page, Paging } from '@cloud-hr/contract/core';
 import type { Person } from '@cloud-hr/contract/employees';
-import { idsOf } from '@cloud-hr/rules/lists';
 import type { LocalDate } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { inOrBelowUnit } from '#modules/organization';
-import { findPage, type Scope } from '#pipeline';
+import { pageAndTotalOf, toPage, type Scope } from '#pipeline';
 import { asSet, containsWords, type Chosen } from '#platform/database';
 import { findPeople } from './people';
 import { findVisibleIds } from './visibility';
@@ -49,7 +48,13 @@ export async function pageOfPeople(
   paging: Paging,
   day = scope.today,
 ): Promise<Page<Person>> {
-  const page = await findPage(idsByName(scope, conditions.map(asSet)), paging);
-  const people = await findPeople(scope, idsOf(page.items), day);
-  return { ...page, items: page.items.flatMap(({ id }) => people.get(id) ?? []) };
+  const sliced = pageAndTotalOf(sql`${idsByName(scope, conditions.map(asSet))}`, paging);
+  const { rows } = await sql<{ page: string[]; total: number }>`select page, total from ${sliced}`.execute(scope.db);
+  const { page = [], total = 0 } = rows[0] ?? {};
+  const people = await findPeople(scope, page, day);
+  return toPage(
+    page.flatMap((id) => people.get(id) ?? []),
+    total,
+    paging,
+  );
 }

@@ -23,11 +23,17 @@ function seesEveryone(scope: Scope, aspect: Aspect): boolean {
   return can(scope, aspects[aspect].everyoneWith) || (scope.actor.kind === 'key' && aspects[aspect].managers);
 }
 
+/** The ids of those whom the actor sees as their manager, if any. */
+function reportsOf({ actor, today }: Scope, aspect: Aspect): RawBuilder<unknown> | null {
+  const manages = aspects[aspect].managers && actor.roles.includes('manager');
+  return manages ? sql`managed_by(${actor.employeeId}, ${today})` : null;
+}
+
 /** A condition on a column of employee ids: those whom the actor acts for, as an admin or as their manager. */
 export function managedBy(scope: Scope, aspect: Aspect, column: string): RawBuilder<boolean> {
   if (seesEveryone(scope, aspect)) return sql`true`;
-  if (!aspects[aspect].managers || !scope.actor.roles.includes('manager')) return sql`false`;
-  return sql`${sql.ref(column)} in (select managed_by(${scope.actor.employeeId}, ${scope.today}))`;
+  const reports = reportsOf(scope, aspect);
+  return reports ? sql`${sql.ref(column)} in (select ${reports})` : sql`false`;
 }
 
 /** A condition on a column of employee ids: the actor's own employments here, those before a rehire included. */
@@ -59,7 +65,12 @@ export async function findVisibleIds(
   conditions: RawBuilder<boolean>[] = [],
 ): Promise<Chosen> {
   if (conditions.length === 0 && seesEveryone(scope, aspect)) return null;
-  return findEmployeeIds(scope, [visibleTo(scope, aspect, 'id'), ...conditions]);
+  const [reports, { employeeId }] = [reportsOf(scope, aspect), scope.actor];
+  if (conditions.length > 0 || !reports || !employeeId)
+    return findEmployeeIds(scope, [visibleTo(scope, aspect, 'id'), ...conditions]);
+  // The same people, without a pass over everyone.
+  const { rows } = await sql<{ ids: string[] }>`select ${listOf('id')} as ids from ${reports} id`.execute(scope.db);
+  return [employeeId, ...(rows[0]?.ids ?? [])];
 }
 
 /** For leaving the confidential fields out of a record that the actor may otherwise read. */

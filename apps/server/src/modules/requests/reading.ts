@@ -1,9 +1,9 @@
 import { requests, type RequestSummary } from '@cloud-hr/contract/requests';
 import { sql, type RawBuilder } from 'kysely';
-import { findEmployeeIds, findPeople } from '#modules/employees';
+import { findEmployeeIds, findPeople, findVisibleIds } from '#modules/employees';
 import { readFile } from '#modules/files';
 import { can, findLongPage, findOne, implement, type Scope } from '#pipeline';
-import { containsWords, ifFew, isChosen } from '#platform/database';
+import { asSet, containsWords, ifFew, isChosen, type Chosen } from '#platform/database';
 import { attachmentsOf } from './attachments';
 import { currentAssignment, loadAssigner } from './directory';
 import { awaitsConsent } from './notices';
@@ -30,8 +30,8 @@ export async function summarizer(
 }
 
 /** With no search, this leaves out only requests that the actor could not read anyway. */
-async function aboutPeopleNamed(scope: Scope, search?: string): Promise<RawBuilder<boolean>> {
-  const concerned = ifFew(await findPeopleConcerned(scope));
+async function aboutPeopleNamed(scope: Scope, visible: Chosen, search?: string): Promise<RawBuilder<boolean>> {
+  const concerned = ifFew(await findPeopleConcerned(scope, ifFew(visible)));
   if (!search) return sql`(employee_id is null or ${isChosen('employeeId', concerned)})`;
   const named = await findEmployeeIds(scope, [isChosen('id', concerned), containsWords('searchText', search)]);
   return isChosen('employeeId', named);
@@ -39,13 +39,14 @@ async function aboutPeopleNamed(scope: Scope, search?: string): Promise<RawBuild
 
 export const readingHandlers = implement(requests, {
   async list(scope, { search, changedSince, limit, offset, ...equal }) {
+    const visible = await findVisibleIds(scope, 'job');
     let query = scope.db
       .selectFrom('requests')
       .selectAll()
-      .where(readableBy(scope))
+      .where(readableBy(scope, asSet(isChosen('requests.employeeId', visible))))
       .where(({ and }) => and(equal));
     if (changedSince) query = query.where('updatedAt', '>=', changedSince);
-    if (search || !equal.employeeId) query = query.where(await aboutPeopleNamed(scope, search));
+    if (search || !equal.employeeId) query = query.where(await aboutPeopleNamed(scope, visible, search));
     const newestFirst = query.orderBy('createdAt', 'desc').orderBy('sequence', 'desc');
     const page = await findLongPage(scope, newestFirst, { limit, offset });
     return { ...page, items: page.items.map(await summarizer(scope, page.items)) };

@@ -2,7 +2,7 @@ import { refusals } from '@cloud-hr/contract/core';
 import { unique } from '@cloud-hr/rules/lists';
 import type { Assignment } from '@cloud-hr/rules/workflow';
 import { sql, type RawBuilder } from 'kysely';
-import { findVisibleIds, visibleTo } from '#modules/employees';
+import { visibleTo } from '#modules/employees';
 import { can, findOne, type Scope } from '#pipeline';
 import type { Chosen } from '#platform/database';
 import { withDeciders } from './directory';
@@ -23,16 +23,18 @@ const decidedBy = ({ actor }: Scope) =>
  * The requests that the actor may read, besides those waiting for them: their own, those they decided, and those of
  * people whose job they see. A proposed movement is kept from the person and their manager unless they must decide it.
  */
-export function readableBy(scope: Scope): RawBuilder<boolean> {
+export function readableBy(
+  scope: Scope,
+  seesJob = visibleTo(scope, 'job', 'requests.employeeId'),
+): RawBuilder<boolean> {
   return sql`(requests.requester_id = ${scope.actor.id} or requests.status <> 'draft' and case requests.subject
     when 'payrollLock' then ${can(scope, 'payroll.read')}
     when 'movement' then ${can(scope, 'pay.read')}
-    else ${visibleTo(scope, 'job', 'requests.employeeId')} end or ${decidedBy(scope)})`;
+    else ${seesJob} end or ${decidedBy(scope)})`;
 }
 
 /** Everyone whom a request that is `readableBy` the actor can be about, for an index to narrow a list to. */
-export async function findPeopleConcerned(scope: Scope): Promise<Chosen> {
-  const visible = await findVisibleIds(scope, 'job');
+export async function findPeopleConcerned(scope: Scope, visible: Chosen): Promise<Chosen> {
   if (!visible) return null;
   const { db, actor } = scope;
   const others = await db

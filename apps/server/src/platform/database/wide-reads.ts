@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import pg from 'pg';
 import { command, type Slots } from './prepared';
 import { isAnyOf } from './queries';
 import type { Db, Query } from './tables';
@@ -14,13 +15,22 @@ export const ifFew = (ids: Chosen): Chosen => (ids && ids.length <= WORTH_LISTIN
 /** Keeps an `in` a hashed set. As a join it is quadratic until the tables are analysed, and slow for a large team. */
 export const asSet = (condition: RawBuilder<unknown>) => sql<boolean>`(${condition}) is true`;
 
+const UUID = { type: pg.types.builtins.UUID, bytes: 16 };
+
+const asInt32 = (value: number) => value.toString(16).padStart(8, '0');
+
+/** A `uuid[]` in PostgreSQL's binary form, which it reads several times as fast as text. The driver sends a buffer so. */
+function packed(ids: readonly string[]): Buffer {
+  // One dimension, no nulls, the type, the length and the first subscript. Each element follows its size.
+  const header = [1, 0, UUID.type, ids.length, 1].map(asInt32).join('');
+  return Buffer.from([header, ...ids].join(asInt32(UUID.bytes)).replaceAll('-', ''), 'hex');
+}
+
 export function isChosen(column: string, ids: Chosen = null): RawBuilder<boolean> {
   if (ids === null) return sql`true`;
   if (ids.length === 0) return sql`false`;
   // A few are looked up in an index. Thousands are made a set, which spares the planner from weighing each.
-  return ifFew(ids)
-    ? isAnyOf(column, ids)
-    : asSet(sql`${sql.ref(column)} in (select unnest(string_to_array(${ids.join()}, ',')::uuid[]))`);
+  return ifFew(ids) ? isAnyOf(column, ids) : asSet(sql`${sql.ref(column)} in (select unnest(${packed(ids)}::uuid[]))`);
 }
 
 /** A group's values, in the same order for each column. Ten thousand arrive several times faster so than as rows. */
