@@ -14,7 +14,8 @@ test('acceptance 10: after the December run, the final 1721-A1 is a PDF with the
   await expect(page.getByText('Pay for December 2026 is neither locked')).toBeVisible();
 
   await lockRun(admin, '2026-12');
-  await page.reload();
+  await openAs(page, admin);
+  await press(page, /^Issue 1 tax slip.*Due by 31.Jan.2027/);
   await press(page, 'Issue 1 slip');
   await press(page, 'Issue');
   await expect(page.getByText('Preparing PDFs: 0 of 1.')).toBeVisible();
@@ -25,7 +26,7 @@ test('acceptance 10: after the December run, the final 1721-A1 is a PDF with the
   await openAs(page, employee, '/payslips');
   await page.getByRole('tab', { name: 'Tax slips' }).click();
   // Rp10.000.000 a month, with 4.54% of taxable premiums and 3% of the employee's own JHT and JP.
-  expect(await linesOfPdf(await download(page, /1721-A1.*Final \(year end or exit\)/))).toMatchObject({
+  expect(await linesOfPdf(await download(page, /1721-A1.*Year end or exit/))).toMatchObject({
     ...{ 1: 120_000_000, 5: 5_448_000, 8: 125_448_000, 9: 6_000_000, 10: 3_600_000 },
     ...{ 16: 54_000_000, 17: 61_848_000, 21: 3_277_200, 22: 2_874_850, 23: 402_350 },
   });

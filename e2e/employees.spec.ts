@@ -70,7 +70,7 @@ test('HR reorganizes the tree, promotes someone from next month and transfers so
   await expectAccessible(page);
   await press(page, 'Record');
   await expect(page.getByRole('listitem').first()).toContainText(
-    /Promotion.*1 Dec 2026 · Upcoming.*Rp12\.000\.000.*Was Rp10\.000\.000/,
+    /Promotion.*1\sDec\s2026 · Upcoming.*Rp12\.000\.000.*Was Rp10\.000\.000/,
   );
 
   await press(page, 'Back');
@@ -121,7 +121,7 @@ test('a term that runs out is made permanent from its reminder, which then goes'
   await page.getByText('Sutrisno').click();
   await press(page, 'Make permanent');
   await press(page, 'Record');
-  await expect(page.getByRole('listitem').first()).toContainText(/Made permanent.*21 Nov 2026/);
+  await expect(page.getByRole('listitem').first()).toContainText(/Made permanent.*21\sNov\s2026/);
   expect((await admin.employees.listReminders()).items).toEqual([]);
 
   await press(page, 'Actions for Made permanent');

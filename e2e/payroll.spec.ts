@@ -93,9 +93,9 @@ test('Home leads to THR, whose payslips are stepped through, and the lock names 
   await openAs(page, admin);
   const duties = page.getByRole('link', { name: /days left/ });
   await expect(duties).toHaveText([
-    /Close November 2026.*15 Dec 2026/,
-    /THR for Christmas.*2 people.*18 Dec 2026/,
-    /Monthly pay · December 2026.*31 Dec 2026/,
+    /Close November 2026.*15\sDec\s2026/,
+    /THR for Christmas.*2 people.*18\sDec\s2026/,
+    /Monthly pay · December 2026.*31\sDec\s2026/,
   ]);
 
   await press(page, /^THR for Christmas/);
@@ -112,4 +112,46 @@ test('Home leads to THR, whose payslips are stepped through, and the lock names 
   await expect(page.getByRole('dialog')).toContainText(/holiday is unknown: Citra.*No bank account \(2\)/s);
   await press(page, 'Lock');
   await expect(page.getByText('The payslips are published')).toBeVisible();
+});
+
+test("an invited officer is led to the first run, to a daily worker's wage, and back from a rejected lock", async ({
+  page,
+  server,
+}) => {
+  await setClocks(page, server, '2026-11-30');
+  const { admin, hire, inviteUser } = await createCompany(server);
+  await hire({ fullName: 'Siti Rahayu', mustClock: false });
+  await hire({ fullName: 'Joko', payBasis: 'daily', baseSalary: 280_000, taxTreatment: 'nonPermanentDaily' });
+  await admin.attendance.start({ from: '2026-11-01' });
+  const steps = [{ approverType: 'role', role: 'hrAdmin' }];
+  await admin.requests.saveWorkflow({ subject: 'payrollLock', revision: 0, steps });
+  const officer = await inviteUser(['payrollAdmin']);
+
+  await openAs(page, officer);
+  await press(page, /^Monthly pay · November 2026/);
+  await press(page, 'Start and calculate');
+  await page.getByRole('row', { name: /Joko/ }).click();
+  await expect(page.getByText('so no wage is paid for them')).toBeVisible();
+  await press(page, 'Enter an amount');
+  await fill(page, { Component: 'baseSalary', Amount: '5040000' });
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await press(page, 'Calculation choices');
+  await fill(page, { 'Days worked, for the daily tax, without back pay': '18' });
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await press(page, 'Back');
+  await press(page, 'Lock');
+  await press(page, 'Send for approval');
+  await expect(page.getByText('Sent for approval')).toBeVisible();
+  const runPath = new URL(page.url()).pathname;
+
+  await openAs(page, admin, '/approvals');
+  await expect(page.getByText('No bank account (2)')).toBeVisible();
+  await press(page, 'Reject');
+  await fill(page, { Comment: 'Lengkapi rekening' });
+  await press(page, 'Reject');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await openAs(page, officer, runPath);
+  await expect(page.getByText('Ratna Kusuma rejected the lock: "Lengkapi rekening"')).toBeVisible();
 });

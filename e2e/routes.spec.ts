@@ -52,6 +52,8 @@ function moveTo(page: Page, path: string) {
   }, path);
 }
 
+type Check = (page: Page, place: string) => Promise<void>;
+
 async function expectSound(page: Page, place: string) {
   // The sidebar is the same everywhere.
   expect.soft(await violationsOn(page, place === '/' ? undefined : 'nav'), place).toEqual([]);
@@ -60,18 +62,31 @@ async function expectSound(page: Page, place: string) {
   expect.soft(shown, place).not.toMatch(/could not be loaded|do not have access/);
 }
 
-async function checkOtherTabs(page: Page, route: string) {
+async function inOtherTabs(page: Page, route: string, check: Check) {
   const [, ...others] = await page.locator('main [role=tab]').all();
   for (const tab of others) {
     await tab.dispatchEvent('click');
     await expect(tab).toHaveAttribute('aria-selected', 'true');
-    await expectSound(page, route + new URL(page.url()).search);
+    await check(page, route + new URL(page.url()).search);
   }
 }
 
-test('every route opens on the demo data, with no axe violation', async ({ page, server }) => {
-  test.slow();
-  const { factory } = await seedDemo(server, TODAY);
+async function expectTablesFit(page: Page, place: string) {
+  await whenLoaded(page);
+  const tooWide = () =>
+    page
+      .locator('main [role=table]')
+      .evaluateAll((tables) =>
+        tables.filter((table) => table.getBoundingClientRect().right > innerWidth).map((table) => table.ariaLabel),
+      );
+  await expect.poll(tooWide, place).toEqual([]);
+}
+
+// A worker's tests share one server, on which the demo group can be founded only once.
+let demo: ReturnType<typeof seedDemo>;
+
+async function onEveryRoute(page: Page, server, check: Check) {
+  const { factory } = await (demo ??= seedDemo(server, TODAY));
   const parameters = await parametersIn(factory);
   expect(
     files
@@ -80,7 +95,7 @@ test('every route opens on the demo data, with no axe violation', async ({ page,
       .sort(),
   ).toEqual(Object.keys(parameters).sort());
 
-  async function check(routes: string[]) {
+  async function visit(routes: string[]) {
     for (const route of routes) {
       const values = [...(parameters[route] ?? [])];
       const path = route.replace(/\[\w+\]/g, () => values.shift());
@@ -90,14 +105,30 @@ test('every route opens on the demo data, with no axe violation', async ({ page,
         await moveTo(page, path);
         await former.waitForElementState('hidden');
       }
-      await expectSound(page, route);
-      if (isThorough) await checkOtherTabs(page, route);
+      await check(page, route);
     }
   }
 
   const isSignedOut = (file: string) => file.startsWith('(signed-out)');
   await page.goto(`${server.url}/sign-in`);
-  await check(files.filter(isSignedOut).map(routeOf));
+  await visit(files.filter(isSignedOut).map(routeOf));
   await openAs(page, factory.admin);
-  await check(files.filter((file) => !isSignedOut(file)).map(routeOf));
+  await visit(files.filter((file) => !isSignedOut(file)).map(routeOf));
+}
+
+test('every route opens on the demo data, with no axe violation', async ({ page, server }) => {
+  test.slow();
+  await onEveryRoute(page, server, async (_, route) => {
+    await expectSound(page, route);
+    if (isThorough) await inOtherTabs(page, route, expectSound);
+  });
+});
+
+test('on a tablet, no table of any route or tab runs off the screen', async ({ page, server }) => {
+  test.slow();
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await onEveryRoute(page, server, async (_, route) => {
+    await expectTablesFit(page, route);
+    await inOtherTabs(page, route, expectTablesFit);
+  });
 });

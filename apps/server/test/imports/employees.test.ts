@@ -89,6 +89,20 @@ describe('new employees', () => {
     ]);
   });
 
+  test('a salary that lacks a zero is warned of, in the preview and on the profile', async () => {
+    const { admin } = await createCompany(server);
+    const salary = HEADER.split(',').findIndex((title) => /gaji/i.test(title));
+    const sheet = [HEADER, person(1).split(',').with(salary, '600000').join(), person(2)].join('\n');
+    expect(problemsIn(await preview(admin, 'employees', sheet))).toEqual([
+      expect.stringMatching(/^warning .*\] 2: .*under half the minimum wage of Rp5.000.000/),
+    ]);
+    await load(admin, 'employees', sheet);
+    const warned = [];
+    for (const { id } of (await admin.employees.list({})).items)
+      warned.push((await admin.employees.get({ id })).warnings);
+    expect(warned).toMatchObject([[{ en: expect.stringContaining('under half') }], []]);
+  });
+
   test('zeros that Excel dropped are put back in a mobile number and warned of in an account', async () => {
     const { admin } = await createCompany(server);
     const rows = [

@@ -6,3 +6,4 @@ export * from './numbers';
 export * from './probation';
 export * from './religion';
 export * from './reporting';
+export * from './salary';

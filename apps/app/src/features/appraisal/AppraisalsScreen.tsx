@@ -24,7 +24,7 @@ function AppraisalList({ tab }: { tab: keyof typeof text.tabs }) {
         ...(tab === 'mine' ? [] : employeeColumns),
         { ...periodColumn, detail: (row) => kindToFillIn(row, employeeId) && describeDue(row.dueDate, today) },
         tab !== 'toRate' && raterColumn,
-        ...resultColumns(employeeId),
+        ...resultColumns(employeeId, tab === 'mine'),
       ]}
       onOpen={({ id }) => router.push(`/appraisals/${id}`)}
       empty={{ icon: Star, title: text.none, hint: text.noneHint }}

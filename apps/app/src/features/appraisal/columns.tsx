@@ -55,7 +55,7 @@ function Score({
   );
 }
 
-export const resultColumns = (readerId: string | null): Columns => [
+export const resultColumns = (readerId: string | null, areOwn = false): Columns => [
   {
     title: appraisalKindLabels.self,
     value: ({ selfScore, selfStatus }) =>
@@ -65,6 +65,7 @@ export const resultColumns = (readerId: string | null): Columns => [
     ),
     kind: 'number',
     width: 1.3,
+    onPhone: areOwn ? undefined : 'hidden',
   },
   { title: appraisalLabels.autoScore, value: ({ autoScore }) => autoScore, kind: 'number', hidden: true },
   { title: appraisalLabels.adjustedScore, value: ({ adjustedScore }) => adjustedScore, kind: 'number', hidden: true },

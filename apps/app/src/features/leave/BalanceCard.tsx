@@ -60,11 +60,7 @@ export function BalanceCard({ employeeId, balance }: { employeeId: string; balan
             </Notice>
           )}
           <Divider />
-          <Stack gap={0}>
-            {entries.map((entry, n) => (
-              <LedgerRow key={n} {...entry} />
-            ))}
-          </Stack>
+          <Stack gap={0}>{entries.map((entry, n) => entry.days !== 0 && <LedgerRow key={n} {...entry} />)}</Stack>
         </>
       )}
       {isAdjusting && (

@@ -17,7 +17,12 @@ export function Button({ label, icon, danger, busy, disabled, variant = 'outline
   const { color, ...surface } = (
     {
       primary: { color: 'inverse', backgroundColor: colors[tone] },
-      outline: { color: danger ? tone : 'ink', backgroundColor: colors.card, borderColor: colors.line, borderWidth: 1 },
+      outline: {
+        color: danger ? tone : 'ink',
+        backgroundColor: colors.card,
+        borderColor: colors.buttonLine,
+        borderWidth: 1,
+      },
       plain: { color: tone, paddingHorizontal: space(2) },
     } as const
   )[variant];

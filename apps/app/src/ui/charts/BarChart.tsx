@@ -53,9 +53,10 @@ export function BarChart({ series, bars, format = String, layout = 'columns', he
     const parts = series.map(({ tone }, n) => ({ tone, value: Math.max(0, values[n] ?? 0) }));
     return (layout === 'pairs' ? parts.map((part) => [part]) : [parts]).map((stack) => ({
       total: sum(stack.map(({ value }) => value)),
-      fill: stack.map(({ tone, value }, n) => (
-        <View key={n} style={{ flexGrow: value * 1000, backgroundColor: colors[tone] }} />
-      )),
+      fill: stack.map(
+        ({ tone, value }, n) =>
+          value > 0 && <View key={n} style={{ flexGrow: value * 1000, backgroundColor: colors[tone] }} />,
+      ),
     }));
   };
   const longest = Math.max(Number.MIN_VALUE, ...bars.flatMap(stacksOf).map(({ total }) => total));
@@ -105,6 +106,8 @@ export function BarChart({ series, bars, format = String, layout = 'columns', he
             <View
               style={{
                 flexDirection: 'column-reverse',
+                // The tones are alike in lightness.
+                gap: 1.5,
                 width: space(layout === 'pairs' ? 4 : 7),
                 height: (total / longest) * height,
                 borderTopLeftRadius: space(1),

@@ -38,7 +38,7 @@ export function useInputFrame({
   disabled,
 }: Pick<InputProps<unknown>, 'label' | 'errorId' | 'disabled'>) {
   const colors = useColors();
-  const outline = use(ToolbarContext) ? colors.line : colors.fieldLine;
+  const outline = use(ToolbarContext) ? colors.buttonLine : colors.fieldLine;
   return {
     'aria-label': useSay()(label),
     'aria-invalid': errorId !== undefined,

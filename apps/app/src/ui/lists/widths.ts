@@ -11,7 +11,7 @@ const WORD_WIDTH = 1.2;
 const PROSE_WIDTH = 3;
 
 export const widthOf = (column: Column<never>, place: number): number =>
-  column.width ?? (place === 0 ? 2 : column.kind === 'money' ? 1.4 : column.kind === 'date' ? 1.2 : 1);
+  column.width ?? (place === 0 ? 2 : column.kind === 'money' ? 1.4 : column.kind === 'date' || column.tone ? 1.2 : 1);
 
 /** In pixels. Words can wrap, but amounts and dates cannot. */
 export function leastWidthOf(column: Column<never>, place: number): number {

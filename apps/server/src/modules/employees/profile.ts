@@ -1,8 +1,9 @@
 import { employees, type EmployeeRow } from '@cloud-hr/contract/employees';
 import type { Phrase, Texts } from '@cloud-hr/rules/text';
 import { yearOf } from '@cloud-hr/rules/time';
-import { nikWarnings, probationWarnings } from '@cloud-hr/rules/worker';
+import { nikWarnings, probationWarnings, salaryWarnings } from '@cloud-hr/rules/worker';
 import { refusals } from '@cloud-hr/contract/core';
+import { findMinimumWages } from '#modules/companies';
 import { can, findOne, implement, type Scope } from '#pipeline';
 import { termsOf } from './contracts';
 import { rowsOn } from './lists';
@@ -31,15 +32,17 @@ const text = {
   },
 } satisfies Texts;
 
-async function warningsAbout(scope: Scope, employee: EmployeeRecord, job: EmployeeRow): Promise<Phrase[]> {
+async function warningsAbout(scope: Scope, employee: EmployeeRecord, job: Required<EmployeeRow>): Promise<Phrase[]> {
   const { workerType, managerId, status } = job;
   const [manager] = managerId && status === 'active' ? await rowsOn(scope, [managerId], scope.today) : [];
   const isOnContract = workerType === 'contract';
   const holders = employee.nik ? await holdersOfNik(scope, employee.nik) : [];
   const lacksTerm = isOnContract && (await termsOf(scope, employee.id)).length === 0;
   const isOnProbation = employee.probationEnd !== null && employee.probationEnd >= scope.today;
+  const minimumWage = (await findMinimumWages(scope)).on(job.locationId, scope.today);
   return [
     ...nikWarnings(employee),
+    ...(status === 'active' ? salaryWarnings(job, minimumWage?.value) : []),
     ...holders
       .filter(({ personId }) => personId !== employee.personId)
       .map(({ fullName, number }) => text.sharedNik(fullName, number)),

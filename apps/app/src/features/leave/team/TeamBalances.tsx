@@ -39,7 +39,7 @@ const columns: Column<BalanceRow>[] = [
         )}
       </>
     ),
-    width: 1.4,
+    width: 1.2,
   },
 ];
 

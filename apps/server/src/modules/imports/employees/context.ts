@@ -1,3 +1,4 @@
+import type { Rupiah } from '@cloud-hr/rules/money';
 import type { LocalDate } from '@cloud-hr/rules/time';
 import type { Moves } from '../moves';
 import type { Field, Row } from '../table';
@@ -10,6 +11,8 @@ export interface Context {
   /** When changes to people on record take effect. */
   date: LocalDate;
   location: Field<string>;
+  /** On `date`, at the head office unless stated. */
+  minimumWageAt(locationId: string | null): Rupiah | undefined;
   structure: Structure;
   colleagues: Colleagues;
   moves: Moves;

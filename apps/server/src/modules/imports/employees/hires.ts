@@ -1,7 +1,7 @@
 import { NewEmployee } from '@cloud-hr/contract/employees';
 import { textOf } from '@cloud-hr/rules/cells';
 import { indexBy, keysOf } from '@cloud-hr/rules/lists';
-import { nikWarnings } from '@cloud-hr/rules/worker';
+import { nikWarnings, salaryWarnings } from '@cloud-hr/rules/worker';
 import { checkDates } from '#modules/employees';
 import { differenceIn, type Entry } from '../kind';
 import { nameOf } from '../people';
@@ -45,6 +45,8 @@ export function planHire(context: Context, row: Row, person: Identity): HireEntr
   if (!employee || !position) return null;
   row.check(() => checkDates(employee));
   for (const warning of nikWarnings(employee)) row.warn(profile.nik, warning);
+  for (const warning of salaryWarnings(employee, context.minimumWageAt(links.locationId)))
+    row.warn(job.baseSalary, warning);
 
   const set = (field: Field, value: unknown) => differenceIn(field, null, value ?? null);
   const changes = () =>

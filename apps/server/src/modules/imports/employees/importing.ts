@@ -2,7 +2,7 @@ import { employees } from '@cloud-hr/contract/employees';
 import { indexBy, unique } from '@cloud-hr/rules/lists';
 import type { Phrase } from '@cloud-hr/rules/text';
 import { yearOf } from '@cloud-hr/rules/time';
-import { listLocations } from '#modules/companies';
+import { findMinimumWages, listLocations } from '#modules/companies';
 import { editEmployees, hireEmployees } from '#modules/employees';
 import { extendTree } from '#modules/organization';
 import { nothingPlanned, savingAs, type Kind } from '../kind';
@@ -24,7 +24,9 @@ function noticeOf(word: (names: string) => Phrase, all: string[]): Phrase[] {
 }
 
 export const importEmployees: Kind = async (scope, { date = scope.today }) => {
-  const location = locationField(await listLocations(scope));
+  const [locations, wages] = [await listLocations(scope), await findMinimumWages(scope)];
+  const location = locationField(locations);
+  const minimumWageAt = (id: string | null) => wages.on(id ?? locations[0]?.id ?? '', date)?.value;
   return {
     fields: unique([
       job.number,
@@ -41,7 +43,14 @@ export const importEmployees: Kind = async (scope, { date = scope.today }) => {
       const knownIds = [...identities.values()].flatMap(({ id, isNew }) => (isNew ? [] : id));
       const records = indexBy(await readRecords(scope, yearOf(date), knownIds), ({ id }) => id);
       const [structure, moves] = [await planStructure(scope), await gatherMoves(scope, knownIds)];
-      const context = { date, location, structure, moves, colleagues: colleaguesAmong(register, identities.values()) };
+      const context = {
+        date,
+        location,
+        minimumWageAt,
+        structure,
+        moves,
+        colleagues: colleaguesAmong(register, identities.values()),
+      };
 
       const entries = await table.read((row) => {
         const person = identities.get(row);
