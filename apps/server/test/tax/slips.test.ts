@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { inCompany } from '#pipeline';
-import { calculateRun, lock, lockRun } from '../payroll/support';
+import { calculateRun, lock, lockRun, slipOf } from '../payroll/support';
 import { createCompany, expectRefusal, setUpServer, textOfPdf } from '../support';
 import { linesOfPdf, movedInForDecember, noBpjs } from './support';
 
@@ -128,14 +128,25 @@ test('after a backdated exit, the slip leaves out the month that was paid and ta
   expect(wrongMonth.totals.people).toBe(0);
   expect((await admin.payroll.getRun({ id: wrongMonth.id })).notices[0].code).toBe('leaversOwed');
 
-  await lockRun(admin, '2026-10', { kind: 'correction' });
+  const differencesIn = async (period) => (await admin.tax.checkCoretax({ period })).differences;
+  expect(await differencesIn('2026-11')).toMatchObject([{ fixAt: expect.stringContaining('period=2026-10') }]);
+
+  const correction = await lockRun(admin, '2026-10', { kind: 'correction' });
+  expect((await slipOf(admin, correction, employeeId)).yearToDate).toMatchObject({
+    taxableGross: 20_000_000,
+    pph21: 0,
+  });
+  expect(await differencesIn('2026-10')).toMatchObject([
+    { amount: -200_000, reason: { en: expect.stringContaining('The file is right') } },
+  ]);
+  expect((await admin.tax.listDue(year)).items[0].kind.en).toBe('Year end or exit · Sep–Oct');
   await admin.tax.issue(year);
   expect(await admin.tax.listSlips({ employeeId })).toMatchObject([
     { toMonth: 10, totals: { gross: 20_000_000, tax: 0, withheldEarlier: 200_000 } },
   ]);
   expect(await admin.tax.checkCoretax({ period: '2026-11' })).toMatchObject({
     files: [],
-    differences: [{ amount: 200_000, reason: { en: expect.stringContaining('cancel') } }],
+    differences: [{ amount: 200_000, reason: { en: expect.stringContaining('took this pay back') } }],
   });
 });
 

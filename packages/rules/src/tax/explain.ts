@@ -106,7 +106,7 @@ function netIncomeSteps({ lines, pensioner, annualisedFrom }: LastPeriodWorking)
     unlessNil({ id: 'Dikurangi zakat', en: 'Less zakat' }, lines.zakat),
     step({ id: 'Penghasilan neto', en: 'Net income' }, rp(lines.net)),
     unlessNil(
-      { id: 'Ditambah neto dari pemberi kerja sebelumnya', en: 'Plus net income from the earlier employer' },
+      { id: 'Ditambah neto dari pekerjaan sebelumnya', en: 'Plus net income from the earlier employment' },
       lines.previousNet,
     ),
     annualisedFrom !== undefined &&
@@ -135,7 +135,7 @@ function annualTaxSteps({ lines, ptkpStatus, slices, surcharge, annualisedFrom }
         `${rp(lines.taxOnPkp)} × ${annualisedFrom} / 12 = ${rp(lines.taxDue)}`,
       ),
     unlessNil(
-      { id: 'Dikurangi pajak di pemberi kerja sebelumnya', en: 'Less tax at the earlier employer' },
+      { id: 'Dikurangi pajak di pekerjaan sebelumnya', en: 'Less tax in the earlier employment' },
       lines.previousTax,
     ),
     unlessNil(

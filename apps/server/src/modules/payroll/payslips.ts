@@ -14,7 +14,7 @@ import { readLaw } from '#modules/law';
 import { can, findOne, findPage, implement, type Scope } from '#pipeline';
 import { renderPdf } from '#platform/pdf';
 import { readEntries } from './gathering/entries';
-import { salaryMonths, summedTaxTotals } from './gathering/history';
+import { isOnAnnualSlip, salaryMonths, summedTaxTotals } from './gathering/history';
 import { payslipDocument } from './payslip-pdf';
 import { showError, showWarning } from './problems';
 
@@ -44,9 +44,12 @@ async function sumYearTo(scope: Scope, { id, employeeId, period, lockOrder, reci
   const { from } = slipCoverage(yearOf(period), recipient);
   const wasLockedBefore = sql`(
     select lock_order < coalesce(${lockOrder}, lock_order + 1) from payroll_runs where id = run_id)`;
+  // The month of leaving takes back the salary of later months, so its totals must hold that salary too.
+  const answersForYear = recipient.exitPeriod === period && hasAnnualSlip(recipient.treatment);
   const { rows } = await sql<TaxTotals>`
     select ${summedTaxTotals} from payslips
-    where employee_id = ${employeeId} and period between ${from} and ${period}
+    where employee_id = ${employeeId} and period between ${from} and ${answersForYear ? `${yearOf(period)}-12` : period}
+      and (period <= ${period} or ${isOnAnnualSlip('payslips.employee_id', 'payslips.period')})
       and (id = ${id} or ${wasLockedBefore})`.execute(scope.db);
   const opening = (await readOpenings(scope, period, [employeeId], { [employeeId]: from })).get(employeeId);
   return rows.reduce(addTaxTotals, opening?.totals ?? noTaxTotals);

@@ -16,7 +16,7 @@ import { readTaxYears } from './years';
 export interface Draft {
   person: Parties['person'];
   objectCode: TaxObjectCode;
-  heading: Pick<SlipContent, 'form' | 'variant'>;
+  heading: Pick<SlipContent, 'form' | 'variant' | 'from' | 'to'>;
   slip?: SlipContent;
   obstacle?: Obstacle;
 }

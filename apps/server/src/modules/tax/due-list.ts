@@ -6,9 +6,10 @@ import {
   type DueStatus,
   type SlipSet,
 } from '@cloud-hr/contract/tax';
-import { employeeIdsOf, groupBy, indexBy, sumBy } from '@cloud-hr/rules/lists';
+import { employeeIdsOf, groupBy, indexBy, sumBy, unique } from '@cloud-hr/rules/lists';
 import { taxObjectLabels } from '@cloud-hr/rules/tax';
 import { joinWordings } from '@cloud-hr/rules/text';
+import { abbreviated, monthName, monthOf } from '@cloud-hr/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import { findPage, implement, type Scope } from '#pipeline';
 import { containsWords, isChosen } from '#platform/database';
@@ -43,6 +44,12 @@ export async function tallyAsIssued(scope: Scope, set: SlipSet, slips: readonly 
       .execute();
 }
 
+/** It tells apart the two slips of someone who was rehired. */
+function describePartYear({ from, to }: Due['heading']) {
+  const months = unique([from, to].map(monthOf));
+  return monthOf(to) - monthOf(from) < 11 && joinWordings(months.map(monthName).map(abbreviated), '–');
+}
+
 function showDue(due: Due): DueSlip {
   const { person, objectCode, heading, status, slip, obstacle, latest } = due;
   return {
@@ -50,7 +57,7 @@ function showDue(due: Due): DueSlip {
     objectCode,
     status,
     kind: heading.variant
-      ? slipVariantLabels[heading.variant]
+      ? joinWordings([slipVariantLabels[heading.variant], describePartYear(heading)])
       : joinWordings([heading.form, taxObjectLabels[objectCode]]),
     canIssue: canIssue(due),
     waitsFor: obstacle ? refusalFor(obstacle).body.message : null,

@@ -15,6 +15,9 @@ export interface YearSums extends Record<(typeof figures)[number], Rupiah> {
   paidMonths: string;
   /** The months that were last reported on a BP21 or BP26. */
   reportedApart: Period[] | null;
+  /** The months past the exit whose salary the last period has taken back, and their tax. */
+  takenBack: Period[] | null;
+  takenBackTax: Rupiah;
   lastPeriodTax: Rupiah;
   lastPeriodDtp: Rupiah;
   /** As the last payslip taxed them. */
@@ -52,6 +55,8 @@ export async function readYearSums(scope: Scope, year: number, spans: readonly Y
     ) people, lateral (
       select ${sql.join(figures.map((figure) => sql`${sumOf(figure)} as ${sql.ref(figure)}`))},
         ${salaryMonths} as paid_months, array_agg(period) filter (where is_apart) as reported_apart,
+        array_agg(period) filter (where counts and period > last_period) as taken_back,
+        ${sumOf('tax', sql`period > last_period`)} as taken_back_tax,
         ${sumOf('tax', sql`period >= last_period`)} as last_period_tax,
         ${sumOf('dtp', sql`period >= last_period`)} as last_period_dtp
       from (

@@ -15,7 +15,7 @@ import { readParties, type Parties } from './parties';
 import type { AnnualSlip } from './tables';
 import { readYearSums, type YearSpan, type YearSums } from './year-sums';
 
-export interface TaxYear extends Parties {
+export interface TaxYear extends Parties, Pick<YearSums, 'takenBack' | 'takenBackTax'> {
   earlier?: EarlierEmployer;
   /** Without its totals until every month is in. */
   heading: Omit<AnnualSlip, 'totals'>;
@@ -128,6 +128,7 @@ export async function readTaxYears(scope: Scope, year: number, employeeIds?: rea
     const heading = headingOf(parties, year, recipient, sums);
     const obstacle = obstacleInMonths(heading, sums);
     const outcome = obstacle ? { obstacle } : outcomeOf(heading, recipient, sums, law);
-    return [Object.assign({ earlier, heading }, parties, outcome)];
+    const { takenBack, takenBackTax } = sums;
+    return [Object.assign({ earlier, heading, takenBack, takenBackTax }, parties, outcome)];
   });
 }

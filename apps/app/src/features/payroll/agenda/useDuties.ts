@@ -89,9 +89,11 @@ function useMonthToClose(): Duty[] {
   return [{ ...next, icon: BookCheck, title: text.close(period), href: `/closing?period=${period}` }];
 }
 
+/** Once a set's last month is locked, a slip that still waits does so for something that the admin must put right. */
 function useSlipsToIssue(set: SlipSet | null, duty: Pick<Duty, 'detail' | 'dueOn' | 'href'>): Duty[] {
   const counts = useRead(api.tax.listDue, set && { ...set, limit: 1 }).data?.counts;
-  const count = counts ? counts.ready + counts.outdated : 0;
+  const isAllLocked = (useMonthlyRuns()?.latestLocked ?? '') >= `${set?.year}-12` || set?.month !== undefined;
+  const count = counts ? counts.ready + counts.outdated + (isAllLocked ? counts.waiting : 0) : 0;
   return count > 0 ? [{ ...duty, icon: FileText, title: text.issueSlips(count) }] : [];
 }
 

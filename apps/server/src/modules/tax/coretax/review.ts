@@ -1,10 +1,10 @@
 import { INDONESIA } from '@cloud-hr/contract/employees';
 import type { Law } from '@cloud-hr/rules/law';
 import { indexBy } from '@cloud-hr/rules/lists';
-import { formatRupiah, type Rupiah } from '@cloud-hr/rules/money';
+import type { Rupiah } from '@cloud-hr/rules/money';
 import { asImported, isLastPeriod } from '@cloud-hr/rules/tax';
 import { deductionLines, incomeLines, taxStatusIn } from '@cloud-hr/rules/taxpayer';
-import type { Phrase, Texts } from '@cloud-hr/rules/text';
+import type { Phrase } from '@cloud-hr/rules/text';
 import { periodOf, yearOf, type Period } from '@cloud-hr/rules/time';
 import { readLaw } from '#modules/law';
 import type { Scope } from '#pipeline';
@@ -13,38 +13,8 @@ import { correctionRunPath, openingPath, refusalFor, remediesFor, type Obstacle 
 import type { NonResident } from '../tables';
 import { readTaxYears, type TaxYear } from '../years';
 import { annualRecord, isForeign, monthlyRecords } from './records';
+import { text } from './text';
 import type { XmlRecord } from './xml';
-
-const text = {
-  noTin: { id: 'NIK atau NPWP belum diisi.', en: 'There is no NIK or NPWP.' },
-  noPassport: { id: 'Nomor paspor belum diisi.', en: 'There is no passport number.' },
-  noCountry: {
-    id: 'Isi negara domisili pajaknya, yang tidak boleh Indonesia.',
-    en: 'Enter their country of tax residence, which cannot be Indonesia.',
-  },
-  noForeignTin: { id: 'Nomor pajak luar negeri (TIN) belum diisi.', en: 'There is no foreign tax number.' },
-  noDomicileReceipt: {
-    id: 'Tarif P3B memerlukan nomor tanda terima SKD.',
-    en: 'A treaty rate needs the receipt number of the certificate of domicile.',
-  },
-  noEarlierNumber: {
-    id: 'Nomor bukti potong dari pemberi kerja sebelumnya belum diisi.',
-    en: "The number of the earlier employer's slip is missing.",
-  },
-  negativeLine: { id: 'Ada baris penghasilan setahun yang negatif.', en: "A line of the year's income is negative." },
-  noLongerLast: {
-    id: 'Bulan ini bukan lagi masa pajak terakhirnya. Buat penggajian koreksi.',
-    en: 'This is no longer their last tax period. Make a correction run.',
-  },
-  pastExit: {
-    id: 'Gaji ini dikunci sebelum tanggal keluarnya dicatat, jadi tidak masuk berkas. Buat koreksinya, dan batalkan bukti potong bulan ini di Coretax jika sudah diimpor.',
-    en: "This pay was locked before their exit was recorded, so it is left out. Make its correction, and cancel this month's record in Coretax if it was imported.",
-  },
-  differs: (imported: Rupiah, withheld: Rupiah) => ({
-    id: `Dari berkas ini Coretax menghitung ${formatRupiah(imported)}, sedangkan yang dipotong ${formatRupiah(withheld)}. Sesuaikan di Coretax, misalnya untuk pesangon yang dicicil.`,
-    en: `From this file Coretax will work out ${formatRupiah(imported)}, but ${formatRupiah(withheld)} was withheld. Adjust it in Coretax, as for severance paid in instalments.`,
-  }),
-} satisfies Texts;
 
 interface Finding {
   reason: Phrase;
@@ -61,7 +31,7 @@ export interface Reviewed {
   finding?: Finding;
 }
 
-function atProfile({ person }: Withholding, tab: 'personal' | 'tax', reason: Phrase): Finding {
+function atProfile({ person }: Withholding, tab: 'personal' | 'tax' | 'history', reason: Phrase): Finding {
   return { reason, fixAt: `/employees/${person.id}?tab=${tab}` };
 }
 
@@ -93,7 +63,10 @@ function lastPeriodOf(paid: Withholding, year?: TaxYear): Finding | { records: X
   if (obstacle) return findingFor(paid, obstacle);
   if (!slip || [...incomeLines, ...deductionLines].some((line) => slip.totals[line] < 0))
     return { reason: text.negativeLine, fixAt: correctionRunPath(period, person.id) };
-  if (earlier && !earlier.slipNumber) return { reason: text.noEarlierNumber, fixAt: openingPath(period, person.id) };
+  if (earlier && !earlier.slipNumber)
+    return earlier.origin === 'entered'
+      ? { reason: text.noEarlierNumber, fixAt: openingPath(period, person.id) }
+      : { reason: text.noEarlierNumberYet, fixAt: `/tax-slips?year=${yearOf(period)}` };
   return { records: [annualRecord(paid, slip, earlier?.slipNumber ?? null)], tax: slip.totals.lastPeriodTax };
 }
 
@@ -106,15 +79,27 @@ function isSalaryPastExit({ form, period, person: { endDate } }: Withholding): b
   return (form === 'BPMP' || form === 'BPA1') && endDate !== null && periodOf(endDate) < period;
 }
 
+/** The month of leaving takes it back if both are on one annual slip, and otherwise its own month does. */
+function findingPastExit(paid: Withholding, year?: TaxYear): Finding {
+  const { period, person } = paid;
+  const leavesInLastPeriod = year?.heading.to === periodOf(person.endDate ?? '');
+  const month = leavesInLastPeriod ? year.heading.to : period;
+  if (year?.takenBack?.includes(period)) return atProfile(paid, 'history', text.takenBack(month));
+  return { reason: text.pastExit(month), fixAt: correctionRunPath(month, person.id) };
+}
+
 function review(paid: Withholding, year: TaxYear | undefined, law: Law): Reviewed {
-  if (isSalaryPastExit(paid))
-    return { paid, records: [], tax: 0, finding: { reason: text.pastExit, fixAt: '/payroll' } };
+  if (isSalaryPastExit(paid)) return { paid, records: [], tax: 0, finding: findingPastExit(paid, year) };
   const missing = paid.obstacle ? findingFor(paid, paid.obstacle) : missingIdentity(paid);
   if (missing) return { paid, records: null, tax: 0, finding: missing };
   const imported = paid.form === 'BPA1' ? lastPeriodOf(paid, year) : monthOfPay(paid, paid.form, law);
   if ('reason' in imported) return { paid, records: null, tax: 0, finding: imported };
   if (imported.tax === paid.tax) return { paid, ...imported };
-  return { paid, ...imported, finding: atProfile(paid, 'tax', text.differs(imported.tax, paid.tax)) };
+  const finding =
+    paid.form === 'BPA1' && imported.tax - paid.tax === year?.takenBackTax
+      ? atProfile(paid, 'history', text.tookBack)
+      : atProfile(paid, 'tax', text.differs(imported.tax, paid.tax));
+  return { paid, ...imported, finding };
 }
 
 /** A last period never has a BPMP, even if it was taxed before it was known to be the last or its salary is still to come. */
@@ -128,7 +113,9 @@ export async function reviewMonth(scope: Scope, period: Period, employeeIds?: re
   if (employeeIds?.length === 0) return [];
   const all = (await readWithholdings(scope, period, employeeIds)).map(withFormDue);
   const withholdings = all.filter(({ form, gross, tax }) => form === 'BPA1' || gross > 0 || tax !== 0);
-  const endingYear = withholdings.filter(({ form }) => form === 'BPA1').map(({ person }) => person.id);
+  const endingYear = withholdings
+    .filter((paid) => paid.form === 'BPA1' || isSalaryPastExit(paid))
+    .map(({ person }) => person.id);
   const years = indexBy(await readTaxYears(scope, yearOf(period), endingYear), ({ person }) => person.id);
   const law = await readLaw(scope);
   return withholdings.map((paid) => review(paid, years.get(paid.person.id), law));
