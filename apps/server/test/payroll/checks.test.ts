@@ -1,8 +1,9 @@
+import { instantAt } from '@cloud-hr/rules/time';
 import { expect, test } from 'vitest';
 import { createWorkplace, metresAway } from '../attendance/workplace';
 import { reject } from '../requests/support';
 import { createCompany, expectRefusal, setUpServer } from '../support';
-import { calculateRun, enter, findingsOf, lock, slipOf } from './support';
+import { attend, calculateRun, changeSettings, enter, findingsOf, lock, slipOf, weekdays } from './support';
 
 const server = setUpServer({ today: '2026-12-01' });
 
@@ -28,6 +29,48 @@ test('a daily worker with no clocks is said to be unpaid, and days entered for t
   await expectRefusal(lock(admin, run), 'payroll.hasErrors');
   await enter(admin, run, employeeId, 'baseSalary', 5_040_000);
   expect((await lock(admin, run)).totals.net).toBe(5_040_000);
+});
+
+test('a daily worker who earns nothing is told that BPJS is what takes the net below zero', async () => {
+  const { admin, hire } = await createCompany(server);
+  const employeeId = await hire({ payBasis: 'daily', baseSalary: 280_000 });
+  await admin.attendance.start({ from: '2026-11-01' });
+  const [error] = (await slipOf(admin, await calculateRun(admin, '2026-11'), employeeId)).preview.problems;
+  expect(error).toMatchObject({ code: 'negativeNet', message: { en: expect.stringContaining('BPJS runs on') } });
+});
+
+test('a day off that was worked asks for its overtime, and 21 days of daily work warn of permanence', async () => {
+  const { admin, hire } = await createCompany(server);
+  const daily = { payBasis: 'daily', baseSalary: 280_000, workerType: 'contract', contractEnd: '2027-06-30' };
+  const [unordered, ordered, exempt] = [await hire(), await hire(), await hire({ overtimeExempt: true })];
+  const [for20, for21] = [await hire(daily), await hire(daily)];
+  const [workdays, saturday] = [weekdays('2026-11-02', '2026-11-30'), '2026-11-07'];
+  await admin.attendance.start({ from: '2026-11-01' });
+  for (const id of [unordered, ordered, exempt]) await attend(admin, id, [...workdays, saturday]);
+  await attend(admin, for20, workdays.slice(1));
+  await attend(admin, for21, workdays);
+  await admin.overtime.request({ employeeId: ordered, date: saturday, start: '08:00', end: '12:00', reason: 'Stok' });
+
+  const run = await calculateRun(admin, '2026-11');
+  const findings = [unordered, ordered, exempt, for20, for21].map(async (id) =>
+    findingsOf(await slipOf(admin, run, id)),
+  );
+  expect(await Promise.all(findings)).toEqual([['daysOffWorked'], [], [], [], ['dailyFullTime']]);
+});
+
+test.each([
+  ['19:29', false, ['overtimeCutShort']],
+  ['19:30', false, []],
+  ['17:01', true, []],
+])('overtime until 20.00 with a clock-out at %s, capped: %s, warns of %j', async (clockOut, capsOvertime, warnings) => {
+  const { admin, hire } = await createCompany(server);
+  const [employeeId, date] = [await hire(), '2026-11-10'];
+  await changeSettings(admin, { capsOvertime });
+  await admin.attendance.start({ from: '2026-11-01' });
+  await admin.overtime.request({ employeeId, date, start: '17:00', end: '20:00', reason: 'Stok' });
+  const scans = ['08:00', clockOut].map((time) => ({ employeeId, at: instantAt(date, time, 'WIB') }));
+  await admin.attendance.sendScans({ scans });
+  expect(findingsOf(await slipOf(admin, await calculateRun(admin, '2026-11'), employeeId))).toEqual(warnings);
 });
 
 test("the rejection of someone's only clock leaves them absent, and not excused as never recorded", async () => {
@@ -63,7 +106,7 @@ test('a contract that runs out undecided is named from its last month on, until 
   expect(await noticeOn(admin, october, 'contractsUndecided')).toBeUndefined();
 });
 
-test('a joiner is named who lacks an allowance that everyone has, or everyone in their position', async () => {
+test('a joiner is named who lacks an allowance that three in four have, in the company or their position', async () => {
   const { admin, hire, unitId, positionId } = await createCompany(server);
   const clerk = await admin.organization.createPosition({ title: 'Staf', grade: 3, orgUnitId: unitId });
   const [operator] = [await hire(), await hire(), await hire({ positionId: clerk.id })];
@@ -77,6 +120,8 @@ test('a joiner is named who lacks an allowance that everyone has, or everyone in
   await give('Pulsa', { employeeIds: [operator] });
   const setShift = await give('Sif', { audience: 'position', positionId });
   const setMeal = await give('Makan', { audience: 'everyone' });
+
+  await hire({ positionId: clerk.id, joinDate: '2026-03-02' });
 
   const joinDate = '2026-11-16';
   const [ani, budi] = [

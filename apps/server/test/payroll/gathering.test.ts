@@ -48,7 +48,7 @@ test('an automatic run gathers absence, unpaid leave, overtime and a claim, and 
   expect(slip.lines.find(({ componentId }) => componentId === 'overtime').steps[0].id).toContain(
     '1 jam × 1,5 × Rp5.173.000 / 173',
   );
-  expect(findingsOf(slip)).toEqual(['pendingRequests']);
+  expect(findingsOf(slip)).toEqual(['pendingRequests', 'overtimeCutShort']);
   const neverClocked = await slipOf(admin, run, manager.id);
   expect([neverClocked.net, findingsOf(neverClocked)]).toEqual([9_338_650, ['neverClocked']]);
 

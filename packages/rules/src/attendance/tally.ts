@@ -8,6 +8,8 @@ export interface AttendanceTally {
   halfAbsentDates: LocalDate[];
   /** Days with a record, days on a trip, and scheduled days on which the person need not clock. */
   attendedDates: LocalDate[];
+  /** Rest days and holidays with a record. */
+  daysOffWorked: LocalDate[];
   /** Scheduled days that are not over and have no record yet. */
   daysToCome: number;
   /** Absent, with no record on any day, not even a rejected one. That is more often a missing import than a missing person. */
@@ -24,17 +26,20 @@ export function tallyAttendance(
   const clocked = new Set(clockedDates);
   const missed: LocalDate[] = [];
   const attendedDates: LocalDate[] = [];
+  const daysOffWorked: LocalDate[] = [];
   let daysToCome = 0;
   for (const day of facts.calendar) {
     const presence = presenceOn(day)(facts, clocked.has(day.date));
     if (countsAsAttended(presence)) attendedDates.push(day.date);
     else if (presence === 'notYet') daysToCome++;
     else if (presence === 'absent') missed.push(day.date);
+    if (presence === 'attended' && !day.scheduled) daysOffWorked.push(day.date);
   }
   return {
     absentDates: missed.filter((date) => leavePartOn(facts.leave, date) === null),
     halfAbsentDates: missed.filter((date) => leavePartOn(facts.leave, date) !== null),
     attendedDates,
+    daysOffWorked,
     daysToCome,
     neverClocked: clocked.size + rejectedClocks === 0 && missed.length > 0,
   };

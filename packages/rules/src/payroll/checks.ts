@@ -23,7 +23,9 @@ export function errorsOf(slip: SlipContext, own: readonly PayLine[], totals: Sli
   if (slip.run.kind === 'thr' && isEmployee(slip) && !slip.thr && !isEntered(slip, 'thr')) {
     errors.push({ code: 'missingThrHoliday' });
   }
-  if (totals.net < 0) errors.push({ code: 'negativeNet', net: totals.net });
+  const { net, gross, bpjsEmployee } = totals;
+  if (net < 0)
+    errors.push({ code: 'negativeNet', net, ...(gross === 0 && bpjsEmployee > 0 && { owesBpjsUnpaid: true }) });
   return errors;
 }
 

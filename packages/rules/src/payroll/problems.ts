@@ -8,7 +8,7 @@ import { leavingReasonLabels, type LeavingReason } from '../worker';
 import { listMonths } from './explain';
 
 export type PayslipError =
-  | { code: 'negativeNet'; net: Rupiah }
+  | { code: 'negativeNet'; net: Rupiah; owesBpjsUnpaid?: boolean }
   | { code: 'missingRule'; table: TableName; date: LocalDate }
   | { code: 'missingMinimumWage' }
   | { code: 'missingThrHoliday' }
@@ -29,16 +29,20 @@ export type PayslipWarning =
   | { code: 'instalmentCut' | 'leavesWithLoan' | 'overpaymentCut'; unpaid: Rupiah }
   | { code: 'advanceUnsettled' | 'advanceCut' | 'leavesWithAdvance' | 'tripAfterExit'; unpaid: Rupiah }
   | { code: 'noBankAccount' }
-  | {
-      code: 'pendingRequests' | 'unreviewedClocks' | 'neverClocked' | 'neverClockedDaily' | 'daysToCome';
-      count: number;
-    }
+  | { code: 'pendingRequests' | 'unreviewedClocks' | 'neverClocked'; count: number }
+  | { code: 'daysOffWorked' | 'overtimeCutShort'; count: number }
+  | { code: 'neverClockedDaily' | 'dailyFullTime' | 'daysToCome'; count: number }
   | { code: 'unpaidMonths' | 'paidLate'; periods: Period[] }
   | { code: 'recheckIncomplete'; period: Period; cause: PayslipError };
 
 export function describeError(error: PayslipError): Phrase {
   switch (error.code) {
     case 'negativeNet':
+      if (error.owesBpjsUnpaid)
+        return {
+          id: `Tidak ada upah bulan ini, tetapi iuran BPJS tetap berjalan, jadi gaji bersih negatif (${formatRupiah(error.net)}). Periksa kehadirannya, hentikan BPJS-nya di profil, atau tagih kekurangannya secara terpisah.`,
+          en: `Nothing is earned this month but BPJS runs on, so net pay is negative (${formatRupiah(error.net)}). Check their attendance, end their BPJS on the profile, or collect the shortfall separately.`,
+        };
       return {
         id: `Gaji bersih negatif (${formatRupiah(error.net)}). Kurangi potongan, atau tagih kekurangannya secara terpisah.`,
         en: `Net pay is negative (${formatRupiah(error.net)}). Lower a deduction, or collect the shortfall separately.`,
@@ -218,6 +222,21 @@ export function describeWarning(warning: PayslipWarning): Phrase {
       return {
         id: `Tidak ada absensi sama sekali pada ${warning.count} hari kerja, jadi upah hari itu tidak dibayar. Minta HR mengimpor absensinya, atau isi gaji pokoknya.`,
         en: `There is no clock record at all in ${plural(warning.count, 'working day')}, so no wage is paid for them. Have HR import the records, or enter the base salary.`,
+      };
+    case 'daysOffWorked':
+      return {
+        id: `Ada absensi pada ${warning.count} hari libur atau hari istirahat tanpa lembur yang disetujui, jadi tidak dibayar sebagai lembur. Minta HR mencatat lemburnya, atau mengubah jadwalnya jika bertukar hari.`,
+        en: `They clocked on ${plural(warning.count, 'rest day or holiday', 'rest days or holidays')} with no approved overtime, so none is paid. Have HR enter the overtime, or change the roster if days were swapped.`,
+      };
+    case 'overtimeCutShort':
+      return {
+        id: `Pada ${warning.count} hari, absennya tidak mencakup jam lembur yang disetujui, tetapi lembur dibayar penuh. Minta HR membatalkan yang tidak dijalani, atau batasi lembur sesuai absen di Pengaturan gaji.`,
+        en: `On ${plural(warning.count, 'day')} their clocks do not cover the approved overtime, which is paid in full. Have HR reverse what was not worked, or cap overtime at clocked time under Payroll setup.`,
+      };
+    case 'dailyFullTime':
+      return {
+        id: `Bekerja ${warning.count} hari bulan ini. Pekerja harian yang bekerja 21 hari atau lebih selama tiga bulan berturut-turut menjadi karyawan tetap (PP 35/2021 Pasal 10).`,
+        en: `They worked ${warning.count} days this month. Daily work of 21 days or more for three months running becomes permanent (PP 35/2021 Pasal 10).`,
       };
     case 'daysToCome':
       return {

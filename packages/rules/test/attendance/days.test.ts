@@ -115,6 +115,7 @@ describe("payroll's tally of November's 21 working days", () => {
     expect(tallyAttendance(who, workdays.slice(5, 18))).toEqual({
       absentDates: ['2026-11-02', '2026-11-04'],
       halfAbsentDates: ['2026-11-03'],
+      daysOffWorked: [],
       attendedDates: expect.toSatisfy((dates) => dates.length === 15),
       daysToCome: 3,
       neverClocked: false,

@@ -6,8 +6,8 @@ import { inOnePass, isChosen } from '#platform/database';
 import { amountSpans } from './reading';
 
 /**
- * Those who join in a month and have no amount, not even a nil one, for an allowance that all the earlier staff have,
- * or all of them in their position. An amount that was set for many reached only the people of that day.
+ * Those who join in a month and have no amount, not even a nil one, for an allowance that three in four of the earlier
+ * staff have, in the company or in their position. An amount that was set for many reached only the people of that day.
  */
 export async function findJoinersLeftOut(scope: Scope, month: DateRange): Promise<string[]> {
   const joiners = await findEmployeeIds(scope, [sql`join_date between ${month.from} and ${month.to}`]);
@@ -26,8 +26,8 @@ export async function findJoinersLeftOut(scope: Scope, month: DateRange): Promis
       where is_earlier and ${month.to} between valid_from and valid_to and amount is distinct from 0
       group by component_id, rollup (position_id)
     )
-    select distinct id from staff, holders join heads using (people)
-    where heads.position_id is not distinct from holders.position_id
+    select distinct id from staff, holders, heads
+    where heads.position_id is not distinct from holders.position_id and 4 * holders.people >= 3 * heads.people
       and coalesce(holders.position_id = staff.position_id, true) and not is_earlier
       and (id, component_id) not in (
         select employee_id, component_id from recurring_amounts where ${isChosen('employeeId', joiners)})`;

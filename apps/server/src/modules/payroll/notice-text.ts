@@ -22,8 +22,8 @@ export const text = {
     en: `Paid as if renewed, as their contract runs out and has been neither extended nor ended: ${names.en}. Have HR decide before the lock, since the pay and the tax differ.`,
   }),
   joinersLeftOut: (names: Phrase) => ({
-    id: `Karyawan baru ini belum mendapat tunjangan yang diterima semua rekannya: ${names.id}.`,
-    en: `These joiners lack an allowance that all their colleagues have: ${names.en}.`,
+    id: `Karyawan baru ini belum mendapat tunjangan yang diterima sebagian besar rekannya: ${names.id}.`,
+    en: `These joiners lack an allowance that most of their colleagues have: ${names.en}.`,
   }),
   lockRejected: (name: string, comment: string | null) => ({
     id: `${name} menolak penguncian${comment ? `: "${comment}"` : '.'}`,

@@ -39,6 +39,9 @@ export const problemTitles: Record<Problem['code'], Phrase> = {
   unreviewedClocks: { id: 'Absensi belum ditinjau', en: 'Unreviewed clocks' },
   neverClocked: { id: 'Tanpa absensi', en: 'No clock records' },
   neverClockedDaily: { id: 'Pekerja harian tanpa absensi', en: 'Daily worker with no clock records' },
+  daysOffWorked: { id: 'Masuk di hari libur tanpa lembur', en: 'Day off worked without overtime' },
+  overtimeCutShort: { id: 'Lembur melebihi absen', en: 'Overtime beyond the clocks' },
+  dailyFullTime: { id: 'Pekerja harian bekerja penuh', en: 'Daily worker working full time' },
   daysToCome: { id: 'Hari kerja belum dijalani', en: 'Days still to come' },
   unpaidMonths: { id: 'Ada bulan yang belum digaji', en: 'Unpaid months' },
   paidLate: { id: 'Gaji bulan lalu dirapel', en: 'Earlier months paid now' },
@@ -83,6 +86,11 @@ function whereToFix(problem: Problem, slip: SlipKey): string {
       return `/payslips?employeeId=${employeeId}&tab=loans`;
     case 'pendingRequests':
       return `/approvals?tab=all&status=pending&employeeId=${employeeId}`;
+    case 'daysOffWorked':
+    case 'overtimeCutShort':
+      return `/attendance?employeeId=${employeeId}&period=${slip.period}`;
+    case 'dailyFullTime':
+      return `/employees/${employeeId}?tab=job`;
     case 'unreviewedClocks':
       return '/team-attendance?tab=flagged';
     default:

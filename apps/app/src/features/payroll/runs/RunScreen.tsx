@@ -70,7 +70,9 @@ function Run({ run }: { run: OutputOf<typeof api.payroll.getRun> }) {
     isSettled: edits.unsaved.size === 0,
     askToLock: () => setToLock(run),
   });
-  const findings = notices.length + (useRead(api.payroll.listProblems, { id, limit: 1 }).data?.total ?? 0);
+  const findings =
+    notices.filter(({ severity }) => severity !== 'info').length +
+    (useRead(api.payroll.listProblems, { id, limit: 1 }).data?.total ?? 0);
   const tabs = useTabs({
     payslips: payrollText.payslips,
     checks: joinWordings([text.checks, findings > 0 && `(${findings})`], ' '),

@@ -2,7 +2,7 @@ import { minutesClockedWithin } from '@cloud-hr/rules/attendance';
 import { groupBy, sumBy } from '@cloud-hr/rules/lists';
 import type { OvertimeDay } from '@cloud-hr/rules/overtime';
 import type { GatheredAttendance } from '@cloud-hr/rules/payroll';
-import { covers, type DateRange } from '@cloud-hr/rules/time';
+import { covers, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
 import { clockedTimesOn, loadPlans, tallyAttendanceOf, type Tally } from '#modules/attendance';
 import type { Calendars } from '#modules/calendar';
 import { reducedPayLeave } from '#modules/leave';
@@ -17,6 +17,12 @@ export interface Attender {
   mustClock: boolean;
 }
 
+export interface Attended {
+  attendance: GatheredAttendance;
+  tally: Tally;
+  overtimeCutShort: LocalDate[];
+}
+
 interface Basis {
   /** Covers every window. */
   range: DateRange;
@@ -24,17 +30,26 @@ interface Basis {
   capsOvertime: boolean;
 }
 
+/** So many minutes of overtime may go unclocked before it is worth a warning. */
+const SLACK = 30;
+
+/** The overtime to pay, and the dates on which it is paid although the person's own clocks show less. */
 async function readOvertime(scope: Scope, ids: readonly string[], { range, calendars, capsOvertime }: Basis) {
   const approved = await approvedOvertime(scope, ids, range, calendars);
   const days = [...approved].flatMap(([employeeId, own]) => own.map(({ date }) => ({ employeeId, date })));
-  const timesOn = capsOvertime && days.length > 0 ? await clockedTimesOn(scope, days) : null;
-  return (employeeId: string): OvertimeDay[] =>
-    (approved.get(employeeId) ?? []).flatMap(({ date, kind, minutes, spans }) => {
-      const clocked = timesOn
-        ? sumBy(spans, (span) => minutesClockedWithin(timesOn({ employeeId, date }), span))
-        : minutes;
-      return clocked > 0 ? [{ date, kind, minutes: Math.min(minutes, clocked) }] : [];
-    });
+  const timesOn = days.length > 0 ? await clockedTimesOn(scope, days) : null;
+  return (employeeId: string, window: DateRange) => {
+    const [overtime, cutShort]: [OvertimeDay[], LocalDate[]] = [[], []];
+    for (const { date, kind, minutes, spans } of approved.get(employeeId) ?? []) {
+      if (!timesOn || !covers(window, date)) continue;
+      const times = timesOn({ employeeId, date });
+      const clocked = sumBy(spans, (span) => minutesClockedWithin(times, span));
+      const paid = capsOvertime ? Math.min(minutes, clocked) : minutes;
+      if (paid > 0) overtime.push({ date, kind, minutes: paid });
+      if (times.firstIn && times.lastOut && paid - clocked > SLACK) cutShort.push(date);
+    }
+    return { overtime, cutShort };
+  };
 }
 
 async function readTallies(scope: Scope, people: readonly Attender[], { range, calendars }: Basis) {
@@ -63,7 +78,7 @@ async function readTallies(scope: Scope, people: readonly Attender[], { range, c
 
 /** Each person's days, leave and overtime in their own window, by employee id. */
 export async function readAttendance(scope: Scope, people: readonly Attender[], basis: Basis) {
-  const gathered = new Map<string, { attendance: GatheredAttendance; tally: Tally }>();
+  const gathered = new Map<string, Attended>();
   if (people.length === 0) return gathered;
   const ids = people.map(({ id }) => id);
   const tallies = await readTallies(scope, people, basis);
@@ -75,7 +90,7 @@ export async function readAttendance(scope: Scope, people: readonly Attender[], 
     if (!tally) continue;
     // No record at all is more often a missing import than a missing person, so the admin is asked.
     const { absentDates = [], halfAbsentDates = [] } = tally.neverClocked ? {} : tally;
-    const overtime = overtimeOf(id).filter(({ date }) => covers(window, date));
+    const { overtime, cutShort } = overtimeOf(id, window);
     const attendance = {
       window,
       attended: tally.attendedDates,
@@ -84,7 +99,7 @@ export async function readAttendance(scope: Scope, people: readonly Attender[], 
       overtime,
       leave: leave.get(id) ?? [],
     };
-    gathered.set(id, { attendance, tally });
+    gathered.set(id, { attendance, tally, overtimeCutShort: cutShort });
   }
   return gathered;
 }

@@ -11,13 +11,12 @@ import {
   type DateRange,
   type Period,
 } from '@cloud-hr/rules/time';
-import type { Tally } from '#modules/attendance';
 import { findCalendars } from '#modules/calendar';
 import { readRecurringAmounts } from '#modules/compensation';
 import { actingAllowances } from '#modules/development';
 import type { Scope } from '#pipeline';
 import type { FrozenFacts, SlipBasis } from '../tables';
-import { readAttendance } from './attendance';
+import { readAttendance, type Attended } from './attendance';
 import type { Entries } from './entries';
 import { leavesIn, readEndings } from './leaving';
 import type { PaidPerson } from './people';
@@ -74,11 +73,11 @@ export async function readEarnings(scope: Scope, terms: RunTerms, run: FrozenFac
   const attenders = subjects.flatMap(({ person, basis: { window, mustClock } }) =>
     window ? [{ id: person.id, window, mustClock, leaves: leavesIn(month, person) }] : [],
   );
-  const attended = await readAttendance(scope, attenders, { range, calendars, capsOvertime: run.capsOvertime });
+  const attendedBy = await readAttendance(scope, attenders, { range, calendars, capsOvertime: run.capsOvertime });
   const endingsOf = run.kind === 'regular' ? await readEndings(scope, terms, run, people) : null;
   const scheduleOf = scheduleSharer();
 
-  return ({ person, basis, entered, choices }: Subject): { input: Omit<PayslipInput, 'tax'>; tally?: Tally } => {
+  return ({ person, basis, entered, choices }: Subject): { input: Omit<PayslipInput, 'tax'>; attended?: Attended } => {
     const { id, job, endDate } = person;
     const employee: Payee = {
       workerType: job.workerType,
@@ -95,9 +94,9 @@ export async function readEarnings(scope: Scope, terms: RunTerms, run: FrozenFac
       overtimeExempt: basis.overtimeExempt,
       foreign: basis.foreign,
     };
-    const { attendance, tally } = attended.get(id) ?? {};
+    const attended = attendedBy.get(id);
     const { endedTerm, leaving } = endingsOf?.(person, employee, choices) ?? {};
     const thr = basis.thr && { ...basis.thr, serviceGoesOn: person.leavingReason === 'groupTransfer' };
-    return { input: { run, employee, entered, attendance, thr, endedTerm, leaving }, tally };
+    return { input: { run, employee, entered, attendance: attended?.attendance, thr, endedTerm, leaving }, attended };
   };
 }

@@ -1,10 +1,10 @@
-import type { PayslipError, PayslipWarning } from '@cloud-hr/rules/payroll';
+import type { PayslipError } from '@cloud-hr/rules/payroll';
 import { addPeriods, yearOf } from '@cloud-hr/rules/time';
-import type { Tally } from '#modules/attendance';
 import { readEarlierEmployers } from '#modules/compensation';
 import type { Scope } from '#pipeline';
 import type { SlipOrder } from '../slip-orders';
-import type { PayeeDetails, SlipBasis } from '../tables';
+import type { PayeeDetails } from '../tables';
+import { attendanceWarnings, dailyWageErrors } from './attendance-checks';
 import { readDues } from './dues';
 import { daysRead, readEarnings } from './earnings';
 import { readPayables, type Payable } from './payables';
@@ -19,31 +19,8 @@ function thrErrors({ run }: RunTerms, { entered, history }: Payable, year: numbe
   return isSecond ? [{ code: 'thrAlreadyPaid', year }] : [];
 }
 
-/** Days that are entered count only for the tax, which is easily taken for paying them. */
-function dailyWageErrors(
-  { run }: RunTerms,
-  { basis, person, entered, choices }: Payable,
-  tally?: Tally,
-): PayslipError[] {
-  const [days, daily] = [choices?.daysWorked, person.job.baseSalary];
-  if (run.kind !== 'regular' || basis.payBasis !== 'daily' || !days) return [];
-  const isPaid = tally?.attendedDates.length || entered.some(({ componentId }) => componentId === 'baseSalary');
-  return isPaid ? [] : [{ code: 'missingDailyWage', days, daily }];
-}
-
 function payeeOf({ number, fullName, position, bankBic, bankAccount }: Payable['person']): PayeeDetails {
   return { number, fullName, positionTitle: position.title, orgUnitName: position.orgUnitName, bankBic, bankAccount };
-}
-
-function attendanceWarnings({ payBasis }: SlipBasis, tally: Tally, pending: number): PayslipWarning[] {
-  const unrecorded = tally.neverClocked ? tally.absentDates.length + tally.halfAbsentDates.length : 0;
-  const counts = [
-    { code: payBasis === 'daily' ? 'neverClockedDaily' : 'neverClocked', count: unrecorded },
-    { code: 'pendingRequests', count: pending },
-    { code: 'unreviewedClocks', count: tally.unreviewedClocks },
-    { code: 'daysToCome', count: payBasis === 'daily' ? tally.daysToCome : 0 },
-  ] as const;
-  return counts.filter(({ count }) => count > 0);
 }
 
 /** Everything that these people's payslips depend on, in a number of queries that does not grow with them. */
@@ -63,7 +40,7 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
   const orders = payables.map((payable): SlipOrder => {
     const { person, basis, history, choices } = payable;
     const [{ id }, { latest }] = [person, history];
-    const { input, tally } = earningsOf(payable);
+    const { input, attended } = earningsOf(payable);
     const { recipient, facts, isRetaxed, movedBack, errors, warnings } = taxingOf(
       terms,
       payable,
@@ -83,9 +60,12 @@ export async function gatherOrders(scope: Scope, terms: RunTerms, ids: readonly 
       movedBack,
       isRetaxed,
       waivesArrears: choices?.waiveArrears ?? false,
-      errors: [...errors, ...thrErrors(terms, payable, thrYear), ...dailyWageErrors(terms, payable, tally)],
-      warnings: [...warnings, ...(tally ? attendanceWarnings(basis, tally, pending?.get(id)?.length ?? 0) : [])],
-      hasDaysToCome: (tally?.daysToCome ?? 0) > 0,
+      errors: [...errors, ...thrErrors(terms, payable, thrYear), ...dailyWageErrors(terms, payable, attended)],
+      warnings: [
+        ...warnings,
+        ...(attended ? attendanceWarnings(payable, attended, pending?.get(id)?.length ?? 0) : []),
+      ],
+      hasDaysToCome: (attended?.tally.daysToCome ?? 0) > 0,
       thrYear,
       recipient,
       basis,

@@ -73,8 +73,8 @@ async function readInputsOf(scope: Scope, terms: RunTerms, run: Run, slips: read
       daysWorked: choices?.daysWorked ?? undefined,
       naturaGivenEarlier: basis.naturaGivenEarlier,
     };
-    const { input, tally } = earningsOf(subject);
-    return { slip, input: { ...input, tax }, hasDaysToCome: Boolean(tally?.daysToCome) };
+    const { input, attended } = earningsOf(subject);
+    return { slip, input: { ...input, tax }, hasDaysToCome: Boolean(attended?.tally.daysToCome) };
   });
 }
 
