@@ -124,6 +124,7 @@ export function attendanceHandlers(): Handler[] {
           flags: unique(own.flatMap(({ flags }) => flags)),
           corrections: [],
           pendingRequestId: null,
+          pendingLeaveId: null,
         };
       });
       return { employee, zone, recap: recapOf(days), days: details };

@@ -2,6 +2,7 @@ import { instantAt } from '@cloud-hr/rules/time';
 import { describe, expect, test } from 'vitest';
 import { loadPlans, tallyAttendanceOf } from '#modules/attendance';
 import { inCompany } from '#pipeline';
+import { addAnnualLeave } from '../requests/support';
 import { expectRefusal, problemsOf, setUpServer } from '../support';
 import { changeRules, createWorkplace, metresAway, newClock } from './workplace';
 
@@ -9,6 +10,17 @@ const server = setUpServer();
 const wib = (date, time) => instantAt(date, time, 'WIB');
 
 describe('corrections', () => {
+  test('an absence names the leave that waits to cover it', async () => {
+    const { admin, employee, dayOf } = await createWorkplace(server);
+    const { id: leaveTypeId } = await addAnnualLeave(admin);
+    server.clock.set('2026-11-12');
+    const { id } = await employee.leave.request({ leaveTypeId, from: '2026-11-09', to: '2026-11-10' });
+    expect([await dayOf('2026-11-10'), await dayOf('2026-11-11')]).toMatchObject([
+      { status: 'absent', pendingLeaveId: id },
+      { status: 'absent', pendingLeaveId: null },
+    ]);
+  });
+
   test('a forgotten clock-out is missing, not a 24-hour day, until its correction is approved', async () => {
     const { manager, employee, clockAt, dayOf } = await createWorkplace(server);
     await clockAt('2026-11-11', '08:01', 'in');

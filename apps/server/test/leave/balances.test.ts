@@ -19,6 +19,7 @@ test('carried days are spent first, and the rest lapse at the end of March', asy
   server.clock.set('2027-01-11');
   await approve(manager, await askLeave('2027-02-01', '2027-02-02'));
   expect(await balance(2027)).toMatchObject({ remaining: 15, expiring: { days: 3, lastDay: '2027-03-31' } });
+  await expect(askLeave('2027-04-05', '2027-04-21')).rejects.toThrow('only 12 can be used on those dates');
   server.clock.set('2027-04-01');
   expect(await balance(2027)).toMatchObject({ remaining: 12, expiring: null });
 });

@@ -41,7 +41,9 @@ export const DayDetail = Day.extend({
   corrections: z.array(
     z.object({ id: shown.id, ...times, reason: z.string(), by: z.string(), recordedAt: shown.instant }),
   ),
+  /** A correction that awaits its decision. */
   pendingRequestId: shown.id.nullable(),
+  pendingLeaveId: shown.id.nullable(),
 });
 export type DayDetail = z.infer<typeof DayDetail>;
 

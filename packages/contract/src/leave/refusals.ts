@@ -37,6 +37,11 @@ export const leaveRefusals = {
     en: `This leave can only be taken from ${formatDate(entitledFrom).en}.`,
   })),
   overQuota: refusal('leave.overQuota', ({ year, requested, remaining, pending, available }: Facts<'overQuota'>) => {
+    if (available < remaining - pending)
+      return {
+        id: `Diajukan ${days(requested).id}, padahal pada tanggal itu hanya ${days(available).id} yang dapat dipakai. Sisanya sudah hangus atau belum menjadi hak saat itu.`,
+        en: `${days(requested).en} requested, but only ${count(available).en} can be used on those dates. The rest will have lapsed by then, or not be due yet.`,
+      };
     const left =
       remaining === available
         ? { id: `sisa ${days(remaining).id}`, en: `${count(remaining).en} left` }

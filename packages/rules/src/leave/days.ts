@@ -11,8 +11,8 @@ export type DayPart = DayHalf | 'whole';
 
 export const dayPartLabels: Record<DayPart, Phrase> = {
   whole: { id: 'Sehari penuh', en: 'Whole day' },
-  firstHalf: { id: 'Setengah hari pertama', en: 'First half of the day' },
-  secondHalf: { id: 'Setengah hari kedua', en: 'Second half of the day' },
+  firstHalf: { id: 'Setengah hari, awal jam kerja', en: 'First half of the day' },
+  secondHalf: { id: 'Setengah hari, akhir jam kerja', en: 'Second half of the day' },
 };
 
 /** The dates that someone asks for. */

@@ -1,6 +1,6 @@
 import type { ClockState } from '@cloud-hr/contract/attendance';
 import { clockKindLabels, dayStatusLabels, workModeLabels } from '@cloud-hr/rules/attendance';
-import type { Wording } from '@cloud-hr/rules/text';
+import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { api, useCompany, useRead } from '#data';
 import {
@@ -54,7 +54,7 @@ function Today({ state }: { state: ClockState }) {
           {day && <Text>{describeShift(day)}</Text>}
           {day?.scheduled && (
             <Text variant="small" color="muted">
-              {workModeLabels[mode]}
+              {joinWordings([workModeLabels[mode], day.leave && day.leave !== 'whole' && text.leaveIn[day.leave]])}
             </Text>
           )}
         </Stack>

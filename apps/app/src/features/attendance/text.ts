@@ -13,6 +13,10 @@ export const text = {
   noShift: { id: 'Tidak ada jadwal kerja', en: 'No shift' },
   lateBy: (duration: Phrase) => ({ id: `Terlambat ${duration.id}`, en: `${duration.en} late` }),
   earlyBy: (duration: Phrase) => ({ id: `Pulang ${duration.id} lebih awal`, en: `Left ${duration.en} early` }),
+  leaveIn: {
+    firstHalf: { id: 'Cuti di paruh awal', en: 'Leave in the first half' },
+    secondHalf: { id: 'Cuti di paruh akhir', en: 'Leave in the second half' },
+  },
   atWork: { id: 'Sudah masuk', en: 'Clocked in' },
   done: { id: 'Sudah pulang', en: 'Clocked out' },
   waiting: (count: number) => ({

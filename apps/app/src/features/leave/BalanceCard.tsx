@@ -9,9 +9,10 @@ import { useCompany } from '#data';
 import { pathOfRequest } from '#features/requests';
 import { Card, Divider, ListRow, Notice, ProgressBar, Row, space, Stack, Text } from '#ui';
 import { AdjustmentDialog } from './AdjustmentDialog';
+import { figuresOf } from './figuresOf';
 import { text } from './text';
 
-function LedgerRow({ kind, date, days, note, authorName, requestId }: LedgerEntry) {
+function LedgerRow({ kind, date, days, note, authorName, requestId, isRecount }: LedgerEntry & { isRecount: boolean }) {
   const amount = (
     // A line with no request has no chevron, and its figure must still stand in the column.
     <Stack style={!requestId && { marginRight: space(7.5) }}>
@@ -22,7 +23,7 @@ function LedgerRow({ kind, date, days, note, authorName, requestId }: LedgerEntr
   );
   return (
     <ListRow
-      title={leaveEntryKindLabels[kind]}
+      title={isRecount ? text.recounted : leaveEntryKindLabels[kind]}
       detail={joinWordings([formatDate(date), note, authorName])}
       aside={amount}
       href={requestId ? pathOfRequest(requestId) : undefined}
@@ -30,10 +31,35 @@ function LedgerRow({ kind, date, days, note, authorName, requestId }: LedgerEntr
   );
 }
 
+function Ledger({ entries }: Pick<LeaveBalance, 'entries'>) {
+  const isTakenAgain = ({ kind, requestId }: LedgerEntry, place: number) =>
+    kind === 'reversed' &&
+    entries.slice(place).some((later) => later.kind === 'taken' && later.requestId === requestId);
+  return (
+    <Stack gap={0}>
+      {entries.map(
+        (entry, n) => entry.days !== 0 && <LedgerRow key={n} {...entry} isRecount={isTakenAgain(entry, n)} />,
+      )}
+    </Stack>
+  );
+}
+
+function YearEndNotice({ lostAtYearEnd: lost, available }: LeaveBalance) {
+  const { today } = useCompany();
+  if (!lost) return null;
+  const coming = joinWordings(
+    [text.lapsing(lost), available > lost.days && text.restCarries(available - lost.days)],
+    ' ',
+  );
+  return <Notice tone="warning">{lost.lastDay < today ? text.lapsed(lost) : coming}</Notice>;
+}
+
 export function BalanceCard({ employeeId, balance }: { employeeId: string; balance: LeaveBalance }) {
   const [isAdjusting, setAdjusting] = useState(false);
-  const { name, quota, remaining, usableFrom, expiring, lostAtYearEnd, entries } = balance;
+  const { name, usableFrom, expiring, entries } = balance;
   const { can, today } = useCompany();
+  const figures = figuresOf(balance, today);
+  const remaining = figures.available + figures.pending;
   return (
     <Card title={name} action={can('requests.manage') && { label: text.adjust, onPress: () => setAdjusting(true) }}>
       {entries.length === 0 ? (
@@ -41,26 +67,25 @@ export function BalanceCard({ employeeId, balance }: { employeeId: string; balan
       ) : (
         <>
           <Text variant="display">{text.daysLeft(remaining)}</Text>
-          <ProgressBar label={text.remaining} value={remaining} max={quota} />
+          <ProgressBar label={text.remaining} value={remaining} max={figures.quota} />
           <Row wrap justify="space-between">
-            {keysOf(text.figures).map((figure) => (
-              <Stack key={figure} gap={0}>
-                <Text variant="small" color="muted">
-                  {text.figures[figure]}
-                </Text>
-                <Text variant="heading">{formatDecimal(balance[figure])}</Text>
-              </Stack>
-            ))}
+            {keysOf(figures).map(
+              (figure) =>
+                figures[figure] !== null && (
+                  <Stack key={figure} gap={0}>
+                    <Text variant="small" color="muted">
+                      {text.figures[figure]}
+                    </Text>
+                    <Text variant="heading">{formatDecimal(figures[figure])}</Text>
+                  </Stack>
+                ),
+            )}
           </Row>
           {usableFrom !== null && <Notice>{text.usableFrom(usableFrom)}</Notice>}
           {expiring && <Notice tone="warning">{text.expiring(expiring)}</Notice>}
-          {lostAtYearEnd && (
-            <Notice tone="warning">
-              {(lostAtYearEnd.lastDay < today ? text.lapsed : text.lapsing)(lostAtYearEnd)}
-            </Notice>
-          )}
+          <YearEndNotice {...balance} />
           <Divider />
-          <Stack gap={0}>{entries.map((entry, n) => entry.days !== 0 && <LedgerRow key={n} {...entry} />)}</Stack>
+          <Ledger entries={entries} />
         </>
       )}
       {isAdjusting && (

@@ -11,8 +11,8 @@ export const text = {
   duration: { id: 'Lama', en: 'Duration' },
   parts: {
     whole: { id: 'Sehari penuh', en: 'Whole day' },
-    firstHalf: { id: '½ awal', en: 'First half' },
-    secondHalf: { id: '½ akhir', en: 'Second half' },
+    firstHalf: { id: '½ hari awal', en: 'First half' },
+    secondHalf: { id: '½ hari akhir', en: 'Second half' },
   },
   startsHalfway: { id: 'Hari pertama hanya setengah hari', en: 'The first day is a half day' },
   endsHalfway: { id: 'Hari terakhir hanya setengah hari', en: 'The last day is a half day' },
@@ -53,6 +53,9 @@ export const text = {
   figures: {
     quota: { id: 'Hak', en: 'Quota' },
     used: { id: 'Terpakai', en: 'Used' },
+    carriedOut: { id: 'Dibawa', en: 'Carried over' },
+    expired: { id: 'Hangus', en: 'Lapsed' },
+    paidOut: { id: 'Diuangkan', en: 'Paid out' },
     pending: { id: 'Menunggu', en: 'Pending' },
     available: { id: 'Tersedia', en: 'Available' },
   },
@@ -62,6 +65,11 @@ export const text = {
     id: `${inDays(days).id} tidak terpakai dan hangus setelah ${formatDate(lastDay).id}.`,
     en: `${inDays(days).en} went unused, and lapsed after ${formatDate(lastDay).en}.`,
   }),
+  restCarries: (days: number) => ({
+    id: `${inDays(days).id} lainnya dibawa ke tahun depan, dan dapat diajukan mulai 1 Januari.`,
+    en: `The other ${inDays(days).en} can be requested for next year, from 1 January.`,
+  }),
+  recounted: { id: 'Dihitung ulang karena hari kerja berubah', en: 'Counted again, as the working days changed' },
   from: (date: LocalDate) => ({ id: `Mulai ${formatDate(date).id}`, en: `From ${formatDate(date).en}` }),
   noEntries: {
     id: 'Belum ada hak cuti ini pada tahun ini.',

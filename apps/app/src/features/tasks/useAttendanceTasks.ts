@@ -33,7 +33,7 @@ function useDaysToCorrect(): Task[] {
   ];
   const days = months
     .flatMap(({ data }) => data?.days ?? [])
-    .filter(({ date, pendingRequestId }) => date >= from && date <= to && !pendingRequestId)
+    .filter((day) => day.date >= from && day.date <= to && !day.pendingRequestId && !day.pendingLeaveId)
     .filter(({ status }) => status === 'absent' || isIncomplete(status));
   return days[0] ? [taskFor(days[0], days.length)] : [];
 }

@@ -1,8 +1,9 @@
 import { attendance, toDay } from '@cloud-hr/contract/attendance';
 import { recapOf } from '@cloud-hr/rules/attendance';
 import { unique } from '@cloud-hr/rules/lists';
-import { addDays, rangeOfPeriod, type DateRange } from '@cloud-hr/rules/time';
+import { addDays, covers, rangeOfPeriod, type DateRange } from '@cloud-hr/rules/time';
 import { employeesOn, personColumns, visibleTo } from '#modules/employees';
+import { requestsOf } from '#modules/requests';
 import { findOne, implement, ownEmployeeId, type Scope } from '#pipeline';
 import { findClocker } from './clocker';
 import { consentStateOf } from './consent';
@@ -24,6 +25,12 @@ async function findEvidence(scope: Scope, employeeId: string, range: DateRange) 
     .orderBy('sequence')
     .execute();
   const pending = await pendingCorrections(scope, employeeId, range);
+  const leave = await requestsOf(scope, {
+    subject: 'leave',
+    statuses: ['pending'],
+    employeeIds: [employeeId],
+    range,
+  }).execute();
   return (day: { date: string }) => {
     const own = records.filter(({ date }) => date === day.date);
     return {
@@ -31,6 +38,7 @@ async function findEvidence(scope: Scope, employeeId: string, range: DateRange) 
       flags: unique(own.flatMap(({ flags }) => flags)),
       corrections: corrections.filter(({ date }) => date === day.date),
       pendingRequestId: pending.find(({ from }) => from === day.date)?.requestId ?? null,
+      pendingLeaveId: leave.find((request) => covers(request, day.date))?.requestId ?? null,
     };
   };
 }

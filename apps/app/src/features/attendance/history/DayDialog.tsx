@@ -15,6 +15,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { api, useAction, useCompany, useRead } from '#data';
+import { LeaveDialog } from '#features/leave';
 import { PersonRow } from '#features/people';
 import { Button, Chip, commonText, deleteAction, Dialog, Facts, ListRow, Loaded, Notice, Section } from '#ui';
 import { describeDistance, describeFlags, describeShift, statusTones } from '../describe';
@@ -76,13 +77,14 @@ function Corrections({ day, zone }: { day: DayDetail; zone: TimeZone }) {
 }
 
 function DayDetails({ day, zone }: { day: DayDetail; zone: TimeZone }) {
-  const { status, firstIn, lastOut, workedMinutes, pendingRequestId, records } = day;
-  const notes = notesOf({ ...day, flags: [], pendingRequestId: null });
+  const { status, firstIn, lastOut, workedMinutes, pendingRequestId, pendingLeaveId, records } = day;
+  const pendingId = pendingRequestId ?? pendingLeaveId;
+  const notes = notesOf({ ...day, flags: [], pendingRequestId: null, pendingLeaveId: null });
   return (
     <>
-      {pendingRequestId ? (
-        <Notice action={{ label: text.seeRequest, href: `/requests/${pendingRequestId}` }}>
-          {text.correctionPending}
+      {pendingId ? (
+        <Notice action={{ label: text.seeRequest, href: `/requests/${pendingId}` }}>
+          {pendingRequestId ? text.correctionPending : text.leavePending}
         </Notice>
       ) : null}
       <Facts
@@ -110,17 +112,27 @@ function DayDetails({ day, zone }: { day: DayDetail; zone: TimeZone }) {
 export function DayDialog({ employeeId, date, onClose }: { employeeId?: string; date: LocalDate; onClose(): void }) {
   const month = useRead(api.attendance.listMonth, { period: periodOf(date), employeeId });
   const [correcting, { today }] = [useCorrecting(date, employeeId), useCompany()];
+  const [isAskingLeave, setAskingLeave] = useState(false);
   if (correcting.dialog) return correcting.dialog;
+  if (isAskingLeave) return <LeaveDialog values={{ from: date, to: date }} onClose={() => setAskingLeave(false)} />;
+  const day = month.data?.days.find((one) => one.date === date);
+  const mayTakeLeave = employeeId === undefined && day?.status === 'absent' && !day.pendingLeaveId;
   return (
     <Dialog
       title={formatDay(date)}
       onClose={onClose}
-      footer={correcting.isAllowed && date <= today && <Button {...correcting.action} />}
+      footer={
+        correcting.isAllowed &&
+        date <= today && (
+          <>
+            {mayTakeLeave && <Button variant="outline" label={text.askLeave} onPress={() => setAskingLeave(true)} />}
+            <Button {...correcting.action} />
+          </>
+        )
+      }
     >
       {employeeId !== undefined && month.data && <PersonRow person={month.data.employee} />}
-      <Loaded query={month}>
-        {({ days, zone }) => days.map((day) => day.date === date && <DayDetails key={date} day={day} zone={zone} />)}
-      </Loaded>
+      <Loaded query={month}>{({ zone }) => day && <DayDetails day={day} zone={zone} />}</Loaded>
     </Dialog>
   );
 }

@@ -34,19 +34,22 @@ function Totals({ recap }: Month) {
     ['late', recap.late],
     ['absent', recap.absent],
     ['leave', recap.leave],
+    ['trip', recap.trip],
   ] as const;
   return (
     <Row align="flex-start">
-      {totals.map(([status, days]) => (
-        <Stack key={status} grow gap={0} align="center">
-          <Text variant="title" color={days > 0 ? statusTones[status] : 'muted'}>
-            {formatDecimal(days)}
-          </Text>
-          <Text variant="small" color="muted" align="center">
-            {dayStatusLabels[status]}
-          </Text>
-        </Stack>
-      ))}
+      {totals
+        .filter(([status, days]) => status !== 'trip' || days > 0)
+        .map(([status, days]) => (
+          <Stack key={status} grow gap={0} align="center">
+            <Text variant="title" color={days > 0 ? statusTones[status] : 'muted'}>
+              {formatDecimal(days)}
+            </Text>
+            <Text variant="small" color="muted" align="center">
+              {dayStatusLabels[status]}
+            </Text>
+          </Stack>
+        ))}
     </Row>
   );
 }

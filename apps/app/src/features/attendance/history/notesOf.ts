@@ -15,6 +15,7 @@ export function notesOf(day: Day & Partial<DayDetail>): Phrase | null {
     describeFlags(day.flags ?? []),
     day.correctedBy && text.correctedBy(day.correctedBy),
     day.pendingRequestId && text.correctionPending,
+    day.pendingLeaveId && day.scheduled && text.leavePending,
   ];
   return notes.some(Boolean) ? joinWordings(notes) : null;
 }

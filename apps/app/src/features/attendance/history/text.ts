@@ -8,6 +8,8 @@ export const text = {
   worked: { id: 'Lama kerja', en: 'Time worked' },
   halfLeave: { id: 'Cuti setengah hari', en: 'Half a day of leave' },
   correctedBy: (name: string) => ({ id: `Dikoreksi oleh ${name}`, en: `Corrected by ${name}` }),
+  leavePending: { id: 'Cuti menunggu persetujuan', en: 'Leave is waiting for approval' },
+  askLeave: { id: 'Ajukan cuti atau sakit', en: 'Request leave or sick leave' },
   correctionPending: { id: 'Koreksi menunggu persetujuan', en: 'A correction is waiting for approval' },
   seeRequest: { id: 'Lihat pengajuan', en: 'See the request' },
   notes: { id: 'Keterangan', en: 'Notes' },

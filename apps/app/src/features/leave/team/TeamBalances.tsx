@@ -9,7 +9,7 @@ import { NoLeaveTypes } from '../NoLeaveTypes';
 import { text as leaveText } from '../text';
 import { text } from './text';
 
-const figure = (key: keyof typeof leaveText.figures): Column<BalanceRow> => ({
+const figure = (key: keyof typeof leaveText.figures & keyof BalanceRow): Column<BalanceRow> => ({
   title: leaveText.figures[key],
   value: (row) => row[key],
   kind: 'number',
