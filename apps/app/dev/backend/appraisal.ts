@@ -25,6 +25,7 @@ const fixed = {
   questions,
   raterId: manager.id,
   raterName: manager.fullName,
+  hasLeft: false,
   raterConcern: null,
   adjustedScore: null,
   adjustReason: null,

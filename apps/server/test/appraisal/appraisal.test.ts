@@ -207,3 +207,14 @@ test('a reminder goes once a day, and only to those who still owe an appraisal',
     (await server.messagesTo(address)).filter(({ subject }) => /^(Pengingat|Reminder)/.test(subject));
   expect([(await reminders(manager)).length, (await reminders(employee)).length]).toEqual([1, 0]);
 });
+
+test('a participant is marked from the day after their last', async () => {
+  const { admin, employee, id } = await underAppraisal();
+  const exit = { type: 'termination', effectiveDate: '2026-12-17', leavingReason: 'resignation' };
+  await admin.movements.record({ employeeId: employee.id, ...exit });
+  const hasLeftOn = async (day) => {
+    server.clock.set(day);
+    return (await admin.appraisal.get({ id })).hasLeft;
+  };
+  expect([await hasLeftOn('2026-12-17'), await hasLeftOn('2026-12-18')]).toEqual([false, true]);
+});

@@ -164,3 +164,19 @@ test('an HR Admin does not judge their own development', async () => {
     'development.ownRecord',
   );
 });
+
+test('someone who is first assessed after the start has that level as the one before', async () => {
+  const { admin, manager, program, safety } = await createDevelopingTeam(server);
+  const { enrollmentIds } = await admin.development.assignProgram({ programId: program.id, employeeIds: [manager.id] });
+  for (const level of [1, 2])
+    await admin.development.recordLevel({ employeeId: manager.id, competencyId: safety, level });
+  await admin.development.evaluateEnrollment({
+    id: enrollmentIds[0],
+    score: 80,
+    note: 'Baik',
+    levels: [{ competencyId: safety, level: 3 }],
+  });
+  expect((await admin.development.getProgramReport({ id: program.id })).levels).toMatchObject([
+    { before: 1, after: 3 },
+  ]);
+});

@@ -89,6 +89,15 @@ describe('new employees', () => {
     ]);
   });
 
+  test('probation with no last day is warned of, since it would be lost', async () => {
+    const { admin } = await createCompany(server);
+    const request = await upload(admin, 'employees', [HEADER, person(1)].join('\n').replace('Tetap', 'Percobaan'));
+    const answers = [{ field: 'workerType', text: 'Percobaan', value: 'permanent' }];
+    expect(problemsIn(await admin.imports.preview({ ...request, answers }))).toEqual([
+      expect.stringContaining('Probation end'),
+    ]);
+  });
+
   test('a salary that lacks a zero is warned of, in the preview and on the profile', async () => {
     const { admin } = await createCompany(server);
     const salary = HEADER.split(',').findIndex((title) => /gaji/i.test(title));

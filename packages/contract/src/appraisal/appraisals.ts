@@ -59,6 +59,7 @@ export const AppraisalRow = z.object({
   dueDate: shown.date,
   cycleStatus: z.enum(cycleStatuses),
   employee: Person,
+  hasLeft: z.boolean(),
   orgUnitId: shown.id,
   raterId: shown.id.nullable(),
   raterName: z.string().nullable(),

@@ -78,8 +78,8 @@ export const developmentRefusals = {
   notHigher: refusal(
     'development.notHigher',
     ({ grade }: { grade: number }) => ({
-      id: `Pilih jabatan di atas golongan karyawan ini (${grade}).`,
-      en: `Choose a position above this employee's grade (${grade}).`,
+      id: `Pilih jabatan di atas golongan karyawan ini (${grade}). Golongan tiap jabatan diatur di Organisasi.`,
+      en: `Choose a position above this employee's grade (${grade}). Each position's grade is set under Organization.`,
     }),
     { field: 'positionId' },
   ),

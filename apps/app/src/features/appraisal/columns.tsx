@@ -66,6 +66,7 @@ export const resultColumns = (readerId: string | null, areOwn = false): Columns 
     kind: 'number',
     width: 1.3,
     onPhone: areOwn ? undefined : 'hidden',
+    keepsInTable: readerId === null,
   },
   { title: appraisalLabels.autoScore, value: ({ autoScore }) => autoScore, kind: 'number', hidden: true },
   { title: appraisalLabels.adjustedScore, value: ({ adjustedScore }) => adjustedScore, kind: 'number', hidden: true },

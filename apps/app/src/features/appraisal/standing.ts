@@ -27,6 +27,7 @@ export function kindToFillIn(row: AppraisalRow, readerId: string | null): Apprai
 export function stageOf(row: AppraisalRow, readerId: string | null): { label: Phrase; tone: Tone } {
   if (row.status === 'finalized') return { label: appraisalStatusLabels.finalized, tone: 'success' };
   if (row.cycleStatus === 'closed') return { label: text.notRated, tone: 'neutral' };
+  if (row.hasLeft && row.status === 'draft') return { label: text.raterConcern.left, tone: 'neutral' };
   if (kindToFillIn(row, readerId)) return { label: text.toFillIn, tone: 'warning' };
   if (row.raterConcern === 'missing') return { label: text.raterConcern.missing, tone: 'warning' };
   return row.status === 'draft' ? { label: text.withRater, tone: 'neutral' } : { label: text.withHr, tone: 'info' };

@@ -20,7 +20,7 @@ export const text = {
   score: { id: 'Skor', en: 'Score' },
   adjustedFrom: (score: Phrase) => ({ id: `semula ${score.id}`, en: `was ${score.en}` }),
   raterConcern: {
-    missing: { id: 'Belum ada penilai', en: 'No rater yet' },
+    missing: { id: 'Tanpa penilai', en: 'Without a rater' },
     left: { id: 'Sudah keluar', en: 'Has left' },
     notManager: { id: 'Bukan atasannya saat ini', en: 'Not their present manager' },
   },

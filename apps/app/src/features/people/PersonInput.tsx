@@ -8,17 +8,21 @@ import { usePeople } from './usePeople';
 interface PersonOptions {
   /** Offers a manager only their own team. */
   managed?: boolean;
+  /** Someone not to offer. */
+  except?: string | null;
   blank?: Wording;
 }
 
-function PersonDialog({ managed, ...dialog }: InputProps<string> & PersonOptions & { onClose(): void }) {
+function PersonDialog({ managed, except, ...dialog }: InputProps<string> & PersonOptions & { onClose(): void }) {
   const [search, setSearch] = useState('');
   const people = useRead(api.employees.search, { search, managed }, { live: true });
-  const data = people.data?.map((person) => ({
-    value: person.id,
-    label: person.fullName,
-    detail: describePerson(person),
-  }));
+  const data = people.data
+    ?.filter(({ id }) => id !== except)
+    .map((person) => ({
+      value: person.id,
+      label: person.fullName,
+      detail: describePerson(person),
+    }));
   return <PickerDialog {...dialog} options={{ ...people, data }} onSearch={setSearch} />;
 }
 

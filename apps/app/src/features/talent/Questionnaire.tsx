@@ -1,4 +1,4 @@
-import type { Wording } from '@cloud-hr/rules/text';
+import { joinWordings, type Wording } from '@cloud-hr/rules/text';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Card, commonText, Notice, Screen, space, Text, useColors, type Action, type Actions } from '#ui';
@@ -49,7 +49,11 @@ export function Questionnaire({ draft, intro, prompts, submit, children, ...scre
 
   return (
     <Screen fill narrow {...screen} action={{ ...submit, onPress: trySubmit }}>
-      <Progress label={text.draft[draft.status]} done={prompts.length - left.length} all={prompts.length} />
+      <Progress
+        label={joinWordings([text.answered, text.draft[draft.status]])}
+        done={prompts.length - left.length}
+        all={prompts.length}
+      />
       {draft.failure && (
         <Notice tone="warning" action={draft.failure.isPassing && { label: commonText.retry, onPress: draft.saveNow }}>
           {draft.failure.message}

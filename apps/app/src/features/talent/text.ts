@@ -2,6 +2,7 @@ import type { Texts } from '@cloud-hr/rules/text';
 
 export const text = {
   outOf: (done: number, all: number) => ({ id: `${done} dari ${all}`, en: `${done} of ${all}` }),
+  answered: { id: 'Terjawab', en: 'Answered' },
   draft: {
     untouched: { id: 'Draf tersimpan otomatis', en: 'Your draft is saved as you go' },
     saving: { id: 'Menyimpan…', en: 'Saving…' },

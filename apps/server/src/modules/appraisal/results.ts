@@ -24,11 +24,12 @@ const raterConcern = ({ today }: Scope) => sql<AppraisalRow['raterConcern']>`
     when rater.end_date < ${today} then 'left'
     when rater.id <> person.manager_id then 'notManager' end`;
 
-type Appraised = Omit<Person, 'id'> & { managerId: string | null; orgUnitId: string };
+type Appraised = Omit<Person, 'id'> & { managerId: string | null; orgUnitId: string; hasLeft: boolean };
 
 // Each `limit 1` holds its look-up to an index. As plain joins they turn quadratic on a cycle that has just opened.
 const personAppraised = ({ today }: Scope) => sql<Appraised>`(
-  select number, full_name, manager_id, title as position_title, org_unit_id, org_units.name as org_unit_name
+  select number, full_name, manager_id, title as position_title, org_unit_id, org_units.name as org_unit_name,
+    coalesce(end_date < ${today}, false) as has_left
   from employees
   join employee_terms on employee_id = employees.id
   join positions on positions.id = position_id
@@ -75,7 +76,7 @@ const visibleResults = (scope: Scope, visible = isVisible(scope)) =>
       'self.status as selfStatus',
       'self.autoScore as selfScore',
     ])
-    .select(['number', 'person.fullName', 'positionTitle', 'orgUnitName', 'orgUnitId'])
+    .select(['number', 'person.fullName', 'positionTitle', 'orgUnitName', 'orgUnitId', 'hasLeft'])
     .select(['rater.fullName as raterName', raterConcern(scope).as('raterConcern'), scoreShown(scope).as('score')]);
 
 const undisclosed = { autoScore: null, adjustedScore: null, adjustReason: null, adjustedBy: null };

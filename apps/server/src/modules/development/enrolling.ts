@@ -23,6 +23,11 @@ const presentLevels = sql<JsonText<Record<string, number>>>`(
   select coalesce(jsonb_object_agg(competency_id, actual), '{}') from employee_competencies
   where employee_id = enrollments.employee_id and actual is not null)`;
 
+/** Someone who had no level at the start began from the first one recorded since. */
+const startingLevels = sql<JsonText<Record<string, number>>>`(
+  select coalesce(jsonb_object_agg(competency_id, level order by id desc), '{}') from level_changes
+  where employee_id = enrollments.employee_id and source <> 'program') || levels_before`;
+
 /** Holds off edits, so that nobody starts with activities that have just been replaced. */
 async function holdProgram({ db }: Scope, id: string) {
   const program = await findOne(db.selectFrom('devPrograms').selectAll().where('id', '=', id).forShare());
@@ -124,7 +129,13 @@ export const enrollingHandlers = implement(development, {
     await recordLevels(scope, { employeeId, source: 'program', note: programName }, reached);
     await scope.db
       .updateTable('enrollments')
-      .set({ ...evaluation, ...closing(scope), status: 'completed', levelsAfter: presentLevels })
+      .set({
+        ...evaluation,
+        ...closing(scope),
+        status: 'completed',
+        levelsBefore: startingLevels,
+        levelsAfter: presentLevels,
+      })
       .where('id', '=', id)
       .execute();
     await notify(scope, [{ to: { employeeId }, ...messages.evaluated(id, programName) }]);

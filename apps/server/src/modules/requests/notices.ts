@@ -9,7 +9,7 @@ import { withDeciders } from './directory';
 import type { Outcome } from './events';
 import type { RequestRow } from './tables';
 
-type News = Outcome | 'advanced' | 'declined';
+type News = Outcome | 'advanced' | 'agreed' | 'declined';
 
 const titles: Record<News | 'waiting' | 'consent' | 'reminder', Phrase> = {
   waiting: { id: 'Pengajuan menunggu keputusan Anda', en: 'A request awaits your decision' },
@@ -18,6 +18,7 @@ const titles: Record<News | 'waiting' | 'consent' | 'reminder', Phrase> = {
   advanced: { id: 'Pengajuan Anda maju ke tahap berikutnya', en: 'Your request has moved to the next step' },
   approved: { id: 'Pengajuan Anda disetujui', en: 'Your request was approved' },
   rejected: { id: 'Pengajuan Anda ditolak', en: 'Your request was rejected' },
+  agreed: { id: 'Karyawan bersedia lembur', en: 'An overtime order was accepted' },
   declined: { id: 'Karyawan tidak bersedia lembur', en: 'An overtime order was declined' },
   cancelled: { id: 'Pengajuan Anda dibatalkan', en: 'Your request was cancelled' },
   reversed: { id: 'Persetujuan atas pengajuan Anda dibatalkan', en: 'Your approved request was reversed' },
@@ -45,6 +46,8 @@ async function send(scope: Scope, notices: { request: RequestRow; title: Phrase;
   await notify(scope, notifications);
 }
 
+const asConsent: Partial<Record<News, News>> = { advanced: 'agreed', approved: 'agreed', rejected: 'declined' };
+
 export const awaitsConsent = ({ status, steps, currentStep }: RequestRow) =>
   status === 'pending' && steps[currentStep]?.approverType === 'consent';
 
@@ -55,6 +58,9 @@ export async function tellDeciders(scope: Scope, requests: readonly RequestRow[]
   });
   await send(scope, notices);
 }
+
+/** An employee's answer to an overtime order is no verdict on it. */
+export const newsOf = (before: RequestRow, news: News): News => (awaitsConsent(before) && asConsent[news]) || news;
 
 /** Tells the requester unless they have left, and the employee it was made for. A movement is HR's to announce. */
 export async function tellParties(scope: Scope, request: RequestRow, news: News): Promise<void> {

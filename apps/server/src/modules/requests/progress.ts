@@ -10,7 +10,7 @@ import { formatDateRange } from '@cloud-hr/rules/time';
 import { audit, changesBetween, findOne, type AuditedFields, type Scope } from '#pipeline';
 import { json } from '#platform/database';
 import { requestClosed } from './events';
-import { awaitsConsent, tellDeciders, tellParties } from './notices';
+import { newsOf, tellDeciders, tellParties } from './notices';
 import type { RequestRow } from './tables';
 import { noteDecider } from './visibility';
 
@@ -63,10 +63,10 @@ export async function advance(
 
   if (status === 'pending') {
     await tellDeciders(scope, [request], 'waiting');
-    if (before.status === 'pending') await tellParties(scope, request, 'advanced');
+    if (before.status === 'pending') await tellParties(scope, request, newsOf(before, 'advanced'));
   } else {
     const outcome = happened.action === 'reversed' ? 'reversed' : status;
-    await tellParties(scope, request, outcome === 'rejected' && awaitsConsent(before) ? 'declined' : outcome);
+    await tellParties(scope, request, newsOf(before, outcome));
     await requestClosed.emit(scope, { ...request, outcome });
   }
   return request;

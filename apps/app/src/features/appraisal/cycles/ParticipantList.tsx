@@ -14,7 +14,7 @@ const statuses = {
   draft: appraisalText.withRater,
   submitted: appraisalText.withHr,
   finalized: appraisalStatusLabels.finalized,
-  withoutRater: text.withoutRater,
+  withoutRater: appraisalText.raterConcern.missing,
 };
 
 export function ParticipantList({ cycle }: { cycle: CycleRow }) {

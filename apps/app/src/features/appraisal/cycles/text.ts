@@ -29,7 +29,6 @@ export const text = {
     id: `${scored} dari ${people} dinilai`,
     en: `${scored} of ${people} scored`,
   }),
-  withoutRater: { id: 'Tanpa penilai', en: 'Without a rater' },
   needRater: (count: number) => ({
     id: `${count} peserta belum punya penilai. Pilih penilainya, atau keluarkan dari siklus.`,
     en: `${plural(count, 'person has', 'people have')} no rater. Choose one, or take them out of the cycle.`,
@@ -58,8 +57,8 @@ export const text = {
   close: { id: 'Tutup siklus', en: 'Close the cycle' },
   closeQuestion: { id: 'Tutup siklus ini?', en: 'Close this cycle?' },
   closeEffect: (submitted: number, unrated: number) => ({
-    id: `${submitted} penilaian yang terkirim menjadi final, dan ${unrated} peserta tetap tanpa skor. Setelah itu tidak ada yang dapat diisi atau diubah.`,
-    en: `This finalizes ${plural(submitted, 'submitted appraisal')} and leaves ${plural(unrated, 'person', 'people')} with no score. Nothing can then be filled in or changed.`,
+    id: `${submitted} penilaian yang terkirim menjadi final, dan ${unrated} peserta tetap tanpa skor. Siklus dapat dibuka kembali, tetapi penilaian yang final tetap final.`,
+    en: `This finalizes ${plural(submitted, 'submitted appraisal')} and leaves ${plural(unrated, 'person', 'people')} with no score. The cycle can be reopened, but a final appraisal stays final.`,
   }),
   reopen: { id: 'Buka kembali', en: 'Reopen' },
   deleteEffect: { id: 'Semua draf di dalamnya ikut terhapus.', en: 'Every draft in it goes too.' },

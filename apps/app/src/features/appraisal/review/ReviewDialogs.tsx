@@ -4,7 +4,7 @@ import { joinWordings } from '@cloud-hr/rules/text';
 import { api, useOperationForm, useRead } from '#data';
 import { PersonField, PersonRow } from '#features/people';
 import { Columns, commonText, FormDialog, ListRow, Notice, NumberField, TextField } from '#ui';
-import { describeAverage, DistributionCard } from './DistributionCard';
+import { DistributionCard } from './DistributionCard';
 import { text } from './text';
 
 interface ReviewDialogProps {
@@ -49,8 +49,8 @@ export function AdjustDialog({
           />
           <DistributionCard
             title={text.wholeCycle}
-            subtitle={describeAverage(cycle.distribution.average)}
-            bands={cycle.distribution.bands}
+            subtitle={text.withThisScore}
+            bands={bandsAfterChange(cycle.distribution.bands, score, form.watch('adjustedScore'))}
           />
         </Columns>
       )}

@@ -37,8 +37,8 @@ export const text = {
     en: 'The average of those who have a level from both before and after.',
   },
   noGraduates: {
-    id: 'Muncul setelah peserta pertama dievaluasi.',
-    en: 'This appears once the first participant is evaluated.',
+    id: 'Muncul setelah ada peserta yang dievaluasi dan punya level sebelumnya.',
+    en: 'This appears once a participant who had a level before is evaluated.',
   },
   before: { id: 'Sebelum', en: 'Before' },
   after: { id: 'Sesudah', en: 'After' },

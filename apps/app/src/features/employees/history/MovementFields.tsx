@@ -43,7 +43,15 @@ function ChangeFields({ form, employee }: MovementFieldsProps) {
       optional={type !== 'salaryChange'}
     />
   );
-  if (type === 'salaryChange') return salary;
+  if (type === 'salaryChange')
+    return (
+      <>
+        {salary}
+        <Text variant="small" color="muted">
+          {text.mistypedSalary}
+        </Text>
+      </>
+    );
   return (
     <>
       <PositionChooser

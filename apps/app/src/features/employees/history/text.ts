@@ -50,6 +50,10 @@ export const text = {
     id: 'Begitu dicatat atau disetujui, ini langsung berlaku dan tidak dapat dibatalkan. Selisih untuk bulan yang sudah dikunci masuk ke penggajian berikutnya.',
     en: 'Once it is recorded or approved, this takes effect at once and cannot be withdrawn. Any difference for a locked month goes into the next payroll.',
   },
+  mistypedSalary: {
+    id: 'Jika gaji awalnya salah ketik, pakai "Koreksi data awal" di Riwayat.',
+    en: 'If the first salary was mistyped, use "Correct the hire" under History.',
+  },
   hireHint: {
     id: 'Untuk salah input saat karyawan ditambahkan. Isi hanya yang keliru; koreksi berlaku sejak hari pertama.',
     en: 'For a slip made when the employee was added. Fill in only what was wrong; it applies from the first day.',

@@ -1,7 +1,9 @@
 import type { ContractTerm, Employee } from '@cloud-hr/contract/employees';
 import { joinWordings } from '@cloud-hr/rules/text';
-import { addDays, formatDateRange, type LocalDate } from '@cloud-hr/rules/time';
+import { addDays, formatDateRange } from '@cloud-hr/rules/time';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Plus from 'lucide-react-native/icons/plus';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { api, useAction, useCompany, useRead } from '#data';
 import { Card, Chip, commonText, deleteAction, editAction, ListRow, Loaded, Notice, Stack, Text, useEditor } from '#ui';
@@ -11,39 +13,32 @@ import { Warnings } from '../Warnings';
 import { TermDialog } from './TermDialog';
 import { text } from './text';
 
-/** The two ways out of a term that is not extended, each as a movement that is already filled in. */
-function TermEnding({ employee, lastDay }: { employee: Employee; lastDay: LocalDate }) {
-  const [start, setStart] = useState<MovementStart>();
-  const keep = () => setStart({ type: 'mutation', effectiveDate: addDays(lastDay, 1), toWorkerType: 'permanent' });
-  const end = () => setStart({ type: 'termination', effectiveDate: lastDay, leavingReason: 'contractEnd' });
-  return (
-    <>
-      <Notice
-        tone="warning"
-        action={{ label: text.makePermanent, onPress: keep }}
-        otherAction={{ label: text.letEnd, onPress: end }}
-      >
-        {text.needsDecision}
-      </Notice>
-      {start && <MovementDialog employee={employee} start={start} onClose={() => setStart(undefined)} />}
-    </>
-  );
-}
-
 export function ContractsCard({ employee }: { employee: Employee }) {
   const { can, today } = useCompany();
   const canManage = can('employees.manage');
   const terms = useRead(api.employees.listContracts, { employeeId: employee.id });
   const editor = useEditor(terms.data);
   const remove = useAction(api.employees.deleteContract, { done: commonText.deleted });
+  const [start, setStart] = useState<MovementStart>();
   const last = terms.data?.at(-1);
   const isOnContract = employee.workerType === 'contract';
   if (!isOnContract && !last) return null;
 
   function rowFor(term: ContractTerm, place: number) {
     const dates = formatDateRange({ from: term.startDate, to: term.endDate });
-    const urgency = term.hasNoSequel && !employee.endDate && urgencyOf(term.endDate, today);
+    const isUndecided = term.hasNoSequel && !employee.endDate;
+    const urgency = isUndecided && urgencyOf(term.endDate, today);
+    const keep = {
+      label: text.makePermanent,
+      onPress: () => setStart({ type: 'mutation', effectiveDate: addDays(term.endDate, 1), toWorkerType: 'permanent' }),
+    };
+    const end = {
+      label: text.letEnd,
+      onPress: () => setStart({ type: 'termination', effectiveDate: term.endDate, leavingReason: 'contractEnd' }),
+    };
     const actions = [
+      isUndecided && { ...keep, icon: UserCheck },
+      isUndecided && { ...end, icon: LogOut },
       editAction(() => editor.edit(term)),
       deleteAction(text.termOf(dates), text.deleteTermEffect, (question) => remove.run({ id: term.id }, question)),
     ];
@@ -56,7 +51,11 @@ export function ContractsCard({ employee }: { employee: Employee }) {
           actions={canManage ? actions : undefined}
         />
         {canManage && <Warnings warnings={term.warnings} />}
-        {canManage && urgency && <TermEnding employee={employee} lastDay={term.endDate} />}
+        {canManage && urgency && (
+          <Notice tone="warning" action={keep} otherAction={end}>
+            {text.needsDecision}
+          </Notice>
+        )}
       </Stack>
     );
   }
@@ -71,6 +70,7 @@ export function ContractsCard({ employee }: { employee: Employee }) {
       }
     >
       <Loaded query={terms}>{(all) => (last ? all.map(rowFor) : <Text color="muted">{text.noTerms}</Text>)}</Loaded>
+      {start && <MovementDialog employee={employee} start={start} onClose={() => setStart(undefined)} />}
       {editor.isOpen && (
         <TermDialog
           title={last && !editor.item ? text.extendContract : text.contract}

@@ -6,7 +6,7 @@ import { text as requestText } from '../text';
 import { text } from './text';
 
 export function DelegationDialog({ delegation, onClose }: { delegation?: Delegation; onClose(): void }) {
-  const { can, today } = useCompany();
+  const { can, today, employeeId } = useCompany();
   const form = useOperationForm(delegation ? api.requests.redateDelegation : api.requests.createDelegation, {
     values: delegation ?? { from: today, to: today },
     done: commonText.saved,
@@ -25,7 +25,13 @@ export function DelegationDialog({ delegation, onClose }: { delegation?: Delegat
           {can('requests.manage') && (
             <PersonField form={form} name="approverId" label={text.approver} blank={text.myself} />
           )}
-          <PersonField form={form} name="delegateId" label={text.standIn} hint={text.standInHint} />
+          <PersonField
+            form={form}
+            name="delegateId"
+            label={text.standIn}
+            hint={text.standInHint}
+            except={form.watch('approverId') ?? employeeId}
+          />
         </>
       )}
       <DateRangeFields form={form} />

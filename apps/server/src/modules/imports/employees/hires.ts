@@ -25,9 +25,10 @@ export function planHire(context: Context, row: Row, person: Identity): HireEntr
   const [values, position] = [profileIn(row, null), structure.positionIn(row)];
   if (!row.has(profile.fullName)) row.need(profile.fullName);
   if (!row.has(job.baseSalary)) row.warn(job.baseSalary, text.noSalary);
-  // Some write "Harian" beside a day's wage, and some beside a month's.
   if (/harian|daily/i.test(textOf(row.cell(job.workerType))))
-    values.payBasis ??= row.need(profile.payBasis) ?? undefined;
+    values.payBasis ??= row.need(profile.payBasis, text.dailyOrMonthly) ?? undefined;
+  if (/percobaan|probation/i.test(textOf(row.cell(job.workerType))) && !values.probationEnd)
+    row.warn(job.workerType, text.noProbationEnd);
   const terms = {
     joinDate: row.need(job.joinDate),
     workerType: row.need(job.workerType),

@@ -30,6 +30,14 @@ export const text = {
     id: 'Gaji pokok tidak diisi, jadi dicatat Rp0. Impor gajinya sebelum penggajian pertama.',
     en: 'No base salary is given, so it is recorded as Rp0. Import their pay before the first payroll.',
   },
+  dailyOrMonthly: {
+    id: 'Untuk pekerja berstatus "Harian": apakah gaji pokoknya ditulis per hari atau per bulan?',
+    en: 'For workers of the type "Harian": is their base salary written by the day or by the month?',
+  },
+  noProbationEnd: {
+    id: 'Masa percobaannya tidak tercatat tanpa tanggal akhir. Tambahkan kolom "Akhir percobaan", atau isi di profilnya.',
+    en: 'Their probation is not recorded without its last day. Add a column "Probation end", or enter it on their profile.',
+  },
   notGrade: {
     id: 'Golongan di sini berupa angka 1–99, jadi jabatan baru ini diberi golongan 1. Ubah di Organisasi.',
     en: 'A grade here is a number from 1 to 99, so this new position gets grade 1. Change it under Organization.',

@@ -53,10 +53,10 @@ export class Row {
     return reading.ok ? reading.value : this.query(field, column, reading.message);
   }
 
-  need<Value>(field: Field<Value>): Value | null {
+  need<Value>(field: Field<Value>, why: Phrase = text.chooseForBlank): Value | null {
     if (this.has(field)) return this.get(field);
     const lack = this.columnAt(field) ? text.blank : text.noColumn;
-    return this.query(field, field, field.choices ? text.chooseForBlank : lack);
+    return this.query(field, field, field.choices ? why : lack);
   }
 
   /** Over all the columns of a field that takes many. */
