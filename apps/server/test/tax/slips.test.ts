@@ -139,7 +139,7 @@ test('after a backdated exit, the slip leaves out the month that was paid and ta
   expect(await differencesIn('2026-10')).toMatchObject([
     { amount: -200_000, reason: { en: expect.stringContaining('The file is right') } },
   ]);
-  expect((await admin.tax.listDue(year)).items[0].kind.en).toBe('Year end or exit · Sep–Oct');
+  expect((await admin.tax.listDue(year)).items[0].kind.en).toBe('Sep–Oct · Year end or exit');
   await admin.tax.issue(year);
   expect(await admin.tax.listSlips({ employeeId })).toMatchObject([
     { toMonth: 10, totals: { gross: 20_000_000, tax: 0, withheldEarlier: 200_000 } },

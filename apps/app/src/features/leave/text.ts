@@ -66,8 +66,8 @@ export const text = {
     en: `${inDays(days).en} went unused, and lapsed after ${formatDate(lastDay).en}.`,
   }),
   restCarries: (days: number) => ({
-    id: `${inDays(days).id} lainnya dibawa ke tahun depan, dan dapat diajukan mulai 1 Januari.`,
-    en: `The other ${inDays(days).en} can be requested for next year, from 1 January.`,
+    id: `Selebihnya, ${inDays(days).id}, dibawa ke tahun depan dan dapat diajukan setelah tahun berganti.`,
+    en: `The other ${inDays(days).en} can be requested for next year, once it has begun.`,
   }),
   recounted: { id: 'Dihitung ulang karena hari kerja berubah', en: 'Counted again, as the working days changed' },
   from: (date: LocalDate) => ({ id: `Mulai ${formatDate(date).id}`, en: `From ${formatDate(date).en}` }),

@@ -57,7 +57,7 @@ function showDue(due: Due): DueSlip {
     objectCode,
     status,
     kind: heading.variant
-      ? joinWordings([slipVariantLabels[heading.variant], describePartYear(heading)])
+      ? joinWordings([describePartYear(heading), slipVariantLabels[heading.variant]])
       : joinWordings([heading.form, taxObjectLabels[objectCode]]),
     canIssue: canIssue(due),
     waitsFor: obstacle ? refusalFor(obstacle).body.message : null,

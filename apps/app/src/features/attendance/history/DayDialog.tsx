@@ -125,7 +125,7 @@ export function DayDialog({ employeeId, date, onClose }: { employeeId?: string; 
         correcting.isAllowed &&
         date <= today && (
           <>
-            {mayTakeLeave && <Button variant="outline" label={text.askLeave} onPress={() => setAskingLeave(true)} />}
+            {mayTakeLeave && <Button label={text.askLeave} onPress={() => setAskingLeave(true)} />}
             <Button {...correcting.action} />
           </>
         )
