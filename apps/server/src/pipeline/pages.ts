@@ -15,17 +15,18 @@ export function pageFrom<Item>(all: readonly Item[], paging: Paging): Page<Item>
 
 const countAll = sql<number>`count(*)`.as('total');
 
-/** One page of a query, whose order must end in a unique column. `counted` may be a cheaper query for the total. */
+/** One page of a query, whose order must end in a unique column. `counted` may be the total, or a cheaper query for it. */
 export async function findPage<Schema, From extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, From, Row>,
   { limit, offset }: Paging,
-  counted: { executeTakeFirstOrThrow(): Promise<{ total: number }> } = query
+  counted: number | { executeTakeFirstOrThrow(): Promise<{ total: number }> } = query
     .clearSelect()
     .clearOrderBy()
     .select(countAll)
     .$castTo<{ total: number }>(),
 ): Promise<Page<Row>> {
   const items = (await query.limit(limit).offset(offset).execute()) as Row[];
+  if (typeof counted === 'number') return toPage(items, counted, { limit, offset });
   const isLastPage = items.length < limit && (items.length > 0 || offset === 0);
   const total = isLastPage ? offset + items.length : (await counted.executeTakeFirstOrThrow()).total;
   return toPage(items, total, { limit, offset });

@@ -148,6 +148,8 @@ test("one person's negative net blocks the lock until it is fixed, and the other
     { code: 'negativeNet', count: 1 },
     { code: 'noBankAccount', count: 1 },
   ]);
+  const totalOf = async (filter) => (await admin.payroll.listProblems({ id: run.id, limit: 1, ...filter })).total;
+  expect(await Promise.all([{}, { code: 'noBankAccount' }, { search: 'sari' }].map(totalOf))).toEqual([2, 1, 1]);
   await expectRefusal(lock(admin, run), 'payroll.hasErrors', { names: ['Sari'] });
   await enter(admin, run, employeeId, fine.id, null);
   expect((await lock(admin, run)).totals.net).toBe(2 * 9_338_650);

@@ -117,13 +117,15 @@ export const previewHandlers = implement(payroll, {
       .orderBy('isError', 'desc')
       .orderBy('fullName')
       .orderBy('place');
-    const page = await findPage(query, paging);
+    const kinds = await countProblems(scope, run);
+    const total = sumBy(kinds, (kind) => (kind.code === (code ?? kind.code) ? kind.count : 0));
+    const page = await findPage(query, paging, search ? undefined : total);
     const items = page.items.map(({ isError, problem, payee, ...slip }) => ({
       ...(isError ? showError(problem as PayslipError, slip) : showWarning(problem as PayslipWarning, slip)),
       payslipId: slip.id,
       employee: { ...payee, id: slip.employeeId },
     }));
-    return { ...page, items, kinds: await countProblems(scope, run) };
+    return { ...page, items, kinds };
   },
 
   async listComponentTotals(scope, { id }) {

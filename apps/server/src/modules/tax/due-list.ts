@@ -101,7 +101,7 @@ export const dueListHandlers = implement(tax, {
       .orderBy('searchText')
       .orderBy('employeeId')
       .orderBy('kind');
-    const page = await findPage(found, { limit, offset }, { executeTakeFirstOrThrow: async () => sums });
+    const page = await findPage(found, { limit, offset }, sums.total);
     const dueByKey = indexBy(await readDueSlips(scope, set, employeeIdsOf(page.items)), keyOfDraft);
     return { ...page, ...sums, items: page.items.flatMap((key) => dueByKey.get(keyOfSlip(key)) ?? []).map(showDue) };
   },
