@@ -4,6 +4,7 @@ import { positionOperations } from './positions';
 import { unitOperations } from './units';
 
 export * from './chart';
+export * from './position-refusals';
 export * from './positions';
 export * from './units';
 

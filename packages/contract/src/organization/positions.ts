@@ -1,6 +1,6 @@
-import { plural, type Texts } from '@cloud-hr/rules/text';
+import type { Texts } from '@cloud-hr/rules/text';
 import { z } from 'zod';
-import { byId, field, noInput, operation, refusal, shown } from '../core';
+import { byId, field, noInput, operation, shown } from '../core';
 
 export const Position = z.object({
   id: shown.id,
@@ -21,26 +21,6 @@ export const positionLabels = {
 } satisfies Texts;
 
 const PositionDetails = z.object({ title: field.name, grade: z.int().min(1).max(99), orgUnitId: field.id });
-
-export const positionRefusals = {
-  titleTaken: refusal(
-    'organization.titleTaken',
-    { id: 'Unit ini sudah punya jabatan dengan nama itu.', en: 'This unit already has a position with that title.' },
-    { status: 409, field: 'title' },
-  ),
-  positionHeld: refusal(
-    'organization.positionHeld',
-    ({ employees }: { employees: number }) => ({
-      id: `Jabatan ini sedang atau akan dipegang ${employees} karyawan. Pindahkan mereka dulu.`,
-      en: `This position is or will be held by ${plural(employees, 'employee')}. Move them first.`,
-    }),
-    { status: 409 },
-  ),
-  positionDeleted: refusal('organization.positionDeleted', {
-    id: 'Jabatan itu sudah dihapus. Pilih jabatan lain.',
-    en: 'That position has been deleted. Choose another.',
-  }),
-};
 
 export const positionOperations = {
   listPositions: operation({

@@ -4,6 +4,7 @@ import { requestOperations } from './operations';
 import { workflowOperations } from './workflows';
 
 export * from './delegations';
+export * from './escalations';
 export * from './operations';
 export * from './request';
 export * from './workflows';

@@ -1,6 +1,6 @@
 import type { Phrase } from '@cloud-hr/rules/text';
 import { daysBetween, formatDateRange, type DateRange } from '@cloud-hr/rules/time';
-import { approverRoles, approverTypes, escalations, type Escalation, type RequestStep } from '@cloud-hr/rules/workflow';
+import { approverRoles, approverTypes, escalations, type RequestStep } from '@cloud-hr/rules/workflow';
 import { z } from 'zod';
 import { field, refusal, roleLabels, saying, shown } from '../core';
 import { Person } from '../employees';
@@ -62,21 +62,6 @@ const approverTypeLabels: Record<RequestStep['approverType'], Phrase> = {
 export function describeStep({ approverType, role }: Pick<RequestStep, 'approverType' | 'role'>): Phrase {
   return role ? roleLabels[role] : approverTypeLabels[approverType];
 }
-
-export const escalationLabels: Record<Escalation, Phrase> = {
-  noApprover: {
-    id: 'Dialihkan ke admin karena penyetujunya tidak ada atau sudah keluar.',
-    en: 'Passed to an admin, as the approver is missing or has left.',
-  },
-  ownRequest: {
-    id: 'Dialihkan ke admin karena pengajuan sendiri tidak boleh disetujui sendiri.',
-    en: 'Passed to an admin, as nobody approves their own request.',
-  },
-  soleAdmin: {
-    id: 'Diputuskan sendiri karena perusahaan ini tidak punya admin lain.',
-    en: 'Decided by the requester, as the company has no other admin.',
-  },
-};
 
 export const HistoryEntry = z.object({
   action: z.enum(requestActions),

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { api, useCompany, useRead } from '#data';
 import { Card, commonText, Dialog, ListRow, Text } from '#ui';
 import { AnnouncementBody } from './AnnouncementBody';
-import { text } from './text';
+import { firstScreenText as text } from './firstScreenText';
 
 export function AnnouncementsCard() {
   const latest = useRead(api.announcements.listCurrent, useCompany().can('company.read') ? { limit: 3 } : null).data;

@@ -1,7 +1,8 @@
 import type { Texts } from '@cloud-hr/rules/text';
+import { firstScreenText } from './firstScreenText';
 
 export const text = {
-  title: { id: 'Pengumuman', en: 'Announcements' },
+  ...firstScreenText,
   add: { id: 'Buat pengumuman', en: 'New announcement' },
   edit: { id: 'Ubah pengumuman', en: 'Edit announcement' },
   manage: { id: 'Kelola pengumuman', en: 'Manage announcements' },
