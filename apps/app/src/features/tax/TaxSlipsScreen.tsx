@@ -49,6 +49,7 @@ const columnsWith = (isAnnual: boolean, totals?: { gross: number; tax: number })
     detail: ({ waitsFor }) => waitsFor,
     width: 2.4,
     onPhone: isAnnual ? 'hidden' : undefined,
+    keepsInTable: true,
   },
   {
     title: commonText.status,
