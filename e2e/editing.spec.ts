@@ -27,7 +27,8 @@ test('when two admins edit one record the second is told, and both edits survive
 test("a changed dialog asks before Escape, a reload or the browser's Back loses it", async ({ page, server }) => {
   const { admin } = await createCompany(server);
   await openAs(page, admin, '/loans');
-  for (const name of ['Payroll setup', 'Settings']) await press(page, name);
+  await press(page, 'Payroll setup');
+  await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Edit' }).first().click();
   await fill(page, { 'Pay day': '25' });
   const payDay = page.getByRole('combobox', { name: 'Pay day' });
