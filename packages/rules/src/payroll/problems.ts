@@ -7,6 +7,9 @@ import { formatDate, formatPeriod, type LocalDate, type Period } from '../time';
 import { leavingReasonLabels, type LeavingReason } from '../worker';
 import { listMonths } from './explain';
 
+/** Three months running of so many days make a daily worker permanent (PP 35/2021 Pasal 10). */
+export const FULL_TIME_DAYS = 21;
+
 export type PayslipError =
   | { code: 'negativeNet'; net: Rupiah; owesBpjsUnpaid?: boolean }
   | { code: 'missingRule'; table: TableName; date: LocalDate }
@@ -235,8 +238,8 @@ export function describeWarning(warning: PayslipWarning): Phrase {
       };
     case 'dailyFullTime':
       return {
-        id: `Bekerja ${warning.count} hari bulan ini. Pekerja harian yang bekerja 21 hari atau lebih selama tiga bulan berturut-turut menjadi karyawan tetap (PP 35/2021 Pasal 10).`,
-        en: `They worked ${warning.count} days this month. Daily work of 21 days or more for three months running becomes permanent (PP 35/2021 Pasal 10).`,
+        id: `Bekerja ${warning.count} hari bulan ini. Pekerja harian yang bekerja ${FULL_TIME_DAYS} hari atau lebih selama tiga bulan berturut-turut menjadi karyawan tetap (PP 35/2021 Pasal 10).`,
+        en: `They worked ${warning.count} days this month. Daily work of ${FULL_TIME_DAYS} days or more for three months running becomes permanent (PP 35/2021 Pasal 10).`,
       };
     case 'daysToCome':
       return {

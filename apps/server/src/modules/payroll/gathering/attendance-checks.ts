@@ -1,10 +1,7 @@
-import type { PayslipError, PayslipWarning } from '@cloud-hr/rules/payroll';
+import { FULL_TIME_DAYS, type PayslipError, type PayslipWarning } from '@cloud-hr/rules/payroll';
 import type { Attended } from './attendance';
 import type { Payable } from './payables';
 import type { RunTerms } from './terms';
-
-/** Three months running of so many days make a daily worker permanent (PP 35/2021 Pasal 10). */
-const FULL_TIME_DAYS = 21;
 
 /** Days that are entered count only for the tax, which is easily taken for paying them. */
 export function dailyWageErrors(
@@ -33,7 +30,7 @@ export function attendanceWarnings(
     { code: 'pendingRequests', count: pending },
     { code: 'unreviewedClocks', count: tally.unreviewedClocks },
     { code: 'daysOffWorked', count: earnsOvertime ? unordered.length : 0 },
-    { code: 'overtimeCutShort', count: earnsOvertime ? overtimeCutShort.length : 0 },
+    { code: 'overtimeCutShort', count: earnsOvertime ? overtimeCutShort : 0 },
     { code: 'dailyFullTime', count: isDaily && job.workerType === 'contract' && days >= FULL_TIME_DAYS ? days : 0 },
     { code: 'daysToCome', count: isDaily ? tally.daysToCome : 0 },
   ] as const;

@@ -2,7 +2,7 @@ import { minutesClockedWithin } from '@cloud-hr/rules/attendance';
 import { groupBy, sumBy } from '@cloud-hr/rules/lists';
 import type { OvertimeDay } from '@cloud-hr/rules/overtime';
 import type { GatheredAttendance } from '@cloud-hr/rules/payroll';
-import { covers, type DateRange, type LocalDate } from '@cloud-hr/rules/time';
+import { covers, type DateRange } from '@cloud-hr/rules/time';
 import { clockedTimesOn, loadPlans, tallyAttendanceOf, type Tally } from '#modules/attendance';
 import type { Calendars } from '#modules/calendar';
 import { reducedPayLeave } from '#modules/leave';
@@ -20,7 +20,8 @@ export interface Attender {
 export interface Attended {
   attendance: GatheredAttendance;
   tally: Tally;
-  overtimeCutShort: LocalDate[];
+  /** The days whose overtime is paid although the person's own clocks show less. */
+  overtimeCutShort: number;
 }
 
 interface Basis {
@@ -33,22 +34,22 @@ interface Basis {
 /** So many minutes of overtime may go unclocked before it is worth a warning. */
 const SLACK = 30;
 
-/** The overtime to pay, and the dates on which it is paid although the person's own clocks show less. */
 async function readOvertime(scope: Scope, ids: readonly string[], { range, calendars, capsOvertime }: Basis) {
   const approved = await approvedOvertime(scope, ids, range, calendars);
   const days = [...approved].flatMap(([employeeId, own]) => own.map(({ date }) => ({ employeeId, date })));
   const timesOn = days.length > 0 ? await clockedTimesOn(scope, days) : null;
   return (employeeId: string, window: DateRange) => {
-    const [overtime, cutShort]: [OvertimeDay[], LocalDate[]] = [[], []];
+    const overtime: OvertimeDay[] = [];
+    let overtimeCutShort = 0;
     for (const { date, kind, minutes, spans } of approved.get(employeeId) ?? []) {
       if (!timesOn || !covers(window, date)) continue;
       const times = timesOn({ employeeId, date });
       const clocked = sumBy(spans, (span) => minutesClockedWithin(times, span));
       const paid = capsOvertime ? Math.min(minutes, clocked) : minutes;
       if (paid > 0) overtime.push({ date, kind, minutes: paid });
-      if (times.firstIn && times.lastOut && paid - clocked > SLACK) cutShort.push(date);
+      if (times.firstIn && times.lastOut && paid - clocked > SLACK) overtimeCutShort++;
     }
-    return { overtime, cutShort };
+    return { overtime, overtimeCutShort };
   };
 }
 
@@ -90,7 +91,7 @@ export async function readAttendance(scope: Scope, people: readonly Attender[], 
     if (!tally) continue;
     // No record at all is more often a missing import than a missing person, so the admin is asked.
     const { absentDates = [], halfAbsentDates = [] } = tally.neverClocked ? {} : tally;
-    const { overtime, cutShort } = overtimeOf(id, window);
+    const { overtime, overtimeCutShort } = overtimeOf(id, window);
     const attendance = {
       window,
       attended: tally.attendedDates,
@@ -99,7 +100,7 @@ export async function readAttendance(scope: Scope, people: readonly Attender[], 
       overtime,
       leave: leave.get(id) ?? [],
     };
-    gathered.set(id, { attendance, tally, overtimeCutShort: cutShort });
+    gathered.set(id, { attendance, tally, overtimeCutShort });
   }
   return gathered;
 }
