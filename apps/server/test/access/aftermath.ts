@@ -1,4 +1,5 @@
 import { contract } from '@cloud-hr/contract';
+import { isRead } from '@cloud-hr/contract/core';
 import { sql } from 'kysely';
 import { TODAY } from '../support';
 import { inputFor, isRolledBack } from './rehearse';
@@ -47,7 +48,7 @@ export async function faultsAfter(world: World, cases, write: { operation; input
   await undoing(world.server, async () => {
     await call(write.operation, write.input, write.caller);
     for (const [name, read] of Object.entries(contract[write.operation.name.split('.')[0]])) {
-      if (!read.route.startsWith('GET') || !isRolledBack(read)) continue;
+      if (!isRead(read) || !isRolledBack(read)) continue;
       const reader = world.callers[cases[name].allowed.at(0)];
       await call(read, await inputFor(cases[name], reader), reader);
     }

@@ -1,5 +1,5 @@
 import { contract } from '@cloud-hr/contract';
-import { keyScopes, permissionsOf, scopeFor } from '@cloud-hr/contract/core';
+import { isRead, keyScopes, permissionsOf, scopeFor } from '@cloud-hr/contract/core';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { setUpServer, TODAY } from '../support';
 import { createForeignCompany, recordFinder } from './foreign';
@@ -12,7 +12,7 @@ const ANY_NIK = /31719901019\d{5}/;
 
 const isRefusal = ({ status }) => status >= 400 && status < 500;
 
-const isFilteredList = ({ route }) => route.startsWith('GET') && !route.includes('{');
+const isFilteredList = (operation) => isRead(operation) && !operation.route.includes('{');
 
 function verdictOf({ status, reply }) {
   if (status === 200) return 'allowed';

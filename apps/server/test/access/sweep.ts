@@ -1,4 +1,4 @@
-import { RefusalBody } from '@cloud-hr/contract/core';
+import { isRead, RefusalBody } from '@cloud-hr/contract/core';
 import fc from 'fast-check';
 import { faultsAfter } from './aftermath';
 import { mutationsOf } from './mutations';
@@ -62,7 +62,7 @@ export async function sweep(world: World, cases, operation): Promise<string[]> {
     if (fault) faults.push(`${label}: ${fault}`);
     if (outcome.status !== 200) continue;
     if (!isRolledBack(operation)) valid = await validInput();
-    else if (isThorough && !operation.route.startsWith('GET'))
+    else if (isThorough && !isRead(operation))
       for (const later of await faultsAfter(world, cases, { operation, input: apply(valid), caller }))
         faults.push(`${label}: ${later}`);
   }

@@ -1,4 +1,4 @@
-import { API_PREFIX, COMPANY_HEADER, routeOf } from '@cloud-hr/contract/core';
+import { API_PREFIX, COMPANY_HEADER, isRead, routeOf } from '@cloud-hr/contract/core';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
@@ -36,9 +36,9 @@ async function toMultipart(input) {
 }
 
 /** Where a field of this input travels. */
-export function carrierOf({ route }, input, name?: string): 'path' | 'query' | 'multipart' | 'json' {
-  if (route.includes(`{${name}}`)) return 'path';
-  if (route.startsWith('GET')) return 'query';
+export function carrierOf(operation, input, name?: string): 'path' | 'query' | 'multipart' | 'json' {
+  if (operation.route.includes(`{${name}}`)) return 'path';
+  if (isRead(operation)) return 'query';
   return Object.values(input).some((value) => value instanceof Blob) ? 'multipart' : 'json';
 }
 
